@@ -1,0 +1,69 @@
+const PRIMARY_COLOR = "#1557E0";
+const APPLICATION_ID = "id.lipat.app";
+const permissionTexts = require("./locales/native/id.json").ios;
+
+module.exports = {
+  name: "Lipat",
+  slug: "lipat",
+  scheme: "lipat",
+  version: require("./package.json").version,
+  platforms: ["android", "ios"],
+  orientation: "portrait",
+  userInterfaceStyle: "light",
+  icon: "./assets/icon.png",
+  locales: { id: "./locales/native/id.json", en: "./locales/native/en.json" },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: PRIMARY_COLOR },
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    "@react-native-community/datetimepicker",
+    "expo-font",
+    "expo-web-browser",
+    ["expo-localization", { supportedLocales: ["id", "en"] }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: PRIMARY_COLOR },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          permissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        isAndroidForegroundServiceEnabled: true,
+        isIosBackgroundLocationEnabled: true,
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],
+  ],
+};

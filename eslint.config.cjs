@@ -1,0 +1,51 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+const globals = require("globals");
+
+const UI_LAYERS = ["./screens", "./navigation", "./components"];
+const APP_LAYERS = [...UI_LAYERS, "./hooks", "./data", "./device", "./utils", "./theme"];
+const SHIPPED_CODE = [...APP_LAYERS, "./domain", "./functions", "./App.js", "./index.js"];
+
+function restrictPackages(files, patterns) {
+  return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", "screenshots/"] },
+  expoConfig,
+  {
+    rules: {
+      "no-empty": "error",
+      "no-nested-ternary": "error",
+      "prefer-const": "error",
+      // These rules parse every dependency; the bundlers report the same errors.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: SHIPPED_CODE, from: ["./dev", "./tests", "./scripts"] },
+            { target: ["./domain", "./functions"], from: APP_LAYERS },
+            { target: [...APP_LAYERS, "./domain"], from: "./functions" },
+            { target: "./data", from: [...UI_LAYERS, "./hooks", "./device"] },
+            { target: "./hooks", from: [...UI_LAYERS, "./device"] },
+            { target: UI_LAYERS, from: ["./data", "./device"] },
+            { target: "./components", from: ["./screens", "./navigation"] },
+          ],
+        },
+      ],
+    },
+    settings: { "import/ignore": ["node_modules"] },
+  },
+  restrictPackages(["domain/**"], ["react", "react-*", "firebase/*", "firebase-*", "expo-*"]),
+  restrictPackages(["data/**"], ["react", "react-*", "expo-*"]),
+  restrictPackages(["{screens,navigation,components,hooks}/**"], ["firebase/*"]),
+  {
+    files: ["{scripts,functions,dev,tests}/**", "**/*.cjs"],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ["tests/**"], languageOptions: { globals: globals.jest } },
+]);
