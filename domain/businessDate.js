@@ -1,0 +1,57 @@
+import moment from "moment";
+import { DomainError } from "./DomainError.js";
+
+/** Minutes ahead of UTC. Indonesia has no daylight saving time. */
+export const UTC_OFFSET_MINUTES = { WIB: 420, WITA: 480, WIT: 540 };
+export const TIME_ZONES = Object.keys(UTC_OFFSET_MINUTES);
+
+/** A period is a day, a month or a year in one of these formats. */
+export const PERIOD_FORMATS = { day: "YYYY-MM-DD", month: "YYYY-MM", year: "YYYY" };
+
+function getUtcOffset(timeZone) {
+  if (!TIME_ZONES.includes(timeZone)) {
+    throw new DomainError("date/invalid", `timeZone "${timeZone}" is not one of ${TIME_ZONES}`);
+  }
+  return UTC_OFFSET_MINUTES[timeZone];
+}
+
+/** Returns a moment that shows the instant `date` in `timeZone`, whatever the device's zone. */
+export function toZonedMoment(date, timeZone) {
+  const instant = moment.utc(date ?? null);
+  if (!instant.isValid()) {
+    throw new DomainError("date/invalid", `date ${date} is not a valid date`);
+  }
+  return instant.utcOffset(getUtcOffset(timeZone));
+}
+
+export function getBusinessDate(date, timeZone) {
+  return toZonedMoment(date, timeZone).format(PERIOD_FORMATS.day);
+}
+
+export function getBusinessMonth(date, timeZone) {
+  return toZonedMoment(date, timeZone).format(PERIOD_FORMATS.month);
+}
+
+/** Returns "day", "month" or "year". */
+export function getPeriodUnit(period) {
+  const unit = Object.keys(PERIOD_FORMATS).find((candidate) =>
+    moment.utc(period, PERIOD_FORMATS[candidate], true).isValid(),
+  );
+  if (!unit) {
+    throw new DomainError("date/invalid", `period "${period}" is not a day, month or year`);
+  }
+  return unit;
+}
+
+/** Moves `period` by `count` of its own unit: `shiftPeriod("2027-01", -1)` is "2026-12". */
+export function shiftPeriod(period, count) {
+  const unit = getPeriodUnit(period);
+  return moment.utc(period, PERIOD_FORMATS[unit]).add(count, unit).format(PERIOD_FORMATS[unit]);
+}
+
+/** Returns the instants that bound `period` in `timeZone`. `end` is exclusive. */
+export function getPeriodRange(period, timeZone) {
+  const unit = getPeriodUnit(period);
+  const start = moment.utc(period, PERIOD_FORMATS[unit]).utcOffset(getUtcOffset(timeZone), true);
+  return { start: start.toDate(), end: start.clone().add(1, unit).toDate() };
+}
