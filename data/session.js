@@ -1,0 +1,30 @@
+import { onAuthStateChanged } from "firebase/auth";
+import { doc, limit, orderBy, query } from "firebase/firestore";
+import { getBusinessCollection, getBusinessDocument } from "./references.js";
+
+const MAX_BRANCH_COUNT = 100;
+
+/** Emits `{ uid, email }`, or null when signed out. */
+export function subscribeToUser(auth, onUser) {
+  return onAuthStateChanged(auth, (user) => onUser(user && { uid: user.uid, email: user.email }));
+}
+
+export function getUserReference(client) {
+  return doc(client.firestore, "users", client.userId);
+}
+
+export function getOwnStaffReference(client) {
+  return getBusinessDocument(client, "staff", client.userId);
+}
+
+export function getBusinessReference(client) {
+  return getBusinessDocument(client);
+}
+
+export function queryBranches(client) {
+  return query(
+    getBusinessCollection(client, "branches"),
+    orderBy("createdAt"),
+    limit(MAX_BRANCH_COUNT),
+  );
+}

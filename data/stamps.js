@@ -1,0 +1,10 @@
+import { serverTimestamp } from "firebase/firestore";
+
+export function createAuthorFields(client) {
+  return { staffId: client.staff.id, staffName: client.staff.name };
+}
+
+/** Returns who acts and when, for a timeline entry. */
+export function createStamp(client) {
+  return { ...createAuthorFields(client), at: serverTimestamp() };
+}

@@ -1,0 +1,1 @@
+export { copyCustomerToOrders } from "./copyCustomerToOrders.js";

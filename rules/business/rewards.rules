@@ -1,0 +1,3 @@
+match /rewards/{rewardId} {
+  allow read: if isStaff();
+}
