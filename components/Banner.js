@@ -1,0 +1,54 @@
+import { StyleSheet } from "react-native";
+import { radii, spacing, tones } from "../theme/index.js";
+import Column from "./Column.js";
+import Icon from "./Icon.js";
+import Row from "./Row.js";
+import Text from "./Text.js";
+
+/** A tinted notice. `value` is a prominent amount at its right; `action` is a control. */
+export default function Banner({
+  tone = "primary",
+  icon = "information-circle-outline",
+  title,
+  message,
+  value,
+  action,
+  style,
+}) {
+  return (
+    <Row
+      accessible={!action}
+      gap={10}
+      style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
+    >
+      <Icon name={icon} size={22} tone={tone} />
+      <Column fill>
+        {Boolean(title) && (
+          <Text variant="bodyStrong" tone={tone}>
+            {title}
+          </Text>
+        )}
+        {Boolean(message) && (
+          <Text variant="caption" tone={tone}>
+            {message}
+          </Text>
+        )}
+      </Column>
+      {Boolean(value) && (
+        <Text variant="title" tone={tone}>
+          {value}
+        </Text>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 50,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.input,
+  },
+});

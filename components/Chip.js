@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radii, sizes, tones } from "../theme/index.js";
+import Icon from "./Icon.js";
+import Text from "./Text.js";
+import Touchable from "./Touchable.js";
+
+export default function Chip({ label, icon, count, isSelected = false, fill = false, onPress }) {
+  const tone = isSelected ? "inverse" : "default";
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-valuetext={count?.toString()}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected, fill && styles.fill]}
+    >
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <View style={styles.count}>
+          <Text variant="captionStrong" tone="primary">
+            {count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    maxWidth: "100%",
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  fill: { flexGrow: 1, paddingHorizontal: 8 },
+  label: { flexShrink: 1 },
+  count: {
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    backgroundColor: tones.primary.tint,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radii, spacing, tones } from "../theme/index.js";
+import Button from "./Button.js";
+import Icon from "./Icon.js";
+import Text from "./Text.js";
+
+/** `action` holds Button props, `{ label, icon?, onPress }`. */
+export default function EmptyState({ icon, tone = "primary", title, hint, action, children }) {
+  return (
+    <View style={styles.container}>
+      <View style={[styles.illustration, { backgroundColor: tones[tone].tint }]}>
+        <Icon name={icon} size={52} tone={tone} />
+        <View style={[styles.bubble, styles.largeBubble]} />
+        <View style={[styles.bubble, styles.smallBubble]} />
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text tone="secondary" align="center">
+        {hint}
+      </Text>
+      {action && <Button icon="add" style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xl,
+  },
+  illustration: {
+    width: 120,
+    height: 120,
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  bubble: { position: "absolute", backgroundColor: colors.accent, borderRadius: radii.pill },
+  largeBubble: { top: 6, right: -4, width: 26, height: 26 },
+  smallBubble: { top: -10, right: -20, width: 13, height: 13 },
+  action: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, sizes } from "../theme/index.js";
+import Icon from "./Icon.js";
+import Touchable from "./Touchable.js";
+
+/** `variant` is "default", "selected", or "inverse" on a dark surface. */
+export default function IconButton({ icon, label, variant = "default", disabled, onPress }) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], disabled && styles.disabled]}
+    >
+      <Icon name={icon} tone={variant === "default" ? "default" : "inverse"} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+  },
+  default: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
+  selected: { backgroundColor: colors.primary },
+  inverse: { backgroundColor: colors.onPrimaryOverlay },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,67 @@
+import { FlashList } from "@shopify/flash-list";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsOnline } from "../hooks/useIsOnline.js";
+import { colors, spacing } from "../theme/index.js";
+import CachedNotice from "./CachedNotice.js";
+import QueryView from "./QueryView.js";
+
+// New records arrive at the top, where the user must see them.
+const CONTENT_POSITION = { disabled: true };
+
+function ItemSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/**
+ * A virtualized list of a query's `result`, with its loading, error and empty states. `header`
+ * scrolls with the list. Other props go to FlashList.
+ */
+export default function PaginatedList({
+  result,
+  header,
+  emptyState = null,
+  skeletonHeights,
+  ...listProps
+}) {
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const hasHeader = Boolean(header || result.cachedAt);
+
+  return (
+    <FlashList
+      data={result.data ?? []}
+      keyExtractor={(record) => record.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + spacing.xl }}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={
+        hasHeader ? (
+          <View style={styles.header}>
+            {header}
+            <CachedNotice cachedAt={result.cachedAt} />
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        <QueryView result={result} emptyState={emptyState} skeletonHeights={skeletonHeights} />
+      }
+      ListFooterComponent={
+        result.hasMore && isOnline ? (
+          <ActivityIndicator color={colors.primary} style={styles.spinner} />
+        ) : null
+      }
+      onEndReached={result.loadMore}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  separator: { height: 10 },
+  spinner: { padding: spacing.gutter },
+});

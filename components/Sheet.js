@@ -1,0 +1,32 @@
+import { useState } from "react";
+import DiscardSheet from "./DiscardSheet.js";
+import SheetFrame from "./SheetFrame.js";
+
+/**
+ * A bottom sheet, open while mounted. iOS presents one modal for each parent, so render a second
+ * sheet inside the first one's `children`. While `isBusy`, the user cannot dismiss it.
+ */
+export default function Sheet({
+  hasUnsavedChanges = false,
+  isBusy = false,
+  onClose,
+  children,
+  ...frameProps
+}) {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (isBusy) return;
+    if (hasUnsavedChanges) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <SheetFrame onClose={requestClose} {...frameProps}>
+      {children}
+      {isConfirmingDiscard && (
+        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
+    </SheetFrame>
+  );
+}

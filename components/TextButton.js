@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native";
+import { sizes } from "../theme/index.js";
+import Text from "./Text.js";
+import Touchable from "./Touchable.js";
+
+export default function TextButton({
+  label,
+  tone = "primary",
+  accessibilityLabel = label,
+  disabled,
+  onPress,
+  style,
+}) {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
+      <Text variant="label" tone={disabled ? "secondary" : tone} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+});

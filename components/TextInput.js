@@ -1,0 +1,29 @@
+import { TextInput as NativeTextInput, StyleSheet } from "react-native";
+import { colors, typography } from "../theme/index.js";
+import { MAX_FONT_SCALE } from "./Text.js";
+
+/** An unframed input in the app's typeface. `variant` is a key of `typography`. */
+export default function TextInput({ variant = "input", style, ...props }) {
+  // A lineHeight displaces the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = typography[variant];
+
+  return (
+    <NativeTextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      style={[styles.input, { fontFamily, fontSize }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    color: colors.text,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});

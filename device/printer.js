@@ -1,0 +1,22 @@
+import { File } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
+import { sharing } from "./sharing.js";
+
+// iOS rejects with this code when the user closes the print dialog.
+const PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
+
+export const printer = {
+  async printHtml({ html, width, height }) {
+    try {
+      await printAsync({ html, width, height });
+    } catch (error) {
+      if (error.code !== PRINT_CANCELLED_CODE) throw error;
+    }
+  },
+
+  async sharePdf({ fileName, html, width, height }) {
+    const { uri } = await printToFileAsync({ html, width, height });
+    const content = await new File(uri).bytes();
+    await sharing.shareFile({ fileName, mimeType: "application/pdf", content });
+  },
+};

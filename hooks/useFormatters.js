@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { getBusinessDate, shiftPeriod } from "../domain/businessDate.js";
+import { formatDate, formatPeriod } from "../domain/dateFormat.js";
+import { formatCompactRupiah } from "../utils/formatCompactRupiah.js";
+import { useSession } from "./useSession.js";
+
+/** Returns formatters for the UI language, in `timeZoneOverride` or the active branch's zone. */
+export function useFormatters(timeZoneOverride) {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const session = useSession();
+  const timeZone = timeZoneOverride ?? session?.activeBranch.timeZone ?? "WIB";
+
+  /** Returns "Today", "Yesterday" or the date. */
+  function formatRelativeDay(date) {
+    const today = getBusinessDate(new Date(), timeZone);
+    const businessDate = getBusinessDate(date, timeZone);
+    if (businessDate === today) return t("common.today");
+    if (businessDate === shiftPeriod(today, -1)) return t("common.yesterday");
+    return formatPeriod(businessDate, "date", language);
+  }
+
+  return {
+    timeZone,
+    formatRelativeDay,
+    formatDate: (date, style) => formatDate(date, style, { timeZone, language }),
+    formatPeriod: (period, style) => formatPeriod(period, style, language),
+    formatCompactRupiah: (amountIdr) => formatCompactRupiah(amountIdr, language),
+  };
+}

@@ -1,0 +1,7 @@
+import { createContext, useContext } from "react";
+
+export const OnlineContext = createContext(true);
+
+export function useIsOnline() {
+  return useContext(OnlineContext);
+}

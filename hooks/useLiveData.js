@@ -1,0 +1,117 @@
+import { useEffect, useState } from "react";
+import { subscribeToDocument, subscribeToPages, subscribeToQuery } from "../data/subscriptions.js";
+import { DomainError } from "../domain/DomainError.js";
+import { readCacheEntry, writeCacheEntry } from "../utils/offlineCache.js";
+import { useClient } from "./useClient.js";
+import { useIsOnline } from "./useIsOnline.js";
+
+const LOAD_TIMEOUT_MS = 15_000;
+
+/** Returns undefined while reading or disabled, then `{ data, cachedAt }` or null. */
+function useCacheEntry(userId, key) {
+  const [state, setState] = useState({});
+
+  useEffect(() => {
+    if (key === null) return undefined;
+    let isCurrent = true;
+    readCacheEntry(userId, key).then((entry) => isCurrent && setState({ key, entry }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [userId, key]);
+
+  return state.key === key ? state.entry : undefined;
+}
+
+function useSubscription(subscribe, name, getTarget, params, { cache = "evictable" } = {}) {
+  const client = useClient();
+  const isOnline = useIsOnline();
+  const [state, setState] = useState({});
+  const [retryCount, setRetryCount] = useState(0);
+  const paramsJson = JSON.stringify({ params });
+  const key = params === null ? null : `${name}:${paramsJson}`;
+
+  useEffect(() => {
+    if (key === null) return undefined;
+    const timeoutId = setTimeout(() => {
+      setState((previous) => ({ ...(previous.key === key && previous), key, hasTimedOut: true }));
+    }, LOAD_TIMEOUT_MS);
+
+    function handleResult(result) {
+      clearTimeout(timeoutId);
+      setState({ key, result });
+      if (cache !== "none") {
+        writeCacheEntry(client.userId, key, result.data, { isPinned: cache === "pinned" });
+      }
+    }
+
+    function handleError(error) {
+      clearTimeout(timeoutId);
+      setState({ key, error });
+    }
+
+    const target = getTarget(client, JSON.parse(paramsJson).params);
+    const unsubscribe = subscribe(target, handleResult, handleError);
+    return () => {
+      clearTimeout(timeoutId);
+      unsubscribe();
+    };
+  }, [subscribe, getTarget, client, key, paramsJson, cache, retryCount]);
+
+  const { result, error = null, hasTimedOut } = state.key === key ? state : {};
+  const isWaiting = key !== null && !result && !error;
+  const cacheEntry = useCacheEntry(
+    client.userId,
+    isWaiting && (!isOnline || hasTimedOut) ? key : null,
+  );
+
+  function retry() {
+    setState({});
+    setRetryCount((count) => count + 1);
+  }
+
+  const defaults = { data: undefined, isLoading: false, error, cachedAt: null, retry };
+  if (!isWaiting) return { ...defaults, ...result };
+  if (cacheEntry) return { ...defaults, ...cacheEntry };
+  if (cacheEntry === null) {
+    return { ...defaults, error: new DomainError("network/no-data", `no result for key ${key}`) };
+  }
+  return { ...defaults, isLoading: true };
+}
+
+/**
+ * Subscribes to `getReference(client, params)`, and returns
+ * `{ data, isLoading, error, cachedAt, retry }`. `data` is null for a missing document.
+ *
+ * `name` and the JSON-serializable `params` form the offline cache key; null `params` disables the
+ * subscription. `getReference` must be a module-level function. `options.cache` is "evictable",
+ * "pinned" or "none".
+ */
+export function useLiveDocument(name, getReference, params, options) {
+  return useSubscription(subscribeToDocument, name, getReference, params, options);
+}
+
+/** Like useLiveDocument, for a query with its own limit. `data` is an array. */
+export function useLiveQuery(name, buildQuery, params, options) {
+  return useSubscription(subscribeToQuery, name, buildQuery, params, options);
+}
+
+/** Like useLiveQuery, for an ordered query without a limit. Adds `hasMore` and `loadMore`. */
+export function usePaginatedQuery(name, buildQuery, params, options) {
+  return useSubscription(subscribeToPages, name, buildQuery, params, options);
+}
+
+/** Merges named results into one, whose `data` has the same names once all have loaded. */
+export function combineResults(resultsByName) {
+  const results = Object.values(resultsByName);
+  const error = results.find((result) => result.error)?.error ?? null;
+  const isLoading = !error && results.some((result) => result.isLoading);
+  const entries = Object.entries(resultsByName).map(([name, result]) => [name, result.data]);
+  return {
+    data: error || isLoading ? undefined : Object.fromEntries(entries),
+    isLoading,
+    error,
+    cachedAt: results.find((result) => result.cachedAt)?.cachedAt ?? null,
+    retry: () => results.filter((result) => result.error).forEach((result) => result.retry()),
+  };
+}

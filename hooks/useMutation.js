@@ -1,0 +1,44 @@
+import { useRef, useState } from "react";
+import { useClient } from "./useClient.js";
+import { useDevice } from "./useDevice.js";
+import { useIsOnline } from "./useIsOnline.js";
+import { showToast } from "./useToastStore.js";
+
+const IDLE_STATE = { isPending: false, isSuccess: false, error: null };
+
+/**
+ * Wraps `save(client, input)`. Returns `{ run, reset, isPending, isSuccess, isDisabled, error }`.
+ * `run(input)` never rejects, and ignores a call made while another is pending. On success it shows
+ * `successMessage` and calls `onSuccess(result, input)`; on failure, `onError(error, input)`.
+ */
+export function useMutation(save, { successMessage, onSuccess, onError } = {}) {
+  const client = useClient();
+  const isOnline = useIsOnline();
+  const { haptics } = useDevice();
+  const [state, setState] = useState(IDLE_STATE);
+  // A second tap can arrive before the pending state renders.
+  const isRunningRef = useRef(false);
+
+  async function run(input) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setState({ ...IDLE_STATE, isPending: true });
+    let result;
+    try {
+      result = await save(client, input);
+    } catch (error) {
+      setState({ ...IDLE_STATE, error });
+      haptics.notifyError();
+      onError?.(error, input);
+      return;
+    } finally {
+      isRunningRef.current = false;
+    }
+    setState({ ...IDLE_STATE, isSuccess: true });
+    haptics.notifySuccess();
+    if (successMessage) showToast(successMessage);
+    onSuccess?.(result, input);
+  }
+
+  return { ...state, isDisabled: !isOnline, run, reset: () => setState(IDLE_STATE) };
+}

@@ -1,0 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+/** Settings of this device. A null `language` follows the device's language. */
+export const usePreferenceStore = create(
+  persist(() => ({ language: null }), {
+    name: "preferences",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function setLanguage(language) {
+  usePreferenceStore.setState({ language });
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { formatCsv } from "../domain/csv.js";
+import { useDevice } from "./useDevice.js";
+import { useErrorToast } from "./useErrorMessage.js";
+import { showToast } from "./useToastStore.js";
+
+function toFileName(title, extension) {
+  return `${title.replace(/[^A-Za-z0-9]+/g, "-")}.${extension}`;
+}
+
+/** Returns actions that pass content to other apps. Each reports its own failure in a toast. */
+export function useSharing() {
+  const { t } = useTranslation();
+  const { clipboard, linking, printer, sharing } = useDevice();
+  const showErrorToast = useErrorToast();
+
+  function copyText(text, message = t("common.copied")) {
+    return clipboard.copyText(text).then(() => showToast(message), showErrorToast);
+  }
+
+  /** Opens a WhatsApp draft. Without `phone`, WhatsApp asks for the recipient. */
+  function openWhatsApp({ phone, text = "" }) {
+    const recipient = phone ? `phone=${phone.replace("+", "")}&` : "";
+    // openUrl rejects when no installed app handles the scheme.
+    return linking
+      .openUrl(`whatsapp://send?${recipient}text=${encodeURIComponent(text)}`)
+      .catch(() => copyText(text || phone, t("common.whatsAppMissing")));
+  }
+
+  function shareText(text) {
+    return sharing.shareText(text).catch(showErrorToast);
+  }
+
+  function shareCsv({ title, rows }) {
+    const file = {
+      fileName: toFileName(title, "csv"),
+      mimeType: "text/csv",
+      content: formatCsv(rows),
+    };
+    return sharing.shareFile(file).catch(showErrorToast);
+  }
+
+  /** `width` and `height` are in points, 72 to the inch. */
+  function sharePdf({ title, html, width, height }) {
+    const document = { fileName: toFileName(title, "pdf"), html: String(html), width, height };
+    return printer.sharePdf(document).catch(showErrorToast);
+  }
+
+  function printHtml({ html, width, height }) {
+    return printer.printHtml({ html: String(html), width, height }).catch(showErrorToast);
+  }
+
+  return { copyText, openWhatsApp, shareText, shareCsv, sharePdf, printHtml };
+}

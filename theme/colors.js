@@ -1,0 +1,41 @@
+export const colors = {
+  primary: "#1557E0",
+  primaryDark: "#0D3CA6",
+  primaryMuted: "#9DBAF7",
+  accent: "#A8ECF5",
+  accentCircle: "rgba(168, 236, 245, 0.42)",
+  page: "#F4F8FF",
+  card: "#FFFFFF",
+  border: "#DFE7F5",
+  inputBorder: "#C3CEE2",
+  disabled: "#DCE2EE",
+  text: "#13203B",
+  textSecondary: "#56627A",
+  onPrimary: "#FFFFFF",
+  onPrimaryOverlay: "rgba(255, 255, 255, 0.14)",
+  onPrimaryCircle: "rgba(255, 255, 255, 0.08)",
+  scrim: "rgba(19, 32, 59, 0.5)",
+  cameraBackground: "#0B1222",
+  transparent: "transparent",
+};
+
+export const tones = {
+  primary: { foreground: colors.primary, tint: "#E6EEFF" },
+  success: { foreground: "#0A7350", tint: "#DDF6EA" },
+  warning: { foreground: "#8F5200", tint: "#FFF0D1" },
+  danger: { foreground: "#BE1F35", tint: "#FFE5E8" },
+  aqua: { foreground: "#076B80", tint: "#D9F5FA" },
+  violet: { foreground: "#6134C9", tint: "#EEE7FF" },
+  neutral: { foreground: "#4A556B", tint: "#EBEFF6" },
+};
+
+const TEXT_COLORS = {
+  default: colors.text,
+  secondary: colors.textSecondary,
+  inverse: colors.onPrimary,
+};
+
+/** `tone` is "default", "secondary", "inverse" or a key of `tones`. */
+export function getForegroundColor(tone) {
+  return TEXT_COLORS[tone] ?? tones[tone].foreground;
+}
