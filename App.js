@@ -1,0 +1,53 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { I18nextProvider } from "react-i18next";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import ErrorBoundary from "./components/ErrorBoundary.js";
+import ToastHost from "./components/ToastHost.js";
+import { useConnection } from "./hooks/useConnection.js";
+import { DeviceContext } from "./hooks/useDevice.js";
+import { OnlineContext } from "./hooks/useIsOnline.js";
+import { usePreferenceStore } from "./hooks/usePreferenceStore.js";
+import { i18n, resolveLanguage } from "./locales/index.js";
+import RootNavigator from "./navigation/RootNavigator.js";
+import { fontAssets } from "./theme/index.js";
+
+SplashScreen.preventAutoHideAsync();
+
+/** `navigationProps` go to the signed-in NavigationContainer. */
+export default function App({ firebase, device, navigationProps }) {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const isOnline = useConnection(firebase.firestore, device.connectivity);
+  const preferredLanguage = usePreferenceStore((state) => state.language);
+  const isReady = areFontsLoaded || Boolean(fontError);
+
+  useEffect(() => {
+    i18n.changeLanguage(resolveLanguage(preferredLanguage ?? device.locale.getLanguageCode()));
+  }, [preferredLanguage, device]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <DeviceContext value={device}>
+        <OnlineContext value={isOnline}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ErrorBoundary>
+                <RootNavigator firebase={firebase} navigationProps={navigationProps} />
+              </ErrorBoundary>
+              <ToastHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </OnlineContext>
+      </DeviceContext>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import { getReactNativePersistence } from "firebase/auth";
+import App from "./App.js";
+import { createFirebase } from "./data/createFirebase.js";
+import { device } from "./device/index.js";
+import { deepLinks } from "./navigation/deepLinks.js";
+
+function requireVariable(name, value) {
+  if (!value) throw new Error(`Environment variable ${name} is not set. See .env.example.`);
+  return value;
+}
+
+// Expo inlines only literal `process.env.EXPO_PUBLIC_*` expressions.
+const firebase = createFirebase({
+  options: {
+    apiKey: requireVariable(
+      "EXPO_PUBLIC_FIREBASE_API_KEY",
+      process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    ),
+    projectId: requireVariable(
+      "EXPO_PUBLIC_FIREBASE_PROJECT_ID",
+      process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    ),
+    appId: requireVariable("EXPO_PUBLIC_FIREBASE_APP_ID", process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
+  },
+  persistence: getReactNativePersistence(AsyncStorage),
+});
+
+function ProductionApp() {
+  return <App firebase={firebase} device={device} navigationProps={{ linking: deepLinks }} />;
+}
+
+registerRootComponent(ProductionApp);

@@ -1,0 +1,28 @@
+import { useMemo } from "react";
+import { useClient } from "../hooks/useClient.js";
+import { SessionContext } from "../hooks/useSession.js";
+import { useBusinessRecords } from "../hooks/useSessionRecords.js";
+import { useSessionStore } from "../hooks/useSessionStore.js";
+import StartupScreen from "../screens/startup/StartupScreen.js";
+
+function createSession({ user, staff, business, branches, pickedBranchId }) {
+  const selectedBranchId =
+    staff.role === "owner" && branches.length > 1 ? pickedBranchId : staff.branchId;
+  const getBranch = (branchId) => branches.find((branch) => branch.id === branchId);
+  const activeBranch = getBranch(selectedBranchId) ?? getBranch(staff.branchId);
+  return { user, staff, business, branches, selectedBranchId, activeBranch, getBranch };
+}
+
+export default function SessionProvider({ user, children }) {
+  const { staff } = useClient();
+  const records = useBusinessRecords();
+  const pickedBranchId = useSessionStore((state) => state.selectedBranchId);
+  const { business, branches } = records.data ?? {};
+  const session = useMemo(
+    () => business && createSession({ user, staff, business, branches, pickedBranchId }),
+    [user, staff, business, branches, pickedBranchId],
+  );
+
+  if (!session) return <StartupScreen result={records} />;
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

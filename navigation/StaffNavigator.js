@@ -1,0 +1,30 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import { RouteNamesContext } from "../hooks/useCanOpenRoute.js";
+import { useSession } from "../hooks/useSession.js";
+import { navigationTheme } from "./navigationTheme.js";
+import { getRoleRoutes } from "./routes/index.js";
+import TabNavigator from "./TabNavigator.js";
+
+const Stack = createNativeStackNavigator();
+
+/** Tab routes are in the stack too, so `navigate(name)` works from every screen. */
+export default function StaffNavigator({ navigationProps }) {
+  const { role } = useSession().staff;
+  const routes = useMemo(() => getRoleRoutes(role), [role]);
+  const routeNames = useMemo(() => routes.map((route) => route.name), [routes]);
+
+  return (
+    <RouteNamesContext value={routeNames}>
+      <NavigationContainer key={role} theme={navigationTheme} {...navigationProps}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {routes.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </RouteNamesContext>
+  );
+}

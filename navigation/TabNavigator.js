@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSession } from "../hooks/useSession.js";
+import { getRoleRoutes } from "./routes/index.js";
+import TabBar from "./TabBar.js";
+import { ROLE_TABS } from "./tabs.js";
+
+const Tab = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  const { role } = useSession().staff;
+  const roleRoutes = getRoleRoutes(role);
+  const { routeNames, centerAction } = ROLE_TABS[role];
+  const routes = routeNames.flatMap((name) => roleRoutes.filter((route) => route.name === name));
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} routes={routes} centerAction={centerAction} />}
+    >
+      {routes.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,43 @@
+import { ALL_ROLES } from "../../domain/roles.js";
+import MenuScreen from "../../screens/menu/MenuScreen.js";
+import { accountRoutes } from "./account.js";
+import { attendanceRoutes } from "./attendance.js";
+import { cashRoutes } from "./cash.js";
+import { communityRoutes } from "./community.js";
+import { complaintRoutes } from "./complaints.js";
+import { customerRoutes } from "./customers.js";
+import { deliveryRoutes } from "./deliveries.js";
+import { equipmentRoutes } from "./equipment.js";
+import { marketplaceRoutes } from "./marketplace.js";
+import { messageRoutes } from "./messages.js";
+import { orderRoutes } from "./orders.js";
+import { receiptRoutes } from "./receipts.js";
+import { reportRoutes } from "./reports.js";
+import { serviceRoutes } from "./services.js";
+import { trainingRoutes } from "./training.js";
+import { transferRoutes } from "./transfers.js";
+
+// A route is `{ name, component, roles }`. A tab route may add the hook `useBadgeCount`.
+const routes = [
+  { name: "Menu", component: MenuScreen, roles: ALL_ROLES },
+  ...accountRoutes,
+  ...attendanceRoutes,
+  ...cashRoutes,
+  ...communityRoutes,
+  ...complaintRoutes,
+  ...customerRoutes,
+  ...deliveryRoutes,
+  ...equipmentRoutes,
+  ...marketplaceRoutes,
+  ...messageRoutes,
+  ...orderRoutes,
+  ...receiptRoutes,
+  ...reportRoutes,
+  ...serviceRoutes,
+  ...trainingRoutes,
+  ...transferRoutes,
+];
+
+export function getRoleRoutes(role) {
+  return routes.filter((route) => route.roles.includes(role));
+}

@@ -1,0 +1,42 @@
+export const MENU_SECTIONS = [
+  {
+    name: "finance",
+    tone: "success",
+    entries: [
+      { routeName: "CashSession", icon: "calculator-outline" },
+      { routeName: "ReceivableList", icon: "wallet-outline" },
+      { routeName: "ExpenseList", icon: "cash-outline" },
+      { routeName: "Reports", icon: "bar-chart-outline" },
+    ],
+  },
+  {
+    name: "customers",
+    tone: "primary",
+    entries: [
+      { routeName: "CustomerList", icon: "person-outline" },
+      { routeName: "ServiceList", icon: "pricetags-outline" },
+      { routeName: "Loyalty", icon: "gift-outline" },
+      { routeName: "ComplaintList", icon: "chatbox-ellipses-outline" },
+    ],
+  },
+  {
+    name: "operations",
+    tone: "aqua",
+    entries: [
+      { routeName: "DeliveryList", icon: "bicycle-outline" },
+      { routeName: "TransferList", icon: "swap-horizontal-outline" },
+      { routeName: "Equipment", icon: "cube-outline" },
+      { routeName: "Attendance", icon: "finger-print-outline" },
+    ],
+  },
+  {
+    name: "business",
+    tone: "violet",
+    entries: [
+      { routeName: "BranchList", icon: "storefront-outline" },
+      { routeName: "StaffList", icon: "id-card-outline" },
+      { routeName: "Marketplace", icon: "cart-outline" },
+      { routeName: "CourseList", icon: "school-outline" },
+    ],
+  },
+];

@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import AmountInput from "../../components/AmountInput.js";
+import ChipGroup from "../../components/ChipGroup.js";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import ListCard from "../../components/ListCard.js";
+import Row from "../../components/Row.js";
+import SwitchField from "../../components/SwitchField.js";
+import { formatDecimal, SERVICE_UNITS, UNIT_SYMBOLS } from "../../domain/quantity.js";
+import { serviceSchema } from "../../domain/service.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSaveService } from "../../hooks/useServices.js";
+import { spacing } from "../../theme/index.js";
+import ArchiveServiceButton from "./ArchiveServiceButton.js";
+
+const BLANK_SERVICE = {
+  name: "",
+  unit: "kg",
+  priceIdr: "",
+  minimumQty: 0,
+  turnaroundHours: 48,
+  requiresIroning: true,
+};
+
+function toFormValues({ name, unit, priceIdr, minimumQty, turnaroundHours, requiresIroning }) {
+  return {
+    name,
+    unit,
+    priceIdr,
+    minimumQty: minimumQty > 0 ? formatDecimal(minimumQty) : "",
+    turnaroundHours,
+    requiresIroning,
+  };
+}
+
+export default function ServiceForm({ title, service }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const newServiceId = useDocumentId();
+  const form = useSchemaForm(serviceSchema, toFormValues(service ?? BLANK_SERVICE));
+  const unitSymbol = UNIT_SYMBOLS[useWatch({ control: form.control, name: "unit" })];
+  const saveService = useSaveService({
+    successMessage: t("services.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+  const unitOptions = SERVICE_UNITS.map((unit) => ({
+    value: unit,
+    label: t(`services.units.${unit}`),
+  }));
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      mutation={saveService}
+      submitLabel={t("services.save")}
+      onSubmit={(terms) => saveService.run({ serviceId: service?.id ?? newServiceId, ...terms })}
+    >
+      <FormField form={form} name="name" label={t("services.name")} autoCapitalize="sentences" />
+      <FormField
+        form={form}
+        name="unit"
+        as={ChipGroup}
+        layout="fill"
+        label={t("services.unit")}
+        options={unitOptions}
+      />
+      <FormField
+        form={form}
+        name="priceIdr"
+        as={AmountInput}
+        label={t("services.price", { unit: unitSymbol })}
+        hint={service && t("services.priceHint")}
+      />
+      <Row align="flex-start" gap={spacing.md}>
+        <FormField
+          form={form}
+          name="minimumQty"
+          label={t("services.minimumQty")}
+          placeholder="0"
+          suffix={unitSymbol}
+          keyboardType="decimal-pad"
+          style={styles.half}
+        />
+        <FormField
+          form={form}
+          name="turnaroundHours"
+          label={t("services.turnaround")}
+          suffix={t("services.hourUnit")}
+          keyboardType="number-pad"
+          style={styles.half}
+        />
+      </Row>
+      <ListCard>
+        <FormField
+          form={form}
+          name="requiresIroning"
+          as={SwitchField}
+          label={t("services.requiresIroning")}
+          hint={t("services.requiresIroningHint")}
+        />
+      </ListCard>
+      {service && <ArchiveServiceButton service={service} />}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import RecordScreen from "../../components/RecordScreen.js";
+import { useService } from "../../hooks/useServices.js";
+import ServiceForm from "./ServiceForm.js";
+
+export default function ServiceFormScreen({ route }) {
+  const { t } = useTranslation();
+  const serviceId = route.params?.serviceId ?? null;
+  const result = useService(serviceId);
+
+  if (!serviceId) return <ServiceForm title={t("services.add")} />;
+  return (
+    <RecordScreen title={t("services.edit")} result={result}>
+      {(service) => <ServiceForm title={t("services.edit")} service={service} />}
+    </RecordScreen>
+  );
+}
