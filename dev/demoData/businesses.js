@@ -1,0 +1,50 @@
+import { getAuth } from "firebase-admin/auth";
+import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
+import { BUSINESSES } from "./catalog.js";
+import { addTime, DAY_MS, MINUTE_MS, writeDocuments } from "./support.js";
+
+const BUSINESS_AGE_DAYS = 420;
+
+function listBusinessDocuments(
+  { id: businessId, branches, services, rewards, ...fields },
+  createdAt,
+) {
+  const recordEntries = Object.entries({ branches, services, rewards }).flatMap(
+    ([collection, records]) =>
+      records.map(({ id, ...record }, index) => [
+        `businesses/${businessId}/${collection}/${id}`,
+        { ...record, businessId, createdAt: addTime(createdAt, index * MINUTE_MS) },
+      ]),
+  );
+  const business = {
+    ...fields,
+    pointsPerIdr: 0.01,
+    gateway: null,
+    hasChatChannel: false,
+    createdAt,
+  };
+  return [[`businesses/${businessId}`, business], ...recordEntries];
+}
+
+function listLoginDocuments({ id, name, email, staff }, createdAt) {
+  return [
+    [`users/${id}`, { businessId: staff.businessId }],
+    [
+      `businesses/${staff.businessId}/staff/${id}`,
+      { ...staff, userId: id, name, email, active: true, createdAt },
+    ],
+  ];
+}
+
+export async function seedBusinesses({ now }) {
+  const createdAt = addTime(now, -BUSINESS_AGE_DAYS * DAY_MS);
+  await Promise.all(
+    DEMO_LOGINS.map(({ id, email }) =>
+      getAuth().createUser({ uid: id, email, password: DEMO_PASSWORD }),
+    ),
+  );
+  await writeDocuments([
+    ...BUSINESSES.flatMap((business) => listBusinessDocuments(business, createdAt)),
+    ...DEMO_LOGINS.flatMap((login) => listLoginDocuments(login, createdAt)),
+  ]);
+}

@@ -1,0 +1,26 @@
+import { seedBusinesses } from "./businesses.js";
+import { seedCommunity } from "./community.js";
+import { seedComplaints } from "./complaints.js";
+import { seedDeliveries } from "./deliveries.js";
+import { seedMarketplace } from "./marketplace.js";
+import { seedOperations } from "./operations.js";
+import { seedSummaries } from "./summaries.js";
+import { seedTrading } from "./trading.js";
+import { seedTraining } from "./training.js";
+
+/** Writes the demo data, dated relative to now. Firestore triggers must be off. */
+export async function seedDemoData() {
+  const now = new Date();
+  await seedBusinesses({ now });
+  const context = { now, ...(await seedTrading({ now })) };
+  const seedFunctions = [
+    seedCommunity,
+    seedComplaints,
+    seedDeliveries,
+    seedMarketplace,
+    seedOperations,
+    seedTraining,
+    seedSummaries,
+  ];
+  await Promise.all(seedFunctions.map((seed) => seed(context)));
+}

@@ -1,0 +1,21 @@
+import { splitIntoChunks } from "../../domain/collections.js";
+import { firestore } from "../../functions/src/shared/firebase.js";
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const BATCH_SIZE = 400;
+
+export function addTime(date, durationMs) {
+  return new Date(date.getTime() + Math.round(durationMs));
+}
+
+/** Writes `[path, fields]` entries in batches. */
+export async function writeDocuments(entries) {
+  for (const chunk of splitIntoChunks([...entries], BATCH_SIZE)) {
+    const batch = firestore.batch();
+    for (const [path, fields] of chunk) batch.set(firestore.doc(path), fields);
+    await batch.commit();
+  }
+}

@@ -1,0 +1,52 @@
+import { createFakeCamera } from "./createFakeCamera.js";
+import FakeDateTimePicker from "./FakeDateTimePicker.js";
+import { SAMPLE_IMAGE, SAMPLE_PHOTO_BASE64 } from "./samplePhoto.js";
+
+function createFakeConnectivity() {
+  const listeners = new Set();
+  let isOnline = true;
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+/** Returns an async function that appends its first argument to its own `calls`. */
+function createRecorder() {
+  const calls = [];
+  async function recordCall(argument) {
+    calls.push(argument);
+  }
+  return Object.assign(recordCall, { calls });
+}
+
+/** Returns in-memory adapters with the interface of device/index.js. */
+export function createFakeDevice() {
+  return {
+    browser: { openPage: createRecorder() },
+    camera: createFakeCamera(),
+    clipboard: { copyText: createRecorder() },
+    connectivity: createFakeConnectivity(),
+    DateTimePicker: FakeDateTimePicker,
+    haptics: { notifySuccess: createRecorder(), notifyError: createRecorder() },
+    images: {
+      pickImage: async () => SAMPLE_IMAGE,
+      encodePhoto: async () => ({
+        base64: SAMPLE_PHOTO_BASE64,
+        thumbnailBase64: SAMPLE_PHOTO_BASE64,
+      }),
+    },
+    linking: { openUrl: createRecorder(), openSettings: createRecorder() },
+    locale: { getLanguageCode: () => "id" },
+    printer: { printHtml: createRecorder(), sharePdf: createRecorder() },
+    sharing: { shareText: createRecorder(), shareFile: createRecorder() },
+  };
+}

@@ -1,0 +1,92 @@
+import { resolveFromRoot } from "../support/paths.js";
+
+const VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
+// Each capture ends in Indonesian at 390 × 844, where the scenario continues.
+const LANGUAGES = ["en", "id"];
+const ACTION_TIMEOUT_MS = 40_000;
+
+function waitForFrames() {
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
+/** Opens the browser preview, and returns the actions of a scenario. Labels are Indonesian. */
+export async function openPreview({ browser, emulators, url, area }) {
+  const context = await browser.newContext({ viewport: VIEWPORTS.at(-1), locale: "id-ID" });
+  const page = await context.newPage();
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on("pageerror", (error) => console.error(`        page error: ${error.stack}`));
+  await page.addInitScript(
+    (emulatorAddress) => Object.assign(globalThis, { lipatAutomation: { emulatorAddress } }),
+    { host: emulators.host, ports: emulators.ports },
+  );
+  await page.goto(url);
+
+  /** Runs `callback(controls, argument)` in the page. dev/index.js defines the controls. */
+  async function runInApp(callback, argument) {
+    const controls = await page.waitForFunction(() => globalThis.lipatAutomation.controls);
+    return controls.evaluate(callback, argument);
+  }
+
+  // The last visible match is in the topmost sheet or screen.
+  function findLast(locator) {
+    return locator.filter({ visible: true }).last();
+  }
+
+  function findControl(label) {
+    return findLast(
+      page.getByLabel(label, { exact: true }).or(page.getByText(label, { exact: true })),
+    );
+  }
+
+  /** Saves the screen at both sizes in both languages, after its skeletons unless `isLoading`. */
+  async function capture(name, { isLoading = false } = {}) {
+    await page.evaluate(waitForFrames);
+    if (!isLoading)
+      await findLast(page.getByLabel("Memuat", { exact: true })).waitFor({ state: "hidden" });
+    // Covers a sheet's entry animation.
+    await page.waitForTimeout(250);
+    await runInApp((controls) => controls.hideToast());
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      for (const language of LANGUAGES) {
+        await runInApp((controls, value) => controls.setLanguage(value), language);
+        await page.evaluate(waitForFrames);
+        const directory = `${viewport.width}x${viewport.height}-${language}`;
+        await page.screenshot({
+          path: resolveFromRoot("screenshots", directory, `${area}-${name}.png`),
+        });
+      }
+    }
+  }
+
+  async function openRoute(name, params) {
+    await page.waitForFunction(() => globalThis.lipatAutomation.controls?.navigationRef.isReady());
+    await runInApp((controls, route) => controls.navigationRef.navigate(route.name, route.params), {
+      name,
+      params,
+    });
+  }
+
+  return {
+    page,
+    capture,
+    openRoute,
+    runInApp,
+    signIn: (login) => runInApp((controls, email) => controls.signIn(email), `${login}@lipat.test`),
+    press: (label) => findControl(label).click(),
+    pressTab: (label) => findLast(page.getByRole("tab", { name: label, exact: true })).click(),
+    fill: (label, text) => findLast(page.getByLabel(label, { exact: true })).fill(text),
+    waitForText: (text) => findLast(page.getByText(text)).waitFor(),
+    scrollTo: (label) =>
+      findControl(label).evaluate((element) => element.scrollIntoView({ block: "start" })),
+    setOnline: (isOnline) => runInApp((controls, value) => controls.setOnline(value), isOnline),
+    /** Stops Firestore's responses: new screens show their skeleton, and an error after 15 s. */
+    pauseFirestore: () => runInApp((controls) => controls.pauseFirestore()),
+    close: () => context.close(),
+  };
+}

@@ -1,0 +1,174 @@
+import { createWriteStream } from "node:fs";
+import { copyFile, mkdtemp, readFile, rm, symlink, writeFile } from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
+import { execa } from "execa";
+import getPort from "get-port";
+import { EMULATOR_PROJECT_ID } from "../../dev/emulatorConfig.js";
+import { importDirectory } from "./importDirectory.js";
+import { resolveFromRoot } from "./paths.js";
+import { buildServer } from "./serverBuild.js";
+
+const LOOPBACK_HOST = "127.0.0.1";
+const EMULATOR_NAMES = ["auth", "firestore", "functions", "hub", "logging", "eventarc", "tasks"];
+const FUNCTIONS_SECRETS = { CREDENTIALS_KEY: "emulator-only-credentials-key" };
+
+function formatDotenv(variables) {
+  return Object.entries(variables)
+    .map(([name, value]) => `${name}=${value}\n`)
+    .join("");
+}
+
+/** Builds the server into `directory`, so that concurrent runs share no file. */
+async function writeProject(directory, { bindHost, ports, functionsEnvironment }) {
+  const { functions } = JSON.parse(await readFile(resolveFromRoot("firebase.json"), "utf8"));
+  const emulators = Object.fromEntries(
+    EMULATOR_NAMES.map((name) => [name, { host: bindHost, port: ports[name] }]),
+  );
+  emulators.firestore.websocketPort = await getPort();
+  const config = {
+    firestore: { rules: "firestore.rules" },
+    functions: { source: "functions", runtime: functions.runtime },
+    emulators: { ...emulators, ui: { enabled: false }, singleProjectMode: false },
+  };
+
+  await buildServer(directory);
+  await writeFile(path.join(directory, "firebase.json"), JSON.stringify(config));
+  await writeFile(path.join(directory, "functions/.env.local"), formatDotenv(functionsEnvironment));
+  await writeFile(path.join(directory, "functions/.secret.local"), formatDotenv(FUNCTIONS_SECRETS));
+  await copyFile(
+    resolveFromRoot("functions/package.json"),
+    path.join(directory, "functions/package.json"),
+  );
+  await symlink(
+    resolveFromRoot("node_modules"),
+    path.join(directory, "functions/node_modules"),
+    "junction",
+  );
+}
+
+function spawnFirebase(directory, emulatorNames) {
+  return execa(
+    "firebase",
+    ["emulators:start", "--project", EMULATOR_PROJECT_ID, "--only", emulatorNames.join()],
+    {
+      cwd: directory,
+      stdin: "ignore",
+      all: true,
+      buffer: false,
+      reject: false,
+      forceKillAfterDelay: false,
+      env: {
+        // The CLI locates its hub through a file in the temporary directory.
+        TMPDIR: directory,
+        // Each concurrent trigger starts a Node process.
+        FUNCTIONS_EMULATOR_PARALLEL: "6",
+        FUNCTIONS_DISCOVERY_TIMEOUT: "120",
+        METADATA_SERVER_DETECTION: "none",
+      },
+    },
+  );
+}
+
+function waitUntilReady(subprocess) {
+  return new Promise((resolve, reject) => {
+    let output = "";
+    function inspectOutput(chunk) {
+      output += chunk;
+      if (output.includes("Failed to load function definition")) reject(new Error(output));
+      if (!output.includes("All emulators ready")) return;
+      subprocess.all.off("data", inspectOutput);
+      resolve();
+    }
+    subprocess.all.on("data", inspectOutput);
+    subprocess.then(({ shortMessage }) =>
+      reject(
+        new Error(
+          `The emulators did not start; they need the Firebase CLI and Java.\n${shortMessage}\n${output}`,
+        ),
+      ),
+    );
+  });
+}
+
+/**
+ * Starts the fake servers and the emulators, and points this process's Admin SDK at them. Each
+ * port is taken from `preferredPorts` when it is free. `publicHost` is the address that the app
+ * uses; any but the loopback address exposes the servers on the local network.
+ */
+export async function startEmulators({
+  withFunctions = true,
+  publicHost = LOOPBACK_HOST,
+  preferredPorts = {},
+} = {}) {
+  const bindHost = publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : "0.0.0.0";
+  const serverModules = withFunctions ? await importDirectory("dev/servers") : [];
+  const fakeServers = await Promise.all(
+    serverModules.map(({ exports }) => exports.startServer({ bindHost, publicHost })),
+  );
+  const ports = {};
+  for (const name of EMULATOR_NAMES) ports[name] = await getPort({ port: preferredPorts[name] });
+  const functionsEnvironment = Object.assign(
+    {
+      FUNCTIONS_BASE_URL: `http://${LOOPBACK_HOST}:${ports.functions}/${EMULATOR_PROJECT_ID}/asia-southeast2`,
+    },
+    ...fakeServers.map((server) => server.environment),
+  );
+
+  const directory = await mkdtemp(path.join(os.tmpdir(), "lipat-emulators-"));
+  await writeProject(directory, { bindHost, ports, functionsEnvironment });
+  const subprocess = spawnFirebase(directory, [
+    "auth",
+    "firestore",
+    ...(withFunctions ? ["functions"] : []),
+  ]);
+  subprocess.all.pipe(createWriteStream(resolveFromRoot("emulators-debug.log")));
+
+  async function shutDown() {
+    subprocess.kill("SIGINT");
+    await subprocess;
+    await Promise.all(fakeServers.map((server) => server.stop()));
+    await rm(directory, { recursive: true, force: true });
+  }
+  let shutdown;
+  const stop = () => (shutdown ??= shutDown());
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+    process.on(signal, () => stop().then(() => process.exit(128 + os.constants.signals[signal])));
+  }
+
+  await waitUntilReady(subprocess).catch(async (error) => {
+    await stop();
+    throw error;
+  });
+
+  Object.assign(process.env, functionsEnvironment, FUNCTIONS_SECRETS, {
+    GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
+    METADATA_SERVER_DETECTION: "none",
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
+    EXPO_PUBLIC_EMULATORS: JSON.stringify({ host: publicHost, ports }),
+  });
+
+  /** Runs `write` without Firestore triggers, for bulk seeding. */
+  async function runWithoutTriggers(write) {
+    const hubUrl = `http://${LOOPBACK_HOST}:${ports.hub}/functions`;
+    await fetch(`${hubUrl}/disableBackgroundTriggers`, { method: "PUT" });
+    try {
+      return await write();
+    } finally {
+      await fetch(`${hubUrl}/enableBackgroundTriggers`, { method: "PUT" });
+    }
+  }
+
+  return { host: publicHost, ports, directory, runWithoutTriggers, stop };
+}
+
+/** Calls `run(emulators)`, and stops the emulators when it settles. */
+export async function runWithEmulators(options, run) {
+  const emulators = await startEmulators(options);
+  try {
+    return await run(emulators);
+  } finally {
+    await emulators.stop();
+  }
+}
