@@ -1,0 +1,111 @@
+// Drives the whole app through its native screens. Labels are Indonesian unless `language` is set.
+import { createNavigationContainerRef } from "@react-navigation/native";
+import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { disableNetwork } from "firebase/firestore";
+import App from "../../App.js";
+import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
+import { createSecondClient, createTestFirebase } from "./clients.js";
+
+function listVisibleText() {
+  const texts = screen
+    .queryAllByText(/\S/)
+    .map((element) => element.children.filter((child) => typeof child === "string").join(""));
+  return texts.join(" | ");
+}
+
+/** Waits until `query` matches, and returns the last match, which is in the topmost sheet. */
+function findLast(query, description) {
+  function getLastMatch() {
+    const element = query().at(-1);
+    if (!element) throw new Error(`Found no ${description}`);
+    return element;
+  }
+  return waitFor(getLastMatch, {
+    interval: 100,
+    onTimeout: () => new Error(`Found no ${description}. Visible text: ${listVisibleText()}`),
+  });
+}
+
+function findEnabledControl(element) {
+  for (let node = element; node; node = node.parent) {
+    if (node.props.accessibilityState?.disabled) return null;
+    if (node.props.onStartShouldSetResponder && node.props.onClick) return node;
+  }
+  return null;
+}
+
+/** Waits for visible `text`, a whole string or a RegExp. */
+export function findText(text) {
+  return findLast(() => screen.queryAllByText(text), `text ${text}`);
+}
+
+export function findLabel(label) {
+  return findLast(() => screen.queryAllByLabelText(label), `label ${label}`);
+}
+
+export async function expectText(text) {
+  expect(await findText(text)).toBeTruthy();
+}
+
+export function expectNoText(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+/** Waits for an enabled control with the accessibility label or text `label`, and presses it. */
+export async function press(label) {
+  function queryControls() {
+    const labelledControls = screen
+      .queryAllByLabelText(label)
+      .filter((element) => findEnabledControl(element) === element);
+    return labelledControls.length > 0
+      ? labelledControls
+      : screen.queryAllByText(label).filter(findEnabledControl);
+  }
+  await findLast(queryControls, `enabled control ${label}`);
+  // A snapshot can replace the element while the promise above resolves.
+  await waitFor(() => fireEvent.press(queryControls().at(-1)));
+}
+
+export async function pressTab(name) {
+  fireEvent.press(await findLast(() => screen.queryAllByRole("tab", { name }), `tab ${name}`));
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText(await findLabel(label), text);
+}
+
+/**
+ * Starts the app on a new device, replacing a running one. `client` is the user to sign in, or null.
+ * Returns `{ device, firebase, openRoute, setOnline, scanCode }`.
+ */
+export async function renderApp(
+  client,
+  { device = createFakeDevice(), language = "id", isOnline = true } = {},
+) {
+  cleanup();
+  const { auth, firestore, functions } = client
+    ? await createSecondClient(client)
+    : createTestFirebase();
+  const firebase = { auth, firestore, functions };
+  const navigationRef = createNavigationContainerRef();
+
+  async function setOnline(value) {
+    if (!value) await disableNetwork(firestore);
+    device.connectivity.setOnline(value);
+  }
+
+  async function openRoute(name, params) {
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+    act(() => navigationRef.navigate(name, params));
+  }
+
+  async function scanCode(text) {
+    await waitFor(() => expect(device.camera.isScanning()).toBe(true));
+    act(() => device.camera.emitScan(text));
+  }
+
+  device.locale.getLanguageCode = () => language;
+  await setOnline(isOnline);
+  render(<App firebase={firebase} device={device} navigationProps={{ ref: navigationRef }} />);
+  return { device, firebase, openRoute, setOnline, scanCode };
+}

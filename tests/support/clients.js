@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+import { env } from "node:process";
+import { deleteApp } from "firebase/app";
+import { createUserWithEmailAndPassword } from "firebase/auth";
+import { signInUser } from "../../data/auth.js";
+import { createEmulatorFirebase } from "../../dev/createEmulatorFirebase.js";
+import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_ID } from "../../dev/emulatorConfig.js";
+
+export const TEST_PASSWORD = "test-password";
+
+const openApps = [];
+
+export function createId() {
+  return randomUUID().replaceAll("-", "").slice(0, 20);
+}
+
+/** Returns a signed-out `{ auth, firestore, functions }` that acts as one device. */
+export function createTestFirebase({
+  mockUserToken,
+  address = JSON.parse(env.EXPO_PUBLIC_EMULATORS),
+} = {}) {
+  const projectId = globalThis.IS_TRIGGERLESS ? TRIGGERLESS_PROJECT_ID : EMULATOR_PROJECT_ID;
+  const firebase = createEmulatorFirebase(address, {
+    projectId,
+    appName: createId(),
+    mockUserToken,
+  });
+  openApps.push(firebase.auth.app);
+  return firebase;
+}
+
+/** Registers a user who has no business, and returns their client. */
+export async function createUserClient() {
+  const firebase = createTestFirebase();
+  const email = `${createId()}@lipat.test`;
+  const { user } = await createUserWithEmailAndPassword(firebase.auth, email, TEST_PASSWORD);
+  return { ...firebase, userId: user.uid, email };
+}
+
+/** Signs `client`'s user in on another device. `options` go to createTestFirebase. */
+export async function createSecondClient(client, options) {
+  const firebase = createTestFirebase(options);
+  await signInUser(firebase, { email: client.email, password: TEST_PASSWORD });
+  return { ...client, ...firebase };
+}
+
+export async function closeClients() {
+  await Promise.all(openApps.splice(0).map(deleteApp));
+}
