@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import ConfirmSheet from "../../components/ConfirmSheet.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useRecallTransfer } from "../../hooks/useTransfers.js";
+
+export default function RecallTransferSheet({ transfer, onClose }) {
+  const { t } = useTranslation();
+  const { getBranch } = useSession();
+  const { id: transferId, orderId, orderCode: code } = transfer;
+  const recallTransfer = useRecallTransfer({
+    successMessage: t("transfers.recalledToast", { code }),
+    onSuccess: onClose,
+  });
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t("transfers.recallTitle", { code })}
+      message={t("transfers.recallMessage", {
+        from: getBranch(transfer.fromBranchId).name,
+        to: getBranch(transfer.toBranchId).name,
+      })}
+      confirmLabel={t("transfers.recallConfirm")}
+      mutation={recallTransfer}
+      onConfirm={() => recallTransfer.run({ transferId, orderId })}
+      onClose={onClose}
+    />
+  );
+}
