@@ -1,0 +1,18 @@
+import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
+import CloseCashSessionSheet from "./CloseCashSessionSheet.js";
+import OpenCashSessionSheet from "./OpenCashSessionSheet.js";
+
+/**
+ * Opens a session in `branchId` and calls `onOpened(sessionId)`. A session that the user has open
+ * in another branch is closed first.
+ */
+export default function CashSessionPrompt({ branchId, onOpened, onClose }) {
+  const { data: ownSession } = useOwnCashSession();
+
+  if (ownSession && ownSession.branchId !== branchId) {
+    return (
+      <CloseCashSessionSheet cashSession={ownSession} nextBranchId={branchId} onClose={onClose} />
+    );
+  }
+  return <OpenCashSessionSheet branchId={branchId} onOpened={onOpened} onClose={onClose} />;
+}

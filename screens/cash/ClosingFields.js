@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import AmountInput from "../../components/AmountInput.js";
+import FormField from "../../components/FormField.js";
+import { calculateVariance } from "../../domain/cashSession.js";
+import { calculateCountedCash } from "../../domain/denominations.js";
+import { rupiahSchema } from "../../domain/fieldSchemas.js";
+import DenominationSheet from "./DenominationSheet.js";
+import VarianceBanner from "./VarianceBanner.js";
+
+export default function ClosingFields({ form, cashSession }) {
+  const { t } = useTranslation();
+  const [denominationCounts, setDenominationCounts] = useState({});
+  const [isCounting, setIsCounting] = useState(false);
+  const closingCount = rupiahSchema.safeParse(
+    useWatch({ control: form.control, name: "closingCountIdr" }),
+  );
+
+  function applyCounts(counts) {
+    setDenominationCounts(counts);
+    form.setValue("closingCountIdr", calculateCountedCash(counts), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="closingCountIdr"
+        as={AmountInput}
+        label={t("cashSession.closingCount")}
+        action={{ label: t("denominations.title"), onPress: () => setIsCounting(true) }}
+      />
+      {closingCount.success && (
+        <VarianceBanner varianceIdr={calculateVariance(cashSession, closingCount.data)} />
+      )}
+      <FormField form={form} name="closingNote" label={t("cashSession.closingNote")} />
+      {isCounting && (
+        <DenominationSheet
+          counts={denominationCounts}
+          onChange={applyCounts}
+          onClose={() => setIsCounting(false)}
+        />
+      )}
+    </>
+  );
+}
