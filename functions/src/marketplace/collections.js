@@ -1,0 +1,13 @@
+import { firestore } from "../shared/firebase.js";
+
+export const productCollection = firestore.collection("products");
+export const checkoutCollection = firestore.collection("checkouts");
+export const purchaseCollection = firestore.collection("purchases");
+
+/** `partyField` is "buyerBusinessId" or "sellerBusinessId". */
+export function queryPendingCheckout(partyField, businessId) {
+  return checkoutCollection
+    .where(partyField, "==", businessId)
+    .where("status", "==", "pending")
+    .limit(1);
+}
