@@ -72,3 +72,8 @@ export function updateAs(client, path, fields) {
 export function deleteAs(client, path) {
   return deleteDoc(doc(client.firestore, path));
 }
+
+/** Returns `client` with a false role, so that the app's own checks pass and only the rules decide. */
+export function claimOwnerRole(client) {
+  return { ...client, staff: { ...client.staff, role: "owner" } };
+}

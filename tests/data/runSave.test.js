@@ -1,0 +1,46 @@
+import { runTransaction } from "firebase/firestore";
+import { getBusinessDocument } from "../../data/references.js";
+import { runSave } from "../../data/runSave.js";
+import { createTestBusiness } from "../support/business.js";
+import { addCashSession, addCustomer, addOrder } from "../support/trading.js";
+
+jest.mock("firebase/firestore", () => {
+  const sdk = jest.requireActual("firebase/firestore");
+  return { ...sdk, runTransaction: jest.fn(sdk.runTransaction) };
+});
+
+/** Counts each commit, and each group of reads that are in flight together, as one round trip. */
+async function countRoundTrips(save) {
+  const { Transaction } = jest.requireActual("firebase/firestore");
+  const { get } = Transaction.prototype;
+  let readGroupCount = 0;
+  let isGroupOpen = false;
+  const getSpy = jest.spyOn(Transaction.prototype, "get").mockImplementation(function (reference) {
+    if (!isGroupOpen) readGroupCount += 1;
+    isGroupOpen = true;
+    return get.call(this, reference).finally(() => (isGroupOpen = false));
+  });
+  runTransaction.mockClear();
+  await save();
+  getSpy.mockRestore();
+  return readGroupCount + runTransaction.mock.calls.length;
+}
+
+test("saving a paid order takes two round trips", async () => {
+  const { owner } = await createTestBusiness();
+  const customerId = await addCustomer(owner);
+  const tender = { sessionId: await addCashSession(owner), method: "cash", tenderedIdr: 24500 };
+
+  expect(await countRoundTrips(() => addOrder(owner, { customerId, tender }))).toBe(2);
+});
+
+test("a write that the rules refuse fails after two attempts", async () => {
+  const { owner } = await createTestBusiness();
+  const reference = getBusinessDocument(owner);
+  const write = jest.fn((transaction) => transaction.update(reference, { ownerId: "other" }));
+
+  await expect(runSave(owner, { business: reference }, write)).rejects.toMatchObject({
+    code: "permission-denied",
+  });
+  expect(write).toHaveBeenCalledTimes(2);
+});

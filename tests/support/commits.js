@@ -1,0 +1,44 @@
+// Builds the app's own commits as plain lists, so that a rules test can alter one write.
+import { writeBatch } from "firebase/firestore";
+import { writeOrderRevision } from "../../data/money/writes.js";
+import { createId } from "./clients.js";
+
+/** Returns the writes that `write(transaction)` makes, without committing them. */
+export function recordWrites(write) {
+  const writes = [];
+  const record = (method) => (reference, fields) => writes.push({ method, reference, fields });
+  write({ set: record("set"), update: record("update") });
+  return writes;
+}
+
+/** Returns the writes of an order's next revision, without the checks of the app's transactions. */
+export async function recordRevision(business, client, { orderId, sessionId, changes, payment }) {
+  const revision = {
+    orderId,
+    changes,
+    business: { pointsPerIdr: 0.01 },
+    previousOrder: await business.read(`orders/${orderId}`),
+    cashSession: payment && (await business.read(`cashSessions/${sessionId}`)),
+    payment: payment && { id: createId(), kind: "payment", method: "cash", ...payment },
+  };
+  return recordWrites((transaction) => writeOrderRevision(client, transaction, revision));
+}
+
+export function omitCollection(writes, collectionId) {
+  return writes.filter(({ reference }) => reference.parent.id !== collectionId);
+}
+
+/** `fieldsByCollection` maps a collection id to the fields that replace those of its writes. */
+export function overrideFields(writes, fieldsByCollection) {
+  return writes.map((write) => ({
+    ...write,
+    fields: { ...write.fields, ...fieldsByCollection[write.reference.parent.id] },
+  }));
+}
+
+/** Commits `writes` as the client whose references they hold. */
+export function commitWrites(writes) {
+  const batch = writeBatch(writes[0].reference.firestore);
+  for (const { method, reference, fields } of writes) batch[method](reference, fields);
+  return batch.commit();
+}
