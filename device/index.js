@@ -1,7 +1,10 @@
 import { camera } from "./camera.js";
 import { connectivity } from "./connectivity.js";
+import { createPushService } from "./createPushService.js";
 import DateTimePicker from "./DateTimePicker.js";
 import { images } from "./images.js";
+import { location } from "./location.js";
+import { map } from "./map.js";
 import { printer } from "./printer.js";
 import { sharing } from "./sharing.js";
 import { browser, clipboard, haptics, linking, locale } from "./system.js";
@@ -17,6 +20,9 @@ export const device = {
   images,
   linking,
   locale,
+  location,
+  map,
   printer,
+  pushService: createPushService(),
   sharing,
 };

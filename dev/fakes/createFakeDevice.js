@@ -1,5 +1,8 @@
 import { createFakeCamera } from "./createFakeCamera.js";
+import { createFakeLocation } from "./createFakeLocation.js";
+import { createFakePushService } from "./createFakePushService.js";
 import FakeDateTimePicker from "./FakeDateTimePicker.js";
+import FakeMapView from "./FakeMapView.js";
 import { SAMPLE_IMAGE, SAMPLE_PHOTO_BASE64 } from "./samplePhoto.js";
 
 function createFakeConnectivity() {
@@ -46,7 +49,10 @@ export function createFakeDevice() {
     },
     linking: { openUrl: createRecorder(), openSettings: createRecorder() },
     locale: { getLanguageCode: () => "id" },
+    location: createFakeLocation(),
+    map: { isAvailable: true, MapView: FakeMapView },
     printer: { printHtml: createRecorder(), sharePdf: createRecorder() },
+    pushService: createFakePushService(),
     sharing: { shareText: createRecorder(), shareFile: createRecorder() },
   };
 }

@@ -1,0 +1,52 @@
+import { limit, orderBy, where } from "firebase/firestore";
+import { parseInput } from "../domain/fieldSchemas.js";
+import {
+  calculateStockChange,
+  createStockChangeSchema,
+  createStockLevelFields,
+  stockItemSchema,
+} from "../domain/stock.js";
+import { queryEquipment, saveEquipment, saveLoggedChange } from "./equipment.js";
+
+const collection = "stockItems";
+const MAX_LOW_STOCK_COUNT = 10;
+
+export function queryStockItems(client, { branchId }) {
+  return queryEquipment(
+    client,
+    { collection, branchId },
+    orderBy("isLow", "desc"),
+    orderBy("name"),
+  );
+}
+
+export function queryLowStockItems(client, { branchId }) {
+  return queryEquipment(
+    client,
+    { collection, branchId },
+    where("isLow", "==", true),
+    limit(MAX_LOW_STOCK_COUNT),
+  );
+}
+
+/** Creates the item with the opening `qty`, or updates its name, unit and threshold. */
+export async function saveStockItem(client, { itemId, ...input }) {
+  const { branchId, name, unit, qty, lowAt } = parseInput(stockItemSchema, input);
+  const target = { collection, id: itemId };
+  await saveEquipment(client, target, {
+    newFields: { branchId, name, unit, ...createStockLevelFields({ qty, lowAt }) },
+    getChanges: (item) => ({ name, unit, ...createStockLevelFields({ qty: item.qty, lowAt }) }),
+  });
+}
+
+/** `kind` is "receive", "use" or "correct"; `input` holds `qty` and `note`. */
+export function changeStock(client, { logId, itemId, kind, ...input }) {
+  return saveLoggedChange(client, { collection, id: itemId, logId }, (item) => {
+    const change = parseInput(createStockChangeSchema(kind, item.unit), input);
+    const { qty, deltaQty } = calculateStockChange(item, { kind, qty: change.qty });
+    return {
+      changes: createStockLevelFields({ qty, lowAt: item.lowAt }),
+      logFields: { kind, qty, deltaQty, note: change.note },
+    };
+  });
+}

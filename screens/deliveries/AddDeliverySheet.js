@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { getCoordinates } from "../../domain/coordinates.js";
+import { useCreateOrderDeliveries } from "../../hooks/useDeliveries.js";
+import { useCustomer } from "../../hooks/useMoneyRecords.js";
+import DeliveryRequestSheet from "./DeliveryRequestSheet.js";
+
+/** Adds deliveries to a saved order, starting from `previousDelivery`'s or the customer's address. */
+export default function AddDeliverySheet({ order, kinds, previousDelivery, onClose }) {
+  const { t } = useTranslation();
+  const customer = useCustomer(order.customerId);
+  const createDeliveries = useCreateOrderDeliveries({
+    successMessage: t("deliveries.saved"),
+    onSuccess: onClose,
+  });
+  if (customer.isLoading) return null;
+
+  return (
+    <DeliveryRequestSheet
+      value={null}
+      defaultAddress={previousDelivery?.address ?? customer.data?.address}
+      defaultCoordinates={previousDelivery && getCoordinates(previousDelivery)}
+      kinds={kinds}
+      mutation={createDeliveries}
+      onChange={(request) => createDeliveries.run({ orderId: order.id, request })}
+      onClose={onClose}
+    />
+  );
+}
