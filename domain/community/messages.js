@@ -1,0 +1,62 @@
+// Messages to members are in Indonesian, whatever the sender's screen language.
+import { formatAccessCode } from "../accessCode.js";
+import { formatPeriod } from "../dateFormat.js";
+import { formatRupiah } from "../money.js";
+import { fillTemplate } from "../text.js";
+import { formatBillTitle, getBillBalance } from "./bill.js";
+
+export const REMINDER_PLACEHOLDERS = ["nama", "komunitas", "rincian", "total", "rekening"];
+
+export const DEFAULT_REMINDER_TEMPLATE = [
+  "Halo {nama}, kami dari {komunitas} mengingatkan tagihan berikut:",
+  "{rincian}",
+  "Total {total}. Pembayaran bisa lewat {rekening}. Terima kasih.",
+].join("\n\n");
+
+function formatPaymentDestination({ bankName, bankAccountNumber, bankAccountHolder }) {
+  return bankName ? `${bankName} ${bankAccountNumber} a.n. ${bankAccountHolder}` : "pengurus";
+}
+
+export function createReminderMessage(community, account) {
+  const billLines = account.openBills.map(
+    (bill) => `- ${formatBillTitle(bill)}: ${formatRupiah(getBillBalance(bill))}`,
+  );
+  return fillTemplate(community.reminderTemplate, {
+    nama: account.name,
+    komunitas: community.name,
+    rincian: billLines.join("\n"),
+    total: formatRupiah(account.balanceIdr),
+    rekening: formatPaymentDestination(community),
+  });
+}
+
+export function createInvitationMessage(community, joinCode) {
+  return (
+    `Mari bergabung dengan ${community.name} di aplikasi Lipat. Buka tab Komunitas, ` +
+    `pilih "Gabung dengan kode", lalu ketik ${formatAccessCode(joinCode)}.`
+  );
+}
+
+/** The recap names no member. `duesRun` is null when `period` has no dues. */
+export function createRecapMessage({ community, period, duesRun, statement }) {
+  const duesLines = duesRun
+    ? [
+        `Iuran lunas: ${duesRun.paidCount} dari ${duesRun.billCount} anggota`,
+        `Terkumpul: ${formatRupiah(duesRun.collectedIdr)} dari ${formatRupiah(duesRun.billedIdr)}`,
+        "",
+      ]
+    : [];
+  return [
+    `*Laporan ${community.name}*`,
+    formatPeriod(period, "monthYear", "id"),
+    "",
+    ...duesLines,
+    `Saldo awal: ${formatRupiah(statement.openingIdr)}`,
+    `Iuran masuk: ${formatRupiah(statement.duesIdr)}`,
+    `Pemasukan lain: ${formatRupiah(statement.incomeIdr)}`,
+    `Pengeluaran: ${formatRupiah(statement.expenseIdr)}`,
+    `*Saldo akhir: ${formatRupiah(statement.closingIdr)}*`,
+    "",
+    `Pembayaran iuran lewat ${formatPaymentDestination(community)}.`,
+  ].join("\n");
+}
