@@ -1,0 +1,21 @@
+import { createBillingRun, createOneOffTerms } from "../../../domain/community/billingRun.js";
+import { assertActiveMember } from "../../../domain/community/memberAccount.js";
+import { communityRequestSchema, oneOffBillSchema } from "../../../domain/community/schemas.js";
+import { idSchema } from "../../../domain/fieldSchemas.js";
+import { readActiveAccounts } from "./support/billing.js";
+import { defineBillingCallable } from "./support/callables.js";
+import { listIds } from "./support/ledgers.js";
+
+export const issueOneOffBill = defineBillingCallable(
+  communityRequestSchema.extend({ ...oneOffBillSchema.shape, requestId: idSchema }),
+  async (transaction, { memberIds, ...input }) => {
+    const terms = createOneOffTerms(input, transaction.currentPeriod);
+    if (await transaction.readRecord("billingRuns", terms.id)) return;
+    const accounts = memberIds
+      ? await transaction.requireRecords("memberAccounts", memberIds)
+      : await readActiveAccounts(transaction);
+    accounts.forEach(assertActiveMember);
+    const run = createBillingRun(terms, listIds(accounts), transaction.now);
+    transaction.createRecord("billingRuns", run);
+  },
+);

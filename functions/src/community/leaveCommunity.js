@@ -1,0 +1,23 @@
+import { assertNotManager } from "../../../domain/community/community.js";
+import { wasAdmitted } from "../../../domain/community/memberAccount.js";
+import { communityRequestSchema } from "../../../domain/community/schemas.js";
+import { readBusinessAccount, saveMember, unlinkAccount } from "./support/accounts.js";
+import { defineOwnerCallable } from "./support/callables.js";
+import { runCommunityTransaction } from "./support/CommunityTransaction.js";
+
+/** Ends a membership and keeps its history, or withdraws an application. */
+export const leaveCommunity = defineOwnerCallable(
+  communityRequestSchema,
+  ({ communityId }, { staff }) =>
+    runCommunityTransaction(communityId, async (transaction) => {
+      assertNotManager(transaction.community, staff.businessId);
+      const account = await readBusinessAccount(transaction, staff.businessId);
+      if (!account) return;
+      if (!wasAdmitted(account)) {
+        unlinkAccount(transaction, account, []);
+        return;
+      }
+      const status = account.wasRemoved ? "removed" : "left";
+      saveMember(transaction, account, { ...account, status });
+    }),
+);

@@ -1,0 +1,32 @@
+import { assertAdmitted } from "../../../domain/community/memberAccount.js";
+import { duesPaymentSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
+import { DomainError } from "../../../domain/DomainError.js";
+import { idSchema } from "../../../domain/fieldSchemas.js";
+import { defineManagerCallable } from "./support/callables.js";
+import { addNumberedPayment, listIds, updateLedger } from "./support/ledgers.js";
+
+// Two devices that mark one bill paid send different ids; the second must not become credit.
+function assertBillsOpen(account, billIds) {
+  const closedBillId = billIds.find((billId) => !listIds(account.openBills).includes(billId));
+  if (closedBillId) {
+    throw new DomainError(
+      "community/bill-not-open",
+      `bill ${closedBillId} is not an open bill of member ${account.id}`,
+    );
+  }
+}
+
+export const recordDuesPayment = defineManagerCallable(
+  memberRequestSchema.extend({ ...duesPaymentSchema.shape, paymentId: idSchema }),
+  async (transaction, { memberId, paymentId, ...input }, staff) => {
+    const savedPayment = await transaction.readRecord("payments", paymentId);
+    if (savedPayment) return { receiptNumber: savedPayment.receiptNumber };
+
+    await updateLedger(transaction, { memberId }, (ledger) => {
+      assertAdmitted(ledger.account);
+      assertBillsOpen(ledger.account, input.billIds);
+      return addNumberedPayment(transaction, ledger, { ...input, id: paymentId, staff });
+    });
+    return { receiptNumber: transaction.overview.lastReceiptNumber };
+  },
+);

@@ -1,0 +1,19 @@
+import { assertProofPending, removePendingProof } from "../../../domain/community/paymentProof.js";
+import { communityRequestSchema } from "../../../domain/community/schemas.js";
+import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
+import { saveAccount } from "./support/accounts.js";
+import { defineManagerCallable } from "./support/callables.js";
+
+export const rejectPaymentProof = defineManagerCallable(
+  communityRequestSchema.extend({ proofId: idSchema, reason: reasonSchema }),
+  async (transaction, { proofId, reason }) => {
+    const proof = await transaction.requireRecord("paymentProofs", proofId);
+    if (proof.status === "rejected") return;
+    assertProofPending(proof);
+
+    const account = await transaction.requireRecord("memberAccounts", proof.memberId);
+    const review = { status: "rejected", rejectionReason: reason, reviewedAt: transaction.now };
+    transaction.saveRecord("paymentProofs", proof, { ...proof, ...review });
+    saveAccount(transaction, account, removePendingProof(account, proofId));
+  },
+);

@@ -1,0 +1,17 @@
+import { CASH_BOOK_ID, createReversal, postCashEntry } from "../../../domain/community/cashBook.js";
+import { communityRequestSchema } from "../../../domain/community/schemas.js";
+import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
+import { defineManagerCallable } from "./support/callables.js";
+
+export const reverseCashBookEntry = defineManagerCallable(
+  communityRequestSchema.extend({ entryId: idSchema, reason: reasonSchema }),
+  async (transaction, { entryId, reason }) => {
+    const entry = await transaction.requireRecord("cashEntries", entryId);
+    const reversal = createReversal(entry, { reason, createdAt: transaction.now });
+    if (await transaction.readRecord("cashEntries", reversal.id)) return;
+
+    const cashBook = await transaction.requireRecord("cashBook", CASH_BOOK_ID);
+    transaction.createRecord("cashEntries", reversal);
+    transaction.saveRecord("cashBook", cashBook, postCashEntry(cashBook, reversal));
+  },
+);

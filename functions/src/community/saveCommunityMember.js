@@ -1,0 +1,24 @@
+import { createMemberAccount, setMemberProfile } from "../../../domain/community/memberAccount.js";
+import { memberRequestSchema, memberSchema } from "../../../domain/community/schemas.js";
+import { admitAccount, saveMember } from "./support/accounts.js";
+import { defineManagerCallable } from "./support/callables.js";
+import { createJoinCode } from "./support/joinCodes.js";
+
+/** Updates the member `memberId`, or adds them as a member who does not use the app. */
+export const saveCommunityMember = defineManagerCallable(
+  memberRequestSchema.extend(memberSchema.shape),
+  async (transaction, { memberId, ...profile }) => {
+    const savedAccount = await transaction.readRecord("memberAccounts", memberId);
+    if (savedAccount) {
+      saveMember(transaction, savedAccount, setMemberProfile(savedAccount, profile));
+      return;
+    }
+    const { community, now } = transaction;
+    const account = createMemberAccount(
+      { id: memberId, communityId: community.id, businessId: null, joinedAt: now },
+      profile,
+    );
+    const joinCode = createJoinCode(transaction, memberId);
+    saveMember(transaction, null, admitAccount(transaction, { ...account, joinCode }));
+  },
+);

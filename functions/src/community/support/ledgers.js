@@ -1,0 +1,75 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { groupBy } from "../../../../domain/collections.js";
+import { summarizeBills } from "../../../../domain/community/bill.js";
+import { CASH_BOOK_ID, postLedgerChange } from "../../../../domain/community/cashBook.js";
+import { addPayment } from "../../../../domain/community/ledger.js";
+import { saveAccount } from "./accounts.js";
+
+export function listIds(records) {
+  return records.map((record) => record.id);
+}
+
+export function saveLedger(transaction, previousLedger, ledger) {
+  for (const collectionName of ["bills", "payments"]) {
+    for (const record of ledger[collectionName]) {
+      const previousRecord = previousLedger[collectionName].find(({ id }) => id === record.id);
+      transaction.saveRecord(collectionName, previousRecord, record);
+    }
+  }
+  saveAccount(transaction, previousLedger.account, ledger.account);
+}
+
+/** Adds the difference between `previousBills` and `bills` to the totals of their billing runs. */
+export function updateRunTotals(transaction, previousBills, bills) {
+  for (const [runId, runBills] of groupBy(bills, (bill) => bill.runId)) {
+    const previousTotals = summarizeBills(previousBills.filter((bill) => bill.runId === runId));
+    const increments = Object.entries(summarizeBills(runBills))
+      .filter(([field, total]) => total !== previousTotals[field])
+      .map(([field, total]) => [field, FieldValue.increment(total - previousTotals[field])]);
+    if (increments.length === 0) continue;
+    const reference = transaction.getReference("billingRuns", runId);
+    transaction.firestoreTransaction.update(reference, Object.fromEntries(increments));
+  }
+}
+
+/**
+ * Reads a member's ledger with the additional `billIds` and `paymentIds`, and saves the result of
+ * `applyChange(ledger)` with every total that depends on it.
+ */
+export async function updateLedger(
+  transaction,
+  { memberId, billIds = [], paymentIds = [] },
+  applyChange,
+) {
+  const account = await transaction.requireRecord("memberAccounts", memberId);
+  const [bills, payments, cashBook] = await Promise.all([
+    transaction.requireRecords("bills", [...listIds(account.openBills), ...billIds]),
+    transaction.requireRecords("payments", [...listIds(account.credits), ...paymentIds]),
+    transaction.requireRecord("cashBook", CASH_BOOK_ID),
+  ]);
+  const previousLedger = { account, bills, payments };
+  const ledger = applyChange(previousLedger);
+
+  saveLedger(transaction, previousLedger, ledger);
+  updateRunTotals(transaction, bills, ledger.bills);
+  transaction.saveRecord("cashBook", cashBook, postLedgerChange(cashBook, previousLedger, ledger));
+}
+
+/** Returns the fields that say for whom, by whom and when a payment or a refund is recorded. */
+export function createPaymentStamp(transaction, account, staff) {
+  return {
+    memberId: account.id,
+    memberName: account.name,
+    memberNumber: account.memberNumber,
+    staffName: staff.name,
+    period: transaction.currentPeriod,
+    createdAt: transaction.now,
+  };
+}
+
+/** Returns `ledger` with a new payment that has the community's next receipt number. */
+export function addNumberedPayment(transaction, ledger, { staff, billIds, ...fields }) {
+  const stamp = createPaymentStamp(transaction, ledger.account, staff);
+  const receiptNumber = transaction.advanceSequence("lastReceiptNumber");
+  return addPayment(ledger, { ...fields, ...stamp, receiptNumber }, billIds);
+}

@@ -1,0 +1,3 @@
+match /memberships/{communityId} {
+  allow read: if isOwner();
+}
