@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import Row from "../../components/Row.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useErrorMessage } from "../../hooks/useErrorMessage.js";
+import { useSendChatNotification } from "../../hooks/useMessages.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useSharing } from "../../hooks/useSharing.js";
+import { showToast } from "../../hooks/useToastStore.js";
+
+/** Sends through the business's channel where it can, and otherwise opens a WhatsApp draft. */
+export default function MessageActions({ order, kind, text, onDone }) {
+  const { t } = useTranslation();
+  const { business } = useSession();
+  const { copyText, openWhatsApp } = useSharing();
+  const getErrorMessage = useErrorMessage();
+  const messageId = useDocumentId();
+  const sendNotification = useSendChatNotification({
+    successMessage: t("messages.sent"),
+    onSuccess: () => onDone(),
+    onError(error) {
+      showToast(t("messages.fallback", { cause: getErrorMessage(error) }), "danger");
+      openDraft();
+    },
+  });
+  const canUseChannel =
+    business.hasChatChannel && order.customerPhone && kind && !sendNotification.isDisabled;
+
+  // The sheet closes first, because a modal hides the toast.
+  function openDraft() {
+    onDone();
+    openWhatsApp({ phone: order.customerPhone, text });
+  }
+
+  function copyMessage() {
+    onDone();
+    copyText(text);
+  }
+
+  return (
+    <Row>
+      {kind && (
+        <Button
+          variant="tonal"
+          icon="copy-outline"
+          label={t("common.copy")}
+          onPress={copyMessage}
+        />
+      )}
+      {canUseChannel ? (
+        <Button
+          fill
+          icon="send"
+          label={t("messages.send")}
+          isLoading={sendNotification.isPending}
+          onPress={() => sendNotification.run({ messageId, orderId: order.id, kind })}
+        />
+      ) : (
+        <Button fill icon="logo-whatsapp" label={t("messages.openWhatsApp")} onPress={openDraft} />
+      )}
+    </Row>
+  );
+}
