@@ -6,6 +6,7 @@ import { I18nextProvider } from "react-i18next";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import ErrorBoundary from "./components/ErrorBoundary.js";
+import NotificationHost from "./components/NotificationHost.js";
 import ToastHost from "./components/ToastHost.js";
 import { useConnection } from "./hooks/useConnection.js";
 import { DeviceContext } from "./hooks/useDevice.js";
@@ -44,6 +45,7 @@ export default function App({ firebase, device, navigationProps }) {
                 <RootNavigator firebase={firebase} navigationProps={navigationProps} />
               </ErrorBoundary>
               <ToastHost />
+              <NotificationHost />
             </KeyboardProvider>
           </SafeAreaProvider>
         </OnlineContext>

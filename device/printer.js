@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
+import { DomainError } from "../domain/DomainError.js";
 import { sharing } from "./sharing.js";
 
 // iOS rejects with this code when the user closes the print dialog.
@@ -11,6 +12,7 @@ export const printer = {
       await printAsync({ html, width, height });
     } catch (error) {
       if (error.code !== PRINT_CANCELLED_CODE) throw error;
+      throw new DomainError("print/cancelled", "the user closed the print dialog");
     }
   },
 

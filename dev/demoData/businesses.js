@@ -23,7 +23,11 @@ function listBusinessDocuments(
     hasChatChannel: false,
     createdAt,
   };
-  return [[`businesses/${businessId}`, business], ...recordEntries];
+  const prefixEntries = branches.map(({ id, codePrefix }) => [
+    `businesses/${businessId}/codePrefixes/${codePrefix}`,
+    { branchId: id },
+  ]);
+  return [[`businesses/${businessId}`, business], ...recordEntries, ...prefixEntries];
 }
 
 function listLoginDocuments({ id, name, email, staff }, createdAt) {

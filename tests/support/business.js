@@ -64,6 +64,12 @@ export async function createTestBusiness({
       ...fields,
     },
     ...toDocuments(`${path}/branches`, branches, id),
+    ...Object.fromEntries(
+      branches.map((branch) => [
+        `${path}/codePrefixes/${branch.codePrefix}`,
+        { branchId: branch.id },
+      ]),
+    ),
     ...toDocuments(`${path}/services`, services, id),
   });
 
