@@ -1,9 +1,47 @@
 import {
+  queryCashSessionHistory,
+  queryOpenCashSessions,
+  querySessionExpenses,
+  querySessionMovements,
+  querySessionPayments,
+} from "../data/cashSessions.js";
+import {
   closeCashSession,
   openCashSession,
   recordCashMovement,
 } from "../data/money/cashSessions.js";
+import { mergeLedgerPages } from "../domain/cashLedger.js";
+import { combineResults, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
 import { useMutation } from "./useMutation.js";
+
+/** A null `branchId` is all branches. */
+export function useOpenCashSessions(branchId) {
+  return useLiveQuery("openCashSessions", queryOpenCashSessions, { branchId });
+}
+
+export function useCashSessionHistory({ branchId, period, timeZone }) {
+  const params = { branchId, period, timeZone };
+  return usePaginatedQuery("cashSessionHistory", queryCashSessionHistory, params);
+}
+
+/** Paginates a session's payments, expenses and movements as one list, newest first. */
+export function useCashLedger({ id: sessionId, branchId, staffId }) {
+  const params = { sessionId, branchId, staffId };
+  const resultsByType = {
+    payment: usePaginatedQuery("ledgerPayments", querySessionPayments, params),
+    expense: usePaginatedQuery("ledgerExpenses", querySessionExpenses, params),
+    movement: usePaginatedQuery("ledgerMovements", querySessionMovements, params),
+  };
+  const combinedResult = combineResults(resultsByType);
+  const partialResults = Object.values(resultsByType).filter(({ hasMore }) => hasMore);
+
+  return {
+    ...combinedResult,
+    data: combinedResult.data && mergeLedgerPages(resultsByType),
+    hasMore: partialResults.length > 0,
+    loadMore: () => partialResults.forEach(({ loadMore }) => loadMore()),
+  };
+}
 
 export function useOpenCashSession(options) {
   return useMutation(openCashSession, options);

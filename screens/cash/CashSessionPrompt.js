@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
 import CloseCashSessionSheet from "./CloseCashSessionSheet.js";
 import OpenCashSessionSheet from "./OpenCashSessionSheet.js";
@@ -7,6 +8,7 @@ import OpenCashSessionSheet from "./OpenCashSessionSheet.js";
  * in another branch is closed first.
  */
 export default function CashSessionPrompt({ branchId, onOpened, onClose }) {
+  const { t } = useTranslation();
   const { data: ownSession } = useOwnCashSession();
 
   if (ownSession && ownSession.branchId !== branchId) {
@@ -14,5 +16,12 @@ export default function CashSessionPrompt({ branchId, onOpened, onClose }) {
       <CloseCashSessionSheet cashSession={ownSession} nextBranchId={branchId} onClose={onClose} />
     );
   }
-  return <OpenCashSessionSheet branchId={branchId} onOpened={onOpened} onClose={onClose} />;
+  return (
+    <OpenCashSessionSheet
+      title={t("cashSession.openTitle")}
+      branchId={branchId}
+      onOpened={onOpened}
+      onClose={onClose}
+    />
+  );
 }

@@ -11,7 +11,7 @@ import { useSession } from "../../hooks/useSession.js";
 
 const OPENING_PRESETS = [0, 50000, 100000, 200000].map((amountIdr) => ({ amountIdr }));
 
-export default function OpenCashSessionSheet({ branchId, onOpened, onClose }) {
+export default function OpenCashSessionSheet({ title, branchId, onOpened, onClose }) {
   const { t } = useTranslation();
   const { getBranch } = useSession();
   const sessionId = useDocumentId();
@@ -23,7 +23,7 @@ export default function OpenCashSessionSheet({ branchId, onOpened, onClose }) {
 
   return (
     <FormSheet
-      title={t("cashSession.openTitle")}
+      title={title}
       form={form}
       mutation={openSession}
       submitLabel={t("cashSession.open")}

@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState.js";
+import GroupedList from "../../components/GroupedList.js";
+import SectionHeader from "../../components/SectionHeader.js";
+import { useCashLedger } from "../../hooks/useCashSessions.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useSession } from "../../hooks/useSession.js";
+import ExpenseRow from "../expenses/ExpenseRow.js";
+import MovementRow from "./MovementRow.js";
+import SessionPaymentRow from "./SessionPaymentRow.js";
+
+/** Lists `cashSession`'s entries. `children` scroll above them. */
+export default function CashLedger({ cashSession, children }) {
+  const { t } = useTranslation();
+  const { timeZone } = useSession().getBranch(cashSession.branchId);
+  const { formatDate, formatRelativeDay } = useFormatters(timeZone);
+  const ledger = useCashLedger(cashSession);
+
+  function renderEntry({ type, at, record }) {
+    const time = formatDate(at, "time");
+    if (type === "payment") return <SessionPaymentRow payment={record} time={time} />;
+    if (type === "movement") return <MovementRow movement={record} time={time} />;
+    return <ExpenseRow expense={record} details={[time, t("expenses.singular")]} />;
+  }
+
+  return (
+    <GroupedList
+      result={ledger}
+      header={
+        <>
+          {children}
+          <SectionHeader title={t("cashLedger.title")} />
+        </>
+      }
+      skeletonHeights={[190]}
+      emptyState={
+        <EmptyState
+          icon="receipt-outline"
+          title={t("cashLedger.emptyTitle")}
+          hint={t("cashLedger.emptyHint")}
+        />
+      }
+      getGroupTitle={({ at }) => formatRelativeDay(at)}
+      renderRow={renderEntry}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Avatar from "../../components/Avatar.js";
+import ListRow from "../../components/ListRow.js";
+import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { formatRupiah } from "../../domain/money.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import CashSessionBadge from "./CashSessionBadge.js";
+import { useSessionOpening } from "./useSessionOpening.js";
+import VarianceBadge from "./VarianceBadge.js";
+
+export default function CashSessionRow({ cashSession }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { branch, openedText, isLeftOpen } = useSessionOpening(cashSession);
+  const { formatDate } = useFormatters(branch.timeZone);
+  const { id, status, staffName, openingIdr, closingCountIdr, varianceIdr, openedAt, closedAt } =
+    cashSession;
+  const isOpen = status === "open";
+  const timeText = isOpen
+    ? openedText
+    : `${branch.name} · ${formatDate(openedAt, "time")}–${formatDate(closedAt, "time")}`;
+
+  return (
+    <ListRow
+      leading={<Avatar name={staffName} />}
+      title={staffName}
+      subtitle={`${timeText}\n${t("cashSession.capital", { openingIdr })}`}
+      value={formatRupiah(isOpen ? calculateExpectedCash(cashSession) : closingCountIdr)}
+      trailing={
+        isOpen ? (
+          <CashSessionBadge status={status} isLeftOpen={isLeftOpen} />
+        ) : (
+          <VarianceBadge varianceIdr={varianceIdr} />
+        )
+      }
+      onPress={() => navigation.navigate("CashSessionDetail", { sessionId: id })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import FormScreen from "../../components/FormScreen.js";
+import RecordScreen from "../../components/RecordScreen.js";
+import { useCashSession } from "../../hooks/useMoneyRecords.js";
+import ClosingFields from "./ClosingFields.js";
+import ClosingResult from "./ClosingResult.js";
+import ExpectedCashCard from "./ExpectedCashCard.js";
+import NonCashCard from "./NonCashCard.js";
+import SessionStaffCard from "./SessionStaffCard.js";
+import { useClosingForm } from "./useClosingForm.js";
+
+function ClosingForm({ cashSession }) {
+  const { t } = useTranslation();
+  const formProps = useClosingForm(cashSession.id);
+
+  return (
+    <FormScreen
+      title={t("cashSession.close")}
+      submitLabel={t("cashSession.close")}
+      submitIcon="lock-closed-outline"
+      {...formProps}
+    >
+      <SessionStaffCard cashSession={cashSession} />
+      <ExpectedCashCard cashSession={cashSession} />
+      <ClosingFields form={formProps.form} cashSession={cashSession} />
+      <NonCashCard cashSession={cashSession} />
+    </FormScreen>
+  );
+}
+
+export default function CloseCashSessionScreen({ route }) {
+  const { t } = useTranslation();
+  const result = useCashSession(route.params.sessionId);
+
+  return (
+    <RecordScreen title={t("cashSession.close")} result={result}>
+      {(cashSession) =>
+        cashSession.status === "open" ? (
+          <ClosingForm cashSession={cashSession} />
+        ) : (
+          <ClosingResult cashSession={cashSession} />
+        )
+      }
+    </RecordScreen>
+  );
+}

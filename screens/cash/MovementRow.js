@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import IconTile from "../../components/IconTile.js";
+import ListRow from "../../components/ListRow.js";
+import { formatSignedRupiah } from "../../domain/money.js";
+
+export const MOVEMENT_TILES = {
+  in: { icon: "arrow-down-outline", tone: "aqua" },
+  out: { icon: "arrow-up-outline", tone: "violet" },
+};
+
+export default function MovementRow({ movement: { amountIdr, reason }, time }) {
+  const { t } = useTranslation();
+  const direction = amountIdr > 0 ? "in" : "out";
+
+  return (
+    <ListRow
+      leading={<IconTile {...MOVEMENT_TILES[direction]} />}
+      title={t(`cashMovements.${direction}.title`)}
+      subtitle={`${time} · ${reason}`}
+      value={formatSignedRupiah(amountIdr)}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import AmountHero from "../../components/AmountHero.js";
+import Banner from "../../components/Banner.js";
+import PhotoGrid from "../../components/camera/PhotoGrid.js";
+import Card from "../../components/Card.js";
+import DetailRow from "../../components/DetailRow.js";
+import RecordScreen from "../../components/RecordScreen.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import StatusBadge from "../../components/StatusBadge.js";
+import Text from "../../components/Text.js";
+import { useExpense } from "../../hooks/useExpenses.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useSession } from "../../hooks/useSession.js";
+import { CATEGORY_ICONS, getExpenseSource } from "./expenseDisplay.js";
+import VoidExpenseSection from "./VoidExpenseSection.js";
+
+function ExpenseDetails({ expense }) {
+  const { t } = useTranslation();
+  const { branchId, category, amountIdr, note, photoPath, staffName, date, voided } = expense;
+  const branch = useSession().getBranch(branchId);
+  const { formatDate } = useFormatters(branch.timeZone);
+
+  return (
+    <ScreenContainer title={t("expenses.singular")}>
+      {voided && (
+        <Banner
+          tone="danger"
+          icon="close-circle-outline"
+          title={t("expenses.voidedBy", { name: voided.staffName })}
+          message={`${formatDate(voided.at, "dayMonthTime")} · ${expense.voidReason}`}
+        />
+      )}
+      <AmountHero
+        label={t("expenses.amount")}
+        amountIdr={amountIdr}
+        caption={note}
+        accessory={
+          <StatusBadge
+            tone="inverse"
+            icon={CATEGORY_ICONS[category]}
+            label={t(`expenseCategories.${category}`)}
+          />
+        }
+      />
+      <Card>
+        <DetailRow label={t("expenses.date")} value={formatDate(date, "dateTime")} />
+        <DetailRow label={t("common.branch")} value={branch.name} />
+        <DetailRow
+          label={t("expenses.source")}
+          value={t(`expenses.sources.${getExpenseSource(expense)}`)}
+        />
+        <DetailRow label={t("expenses.recordedBy")} value={staffName} />
+      </Card>
+      {photoPath && (
+        <Card>
+          <Text role="heading" variant="section">
+            {t("expenses.photo")}
+          </Text>
+          <PhotoGrid photos={[{ path: photoPath }]} />
+        </Card>
+      )}
+      {!voided && <VoidExpenseSection expense={expense} />}
+    </ScreenContainer>
+  );
+}
+
+export default function ExpenseDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const result = useExpense(route.params.expenseId);
+
+  return (
+    <RecordScreen title={t("expenses.singular")} result={result}>
+      {(expense) => <ExpenseDetails expense={expense} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import AmountInput from "../../components/AmountInput.js";
+import PhotoField from "../../components/camera/PhotoField.js";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import { expenseSchema } from "../../domain/expense.js";
+import { idSchema } from "../../domain/fieldSchemas.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useRecordExpense } from "../../hooks/useExpenses.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import CashSessionPrompt from "../cash/CashSessionPrompt.js";
+import CategoryField from "./CategoryField.js";
+import ExpenseSourceFields from "./ExpenseSourceFields.js";
+
+const expenseFormSchema = expenseSchema.extend({
+  branchId: idSchema,
+  isFromCashSession: z.boolean(),
+});
+
+export default function ExpenseForm({ ownSession, initialBranchId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const expenseId = useDocumentId();
+  const [promptBranchId, setPromptBranchId] = useState(null);
+  const form = useSchemaForm(expenseFormSchema, {
+    amountIdr: "",
+    category: null,
+    note: "",
+    photo: null,
+    branchId: initialBranchId,
+    isFromCashSession: ownSession?.branchId === initialBranchId,
+  });
+  const recordExpense = useRecordExpense({
+    successMessage: t("expenses.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  function saveExpense({ isFromCashSession, ...expense }) {
+    if (isFromCashSession && ownSession?.branchId !== expense.branchId) {
+      setPromptBranchId(expense.branchId);
+      return;
+    }
+    recordExpense.run({
+      ...expense,
+      expenseId,
+      sessionId: isFromCashSession ? ownSession.id : null,
+    });
+  }
+
+  function closePrompt() {
+    setPromptBranchId(null);
+  }
+
+  return (
+    <FormScreen
+      title={t("expenses.add")}
+      form={form}
+      mutation={recordExpense}
+      submitLabel={t("expenses.save")}
+      onSubmit={saveExpense}
+    >
+      <FormField form={form} name="amountIdr" as={AmountInput} label={t("expenses.amount")} />
+      <FormField form={form} name="category" as={CategoryField} label={t("expenses.category")} />
+      <ExpenseSourceFields form={form} ownSession={ownSession} />
+      <FormField
+        form={form}
+        name="note"
+        label={t("common.note")}
+        placeholder={t("expenses.notePlaceholder")}
+      />
+      <FormField form={form} name="photo" as={PhotoField} label={t("expenses.photo")} />
+      {promptBranchId && (
+        <CashSessionPrompt branchId={promptBranchId} onOpened={closePrompt} onClose={closePrompt} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import Button from "../../components/Button.js";
+import ReasonSheet from "../../components/ReasonSheet.js";
+import { useVoidExpense } from "../../hooks/useExpenses.js";
+import { useCashSession } from "../../hooks/useMoneyRecords.js";
+import { useSession } from "../../hooks/useSession.js";
+import { getExpenseSource } from "./expenseDisplay.js";
+
+export default function VoidExpenseSection({ expense }) {
+  const { t } = useTranslation();
+  const { staff } = useSession();
+  const cashSession = useCashSession(expense.sessionId);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const voidExpense = useVoidExpense({
+    successMessage: t("expenses.voidedToast"),
+    onSuccess: () => setIsConfirming(false),
+  });
+
+  if (cashSession.isLoading) return null;
+  if (expense.staffId !== staff.id || cashSession.data?.status === "closed") {
+    return (
+      <Banner
+        tone="neutral"
+        icon="lock-closed-outline"
+        message={t("errors.expense/not-voidable")}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Button
+        variant="dangerTonal"
+        icon="close-circle-outline"
+        label={t("expenses.void")}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ReasonSheet
+          title={t("expenses.voidTitle")}
+          message={t(`expenses.voidMessages.${getExpenseSource(expense)}`, {
+            category: t(`expenseCategories.${expense.category}`),
+            amountIdr: expense.amountIdr,
+          })}
+          confirmLabel={t("expenses.void")}
+          mutation={voidExpense}
+          onConfirm={(reason) => voidExpense.run({ expense, reason })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
