@@ -1,1 +1,3 @@
-export {};
+export { auditCashSession } from "./auditCashSession.js";
+export { summarizeExpense } from "./summarizeExpense.js";
+export { summarizeOrder } from "./summarizeOrder.js";

@@ -1,0 +1,18 @@
+import { onDocumentDeleted } from "firebase-functions/v2/firestore";
+import { toRecord } from "../../../domain/record.js";
+import { getBusinessReference } from "../shared/firebase.js";
+import { applyRecordChange } from "./applyRecordChange.js";
+
+/** Closing a session deletes its lock. A trigger on the session would run for every payment. */
+export const auditCashSession = onDocumentDeleted(
+  { document: "businesses/{businessId}/openCashSessions/{staffId}", retry: true },
+  async (event) => {
+    const reference = getBusinessReference(event.params.businessId)
+      .collection("cashSessions")
+      .doc(event.data.get("sessionId"));
+    const cashSession = toRecord(await reference.get());
+    if (!cashSession) return;
+
+    await applyRecordChange(event, cashSession, { records: { cashSessions: [cashSession] } });
+  },
+);

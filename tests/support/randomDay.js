@@ -1,0 +1,109 @@
+// A seeded trading day that goes through the app's own transactions.
+import { recordExpense, voidExpense } from "../../data/money/expenses.js";
+import { cancelOrder, correctOrderLines } from "../../data/money/orderCorrections.js";
+import { advanceOrder } from "../../data/money/orderUpdates.js";
+import { refundOrder, voidPayment } from "../../data/money/payments.js";
+import { receiveTransfer, sendTransfer } from "../../data/money/transfers.js";
+import { SERVICES } from "../../dev/demoData/catalog.js";
+import { EXPENSE_CATEGORIES } from "../../domain/expense.js";
+import { createOrderLine } from "../../domain/orderPricing.js";
+import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "../../domain/orderStatus.js";
+import { PAYMENT_METHODS } from "../../domain/payment.js";
+import { DEPOK, TEBET } from "./business.js";
+import { createId } from "./clients.js";
+import { addCashSession, addCustomer, addOrder, addPayment } from "./trading.js";
+
+const BRANCHES = [TEBET, DEPOK];
+const reason = "Salah catat";
+
+function pickLines(random) {
+  return [createOrderLine(random.pickItem(SERVICES), random.nextInteger(1, 6))];
+}
+
+async function openBranch(business, branch) {
+  const cashier = await business.addStaff("cashier", { branchId: branch.id });
+  return { branch, cashier, sessionId: await addCashSession(cashier, { openingIdr: 5000000 }) };
+}
+
+/** Returns `[name, action]` for each action that `order` accepts. */
+function listOrderActions({ business, random, shifts }, order, payment) {
+  const { id: orderId, status, transferId } = order;
+  const { cashier, sessionId } = shifts.find(({ branch }) => branch.id === order.branchId);
+  const otherShift = shifts.find(({ branch }) => branch.id !== order.branchId);
+  if (transferId) {
+    return [["receive", () => receiveTransfer(otherShift.cashier, { transferId, orderId })]];
+  }
+
+  const tender = { orderId, sessionId, method: random.pickItem(PAYMENT_METHODS) };
+  const correction = { correctionId: createId(), orderId, lines: pickLines(random), reason };
+  const transfer = { transferId: createId(), orderId, toBranchId: otherShift.branch.id };
+  const isVoidable = payment?.kind === "payment" && payment.sessionId === sessionId;
+  const actions = {
+    advance:
+      OPEN_STATUSES.includes(status) &&
+      (() => advanceOrder(cashier, { orderId, expectedStatus: status })),
+    pay:
+      order.balanceIdr > 0 &&
+      (() => addPayment(cashier, { ...tender, tenderedIdr: Math.min(order.balanceIdr, 30000) })),
+    void:
+      isVoidable &&
+      status !== "cancelled" &&
+      !order.hasRefund &&
+      (() => voidPayment(cashier, { payment, reason })),
+    refund:
+      order.refundDueIdr > 0 &&
+      (() => refundOrder(cashier, { ...tender, paymentId: createId(), reason })),
+    correct: status === "received" && (() => correctOrderLines(business.owner, correction)),
+    cancel:
+      IN_PROGRESS_STATUSES.includes(status) &&
+      order.paidIdr > 0 &&
+      (() => cancelOrder(business.owner, { orderId, reason })),
+    send: OPEN_STATUSES.includes(status) && (() => sendTransfer(cashier, transfer)),
+  };
+  return Object.entries(actions).filter(([, action]) => action);
+}
+
+async function playExpenses({ random, shifts }, onWrite) {
+  for (const [index, { branch, cashier, sessionId }] of [...shifts, shifts[0]].entries()) {
+    const expenseId = createId();
+    await recordExpense(cashier, {
+      expenseId,
+      sessionId,
+      branchId: branch.id,
+      category: random.pickItem(EXPENSE_CATEGORIES),
+      amountIdr: random.nextInteger(1, 50) * 1000,
+    });
+    await onWrite(`expenses/${expenseId}`);
+    if (index > 0) continue;
+    await voidExpense(cashier, { expense: { id: expenseId, sessionId }, reason });
+    await onWrite(`expenses/${expenseId}`);
+  }
+}
+
+/** Awaits `onWrite(path)` after each write of an order or expense. Returns the action names. */
+export async function playRandomDay(business, { random, orderCount, actionCount, onWrite }) {
+  const shifts = await Promise.all(BRANCHES.map((branch) => openBranch(business, branch)));
+  const context = { business, random, shifts };
+  const customerId = await addCustomer(business.owner);
+  const actionNames = [];
+
+  for (let orderIndex = 0; orderIndex < orderCount; orderIndex += 1) {
+    const { branch, cashier } = random.pickItem(shifts);
+    const { orderId } = await addOrder(cashier, { branch, customerId, lines: pickLines(random) });
+    await onWrite(`orders/${orderId}`);
+
+    for (let actionIndex = 0; actionIndex < actionCount; actionIndex += 1) {
+      const order = await business.read(`orders/${orderId}`);
+      const payment =
+        order.lastPaymentId && (await business.read(`payments/${order.lastPaymentId}`));
+      const actions = listOrderActions(context, order, payment);
+      if (actions.length === 0) break;
+      const [name, runAction] = random.pickItem(actions);
+      await runAction();
+      await onWrite(`orders/${orderId}`);
+      actionNames.push(name);
+    }
+  }
+  await playExpenses(context, onWrite);
+  return actionNames;
+}
