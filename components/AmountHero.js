@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { formatRupiah } from "../domain/money.js";
+import { useErrorMessage } from "../hooks/useErrorMessage.js";
 import { spacing } from "../theme/index.js";
 import Column from "./Column.js";
 import HeroCard from "./HeroCard.js";
@@ -10,7 +11,10 @@ import Text from "./Text.js";
  * A HeroCard for `amountIdr`, which is undefined until it has loaded. `accessory` is an element
  * beside the label; `figures` are secondary amounts, `{ label, amountIdr }`.
  */
-export default function AmountHero({ label, amountIdr, accessory, caption, figures = [] }) {
+export default function AmountHero({ label, amountIdr, error, accessory, caption, figures = [] }) {
+  const getErrorMessage = useErrorMessage();
+  const captionText = error ? getErrorMessage(error) : caption;
+
   return (
     <HeroCard>
       <Column>
@@ -23,9 +27,9 @@ export default function AmountHero({ label, amountIdr, accessory, caption, figur
         <Text variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
           {amountIdr === undefined ? "Rp…" : formatRupiah(amountIdr)}
         </Text>
-        {Boolean(caption) && (
+        {Boolean(captionText) && (
           <Text variant="caption" tone="inverse">
-            {caption}
+            {captionText}
           </Text>
         )}
       </Column>

@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import Button from "../../components/Button.js";
+import EmptyState from "../../components/EmptyState.js";
+import PaginatedList from "../../components/PaginatedList.js";
+import RecordScreen from "../../components/RecordScreen.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import SectionHeader from "../../components/SectionHeader.js";
+import { useCustomerOrders } from "../../hooks/useCustomers.js";
+import { useCustomer } from "../../hooks/useMoneyRecords.js";
+import OrderCard from "../orders/OrderCard.js";
+import CustomerActions from "./CustomerActions.js";
+import CustomerHero from "./CustomerHero.js";
+
+export default function CustomerDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { customerId } = route.params;
+  const result = useCustomer(customerId);
+  const orders = useCustomerOrders(customerId);
+
+  function renderHeader(customer) {
+    return (
+      <>
+        <CustomerHero customer={customer} />
+        {customer.deleted ? (
+          <Banner tone="neutral" icon="trash-outline" title={t("errors.customer/not-found")} />
+        ) : (
+          <CustomerActions customer={customer} />
+        )}
+        <SectionHeader title={t("customers.orderHistory")} />
+      </>
+    );
+  }
+
+  return (
+    <RecordScreen title={t("customers.singular")} result={result}>
+      {(customer) => (
+        <ScreenContainer
+          title={t("customers.singular")}
+          isScrollable={false}
+          footer={
+            !customer.deleted && (
+              <Button
+                icon="add"
+                label={t("customers.createOrder")}
+                onPress={() => navigation.navigate("NewOrder", { customerId })}
+              />
+            )
+          }
+        >
+          <PaginatedList
+            result={orders}
+            header={renderHeader(customer)}
+            skeletonHeights={[130, 130]}
+            emptyState={
+              <EmptyState
+                icon="basket-outline"
+                title={t("customers.noOrdersTitle")}
+                hint={t("customers.noOrdersHint")}
+              />
+            }
+            renderItem={({ item }) => <OrderCard order={item} />}
+          />
+        </ScreenContainer>
+      )}
+    </RecordScreen>
+  );
+}

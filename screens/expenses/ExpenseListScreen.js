@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import ChipGroup from "../../components/ChipGroup.js";
+import EmptyState from "../../components/EmptyState.js";
+import GroupedList from "../../components/GroupedList.js";
+import PeriodStepper from "../../components/PeriodStepper.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import { getBusinessDate, getBusinessMonth, getPeriodUnit } from "../../domain/businessDate.js";
+import { sumBy } from "../../domain/collections.js";
+import { formatRupiah } from "../../domain/money.js";
+import { useExpenses } from "../../hooks/useExpenses.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useSession } from "../../hooks/useSession.js";
+import { getExpenseSource } from "./expenseDisplay.js";
+import ExpenseRow from "./ExpenseRow.js";
+import ExpenseTotalHero from "./ExpenseTotalHero.js";
+
+function formatDayTotal(expenses) {
+  return formatRupiah(-sumBy(expenses, ({ amountIdr, voided }) => (voided ? 0 : amountIdr)));
+}
+
+export default function ExpenseListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { selectedBranchId, getBranch } = useSession();
+  const { formatPeriod, timeZone } = useFormatters();
+  const now = useNow();
+  const currentPeriods = {
+    day: getBusinessDate(now, timeZone),
+    month: getBusinessMonth(now, timeZone),
+  };
+  const [period, setPeriod] = useState(currentPeriods.month);
+  const expenses = useExpenses(period);
+  const unit = getPeriodUnit(period);
+  const unitOptions = Object.keys(currentPeriods).map((value) => ({
+    value,
+    label: t(`expenses.periodUnits.${value}`),
+  }));
+
+  function renderExpense(expense) {
+    const details = [
+      expense.note && t(`expenseCategories.${expense.category}`),
+      selectedBranchId === null
+        ? getBranch(expense.branchId).name
+        : t(`expenses.sources.${getExpenseSource(expense)}`),
+    ];
+    return <ExpenseRow expense={expense} details={details} />;
+  }
+
+  return (
+    <ScreenContainer
+      title={t("expenses.title")}
+      isScrollable={false}
+      footer={
+        <Button
+          icon="add"
+          label={t("expenses.add")}
+          onPress={() => navigation.navigate("ExpenseForm")}
+        />
+      }
+    >
+      <GroupedList
+        result={expenses}
+        header={
+          <>
+            <ChipGroup
+              layout="fill"
+              options={unitOptions}
+              value={unit}
+              onChange={(nextUnit) => setPeriod(currentPeriods[nextUnit])}
+            />
+            <PeriodStepper value={period} max={currentPeriods[unit]} onChange={setPeriod} />
+            <ExpenseTotalHero period={period} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="cart-outline"
+            title={t("expenses.emptyTitle")}
+            hint={t("expenses.emptyHint")}
+          />
+        }
+        getGroupTitle={({ businessDate }) => formatPeriod(businessDate, "weekdayDate")}
+        getGroupTotal={formatDayTotal}
+        renderRow={renderExpense}
+      />
+    </ScreenContainer>
+  );
+}

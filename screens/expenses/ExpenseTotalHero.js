@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import AmountHero from "../../components/AmountHero.js";
+import BranchPicker from "../../components/BranchPicker.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useExpenseTotals } from "../../hooks/useSummaries.js";
+
+const TOP_CATEGORY_COUNT = 3;
+
+export default function ExpenseTotalHero({ period }) {
+  const { t } = useTranslation();
+  const { data, error } = useExpenseTotals({ branchId: useSession().selectedBranchId, period });
+  const topCategories = Object.entries(data?.categoriesIdr ?? {})
+    .map(([category, amountIdr]) => ({ label: t(`expenseCategories.${category}`), amountIdr }))
+    .filter(({ amountIdr }) => amountIdr > 0)
+    .sort((first, second) => second.amountIdr - first.amountIdr)
+    .slice(0, TOP_CATEGORY_COUNT);
+
+  return (
+    <AmountHero
+      label={t("expenses.total")}
+      amountIdr={data?.expensesIdr}
+      error={error}
+      accessory={<BranchPicker allowsAll variant="inverse" />}
+      figures={topCategories}
+    />
+  );
+}

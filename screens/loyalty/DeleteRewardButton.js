@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ConfirmSheet from "../../components/ConfirmSheet.js";
+import IconButton from "../../components/IconButton.js";
+import { useDeleteReward } from "../../hooks/useRewards.js";
+
+export default function DeleteRewardButton({ reward: { id, name }, onDeleted }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteReward = useDeleteReward({
+    successMessage: t("rewards.deleted"),
+    onSuccess: onDeleted,
+  });
+
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        label={t("common.delete")}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t("rewards.deleteTitle", { name })}
+          message={t("rewards.deleteMessage")}
+          confirmLabel={t("rewards.delete")}
+          mutation={deleteReward}
+          onConfirm={() => deleteReward.run({ rewardId: id })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

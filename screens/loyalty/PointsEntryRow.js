@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import IconTile from "../../components/IconTile.js";
+import ListRow from "../../components/ListRow.js";
+import { formatInteger } from "../../domain/money.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+
+const REASON_TILES = {
+  earned: { icon: "star-outline", tone: "success" },
+  redeemed: { icon: "gift-outline", tone: "violet" },
+  returned: { icon: "arrow-undo-outline", tone: "aqua" },
+  reversed: { icon: "close-circle-outline", tone: "danger" },
+};
+
+export default function PointsEntryRow({
+  entry: { delta, reason, orderId, orderCode, createdAt },
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+
+  return (
+    <ListRow
+      leading={<IconTile {...REASON_TILES[reason]} />}
+      title={t(`loyalty.reasons.${reason}`)}
+      subtitle={`${orderCode} · ${formatDate(createdAt, "dayMonthTime")}`}
+      value={`${delta > 0 ? "+" : ""}${formatInteger(delta)}`}
+      valueTone={REASON_TILES[reason].tone}
+      onPress={() => navigation.navigate("OrderDetail", { orderId })}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import AmountInput from "../../components/AmountInput.js";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import SwitchField from "../../components/SwitchField.js";
+import { pointsRateSchema, toIdrPerPoint } from "../../domain/pointsRate.js";
+import { useSavePointsRate } from "../../hooks/usePointsRate.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import PointsExample from "./PointsExample.js";
+
+const RATE_PRESETS = [50, 100, 1000, 10000].map((amountIdr) => ({ amountIdr }));
+
+export default function PointsRateSheet({ pointsPerIdr, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(pointsRateSchema, {
+    isEnabled: pointsPerIdr > 0,
+    idrPerPoint: pointsPerIdr > 0 ? toIdrPerPoint(pointsPerIdr) : "",
+  });
+  const values = useWatch({ control: form.control });
+  const draftRate = pointsRateSchema.safeParse(values).data?.pointsPerIdr;
+  const saveRate = useSavePointsRate({
+    successMessage: t("loyalty.rateSaved"),
+    onSuccess: onClose,
+  });
+
+  return (
+    <FormSheet
+      title={t("loyalty.rateTitle")}
+      form={form}
+      mutation={saveRate}
+      submitLabel={t("loyalty.saveRate")}
+      onClose={onClose}
+    >
+      <FormField
+        form={form}
+        name="isEnabled"
+        as={SwitchField}
+        label={t("loyalty.enable")}
+        hint={t("loyalty.enableHint")}
+      />
+      {values.isEnabled && (
+        <FormField
+          form={form}
+          name="idrPerPoint"
+          as={AmountInput}
+          label={t("loyalty.idrPerPoint")}
+          hint={draftRate > 0 && t("loyalty.rate", { amountIdr: toIdrPerPoint(draftRate) })}
+          presets={RATE_PRESETS}
+        />
+      )}
+      {draftRate > 0 && <PointsExample pointsPerIdr={draftRate} />}
+    </FormSheet>
+  );
+}

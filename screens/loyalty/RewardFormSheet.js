@@ -1,0 +1,63 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import AmountInput from "../../components/AmountInput.js";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import { toIdrPerPoint } from "../../domain/pointsRate.js";
+import { rewardSchema } from "../../domain/reward.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useSaveReward } from "../../hooks/useRewards.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import DeleteRewardButton from "./DeleteRewardButton.js";
+
+const BLANK_REWARD = { name: "", costPoints: "", discountIdr: "" };
+
+export default function RewardFormSheet({ reward, onClose }) {
+  const { t } = useTranslation();
+  const { pointsPerIdr } = useSession().business;
+  const newRewardId = useDocumentId();
+  const form = useSchemaForm(rewardSchema, reward ?? BLANK_REWARD);
+  const costText = useWatch({ control: form.control, name: "costPoints" });
+  const saveReward = useSaveReward({ successMessage: t("rewards.saved"), onSuccess: onClose });
+
+  function getCostHint() {
+    const costPoints = rewardSchema.shape.costPoints.safeParse(costText).data;
+    if (!costPoints || pointsPerIdr === 0) return null;
+    return t("rewards.costHint", { amountIdr: costPoints * toIdrPerPoint(pointsPerIdr) });
+  }
+
+  return (
+    <FormSheet
+      title={reward ? t("rewards.edit") : t("rewards.newReward")}
+      headerRight={reward && <DeleteRewardButton reward={reward} onDeleted={onClose} />}
+      form={form}
+      mutation={saveReward}
+      submitLabel={t("rewards.save")}
+      onSubmit={(terms) => saveReward.run({ rewardId: reward?.id ?? newRewardId, ...terms })}
+      onClose={onClose}
+    >
+      <FormField
+        form={form}
+        name="name"
+        label={t("rewards.name")}
+        placeholder={t("rewards.namePlaceholder")}
+      />
+      <FormField
+        form={form}
+        name="costPoints"
+        icon="star-outline"
+        label={t("rewards.cost")}
+        hint={getCostHint()}
+        keyboardType="number-pad"
+      />
+      <FormField
+        form={form}
+        name="discountIdr"
+        as={AmountInput}
+        label={t("rewards.discount")}
+        hint={t("rewards.discountHint")}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+export const scenarios = [
+  {
+    name: "list",
+    login: "cashier",
+    async run({ openRoute, press, fill, capture, waitForText }) {
+      await openRoute("CustomerList");
+      await capture("list");
+      await fill("Nama atau nomor HP", "Raden Ayu Kusumaningrum Hadiwijaya Putri");
+      await waitForText("Tidak ada yang cocok");
+      await capture("no-match");
+      await press("Tambah pelanggan");
+      await fill("Nomor HP", "08");
+      await press("Simpan pelanggan");
+      await capture("form-invalid");
+      await fill("Nomor HP", "0812 0000 9999");
+      await press("Simpan pelanggan");
+      await waitForText("Riwayat pesanan");
+      await capture("detail-new");
+      await press("Poin");
+      await capture("points-empty");
+      await press("Kembali");
+      await press("Hapus");
+      await capture("delete");
+      await press("Hapus pelanggan");
+      await waitForText("Putri dihapus");
+    },
+  },
+  {
+    name: "detail",
+    login: "cashier",
+    async run({ openRoute, press, capture }) {
+      await openRoute("CustomerDetail", { customerId: "budi" });
+      await capture("detail");
+      await press("Poin");
+      await capture("points");
+      await press("Kembali");
+      await press("Ubah");
+      await capture("form");
+      await press("Tutup");
+      await press("Hapus");
+      await capture("delete-refused");
+    },
+  },
+  {
+    name: "states",
+    login: "organizer",
+    async run({ openRoute, capture }) {
+      await openRoute("CustomerList");
+      await capture("empty");
+    },
+  },
+];

@@ -1,0 +1,148 @@
+import { closeCashSession } from "../../data/money/cashSessions.js";
+import { voidPayment } from "../../data/money/payments.js";
+import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../support/app.js";
+import { createTestBusiness, DEPOK } from "../support/business.js";
+import { addExpense } from "../support/expenses.js";
+import { addCashSession, addOrder, addPayment } from "../support/trading.js";
+
+let business;
+let cashier;
+let sessionId;
+
+beforeEach(async () => {
+  business = await createTestBusiness();
+  cashier = await business.addStaff("cashier");
+  sessionId = await addCashSession(cashier);
+});
+
+async function openScreen(client, routeName, params) {
+  const app = await renderApp(client);
+  await app.openRoute(routeName, params);
+}
+
+test("the ledger shows a payment and its void from another device", async () => {
+  await openScreen(cashier, "CashSession");
+  await expectText("Belum ada transaksi");
+  const { orderId } = await addOrder(cashier);
+
+  const { paymentId } = await addPayment(cashier, { orderId, sessionId });
+  const payment = await business.read(`payments/${paymentId}`);
+  await voidPayment(cashier, { payment, reason: "Salah metode" });
+
+  await expectText("−Rp24.500");
+  await expectText("+Rp24.500");
+});
+
+test("cash out lowers the expected cash", async () => {
+  await openScreen(cashier, "CashSession");
+
+  await press("Kas keluar");
+  await fill("Nominal", "30000");
+  await press("Setor ke pemilik");
+  await press("Catat kas keluar");
+
+  await expectText("Rp70.000");
+});
+
+test("the denomination counter fills the count and its variance", async () => {
+  await openScreen(cashier, "CloseCashSession", { sessionId });
+
+  await press("Hitung per pecahan");
+  await fill("Kertas Rp50.000", "2");
+  await press("Tambah Koin Rp500");
+  await press("Selesai menghitung");
+
+  await expectText("+Rp500");
+});
+
+test("the owner closes a session that a cashier left open", async () => {
+  await business.seed(`cashSessions/${sessionId}`, { openedAt: new Date("2025-01-01") });
+  await openScreen(business.owner, "CashSession");
+
+  await press("Belum ditutup");
+  await press("Tutup kasir");
+  await fill("Hasil hitung", "98000");
+  await press("Tutup kasir");
+
+  await expectText("Kasir ditutup");
+  expect(await business.read(`cashSessions/${sessionId}`)).toMatchObject({
+    closedByName: "Dewi",
+    varianceIdr: -2000,
+  });
+});
+
+test("a variance in the history opens the session with its note", async () => {
+  await closeCashSession(cashier, {
+    sessionId,
+    closingCountIdr: 99500,
+    closingNote: "Koin hilang",
+  });
+  await openScreen(cashier, "CashSessionHistory");
+
+  await press("−Rp500");
+
+  await expectText("Koin hilang");
+});
+
+test("an owner closes their session in another branch and returns to the filled payment", async () => {
+  await addCashSession(business.owner, { branchId: DEPOK.id });
+  const { customerId, orderId } = await addOrder(cashier);
+  await openScreen(business.owner, "CustomerBalance", { customerId });
+  await press("Bayar TBT-0001");
+  await fill("Uang diterima", "10000");
+  await press("Catat pembayaran");
+
+  await fill("Hasil hitung", "100000");
+  await press("Tutup kasir");
+  await fill("Modal awal", "50000");
+  await press("Buka kasir");
+  await expectNoText("Buka kasir dulu");
+  await press("Catat pembayaran");
+
+  await expectText("Pembayaran tercatat");
+  expect((await business.read(`orders/${orderId}`)).balanceIdr).toBe(14500);
+});
+
+test("an expense with a photo opens the photo from its detail", async () => {
+  await openScreen(business.owner, "ExpenseList");
+  await press("Catat pengeluaran");
+  await fill("Nominal", "350000");
+  await press("Gaji");
+  await press("Tambah foto");
+  await press("Pilih dari galeri");
+  await findLabel("Lihat foto 1");
+  await press("Simpan pengeluaran");
+
+  await press("−Rp350.000");
+  await press("Lihat foto 1");
+
+  await expectText("Foto 1 dari 1");
+});
+
+test("an expense above the expected cash is refused with the available amount", async () => {
+  await openScreen(cashier, "ExpenseForm");
+
+  await fill("Nominal", "150000");
+  await press("Gas");
+  await press("Simpan pengeluaran");
+
+  await expectText("Uang di laci hanya Rp100.000.");
+});
+
+test("a voided expense is excluded from the day's and the period's totals", async () => {
+  await addExpense(cashier, { sessionId, note: "Dobel" });
+  await addExpense(cashier, { amountIdr: 22000 });
+  await addExpense(cashier, { amountIdr: 45000, category: "supplies" });
+  await openScreen(cashier, "ExpenseList");
+  await expectText("Rp72.000");
+
+  await press("Dobel");
+  await press("Batalkan pengeluaran");
+  await fill("Alasan", "Tercatat dua kali");
+  await press("Batalkan pengeluaran");
+  await expectText("Dibatalkan oleh Sari");
+  await press("Kembali");
+
+  await expectText("−Rp67.000");
+  await expectText("Rp67.000");
+});
