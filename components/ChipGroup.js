@@ -1,6 +1,5 @@
-import { ScrollView, StyleSheet } from "react-native";
-import { spacing } from "../theme/index.js";
 import Chip from "./Chip.js";
+import ChipScroller from "./ChipScroller.js";
 import Field from "./Field.js";
 import Row from "./Row.js";
 
@@ -32,23 +31,10 @@ export default function ChipGroup({
   return (
     <Field label={label} hint={hint} error={error}>
       {layout === "scroll" ? (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroll}
-          contentContainerStyle={styles.scrollContent}
-        >
-          {chips}
-        </ScrollView>
+        <ChipScroller chips={chips} selectedKey={String(value)} />
       ) : (
         <Row wrap>{chips}</Row>
       )}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

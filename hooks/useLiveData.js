@@ -7,18 +7,18 @@ import { useIsOnline } from "./useIsOnline.js";
 
 const LOAD_TIMEOUT_MS = 15_000;
 
-/** Returns undefined while reading or disabled, then `{ data, cachedAt }` or null. */
-function useCacheEntry(userId, key) {
+/** Returns undefined until read, then `{ data, cachedAt }` or null. */
+function useCacheEntry(userId, key, isEnabled) {
   const [state, setState] = useState({});
 
   useEffect(() => {
-    if (key === null) return undefined;
+    if (!isEnabled) return undefined;
     let isCurrent = true;
     readCacheEntry(userId, key).then((entry) => isCurrent && setState({ key, entry }));
     return () => {
       isCurrent = false;
     };
-  }, [userId, key]);
+  }, [userId, key, isEnabled]);
 
   return state.key === key ? state.entry : undefined;
 }
@@ -60,10 +60,8 @@ function useSubscription(subscribe, name, getTarget, params, { cache = "evictabl
 
   const { result, error = null, hasTimedOut } = state.key === key ? state : {};
   const isWaiting = key !== null && !result && !error;
-  const cacheEntry = useCacheEntry(
-    client.userId,
-    isWaiting && (!isOnline || hasTimedOut) ? key : null,
-  );
+  const isUnreachable = !isOnline || Boolean(hasTimedOut);
+  const cacheEntry = useCacheEntry(client.userId, key, isWaiting && isUnreachable);
 
   function retry() {
     setState({});
@@ -73,7 +71,7 @@ function useSubscription(subscribe, name, getTarget, params, { cache = "evictabl
   const defaults = { data: undefined, isLoading: false, error, cachedAt: null, retry };
   if (!isWaiting) return { ...defaults, ...result };
   if (cacheEntry) return { ...defaults, ...cacheEntry };
-  if (cacheEntry === null) {
+  if (cacheEntry === null && isUnreachable) {
     return { ...defaults, error: new DomainError("network/no-data", `no result for key ${key}`) };
   }
   return { ...defaults, isLoading: true };

@@ -158,7 +158,7 @@ function addTransfer(records, { order, staff, toBranchId }) {
   });
 }
 
-/** Writes Melati Laundry's history, and returns its `{ orders, customers }`. */
+/** Writes Melati Laundry's history, and returns an array of records for each collection. */
 export async function seedTrading({ now }) {
   const random = createRandom(412);
   const records = createTradingRecords();
@@ -206,5 +206,10 @@ export async function seedTrading({ now }) {
       .filter(({ phone }) => phone)
       .map(({ id, phone }) => [`${businessPath}/customerPhones/${phone}`, { customerId: id }]),
   ]);
-  return { orders, customers };
+  return Object.fromEntries(
+    Object.entries(records).map(([collection, recordsById]) => [
+      collection,
+      [...recordsById.values()],
+    ]),
+  );
 }
