@@ -8,12 +8,12 @@ import {
   sendTransfers,
 } from "../data/transfers.js";
 import { MAX_PENDING_TRANSFER_COUNT } from "../domain/transfer.js";
-import { useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
+import { combineResults, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
 import { useMutation } from "./useMutation.js";
 
 const MAX_BADGE_COUNT = 10;
 
-export function usePendingTransfers(filter, maxCount = MAX_PENDING_TRANSFER_COUNT) {
+function usePendingTransfers(filter, maxCount) {
   return useLiveQuery("pendingTransfers", queryPendingTransfers, { ...filter, maxCount });
 }
 
@@ -22,8 +22,17 @@ export function useIncomingTransfers(branchId) {
   return usePendingTransfers({ direction: "incoming", branchId }, MAX_BADGE_COUNT);
 }
 
-export function useClosedTransfers(filter) {
-  return usePaginatedQuery("closedTransfers", queryClosedTransfers, filter);
+/** A paginated result: the transfers in transit, then the received and recalled ones. */
+export function useTransferList(filter) {
+  const pending = usePendingTransfers(filter, MAX_PENDING_TRANSFER_COUNT);
+  const closed = usePaginatedQuery("closedTransfers", queryClosedTransfers, filter);
+  const result = combineResults({ pending, closed });
+  if (!result.data) return result;
+
+  // The two listeners report a closed transfer separately, so it can briefly be in both results.
+  const closedIds = new Set(closed.data.map(({ id }) => id));
+  const data = [...pending.data.filter(({ id }) => !closedIds.has(id)), ...closed.data];
+  return { ...closed, ...result, data };
 }
 
 export function useOrderTransfers(orderId) {

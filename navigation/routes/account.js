@@ -1,7 +1,32 @@
+import { ALL_ROLES, OWNER_ROLES } from "../../domain/roles.js";
+import AccountScreen from "../../screens/account/AccountScreen.js";
+import CreateBusinessScreen from "../../screens/auth/CreateBusinessScreen.js";
+import JoinBusinessScreen from "../../screens/auth/JoinBusinessScreen.js";
+import RegisterScreen from "../../screens/auth/RegisterScreen.js";
 import SignInScreen from "../../screens/auth/SignInScreen.js";
+import WelcomeScreen from "../../screens/auth/WelcomeScreen.js";
+import BranchFormScreen from "../../screens/branches/BranchFormScreen.js";
+import BranchListScreen from "../../screens/branches/BranchListScreen.js";
+import SettingsScreen from "../../screens/settings/SettingsScreen.js";
+import InviteStaffScreen from "../../screens/staff/InviteStaffScreen.js";
+import StaffListScreen from "../../screens/staff/StaffListScreen.js";
 
-export const signedOutRoutes = [{ name: "SignIn", component: SignInScreen }];
+export const signedOutRoutes = [
+  { name: "SignIn", component: SignInScreen },
+  { name: "Register", component: RegisterScreen },
+];
 
-export const onboardingRoutes = [];
+export const onboardingRoutes = [
+  { name: "Welcome", component: WelcomeScreen },
+  { name: "CreateBusiness", component: CreateBusinessScreen },
+  { name: "JoinBusiness", component: JoinBusinessScreen },
+];
 
-export const accountRoutes = [];
+export const accountRoutes = [
+  { name: "Settings", component: SettingsScreen, roles: ALL_ROLES },
+  { name: "Account", component: AccountScreen, roles: ALL_ROLES },
+  { name: "StaffList", component: StaffListScreen, roles: OWNER_ROLES },
+  { name: "InviteStaff", component: InviteStaffScreen, roles: OWNER_ROLES },
+  { name: "BranchList", component: BranchListScreen, roles: OWNER_ROLES },
+  { name: "BranchForm", component: BranchFormScreen, roles: OWNER_ROLES },
+];

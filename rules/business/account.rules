@@ -12,7 +12,3 @@ match /staff/{staffId} {
   allow get: if isUser(staffId);
   allow read: if isStaff();
 }
-
-match /branches/{branchId} {
-  allow read: if isStaff();
-}

@@ -1,32 +1,30 @@
 import { useTranslation } from "react-i18next";
-import Card from "../../components/Card.js";
-import ErrorText from "../../components/ErrorText.js";
-import FormField from "../../components/FormField.js";
-import Logo from "../../components/Logo.js";
-import SaveButton from "../../components/SaveButton.js";
+import Button from "../../components/Button.js";
+import Column from "../../components/Column.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { signInSchema } from "../../domain/account.js";
-import { useSignIn } from "../../hooks/useAuth.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import BrandHeader from "./BrandHeader.js";
+import PromptLink from "./PromptLink.js";
+import SignInForm from "./SignInForm.js";
 
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(signInSchema, { email: "", password: "" });
-  const signIn = useSignIn();
 
   return (
     <ScreenContainer isForm>
-      <Logo />
-      <Card>
-        <FormField form={form} name="email" label={t("auth.email")} keyboardType="email-address" />
-        <FormField form={form} name="password" label={t("auth.password")} secureTextEntry />
-        <ErrorText error={signIn.error} />
-        <SaveButton
-          mutation={signIn}
-          label={t("auth.signIn")}
-          onPress={form.handleSubmit(signIn.run)}
+      <BrandHeader title={t("auth.tagline")} message={t("auth.description")} />
+      <SignInForm />
+      <Column>
+        <Button
+          variant="outline"
+          label={t("auth.registerBusiness")}
+          onPress={() => navigation.navigate("Register", { nextRouteName: "CreateBusiness" })}
         />
-      </Card>
+        <PromptLink
+          prompt={t("auth.staffPrompt")}
+          label={t("auth.useInviteCode")}
+          onPress={() => navigation.navigate("Register", { nextRouteName: "JoinBusiness" })}
+        />
+      </Column>
     </ScreenContainer>
   );
 }

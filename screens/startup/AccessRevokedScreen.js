@@ -1,21 +1,52 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ConfirmSheet from "../../components/ConfirmSheet.js";
 import EmptyState from "../../components/EmptyState.js";
 import PageBackground from "../../components/PageBackground.js";
-import { useSignOut } from "../../hooks/useAuth.js";
+import { useLeaveBusiness } from "../../hooks/useStaff.js";
+import { spacing } from "../../theme/index.js";
+import AccountLinks from "../account/AccountLinks.js";
 
 export default function AccessRevokedScreen() {
   const { t } = useTranslation();
-  const signOut = useSignOut();
+  const insets = useSafeAreaInsets();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const leaveBusiness = useLeaveBusiness();
 
   return (
-    <PageBackground>
-      <EmptyState
-        icon="lock-closed-outline"
-        tone="warning"
-        title={t("states.accessRevokedTitle")}
-        hint={t("states.accessRevokedHint")}
-        action={{ label: t("common.signOut"), icon: "log-out-outline", onPress: signOut.run }}
-      />
+    <PageBackground style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="lock-closed-outline"
+          tone="warning"
+          title={t("states.accessRevokedTitle")}
+          hint={t("states.accessRevokedHint")}
+          action={{
+            label: t("account.switchBusiness"),
+            icon: "storefront-outline",
+            variant: "outline",
+            onPress: () => setIsLeaving(true),
+          }}
+        />
+        <AccountLinks />
+      </ScrollView>
+      {isLeaving && (
+        <ConfirmSheet
+          isDestructive
+          title={t("account.leaveTitle")}
+          message={t("account.leaveMessage")}
+          confirmLabel={t("account.leave")}
+          mutation={leaveBusiness}
+          onConfirm={leaveBusiness.run}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
     </PageBackground>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.gutter },
+});

@@ -1,0 +1,95 @@
+import { getAuth } from "firebase-admin/auth";
+import { FieldValue } from "firebase-admin/firestore";
+import { z } from "zod";
+import { matchesConfirmation } from "../../../domain/account.js";
+import { DomainError } from "../../../domain/DomainError.js";
+import { nameSchema } from "../../../domain/fieldSchemas.js";
+import { toRecord } from "../../../domain/record.js";
+import { isActiveOwner, isFormerStaff } from "../../../domain/staff.js";
+import { assertManagesNoCommunity } from "../community/businessDeletion.js";
+import { removeBusinessFromMarketplace } from "../marketplace/businessDeletion.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { app, firestore, getBusinessReference } from "../shared/firebase.js";
+import {
+  findRemainingOwnerId,
+  getStaffCollection,
+  readOwnStaff,
+  writeDeparture,
+} from "./staffRecords.js";
+
+const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
+
+function assertRecentSignIn(token) {
+  if (Date.now() / 1000 - token.auth_time <= MAX_SIGN_IN_AGE_SECONDS) return;
+  throw new DomainError(
+    "auth/requires-recent-login",
+    `auth_time ${token.auth_time} is older than ${MAX_SIGN_IN_AGE_SECONDS} seconds`,
+  );
+}
+
+/** Returns `{ staff, nextOwnerId, erasesBusiness }`, or throws when the consent does not fit it. */
+async function readDeletionPlan(transaction, userId, businessName) {
+  const staff = await readOwnStaff(transaction, userId);
+  const nextOwnerId = isActiveOwner(staff) ? await findRemainingOwnerId(transaction, staff) : null;
+  const erasesBusiness = isActiveOwner(staff) && nextOwnerId === null;
+
+  if (erasesBusiness !== (businessName !== null)) {
+    throw new DomainError(
+      "account/owners-changed",
+      `businessName is ${businessName} but erasesBusiness is ${erasesBusiness}`,
+    );
+  }
+  if (erasesBusiness) {
+    const business = await transaction.get(getBusinessReference(staff.businessId));
+    if (!matchesConfirmation(businessName, business.get("name"))) {
+      throw new DomainError(
+        "account/confirmation-mismatch",
+        `businessName "${businessName}" is not the name of business ${business.id}`,
+      );
+    }
+  }
+  return { staff, nextOwnerId, erasesBusiness };
+}
+
+/** Ends everyone's access at once, and leaves the slow erasure to the eraseBusiness trigger. */
+async function closeBusiness(transaction, businessId) {
+  const allStaff = await transaction.get(getStaffCollection(businessId));
+
+  for (const staff of allStaff.docs.map(toRecord)) {
+    if (!isFormerStaff(staff)) writeDeparture(transaction, staff);
+  }
+  transaction.create(firestore.doc(`businessDeletions/${businessId}`), {
+    createdAt: FieldValue.serverTimestamp(),
+  });
+}
+
+async function writeDeletion(transaction, userId, { staff, nextOwnerId, erasesBusiness }) {
+  if (erasesBusiness) await closeBusiness(transaction, staff.businessId);
+  else if (staff) writeDeparture(transaction, staff);
+
+  if (nextOwnerId) {
+    transaction.update(getBusinessReference(staff.businessId), { ownerId: nextOwnerId });
+  }
+  transaction.delete(firestore.doc(`organizers/${userId}`));
+}
+
+/** `businessName` is the only owner's typed consent to erase the business, and otherwise null. */
+export const deleteAccount = defineCallable(
+  { schema: z.object({ businessName: nameSchema.nullable() }) },
+  async ({ businessName }, { userId, token }) => {
+    assertRecentSignIn(token);
+    const readPlan = (transaction) => readDeletionPlan(transaction, userId, businessName);
+
+    const { staff, erasesBusiness } = await firestore.runTransaction(readPlan);
+    if (erasesBusiness) {
+      await assertManagesNoCommunity(staff.businessId);
+      await removeBusinessFromMarketplace(staff.businessId);
+    }
+    // The owners can change during the steps above, so the write reads the plan again.
+    await firestore.runTransaction(async (transaction) =>
+      writeDeletion(transaction, userId, await readPlan(transaction)),
+    );
+    // Last, so that the user can still sign in and retry after a failure above.
+    await getAuth(app).deleteUser(userId);
+  },
+);

@@ -1,0 +1,21 @@
+import { onDocumentCreated } from "firebase-functions/v2/firestore";
+import { detachBusinessFromCommunities } from "../community/businessDeletion.js";
+import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { releaseBusinessSeats } from "../training/businessDeletion.js";
+
+async function deleteInvites(businessId) {
+  const invites = await firestore.collection("invites").where("businessId", "==", businessId).get();
+  await Promise.all(invites.docs.map(({ ref }) => ref.delete()));
+}
+
+/** Every step is idempotent, so a retry after a failure or timeout resumes the erasure. */
+export const eraseBusiness = onDocumentCreated(
+  { document: "businessDeletions/{businessId}", retry: true, timeoutSeconds: 540 },
+  async ({ data: deletion, params: { businessId } }) => {
+    await detachBusinessFromCommunities(businessId);
+    await releaseBusinessSeats(businessId);
+    await deleteInvites(businessId);
+    await firestore.recursiveDelete(getBusinessReference(businessId));
+    await deletion.ref.delete();
+  },
+);

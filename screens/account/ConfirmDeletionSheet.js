@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import PasswordField from "../../components/PasswordField.js";
+import { createAccountDeletionSchema } from "../../domain/account.js";
+import { useDeleteAccount } from "../../hooks/useAuth.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+
+export default function ConfirmDeletionSheet({ businessName, onClose }) {
+  const { t } = useTranslation();
+  const expectedText = businessName ?? t("account.deletion.keyword");
+  const form = useSchemaForm(createAccountDeletionSchema(expectedText), {
+    password: "",
+    confirmation: "",
+  });
+  const deleteAccount = useDeleteAccount({ successMessage: t("account.deletion.done") });
+
+  function submitDeletion({ password, confirmation }) {
+    deleteAccount.run({ password, businessName: businessName ? confirmation : null });
+  }
+
+  return (
+    <FormSheet
+      title={t("account.deletion.confirmTitle")}
+      form={form}
+      mutation={deleteAccount}
+      submitLabel={businessName ? t("account.deletion.confirmBusiness") : t("account.deletion.confirm")}
+      submitVariant="danger"
+      hasUnsavedChanges={false}
+      onSubmit={submitDeletion}
+      onClose={onClose}
+    >
+      <Banner tone="danger" icon="warning-outline" title={t("account.deleteHint")} />
+      <FormField form={form} name="password" as={PasswordField} />
+      <FormField
+        form={form}
+        name="confirmation"
+        label={t("account.deletion.typeToConfirm", { expectedText })}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </FormSheet>
+  );
+}

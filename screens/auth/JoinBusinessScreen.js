@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import { inviteRedemptionSchema } from "../../domain/staff.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useRedeemInvite } from "../../hooks/useStaff.js";
+import PersonNameField from "../account/PersonNameField.js";
+import RegistrationProgress from "./RegistrationProgress.js";
+
+export default function JoinBusinessScreen() {
+  const { t } = useTranslation();
+  const form = useSchemaForm(inviteRedemptionSchema, { code: "", name: "" });
+  const redeemInvite = useRedeemInvite({ successMessage: t("onboarding.joined") });
+
+  return (
+    <FormScreen
+      title={t("onboarding.joinTitle")}
+      form={form}
+      mutation={redeemInvite}
+      submitLabel={t("onboarding.join")}
+    >
+      <RegistrationProgress
+        stepNumber={2}
+        title={t("onboarding.joinHeading")}
+        message={t("onboarding.joinHint")}
+      />
+      <FormField
+        form={form}
+        name="code"
+        icon="ticket-outline"
+        label={t("staff.inviteCode")}
+        placeholder={t("onboarding.codePlaceholder")}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormField form={form} name="name" as={PersonNameField} />
+    </FormScreen>
+  );
+}

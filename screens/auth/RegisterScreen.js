@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import PasswordField from "../../components/PasswordField.js";
+import { registrationSchema } from "../../domain/account.js";
+import { useRegister } from "../../hooks/useAuth.js";
+import { setNextOnboardingRoute } from "../../hooks/useOnboardingStore.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import EmailField from "./EmailField.js";
+import PromptLink from "./PromptLink.js";
+import RegistrationProgress from "./RegistrationProgress.js";
+
+export default function RegisterScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { nextRouteName } = route.params;
+  const form = useSchemaForm(registrationSchema, { email: "", password: "" });
+  const register = useRegister({ onError: () => setNextOnboardingRoute(null) });
+
+  function createAccount(credentials) {
+    setNextOnboardingRoute(nextRouteName);
+    register.run(credentials);
+  }
+
+  return (
+    <FormScreen
+      title={t("auth.registerTitle")}
+      form={form}
+      mutation={register}
+      submitLabel={t("auth.createAccount")}
+      onSubmit={createAccount}
+    >
+      <RegistrationProgress
+        stepNumber={1}
+        title={t("auth.registerHeading")}
+        message={t(`auth.registerHints.${nextRouteName}`)}
+      />
+      <FormField
+        form={form}
+        name="email"
+        as={EmailField}
+        hint={t("auth.emailHint")}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField form={form} name="password" as={PasswordField} isNew />
+      <PromptLink
+        prompt={t("auth.hasAccountPrompt")}
+        label={t("auth.signIn")}
+        onPress={navigation.goBack}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import Card from "../../components/Card.js";
+import Column from "../../components/Column.js";
+import Icon from "../../components/Icon.js";
+import IconTile from "../../components/IconTile.js";
+import Row from "../../components/Row.js";
+import StatusBadge from "../../components/StatusBadge.js";
+import Text from "../../components/Text.js";
+import { spacing } from "../../theme/index.js";
+
+export default function BranchCard({ branch, onPress }) {
+  const { t } = useTranslation();
+  const { id, name, address, codePrefix, timeZone, lat, geofenceM } = branch;
+
+  return (
+    <Card onPress={() => onPress(id)}>
+      <Row gap={spacing.md}>
+        <IconTile icon="storefront-outline" size={48} />
+        <Column fill>
+          <Text variant="section">{name}</Text>
+          <Text variant="caption" tone="secondary" numberOfLines={2}>
+            {address || t("branches.noAddress")}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} tone="secondary" />
+      </Row>
+      <Row wrap gap={6}>
+        <StatusBadge tone="violet" icon="receipt-outline" label={codePrefix} />
+        <StatusBadge icon="time-outline" label={timeZone} />
+        {lat === null ? (
+          <StatusBadge tone="warning" icon="alert-circle-outline" label={t("branches.noLocation")} />
+        ) : (
+          <StatusBadge tone="success" icon="location-outline" label={t("branches.geofenceBadge", { geofenceM })} />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import LocationField from "../../components/map/LocationField.js";
+import { branchSchema, DEFAULT_GEOFENCE_M } from "../../domain/branch.js";
+import { getCoordinates } from "../../domain/coordinates.js";
+import { useSaveBranch } from "../../hooks/useBusiness.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import BranchIdentityCard from "./BranchIdentityCard.js";
+
+const BLANK_BRANCH = {
+  name: "",
+  codePrefix: "",
+  timeZone: null,
+  address: "",
+  location: null,
+  geofenceM: DEFAULT_GEOFENCE_M,
+};
+
+function toFormValues({ name, codePrefix, timeZone, address, lat, lng, geofenceM }) {
+  return { name, codePrefix, timeZone, address, location: getCoordinates({ lat, lng }), geofenceM };
+}
+
+export default function BranchFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { branches, getBranch } = useSession();
+  const branch = getBranch(route.params?.branchId);
+  const newBranchId = useDocumentId();
+  const form = useSchemaForm(branchSchema, branch ? toFormValues(branch) : BLANK_BRANCH);
+  const saveBranch = useSaveBranch({
+    successMessage: t("branches.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+  const takenPrefixes = branches
+    .filter(({ id }) => id !== newBranchId)
+    .map(({ codePrefix }) => codePrefix);
+
+  return (
+    <FormScreen
+      title={branch ? t("branches.edit") : t("branches.add")}
+      form={form}
+      mutation={saveBranch}
+      submitLabel={t("branches.save")}
+      onSubmit={(values) => saveBranch.run({ branchId: branch?.id ?? newBranchId, ...values })}
+    >
+      {branch ? (
+        <>
+          <Banner
+            icon="lock-closed-outline"
+            title={`${branch.codePrefix} · ${branch.timeZone}`}
+            message={t("branches.immutableHint")}
+          />
+          <FormField form={form} name="name" label={t("branches.name")} autoCapitalize="words" />
+        </>
+      ) : (
+        <BranchIdentityCard form={form} title={t("branches.identity")} takenPrefixes={takenPrefixes} />
+      )}
+      <FormField form={form} name="address" label={t("branches.address")} multiline />
+      <FormField
+        form={form}
+        name="location"
+        as={LocationField}
+        label={t("branches.location")}
+        hint={t("branches.locationHint")}
+      />
+      <FormField
+        form={form}
+        name="geofenceM"
+        label={t("branches.geofence")}
+        hint={t("branches.geofenceHint")}
+        suffix={t("branches.geofenceUnit")}
+        keyboardType="number-pad"
+      />
+    </FormScreen>
+  );
+}

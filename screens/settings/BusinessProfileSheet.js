@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import FormSheet from "../../components/FormSheet.js";
+import { businessProfileSchema } from "../../domain/account.js";
+import { useSaveBusinessProfile } from "../../hooks/useBusiness.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import BusinessProfileFields from "./BusinessProfileFields.js";
+
+export default function BusinessProfileSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { name, city } = useSession().business;
+  const form = useSchemaForm(businessProfileSchema, { name, city });
+  const saveProfile = useSaveBusinessProfile({
+    successMessage: t("settings.profileSaved"),
+    onSuccess: onClose,
+  });
+
+  return (
+    <FormSheet
+      title={t("settings.editProfile")}
+      form={form}
+      mutation={saveProfile}
+      submitLabel={t("settings.saveProfile")}
+      onClose={onClose}
+    >
+      <BusinessProfileFields form={form} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import RadioList from "../../components/RadioList.js";
+import { assignmentSchema } from "../../domain/staff.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useCreateInvite } from "../../hooks/useStaff.js";
+import BranchSelectField from "./BranchSelectField.js";
+import InviteResult from "./InviteResult.js";
+import { ROLE_STYLES } from "./roleStyles.js";
+
+export default function InviteStaffScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { activeBranch } = useSession();
+  const requestId = useDocumentId();
+  const [invite, setInvite] = useState(null);
+  const form = useSchemaForm(assignmentSchema, { role: "cashier", branchId: activeBranch.id });
+  const createInvite = useCreateInvite({ onSuccess: (savedInvite) => setInvite(savedInvite) });
+  const roleOptions = Object.entries(ROLE_STYLES).map(([role, style]) => ({
+    ...style,
+    value: role,
+    label: t(`roles.${role}`),
+    description: t(`staff.roleHints.${role}`),
+  }));
+
+  if (invite) return <InviteResult invite={invite} onDone={navigation.goBack} />;
+
+  return (
+    <FormScreen
+      title={t("staff.invite")}
+      form={form}
+      mutation={createInvite}
+      submitLabel={t("staff.createInvite")}
+      submitIcon="ticket-outline"
+      hasUnsavedChanges={false}
+      onSubmit={(assignment) => createInvite.run({ requestId, ...assignment })}
+    >
+      <FormField form={form} name="branchId" as={BranchSelectField} />
+      <FormField form={form} name="role" as={RadioList} label={t("staff.role")} options={roleOptions} />
+      <Banner icon="time-outline" message={t("staff.inviteHint")} />
+    </FormScreen>
+  );
+}

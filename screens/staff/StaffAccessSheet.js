@@ -1,0 +1,61 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import Avatar from "../../components/Avatar.js";
+import Banner from "../../components/Banner.js";
+import ChipGroup from "../../components/ChipGroup.js";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
+import SwitchField from "../../components/SwitchField.js";
+import { isActiveOwner, staffAccessSchema } from "../../domain/staff.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useUpdateStaff } from "../../hooks/useStaff.js";
+import BranchSelectField from "./BranchSelectField.js";
+import { ROLE_STYLES } from "./roleStyles.js";
+
+export default function StaffAccessSheet({ staff, onClose }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const { id: staffId, name, email, role, branchId, active } = staff;
+  const form = useSchemaForm(staffAccessSchema, { role, branchId, active });
+  const access = useWatch({ control: form.control });
+  const updateStaff = useUpdateStaff({ successMessage: t("staff.saved", { name }), onSuccess: onClose });
+  const roleOptions = Object.keys(ROLE_STYLES).map((value) => ({ value, label: t(`roles.${value}`) }));
+
+  return (
+    <FormSheet
+      title={t("staff.accessTitle")}
+      form={form}
+      mutation={updateStaff}
+      submitLabel={t("staff.save")}
+      onSubmit={(values) => updateStaff.run({ staffId, ...values })}
+      onClose={onClose}
+    >
+      <ListCard>
+        <ListRow leading={<Avatar name={name} />} title={name} subtitle={email} />
+        <FormField
+          form={form}
+          name="active"
+          as={SwitchField}
+          label={t("staff.hasAccess")}
+          hint={t("staff.hasAccessHint")}
+        />
+      </ListCard>
+      {staffId === user.uid && !isActiveOwner(access) && (
+        <Banner tone="warning" icon="warning-outline" message={t("staff.ownAccessWarning")} />
+      )}
+      <FormField
+        form={form}
+        name="role"
+        as={ChipGroup}
+        layout="fill"
+        label={t("staff.role")}
+        hint={t(`staff.roleHints.${access.role}`)}
+        options={roleOptions}
+      />
+      <FormField form={form} name="branchId" as={BranchSelectField} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import ConfirmSheet from "../../components/ConfirmSheet.js";
+import ErrorText from "../../components/ErrorText.js";
+import IconTile from "../../components/IconTile.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
+import { useReceiveTransfers } from "../../hooks/useTransfers.js";
+
+export default function ReceiveAllSheet({ transfers, onClose }) {
+  const { t } = useTranslation();
+  const count = transfers.length;
+  const receiveTransfers = useReceiveTransfers({
+    successMessage: t("transfers.receivedToast", { count }),
+    onSuccess: onClose,
+  });
+
+  return (
+    <ConfirmSheet
+      title={t("transfers.receiveAllTitle")}
+      message={t("transfers.receiveAllMessage")}
+      confirmLabel={t("transfers.receiveCount", { count })}
+      mutation={receiveTransfers}
+      onConfirm={() => receiveTransfers.run(transfers)}
+      onClose={onClose}
+    >
+      <ErrorText error={receiveTransfers.error?.details?.firstError} />
+      <ListCard>
+        {transfers.map(({ id, orderCode, customerName }) => (
+          <ListRow
+            key={id}
+            leading={<IconTile icon="shirt-outline" tone="violet" />}
+            title={orderCode}
+            subtitle={customerName}
+          />
+        ))}
+      </ListCard>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,107 @@
+import { doc, serverTimestamp, writeBatch } from "firebase/firestore";
+import { saveBranch } from "../../data/branches.js";
+import { TEBET } from "../support/business.js";
+import {
+  createActors,
+  deleteAs,
+  expectAllowed,
+  expectDenied,
+  getAs,
+  listActorsExcept,
+  listAs,
+  setAs,
+  updateAs,
+} from "../support/rules.js";
+
+const READERS = ["owner", "cashier", "operator", "driver", "otherBranchCashier"];
+const BOGOR = { branchId: "bogor", name: "Bogor", codePrefix: "BGR", timeZone: "WIB" };
+
+let business;
+let actors;
+
+beforeAll(async () => {
+  ({ business, actors } = await createActors());
+  await saveBranch(actors.owner, BOGOR);
+});
+
+function createBranchDirectly(client, { branchId = "ubud", hasLookup = true, ...overrides } = {}) {
+  const { id, ...fields } = TEBET;
+  const branch = { ...fields, codePrefix: "UBD", businessId: business.id, createdAt: serverTimestamp(), ...overrides };
+  const batch = writeBatch(client.firestore);
+  batch.set(doc(client.firestore, business.path, "branches", branchId), branch);
+  if (hasLookup) {
+    batch.set(doc(client.firestore, business.path, "codePrefixes", branch.codePrefix), { branchId });
+  }
+  return batch.commit();
+}
+
+test.each(READERS)("%s lists branches", async (name) => {
+  await expectAllowed(listAs(actors[name], `${business.path}/branches`));
+});
+
+test.each(listActorsExcept(...READERS))("%s cannot list branches", async (name) => {
+  await expectDenied(listAs(actors[name], `${business.path}/branches`));
+});
+
+test("the owner creates a branch with its prefix lookup", async () => {
+  await expectAllowed(createBranchDirectly(actors.owner, { branchId: "kuta", codePrefix: "KUT" }));
+});
+
+test.each(listActorsExcept("owner"))("%s cannot create a branch", async (name) => {
+  await expectDenied(createBranchDirectly(actors[name]));
+});
+
+test.each([
+  { hasLookup: false },
+  { codePrefix: "BGR" },
+  { codePrefix: "BGR", hasLookup: false },
+  { codePrefix: "bgr" },
+  { branchId: "a.b" },
+  { timeZone: "UTC" },
+  { businessId: "other" },
+  { extra: true },
+])("the owner cannot create a branch with %j", async (overrides) => {
+  await expectDenied(createBranchDirectly(actors.owner, overrides));
+});
+
+test("a retried save succeeds", async () => {
+  await expectAllowed(saveBranch(actors.owner, BOGOR));
+});
+
+test("only one of two simultaneous branches gets a prefix", async () => {
+  const outcomes = await Promise.allSettled(
+    ["first", "second"].map((branchId) => saveBranch(actors.owner, { ...BOGOR, branchId, codePrefix: "SAME" })),
+  );
+
+  expect(outcomes.map(({ status, reason }) => reason?.code ?? status).sort()).toEqual([
+    "branch/prefix-taken",
+    "fulfilled",
+  ]);
+});
+
+test.each(listActorsExcept("owner"))("%s cannot widen a geofence", async (name) => {
+  await expectDenied(updateAs(actors[name], `${business.path}/branches/tebet`, { geofenceM: 900 }));
+});
+
+test.each([
+  { codePrefix: "NEW" },
+  { timeZone: "WIT" },
+  { name: "" },
+  { lat: 91 },
+  { lng: null },
+  { geofenceM: 0 },
+])("the owner cannot update a branch with %j", async (fields) => {
+  await expectDenied(updateAs(actors.owner, `${business.path}/branches/tebet`, fields));
+});
+
+test.each(["branches/bogor", "codePrefixes/BGR"])("the owner cannot delete %s", async (path) => {
+  await expectDenied(deleteAs(actors.owner, `${business.path}/${path}`));
+});
+
+test("the owner cannot reserve a prefix that no branch has", async () => {
+  await expectDenied(setAs(actors.owner, `${business.path}/codePrefixes/NEW`, { branchId: "tebet" }));
+});
+
+test.each(listActorsExcept("owner"))("%s cannot read a prefix lookup", async (name) => {
+  await expectDenied(getAs(actors[name], `${business.path}/codePrefixes/BGR`));
+});
