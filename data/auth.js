@@ -11,7 +11,11 @@ import { DomainError } from "../domain/DomainError.js";
 import { callFunction } from "./callFunction.js";
 
 // Which one Firebase sends depends on the project's email enumeration protection.
-const CREDENTIAL_ERROR_CODES = ["auth/invalid-credential", "auth/user-not-found", "auth/wrong-password"];
+const CREDENTIAL_ERROR_CODES = [
+  "auth/invalid-credential",
+  "auth/user-not-found",
+  "auth/wrong-password",
+];
 
 function rethrowCredentialError(error, code) {
   throw CREDENTIAL_ERROR_CODES.includes(error.code) ? new DomainError(code, error.message) : error;

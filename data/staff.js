@@ -3,7 +3,11 @@ import { callFunction } from "./callFunction.js";
 import { getBusinessCollection } from "./references.js";
 
 export function queryStaff(client, { active }) {
-  return query(getBusinessCollection(client, "staff"), where("active", "==", active), orderBy("name"));
+  return query(
+    getBusinessCollection(client, "staff"),
+    where("active", "==", active),
+    orderBy("name"),
+  );
 }
 
 /** Two results are enough to tell whether an owner is the only one. */

@@ -51,7 +51,11 @@ export default function AccountScreen() {
           </Column>
         </Row>
         <Row>
-          <StatusBadge tone="inverse" icon={ROLE_STYLES[staff.role].icon} label={t(`roles.${staff.role}`)} />
+          <StatusBadge
+            tone="inverse"
+            icon={ROLE_STYLES[staff.role].icon}
+            label={t(`roles.${staff.role}`)}
+          />
           <Column fill>
             <Text variant="captionStrong" tone="inverse">
               {`${business.name} · ${getBranch(staff.branchId).name}`}
@@ -85,7 +89,10 @@ export default function AccountScreen() {
       {sheetName === "password" && <ChangePasswordSheet onClose={closeSheet} />}
       {sheetName === "signOut" && <SignOutSheet onClose={closeSheet} />}
       {sheetName === "deletion" && (
-        <DeleteAccountSheet businessName={isOnlyOwner ? business.name : null} onClose={closeSheet} />
+        <DeleteAccountSheet
+          businessName={isOnlyOwner ? business.name : null}
+          onClose={closeSheet}
+        />
       )}
     </ScreenContainer>
   );

@@ -22,8 +22,19 @@ export default function ChangePasswordSheet({ onClose }) {
       submitLabel={t("account.savePassword")}
       onClose={onClose}
     >
-      <FormField form={form} name="password" as={PasswordField} label={t("account.currentPassword")} />
-      <FormField form={form} name="newPassword" as={PasswordField} label={t("account.newPassword")} isNew />
+      <FormField
+        form={form}
+        name="password"
+        as={PasswordField}
+        label={t("account.currentPassword")}
+      />
+      <FormField
+        form={form}
+        name="newPassword"
+        as={PasswordField}
+        label={t("account.newPassword")}
+        isNew
+      />
     </FormSheet>
   );
 }

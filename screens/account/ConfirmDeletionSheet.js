@@ -25,7 +25,9 @@ export default function ConfirmDeletionSheet({ businessName, onClose }) {
       title={t("account.deletion.confirmTitle")}
       form={form}
       mutation={deleteAccount}
-      submitLabel={businessName ? t("account.deletion.confirmBusiness") : t("account.deletion.confirm")}
+      submitLabel={
+        businessName ? t("account.deletion.confirmBusiness") : t("account.deletion.confirm")
+      }
       submitVariant="danger"
       hasUnsavedChanges={false}
       onSubmit={submitDeletion}

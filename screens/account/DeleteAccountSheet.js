@@ -7,7 +7,10 @@ import ListRow from "../../components/ListRow.js";
 import ConfirmDeletionSheet from "./ConfirmDeletionSheet.js";
 
 const ACCOUNT_EFFECT = { name: "account", icon: "person-remove-outline", tone: "danger" };
-const STAFF_EFFECTS = [ACCOUNT_EFFECT, { name: "records", icon: "receipt-outline", tone: "success" }];
+const STAFF_EFFECTS = [
+  ACCOUNT_EFFECT,
+  { name: "records", icon: "receipt-outline", tone: "success" },
+];
 const ONLY_OWNER_EFFECTS = [
   { name: "business", icon: "storefront-outline", tone: "danger" },
   ACCOUNT_EFFECT,

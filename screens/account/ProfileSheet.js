@@ -10,7 +10,10 @@ import PersonNameField from "./PersonNameField.js";
 export default function ProfileSheet({ onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(profileSchema, { name: useSession().staff.name });
-  const updateProfile = useUpdateProfile({ successMessage: t("account.nameSaved"), onSuccess: onClose });
+  const updateProfile = useUpdateProfile({
+    successMessage: t("account.nameSaved"),
+    onSuccess: onClose,
+  });
 
   return (
     <FormSheet

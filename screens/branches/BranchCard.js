@@ -28,9 +28,17 @@ export default function BranchCard({ branch, onPress }) {
         <StatusBadge tone="violet" icon="receipt-outline" label={codePrefix} />
         <StatusBadge icon="time-outline" label={timeZone} />
         {lat === null ? (
-          <StatusBadge tone="warning" icon="alert-circle-outline" label={t("branches.noLocation")} />
+          <StatusBadge
+            tone="warning"
+            icon="alert-circle-outline"
+            label={t("branches.noLocation")}
+          />
         ) : (
-          <StatusBadge tone="success" icon="location-outline" label={t("branches.geofenceBadge", { geofenceM })} />
+          <StatusBadge
+            tone="success"
+            icon="location-outline"
+            label={t("branches.geofenceBadge", { geofenceM })}
+          />
         )}
       </Row>
     </Card>

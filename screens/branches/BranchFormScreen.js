@@ -56,7 +56,11 @@ export default function BranchFormScreen({ navigation, route }) {
           <FormField form={form} name="name" label={t("branches.name")} autoCapitalize="words" />
         </>
       ) : (
-        <BranchIdentityCard form={form} title={t("branches.identity")} takenPrefixes={takenPrefixes} />
+        <BranchIdentityCard
+          form={form}
+          title={t("branches.identity")}
+          takenPrefixes={takenPrefixes}
+        />
       )}
       <FormField form={form} name="address" label={t("branches.address")} multiline />
       <FormField

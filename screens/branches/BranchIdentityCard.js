@@ -21,7 +21,9 @@ function useSuggestedValue(form, fieldName, suggestion) {
 
   useEffect(() => {
     if (form.getValues(fieldName) === previousSuggestionRef.current) {
-      form.setValue(fieldName, suggestion, { shouldValidate: form.getFieldState(fieldName).invalid });
+      form.setValue(fieldName, suggestion, {
+        shouldValidate: form.getFieldState(fieldName).invalid,
+      });
     }
     previousSuggestionRef.current = suggestion;
   }, [form, fieldName, suggestion]);

@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
 import IconTile from "../../components/IconTile.js";
@@ -8,7 +9,6 @@ import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import Text from "../../components/Text.js";
 import { useCanOpenRoute } from "../../hooks/useCanOpenRoute.js";
-import { useDevice } from "../../hooks/useDevice.js";
 import { setLanguage } from "../../hooks/usePreferenceStore.js";
 import { LANGUAGES } from "../../locales/index.js";
 import BusinessProfileCard from "./BusinessProfileCard.js";
@@ -24,7 +24,6 @@ const LINKS = [
 
 export default function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
-  const { application } = useDevice();
   const canOpenRoute = useCanOpenRoute();
   const languageOptions = LANGUAGES.map((language) => ({
     value: language,
@@ -35,15 +34,17 @@ export default function SettingsScreen({ navigation }) {
     <ScreenContainer title={t("menu.settings")}>
       <BusinessProfileCard />
       <ListCard>
-        {LINKS.filter(({ routeName }) => canOpenRoute(routeName)).map(({ routeName, icon, tone }) => (
-          <ListRow
-            key={routeName}
-            leading={<IconTile icon={icon} tone={tone} />}
-            title={t(`settings.links.${routeName}.title`)}
-            subtitle={t(`settings.links.${routeName}.hint`)}
-            onPress={() => navigation.navigate(routeName)}
-          />
-        ))}
+        {LINKS.filter(({ routeName }) => canOpenRoute(routeName)).map(
+          ({ routeName, icon, tone }) => (
+            <ListRow
+              key={routeName}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={t(`settings.links.${routeName}.title`)}
+              subtitle={t(`settings.links.${routeName}.hint`)}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ),
+        )}
       </ListCard>
       <ChipGroup
         layout="fill"
@@ -56,7 +57,7 @@ export default function SettingsScreen({ navigation }) {
       <Row justify="center">
         <Logo size={20} />
         <Text variant="caption" tone="secondary">
-          {t("settings.version", { version: application.version })}
+          {t("settings.version", { version: Constants.expoConfig.version })}
         </Text>
       </Row>
     </ScreenContainer>

@@ -10,5 +10,12 @@ export default function BranchSelectField(fieldProps) {
     description: address,
   }));
 
-  return <SelectField icon="storefront-outline" label={t("common.branch")} options={options} {...fieldProps} />;
+  return (
+    <SelectField
+      icon="storefront-outline"
+      label={t("common.branch")}
+      options={options}
+      {...fieldProps}
+    />
+  );
 }

@@ -30,7 +30,11 @@ export default function InviteResult({ invite, onDone }) {
       title={t("staff.inviteReady")}
       footer={
         <>
-          <Button icon="logo-whatsapp" label={t("staff.sendInvite")} onPress={() => openWhatsApp({ text })} />
+          <Button
+            icon="logo-whatsapp"
+            label={t("staff.sendInvite")}
+            onPress={() => openWhatsApp({ text })}
+          />
           <Button variant="tonal" label={t("common.done")} onPress={onDone} />
         </>
       }

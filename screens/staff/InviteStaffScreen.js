@@ -40,7 +40,13 @@ export default function InviteStaffScreen({ navigation }) {
       onSubmit={(assignment) => createInvite.run({ requestId, ...assignment })}
     >
       <FormField form={form} name="branchId" as={BranchSelectField} />
-      <FormField form={form} name="role" as={RadioList} label={t("staff.role")} options={roleOptions} />
+      <FormField
+        form={form}
+        name="role"
+        as={RadioList}
+        label={t("staff.role")}
+        options={roleOptions}
+      />
       <Banner icon="time-outline" message={t("staff.inviteHint")} />
     </FormScreen>
   );

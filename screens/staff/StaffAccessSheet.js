@@ -21,8 +21,14 @@ export default function StaffAccessSheet({ staff, onClose }) {
   const { id: staffId, name, email, role, branchId, active } = staff;
   const form = useSchemaForm(staffAccessSchema, { role, branchId, active });
   const access = useWatch({ control: form.control });
-  const updateStaff = useUpdateStaff({ successMessage: t("staff.saved", { name }), onSuccess: onClose });
-  const roleOptions = Object.keys(ROLE_STYLES).map((value) => ({ value, label: t(`roles.${value}`) }));
+  const updateStaff = useUpdateStaff({
+    successMessage: t("staff.saved", { name }),
+    onSuccess: onClose,
+  });
+  const roleOptions = Object.keys(ROLE_STYLES).map((value) => ({
+    value,
+    label: t(`roles.${value}`),
+  }));
 
   return (
     <FormSheet

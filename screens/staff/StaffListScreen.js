@@ -25,7 +25,9 @@ export default function StaffListScreen({ navigation }) {
     <ScreenContainer
       title={t("staff.title")}
       isScrollable={false}
-      toolbar={<ChipGroup layout="fill" options={filterOptions} value={active} onChange={setActive} />}
+      toolbar={
+        <ChipGroup layout="fill" options={filterOptions} value={active} onChange={setActive} />
+      }
       footer={
         <Button
           icon="person-add-outline"
@@ -38,7 +40,11 @@ export default function StaffListScreen({ navigation }) {
         result={staffList}
         header={
           hasOnlyOwner && (
-            <Banner icon="people-outline" title={t("staff.emptyTitle")} message={t("staff.emptyHint")} />
+            <Banner
+              icon="people-outline"
+              title={t("staff.emptyTitle")}
+              message={t("staff.emptyHint")}
+            />
           )
         }
         emptyState={
@@ -50,7 +56,9 @@ export default function StaffListScreen({ navigation }) {
         }
         renderItem={({ item }) => <StaffRow staff={item} onPress={setSelectedStaff} />}
       />
-      {selectedStaff && <StaffAccessSheet staff={selectedStaff} onClose={() => setSelectedStaff(null)} />}
+      {selectedStaff && (
+        <StaffAccessSheet staff={selectedStaff} onClose={() => setSelectedStaff(null)} />
+      )}
     </ScreenContainer>
   );
 }

@@ -75,7 +75,13 @@ export default function TransferBatchScreen({ navigation }) {
           ))}
         </ListCard>
       )}
-      {isSending && <SendTransferSheet orders={orders} onSent={finishBatch} onClose={() => setIsSending(false)} />}
+      {isSending && (
+        <SendTransferSheet
+          orders={orders}
+          onSent={finishBatch}
+          onClose={() => setIsSending(false)}
+        />
+      )}
     </ScreenContainer>
   );
 }

@@ -36,7 +36,9 @@ export default function TransferCard({ transfer, direction }) {
           </Text>
         </Column>
         {/* The list recycles cards, so the key keeps a button's state with its transfer. */}
-        {transfer.status === "sent" && <ActionButton key={transfer.id} variant="tonal" transfer={transfer} />}
+        {transfer.status === "sent" && (
+          <ActionButton key={transfer.id} variant="tonal" transfer={transfer} />
+        )}
       </Row>
     </ListCard>
   );

@@ -10,7 +10,11 @@ export default function TransferEmptyState() {
 
   if (branches.length > 1) {
     return (
-      <EmptyState icon="swap-horizontal-outline" title={t("transfers.emptyTitle")} hint={t("transfers.emptyHint")} />
+      <EmptyState
+        icon="swap-horizontal-outline"
+        title={t("transfers.emptyTitle")}
+        hint={t("transfers.emptyHint")}
+      />
     );
   }
 

@@ -28,7 +28,10 @@ export default function TransferListScreen({ navigation, route }) {
   const transfers = useTransferList(filter);
   const pendingTransfers = transfers.data?.filter(({ status }) => status === "sent") ?? [];
   const hasDestination = branches.length > 1;
-  const directionOptions = DIRECTIONS.map((value) => ({ value, label: t(`transfers.directions.${value}`) }));
+  const directionOptions = DIRECTIONS.map((value) => ({
+    value,
+    label: t(`transfers.directions.${value}`),
+  }));
 
   return (
     <ScreenContainer
@@ -40,7 +43,12 @@ export default function TransferListScreen({ navigation, route }) {
             <BranchPicker allowsAll />
             {branchId && (
               <Column fill>
-                <ChipGroup layout="fill" options={directionOptions} value={direction} onChange={(value) => navigation.setParams({ direction: value })} />
+                <ChipGroup
+                  layout="fill"
+                  options={directionOptions}
+                  value={direction}
+                  onChange={(value) => navigation.setParams({ direction: value })}
+                />
               </Column>
             )}
           </Row>
@@ -48,7 +56,11 @@ export default function TransferListScreen({ navigation, route }) {
       }
       footer={
         hasDestination && (
-          <Button icon="scan" label={t("transfers.scanAndSend")} onPress={() => navigation.navigate("TransferBatch")} />
+          <Button
+            icon="scan"
+            label={t("transfers.scanAndSend")}
+            onPress={() => navigation.navigate("TransferBatch")}
+          />
         )
       }
     >
@@ -67,7 +79,10 @@ export default function TransferListScreen({ navigation, route }) {
         renderItem={({ item }) => <TransferCard transfer={item} direction={direction} />}
       />
       {transfersToReceive && (
-        <ReceiveAllSheet transfers={transfersToReceive} onClose={() => setTransfersToReceive(null)} />
+        <ReceiveAllSheet
+          transfers={transfersToReceive}
+          onClose={() => setTransfersToReceive(null)}
+        />
       )}
     </ScreenContainer>
   );

@@ -43,7 +43,10 @@ describe("with TBT-0001 received in Depok and TBT-0002 in transit", () => {
     owner = business.owner;
     await sendTransfers(owner, batch);
     const transfers = await business.list("transfers");
-    await receiveTransfers(owner, transfers.filter(({ orderCode }) => orderCode === "TBT-0001"));
+    await receiveTransfers(
+      owner,
+      transfers.filter(({ orderCode }) => orderCode === "TBT-0001"),
+    );
   });
 
   async function listCodes(buildQuery, filter) {
@@ -56,10 +59,13 @@ describe("with TBT-0001 received in Depok and TBT-0002 in transit", () => {
     ["outgoing", "tebet", ["TBT-0002"], ["TBT-0001"]],
     ["incoming", null, ["TBT-0002"], ["TBT-0001"]],
     ["incoming", "tebet", [], []],
-  ])("the %s list of %s has pending %j and closed %j", async (direction, branchId, pending, closed) => {
-    const filter = { direction, branchId };
+  ])(
+    "the %s list of %s has pending %j and closed %j",
+    async (direction, branchId, pending, closed) => {
+      const filter = { direction, branchId };
 
-    expect(await listCodes(queryPendingTransfers, { ...filter, maxCount: 10 })).toEqual(pending);
-    expect(await listCodes(queryClosedTransfers, filter)).toEqual(closed);
-  });
+      expect(await listCodes(queryPendingTransfers, { ...filter, maxCount: 10 })).toEqual(pending);
+      expect(await listCodes(queryClosedTransfers, filter)).toEqual(closed);
+    },
+  );
 });

@@ -1,17 +1,23 @@
 import { matchesConfirmation, registrationSchema } from "../../domain/account.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { inviteRedemptionSchema } from "../../domain/staff.js";
+import { getErrorCode } from "../support/errors.js";
 
 test("registration normalizes the email and keeps the password as typed", () => {
   const input = { email: " Sari@Example.com ", password: " Rahasia 1" };
 
-  expect(parseInput(registrationSchema, input)).toEqual({ email: "sari@example.com", password: " Rahasia 1" });
+  expect(parseInput(registrationSchema, input)).toEqual({
+    email: "sari@example.com",
+    password: " Rahasia 1",
+  });
 });
 
 test("registration refuses a 7-character password", () => {
-  expect(() => parseInput(registrationSchema, { email: "sari@example.com", password: "1234567" })).toThrow(
-    expect.objectContaining({ code: "auth/weak-password" }),
-  );
+  expect(
+    getErrorCode(() =>
+      parseInput(registrationSchema, { email: "sari@example.com", password: "1234567" }),
+    ),
+  ).toBe("auth/weak-password");
 });
 
 test.each(["ABCD-2345", " abcd2345 ", "abcd 2345"])("accepts the invite code %j", (code) => {
@@ -19,9 +25,9 @@ test.each(["ABCD-2345", " abcd2345 ", "abcd 2345"])("accepts the invite code %j"
 });
 
 test("refuses an invite code with a missing character", () => {
-  expect(() => parseInput(inviteRedemptionSchema, { code: "ABCD-234", name: "Sari" })).toThrow(
-    expect.objectContaining({ code: "invite/invalid-length" }),
-  );
+  expect(
+    getErrorCode(() => parseInput(inviteRedemptionSchema, { code: "ABCD-234", name: "Sari" })),
+  ).toBe("invite/invalid-length");
 });
 
 test.each([

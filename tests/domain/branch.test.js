@@ -1,5 +1,6 @@
 import { branchSchema, suggestCodePrefix } from "../../domain/branch.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
+import { getErrorCode } from "../support/errors.js";
 
 function parseBranch(fields) {
   return parseInput(branchSchema, { name: "Tebet", codePrefix: "TBT", timeZone: "WIB", ...fields });
@@ -43,5 +44,5 @@ test.each([
   [{ geofenceM: "50,5" }, "branch/invalid-geofence"],
   [{ timeZone: null }, "field/required"],
 ])("refuses %j with %s", (fields, code) => {
-  expect(() => parseBranch(fields)).toThrow(expect.objectContaining({ code }));
+  expect(getErrorCode(() => parseBranch(fields))).toBe(code);
 });

@@ -1,9 +1,17 @@
 import { addOrderToBatch, getReturnBranchId } from "../../domain/transfer.js";
+import { getErrorCode } from "../support/errors.js";
 
 const OWNER = { id: "dewi", role: "owner", branchId: "tebet" };
 
 function createOrder(id, fields) {
-  return { id, status: "received", branchId: "tebet", originBranchId: "tebet", transferId: null, ...fields };
+  return {
+    id,
+    status: "received",
+    branchId: "tebet",
+    originBranchId: "tebet",
+    transferId: null,
+    ...fields,
+  };
 }
 
 test("an order scanned twice is in the batch once", () => {
@@ -18,9 +26,9 @@ test.each([
   [{ status: "cancelled" }, "order/cancelled"],
   [{ branchId: "depok" }, "transfer/mixed-branches"],
 ])("a batch refuses an order with %j", (fields, code) => {
-  expect(() => addOrderToBatch(OWNER, [createOrder("a")], createOrder("b", fields))).toThrow(
-    expect.objectContaining({ code }),
-  );
+  expect(
+    getErrorCode(() => addOrderToBatch(OWNER, [createOrder("a")], createOrder("b", fields))),
+  ).toBe(code);
 });
 
 test.each([
@@ -28,7 +36,9 @@ test.each([
   [["depok", "bekasi"], null],
   [["tebet"], null],
 ])("orders in Tebet from %j return to %j", (originBranchIds, expected) => {
-  const orders = originBranchIds.map((originBranchId, index) => createOrder(index, { originBranchId }));
+  const orders = originBranchIds.map((originBranchId, index) =>
+    createOrder(index, { originBranchId }),
+  );
 
   expect(getReturnBranchId(orders)).toBe(expected);
 });

@@ -26,11 +26,19 @@ beforeAll(async () => {
 
 function createBranchDirectly(client, { branchId = "ubud", hasLookup = true, ...overrides } = {}) {
   const { id, ...fields } = TEBET;
-  const branch = { ...fields, codePrefix: "UBD", businessId: business.id, createdAt: serverTimestamp(), ...overrides };
+  const branch = {
+    ...fields,
+    codePrefix: "UBD",
+    businessId: business.id,
+    createdAt: serverTimestamp(),
+    ...overrides,
+  };
   const batch = writeBatch(client.firestore);
   batch.set(doc(client.firestore, business.path, "branches", branchId), branch);
   if (hasLookup) {
-    batch.set(doc(client.firestore, business.path, "codePrefixes", branch.codePrefix), { branchId });
+    batch.set(doc(client.firestore, business.path, "codePrefixes", branch.codePrefix), {
+      branchId,
+    });
   }
   return batch.commit();
 }
@@ -70,7 +78,9 @@ test("a retried save succeeds", async () => {
 
 test("only one of two simultaneous branches gets a prefix", async () => {
   const outcomes = await Promise.allSettled(
-    ["first", "second"].map((branchId) => saveBranch(actors.owner, { ...BOGOR, branchId, codePrefix: "SAME" })),
+    ["first", "second"].map((branchId) =>
+      saveBranch(actors.owner, { ...BOGOR, branchId, codePrefix: "SAME" }),
+    ),
   );
 
   expect(outcomes.map(({ status, reason }) => reason?.code ?? status).sort()).toEqual([
@@ -99,7 +109,9 @@ test.each(["branches/bogor", "codePrefixes/BGR"])("the owner cannot delete %s", 
 });
 
 test("the owner cannot reserve a prefix that no branch has", async () => {
-  await expectDenied(setAs(actors.owner, `${business.path}/codePrefixes/NEW`, { branchId: "tebet" }));
+  await expectDenied(
+    setAs(actors.owner, `${business.path}/codePrefixes/NEW`, { branchId: "tebet" }),
+  );
 });
 
 test.each(listActorsExcept("owner"))("%s cannot read a prefix lookup", async (name) => {

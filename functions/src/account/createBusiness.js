@@ -23,10 +23,29 @@ export const createBusiness = defineCallable(
       const branchId = branchReference.id;
       const createdAt = FieldValue.serverTimestamp();
 
-      transaction.create(businessReference, { name, city, ownerId: userId, ...DEFAULT_SETTINGS, createdAt });
-      transaction.create(branchReference, { ...toBranchFields(branchSchema.parse(branch)), businessId, createdAt });
-      transaction.create(businessReference.collection("codePrefixes").doc(branch.codePrefix), { branchId });
-      writeNewStaff(transaction, { userId, businessId, branchId, role: "owner", name: ownerName, email });
+      transaction.create(businessReference, {
+        name,
+        city,
+        ownerId: userId,
+        ...DEFAULT_SETTINGS,
+        createdAt,
+      });
+      transaction.create(branchReference, {
+        ...toBranchFields(branchSchema.parse(branch)),
+        businessId,
+        createdAt,
+      });
+      transaction.create(businessReference.collection("codePrefixes").doc(branch.codePrefix), {
+        branchId,
+      });
+      writeNewStaff(transaction, {
+        userId,
+        businessId,
+        branchId,
+        role: "owner",
+        name: ownerName,
+        email,
+      });
       return { businessId };
     });
   },

@@ -1,0 +1,371 @@
+import { getAuth } from "firebase-admin/auth";
+import * as account from "../../functions/src/account/index.js";
+import { firestore } from "../../functions/src/shared/firebase.js";
+import { createTestBusiness } from "../support/business.js";
+import { createId, createUserClient } from "../support/clients.js";
+import { readCollection, readDocument, seedDocuments } from "../support/database.js";
+import { addOrder } from "../support/trading.js";
+import { waitUntil } from "../support/waitUntil.js";
+
+const NEW_BUSINESS = {
+  name: " Mawar  Laundry ",
+  city: "Denpasar",
+  ownerName: "Ayu",
+  branch: { name: "Renon", codePrefix: "rnn", timeZone: "WITA" },
+};
+
+let business;
+let owner;
+
+beforeEach(async () => {
+  business = await createTestBusiness();
+  owner = business.owner;
+});
+
+function callAs(client, name, data = {}, { signInAgeSeconds = 0 } = {}) {
+  const token = { auth_time: Date.now() / 1000 - signInAgeSeconds };
+  return account[name].run({ auth: { uid: client.userId, token }, data });
+}
+
+async function expectRefusal(request, code) {
+  await expect(request).rejects.toMatchObject({ details: { code } });
+}
+
+function createInvite(client, fields) {
+  return callAs(client, "createInvite", {
+    requestId: createId(),
+    role: "cashier",
+    branchId: "depok",
+    ...fields,
+  });
+}
+
+function redeemInvite(client, code) {
+  return callAs(client, "redeemInvite", { code, name: "Budi" });
+}
+
+function updateStaff(client, { staff: { id: staffId, role, branchId } }, changes) {
+  return callAs(client, "updateStaff", { staffId, role, branchId, active: true, ...changes });
+}
+
+function readStaff(client) {
+  return business.read(`staff/${client.userId}`);
+}
+
+async function listActiveOwnerIds() {
+  const allStaff = await business.list("staff");
+  return allStaff.filter(({ role, active }) => active && role === "owner").map(({ id }) => id);
+}
+
+describe("createBusiness", () => {
+  test("writes the business, its first branch and its owner", async () => {
+    const user = await createUserClient();
+
+    const { businessId } = await callAs(user, "createBusiness", NEW_BUSINESS);
+
+    const path = `businesses/${businessId}`;
+    const [branch] = await readCollection(`${path}/branches`);
+    expect(await readDocument(path)).toMatchObject({
+      name: "Mawar Laundry",
+      ownerId: user.userId,
+      pointsPerIdr: 0.01,
+      gateway: null,
+      hasChatChannel: false,
+    });
+    expect(branch).toMatchObject({
+      codePrefix: "RNN",
+      timeZone: "WITA",
+      lat: null,
+      geofenceM: 100,
+    });
+    expect(await readCollection(`${path}/codePrefixes`)).toEqual([
+      { id: "RNN", branchId: branch.id },
+    ]);
+    expect(await readCollection(`${path}/staff`)).toMatchObject([
+      { userId: user.userId, name: "Ayu", role: "owner", active: true, branchId: branch.id },
+    ]);
+  });
+
+  test("a repeated call returns the same business", async () => {
+    const user = await createUserClient();
+    const firstResult = await callAs(user, "createBusiness", NEW_BUSINESS);
+
+    expect(await callAs(user, "createBusiness", NEW_BUSINESS)).toEqual(firstResult);
+  });
+
+  test("refuses the token of a deleted account", async () => {
+    const user = await createUserClient();
+    await callAs(user, "deleteAccount", { businessName: null });
+
+    await expectRefusal(callAs(user, "createBusiness", NEW_BUSINESS), "auth/user-token-expired");
+  });
+});
+
+describe("createInvite", () => {
+  test("a cashier cannot invite", async () => {
+    await expectRefusal(createInvite(await business.addStaff("cashier")), "access/role");
+  });
+
+  test("refuses an unknown branch", async () => {
+    await expectRefusal(createInvite(owner, { branchId: "bogor" }), "branch/not-found");
+  });
+
+  test("an invite lasts 7 days", async () => {
+    const { code } = await createInvite(owner);
+
+    const { createdAt, expiresAt } = await readDocument(`invites/${code}`);
+    expect(Math.round((expiresAt - createdAt) / 3_600_000)).toBe(168);
+  });
+
+  test("a retry returns the same invite", async () => {
+    const invite = await createInvite(owner, { requestId: "request" });
+
+    expect(await createInvite(owner, { requestId: "request" })).toEqual(invite);
+  });
+});
+
+describe("redeemInvite", () => {
+  let user;
+  let code;
+
+  beforeEach(async () => {
+    [user, { code }] = await Promise.all([createUserClient(), createInvite(owner)]);
+  });
+
+  test("assigns the invite's role and branch, whatever the caller sends", async () => {
+    await callAs(user, "redeemInvite", { code, name: "Budi", role: "owner" });
+
+    expect(await readStaff(user)).toMatchObject({
+      role: "cashier",
+      branchId: "depok",
+      active: true,
+    });
+  });
+
+  test("admits one of two simultaneous users", async () => {
+    const users = [user, await createUserClient()];
+
+    const outcomes = await Promise.allSettled(users.map((client) => redeemInvite(client, code)));
+
+    expect(outcomes.map(({ status, reason }) => reason?.details.code ?? status).sort()).toEqual([
+      "fulfilled",
+      "invite/used",
+    ]);
+  });
+
+  test("a retry succeeds without reactivating the staff member", async () => {
+    await redeemInvite(user, code);
+    await business.seed(`staff/${user.userId}`, { active: false });
+
+    await redeemInvite(user, code);
+
+    expect((await readStaff(user)).active).toBe(false);
+  });
+
+  test("refuses an expired code", async () => {
+    await seedDocuments({ [`invites/${code}`]: { expiresAt: new Date(Date.now() - 1000) } });
+
+    await expectRefusal(redeemInvite(user, code), "invite/expired");
+  });
+
+  test("refuses a code whose creator is no longer an owner", async () => {
+    await updateStaff(await business.addStaff("owner"), owner, { role: "driver" });
+
+    await expectRefusal(redeemInvite(user, code), "invite/expired");
+  });
+
+  test("refuses a user who has a business", async () => {
+    await expectRefusal(redeemInvite(owner, code), "account/has-business");
+  });
+
+  test("five unknown codes block a valid one", async () => {
+    for (const digit of "12345") {
+      await expectRefusal(redeemInvite(user, `0000000${digit}`), "invite/unknown");
+    }
+
+    await expectRefusal(redeemInvite(user, code), "code/rate-limited");
+  });
+});
+
+describe("updateStaff", () => {
+  test("a cashier cannot promote themselves", async () => {
+    const cashier = await business.addStaff("cashier");
+
+    await expectRefusal(updateStaff(cashier, cashier, { role: "owner" }), "access/role");
+  });
+
+  test("an owner cannot change another business's staff", async () => {
+    const otherBusiness = await createTestBusiness();
+
+    await expectRefusal(
+      updateStaff(otherBusiness.owner, owner, { active: false }),
+      "staff/not-found",
+    );
+  });
+
+  test.each([{ role: "cashier" }, { active: false }])(
+    "refuses %j for the only active owner",
+    async (changes) => {
+      await business.addStaff("owner", { active: false });
+
+      await expectRefusal(updateStaff(owner, owner, changes), "staff/last-owner");
+    },
+  );
+
+  test("moves ownerId to the remaining owner", async () => {
+    const secondOwner = await business.addStaff("owner");
+
+    await updateStaff(owner, owner, { role: "cashier" });
+
+    expect((await readDocument(business.path)).ownerId).toBe(secondOwner.userId);
+  });
+
+  test("two owners who demote themselves simultaneously leave one owner", async () => {
+    const owners = [owner, await business.addStaff("owner")];
+
+    await Promise.allSettled(
+      owners.map((client) => updateStaff(client, client, { role: "cashier" })),
+    );
+
+    expect(await listActiveOwnerIds()).toEqual([(await readDocument(business.path)).ownerId]);
+  });
+
+  test("deactivating a driver deletes their position", async () => {
+    const driver = await business.addStaff("driver");
+    await business.seed(`driverPositions/${driver.userId}`, { lat: -6.2, lng: 106.8 });
+
+    await updateStaff(owner, driver, { active: false });
+
+    expect(await business.list("driverPositions")).toEqual([]);
+  });
+});
+
+test("updateProfile changes only the name", async () => {
+  const driver = await business.addStaff("driver");
+
+  await callAs(driver, "updateProfile", { name: "Agus Setiawan", role: "owner" });
+
+  expect(await readStaff(driver)).toMatchObject({ name: "Agus Setiawan", role: "driver" });
+});
+
+describe("leaveBusiness", () => {
+  test("refuses active staff", async () => {
+    await expectRefusal(callAs(owner, "leaveBusiness"), "staff/still-active");
+  });
+
+  test("frees deactivated staff to join another business", async () => {
+    const cashier = await business.addStaff("cashier", { active: false });
+    const otherBusiness = await createTestBusiness();
+    const { code } = await createInvite(otherBusiness.owner);
+
+    await callAs(cashier, "leaveBusiness");
+
+    expect(await redeemInvite(cashier, code)).toEqual({ businessId: otherBusiness.id });
+  });
+
+  test("the owner cannot reactivate staff who left", async () => {
+    const cashier = await business.addStaff("cashier", { active: false });
+
+    await callAs(cashier, "leaveBusiness");
+
+    await expectRefusal(updateStaff(owner, cashier, { active: true }), "staff/not-found");
+  });
+});
+
+describe("deleteAccount", () => {
+  const KEEP_BUSINESS = { businessName: null };
+  const ERASE_BUSINESS = { businessName: "melati laundry" };
+
+  test("refuses a sign-in older than 5 minutes", async () => {
+    const request = callAs(owner, "deleteAccount", ERASE_BUSINESS, { signInAgeSeconds: 301 });
+
+    await expectRefusal(request, "auth/requires-recent-login");
+  });
+
+  test("deletes a cashier's account and keeps the business's records", async () => {
+    const cashier = await business.addStaff("cashier");
+    await addOrder(cashier);
+
+    await callAs(cashier, "deleteAccount", KEEP_BUSINESS);
+
+    await expect(getAuth().getUser(cashier.userId)).rejects.toMatchObject({
+      code: "auth/user-not-found",
+    });
+    expect(await readDocument(`users/${cashier.userId}`)).toBeNull();
+    expect(await readStaff(cashier)).toMatchObject({ name: "Sari", email: null, active: false });
+    expect(await business.list("orders")).toMatchObject([{ totalIdr: 24500 }]);
+  });
+
+  test.each([
+    [KEEP_BUSINESS, "account/owners-changed"],
+    [{ businessName: "Melati" }, "account/confirmation-mismatch"],
+  ])("refuses %j from the only owner", async (input, code) => {
+    await expectRefusal(callAs(owner, "deleteAccount", input), code);
+  });
+
+  test("one of two owners cannot erase the business", async () => {
+    await business.addStaff("owner");
+
+    await expectRefusal(callAs(owner, "deleteAccount", ERASE_BUSINESS), "account/owners-changed");
+  });
+
+  test("moves ownerId to the remaining owner", async () => {
+    const secondOwner = await business.addStaff("owner");
+
+    await callAs(owner, "deleteAccount", KEEP_BUSINESS);
+
+    expect((await readDocument(business.path)).ownerId).toBe(secondOwner.userId);
+  });
+
+  test("the only owner must first hand over a managed community", async () => {
+    const communityPath = `communities/${createId()}`;
+    await seedDocuments({
+      [communityPath]: { name: "Paguyuban", managerBusinessId: business.id },
+      [`${communityPath}/members/other`]: { status: "active", businessId: "other" },
+    });
+
+    await expectRefusal(
+      callAs(owner, "deleteAccount", ERASE_BUSINESS),
+      "community/handover-required",
+    );
+  });
+
+  test("the only owner's deletion frees the staff and erases the business with its invites", async () => {
+    const cashier = await business.addStaff("cashier");
+    await addOrder(cashier);
+    const { code } = await createInvite(owner);
+
+    await callAs(owner, "deleteAccount", ERASE_BUSINESS);
+
+    expect(await readDocument(`users/${cashier.userId}`)).toBeNull();
+    await waitUntil(async () =>
+      expect(await readDocument(`businessDeletions/${business.id}`)).toBeNull(),
+    );
+    expect(await readDocument(business.path)).toBeNull();
+    expect(await readDocument(`invites/${code}`)).toBeNull();
+    for (const collectionName of ["staff", "branches", "customers", "orders", "summaries"]) {
+      expect(await business.list(collectionName)).toEqual([]);
+    }
+  });
+
+  test("an erasure leaves former staff in their new business", async () => {
+    const cashier = await business.addStaff("cashier", { active: false });
+    await callAs(cashier, "leaveBusiness");
+    const { businessId } = await callAs(cashier, "createBusiness", NEW_BUSINESS);
+
+    await callAs(owner, "deleteAccount", ERASE_BUSINESS);
+
+    expect(await readDocument(`users/${cashier.userId}`)).toMatchObject({ businessId });
+  });
+});
+
+test("eraseBusiness resumes after the business document is gone", async () => {
+  await firestore.doc(business.path).delete();
+
+  await account.eraseBusiness.run({
+    data: { ref: firestore.doc(`businessDeletions/${business.id}`) },
+    params: { businessId: business.id },
+  });
+
+  expect(await business.list("branches")).toEqual([]);
+});
