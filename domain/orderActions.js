@@ -7,13 +7,20 @@ export function canAdvanceOrder(staff, order) {
   return canChangeOrder(staff, order) && OPEN_STATUSES.includes(order.status);
 }
 
-export function canHandleOrderMoney(staff, order) {
+function canHandleOrderMoney(staff, order) {
   return canChangeOrder(staff, order) && CASHIER_ROLES.includes(staff.role);
+}
+
+/** Returns "payment" or "refund" when `staff` can settle `order` that way, or else null. */
+export function getMoneyAction(staff, order) {
+  if (!canHandleOrderMoney(staff, order)) return null;
+  if (order.refundDueIdr > 0) return "refund";
+  return order.balanceIdr > 0 ? "payment" : null;
 }
 
 /** Staff who take payments are offered one before they hand over an order with a balance. */
 export function requiresPaymentPrompt(staff, order) {
-  return canHandleOrderMoney(staff, order) && order.status === "ready" && order.balanceIdr > 0;
+  return order.status === "ready" && getMoneyAction(staff, order) === "payment";
 }
 
 export function canCorrectOrder(staff, order) {

@@ -1,0 +1,12 @@
+import { useCallback, useLayoutEffect, useRef } from "react";
+
+/** Returns a function with a constant identity that calls the latest `callback`, for memoized rows. */
+export function useStableCallback(callback) {
+  const callbackRef = useRef(callback);
+
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+
+  return useCallback((...args) => callbackRef.current(...args), []);
+}

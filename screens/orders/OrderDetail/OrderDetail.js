@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Banner from "../../../components/Banner.js";
+import CachedNotice from "../../../components/CachedNotice.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import { canAdvanceOrder, getMoneyAction } from "../../../domain/orderActions.js";
+import { canActInBranch } from "../../../domain/roles.js";
+import { useSession } from "../../../hooks/useSession.js";
+import OrderComplaintSection from "../../complaints/OrderComplaintSection.js";
+import OrderDeliverySection from "../../deliveries/OrderDeliverySection.js";
+import OrderPaymentSheet from "../../payments/OrderPaymentSheet.js";
+import RefundSheet from "../../payments/RefundSheet.js";
+import OrderTransferSection from "../../transfers/OrderTransferSection.js";
+import { useAdvanceFlow } from "../useAdvanceFlow.js";
+import BillCard from "./BillCard.js";
+import NotesCard from "./NotesCard.js";
+import OrderFooter from "./OrderFooter.js";
+import OrderMenuButton from "./OrderMenuButton.js";
+import OrderShortcuts from "./OrderShortcuts.js";
+import PhotoSection from "./PhotoSection.js";
+import ProgressCard from "./ProgressCard.js";
+
+export default function OrderDetail({ order, payments, cachedAt }) {
+  const { t } = useTranslation();
+  const { staff, getBranch } = useSession();
+  const advanceFlow = useAdvanceFlow();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const isInTransit = order.transferId !== null;
+  const canAdvance = canAdvanceOrder(staff, order);
+  const moneyAction = getMoneyAction(staff, order);
+
+  return (
+    <ScreenContainer
+      title={order.code}
+      headerActions={<OrderMenuButton order={order} payments={payments.data} />}
+      footer={
+        (canAdvance || moneyAction) && (
+          <OrderFooter
+            order={order}
+            moneyAction={moneyAction}
+            advanceFlow={canAdvance ? advanceFlow : null}
+            onMoneyAction={setSheetName}
+          />
+        )
+      }
+    >
+      <CachedNotice cachedAt={cachedAt} />
+      {isInTransit && <OrderTransferSection order={order} />}
+      {!isInTransit && !canActInBranch(staff, order.branchId) && (
+        <Banner
+          tone="neutral"
+          icon="lock-closed-outline"
+          title={t("orders.detail.otherBranchTitle", { name: getBranch(order.branchId).name })}
+          message={t("orders.detail.otherBranchMessage")}
+        />
+      )}
+      <ProgressCard order={order} payments={payments.data} />
+      <OrderShortcuts order={order} />
+      <BillCard order={order} payments={payments} />
+      <NotesCard order={order} />
+      <PhotoSection order={order} />
+      <OrderDeliverySection order={order} />
+      {!isInTransit && <OrderTransferSection order={order} />}
+      <OrderComplaintSection order={order} />
+      {advanceFlow.sheet}
+      {sheetName === "payment" && <OrderPaymentSheet order={order} onClose={closeSheet} />}
+      {sheetName === "refund" && <RefundSheet order={order} onClose={closeSheet} />}
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Card from "../../../components/Card.js";
+import DiscardGuard from "../../../components/DiscardGuard.js";
+import PhotoGrid from "../../../components/camera/PhotoGrid.js";
+import SectionHeader from "../../../components/SectionHeader.js";
+import Text from "../../../components/Text.js";
+import { MAX_ORDER_PHOTO_COUNT } from "../../../domain/order.js";
+import { canChangeOrder } from "../../../domain/orderAccess.js";
+import { useAddOrderPhotos } from "../../../hooks/useOrderMutations.js";
+import { useSession } from "../../../hooks/useSession.js";
+import SaveStatusBanner from "../SaveStatusBanner.js";
+
+export default function PhotoSection({ order }) {
+  const { t } = useTranslation();
+  const canAddPhotos = canChangeOrder(useSession().staff, order);
+  const [unsavedPhotos, setUnsavedPhotos] = useState([]);
+  const addPhotos = useAddOrderPhotos({ onSuccess: () => setUnsavedPhotos([]) });
+  const photos = [
+    ...order.photoPaths.map((path) => ({ path })),
+    ...unsavedPhotos.filter(({ id }) => !order.photoPaths.some((path) => path.endsWith(id))),
+  ];
+  if (photos.length === 0 && !canAddPhotos) return null;
+
+  function savePhotos(newPhotos) {
+    setUnsavedPhotos(newPhotos);
+    addPhotos.run({ orderId: order.id, photos: newPhotos });
+  }
+
+  const canCapture = canAddPhotos && !addPhotos.isPending && !addPhotos.isDisabled;
+
+  return (
+    <>
+      <SectionHeader title={t("orders.photos.title")} />
+      <Card>
+        <PhotoGrid
+          photos={photos}
+          maxCount={canCapture ? MAX_ORDER_PHOTO_COUNT : 0}
+          onAdd={(photo) => savePhotos([...unsavedPhotos, photo])}
+        />
+        {photos.length === 0 && (
+          <Text variant="caption" tone="secondary">
+            {t("orders.photos.hint")}
+          </Text>
+        )}
+        <SaveStatusBanner
+          mutation={addPhotos}
+          pendingTitle={t("orders.photos.saving")}
+          errorTitle={t("orders.photos.failed")}
+          onRetry={() => savePhotos(unsavedPhotos)}
+        />
+      </Card>
+      <DiscardGuard hasUnsavedChanges={unsavedPhotos.length > 0} />
+    </>
+  );
+}

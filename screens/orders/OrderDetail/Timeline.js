@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import Column from "../../../components/Column.js";
+import { formatRupiah } from "../../../domain/money.js";
+import { getNextStatus } from "../../../domain/orderStatus.js";
+import { listOrderEvents } from "../../../domain/orderTimeline.js";
+import { useFormatters } from "../../../hooks/useFormatters.js";
+import { useSession } from "../../../hooks/useSession.js";
+import { spacing } from "../../../theme/index.js";
+import { STATUS_STYLES } from "../../../utils/orderDisplay.js";
+import TimelineRow from "./TimelineRow.js";
+
+function describeStatusEvent(t, status, isCurrent) {
+  return {
+    title: t(`orderStatuses.${status}`),
+    icon: isCurrent ? STATUS_STYLES[status].icon : "checkmark",
+    tone: status === "cancelled" ? "danger" : "primary",
+    isCurrent,
+  };
+}
+
+function describeEvent(t, order, event) {
+  const { id, kind, previousTotalIdr, totalIdr, method, amountIdr } = event;
+  if (kind === "status") return describeStatusEvent(t, id, id === order.status);
+  const isCorrection = kind === "correction";
+  return {
+    title: t(`orders.timeline.${kind}`),
+    icon: isCorrection ? "create" : "arrow-undo",
+    tone: "warning",
+    detail: isCorrection
+      ? t("orders.timeline.totalChange", { previousTotalIdr, totalIdr })
+      : `${t(`paymentMethods.${method}`)} ${formatRupiah(-amountIdr)}`,
+  };
+}
+
+export default function Timeline({ order, payments }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
+  const nextStatus = getNextStatus(order);
+
+  return (
+    <Column gap={spacing.sm}>
+      {listOrderEvents(order, payments).map((event) => (
+        <TimelineRow
+          key={event.id}
+          {...describeEvent(t, order, event)}
+          reason={event.reason}
+          caption={formatDate(event.at, "dayMonthTime")}
+          staffName={event.staffName}
+        />
+      ))}
+      {nextStatus && (
+        <TimelineRow
+          icon={STATUS_STYLES[nextStatus].icon}
+          tone="neutral"
+          title={t(`orderStatuses.${nextStatus}`)}
+          caption={t("common.next")}
+        />
+      )}
+    </Column>
+  );
+}

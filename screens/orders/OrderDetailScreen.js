@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import RecordScreen from "../../components/RecordScreen.js";
+import { useOrder, useOrderPayments } from "../../hooks/useMoneyRecords.js";
+import OrderDetail from "./OrderDetail/OrderDetail.js";
+
+export default function OrderDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const { orderId } = route.params;
+  const result = useOrder(orderId);
+  const payments = useOrderPayments(orderId);
+
+  return (
+    <RecordScreen
+      title={t("orders.detail.title")}
+      result={result}
+      skeletonHeights={[212, 100, 184]}
+    >
+      {(order) => <OrderDetail order={order} payments={payments} cachedAt={result.cachedAt} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import IconTile from "../../components/IconTile.js";
+import ListRow from "../../components/ListRow.js";
+import { formatRupiah } from "../../domain/money.js";
+import { formatQuantity } from "../../domain/quantity.js";
+import { formatLinePrice } from "../../utils/orderDisplay.js";
+import { UNIT_TILES } from "../../utils/serviceDisplay.js";
+
+export default function OrderLineRow({ line }) {
+  const { t } = useTranslation();
+  const { name, unit, qty, measuredQty, subtotalIdr } = line;
+  const details = [
+    formatLinePrice(line),
+    qty > measuredQty &&
+      t("orders.lines.measured", { quantity: formatQuantity(measuredQty, unit) }),
+  ];
+
+  return (
+    <ListRow
+      leading={<IconTile {...UNIT_TILES[unit]} />}
+      title={name}
+      subtitle={details.filter(Boolean).join(" · ")}
+      value={formatRupiah(subtotalIdr)}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler } from "react-native";
+import { useAdvanceOrders } from "../../../hooks/useOrderMutations.js";
+import { useStableCallback } from "../../../hooks/useStableCallback.js";
+import { showToast } from "../../../hooks/useToastStore.js";
+
+/**
+ * Multi-select advance. `orders` holds each record as it was when selected, so an order that
+ * another device advances meanwhile does not move a second step. `results` is set when the
+ * outcome needs attention: a failure, or a ready order whose customer can be notified.
+ */
+export function useOrderSelection() {
+  const { t } = useTranslation();
+  const [selectedOrders, setSelectedOrders] = useState(null);
+  const [results, setResults] = useState(null);
+  const isActive = selectedOrders !== null;
+  const orders = selectedOrders ?? [];
+
+  const advanceOrders = useAdvanceOrders({
+    onSuccess(newResults) {
+      setSelectedOrders(null);
+      if (newResults.some(({ error, status }) => error || status === "ready")) {
+        setResults(newResults);
+      } else {
+        showToast(t("orders.selection.advanced", { count: newResults.length }));
+      }
+    },
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        setSelectedOrders(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isActive]),
+  );
+
+  function includesOrder(order) {
+    return orders.some(({ id }) => id === order.id);
+  }
+
+  const toggleOrder = useStableCallback((order) =>
+    setSelectedOrders(
+      includesOrder(order) ? orders.filter(({ id }) => id !== order.id) : [...orders, order],
+    ),
+  );
+
+  return {
+    isActive,
+    orders,
+    results,
+    advanceOrders,
+    includesOrder,
+    toggleOrder,
+    toggleActive: () => setSelectedOrders(isActive ? null : []),
+    dismissResults: () => setResults(null),
+  };
+}

@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import Avatar from "../../components/Avatar.js";
+import Button from "../../components/Button.js";
+import ErrorText from "../../components/ErrorText.js";
+import FormField from "../../components/FormField.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
+import OfflineBanner from "../../components/OfflineBanner.js";
+import SaveButton from "../../components/SaveButton.js";
+import Sheet from "../../components/Sheet.js";
+import { optionalNameSchema } from "../../domain/fieldSchemas.js";
+import { useSetRackCode } from "../../hooks/useOrderMutations.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { formatLineSummary } from "../../utils/orderDisplay.js";
+import MessageSheet from "../messages/MessageSheet.js";
+
+const rackFormSchema = z.object({ rackCode: optionalNameSchema });
+
+/** Edits `order`'s rack. With `offersMessage`, the main action continues to the ready message. */
+export default function RackSheet({ order, offersMessage = false, onClose }) {
+  const { t } = useTranslation();
+  const [isMessageOpen, setIsMessageOpen] = useState(false);
+  const form = useSchemaForm(rackFormSchema, { rackCode: order.rackCode });
+  const { isDirty } = form.formState;
+  const setRackCode = useSetRackCode({ onSuccess: (_, { onSaved }) => onSaved() });
+
+  function createSubmitHandler(onSaved) {
+    return form.handleSubmit(({ rackCode }) => {
+      if (isDirty) setRackCode.run({ orderId: order.id, rackCode, onSaved });
+      else onSaved();
+    });
+  }
+
+  if (isMessageOpen) return <MessageSheet order={order} kind="ready" onClose={onClose} />;
+
+  const buttons = offersMessage ? (
+    <>
+      <SaveButton
+        mutation={setRackCode}
+        icon="logo-whatsapp"
+        label={t("orders.ready.notify")}
+        onPress={createSubmitHandler(() => setIsMessageOpen(true))}
+      />
+      <Button
+        variant="tonal"
+        label={t("orders.ready.skipMessage")}
+        disabled={setRackCode.isPending || setRackCode.isDisabled}
+        onPress={createSubmitHandler(onClose)}
+      />
+    </>
+  ) : (
+    <SaveButton
+      mutation={setRackCode}
+      label={t("orders.rack.save")}
+      onPress={createSubmitHandler(onClose)}
+    />
+  );
+
+  return (
+    <Sheet
+      title={offersMessage ? t("orders.ready.title", { code: order.code }) : t("orders.rack.title")}
+      hasUnsavedChanges={isDirty}
+      isBusy={setRackCode.isPending}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorText error={setRackCode.error} />
+          {buttons}
+        </>
+      }
+    >
+      <OfflineBanner isForm />
+      <ListCard>
+        <ListRow
+          leading={<Avatar name={order.customerName} />}
+          title={order.customerName}
+          subtitle={formatLineSummary(order.lines)}
+        />
+      </ListCard>
+      <FormField
+        form={form}
+        name="rackCode"
+        label={t("orders.rack.label")}
+        placeholder={t("orders.rack.placeholder")}
+        icon="file-tray-stacked-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus={!offersMessage}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import Text from "../../components/Text.js";
+import { refundSchema } from "../../domain/paymentSchemas.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useRefundOrder } from "../../hooks/useOrderMutations.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { showToast } from "../../hooks/useToastStore.js";
+import PaymentMethodPicker from "./PaymentMethodPicker.js";
+import RefundDueBanner from "./RefundDueBanner.js";
+import { useRequiredCashSession } from "./useRequiredCashSession.js";
+
+export default function RefundSheet({ order, onClose }) {
+  const { t } = useTranslation();
+  const { refundDueIdr } = order;
+  const paymentId = useDocumentId();
+  const cashSession = useRequiredCashSession(order.branchId);
+  const form = useSchemaForm(refundSchema, { method: "cash", reason: order.cancelReason ?? "" });
+  const refundOrder = useRefundOrder({
+    onSuccess({ amountIdr }) {
+      showToast(t("payments.refund.done", { refundDueIdr: -amountIdr }));
+      onClose();
+    },
+  });
+
+  function submitRefund(refund) {
+    cashSession.runInSession((sessionId) =>
+      refundOrder.run({ paymentId, orderId: order.id, sessionId, ...refund }),
+    );
+  }
+
+  return (
+    <FormSheet
+      title={t("payments.refund.title")}
+      form={form}
+      mutation={{ ...refundOrder, isDisabled: refundOrder.isDisabled || cashSession.isLoading }}
+      submitLabel={t("payments.refund.confirm", { refundDueIdr })}
+      onSubmit={submitRefund}
+      onClose={onClose}
+    >
+      <RefundDueBanner refundDueIdr={refundDueIdr} />
+      <Text tone="secondary">{t("payments.refund.message", { name: order.customerName })}</Text>
+      <FormField form={form} name="method" as={PaymentMethodPicker} />
+      <FormField form={form} name="reason" label={t("common.reason")} multiline />
+      {cashSession.prompt}
+    </FormSheet>
+  );
+}
