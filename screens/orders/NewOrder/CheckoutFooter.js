@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import ErrorText from "../../../components/ErrorText.js";
+import Row from "../../../components/Row.js";
+import SaveButton from "../../../components/SaveButton.js";
+import { captureDomainError } from "../../../domain/captureDomainError.js";
+import { listValidLines } from "../../../domain/lineDraft.js";
+import { calculateOrderPricing } from "../../../domain/orderPricing.js";
+import PaymentSheet from "../../payments/PaymentSheet.js";
+import FooterAmount from "../FooterAmount.js";
+import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
+
+/** The running total and the payment step. Calls `onSave({ lines, tender })`. */
+export default function CheckoutFooter({ form, options, branchId, mutation, onSave }) {
+  const { t } = useTranslation();
+  const [isPaymentOpen, setIsPaymentOpen] = useState(false);
+  const lineDrafts = useWatch({ control: form.control, name: "lines" });
+  const lines = listValidLines(lineDrafts);
+  const isComplete = lines.length > 0 && lines.length === lineDrafts.length;
+  const { value: pricing, error: pricingError } = captureDomainError(() =>
+    calculateOrderPricing({ ...options, lines }),
+  );
+  const isFree = isComplete && pricing?.totalIdr === 0;
+  const saveUnpaidOrder = () => onSave({ lines, tender: null });
+  const weightConfirmation = useWeightConfirmation(
+    isFree ? saveUnpaidOrder : () => setIsPaymentOpen(true),
+  );
+
+  return (
+    <>
+      {isComplete && !isPaymentOpen && <ErrorText error={pricingError ?? mutation.error} />}
+      <Row>
+        <FooterAmount label={t("common.total")} amountIdr={pricing?.totalIdr ?? 0} />
+        <SaveButton
+          fill
+          mutation={mutation}
+          label={isFree ? t("orders.form.save") : t("orders.form.continue")}
+          disabled={isComplete && !pricing}
+          onPress={form.handleSubmit(weightConfirmation.confirmWeights)}
+        />
+      </Row>
+      {weightConfirmation.sheet}
+      {isPaymentOpen && pricing && (
+        <PaymentSheet
+          balanceIdr={pricing.totalIdr}
+          branchId={branchId}
+          mutation={mutation}
+          submitLabel={t("orders.form.payAndSave")}
+          secondaryAction={{ label: t("orders.form.payLater"), onPress: saveUnpaidOrder }}
+          onSubmit={(tender) => onSave({ lines, tender })}
+          onClose={() => setIsPaymentOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import IconTile from "../../../components/IconTile.js";
+import ListRow from "../../../components/ListRow.js";
+import { calculateDueAt } from "../../../domain/orderPricing.js";
+import { useFormatters } from "../../../hooks/useFormatters.js";
+import { useNow } from "../../../hooks/useNow.js";
+import DueDateSheet from "./DueDateSheet.js";
+
+/** A null `dueAt` follows the longest turnaround among `form`'s lines. */
+export default function DueDateOption({ form, timeZone, dueAt, onChange }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters(timeZone);
+  const now = useNow();
+  const [isOpen, setIsOpen] = useState(false);
+  const lineTerms = useWatch({
+    control: form.control,
+    name: "lines",
+    compute: (lineDrafts) => lineDrafts.map((draft) => draft.terms),
+  });
+  const effectiveDueAt = dueAt ?? calculateDueAt(lineTerms, now);
+  const summary = t("orders.due.summary", { time: formatDate(effectiveDueAt, "weekdayDateTime") });
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="time-outline" tone="aqua" />}
+        title={dueAt || lineTerms.length > 0 ? summary : t("orders.due.title")}
+        subtitle={dueAt ? t("orders.due.custom") : t("orders.due.automatic")}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DueDateSheet
+          dueAt={effectiveDueAt}
+          isCustom={dueAt !== null}
+          minimumDate={now}
+          timeZone={timeZone}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import DiscardGuard from "../../../components/DiscardGuard.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import { createLineDraft } from "../../../domain/lineDraft.js";
+import { orderLinesSchema } from "../../../domain/orderFormSchemas.js";
+import { useOwnCashSession } from "../../../hooks/useMoneyRecords.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { useSession } from "../../../hooks/useSession.js";
+import LineEditor from "../LineEditor/LineEditor.js";
+import CheckoutFooter from "./CheckoutFooter.js";
+import CustomerCard from "./CustomerCard.js";
+import OrderOptions from "./OrderOptions.js";
+
+const DEFAULT_OPTIONS = {
+  dueAt: null,
+  deliveryRequest: null,
+  pieceCount: null,
+  fragrance: "",
+  note: "",
+  photos: [],
+  discountIdr: 0,
+  pointsRedeemed: 0,
+  reward: null,
+};
+
+// A separate subscriber, so that the first keystroke does not re-render the whole form.
+function DraftGuard({ control, hasOptions }) {
+  const { isDirty } = useFormState({ control });
+  return <DiscardGuard hasUnsavedChanges={isDirty || hasOptions} />;
+}
+
+export default function OrderForm({ customer, services, submission, onChangeCustomer }) {
+  const { t } = useTranslation();
+  const { selectedBranchId, activeBranch, getBranch } = useSession();
+  const cashSession = useOwnCashSession().data;
+  const [branchId, setBranchId] = useState(null);
+  const branch = getBranch(branchId ?? selectedBranchId ?? cashSession?.branchId) ?? activeBranch;
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const lastService = services.find((service) => service.id === customer.lastServiceId);
+  const form = useSchemaForm(orderLinesSchema, {
+    lines: lastService ? [{ ...createLineDraft(lastService), autoFocus: true }] : [],
+  });
+
+  function updateOptions(changes) {
+    setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
+  }
+
+  function changeCustomer(newCustomer) {
+    // The points and the address belonged to the previous customer.
+    updateOptions({ pointsRedeemed: 0, reward: null, deliveryRequest: null });
+    onChangeCustomer(newCustomer);
+  }
+
+  function saveOrder({ lines, tender }) {
+    submission.createOrder.run({
+      ...options,
+      orderId: submission.orderId,
+      branch,
+      customerId: customer.id,
+      rewardId: options.reward?.id,
+      lines,
+      tender,
+    });
+  }
+
+  return (
+    <ScreenContainer
+      isForm
+      title={t("orders.form.title")}
+      footer={
+        <CheckoutFooter
+          form={form}
+          options={options}
+          branchId={branch.id}
+          mutation={submission.createOrder}
+          onSave={saveOrder}
+        />
+      }
+    >
+      <CustomerCard
+        customer={customer}
+        branch={branch}
+        onChangeCustomer={changeCustomer}
+        onChangeBranch={setBranchId}
+      />
+      <LineEditor form={form} services={services} />
+      <OrderOptions
+        form={form}
+        customer={customer}
+        timeZone={branch.timeZone}
+        options={options}
+        onChange={updateOptions}
+      />
+      <DraftGuard control={form.control} hasOptions={options !== DEFAULT_OPTIONS} />
+    </ScreenContainer>
+  );
+}

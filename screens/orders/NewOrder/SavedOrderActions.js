@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "../../../components/Button.js";
+import Row from "../../../components/Row.js";
+import { usePrintOrderReceipt } from "../../../hooks/useOrderReceipt.js";
+import MessageSheet from "../../messages/MessageSheet.js";
+
+function HalfWidthButton(props) {
+  return <Button fill style={styles.half} {...props} />;
+}
+
+/** `order` is undefined until its first snapshot. */
+export default function SavedOrderActions({ orderId, order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const printReceipt = usePrintOrderReceipt(orderId);
+  const [isMessageOpen, setIsMessageOpen] = useState(false);
+
+  return (
+    <>
+      <Row align="stretch">
+        <HalfWidthButton
+          variant="outline"
+          icon="print-outline"
+          label={t("orders.saved.print")}
+          isLoading={printReceipt.isPending}
+          onPress={printReceipt.print}
+        />
+        <HalfWidthButton
+          variant="outline"
+          icon="logo-whatsapp"
+          label={t("orders.saved.send")}
+          isLoading={isMessageOpen && !order}
+          onPress={() => setIsMessageOpen(true)}
+        />
+      </Row>
+      <Row align="stretch">
+        <HalfWidthButton variant="tonal" label={t("common.done")} onPress={navigation.goBack} />
+        <HalfWidthButton
+          label={t("orders.form.title")}
+          onPress={() => navigation.replace("NewOrder")}
+        />
+      </Row>
+      {isMessageOpen && order && (
+        <MessageSheet order={order} kind="received" onClose={() => setIsMessageOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexBasis: 0 },
+});

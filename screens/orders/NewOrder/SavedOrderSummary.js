@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import DetailRow from "../../../components/DetailRow.js";
+import Divider from "../../../components/Divider.js";
+import Row from "../../../components/Row.js";
+import Text from "../../../components/Text.js";
+import { formatRupiah } from "../../../domain/money.js";
+import { useFormatters } from "../../../hooks/useFormatters.js";
+import { useSession } from "../../../hooks/useSession.js";
+import { formatLinePrice } from "../../../utils/orderDisplay.js";
+import DeductionRows from "../DeductionRows.js";
+import OrderPaymentBadge from "../OrderPaymentBadge.js";
+import OrderStatusBadge from "../OrderStatusBadge.js";
+import PointsEarnedRow from "../PointsEarnedRow.js";
+
+export default function SavedOrderSummary({ order, payment }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
+
+  return (
+    <>
+      <DetailRow label={t("orders.saved.customer")} value={order.customerName} />
+      {order.lines.map((line) => (
+        <DetailRow
+          key={line.serviceId}
+          label={`${line.name} · ${formatLinePrice(line)}`}
+          value={formatRupiah(line.subtotalIdr)}
+        />
+      ))}
+      <DetailRow label={t("orders.due.title")} value={formatDate(order.dueAt, "weekdayDateTime")} />
+      <Divider isDashed />
+      <DeductionRows pricing={order} />
+      <DetailRow isTotal label={t("common.total")} value={formatRupiah(order.totalIdr)} />
+      {payment && (
+        <DetailRow
+          label={t(`paymentMethods.${payment.method}`)}
+          value={formatRupiah(payment.tenderedIdr)}
+        />
+      )}
+      <PointsEarnedRow pointsEarned={order.pointsEarned} />
+      <Row wrap justify="space-between">
+        <Text tone="secondary">{t("orders.saved.status")}</Text>
+        <Row wrap gap={6}>
+          <OrderStatusBadge status={order.status} />
+          <OrderPaymentBadge order={order} />
+        </Row>
+      </Row>
+    </>
+  );
+}

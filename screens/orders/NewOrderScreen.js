@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import QueryView from "../../components/QueryView.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import Skeleton from "../../components/Skeleton.js";
+import { useIsOnline } from "../../hooks/useIsOnline.js";
+import { useCustomer } from "../../hooks/useMoneyRecords.js";
+import { useServices } from "../../hooks/useServices.js";
+import ServiceEmptyState from "../services/ServiceEmptyState.js";
+import CustomerPicker from "./NewOrder/CustomerPicker.js";
+import OrderForm from "./NewOrder/OrderForm.js";
+import OrderSaved from "./NewOrder/OrderSaved.js";
+import { useOrderSubmission } from "./NewOrder/useOrderSubmission.js";
+
+/** Three steps in one route: the customer, the form and the saved order. */
+export default function NewOrderScreen({ route }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const services = useServices();
+  const submission = useOrderSubmission();
+  const [pickedCustomer, setPickedCustomer] = useState(null);
+  const liveCustomer = useCustomer(pickedCustomer?.id ?? route.params?.customerId ?? null);
+  const customer = liveCustomer.data ?? pickedCustomer;
+
+  if (submission.savedOrder) return <OrderSaved submission={submission} />;
+  if (customer && services.data?.length > 0) {
+    return (
+      <OrderForm
+        customer={customer}
+        services={services.data}
+        submission={submission}
+        onChangeCustomer={setPickedCustomer}
+      />
+    );
+  }
+
+  function renderContent() {
+    if (services.error || services.data?.length === 0) {
+      return <QueryView result={services} emptyState={<ServiceEmptyState />} />;
+    }
+    if (customer || liveCustomer.isLoading) return <Skeleton heights={[72, 128, 212]} />;
+    return <CustomerPicker onSelect={setPickedCustomer} />;
+  }
+
+  return (
+    <ScreenContainer
+      isForm
+      title={t("orders.form.title")}
+      footer={!isOnline && <Button disabled label={t("orders.form.continue")} />}
+    >
+      {renderContent()}
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,54 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import Card from "../../../components/Card.js";
+import DetailRow from "../../../components/DetailRow.js";
+import Divider from "../../../components/Divider.js";
+import { captureDomainError } from "../../../domain/captureDomainError.js";
+import { listValidLines } from "../../../domain/lineDraft.js";
+import { formatInteger, formatRupiah } from "../../../domain/money.js";
+import { calculateBalanceFields } from "../../../domain/orderBalance.js";
+import { calculateCorrectedPricing } from "../../../domain/orderPricing.js";
+import BalanceBanner from "../../payments/BalanceBanner.js";
+import RefundDueBanner from "../../payments/RefundDueBanner.js";
+import DeductionRows from "../DeductionRows.js";
+
+export default function CorrectionSummary({ control, order }) {
+  const { t } = useTranslation();
+  const lines = listValidLines(useWatch({ control, name: "lines" }));
+  const pricing = captureDomainError(() => calculateCorrectedPricing(order, lines)).value;
+  if (!pricing) return null;
+
+  const { balanceIdr, refundDueIdr } = calculateBalanceFields(
+    order,
+    { ...order, ...pricing },
+    order.pointsPerIdr,
+  );
+  const returnedPoints = order.pointsRedeemed - pricing.pointsRedeemed;
+
+  return (
+    <Card>
+      <DetailRow
+        label={t("orders.correction.previousTotal")}
+        value={formatRupiah(order.totalIdr)}
+      />
+      <Divider isDashed />
+      <DeductionRows pricing={pricing} />
+      <DetailRow
+        isTotal
+        label={t("orders.correction.newTotal")}
+        value={formatRupiah(pricing.totalIdr)}
+      />
+      {order.paidIdr > 0 && (
+        <DetailRow label={t("orders.bill.paid")} value={formatRupiah(-order.paidIdr)} />
+      )}
+      {returnedPoints > 0 && (
+        <DetailRow
+          label={t("orders.correction.pointsReturned")}
+          value={formatInteger(returnedPoints)}
+        />
+      )}
+      <BalanceBanner balanceIdr={balanceIdr} />
+      <RefundDueBanner refundDueIdr={refundDueIdr} />
+    </Card>
+  );
+}
