@@ -1,8 +1,7 @@
 import { onAuthStateChanged } from "firebase/auth";
 import { doc, limit, orderBy, query } from "firebase/firestore";
+import { MAX_BRANCH_COUNT } from "../domain/branch.js";
 import { getBusinessCollection, getBusinessDocument } from "./references.js";
-
-const MAX_BRANCH_COUNT = 100;
 
 /** Emits `{ uid, email }`, or null when signed out. */
 export function subscribeToUser(auth, onUser) {

@@ -11,19 +11,21 @@ import { combineResults, useLiveDocument, useLiveQuery } from "./useLiveData.js"
 // The app cannot start offline without these records, so the cache never evicts them.
 const PINNED = { cache: "pinned" };
 
-export function useUserRecord() {
-  return useLiveDocument("user", getUserReference, undefined, PINNED);
-}
-
-/** Subscribes to the user's Staff record, and erases the offline cache when access ends. */
-export function useOwnStaff() {
-  const result = useLiveDocument("ownStaff", getOwnStaffReference, undefined, PINNED);
-  const hasLostAccess = result.data !== undefined && !result.data?.active;
-
+function useCacheErasure(hasLostAccess) {
   useEffect(() => {
     if (hasLostAccess) clearOfflineCache();
   }, [hasLostAccess]);
+}
 
+export function useUserRecord() {
+  const result = useLiveDocument("user", getUserReference, undefined, PINNED);
+  useCacheErasure(result.data === null);
+  return result;
+}
+
+export function useOwnStaff() {
+  const result = useLiveDocument("ownStaff", getOwnStaffReference, undefined, PINNED);
+  useCacheErasure(result.data !== undefined && !result.data?.active);
   return result;
 }
 
