@@ -1,1 +1,8 @@
-export {};
+export { cancelPurchase } from "./cancelPurchase.js";
+export { connectGateway } from "./connectGateway.js";
+export { createCheckout } from "./createCheckout.js";
+export { expirePurchases } from "./expirePurchases.js";
+export { handleGatewayWebhook } from "./handleGatewayWebhook.js";
+export { refreshCheckout } from "./refreshCheckout.js";
+export { resolveCheckoutFlag } from "./resolveCheckoutFlag.js";
+export { resumeCheckout } from "./resumeCheckout.js";

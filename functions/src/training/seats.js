@@ -1,10 +1,10 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { firestore } from "../shared/firebase.js";
+import { getCourseReference } from "./references.js";
 
 /** Deletes the enrollment in `snapshot`, and returns its seat to the course. */
 export function releaseSeat(transaction, snapshot) {
   transaction.delete(snapshot.ref);
-  transaction.update(firestore.doc(`courses/${snapshot.get("courseId")}`), {
+  transaction.update(getCourseReference(snapshot.get("courseId")), {
     enrolledCount: FieldValue.increment(-1),
   });
 }

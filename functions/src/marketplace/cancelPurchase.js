@@ -1,0 +1,26 @@
+import { checkoutIdSchema } from "../../../domain/checkout.js";
+import { DomainError } from "../../../domain/DomainError.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
+import { credentialsKey } from "../shared/credentials.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { readOwnCheckout } from "./checkouts.js";
+import { closeCheckout } from "./closeCheckout.js";
+
+/** Sets every purchase of a pending checkout to failed. */
+export const cancelPurchase = defineCallable(
+  { schema: checkoutIdSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+  async ({ checkoutId }, { staff }) => {
+    const checkout = await readOwnCheckout(checkoutId, "buyerBusinessId", staff);
+    const status =
+      checkout.status === "pending" ? await closeCheckout(checkout, "cancelled") : checkout.status;
+    if (status === "paid") {
+      throw new DomainError("checkout/already-paid", `checkout ${checkoutId} is paid`);
+    }
+    if (status === "pending") {
+      throw new DomainError(
+        "checkout/cancel-refused",
+        `the gateway did not cancel checkout ${checkoutId}`,
+      );
+    }
+  },
+);

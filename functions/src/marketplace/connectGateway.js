@@ -1,0 +1,51 @@
+import { DomainError } from "../../../domain/DomainError.js";
+import { gatewayConnectionSchema } from "../../../domain/gateway.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
+import { credentialsKey, readCredential, writeCredential } from "../shared/credentials.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { queryPendingCheckout } from "./collections.js";
+import { createGatewayClient, isUnusableKeyError } from "./gateways.js";
+
+async function isUsableCredential(gateway, credential) {
+  try {
+    await createGatewayClient(gateway, credential).verifyKey();
+    return true;
+  } catch (error) {
+    if (isUnusableKeyError(error)) return false;
+    throw error;
+  }
+}
+
+// Only the account that started a payment can confirm it.
+async function assertCanReplaceKey(businessId, gateway, serverKey) {
+  const [savedCredential, pendingSales] = await Promise.all([
+    readCredential(businessId, gateway),
+    queryPendingCheckout("sellerBusinessId", businessId).get(),
+  ]);
+  if (pendingSales.empty || savedCredential.serverKey === serverKey) return;
+  if (await isUsableCredential(gateway, savedCredential)) {
+    throw new DomainError("gateway/pending-sales", `businessId ${businessId} has a pending sale`);
+  }
+}
+
+/** Verifies the seller's server key with the gateway, and stores it encrypted. */
+export const connectGateway = defineCallable(
+  { schema: gatewayConnectionSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+  async ({ gateway, mode, serverKey, sellerPhone }, { staff: { businessId } }) => {
+    const credential = { serverKey, mode };
+    await createGatewayClient(gateway, credential)
+      .verifyKey()
+      .catch((error) => {
+        throw isUnusableKeyError(error)
+          ? new DomainError("gateway/invalid-key", error.message)
+          : error;
+      });
+    await assertCanReplaceKey(businessId, gateway, serverKey);
+
+    const batch = firestore.batch();
+    writeCredential(batch, businessId, gateway, credential);
+    batch.update(getBusinessReference(businessId), { gateway, gatewayMode: mode, sellerPhone });
+    await batch.commit();
+  },
+);

@@ -1,0 +1,76 @@
+import { randomBytes } from "node:crypto";
+import { warn } from "firebase-functions/logger";
+import {
+  assertCanCheckOut,
+  checkoutSchema,
+  createCheckoutRecords,
+} from "../../../domain/checkout.js";
+import { DomainError } from "../../../domain/DomainError.js";
+import { toRecord } from "../../../domain/record.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
+import { credentialsKey } from "../shared/credentials.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { obtainPaymentUrl, readOwnCheckout } from "./checkouts.js";
+import { checkoutCollection, productCollection, purchaseCollection } from "./collections.js";
+
+// A buyer who could choose this id could name an order that the seller was already paid for.
+function generateGatewayOrderId() {
+  return `LP-${randomBytes(8).toString("hex").toUpperCase()}`;
+}
+
+function writeCheckout({ checkoutId, expectedTotalIdr, shipping, ...input }, buyerBusinessId) {
+  return firestore.runTransaction(async (transaction) => {
+    const [savedCheckout, ...products] = await transaction.getAll(
+      checkoutCollection.doc(checkoutId),
+      ...input.lines.map(({ productId }) => productCollection.doc(productId)),
+    );
+    if (savedCheckout.exists) return;
+
+    const lines = input.lines.map((line, index) => ({
+      ...line,
+      product: toRecord(products[index]),
+    }));
+    assertCanCheckOut({ lines, buyerBusinessId, expectedTotalIdr });
+    const { sellerBusinessId, gateway } = lines[0].product;
+    const businesses = await transaction.getAll(
+      getBusinessReference(buyerBusinessId),
+      getBusinessReference(sellerBusinessId),
+    );
+    const [buyer, seller] = businesses.map(toRecord);
+    if (seller?.gateway !== gateway) {
+      throw new DomainError(
+        "checkout/unlisted",
+        `sellerBusinessId ${sellerBusinessId} is not connected to gateway "${gateway}"`,
+      );
+    }
+
+    const { checkout, purchases } = createCheckoutRecords({
+      checkoutId,
+      gatewayOrderId: generateGatewayOrderId(),
+      buyer,
+      seller,
+      lines,
+      shipping,
+      createdAt: new Date(),
+    });
+    transaction.create(savedCheckout.ref, checkout);
+    purchases.forEach((purchase) => transaction.create(purchaseCollection.doc(), purchase));
+  });
+}
+
+/** Writes pending purchases, and returns `{ paymentUrl }`, which is null when the gateway fails. */
+export const createCheckout = defineCallable(
+  { schema: checkoutSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+  async (input, { staff }) => {
+    await writeCheckout(input, staff.businessId);
+    const checkout = await readOwnCheckout(input.checkoutId, "buyerBusinessId", staff);
+    try {
+      return { paymentUrl: await obtainPaymentUrl(checkout) };
+    } catch (error) {
+      if (!(error instanceof DomainError)) throw error;
+      warn(`checkout ${checkout.id} has no payment page: ${error.message}`);
+      return { paymentUrl: null };
+    }
+  },
+);

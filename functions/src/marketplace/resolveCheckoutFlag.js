@@ -1,0 +1,14 @@
+import { checkoutIdSchema } from "../../../domain/checkout.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { readOwnCheckout } from "./checkouts.js";
+import { checkoutCollection } from "./collections.js";
+
+/** Records that the seller has fulfilled or refunded a flagged sale. */
+export const resolveCheckoutFlag = defineCallable(
+  { schema: checkoutIdSchema, roles: OWNER_ROLES },
+  async ({ checkoutId }, { staff }) => {
+    await readOwnCheckout(checkoutId, "sellerBusinessId", staff);
+    await checkoutCollection.doc(checkoutId).update({ hasOpenFlag: false });
+  },
+);

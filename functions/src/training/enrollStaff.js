@@ -1,0 +1,41 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { DomainError } from "../../../domain/DomainError.js";
+import {
+  assertCanEnroll,
+  createEnrollmentFields,
+  enrollmentKeySchema,
+} from "../../../domain/enrollment.js";
+import { toRecord } from "../../../domain/record.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { getCourseReference, getEnrollmentReference } from "./references.js";
+
+export const enrollStaff = defineCallable(
+  { schema: enrollmentKeySchema, roles: OWNER_ROLES },
+  ({ courseId, staffId }, { staff: { businessId } }) => {
+    const courseReference = getCourseReference(courseId);
+    const enrollmentReference = getEnrollmentReference({ businessId, courseId, staffId });
+    const businessReference = getBusinessReference(businessId);
+
+    return firestore.runTransaction(async (transaction) => {
+      const snapshots = await transaction.getAll(
+        courseReference,
+        enrollmentReference,
+        businessReference,
+        businessReference.collection("staff").doc(staffId),
+      );
+      const [course, savedEnrollment, business, staff] = snapshots.map(toRecord);
+      if (savedEnrollment) return;
+      if (!course) throw new DomainError("course/missing", `courseId ${courseId} does not exist`);
+      const now = new Date();
+      assertCanEnroll({ course, staff, now });
+
+      transaction.create(
+        enrollmentReference,
+        createEnrollmentFields({ course, business, staff, createdAt: now }),
+      );
+      transaction.update(courseReference, { enrolledCount: FieldValue.increment(1) });
+    });
+  },
+);

@@ -1,0 +1,21 @@
+import { courseIdSchema } from "../../../domain/course.js";
+import { toRecord } from "../../../domain/record.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { assertOwnCourse, requireOrganizer } from "./organizers.js";
+import { getCourseReference, queryCourseEnrollments } from "./references.js";
+
+/** Returns a course's enrollments, from every business, to its organizer. */
+export const getCourseRoster = defineCallable(
+  { schema: courseIdSchema },
+  async ({ courseId }, { userId }) => {
+    const organizer = await requireOrganizer(userId);
+    assertOwnCourse(toRecord(await getCourseReference(courseId).get()), organizer);
+
+    const enrollments = await queryCourseEnrollments(courseId)
+      .select("businessId", "businessName", "staffId", "staffName", "status", "certificateNo")
+      .get();
+    return enrollments.docs
+      .map(toRecord)
+      .sort((first, second) => first.staffName.localeCompare(second.staffName, "id"));
+  },
+);

@@ -1,0 +1,34 @@
+import { getAuth } from "firebase-admin/auth";
+import { DomainError } from "../../../domain/DomainError.js";
+import { emailSchema, nameSchema, parseInput } from "../../../domain/fieldSchemas.js";
+import { toRecord } from "../../../domain/record.js";
+import { app, firestore } from "../shared/firebase.js";
+
+const organizerCollection = firestore.collection("organizers");
+
+async function findOrganizerReference(email) {
+  const { uid } = await getAuth(app).getUserByEmail(parseInput(emailSchema, email));
+  return organizerCollection.doc(uid);
+}
+
+/** `name` is the organization that courses and certificates show. */
+export async function grantOrganizerRole(email, name) {
+  const fields = { name: parseInput(nameSchema, name) };
+  await (await findOrganizerReference(email)).set(fields);
+}
+
+export async function revokeOrganizerRole(email) {
+  await (await findOrganizerReference(email)).delete();
+}
+
+export async function requireOrganizer(userId) {
+  const organizer = toRecord(await organizerCollection.doc(userId).get());
+  if (!organizer) throw new DomainError("access/role", `userId ${userId} is not an organizer`);
+  return organizer;
+}
+
+export function assertOwnCourse(course, organizer) {
+  if (course?.organizerId !== organizer.id) {
+    throw new DomainError("access/denied", `courseId names no course of organizer ${organizer.id}`);
+  }
+}

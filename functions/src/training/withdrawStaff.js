@@ -1,0 +1,23 @@
+import { DomainError } from "../../../domain/DomainError.js";
+import { enrollmentKeySchema } from "../../../domain/enrollment.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { firestore } from "../shared/firebase.js";
+import { getEnrollmentReference } from "./references.js";
+import { releaseSeat } from "./seats.js";
+
+export const withdrawStaff = defineCallable(
+  { schema: enrollmentKeySchema, roles: OWNER_ROLES },
+  (enrollmentKey, { staff: { businessId } }) => {
+    const reference = getEnrollmentReference({ ...enrollmentKey, businessId });
+
+    return firestore.runTransaction(async (transaction) => {
+      const enrollment = await transaction.get(reference);
+      if (!enrollment.exists) return;
+      if (enrollment.get("status") !== "registered") {
+        throw new DomainError("enrollment/has-result", `enrollment ${reference.id} has a result`);
+      }
+      releaseSeat(transaction, enrollment);
+    });
+  },
+);

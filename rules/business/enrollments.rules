@@ -1,0 +1,3 @@
+match /enrollments/{enrollmentId} {
+  allow read: if isOwner() || (isStaff() && resource.data.staffId == request.auth.uid);
+}

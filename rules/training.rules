@@ -1,0 +1,7 @@
+match /courses/{courseId} {
+  allow read: if isStaffOfAnyBusiness();
+}
+
+match /organizers/{userId} {
+  allow get: if isUser(userId);
+}
