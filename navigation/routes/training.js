@@ -1,1 +1,15 @@
-export const trainingRoutes = [];
+import { ALL_ROLES } from "../../domain/roles.js";
+import CertificateScreen from "../../screens/training/certificate/CertificateScreen.js";
+import CourseDetailScreen from "../../screens/training/CourseDetailScreen.js";
+import CourseListScreen from "../../screens/training/CourseListScreen.js";
+import CourseFormScreen from "../../screens/training/organizer/CourseFormScreen.js";
+import CourseRosterScreen from "../../screens/training/organizer/CourseRosterScreen.js";
+
+// The organizer role is independent of the staff role, and the server checks it.
+export const trainingRoutes = [
+  { name: "CourseList", component: CourseListScreen, roles: ALL_ROLES },
+  { name: "CourseDetail", component: CourseDetailScreen, roles: ALL_ROLES },
+  { name: "Certificate", component: CertificateScreen, roles: ALL_ROLES },
+  { name: "CourseForm", component: CourseFormScreen, roles: ALL_ROLES },
+  { name: "CourseRoster", component: CourseRosterScreen, roles: ALL_ROLES },
+];

@@ -1,0 +1,94 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import FormField from "../../../components/FormField.js";
+import FormScreen from "../../../components/FormScreen.js";
+import ListCard from "../../../components/ListCard.js";
+import ListRow from "../../../components/ListRow.js";
+import SectionHeader from "../../../components/SectionHeader.js";
+import { shippingSchema } from "../../../domain/checkout.js";
+import { formatRupiah } from "../../../domain/money.js";
+import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
+import { useCart } from "../../../hooks/useCart.js";
+import { useCreateCheckout, useOpenPaymentPage } from "../../../hooks/useCheckouts.js";
+import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { useSession } from "../../../hooks/useSession.js";
+import { showToast } from "../../../hooks/useToastStore.js";
+import PurchaseRow from "../PurchaseRow.js";
+
+function toFormValues(lastShipping, { staff, activeBranch }) {
+  return lastShipping
+    ? { ...lastShipping, phone: formatPhoneNumber(lastShipping.phone) }
+    : { recipientName: staff.name, phone: "", address: activeBranch.address };
+}
+
+export default function CheckoutForm({
+  sellerGroup: { sellerName, lines, totalIdr },
+  lastShipping,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checkoutId = useDocumentId();
+  const { removeLines } = useCart();
+  const openPaymentPage = useOpenPaymentPage();
+  const form = useSchemaForm(shippingSchema, toFormValues(lastShipping, useSession()));
+  const createCheckout = useCreateCheckout({ onSuccess: startPayment });
+
+  function startPayment({ paymentUrl }) {
+    removeLines(lines);
+    navigation.replace("CheckoutDetail", { checkoutId });
+    if (paymentUrl) openPaymentPage(checkoutId, paymentUrl);
+    else showToast(t("checkouts.pageUnavailable"), "danger");
+  }
+
+  return (
+    <FormScreen
+      title={t("checkouts.formTitle")}
+      form={form}
+      mutation={createCheckout}
+      submitIcon="lock-closed-outline"
+      submitLabel={t("checkouts.pay", { totalIdr })}
+      onSubmit={(shipping) =>
+        createCheckout.run({ checkoutId, lines, expectedTotalIdr: totalIdr, shipping })
+      }
+    >
+      <FormField
+        form={form}
+        name="recipientName"
+        icon="person-outline"
+        label={t("checkouts.recipientName")}
+        autoCapitalize="words"
+      />
+      <FormField
+        form={form}
+        name="phone"
+        icon="call-outline"
+        label={t("checkouts.recipientPhone")}
+        keyboardType="phone-pad"
+        autoComplete="tel"
+      />
+      <FormField
+        form={form}
+        name="address"
+        label={t("checkouts.address")}
+        hint={t("checkouts.addressHint")}
+        multiline
+      />
+      <SectionHeader title={sellerName} />
+      <ListCard>
+        {lines.map(({ product, qty }) => (
+          <PurchaseRow
+            key={product.id}
+            purchase={{ ...product, qty, unitPriceIdr: product.priceIdr }}
+          />
+        ))}
+        <ListRow
+          title={t("common.total")}
+          subtitle={t("marketplace.includesShipping")}
+          value={formatRupiah(totalIdr)}
+          valueTone="primary"
+        />
+      </ListCard>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import CachedNotice from "../../../components/CachedNotice.js";
+import ListCard from "../../../components/ListCard.js";
+import QueryView from "../../../components/QueryView.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import StatusBadge from "../../../components/StatusBadge.js";
+import { useCheckoutPurchases } from "../../../hooks/useCheckouts.js";
+import { useSession } from "../../../hooks/useSession.js";
+import PurchaseRow from "../PurchaseRow.js";
+import CheckoutHero from "./CheckoutHero.js";
+import CheckoutStatusBanner from "./CheckoutStatusBanner.js";
+import FulfillmentActions from "./FulfillmentActions.js";
+import PendingPaymentActions from "./PendingPaymentActions.js";
+import ShippingSection from "./ShippingSection.js";
+
+export default function CheckoutDetail({ checkout, cachedAt }) {
+  const { t } = useTranslation();
+  const party = useSession().business.id === checkout.buyerBusinessId ? "buyer" : "seller";
+  const purchases = useCheckoutPurchases(party, checkout.id);
+
+  function renderPurchase(purchase) {
+    const badge = purchase.flag && (
+      <StatusBadge tone="warning" label={t(`checkouts.flags.${purchase.flag}.label`)} />
+    );
+    return <PurchaseRow key={purchase.id} purchase={purchase} badge={badge} />;
+  }
+
+  return (
+    <ScreenContainer
+      title={t("checkouts.detailTitle")}
+      footer={
+        party === "buyer" && checkout.status === "pending" ? (
+          <PendingPaymentActions checkout={checkout} />
+        ) : (
+          <FulfillmentActions checkout={checkout} party={party} />
+        )
+      }
+    >
+      <CachedNotice cachedAt={cachedAt} />
+      <CheckoutHero checkout={checkout} party={party} />
+      <CheckoutStatusBanner checkout={checkout} party={party} />
+      <QueryView result={purchases} skeletonHeights={[84]}>
+        {(records) => <ListCard>{records.map(renderPurchase)}</ListCard>}
+      </QueryView>
+      <ShippingSection shipping={checkout.shipping} />
+    </ScreenContainer>
+  );
+}

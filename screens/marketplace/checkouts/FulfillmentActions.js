@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import SaveButton from "../../../components/SaveButton.js";
+import { useResolveCheckoutFlag } from "../../../hooks/useCheckouts.js";
+import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+import { useSharing } from "../../../hooks/useSharing.js";
+
+export default function FulfillmentActions({ checkout, party }) {
+  const { t } = useTranslation();
+  const { openWhatsApp } = useSharing();
+  const resolveFlag = useResolveCheckoutFlag({ onError: useErrorToast() });
+  const { id, title, gatewayOrderId, sellerPhone, shipping } = checkout;
+  const canResolveFlag = party === "seller" && checkout.hasOpenFlag;
+
+  function contactOtherParty() {
+    openWhatsApp({
+      phone: party === "buyer" ? sellerPhone : shipping.phone,
+      text: t("checkouts.chatDraft", { title, gatewayOrderId }),
+    });
+  }
+
+  return (
+    <>
+      <Button
+        icon="logo-whatsapp"
+        label={t(`checkouts.${party}.contact`)}
+        onPress={contactOtherParty}
+      />
+      {canResolveFlag && (
+        <SaveButton
+          mutation={resolveFlag}
+          variant="tonal"
+          size="small"
+          icon="checkmark"
+          label={t("checkouts.resolveFlag")}
+          onPress={() => resolveFlag.run(id)}
+        />
+      )}
+    </>
+  );
+}

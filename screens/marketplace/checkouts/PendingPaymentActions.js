@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import Row from "../../../components/Row.js";
+import SaveButton from "../../../components/SaveButton.js";
+import {
+  useOpenPaymentPage,
+  useRefreshCheckout,
+  useResumeCheckout,
+} from "../../../hooks/useCheckouts.js";
+import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+import { showToast } from "../../../hooks/useToastStore.js";
+import CancelPurchaseSheet from "./CancelPurchaseSheet.js";
+
+export default function PendingPaymentActions({ checkout }) {
+  const { t } = useTranslation();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const showErrorToast = useErrorToast();
+  const openPaymentPage = useOpenPaymentPage();
+  const resumeCheckout = useResumeCheckout({
+    onSuccess: ({ paymentUrl }) => openPaymentPage(checkout.id, paymentUrl),
+    onError: showErrorToast,
+  });
+  const refreshCheckout = useRefreshCheckout({
+    onSuccess: ({ status }) => status === "pending" && showToast(t("checkouts.stillPending")),
+    onError: showErrorToast,
+  });
+
+  return (
+    <>
+      <SaveButton
+        mutation={resumeCheckout}
+        label={t("checkouts.resume")}
+        onPress={() => resumeCheckout.run(checkout.id)}
+      />
+      <Row>
+        <Button
+          fill
+          size="small"
+          variant="dangerTonal"
+          label={t("checkouts.cancel")}
+          onPress={() => setIsCancelling(true)}
+        />
+        <SaveButton
+          fill
+          mutation={refreshCheckout}
+          size="small"
+          variant="tonal"
+          icon="refresh"
+          label={t("checkouts.refresh")}
+          onPress={() => refreshCheckout.run(checkout.id)}
+        />
+      </Row>
+      {isCancelling && (
+        <CancelPurchaseSheet checkout={checkout} onClose={() => setIsCancelling(false)} />
+      )}
+    </>
+  );
+}

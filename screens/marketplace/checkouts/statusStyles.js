@@ -1,0 +1,6 @@
+export const STATUS_STYLES = {
+  pending: { tone: "warning", icon: "time-outline" },
+  paid: { tone: "success", icon: "checkmark-circle-outline" },
+  failed: { tone: "danger", icon: "close-circle-outline" },
+  expired: { tone: "neutral", icon: "hourglass-outline" },
+};

@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../../components/Banner.js";
+import ChipGroup from "../../../components/ChipGroup.js";
+import FormField from "../../../components/FormField.js";
+import FormScreen from "../../../components/FormScreen.js";
+import HeroCard from "../../../components/HeroCard.js";
+import Row from "../../../components/Row.js";
+import StatusBadge from "../../../components/StatusBadge.js";
+import Text from "../../../components/Text.js";
+import { GATEWAY_MODES, gatewayConnectionSchema } from "../../../domain/gateway.js";
+import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
+import { useConnectGateway } from "../../../hooks/useCheckouts.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { useSession } from "../../../hooks/useSession.js";
+
+export default function GatewayScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { gateway, gatewayMode = "production", sellerPhone } = useSession().business;
+  const form = useSchemaForm(gatewayConnectionSchema, {
+    gateway: "midtrans",
+    mode: gatewayMode,
+    serverKey: "",
+    sellerPhone: sellerPhone ? formatPhoneNumber(sellerPhone) : "",
+  });
+  const connectGateway = useConnectGateway({
+    successMessage: t("gateway.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+  const modeOptions = GATEWAY_MODES.map((value) => ({ value, label: t(`gateway.modes.${value}`) }));
+
+  return (
+    <FormScreen
+      title={t("gateway.title")}
+      form={form}
+      mutation={connectGateway}
+      submitLabel={gateway ? t("gateway.update") : t("gateway.connect")}
+    >
+      <HeroCard>
+        <Row wrap justify="space-between">
+          <Text variant="title" tone="inverse">
+            {t("gateway.names.midtrans")}
+          </Text>
+          {gateway ? (
+            <StatusBadge tone="success" icon="checkmark-circle" label={t("gateway.connected")} />
+          ) : (
+            <StatusBadge tone="inverse" label={t("gateway.notConnected")} />
+          )}
+        </Row>
+        <Text tone="inverse">{t("gateway.intro")}</Text>
+      </HeroCard>
+      <FormField
+        form={form}
+        name="mode"
+        as={ChipGroup}
+        layout="fill"
+        label={t("gateway.mode")}
+        options={modeOptions}
+      />
+      <FormField
+        form={form}
+        name="serverKey"
+        icon="key-outline"
+        label={t("gateway.serverKey")}
+        hint={t("gateway.serverKeyHint")}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormField
+        form={form}
+        name="sellerPhone"
+        icon="logo-whatsapp"
+        label={t("gateway.sellerPhone")}
+        hint={t("gateway.sellerPhoneHint")}
+        keyboardType="phone-pad"
+      />
+      <Banner tone="success" icon="lock-closed-outline" message={t("gateway.keyPrivacy")} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import AmountInput from "../../../components/AmountInput.js";
+import PhotoField from "../../../components/camera/PhotoField.js";
+import FormField from "../../../components/FormField.js";
+import FormScreen from "../../../components/FormScreen.js";
+import IconButton from "../../../components/IconButton.js";
+import { productSchema } from "../../../domain/product.js";
+import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useSaveProduct } from "../../../hooks/useProducts.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import DeleteListingSheet from "./DeleteListingSheet.js";
+
+const BLANK_PRODUCT = { title: "", description: "", priceIdr: "", stock: "", photoPath: null };
+
+function toFormValues({ title, description, priceIdr, stock, photoPath }) {
+  return { title, description, priceIdr, stock, photo: photoPath && { path: photoPath } };
+}
+
+export default function ListingForm({ title, product }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const newProductId = useDocumentId();
+  const [initialStock] = useState(product?.stock);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useSchemaForm(productSchema, toFormValues(product ?? BLANK_PRODUCT));
+  const saveProduct = useSaveProduct({
+    successMessage: t("listings.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      mutation={saveProduct}
+      submitLabel={t("listings.save")}
+      onSubmit={(terms) =>
+        saveProduct.run({ productId: product?.id ?? newProductId, initialStock, ...terms })
+      }
+      headerActions={
+        product && (
+          <IconButton
+            icon="trash-outline"
+            label={t("listings.delete")}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
+    >
+      <FormField form={form} name="photo" as={PhotoField} label={t("listings.photo")} />
+      <FormField
+        form={form}
+        name="title"
+        label={t("listings.productTitle")}
+        placeholder={t("listings.productTitlePlaceholder")}
+        autoCapitalize="sentences"
+      />
+      <FormField form={form} name="priceIdr" as={AmountInput} label={t("listings.price")} />
+      <FormField
+        form={form}
+        name="stock"
+        icon="cube-outline"
+        label={t("listings.stock")}
+        hint={t("listings.stockHint")}
+        keyboardType="number-pad"
+      />
+      <FormField
+        form={form}
+        name="description"
+        label={t("listings.description")}
+        placeholder={t("listings.descriptionPlaceholder")}
+        multiline
+      />
+      {isDeleting && <DeleteListingSheet product={product} onClose={() => setIsDeleting(false)} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import Card from "../../components/Card.js";
+import IconTile from "../../components/IconTile.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
+import RecordScreen from "../../components/RecordScreen.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import Text from "../../components/Text.js";
+import { hasCourseEnded } from "../../domain/course.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
+import { useCourse } from "../../hooks/useCourses.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useHasRole } from "../../hooks/useSession.js";
+import CourseEnrollmentSection from "./CourseEnrollmentSection.js";
+import CourseHero from "./CourseHero.js";
+import EnrollStaffButton from "./EnrollStaffButton.js";
+
+export default function CourseDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const isOwner = useHasRole(OWNER_ROLES);
+  const now = useNow();
+  const result = useCourse(route.params.courseId);
+  const { formatDate } = useFormatters(result.data?.timeZone);
+
+  return (
+    <RecordScreen title={t("courses.detailTitle")} result={result}>
+      {(course) => (
+        <ScreenContainer
+          title={t("courses.detailTitle")}
+          footer={isOwner && !hasCourseEnded(course, now) && <EnrollStaffButton course={course} />}
+        >
+          <CourseHero course={course} />
+          <ListCard>
+            <ListRow
+              leading={<IconTile icon="calendar-outline" />}
+              title={formatDate(course.startsAt, "weekdayDate")}
+              subtitle={t("courses.startsAt", {
+                time: `${formatDate(course.startsAt, "time")} ${course.timeZone}`,
+              })}
+            />
+            <ListRow
+              leading={<IconTile icon="location-outline" tone="aqua" />}
+              title={t("courses.location")}
+              subtitle={course.location}
+            />
+            <ListRow
+              leading={<IconTile icon="school-outline" tone="violet" />}
+              title={t("courses.instructor")}
+              subtitle={course.instructorName}
+            />
+          </ListCard>
+          <CourseEnrollmentSection courseId={course.id} />
+          {course.description !== "" && (
+            <Card>
+              <Text role="heading" variant="section">
+                {t("courses.description")}
+              </Text>
+              <Text tone="secondary">{course.description}</Text>
+            </Card>
+          )}
+        </ScreenContainer>
+      )}
+    </RecordScreen>
+  );
+}

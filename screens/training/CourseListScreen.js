@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import ChipGroup from "../../components/ChipGroup.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
+import { useIsOrganizer } from "../../hooks/useCourses.js";
+import { useHasRole } from "../../hooks/useSession.js";
+import EnrollmentList from "./EnrollmentList.js";
+import OrganizedCourseList from "./organizer/OrganizedCourseList.js";
+import UpcomingCourseList from "./UpcomingCourseList.js";
+
+export default function CourseListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isOwner = useHasRole(OWNER_ROLES);
+  const isOrganizer = useIsOrganizer();
+  const [section, setSection] = useState("upcoming");
+  const sectionOptions = [
+    { value: "upcoming", label: t("courses.upcoming") },
+    { value: "enrollments", label: isOwner ? t("enrollments.team") : t("enrollments.own") },
+    isOrganizer && { value: "organized", label: t("organizer.section") },
+  ].filter(Boolean);
+
+  return (
+    <ScreenContainer
+      title={t("courses.title")}
+      isScrollable={false}
+      toolbar={
+        <ChipGroup layout="fill" options={sectionOptions} value={section} onChange={setSection} />
+      }
+      footer={
+        section === "organized" && (
+          <Button
+            icon="add"
+            label={t("organizer.add")}
+            onPress={() => navigation.navigate("CourseForm")}
+          />
+        )
+      }
+    >
+      {section === "upcoming" && <UpcomingCourseList />}
+      {section === "enrollments" && <EnrollmentList onBrowse={() => setSection("upcoming")} />}
+      {section === "organized" && <OrganizedCourseList />}
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import Avatar from "../../components/Avatar.js";
+import ErrorText from "../../components/ErrorText.js";
+import ListRow from "../../components/ListRow.js";
+import SaveButton from "../../components/SaveButton.js";
+import { getFreeSeatCount } from "../../domain/course.js";
+import { useEnrollStaff } from "../../hooks/useEnrollments.js";
+import { useSession } from "../../hooks/useSession.js";
+import EnrollmentStatusBadge from "./EnrollmentStatusBadge.js";
+
+export default function EnrollStaffRow({ course, staff, enrollment }) {
+  const { t } = useTranslation();
+  const { getBranch } = useSession();
+  const enrollStaff = useEnrollStaff();
+
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={staff.name} />}
+        title={staff.name}
+        subtitle={`${t(`roles.${staff.role}`)} · ${getBranch(staff.branchId).name}`}
+        action={
+          enrollment ? (
+            <EnrollmentStatusBadge status={enrollment.status} />
+          ) : (
+            <SaveButton
+              mutation={enrollStaff}
+              size="small"
+              variant="tonal"
+              label={t("enrollments.enroll")}
+              accessibilityLabel={t("enrollments.enrollStaff", { staffName: staff.name })}
+              disabled={getFreeSeatCount(course) === 0}
+              onPress={() => enrollStaff.run({ courseId: course.id, staffId: staff.id })}
+            />
+          )
+        }
+      />
+      <ErrorText error={enrollStaff.error} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Avatar from "../../components/Avatar.js";
+import IconTile from "../../components/IconTile.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import EnrollmentStatusBadge from "./EnrollmentStatusBadge.js";
+
+export default function EnrollmentCard({ enrollment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatPeriod } = useFormatters();
+  const { id, courseId, staffName, certificateNo } = enrollment;
+
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar name={staffName} />}
+        title={enrollment.courseTitle}
+        subtitle={`${staffName} · ${formatPeriod(enrollment.courseDate, "date")}`}
+        trailing={<EnrollmentStatusBadge status={enrollment.status} />}
+        onPress={() => navigation.navigate("CourseDetail", { courseId })}
+      />
+      {certificateNo && (
+        <ListRow
+          leading={<IconTile icon="ribbon-outline" tone="success" size={42} />}
+          title={t("certificate.view")}
+          subtitle={certificateNo}
+          onPress={() => navigation.navigate("Certificate", { enrollmentId: id })}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState.js";
+import PaginatedList from "../../components/PaginatedList.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
+import { useEnrollments } from "../../hooks/useEnrollments.js";
+import { useHasRole } from "../../hooks/useSession.js";
+import EnrollmentCard from "./EnrollmentCard.js";
+
+export default function EnrollmentList({ onBrowse }) {
+  const { t } = useTranslation();
+  const isOwner = useHasRole(OWNER_ROLES);
+  const enrollments = useEnrollments();
+
+  return (
+    <PaginatedList
+      result={enrollments}
+      emptyState={
+        <EmptyState
+          icon="ribbon-outline"
+          title={t("enrollments.emptyTitle")}
+          hint={isOwner ? t("enrollments.noTeamHint") : t("enrollments.notEnrolledHint")}
+          action={{ label: t("enrollments.browse"), icon: "calendar-outline", onPress: onBrowse }}
+        />
+      }
+      renderItem={({ item }) => <EnrollmentCard enrollment={item} />}
+    />
+  );
+}

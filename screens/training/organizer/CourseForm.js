@@ -1,0 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import FormField from "../../../components/FormField.js";
+import FormScreen from "../../../components/FormScreen.js";
+import IconButton from "../../../components/IconButton.js";
+import { toZonedMoment } from "../../../domain/businessDate.js";
+import { courseSchema } from "../../../domain/course.js";
+import { useSaveCourse } from "../../../hooks/useCourses.js";
+import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { useSession } from "../../../hooks/useSession.js";
+import CourseScheduleFields from "./CourseScheduleFields.js";
+import DeleteCourseSheet from "./DeleteCourseSheet.js";
+
+function createBlankValues(timeZone) {
+  const startsAt = toZonedMoment(new Date(), timeZone)
+    .add(1, "week")
+    .startOf("day")
+    .hour(9)
+    .toDate();
+  return {
+    title: "",
+    description: "",
+    instructorName: "",
+    location: "",
+    seats: "",
+    startsAt,
+    timeZone,
+  };
+}
+
+export default function CourseForm({ title, course }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { activeBranch } = useSession();
+  const newCourseId = useDocumentId();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useSchemaForm(courseSchema, course ?? createBlankValues(activeBranch.timeZone));
+  const saveCourse = useSaveCourse({
+    successMessage: t("organizer.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      mutation={saveCourse}
+      submitLabel={course ? t("organizer.save") : t("organizer.publish")}
+      onSubmit={(terms) => saveCourse.run({ courseId: course?.id ?? newCourseId, ...terms })}
+      headerActions={
+        course?.enrolledCount === 0 && (
+          <IconButton
+            icon="trash-outline"
+            label={t("organizer.delete")}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
+    >
+      <FormField form={form} name="title" label={t("organizer.courseTitle")} />
+      <CourseScheduleFields form={form} />
+      <FormField
+        form={form}
+        name="location"
+        icon="location-outline"
+        label={t("courses.location")}
+      />
+      <FormField
+        form={form}
+        name="instructorName"
+        icon="school-outline"
+        label={t("courses.instructor")}
+        hint={t("organizer.instructorHint")}
+        autoCapitalize="words"
+      />
+      <FormField
+        form={form}
+        name="seats"
+        icon="people-outline"
+        label={t("organizer.seats")}
+        keyboardType="number-pad"
+      />
+      <FormField form={form} name="description" label={t("courses.description")} multiline />
+      {isDeleting && <DeleteCourseSheet course={course} onClose={() => setIsDeleting(false)} />}
+    </FormScreen>
+  );
+}
