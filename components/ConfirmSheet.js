@@ -10,6 +10,7 @@ export default function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   isDestructive = false,
   mutation,
   onConfirm,
@@ -35,7 +36,7 @@ export default function ConfirmSheet({
           />
           <Button
             variant="tonal"
-            label={t("common.cancel")}
+            label={cancelLabel ?? t("common.cancel")}
             disabled={mutation?.isPending}
             onPress={onClose}
           />

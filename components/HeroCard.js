@@ -21,11 +21,11 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.gutter, overflow: "hidden", borderRadius: radii.card },
   circle: {
     position: "absolute",
-    top: 0,
-    right: 0,
-    width: 160,
-    height: 140,
+    top: -100,
+    right: -80,
+    width: 240,
+    height: 240,
     backgroundColor: colors.onPrimaryCircle,
-    borderBottomLeftRadius: 140,
+    borderRadius: radii.pill,
   },
 });

@@ -15,7 +15,8 @@ const DEV_MARKERS = [
 ];
 
 await buildServer(ROOT_DIRECTORY);
-await runExpo(["export", "--platform", "android", "--platform", "ios"]);
+// As in an Android release build, source maps take the debug information out of the bytecode.
+await runExpo(["export", "--platform", "android", "--platform", "ios", "--source-maps"]);
 
 const { fileMetadata } = JSON.parse(await readFile(resolveFromRoot("dist/metadata.json"), "utf8"));
 for (const [platform, { bundle: bundlePath }] of Object.entries(fileMetadata)) {
