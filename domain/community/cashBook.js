@@ -39,9 +39,13 @@ export function createCashEntry({ kind, amountIdr, date, ...fields }) {
   };
 }
 
+export function isReversal(entry) {
+  return entry.reversalReason !== null;
+}
+
 /** The cash book is append-only, so an opposite entry on the same date corrects a wrong one. */
 export function createReversal(entry, { reason, createdAt }) {
-  if (entry.reversalReason !== null) {
+  if (isReversal(entry)) {
     throw new DomainError("community/entry-not-reversible", `entry ${entry.id} is a reversal`);
   }
   return {

@@ -1,7 +1,8 @@
 // Exports are in Indonesian, like receipts: the whole community reads them.
 import { getBillBalance } from "./bill.js";
 import { listCashBookPeriods } from "./cashBook.js";
-import { getArrears, wasAdmitted } from "./memberAccount.js";
+import { wasAdmitted } from "./memberAccount.js";
+import { getArrears } from "./memberStanding.js";
 
 const STATUS_NAMES = {
   pending: "Menunggu",

@@ -1,11 +1,8 @@
 // A member account is the full record of a member, which only they and the manager read. The
 // directory entry and the business's membership are projections of it.
 import { getBusinessMonth } from "../businessDate.js";
-import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
 import { createTextSearchTokens } from "../search.js";
-import { getBillBalance, getBillId } from "./bill.js";
-import { getDuesRunId } from "./billingRun.js";
 
 export function setMemberProfile(account, profile) {
   const searchTokens = [profile.name, profile.ownerName].flatMap(createTextSearchTokens);
@@ -95,21 +92,6 @@ export function toDirectoryEntry(account) {
 /** `communityName` serves an applicant, who cannot read the community. */
 export function toMembership({ id, status, memberNumber, joinedAt }, community) {
   return { memberId: id, status, memberNumber, joinedAt, communityName: community.name };
-}
-
-/** Returns the summary of the member's dues bill for `period`, or null without one. */
-export function getDuesBill(account, period) {
-  const dues = account.duesByPeriod[period];
-  return dues ? { ...dues, id: getBillId(getDuesRunId(period), account.id) } : null;
-}
-
-export function listReviewBillIds(account) {
-  return account.pendingProofs.flatMap((proof) => proof.billIds);
-}
-
-export function getArrears(account, today) {
-  const overdueBills = account.openBills.filter((bill) => bill.dueDate < today);
-  return { billCount: overdueBills.length, amountIdr: sumBy(overdueBills, getBillBalance) };
 }
 
 export function formatMemberNumber(memberNumber) {

@@ -1,5 +1,6 @@
 import { getDuesRunId, setPendingMembers } from "../../../domain/community/billingRun.js";
-import { getDuesBill, isBillable } from "../../../domain/community/memberAccount.js";
+import { isBillable } from "../../../domain/community/memberAccount.js";
+import { getDuesBill } from "../../../domain/community/memberStanding.js";
 import { memberRequestSchema, monthSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { defineBillingCallable } from "./support/callables.js";

@@ -1,0 +1,198 @@
+import { getBusinessDate, getBusinessMonth, shiftPeriod } from "../../domain/businessDate.js";
+import { createBill, summarizeBills } from "../../domain/community/bill.js";
+import { createBillingRun, createDuesTerms } from "../../domain/community/billingRun.js";
+import {
+  createCashEntry,
+  EMPTY_CASH_BOOK,
+  postCashEntry,
+  postLedgerChange,
+} from "../../domain/community/cashBook.js";
+import { createCommunity } from "../../domain/community/community.js";
+import { addBill, addPayment } from "../../domain/community/ledger.js";
+import {
+  activateAccount,
+  createMemberAccount,
+  isBillable,
+  toDirectoryEntry,
+  toMembership,
+} from "../../domain/community/memberAccount.js";
+import { applyAccountChange, createOverview } from "../../domain/community/overview.js";
+import { addPendingProof, createPaymentProof } from "../../domain/community/paymentProof.js";
+import { getPhotoPath, getThumbnailPath } from "../../domain/photo.js";
+import { TRANSFER_PHOTO_BASE64 } from "./transferPhoto.js";
+
+export const COMMUNITY_PROFILE = {
+  name: "Paguyuban Laundry Jaksel",
+  city: "Jakarta Selatan",
+  timeZone: "WIB",
+  bankName: "BCA",
+  bankAccountNumber: "0000123456",
+  bankAccountHolder: "Dewi Anggraini",
+  requiresApproval: false,
+};
+
+const { timeZone } = COMMUNITY_PROFILE;
+
+/** Builds a community's documents in memory with the domain rules, for demo data and fixtures. */
+export class CommunityBuilder {
+  ledgers = new Map();
+  runs = [];
+  proofs = [];
+  cashEntries = [];
+  sequences = { lastMemberNumber: 0, lastReceiptNumber: 0 };
+
+  constructor({ id, managerBusinessId, joinCode, createdAt, duesPlan = null, ...profile }) {
+    this.id = id;
+    this.path = `communities/${id}`;
+    this.joinCode = joinCode;
+    this.community = {
+      ...createCommunity({ ...COMMUNITY_PROFILE, ...profile }, { managerBusinessId, createdAt }),
+      duesPlan,
+      nextDuesPeriod: duesPlan?.firstPeriod ?? null,
+    };
+  }
+
+  listAccounts() {
+    return [...this.ledgers.values()].map((ledger) => ledger.account);
+  }
+
+  updateLedger(memberId, applyChange) {
+    this.ledgers.set(memberId, applyChange(this.ledgers.get(memberId)));
+  }
+
+  updateAccount(memberId, changes) {
+    this.updateLedger(memberId, (ledger) => ({
+      ...ledger,
+      account: { ...ledger.account, ...changes },
+    }));
+  }
+
+  addMember({ id, businessId = null, joinedAt = this.community.createdAt, isPending, ...profile }) {
+    let account = createMemberAccount(
+      { id, communityId: this.id, businessId, joinedAt },
+      { ownerName: "", phone: null, isExempt: false, ...profile },
+    );
+    if (!isPending) {
+      const memberNumber = ++this.sequences.lastMemberNumber;
+      account = activateAccount(account, { memberNumber, joinedAt, timeZone });
+    }
+    this.ledgers.set(id, { account, bills: [], payments: [] });
+  }
+
+  issueBills(terms, memberIds, createdAt) {
+    this.runs.push(createBillingRun(terms, [], createdAt));
+    for (const memberId of memberIds) {
+      this.updateLedger(memberId, (ledger) =>
+        addBill(ledger, createBill(terms, ledger.account, createdAt)),
+      );
+    }
+  }
+
+  issueNextDues(createdAt) {
+    const { duesPlan, nextDuesPeriod: period } = this.community;
+    const accounts = this.listAccounts().filter((account) => isBillable(account, period));
+    this.issueBills(
+      createDuesTerms(duesPlan, period),
+      accounts.map(({ id }) => id),
+      createdAt,
+    );
+    this.community.nextDuesPeriod = shiftPeriod(period, 1);
+  }
+
+  /** Returns the payment's id. */
+  addPayment(memberId, { amountIdr, method = "transfer", billIds, createdAt }) {
+    const receiptNumber = ++this.sequences.lastReceiptNumber;
+    const { name: memberName, memberNumber } = this.ledgers.get(memberId).account;
+    const payment = {
+      id: `receipt-${receiptNumber}`,
+      receiptNumber,
+      memberId,
+      memberName,
+      memberNumber,
+      amountIdr,
+      method,
+      note: "",
+      staffName: COMMUNITY_PROFILE.bankAccountHolder,
+      period: getBusinessMonth(createdAt, timeZone),
+      createdAt,
+    };
+    this.updateLedger(memberId, (ledger) => addPayment(ledger, payment, billIds));
+    return payment.id;
+  }
+
+  /** The proof is pending, unless `review` holds the fields of its acceptance or rejection. */
+  addProof(memberId, { id, amountIdr, note = "", createdAt }, review) {
+    const { account } = this.ledgers.get(memberId);
+    const photoPath = getPhotoPath(`${this.path}/paymentProofs/${id}`, "photo");
+    const proof = createPaymentProof(account, { id, amountIdr, note, photoPath, createdAt });
+    this.proofs.push({ ...proof, ...review });
+    if (!review) this.updateAccount(memberId, addPendingProof(account, proof));
+  }
+
+  addCashEntry({ hasPhoto, ...fields }) {
+    const id = `entry-${this.cashEntries.length + 1}`;
+    const photoPath = hasPhoto ? getPhotoPath(`${this.path}/cashEntries/${id}`, "photo") : null;
+    const date = getBusinessDate(fields.createdAt, timeZone);
+    this.cashEntries.push(createCashEntry({ ...fields, id, date, photoPath }));
+  }
+
+  createRecordsByCollection() {
+    const { id: communityId, joinCode, cashEntries } = this;
+    const { managerBusinessId } = this.community;
+    const accounts = this.listAccounts();
+    const bills = [...this.ledgers.values()].flatMap((ledger) => ledger.bills);
+    const payments = [...this.ledgers.values()].flatMap((ledger) => ledger.payments);
+    const overview = accounts.reduce(
+      (totals, account) => applyAccountChange(totals, null, account),
+      { ...createOverview({ communityId, managerBusinessId, joinCode }), ...this.sequences },
+    );
+    const duesCashBook = postLedgerChange(EMPTY_CASH_BOOK, { payments: [] }, { payments });
+    return {
+      overviews: [overview],
+      members: accounts.map(toDirectoryEntry),
+      memberAccounts: accounts,
+      billingRuns: this.runs.map((run) => ({
+        ...run,
+        ...summarizeBills(bills.filter((bill) => bill.runId === run.id)),
+      })),
+      bills,
+      payments,
+      paymentProofs: this.proofs,
+      cashBook: [cashEntries.reduce(postCashEntry, duesCashBook)],
+      cashEntries,
+    };
+  }
+
+  /** Returns every document as `[path, fields]`. */
+  listDocuments() {
+    const accounts = this.listAccounts();
+    const recordDocuments = Object.entries(this.createRecordsByCollection()).flatMap(
+      ([collectionName, records]) =>
+        records.map(({ id, ...fields }) => [`${this.path}/${collectionName}/${id}`, fields]),
+    );
+    const membershipDocuments = accounts
+      .filter((account) => account.businessId)
+      .map((account) => [
+        `businesses/${account.businessId}/memberships/${this.id}`,
+        toMembership(account, this.community),
+      ]);
+    const codeDocuments = [{ id: null, joinCode: this.joinCode }, ...accounts]
+      .filter(({ joinCode }) => joinCode)
+      .map(({ id, joinCode }) => [`joinCodes/${joinCode}`, { communityId: this.id, memberId: id }]);
+    const photoDocuments = [...this.proofs, ...this.cashEntries]
+      .filter(({ photoPath }) => photoPath)
+      .flatMap(({ photoPath, createdAt }) =>
+        [photoPath, getThumbnailPath(photoPath)].map((path) => [
+          path,
+          { base64: TRANSFER_PHOTO_BASE64, takenAt: createdAt },
+        ]),
+      );
+    return [
+      [this.path, this.community],
+      ...recordDocuments,
+      ...membershipDocuments,
+      ...codeDocuments,
+      ...photoDocuments,
+    ];
+  }
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from "react";
+
+export const CommunityContext = createContext(null);
+
+/**
+ * Returns the selected community's `{ community, membership, isManager, isActiveMember, today,
+ * currentPeriod }`. The dates are in the community's time zone.
+ */
+export function useCommunity() {
+  return useContext(CommunityContext);
+}

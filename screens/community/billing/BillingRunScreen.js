@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ChipGroup from "../../../components/ChipGroup.js";
+import HeroCard from "../../../components/HeroCard.js";
+import ListCard from "../../../components/ListCard.js";
+import NoMatchState from "../../../components/NoMatchState.js";
+import PaginatedList from "../../../components/PaginatedList.js";
+import RecordScreen from "../../../components/RecordScreen.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import Text from "../../../components/Text.js";
+import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
+import { useBillingRun, useRunBills } from "../../../hooks/community/useCommunityRecords.js";
+import BillRow from "../bills/BillRow.js";
+import BillSheet from "../bills/BillSheet.js";
+import AmountFigure from "../shared/AmountFigure.js";
+import RunProgress from "./RunProgress.js";
+
+export default function BillingRunScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatBillTitle } = useCommunityFormatters();
+  const { runId } = route.params;
+  const [filter, setFilter] = useState("all");
+  const [openedBill, setOpenedBill] = useState(null);
+  const result = useBillingRun(runId);
+  const bills = useRunBills(runId, filter);
+  const title = t("community.billing.runTitle");
+
+  function renderHeader(run) {
+    const filterOptions = [
+      { value: "all", label: t("common.all") },
+      {
+        value: "unpaid",
+        label: t("community.standings.unpaid"),
+        count: run.billCount - run.paidCount,
+      },
+      { value: "paid", label: t("community.standings.settled"), count: run.paidCount },
+    ];
+    return (
+      <>
+        <HeroCard>
+          <Text variant="section" tone="inverse">
+            {formatBillTitle(run)}
+          </Text>
+          <AmountFigure
+            isInverse
+            label={t("community.billing.collected")}
+            amountIdr={run.collectedIdr}
+          />
+          <RunProgress isInverse run={run} />
+        </HeroCard>
+        <ChipGroup layout="scroll" options={filterOptions} value={filter} onChange={setFilter} />
+      </>
+    );
+  }
+
+  return (
+    <RecordScreen title={title} result={result}>
+      {(run) => (
+        <ScreenContainer title={title} isScrollable={false}>
+          <PaginatedList
+            result={bills}
+            header={renderHeader(run)}
+            emptyState={<NoMatchState />}
+            renderItem={({ item: bill }) => (
+              <ListCard>
+                <BillRow bill={bill} title={bill.memberName} onPress={() => setOpenedBill(bill)} />
+              </ListCard>
+            )}
+          />
+          {openedBill && (
+            <BillSheet
+              billId={openedBill.id}
+              memberId={openedBill.memberId}
+              onClose={() => setOpenedBill(null)}
+            />
+          )}
+        </ScreenContainer>
+      )}
+    </RecordScreen>
+  );
+}

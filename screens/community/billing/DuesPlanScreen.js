@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+import AmountInput from "../../../components/AmountInput.js";
+import Banner from "../../../components/Banner.js";
+import Field from "../../../components/Field.js";
+import FormField from "../../../components/FormField.js";
+import FormScreen from "../../../components/FormScreen.js";
+import PeriodStepper from "../../../components/PeriodStepper.js";
+import { getFirstPeriodRange, hasIssuedDues } from "../../../domain/community/billingRun.js";
+import { duesPlanSchema } from "../../../domain/community/schemas.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useSaveDuesPlan } from "../../../hooks/community/useCommunityMutations.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+
+const AMOUNT_PRESETS = [{ amountIdr: 25000 }, { amountIdr: 50000 }, { amountIdr: 100000 }];
+const DEFAULT_DUE_DAY = 10;
+
+export default function DuesPlanScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { community, currentPeriod } = useCommunity();
+  const form = useSchemaForm(
+    duesPlanSchema,
+    community.duesPlan ?? { amountIdr: "", dueDay: DEFAULT_DUE_DAY, firstPeriod: currentPeriod },
+  );
+  const savePlan = useSaveDuesPlan({
+    successMessage: t("community.plan.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={t("community.plan.title")}
+      form={form}
+      mutation={savePlan}
+      submitLabel={t("community.plan.save")}
+    >
+      <FormField
+        form={form}
+        name="amountIdr"
+        as={AmountInput}
+        label={t("community.plan.amount")}
+        presets={AMOUNT_PRESETS}
+      />
+      <FormField
+        form={form}
+        name="dueDay"
+        label={t("community.plan.dueDay")}
+        hint={t("community.plan.dueDayHint")}
+        icon="calendar-outline"
+        keyboardType="number-pad"
+      />
+      {hasIssuedDues(community) ? (
+        <Banner message={t("community.plan.changeNotice")} />
+      ) : (
+        <>
+          <Field label={t("community.plan.firstPeriod")}>
+            <FormField
+              form={form}
+              name="firstPeriod"
+              as={PeriodStepper}
+              {...getFirstPeriodRange(community, currentPeriod)}
+            />
+          </Field>
+          <Banner message={t("community.plan.scheduleNotice")} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import ProgressBar from "../../../components/ProgressBar.js";
+import Row from "../../../components/Row.js";
+import Text from "../../../components/Text.js";
+
+/** Collected against billed. With `isInverse`, it sits on a HeroCard. */
+export default function RunProgress({ run, isInverse = false }) {
+  const { t } = useTranslation();
+  const { paidCount, billCount, collectedIdr, billedIdr } = run;
+  const textTone = isInverse ? "inverse" : "secondary";
+
+  return (
+    <>
+      <ProgressBar
+        value={collectedIdr}
+        max={billedIdr}
+        tone={isInverse ? "inverse" : "success"}
+        label={t("community.billing.collected")}
+      />
+      <Row wrap justify="space-between">
+        <Text variant="caption" tone={textTone}>
+          {run.isComplete
+            ? t("community.billing.paidCount", { paidCount, billCount })
+            : t("community.billing.issuing")}
+        </Text>
+        <Text variant="caption" tone={textTone}>
+          {t("community.billing.ofBilled", { amountIdr: billedIdr })}
+        </Text>
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import Row from "../../../components/Row.js";
+import { isBillOpen } from "../../../domain/community/bill.js";
+import { findPendingProof } from "../../../domain/community/memberStanding.js";
+import MarkPaidAction from "./MarkPaidAction.js";
+import VoidBillSheet from "./VoidBillSheet.js";
+
+export default function ManagerBillActions({ bill, account, onOpenRoute, onClose }) {
+  const { t } = useTranslation();
+  const [isVoiding, setIsVoiding] = useState(false);
+  const isOpen = isBillOpen(bill);
+  const proof = findPendingProof(account, bill.id);
+
+  return (
+    <>
+      {isOpen && proof && (
+        <Button
+          label={t("community.proofs.reviewTitle")}
+          onPress={() => onOpenRoute("CommunityProof", { proofId: proof.id })}
+        />
+      )}
+      {isOpen && !proof && <MarkPaidAction bill={bill} onPaid={onClose} />}
+      <Row>
+        <Button
+          fill
+          size="small"
+          variant="dangerTonal"
+          label={t("community.voidBill.confirm")}
+          onPress={() => setIsVoiding(true)}
+        />
+        {isOpen && (
+          <Button
+            fill
+            size="small"
+            variant="tonal"
+            label={t("community.bills.otherAmount")}
+            onPress={() =>
+              onOpenRoute("CommunityPaymentForm", { memberId: account.id, billId: bill.id })
+            }
+          />
+        )}
+      </Row>
+      {isVoiding && <VoidBillSheet bill={bill} onClose={() => setIsVoiding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import EmptyState from "../../../components/EmptyState.js";
+import PaginatedList from "../../../components/PaginatedList.js";
+import RecordScreen from "../../../components/RecordScreen.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useCashBook, useCashEntries } from "../../../hooks/community/useCommunityRecords.js";
+import CsvExportButton from "../shared/CsvExportButton.js";
+import CashBookSummary from "./CashBookSummary.js";
+import CashEntryRow from "./CashEntryRow.js";
+import CashEntrySheet from "./CashEntrySheet.js";
+
+export default function CashBookScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { isManager, currentPeriod } = useCommunity();
+  const [period, setPeriod] = useState(currentPeriod);
+  const [openedEntry, setOpenedEntry] = useState(null);
+  const result = useCashBook();
+  const entries = useCashEntries(period);
+  const title = t("community.cashBook.title");
+
+  return (
+    <RecordScreen title={title} result={result}>
+      {(cashBook) => (
+        <ScreenContainer
+          title={title}
+          isScrollable={false}
+          headerActions={<CsvExportButton table="cashBook" title={title} />}
+          footer={
+            isManager && (
+              <Button
+                icon="add"
+                label={t("community.cashEntry.add")}
+                onPress={() => navigation.navigate("CommunityCashEntryForm")}
+              />
+            )
+          }
+        >
+          <PaginatedList
+            result={entries}
+            header={
+              <CashBookSummary cashBook={cashBook} period={period} onChangePeriod={setPeriod} />
+            }
+            emptyState={
+              <EmptyState
+                icon="wallet-outline"
+                title={t("community.cashBook.emptyTitle")}
+                hint={t("community.cashBook.emptyHint")}
+              />
+            }
+            renderItem={({ item, index }) => (
+              <CashEntryRow
+                entry={item}
+                showsDate={item.date !== entries.data[index - 1]?.date}
+                onPress={() => setOpenedEntry(item)}
+              />
+            )}
+          />
+          {openedEntry && (
+            <CashEntrySheet entry={openedEntry} onClose={() => setOpenedEntry(null)} />
+          )}
+        </ScreenContainer>
+      )}
+    </RecordScreen>
+  );
+}

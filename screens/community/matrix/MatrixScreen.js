@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import Button from "../../../components/Button.js";
+import PaginatedList from "../../../components/PaginatedList.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import { shiftPeriod } from "../../../domain/businessDate.js";
+import { listPeriods } from "../../../domain/community/billingRun.js";
+import { getTotalArrears } from "../../../domain/community/overview.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useMemberAccounts, useOverview } from "../../../hooks/community/useCommunityRecords.js";
+import BillSheet from "../bills/BillSheet.js";
+import AccountListEmptyState from "../members/AccountListEmptyState.js";
+import AccountListToolbar from "../members/AccountListToolbar.js";
+import MemberPickerSheet from "../members/MemberPickerSheet.js";
+import CsvExportButton from "../shared/CsvExportButton.js";
+import MatrixHeader from "./MatrixHeader.js";
+import MatrixLegend from "./MatrixLegend.js";
+import MatrixRow from "./MatrixRow.js";
+import { getColumnCount } from "./matrixStyles.js";
+
+export default function MatrixScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { today, currentPeriod } = useCommunity();
+  const columnCount = getColumnCount(useWindowDimensions().width);
+  const [lastPeriod, setLastPeriod] = useState(currentPeriod);
+  const [filter, setFilter] = useState("active");
+  const [searchText, setSearchText] = useState("");
+  const [openedBill, setOpenedBill] = useState(null);
+  const [isPickingPayer, setIsPickingPayer] = useState(false);
+  const { data: overview } = useOverview();
+  const accounts = useMemberAccounts(filter, searchText);
+  const periods = listPeriods(shiftPeriod(lastPeriod, 1 - columnCount), lastPeriod);
+  const filterOptions = [
+    { value: "active", label: t("common.all"), count: overview?.activeMemberCount },
+    {
+      value: "arrears",
+      label: t("community.standings.arrears"),
+      count: overview && getTotalArrears(overview, today).memberCount,
+    },
+    {
+      value: "settled",
+      label: t("community.standings.settled"),
+      count: overview?.settledMemberCount,
+    },
+  ];
+
+  function openPaymentForm(account) {
+    setIsPickingPayer(false);
+    navigation.navigate("CommunityPaymentForm", { memberId: account.id });
+  }
+
+  return (
+    <ScreenContainer
+      title={t("community.matrix.title")}
+      isScrollable={false}
+      headerActions={<CsvExportButton table="matrix" title={t("community.matrix.title")} />}
+      toolbar={
+        <AccountListToolbar
+          searchText={searchText}
+          onSearch={setSearchText}
+          filterOptions={filterOptions}
+          filter={filter}
+          onFilter={setFilter}
+        />
+      }
+      footer={
+        <Button label={t("community.payments.record")} onPress={() => setIsPickingPayer(true)} />
+      }
+    >
+      <MatrixHeader
+        periods={periods}
+        onShift={(monthCount) => setLastPeriod(shiftPeriod(lastPeriod, monthCount))}
+      />
+      <PaginatedList
+        result={accounts}
+        ItemSeparatorComponent={null}
+        emptyState={<AccountListEmptyState filter={filter} searchText={searchText} />}
+        renderItem={({ item, index }) => (
+          <MatrixRow
+            account={item}
+            periods={periods}
+            isLast={index === accounts.data.length - 1}
+            onOpenBill={setOpenedBill}
+          />
+        )}
+      />
+      <MatrixLegend />
+      {openedBill && <BillSheet {...openedBill} onClose={() => setOpenedBill(null)} />}
+      {isPickingPayer && (
+        <MemberPickerSheet
+          title={t("community.payments.pickPayer")}
+          onSelect={openPaymentForm}
+          onClose={() => setIsPickingPayer(false)}
+        />
+      )}
+    </ScreenContainer>
+  );
+}

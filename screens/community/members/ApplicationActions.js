@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import Row from "../../../components/Row.js";
+import SaveButton from "../../../components/SaveButton.js";
+import { useAdmitMember } from "../../../hooks/community/useCommunityMutations.js";
+import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+import RemoveMemberSheet from "./RemoveMemberSheet.js";
+
+export default function ApplicationActions({ account, size }) {
+  const { t } = useTranslation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const admitMember = useAdmitMember({
+    successMessage: t("community.members.admitted", { name: account.name }),
+    onError: useErrorToast(),
+  });
+
+  return (
+    <Row>
+      <Button
+        fill
+        size={size}
+        variant="outline"
+        label={t("community.members.reject")}
+        onPress={() => setIsRejecting(true)}
+      />
+      <SaveButton
+        fill
+        size={size}
+        mutation={admitMember}
+        label={t("community.members.approve")}
+        onPress={() => admitMember.run({ memberId: account.id })}
+      />
+      {isRejecting && <RemoveMemberSheet account={account} onClose={() => setIsRejecting(false)} />}
+    </Row>
+  );
+}

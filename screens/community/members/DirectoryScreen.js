@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ListCard from "../../../components/ListCard.js";
+import NoMatchState from "../../../components/NoMatchState.js";
+import PaginatedList from "../../../components/PaginatedList.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import SearchField from "../../../components/SearchField.js";
+import { isManagedBy } from "../../../domain/community/community.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useDirectory } from "../../../hooks/community/useCommunityRecords.js";
+import MemberRow from "./MemberRow.js";
+import StandingBadge from "./StandingBadge.js";
+
+export default function DirectoryScreen() {
+  const { t } = useTranslation();
+  const { community } = useCommunity();
+  const [searchText, setSearchText] = useState("");
+  const members = useDirectory(searchText);
+
+  return (
+    <ScreenContainer
+      title={t("community.members.directory")}
+      isScrollable={false}
+      toolbar={
+        <SearchField
+          placeholder={t("community.members.search")}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
+    >
+      <PaginatedList
+        result={members}
+        emptyState={<NoMatchState />}
+        renderItem={({ item }) => (
+          <ListCard>
+            <MemberRow
+              member={item}
+              trailing={
+                isManagedBy(community, item.businessId) && <StandingBadge standing="manager" />
+              }
+            />
+          </ListCard>
+        )}
+      />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import ConfirmSheet from "../../../components/ConfirmSheet.js";
+import { useTransferManagerRole } from "../../../hooks/community/useCommunityMutations.js";
+
+export default function HandoverSheet({ account: { id: memberId, name }, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const transferRole = useTransferManagerRole({
+    successMessage: t("community.handover.done", { name }),
+    onSuccess() {
+      onClose();
+      navigation.popToTop();
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t("community.handover.title", { name })}
+      message={t("community.handover.message")}
+      confirmLabel={t("community.handover.confirm")}
+      mutation={transferRole}
+      onConfirm={() => transferRole.run({ memberId })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import ConfirmSheet from "../../../components/ConfirmSheet.js";
+import QueryView from "../../../components/QueryView.js";
+import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
+import { useIssueMemberDues } from "../../../hooks/community/useCommunityMutations.js";
+import { useDuesRun } from "../../../hooks/community/useCommunityRecords.js";
+import BillingTotal from "../billing/BillingTotal.js";
+
+export default function MemberDuesSheet({ account, period, onClose }) {
+  const { t } = useTranslation();
+  const { formatBillTitle } = useCommunityFormatters();
+  const result = useDuesRun(period);
+  const issueDues = useIssueMemberDues({
+    successMessage: t("community.billing.issued"),
+    onSuccess: onClose,
+  });
+
+  return (
+    <ConfirmSheet
+      title={t("community.lateDues.title", { name: account.name })}
+      message={t("community.lateDues.message")}
+      confirmLabel={t("community.billing.issue")}
+      mutation={issueDues}
+      onConfirm={() => issueDues.run({ memberId: account.id, period })}
+      onClose={onClose}
+    >
+      <QueryView result={result} skeletonHeights={[72]}>
+        {(run) => (
+          <BillingTotal title={formatBillTitle(run)} memberCount={1} amountIdr={run.amountIdr} />
+        )}
+      </QueryView>
+    </ConfirmSheet>
+  );
+}

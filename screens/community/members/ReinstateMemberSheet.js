@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import ConfirmSheet from "../../../components/ConfirmSheet.js";
+import { useAdmitMember } from "../../../hooks/community/useCommunityMutations.js";
+
+export default function ReinstateMemberSheet({ account: { id: memberId, name }, onClose }) {
+  const { t } = useTranslation();
+  const admitMember = useAdmitMember({
+    successMessage: t("community.members.admitted", { name }),
+    onSuccess: onClose,
+  });
+
+  return (
+    <ConfirmSheet
+      title={t("community.reinstatement.title", { name })}
+      message={t("community.reinstatement.message")}
+      confirmLabel={t("community.reinstatement.confirm")}
+      mutation={admitMember}
+      onConfirm={() => admitMember.run({ memberId })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+import RecordScreen from "../../../components/RecordScreen.js";
+import { useMemberAccount } from "../../../hooks/community/useCommunityRecords.js";
+import DuesPaymentForm from "./DuesPaymentForm.js";
+
+export default function DuesPaymentScreen({ route }) {
+  const { t } = useTranslation();
+  const { memberId, billId } = route.params;
+
+  return (
+    <RecordScreen title={t("community.payments.record")} result={useMemberAccount(memberId)}>
+      {(account) => <DuesPaymentForm account={account} billId={billId} />}
+    </RecordScreen>
+  );
+}

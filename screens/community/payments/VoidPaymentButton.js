@@ -1,0 +1,33 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ReasonSheet from "../../../components/ReasonSheet.js";
+import TextButton from "../../../components/TextButton.js";
+import { useVoidDuesPayment } from "../../../hooks/community/useCommunityMutations.js";
+
+export default function VoidPaymentButton({
+  payment: { id: paymentId, kind, memberName, amountIdr },
+}) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const voidPayment = useVoidDuesPayment({ onSuccess: () => setIsOpen(false) });
+  const label = t(`community.voidPayment.${kind}.confirm`);
+
+  return (
+    <>
+      <TextButton tone="danger" label={label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ReasonSheet
+          title={t(`community.voidPayment.${kind}.title`)}
+          message={t(`community.voidPayment.${kind}.message`, {
+            name: memberName,
+            amountIdr: Math.abs(amountIdr),
+          })}
+          confirmLabel={label}
+          mutation={voidPayment}
+          onConfirm={(reason) => voidPayment.run({ paymentId, reason })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

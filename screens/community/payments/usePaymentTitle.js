@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+import { formatReceiptNumber } from "../../../domain/community/duesReceipt.js";
+
+export function usePaymentTitle({ kind, receiptNumber }) {
+  const { t } = useTranslation();
+  if (kind === "refund") return t("community.refund.record");
+  return t("community.receipt.numbered", { number: formatReceiptNumber(receiptNumber) });
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../../components/EmptyState.js";
+import ListCard from "../../../components/ListCard.js";
+import PaginatedList from "../../../components/PaginatedList.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import { usePendingProofs } from "../../../hooks/community/useCommunityRecords.js";
+import PendingProofRow from "./PendingProofRow.js";
+
+export default function ProofQueueScreen() {
+  const { t } = useTranslation();
+  const proofs = usePendingProofs();
+
+  return (
+    <ScreenContainer title={t("community.proofs.queueTitle")} isScrollable={false}>
+      <PaginatedList
+        result={proofs}
+        emptyState={
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t("community.proofs.emptyTitle")}
+            hint={t("community.proofs.emptyHint")}
+          />
+        }
+        renderItem={({ item }) => (
+          <ListCard>
+            <PendingProofRow proof={item} />
+          </ListCard>
+        )}
+      />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import ErrorText from "../../../components/ErrorText.js";
+import ReasonSheet from "../../../components/ReasonSheet.js";
+import Row from "../../../components/Row.js";
+import SaveButton from "../../../components/SaveButton.js";
+import { useAcceptProof, useRejectProof } from "../../../hooks/community/useCommunityMutations.js";
+
+export default function ProofReviewActions({ proof: { id: proofId, memberName } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const acceptProof = useAcceptProof({
+    onSuccess: ({ paymentId }) =>
+      navigation.replace("CommunityReceipt", { paymentId, isNew: true }),
+  });
+  const rejectProof = useRejectProof({ onSuccess: () => setIsRejecting(false) });
+
+  return (
+    <>
+      <ErrorText error={acceptProof.error} />
+      <Row>
+        <Button
+          variant="outline"
+          label={t("community.members.reject")}
+          disabled={acceptProof.isPending}
+          onPress={() => setIsRejecting(true)}
+        />
+        <SaveButton
+          fill
+          mutation={acceptProof}
+          label={t("community.proofs.accept")}
+          onPress={() => acceptProof.run({ proofId })}
+        />
+      </Row>
+      {isRejecting && (
+        <ReasonSheet
+          title={t("community.proofs.rejectTitle")}
+          message={t("community.proofs.rejectMessage", { name: memberName })}
+          confirmLabel={t("community.proofs.rejectConfirm")}
+          mutation={rejectProof}
+          onConfirm={(reason) => rejectProof.run({ proofId, reason })}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </>
+  );
+}

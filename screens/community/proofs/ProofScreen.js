@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import Avatar from "../../../components/Avatar.js";
+import Button from "../../../components/Button.js";
+import Card from "../../../components/Card.js";
+import ListCard from "../../../components/ListCard.js";
+import ListRow from "../../../components/ListRow.js";
+import RecordScreen from "../../../components/RecordScreen.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import Text from "../../../components/Text.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
+import { useProof } from "../../../hooks/community/useCommunityRecords.js";
+import AmountFigure from "../shared/AmountFigure.js";
+import StoredPhoto from "../shared/StoredPhoto.js";
+import ProofAllocation from "./ProofAllocation.js";
+import ProofReviewActions from "./ProofReviewActions.js";
+import ProofStatusBadge from "./ProofStatusBadge.js";
+import ProofStatusBanner from "./ProofStatusBanner.js";
+
+export default function ProofScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { isManager } = useCommunity();
+  const { formatDate } = useCommunityFormatters();
+  const result = useProof(route.params.proofId);
+  const title = isManager ? t("community.proofs.reviewTitle") : t("community.proofs.title");
+
+  function renderFooter(proof) {
+    const { status, paymentId } = proof;
+    if (status === "accepted") {
+      return (
+        <Button
+          icon="receipt-outline"
+          label={t("community.receipt.open")}
+          onPress={() => navigation.navigate("CommunityReceipt", { paymentId })}
+        />
+      );
+    }
+    if (isManager) return status === "pending" && <ProofReviewActions proof={proof} />;
+    return (
+      status === "rejected" && (
+        <Button
+          label={t("community.proofs.sendAnother")}
+          onPress={() => navigation.replace("CommunityProofForm")}
+        />
+      )
+    );
+  }
+
+  return (
+    <RecordScreen title={title} result={result} skeletonHeights={[72, 320, 130]}>
+      {(proof) => (
+        <ScreenContainer title={title} footer={renderFooter(proof)}>
+          {proof.status === "rejected" && <ProofStatusBanner proof={proof} />}
+          <ListCard>
+            <ListRow
+              leading={<Avatar name={proof.memberName} />}
+              title={proof.memberName}
+              subtitle={t("community.proofs.sentAt", {
+                time: formatDate(proof.createdAt, "dayMonthTime"),
+              })}
+              trailing={<ProofStatusBadge status={proof.status} />}
+            />
+          </ListCard>
+          <Card>
+            <StoredPhoto photoPath={proof.photoPath} label={t("community.proofs.photo")} />
+            <AmountFigure label={t("community.proofs.amount")} amountIdr={proof.amountIdr} />
+            {proof.note !== "" && <Text tone="secondary">{proof.note}</Text>}
+          </Card>
+          {proof.status === "pending" && <ProofAllocation proof={proof} />}
+        </ScreenContainer>
+      )}
+    </RecordScreen>
+  );
+}

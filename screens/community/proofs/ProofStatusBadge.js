@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next";
+import StatusBadge from "../../../components/StatusBadge.js";
+import { PROOF_STATUS_STYLES } from "./proofDisplay.js";
+
+export default function ProofStatusBadge({ status }) {
+  const { t } = useTranslation();
+  return (
+    <StatusBadge
+      tone={PROOF_STATUS_STYLES[status].tone}
+      label={t(`community.proofs.statuses.${status}`)}
+    />
+  );
+}

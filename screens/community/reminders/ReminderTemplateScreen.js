@@ -1,0 +1,78 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import ChipGroup from "../../../components/ChipGroup.js";
+import FormField from "../../../components/FormField.js";
+import FormScreen from "../../../components/FormScreen.js";
+import SectionHeader from "../../../components/SectionHeader.js";
+import {
+  createReminderMessage,
+  DEFAULT_REMINDER_TEMPLATE,
+  REMINDER_PLACEHOLDERS,
+} from "../../../domain/community/messages.js";
+import { reminderTemplateSchema } from "../../../domain/community/schemas.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useSaveReminderTemplate } from "../../../hooks/community/useCommunityMutations.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { useSession } from "../../../hooks/useSession.js";
+import MessagePreview from "../shared/MessagePreview.js";
+
+const SAMPLE_DUES_IDR = 50000;
+
+function createSampleAccount(name, { duesPlan }, period) {
+  const amountIdr = duesPlan?.amountIdr ?? SAMPLE_DUES_IDR;
+  return { name, balanceIdr: amountIdr, openBills: [{ period, amountIdr, paidIdr: 0 }] };
+}
+
+export default function ReminderTemplateScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { business } = useSession();
+  const { community, currentPeriod } = useCommunity();
+  const form = useSchemaForm(reminderTemplateSchema, {
+    reminderTemplate: community.reminderTemplate,
+  });
+  const reminderTemplate = useWatch({ control: form.control, name: "reminderTemplate" });
+  const saveTemplate = useSaveReminderTemplate({
+    successMessage: t("community.template.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+  const sampleAccount = createSampleAccount(business.name, community, currentPeriod);
+
+  function setTemplate(text) {
+    form.setValue("reminderTemplate", text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <FormScreen
+      title={t("community.template.title")}
+      form={form}
+      mutation={saveTemplate}
+      submitLabel={t("community.template.save")}
+    >
+      <FormField
+        form={form}
+        name="reminderTemplate"
+        label={t("community.template.text")}
+        multiline
+        numberOfLines={8}
+      />
+      <ChipGroup
+        layout="scroll"
+        hint={t("community.template.placeholderHint")}
+        options={REMINDER_PLACEHOLDERS.map((name) => ({ value: `{${name}}`, label: `{${name}}` }))}
+        onChange={(placeholder) => setTemplate(`${reminderTemplate} ${placeholder}`)}
+      />
+      <SectionHeader
+        title={t("community.template.preview")}
+        action={
+          reminderTemplate !== DEFAULT_REMINDER_TEMPLATE && {
+            label: t("community.template.reset"),
+            onPress: () => setTemplate(DEFAULT_REMINDER_TEMPLATE),
+          }
+        }
+      />
+      <MessagePreview
+        text={createReminderMessage({ ...community, reminderTemplate }, sampleAccount)}
+      />
+    </FormScreen>
+  );
+}

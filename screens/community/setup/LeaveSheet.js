@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import ConfirmSheet from "../../../components/ConfirmSheet.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useLeaveCommunity } from "../../../hooks/community/useCommunityMutations.js";
+
+export default function LeaveSheet({ onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: communityId, name } = useCommunity().community;
+  const leaveCommunity = useLeaveCommunity({
+    successMessage: t("community.leave.done", { name }),
+    onSuccess() {
+      onClose();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t("community.leave.title", { name })}
+      message={t("community.leave.message")}
+      confirmLabel={t("community.leave.confirm")}
+      mutation={leaveCommunity}
+      onConfirm={() => leaveCommunity.run({ communityId })}
+      onClose={onClose}
+    />
+  );
+}

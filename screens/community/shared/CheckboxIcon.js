@@ -1,0 +1,11 @@
+import Icon from "../../../components/Icon.js";
+
+export default function CheckboxIcon({ isChecked }) {
+  return (
+    <Icon
+      name={isChecked ? "checkbox" : "square-outline"}
+      tone={isChecked ? "primary" : "secondary"}
+      size={24}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import IconButton from "../../../components/IconButton.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useReadExportRows } from "../../../hooks/community/useCommunityMutations.js";
+import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+import { useSharing } from "../../../hooks/useSharing.js";
+
+/** Shares the whole `table`, "matrix" or "cashBook", as a CSV file named after `title`. */
+export default function CsvExportButton({ table, title }) {
+  const { t } = useTranslation();
+  const { today } = useCommunity();
+  const { shareCsv } = useSharing();
+  const readRows = useReadExportRows({
+    onSuccess: (rows) => shareCsv({ title: `${title} ${today}`, rows }),
+    onError: useErrorToast(),
+  });
+
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t("community.exportCsv")}
+      disabled={readRows.isPending || readRows.isDisabled}
+      onPress={() => readRows.run({ table, today })}
+    />
+  );
+}
