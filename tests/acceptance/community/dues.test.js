@@ -1,0 +1,139 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { acceptProof, issueDues, rejectProof } from "../../../data/community/commands.js";
+import {
+  expectNoText,
+  expectText,
+  fill,
+  findText,
+  press,
+  pressTab,
+  renderApp,
+} from "../../support/app.js";
+import { createNamedBusiness, createTestCommunity } from "../../support/community.js";
+
+async function openCommunityTab(client) {
+  const app = await renderApp(client);
+  await pressTab("Komunitas");
+  return app;
+}
+
+async function createCommunityWithDues() {
+  await press("Buat komunitas");
+  await fill("Nama komunitas", "Paguyuban Laundry Jaksel");
+  await fill("Nama bank", "BCA");
+  await fill("Nomor rekening", "123 456 7890");
+  await fill("Nama pemilik rekening", "Dewi");
+  await press("Simpan komunitas");
+  await press("Atur iuran bulanan");
+  await fill("Iuran per bulan", "50000");
+  await press("Simpan iuran");
+}
+
+async function readJoinCode() {
+  await press("Undang anggota");
+  return (await findText(/^[A-Z2-9]{4}-[A-Z2-9]{4}$/)).props.children;
+}
+
+async function createCommunityWithProof() {
+  return createTestCommunity({
+    prepare(builder) {
+      builder.issueNextDues(new Date());
+      builder.addProof("kenanga", { id: "proof", amountIdr: 50000, createdAt: new Date() });
+    },
+  });
+}
+
+function expectTabBadge(text) {
+  return waitFor(() =>
+    expect(screen.getByRole("tab", { name: "Komunitas" })).toHaveAccessibilityValue({ text }),
+  );
+}
+
+test("a manager and a member go from creating a community to a receipt", async () => {
+  const [manager, member] = await Promise.all(
+    ["Melati Laundry", "Kenanga Laundry"].map(createNamedBusiness),
+  );
+
+  await openCommunityTab(manager.owner);
+  await createCommunityWithDues();
+  const joinCode = await readJoinCode();
+
+  const joiningApp = await openCommunityTab(member.owner);
+  await press("Gabung dengan kode");
+  await joiningApp.scanCode(joinCode);
+  await expectText("Rp50.000");
+  await press("Gabung sekarang");
+  await expectText(/^No\. 002 · sejak/);
+
+  await openCommunityTab(manager.owner);
+  await press("Terbitkan iuran sekarang");
+  await expectText("Rp100.000");
+  await press("Terbitkan tagihan");
+  await expectText("0 dari 2 lunas");
+
+  const payingApp = await openCommunityTab(member.owner);
+  await press("Bayar dan kirim bukti");
+  await press("Salin nomor rekening");
+  await press("Tambah foto");
+  await press("Pilih dari galeri");
+  await expectNoText("Tambah foto");
+  await press("Kirim bukti");
+  await expectText("Bukti Rp50.000 sedang dicek");
+  expect(payingApp.device.clipboard.copyText.calls).toEqual(["1234567890"]);
+
+  await openCommunityTab(manager.owner);
+  await expectTabBadge("1");
+  await press("Periksa bukti Kenanga Laundry");
+  await press("Terima pembayaran");
+  await expectText("Pembayaran tercatat");
+
+  const { device } = await openCommunityTab(member.owner);
+  await expectText("Kas komunitas Rp50.000");
+  await press("Rp50.000 · Kuitansi 0001");
+  await press("Kuitansi 0001");
+  await press("Bagikan PDF");
+  expect(device.printer.sharePdf.calls).toMatchObject([
+    { fileName: "Kuitansi-0001.pdf", html: expect.stringContaining("lima puluh ribu rupiah") },
+  ]);
+});
+
+test("a new bill reaches the member as a notification and a tab badge", async () => {
+  const community = await createTestCommunity();
+  const { device } = await openCommunityTab(community.member);
+  await expectText("Belum ada tagihan");
+
+  await issueDues(community.manager, { communityId: community.id });
+
+  await expectTabBadge("1");
+  await waitFor(() =>
+    expect(device.pushService.log).toContainEqual(
+      expect.objectContaining({ body: "Bayar Rp50.000 lewat tab Komunitas." }),
+    ),
+  );
+});
+
+test("an acceptance reaches the member's open screen", async () => {
+  const community = await createCommunityWithProof();
+  await openCommunityTab(community.member);
+  await expectText("Perlu dicek");
+
+  await acceptProof(community.manager, { communityId: community.id, proofId: "proof" });
+
+  await expectText("Bukti Rp50.000 diterima");
+  await expectText("Tagihan Anda · semua lunas");
+});
+
+test("a rejection reaches the member's open screen with its reason", async () => {
+  const community = await createCommunityWithProof();
+  await openCommunityTab(community.member);
+  await expectText("Perlu dicek");
+
+  await rejectProof(community.manager, {
+    communityId: community.id,
+    proofId: "proof",
+    reason: "Fotonya buram",
+  });
+
+  await expectText("Fotonya buram");
+  await expectText("Bayar dan kirim bukti");
+});

@@ -1,0 +1,57 @@
+import { COMMUNITY_PROFILE } from "../../../dev/demoData/CommunityBuilder.js";
+import { spellRupiah } from "../../../domain/community/amountInWords.js";
+import { createDuesReceipt } from "../../../domain/community/duesReceipt.js";
+import { createReminderMessage } from "../../../domain/community/messages.js";
+import { addNextPayment, createTwoBillLedger } from "./ledgerFixtures.js";
+
+const ledger = addNextPayment(createTwoBillLedger(), 20000);
+
+function renderReceipt(fields) {
+  const stamp = {
+    memberName: "Kenanga",
+    memberNumber: 17,
+    staffName: "Dewi",
+    createdAt: new Date("2027-01-31T17:30:00Z"),
+  };
+  const payment = { ...ledger.payments[0], ...stamp, method: "cash", note: "", ...fields };
+  return String(createDuesReceipt(COMMUNITY_PROFILE, payment).html);
+}
+
+test.each([
+  [11, "sebelas rupiah"],
+  [1500, "seribu lima ratus rupiah"],
+  [15000, "lima belas ribu rupiah"],
+  [110000, "seratus sepuluh ribu rupiah"],
+  [1021000, "satu juta dua puluh satu ribu rupiah"],
+  [1000000000, "satu miliar rupiah"],
+])("spells %d as %s", (amountIdr, expectedText) => {
+  expect(spellRupiah(amountIdr)).toBe(expectedText);
+});
+
+test("a receipt keeps a member's name as text", () => {
+  expect(renderReceipt({ memberName: "<b>Kenanga</b>" })).toContain(
+    "&lt;b&gt;Kenanga&lt;/b&gt; (anggota 017)",
+  );
+});
+
+test("a receipt is dated in the community's time zone", () => {
+  expect(renderReceipt()).toContain("Jakarta Selatan, 1 Februari 2027");
+});
+
+test("the receipt of a voided payment says so", () => {
+  expect(renderReceipt({ isVoided: true, voidReason: "Ganda" })).toContain("DIBATALKAN: Ganda");
+});
+
+test("a reminder lists what is left on each bill", () => {
+  const community = {
+    ...COMMUNITY_PROFILE,
+    reminderTemplate: "{nama}\n{rincian}\n{total} ke {rekening}",
+  };
+
+  expect(createReminderMessage(community, ledger.account).split("\n")).toEqual([
+    "Kenanga Laundry",
+    "- Iuran Januari 2027: Rp30.000",
+    "- Iuran Februari 2027: Rp50.000",
+    "Rp80.000 ke BCA 0000123456 a.n. Dewi Anggraini",
+  ]);
+});

@@ -1,0 +1,73 @@
+import { refundCredit, voidBill, voidPayment } from "../../../domain/community/ledger.js";
+import { getErrorCode } from "../../support/errors.js";
+import { addDuesBill, addNextPayment, createTwoBillLedger, VOID_FIELDS } from "./ledgerFixtures.js";
+
+function listPaidAmounts(ledger) {
+  return ledger.bills.map((bill) => bill.paidIdr);
+}
+
+test("a payment settles the oldest bill first", () => {
+  const ledger = addNextPayment(createTwoBillLedger(), 70000);
+
+  expect(ledger.bills).toMatchObject([{ status: "paid" }, { status: "unpaid", paidIdr: 20000 }]);
+});
+
+test("a payment settles the chosen bill first, and its surplus goes to the others", () => {
+  const ledger = addNextPayment(createTwoBillLedger(), 70000, ["dues-2027-02_kenanga"]);
+
+  expect(listPaidAmounts(ledger)).toEqual([20000, 50000]);
+});
+
+test("a surplus becomes credit", () => {
+  const ledger = addNextPayment(createTwoBillLedger(), 130000);
+
+  expect(ledger.account).toMatchObject({ balanceIdr: 0, creditIdr: 30000, oldestDueDate: null });
+});
+
+test("credit settles a later bill", () => {
+  const ledger = addDuesBill(addNextPayment(createTwoBillLedger(), 130000), "2027-03");
+
+  expect(ledger.account).toMatchObject({ balanceIdr: 20000, creditIdr: 0 });
+});
+
+test("voiding a payment also reverses what its credit funded later", () => {
+  const ledger = addDuesBill(addNextPayment(createTwoBillLedger(), 130000), "2027-03");
+
+  expect(listPaidAmounts(voidPayment(ledger, "payment-1", VOID_FIELDS))).toEqual([0, 0, 0]);
+});
+
+test("another payment's credit settles a bill that a void reopens", () => {
+  const ledger = addNextPayment(addNextPayment(createTwoBillLedger(), 100000), 60000);
+
+  expect(listPaidAmounts(voidPayment(ledger, "payment-1", VOID_FIELDS))).toEqual([50000, 10000]);
+});
+
+test("what was paid on a voided bill goes to other bills, and then to credit", () => {
+  const ledger = voidBill(
+    addNextPayment(createTwoBillLedger(), 70000),
+    "dues-2027-01_kenanga",
+    VOID_FIELDS,
+  );
+
+  expect(listPaidAmounts(ledger)).toEqual([0, 50000]);
+  expect(ledger.account.creditIdr).toBe(20000);
+});
+
+test("a refund cannot exceed the credit", () => {
+  const ledger = addNextPayment(createTwoBillLedger(), 130000);
+
+  expect(getErrorCode(() => refundCredit(ledger, { id: "refund", amountIdr: 30001 }))).toBe(
+    "community/refund-exceeds-credit",
+  );
+});
+
+test("a payment that funded a refund cannot be voided", () => {
+  const ledger = refundCredit(addNextPayment(createTwoBillLedger(), 130000), {
+    id: "refund",
+    amountIdr: 30000,
+  });
+
+  expect(getErrorCode(() => voidPayment(ledger, "payment-1", VOID_FIELDS))).toBe(
+    "community/payment-refunded",
+  );
+});

@@ -1,0 +1,40 @@
+import { createBill } from "../../../domain/community/bill.js";
+import { createDuesTerms } from "../../../domain/community/billingRun.js";
+import { addBill, addPayment } from "../../../domain/community/ledger.js";
+import { activateAccount, createMemberAccount } from "../../../domain/community/memberAccount.js";
+
+const CREATED_AT = new Date("2027-01-08T10:00:00+07:00");
+
+export const VOID_FIELDS = { voidReason: "Salah catat", voidedAt: CREATED_AT };
+
+export function createEmptyLedger(id = "kenanga") {
+  const account = createMemberAccount(
+    { id, communityId: "jaksel", businessId: id, joinedAt: CREATED_AT },
+    { name: "Kenanga Laundry", ownerName: "", phone: null, isExempt: false },
+  );
+  return {
+    account: activateAccount(account, { memberNumber: 17, joinedAt: CREATED_AT, timeZone: "WIB" }),
+    bills: [],
+    payments: [],
+  };
+}
+
+export function addDuesBill(ledger, period, amountIdr = 50000) {
+  const terms = createDuesTerms({ amountIdr, dueDay: 10 }, period);
+  return addBill(ledger, createBill(terms, ledger.account, CREATED_AT));
+}
+
+/** Returns a ledger with unpaid bills of Rp50.000 for January and February 2027. */
+export function createTwoBillLedger() {
+  return addDuesBill(addDuesBill(createEmptyLedger(), "2027-01"), "2027-02");
+}
+
+/** Adds the payment `payment-<receiptNumber>`. */
+export function addNextPayment(ledger, amountIdr, chosenBillIds) {
+  const receiptNumber = ledger.payments.length + 1;
+  return addPayment(
+    ledger,
+    { id: `payment-${receiptNumber}`, receiptNumber, amountIdr },
+    chosenBillIds,
+  );
+}

@@ -1,0 +1,152 @@
+import fc from "fast-check";
+import { shiftPeriod } from "../../../domain/businessDate.js";
+import { sumBy } from "../../../domain/collections.js";
+import { getBillBalance } from "../../../domain/community/bill.js";
+import {
+  createCashEntry,
+  createStatement,
+  EMPTY_CASH_BOOK,
+  postCashEntry,
+  postLedgerChange,
+} from "../../../domain/community/cashBook.js";
+import {
+  addPayment,
+  refundCredit,
+  voidBill,
+  voidPayment,
+} from "../../../domain/community/ledger.js";
+import {
+  applyAccountChange,
+  createOverview,
+  getTotalArrears,
+} from "../../../domain/community/overview.js";
+import { addDuesBill, createEmptyLedger, VOID_FIELDS } from "./ledgerFixtures.js";
+
+const MEMBER_IDS = ["melati", "kenanga"];
+const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 150 };
+
+function selectRecord(records, selector) {
+  return records[selector % records.length];
+}
+
+// Each operation leaves the ledger unchanged where it does not apply.
+const LEDGER_OPERATIONS = {
+  addBill: (ledger, { period, amountIdr }) => addDuesBill(ledger, period, amountIdr),
+  addPayment(ledger, { index, period, amountIdr, selector }) {
+    const fields = { id: `payment-${index}`, receiptNumber: index, amountIdr, period };
+    return addPayment(ledger, fields, [selectRecord(ledger.bills, selector)?.id]);
+  },
+  refundCredit(ledger, { index, period, amountIdr }) {
+    const refundIdr = Math.min(amountIdr, ledger.account.creditIdr);
+    return refundIdr > 0
+      ? refundCredit(ledger, { id: `refund-${index}`, amountIdr: refundIdr, period })
+      : ledger;
+  },
+  voidBill(ledger, { selector }) {
+    const bill = selectRecord(ledger.bills, selector);
+    return bill ? voidBill(ledger, bill.id, VOID_FIELDS) : ledger;
+  },
+  voidPayment(ledger, { selector }) {
+    const payment = selectRecord(ledger.payments, selector);
+    return payment?.refundedIdr === 0 ? voidPayment(ledger, payment.id, VOID_FIELDS) : ledger;
+  },
+};
+
+const stepsArbitrary = fc.array(
+  fc.record({
+    operation: fc.constantFrom("income", "expense", "addBill", ...Object.keys(LEDGER_OPERATIONS)),
+    memberIndex: fc.nat(MEMBER_IDS.length - 1),
+    amountIdr: fc.oneof(fc.constant(50000), fc.integer({ min: 1, max: 200000 })),
+    selector: fc.nat(),
+  }),
+  { maxLength: 60, size: "max" },
+);
+
+/** Applies `steps`, and keeps the cash book and the overview incrementally, as the server does. */
+function applySteps(steps) {
+  const ledgers = MEMBER_IDS.map((id) => createEmptyLedger(id));
+  const entries = [];
+  let cashBook = EMPTY_CASH_BOOK;
+  let overview = ledgers.reduce(
+    (totals, { account }) => applyAccountChange(totals, null, account),
+    createOverview({}),
+  );
+
+  steps.forEach(({ operation, memberIndex, amountIdr, selector }, index) => {
+    const period = shiftPeriod("2027-01", index);
+    if (!LEDGER_OPERATIONS[operation]) {
+      entries.push(createCashEntry({ kind: operation, amountIdr, date: `${period}-01` }));
+      cashBook = postCashEntry(cashBook, entries.at(-1));
+      return;
+    }
+    const previousLedger = ledgers[memberIndex];
+    const ledger = LEDGER_OPERATIONS[operation](previousLedger, {
+      index,
+      period,
+      amountIdr,
+      selector,
+    });
+    cashBook = postLedgerChange(cashBook, previousLedger, ledger);
+    overview = applyAccountChange(overview, previousLedger.account, ledger.account);
+    ledgers[memberIndex] = ledger;
+  });
+  return { ledgers, entries, cashBook, overview };
+}
+
+function assertAfterAnySteps(assertState) {
+  fc.assert(
+    fc.property(stepsArbitrary, (steps) => assertState(applySteps(steps))),
+    PROPERTY_OPTIONS,
+  );
+}
+
+function sumAmounts(records) {
+  return sumBy(
+    records.filter((record) => !record.isVoided),
+    (record) => record.amountIdr,
+  );
+}
+
+test("money received equals allocations plus credit", () => {
+  assertAfterAnySteps(({ ledgers }) => {
+    for (const { account, bills, payments } of ledgers) {
+      const allocatedIdr = sumAmounts(payments.flatMap((payment) => payment.allocations));
+      expect(sumAmounts(payments)).toBe(allocatedIdr + account.creditIdr);
+      expect(sumBy(bills, (bill) => bill.paidIdr)).toBe(allocatedIdr);
+    }
+  });
+});
+
+test("the cash book's balance equals the sum of its entries", () => {
+  assertAfterAnySteps(({ ledgers, entries, cashBook }) => {
+    const expectedIdr = sumAmounts([...entries, ...ledgers.flatMap((ledger) => ledger.payments)]);
+    expect(cashBook.balanceIdr).toBe(expectedIdr);
+    expect(createStatement(cashBook, "2099-01").closingIdr).toBe(expectedIdr);
+  });
+});
+
+test("no bill is overpaid, no credit is negative, and credit never sits beside a balance", () => {
+  assertAfterAnySteps(({ ledgers }) => {
+    for (const { account, bills, payments } of ledgers) {
+      expect(bills.filter((bill) => bill.paidIdr > (bill.isVoided ? 0 : bill.amountIdr))).toEqual(
+        [],
+      );
+      expect(payments.filter((payment) => payment.creditIdr < 0)).toEqual([]);
+      expect(Math.min(account.creditIdr, account.balanceIdr)).toBe(0);
+    }
+  });
+});
+
+test("the overview's arrears equal the overdue bills", () => {
+  const today = "2029-01-01";
+
+  assertAfterAnySteps(({ ledgers, overview }) => {
+    const overdueBills = ledgers
+      .flatMap((ledger) => ledger.bills)
+      .filter((bill) => bill.dueDate < today && getBillBalance(bill) > 0);
+    expect(getTotalArrears(overview, today)).toEqual({
+      memberCount: new Set(overdueBills.map((bill) => bill.memberId)).size,
+      amountIdr: sumBy(overdueBills, getBillBalance),
+    });
+  });
+});

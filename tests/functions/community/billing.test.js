@@ -1,0 +1,229 @@
+import { shiftPeriod } from "../../../domain/businessDate.js";
+import { sumBy } from "../../../domain/collections.js";
+import { getBillBalance } from "../../../domain/community/bill.js";
+import { issueScheduledDues } from "../../../functions/src/community/index.js";
+import { firestore } from "../../../functions/src/shared/firebase.js";
+import { CURRENT_PERIOD } from "../../support/community.js";
+import { createCallableCommunity, expectRefusal } from "../../support/communityFunctions.js";
+
+// The schedule bills every community that is due, so these tests use years that no other test does.
+function runSchedule(scheduleTime) {
+  return issueScheduledDues.run({ scheduleTime });
+}
+
+async function listBillIds(community) {
+  return (await community.list("bills")).map((bill) => bill.id);
+}
+
+function addLaterJoiner(community) {
+  return community.runAsManager("saveCommunityMember", {
+    memberId: "lili",
+    name: "Lili Laundry",
+    ownerName: "",
+    isExempt: false,
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("issuing dues", () => {
+  test("again after one member has paid adds no bill", async () => {
+    const community = await createCallableCommunity();
+    await community.runAsManager("issueDues");
+    await community.recordPayment({ amountIdr: 50000 });
+
+    await community.runAsManager("issueDues");
+
+    const bills = await community.list("bills");
+    expect(bills).toHaveLength(3);
+    expect(sumBy(bills, getBillBalance)).toBe(100000);
+  });
+
+  test("from two devices at once bills each member once", async () => {
+    const community = await createCallableCommunity();
+
+    await Promise.all([community.runAsManager("issueDues"), community.runAsManager("issueDues")]);
+
+    expect(await community.list("billingRuns")).toMatchObject([
+      { billCount: 3, billedIdr: 150000 },
+    ]);
+  });
+
+  test("skips exempt and former members", async () => {
+    const community = await createCallableCommunity({
+      prepare(builder) {
+        builder.updateAccount("kenanga", { status: "left" });
+        builder.updateAccount("cemara", { isExempt: true });
+      },
+    });
+
+    await community.runAsManager("issueDues");
+
+    expect(await community.list("bills")).toMatchObject([{ memberId: "melati" }]);
+  });
+
+  test("settles a new bill from credit", async () => {
+    const community = await createCallableCommunity();
+    await community.recordPayment({ amountIdr: 70000 });
+
+    await community.runAsManager("issueDues");
+
+    expect(await community.read("memberAccounts/kenanga")).toMatchObject({
+      balanceIdr: 0,
+      creditIdr: 20000,
+    });
+    expect(await community.list("billingRuns")).toMatchObject([
+      { paidCount: 1, collectedIdr: 50000 },
+    ]);
+  });
+
+  test("again leaves out a later joiner", async () => {
+    const community = await createCallableCommunity();
+    await community.runAsManager("issueDues");
+    await addLaterJoiner(community);
+
+    await community.runAsManager("issueDues");
+
+    expect(await community.list("bills")).toHaveLength(3);
+  });
+
+  test("by hand gives a later joiner one bill at the period's amount", async () => {
+    const community = await createCallableCommunity();
+    await community.runAsManager("issueDues");
+    await community.runAsManager("saveDuesPlan", {
+      amountIdr: 80000,
+      dueDay: 10,
+      firstPeriod: CURRENT_PERIOD,
+    });
+    await addLaterJoiner(community);
+    const input = { memberId: "lili", period: CURRENT_PERIOD };
+
+    await community.runAsManager("issueMemberDues", input);
+    await community.runAsManager("issueMemberDues", input);
+
+    expect(await community.list("billingRuns")).toMatchObject([
+      { billCount: 4, billedIdr: 200000 },
+    ]);
+  });
+
+  test("by hand is refused for a month before joining", async () => {
+    const community = await createCallableCommunity({
+      firstPeriod: "2026-01",
+      prepare: (builder) => builder.issueNextDues(new Date()),
+    });
+    await addLaterJoiner(community);
+
+    await expectRefusal(
+      community.runAsManager("issueMemberDues", { memberId: "lili", period: "2026-01" }),
+      "community/not-billable",
+    );
+  });
+});
+
+test("a new amount leaves a month that the schedule missed at the old amount", async () => {
+  const firstPeriod = shiftPeriod(CURRENT_PERIOD, -1);
+  const community = await createCallableCommunity({
+    firstPeriod,
+    prepare: (builder) => builder.issueNextDues(new Date()),
+  });
+
+  await community.runAsManager("saveDuesPlan", { amountIdr: 80000, dueDay: 10, firstPeriod });
+
+  expect(await community.list("billingRuns")).toMatchObject([
+    { amountIdr: 50000 },
+    { amountIdr: 50000 },
+  ]);
+});
+
+describe("the schedule", () => {
+  test("catches up on a missed month, without billing a member for a month before joining", async () => {
+    const community = await createCallableCommunity({
+      firstPeriod: "2020-01",
+      prepare: (builder) =>
+        builder.addMember({
+          id: "lili",
+          name: "Lili Laundry",
+          joinedAt: new Date("2020-02-01T00:30:00+07:00"),
+        }),
+    });
+
+    await runSchedule("2020-02-03T00:05:00+07:00");
+
+    expect(await listBillIds(community)).toEqual([
+      "dues-2020-01_cemara",
+      "dues-2020-01_kenanga",
+      "dues-2020-01_melati",
+      "dues-2020-02_cemara",
+      "dues-2020-02_kenanga",
+      "dues-2020-02_lili",
+      "dues-2020-02_melati",
+    ]);
+  });
+
+  test("starts a month in the community's time zone", async () => {
+    const [jakarta, jayapura] = await Promise.all(
+      ["WIB", "WIT"].map((timeZone) =>
+        createCallableCommunity({ firstPeriod: "2019-02", timeZone }),
+      ),
+    );
+
+    await runSchedule("2019-02-01T00:30:00+09:00");
+
+    expect(await listBillIds(jakarta)).toHaveLength(0);
+    expect(await listBillIds(jayapura)).toHaveLength(3);
+  });
+
+  test("completes a run that stopped half-way", async () => {
+    const community = await createCallableCommunity({
+      prepare(builder) {
+        for (let index = 0; index < 157; index += 1)
+          builder.addMember({ id: `member-${index}`, name: "A" });
+      },
+    });
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    jest
+      .spyOn(firestore, "runTransaction")
+      .mockImplementationOnce(runTransaction)
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error("timeout"));
+    await expect(community.runAsManager("issueDues")).rejects.toThrow("timeout");
+    expect(await community.list("billingRuns")).toMatchObject([
+      { isComplete: false, billCount: 150 },
+    ]);
+
+    await runSchedule("2018-01-02T00:05:00+07:00");
+
+    expect(await community.list("billingRuns")).toMatchObject([
+      { isComplete: true, billCount: 160, billedIdr: 8000000 },
+    ]);
+  });
+});
+
+describe("a one-off bill", () => {
+  const MEETUP = {
+    requestId: "meetup",
+    title: "Kopdar",
+    amountIdr: 75000,
+    dueDate: "2026-12-20",
+    memberIds: null,
+  };
+
+  test("goes to every active member once, however often it is sent", async () => {
+    const community = await createCallableCommunity();
+
+    await community.runAsManager("issueOneOffBill", MEETUP);
+    await community.runAsManager("issueOneOffBill", MEETUP);
+
+    expect(await community.list("billingRuns")).toMatchObject([
+      { billCount: 3, billedIdr: 225000 },
+    ]);
+  });
+
+  test("goes only to the chosen members", async () => {
+    const community = await createCallableCommunity();
+
+    await community.runAsManager("issueOneOffBill", { ...MEETUP, memberIds: ["cemara", "cemara"] });
+
+    expect(await listBillIds(community)).toEqual(["one-off-meetup_cemara"]);
+  });
+});

@@ -1,0 +1,270 @@
+import { COMMUNITY_PROFILE } from "../../../dev/demoData/CommunityBuilder.js";
+import {
+  assertManagesNoCommunity,
+  detachBusinessFromCommunities,
+} from "../../../functions/src/community/businessDeletion.js";
+import { createId } from "../../support/clients.js";
+import {
+  createNamedBusiness,
+  CURRENT_PERIOD,
+  TWO_OVERDUE_MONTHS,
+} from "../../support/community.js";
+import {
+  createCallableCommunity,
+  expectRefusal,
+  runFunction,
+} from "../../support/communityFunctions.js";
+import { readDocument } from "../../support/database.js";
+
+async function createCommunityAndOutsider(options) {
+  const [community, outsider] = await Promise.all([
+    createCallableCommunity(options),
+    createNamedBusiness("Lili Laundry"),
+  ]);
+  return {
+    community,
+    outsider,
+    joinWithCode: (code = community.joinCode) =>
+      runFunction(outsider.owner, "joinCommunity", { code }),
+    readMembership: () => outsider.read(`memberships/${community.id}`),
+  };
+}
+
+async function createPersonalCode(community) {
+  await community.runAsManager("replaceJoinCode", { memberId: "cemara" });
+  return (await community.read("memberAccounts/cemara")).joinCode;
+}
+
+test("a repeated creation makes the creator member 1 of one community", async () => {
+  const business = await createNamedBusiness("Melati Laundry");
+  const input = { ...COMMUNITY_PROFILE, communityId: createId() };
+
+  await runFunction(business.owner, "saveCommunity", input);
+  await runFunction(business.owner, "saveCommunity", input);
+
+  expect(await business.list("memberships")).toMatchObject([{ status: "active", memberNumber: 1 }]);
+});
+
+describe("joining", () => {
+  test("twice gives one membership", async () => {
+    const { community, joinWithCode } = await createCommunityAndOutsider();
+
+    await Promise.all([joinWithCode(), joinWithCode(` ${community.joinCode.toLowerCase()} `)]);
+
+    expect(await community.read("overviews/current")).toMatchObject({
+      activeMemberCount: 4,
+      lastMemberNumber: 4,
+    });
+  });
+
+  test("waits for the manager when approval is on", async () => {
+    const { community, joinWithCode, readMembership } = await createCommunityAndOutsider({
+      requiresApproval: true,
+    });
+
+    await joinWithCode();
+    const { status, memberId } = await readMembership();
+    await community.runAsManager("admitCommunityMember", { memberId });
+
+    expect(status).toBe("pending");
+    expect(await readMembership()).toMatchObject({ status: "active", memberNumber: 4 });
+  });
+
+  test("a withdrawn application leaves no record", async () => {
+    const { community, outsider, joinWithCode, readMembership } = await createCommunityAndOutsider({
+      requiresApproval: true,
+    });
+    await joinWithCode();
+
+    await community.runAs(outsider.owner, "leaveCommunity");
+
+    expect(await readMembership()).toBeNull();
+    expect(await community.read("overviews/current")).toMatchObject({ pendingMemberCount: 0 });
+  });
+
+  test("a replaced code stops working", async () => {
+    const { community, joinWithCode } = await createCommunityAndOutsider();
+
+    await community.runAsManager("replaceJoinCode", { memberId: null });
+
+    await expectRefusal(joinWithCode(), "community/code-unknown");
+  });
+
+  test("five wrong codes block the right one", async () => {
+    const { joinWithCode } = await createCommunityAndOutsider();
+
+    for (const digit of [2, 3, 4, 5, 6]) {
+      await expectRefusal(joinWithCode(`ZZZZ999${digit}`), "community/code-unknown");
+    }
+
+    await expectRefusal(joinWithCode(), "code/rate-limited");
+  });
+});
+
+describe("a personal code", () => {
+  test("links the business to the member's history", async () => {
+    const { community, outsider, joinWithCode, readMembership } =
+      await createCommunityAndOutsider(TWO_OVERDUE_MONTHS);
+
+    await joinWithCode(await createPersonalCode(community));
+
+    expect(await readMembership()).toMatchObject({ memberId: "cemara", memberNumber: 3 });
+    expect(await community.read("memberAccounts/cemara")).toMatchObject({ balanceIdr: 100000 });
+    expect((await community.read("bills/dues-2026-01_cemara")).businessId).toBe(outsider.id);
+  });
+
+  test("works for one business only", async () => {
+    const { community, joinWithCode } = await createCommunityAndOutsider();
+    const code = await createPersonalCode(community);
+    await joinWithCode(code);
+
+    await expectRefusal(community.runAsMember("joinCommunity", { code }), "community/code-used");
+  });
+
+  test("is refused for a business that is an active member", async () => {
+    const community = await createCallableCommunity();
+    const code = await createPersonalCode(community);
+
+    await expectRefusal(
+      community.runAsMember("joinCommunity", { code }),
+      "community/already-member",
+    );
+  });
+
+  test("replaces a duplicate record that the manager removed", async () => {
+    const community = await createCallableCommunity();
+    await community.runAsManager("removeCommunityMember", { memberId: "kenanga" });
+
+    await community.runAsMember("joinCommunity", { code: await createPersonalCode(community) });
+
+    expect(await community.memberBusiness.list("memberships")).toMatchObject([
+      { memberId: "cemara" },
+    ]);
+    expect(await community.read("memberAccounts/kenanga")).toMatchObject({ businessId: null });
+  });
+});
+
+describe("leaving", () => {
+  test("keeps the member's arrears", async () => {
+    const community = await createCallableCommunity(TWO_OVERDUE_MONTHS);
+
+    await community.runAsMember("leaveCommunity");
+
+    expect(await community.read("memberAccounts/kenanga")).toMatchObject({
+      status: "left",
+      balanceIdr: 100000,
+    });
+  });
+
+  test("and returning keeps the member number, and restarts the billable months", async () => {
+    const community = await createCallableCommunity(TWO_OVERDUE_MONTHS);
+    await community.runAsMember("leaveCommunity");
+
+    await community.runAsMember("joinCommunity", { code: community.joinCode });
+
+    expect(await community.read("memberAccounts/kenanga")).toMatchObject({
+      status: "active",
+      memberNumber: 2,
+      joinedPeriod: CURRENT_PERIOD,
+    });
+  });
+
+  test("does not let a removed member return without approval", async () => {
+    const community = await createCallableCommunity();
+    await community.runAsManager("removeCommunityMember", { memberId: "kenanga" });
+
+    await community.runAsMember("leaveCommunity");
+    await community.runAsMember("joinCommunity", { code: community.joinCode });
+
+    expect(await community.read("memberAccounts/kenanga")).toMatchObject({ status: "pending" });
+  });
+});
+
+describe("the manager role", () => {
+  let community;
+
+  beforeAll(async () => {
+    community = await createCallableCommunity();
+  });
+
+  test.each([
+    ["saveCommunity", COMMUNITY_PROFILE],
+    ["transferManagerRole", { memberId: "kenanga" }],
+    [
+      "recordDuesPayment",
+      {
+        memberId: "kenanga",
+        paymentId: "payment",
+        amountIdr: 1,
+        method: "cash",
+        billIds: [],
+        note: "",
+      },
+    ],
+    ["acceptPaymentProof", { proofId: "proof" }],
+    ["voidCommunityBill", { billId: "bill", reason: "Salah" }],
+    ["issueDues", {}],
+  ])("is required for %s", async (name, input) => {
+    await expectRefusal(community.runAsMember(name, input), "access/not-manager");
+  });
+
+  test("does not extend to the manager's cashier", async () => {
+    const cashier = await community.managerBusiness.addStaff("cashier");
+
+    await expectRefusal(community.runAs(cashier, "issueDues"), "access/role");
+  });
+
+  test("must be handed over before leaving", async () => {
+    await expectRefusal(community.runAsManager("leaveCommunity"), "community/handover-required");
+  });
+
+  test("must be handed over before the business is deleted", async () => {
+    await expect(assertManagesNoCommunity(community.managerBusiness.id)).rejects.toMatchObject({
+      code: "community/handover-required",
+      details: { name: "Paguyuban Laundry Jaksel" },
+    });
+  });
+
+  test("cannot go to a member without the app", async () => {
+    await expectRefusal(
+      community.runAsManager("transferManagerRole", { memberId: "cemara" }),
+      "community/invalid-successor",
+    );
+  });
+});
+
+test("a former manager loses the role at once", async () => {
+  const community = await createCallableCommunity();
+
+  await community.runAsManager("transferManagerRole", { memberId: "kenanga" });
+
+  await expectRefusal(community.runAsManager("issueDues"), "access/not-manager");
+});
+
+describe("deleting a business", () => {
+  test("keeps its member record, as left and unlinked", async () => {
+    const community = await createCallableCommunity(TWO_OVERDUE_MONTHS);
+
+    await detachBusinessFromCommunities(community.memberBusiness.id);
+
+    expect(await community.read("memberAccounts/kenanga")).toMatchObject({
+      status: "left",
+      businessId: null,
+      balanceIdr: 100000,
+    });
+  });
+
+  test("closes a community that has no successor for its manager", async () => {
+    const community = await createCallableCommunity();
+    await community.runAsMember("leaveCommunity");
+
+    await assertManagesNoCommunity(community.managerBusiness.id);
+    await detachBusinessFromCommunities(community.managerBusiness.id);
+
+    expect(await readDocument(community.path)).toMatchObject({
+      managerBusinessId: null,
+      nextDuesPeriod: null,
+      bankAccountNumber: "",
+    });
+  });
+});

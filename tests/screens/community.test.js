@@ -1,0 +1,166 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../support/app.js";
+import { createTestCommunity, TWO_OVERDUE_MONTHS } from "../support/community.js";
+
+async function openAsManager(options, routeName, params) {
+  const community = await createTestCommunity(options);
+  const app = await renderApp(community.manager);
+  await app.openRoute(routeName, params);
+  return app;
+}
+
+function listOpenedUrls(device) {
+  return device.linking.openUrl.calls.map(decodeURIComponent);
+}
+
+test("two taps in the matrix mark a bill paid", async () => {
+  await openAsManager(
+    { prepare: (builder) => builder.issueNextDues(new Date()) },
+    "CommunityMatrix",
+  );
+
+  await press(/^Cemara Wash, /);
+  await press("Tandai lunas");
+
+  expect(await findLabel(/^Cemara Wash, .*, Lunas$/)).toBeTruthy();
+});
+
+test("a partial payment shows its allocation, and can be voided from its receipt", async () => {
+  await openAsManager(TWO_OVERDUE_MONTHS, "CommunityMember", { memberId: "cemara" });
+
+  await press("Catat pembayaran");
+  await fill("Uang diterima", "70000");
+  await expectText("Sisa Rp30.000");
+  await press("Simpan pembayaran");
+  await expectText("Kuitansi 0001");
+  await press("Batalkan pembayaran");
+  await fill("Alasan", "Salah anggota");
+  await press("Batalkan pembayaran");
+
+  await expectText("Pembayaran dibatalkan");
+});
+
+test("the payment form cannot be saved offline", async () => {
+  const app = await openAsManager(TWO_OVERDUE_MONTHS, "CommunityPaymentForm", {
+    memberId: "cemara",
+  });
+  await findLabel("Simpan pembayaran");
+
+  await app.setOnline(false);
+
+  await waitFor(() => expect(screen.getByLabelText("Simpan pembayaran")).toBeDisabled());
+});
+
+test("a one-off bill shows its member count and total before it is issued", async () => {
+  await openAsManager({}, "CommunityBilling");
+
+  await press("Buat tagihan khusus");
+  await fill("Nama tagihan", "Kopdar");
+  await fill("Nominal per anggota", "75000");
+  await press("Anggota tertentu");
+  await press("Cemara Wash");
+  await press("Kenanga Laundry");
+  await press("Pilih 2 anggota");
+  await press("Periksa total");
+  await expectText("Rp150.000");
+  await press("Terbitkan tagihan");
+
+  await expectText("0 dari 2 lunas");
+});
+
+test("reminders step through the members in arrears with the edited template", async () => {
+  const { device } = await openAsManager(TWO_OVERDUE_MONTHS, "CommunityReminders");
+  await press("Pesan pengingat");
+  await fill("Isi pesan", "{nama}: {total}");
+  await press("Simpan pesan");
+  await expectText("Berikutnya: Cemara Wash");
+
+  await press("Buka WhatsApp");
+
+  await expectText("Berikutnya: Kenanga Laundry");
+  await expectText(/Pengingat dibuka/);
+  expect(listOpenedUrls(device)).toEqual([
+    "whatsapp://send?phone=6281300000103&text=Cemara Wash: Rp100.000",
+  ]);
+});
+
+test("an opening balance reaches the monthly recap and the CSV export", async () => {
+  const { device } = await openAsManager({}, "CommunityCashBook");
+  await press("Catat kas");
+  await press("Saldo awal");
+  await fill("Nominal", "1250000");
+  await fill("Keterangan", "Dari buku lama");
+  await press("Simpan catatan");
+  await expectText("+Rp1.250.000");
+
+  await press("Laporan");
+  await press("Kirim ke grup");
+  await press("Ekspor CSV");
+
+  expect(listOpenedUrls(device)).toEqual([expect.stringContaining("*Saldo akhir: Rp1.250.000*")]);
+  await waitFor(() =>
+    expect(device.sharing.shareFile.calls).toMatchObject([
+      { content: expect.stringContaining("Dari buku lama;1250000;1250000") },
+    ]),
+  );
+});
+
+test("the manager approves an applicant", async () => {
+  await openAsManager(
+    {
+      prepare: (builder) =>
+        builder.addMember({ id: "lili", name: "Lili Laundry", isPending: true }),
+    },
+    "Community",
+  );
+
+  await press("1 calon anggota menunggu");
+  await press("Setujui");
+  await expectText("Tidak ada permintaan");
+  await press("Aktif");
+
+  await expectText(/^No\. 004/);
+});
+
+test("a manager who hands over the role sees the member's home", async () => {
+  const app = await openAsManager({}, "CommunitySettings");
+
+  await press("Serahkan peran pengurus");
+  await press("Kenanga Laundry");
+  await press("Serahkan peran");
+  await expectNoText("Info komunitas");
+  await app.openRoute("Community");
+
+  await expectText("Tagihan saya");
+});
+
+test("an owner who joins a second community switches between the two", async () => {
+  const { joinCode } = await createTestCommunity({ name: "Laundry Depok" });
+  await openAsManager({}, "Community");
+  await press("Komunitas saya");
+  await press("Gabung dengan kode");
+  await fill("Kode gabung", joinCode.toLowerCase());
+  await press("Lihat komunitas");
+  await press("Gabung sekarang");
+  await expectText("Tagihan saya");
+
+  await press("Komunitas saya");
+  await press("Paguyuban Laundry Jaksel");
+
+  await expectText("Rekap iuran");
+});
+
+test("a member who leaves still sees their bills, but not the cash book", async () => {
+  const community = await createTestCommunity(TWO_OVERDUE_MONTHS);
+  const app = await renderApp(community.member);
+  await app.openRoute("Community");
+
+  await press("Info komunitas");
+  await press("Keluar dari komunitas");
+  await expectText("Keluar dari Paguyuban Laundry Jaksel?");
+  await press("Keluar dari komunitas");
+
+  await expectText(/^Anda sudah keluar/);
+  await expectText("Iuran Januari 2026");
+  await expectNoText(/^Kas komunitas/);
+});

@@ -1,0 +1,36 @@
+import * as communityFunctions from "../../functions/src/community/index.js";
+import { createId } from "./clients.js";
+import { createTestCommunity } from "./community.js";
+
+/** Runs the community callable `name` in this process, as `client`'s user. */
+export function runFunction(client, name, data) {
+  return communityFunctions[name].run({ auth: { uid: client.userId, token: {} }, data });
+}
+
+export async function expectRefusal(request, code) {
+  await expect(request).rejects.toMatchObject({ details: { code } });
+}
+
+/** Like createTestCommunity, and adds shortcuts that run callables on the community. */
+export async function createCallableCommunity(options) {
+  const community = await createTestCommunity(options);
+  const runAs = (client, name, input) =>
+    runFunction(client, name, { communityId: community.id, ...input });
+  const runAsManager = (name, input) => runAs(community.manager, name, input);
+
+  return {
+    ...community,
+    runAs,
+    runAsManager,
+    runAsMember: (name, input) => runAs(community.member, name, input),
+    recordPayment: (input) =>
+      runAsManager("recordDuesPayment", {
+        paymentId: createId(),
+        memberId: "kenanga",
+        method: "cash",
+        billIds: [],
+        note: "",
+        ...input,
+      }),
+  };
+}
