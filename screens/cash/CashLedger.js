@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/EmptyState.js";
+import EmptySection from "../../components/EmptySection.js";
 import GroupedList from "../../components/GroupedList.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { useCashLedger } from "../../hooks/useCashSessions.js";
@@ -34,7 +34,7 @@ export default function CashLedger({ cashSession, children }) {
       }
       skeletonHeights={[190]}
       emptyState={
-        <EmptyState
+        <EmptySection
           icon="receipt-outline"
           title={t("cashLedger.emptyTitle")}
           hint={t("cashLedger.emptyHint")}

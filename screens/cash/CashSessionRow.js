@@ -12,20 +12,20 @@ import VarianceBadge from "./VarianceBadge.js";
 export default function CashSessionRow({ cashSession }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { branch, openedText, isLeftOpen } = useSessionOpening(cashSession);
+  const { branch, isLeftOpen } = useSessionOpening(cashSession);
   const { formatDate } = useFormatters(branch.timeZone);
   const { id, status, staffName, openingIdr, closingCountIdr, varianceIdr, openedAt, closedAt } =
     cashSession;
   const isOpen = status === "open";
   const timeText = isOpen
-    ? openedText
-    : `${branch.name} · ${formatDate(openedAt, "time")}–${formatDate(closedAt, "time")}`;
+    ? t("cashSession.since", { time: formatDate(openedAt, isLeftOpen ? "dayMonth" : "time") })
+    : `${formatDate(openedAt, "time")}–${formatDate(closedAt, "time")}`;
 
   return (
     <ListRow
       leading={<Avatar name={staffName} />}
       title={staffName}
-      subtitle={`${timeText}\n${t("cashSession.capital", { openingIdr })}`}
+      subtitle={`${branch.name} · ${timeText}\n${t("cashSession.capital", { openingIdr })}`}
       value={formatRupiah(isOpen ? calculateExpectedCash(cashSession) : closingCountIdr)}
       trailing={
         isOpen ? (

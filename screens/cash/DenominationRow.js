@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import IconButton from "../../components/IconButton.js";
+import IconTile from "../../components/IconTile.js";
 import InputFrame from "../../components/InputFrame.js";
 import ListRow from "../../components/ListRow.js";
 import Row from "../../components/Row.js";
@@ -10,11 +11,24 @@ import { useInputFocus } from "../../hooks/useInputFocus.js";
 import { sizes, spacing } from "../../theme/index.js";
 
 const MAX_PIECE_COUNT = 9999;
+const COIN_TILE = { icon: "disc-outline", tone: "neutral" };
+// Each tone is the closest to the banknote's printed colour.
+const BANKNOTE_TONES = {
+  100000: "danger",
+  50000: "primary",
+  20000: "success",
+  10000: "violet",
+  5000: "warning",
+  2000: "neutral",
+  1000: "aqua",
+};
 
 export default function DenominationRow({ denomination: { kind, valueIdr }, count, onChange }) {
   const { t } = useTranslation();
   const { isFocused, focusProps } = useInputFocus();
   const kindLabel = t(`denominations.kinds.${kind}`);
+  const tile =
+    kind === "coin" ? COIN_TILE : { icon: "cash-outline", tone: BANKNOTE_TONES[valueIdr] };
   const name = `${kindLabel} ${formatRupiah(valueIdr)}`;
 
   function handleChangeText(text) {
@@ -23,10 +37,11 @@ export default function DenominationRow({ denomination: { kind, valueIdr }, coun
 
   return (
     <ListRow
+      leading={<IconTile size={34} {...tile} />}
       title={formatRupiah(valueIdr)}
-      subtitle={count > 0 ? `${kindLabel} · ${formatRupiah(count * valueIdr)}` : kindLabel}
+      subtitle={count > 0 ? `= ${formatRupiah(count * valueIdr)}` : kindLabel}
       action={
-        <Row gap={6}>
+        <Row gap={spacing.xs}>
           <IconButton
             icon="remove"
             label={t("denominations.decrement", { name })}
@@ -59,6 +74,6 @@ export default function DenominationRow({ denomination: { kind, valueIdr }, coun
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 66, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  frame: { width: 60, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
   input: { minHeight: sizes.touchTarget, textAlign: "center" },
 });

@@ -1,9 +1,8 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
-import IconTile from "../../components/IconTile.js";
+import EmptySection from "../../components/EmptySection.js";
 import ListCard from "../../components/ListCard.js";
-import ListRow from "../../components/ListRow.js";
 import QueryView from "../../components/QueryView.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { useOpenCashSessions } from "../../hooks/useCashSessions.js";
@@ -15,17 +14,14 @@ import ExpectedCashHero from "./ExpectedCashHero.js";
 function BranchSessions({ cashSessions }) {
   const { t } = useTranslation();
 
+  if (cashSessions.length === 0) {
+    return <EmptySection icon="lock-closed-outline" title={t("cashSession.emptyTitle")} />;
+  }
   return (
     <ListCard>
       {cashSessions.map((cashSession) => (
         <CashSessionRow key={cashSession.id} cashSession={cashSession} />
       ))}
-      {cashSessions.length === 0 && (
-        <ListRow
-          leading={<IconTile icon="lock-closed-outline" tone="neutral" />}
-          title={t("cashSession.emptyTitle")}
-        />
-      )}
     </ListCard>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
-import EmptyState from "../../components/EmptyState.js";
+import EmptySection from "../../components/EmptySection.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
@@ -53,7 +53,7 @@ export default function CustomerDetailScreen({ navigation, route }) {
             header={renderHeader(customer)}
             skeletonHeights={[130, 130]}
             emptyState={
-              <EmptyState
+              <EmptySection
                 icon="basket-outline"
                 title={t("customers.noOrdersTitle")}
                 hint={t("customers.noOrdersHint")}

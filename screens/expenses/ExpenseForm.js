@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import AmountInput from "../../components/AmountInput.js";
@@ -11,7 +11,7 @@ import { idSchema } from "../../domain/fieldSchemas.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useRecordExpense } from "../../hooks/useExpenses.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import CashSessionPrompt from "../cash/CashSessionPrompt.js";
+import { useRequiredCashSession } from "../payments/useRequiredCashSession.js";
 import CategoryField from "./CategoryField.js";
 import ExpenseSourceFields from "./ExpenseSourceFields.js";
 
@@ -24,7 +24,6 @@ export default function ExpenseForm({ ownSession, initialBranchId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const expenseId = useDocumentId();
-  const [promptBranchId, setPromptBranchId] = useState(null);
   const form = useSchemaForm(expenseFormSchema, {
     amountIdr: "",
     category: null,
@@ -33,25 +32,16 @@ export default function ExpenseForm({ ownSession, initialBranchId }) {
     branchId: initialBranchId,
     isFromCashSession: ownSession?.branchId === initialBranchId,
   });
+  const cashSession = useRequiredCashSession(useWatch({ control: form.control, name: "branchId" }));
   const recordExpense = useRecordExpense({
     successMessage: t("expenses.saved"),
     onSuccess: () => navigation.goBack(),
   });
 
   function saveExpense({ isFromCashSession, ...expense }) {
-    if (isFromCashSession && ownSession?.branchId !== expense.branchId) {
-      setPromptBranchId(expense.branchId);
-      return;
-    }
-    recordExpense.run({
-      ...expense,
-      expenseId,
-      sessionId: isFromCashSession ? ownSession.id : null,
-    });
-  }
-
-  function closePrompt() {
-    setPromptBranchId(null);
+    const saveInSession = (sessionId) => recordExpense.run({ ...expense, expenseId, sessionId });
+    if (isFromCashSession) cashSession.runInSession(saveInSession);
+    else saveInSession(null);
   }
 
   return (
@@ -72,9 +62,7 @@ export default function ExpenseForm({ ownSession, initialBranchId }) {
         placeholder={t("expenses.notePlaceholder")}
       />
       <FormField form={form} name="photo" as={PhotoField} label={t("expenses.photo")} />
-      {promptBranchId && (
-        <CashSessionPrompt branchId={promptBranchId} onOpened={closePrompt} onClose={closePrompt} />
-      )}
+      {cashSession.prompt}
     </FormScreen>
   );
 }

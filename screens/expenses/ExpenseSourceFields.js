@@ -2,9 +2,9 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
-import SelectField from "../../components/SelectField.js";
 import { calculateExpectedCash } from "../../domain/cashSession.js";
 import { useSession } from "../../hooks/useSession.js";
+import BranchSelectField from "../staff/BranchSelectField.js";
 
 export default function ExpenseSourceFields({ form, ownSession }) {
   const { t } = useTranslation();
@@ -36,14 +36,7 @@ export default function ExpenseSourceFields({ form, ownSession }) {
         options={sourceOptions}
       />
       {staff.role === "owner" && branches.length > 1 && (
-        <FormField
-          form={form}
-          name="branchId"
-          as={SelectField}
-          icon="storefront-outline"
-          label={t("common.branch")}
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-        />
+        <FormField form={form} name="branchId" as={BranchSelectField} />
       )}
     </>
   );

@@ -15,9 +15,9 @@ function AllocationRow({ order, allocationIdr }) {
     <ListRow
       leading={
         <Icon
-          name={isPaid ? "checkmark-circle" : "ellipse-outline"}
+          name={isPaid ? "checkmark-circle" : "time-outline"}
           size={24}
-          tone={isPaid ? "success" : "secondary"}
+          tone={isPaid ? "success" : "warning"}
         />
       }
       title={order.code}

@@ -1,6 +1,17 @@
+import { fireEvent } from "@testing-library/react-native";
 import { closeCashSession } from "../../data/money/cashSessions.js";
 import { voidPayment } from "../../data/money/payments.js";
-import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../support/app.js";
+import { PAGE_SIZE } from "../../data/subscriptions.js";
+import { getBusinessMonth, getPeriodRange } from "../../domain/businessDate.js";
+import {
+  expectNoText,
+  expectText,
+  fill,
+  findLabel,
+  findText,
+  press,
+  renderApp,
+} from "../support/app.js";
 import { createTestBusiness, DEPOK } from "../support/business.js";
 import { addExpense } from "../support/expenses.js";
 import { addCashSession, addOrder, addPayment } from "../support/trading.js";
@@ -31,6 +42,27 @@ test("the ledger shows a payment and its void from another device", async () => 
 
   await expectText("−Rp24.500");
   await expectText("+Rp24.500");
+});
+
+test("the ledger continues past the first page of movements", async () => {
+  await addExpense(cashier, { sessionId, note: "Entri pertama" });
+  const movement = {
+    sessionId,
+    branchId: "tebet",
+    staffId: cashier.userId,
+    amountIdr: 1000,
+    reason: "Modal",
+  };
+  await Promise.all(
+    Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
+      business.seed(`cashMovements/${index}`, { ...movement, createdAt: new Date() }),
+    ),
+  );
+  await openScreen(cashier, "CashSession");
+
+  fireEvent(await findText("+Rp1.000"), "endReached");
+
+  await expectText("Entri pertama");
 });
 
 test("cash out lowers the expected cash", async () => {
@@ -145,4 +177,18 @@ test("a voided expense is excluded from the day's and the period's totals", asyn
 
   await expectText("−Rp67.000");
   await expectText("Rp67.000");
+});
+
+test("an expense belongs to the month of its own branch's time zone", async () => {
+  await business.seed("branches/depok", { timeZone: "WIT" });
+  const { start: date } = getPeriodRange(getBusinessMonth(new Date(), "WIB"), "WIT");
+  for (const branchId of ["tebet", "depok"]) {
+    const expenseId = await addExpense(business.owner, { branchId, note: `Gas ${branchId}` });
+    await business.seed(`expenses/${expenseId}`, { date });
+  }
+
+  await openScreen(business.owner, "ExpenseList");
+
+  await expectText("Gas depok");
+  await expectNoText("Gas tebet");
 });

@@ -1,3 +1,5 @@
+const DAY_MS = 86_400_000;
+
 export const scenarios = [
   {
     name: "cashier",
@@ -65,7 +67,7 @@ export const scenarios = [
     login: "owner",
     async run({ openRoute, press, fill, capture, waitForText }) {
       await openRoute("CashSession");
-      await waitForText("Tunai masuk");
+      await waitForText("Dibayar tunai");
       await press("Buka kasir");
       await press("100.000");
       await press("Buka kasir");
@@ -81,6 +83,18 @@ export const scenarios = [
       await press("Tutup kasir");
       await waitForText("Buka kasir dulu");
       await capture("prompt-open");
+    },
+  },
+  {
+    name: "left-open",
+    login: "cashier",
+    async run({ page, pressTab, press, capture }) {
+      await pressTab("Menu");
+      await page.clock.setSystemTime(Date.now() + DAY_MS);
+      await pressTab("Kasir");
+      await capture("left-open");
+      await press("Riwayat");
+      await capture("history-left-open");
     },
   },
   {

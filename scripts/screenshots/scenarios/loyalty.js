@@ -15,6 +15,18 @@ export const scenarios = [
     },
   },
   {
+    name: "disabled",
+    login: "member",
+    async run({ page, openRoute, press, capture, waitForText }) {
+      await openRoute("Loyalty");
+      await press("Ubah aturan poin");
+      await page.getByRole("switch").click();
+      await press("Simpan aturan");
+      await waitForText("Aturan poin tersimpan");
+      await capture("disabled");
+    },
+  },
+  {
     name: "states",
     login: "organizer",
     async run({ openRoute, capture }) {

@@ -24,10 +24,21 @@ export const scenarios = [
     name: "payment",
     login: "cashier-depok",
     async run({ openRoute, press, fill, capture, waitForText }) {
-      await openRoute("ReceivableList");
-      await press(/^0812-/);
+      await openRoute("CustomerList");
+      await press("Tambah pelanggan");
+      await fill("Nama pelanggan", "Kost Melati");
+      await press("Simpan pelanggan");
+      await press("Buat pesanan");
+      await press("Kiloan");
+      await fill("Jumlah Kiloan", "3,5");
+      await press("Lanjut bayar");
+      await press("Bayar nanti");
+      await waitForText("Pesanan tersimpan");
+      await openRoute("CustomerList");
+      await press("Kost Melati");
+      await press("Sisa tagihan");
       await press(/^Terima bayar Rp/);
-      await fill("Uang diterima", "500000");
+      await fill("Uang diterima", "50000");
       await press("Catat pembayaran");
       await waitForText("Pembayaran tercatat");
       await capture("paid");
@@ -38,9 +49,14 @@ export const scenarios = [
   {
     name: "states",
     login: "organizer",
-    async run({ openRoute, capture }) {
+    async run({ openRoute, press, capture, pauseFirestore, setOnline }) {
       await openRoute("ReceivableList");
       await capture("empty");
+      await pauseFirestore();
+      await press("Per umur tagihan");
+      await capture("loading", { isLoading: true });
+      await setOnline(false);
+      await capture("error");
     },
   },
 ];
