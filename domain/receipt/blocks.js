@@ -5,7 +5,7 @@ import { formatRupiah } from "../money.js";
 
 export const DIVIDER = { type: "divider" };
 
-/** `variant` is "body", "strong", "title" or "code". */
+/** `variant` is "body", "strong" or "title". */
 export function createText(text, { variant = "body", align = "center" } = {}) {
   return { type: "text", text, variant, align };
 }

@@ -6,7 +6,6 @@ const VARIANT_STYLES = {
   body: {},
   strong: { isBold: true },
   title: { isBold: true, scale: 2 },
-  code: { isBold: true, scale: 2 },
 };
 
 /** Emoji and CJK characters take two columns. */

@@ -19,14 +19,14 @@ import { formatPaymentLabel } from "./paymentLabels.js";
 function createCodeBlocks(order) {
   return [
     createQrCode(formatOrderLink(order.id)),
-    createText(order.code, { variant: "code" }),
+    createText(order.code, { variant: "title" }),
     order.status === "cancelled" && createText("DIBATALKAN", { variant: "title" }),
   ];
 }
 
 function createDetailBlocks({ dueAt, pieceCount, fragrance, rackCode, note }, timeZone) {
   return [
-    createDateRow("Estimasi siap", dueAt, timeZone),
+    createDateRow("Estimasi", dueAt, timeZone),
     pieceCount && createRow("Jumlah potong", formatInteger(pieceCount)),
     fragrance && createRow("Parfum", fragrance),
     rackCode && createRow("Rak", rackCode),

@@ -4,8 +4,9 @@ import { layOutReceipt } from "./layout.js";
 import { createQrBitmap, QR_SIZE_DOTS } from "./qrBitmap.js";
 import { PAPER_FORMATS } from "./settings.js";
 
-const BLACK_RGBA = [0, 0, 0, 255];
-const WHITE_RGBA = [255, 255, 255, 255];
+const BYTES_PER_PIXEL = 4;
+const ALPHA_OFFSET = 3;
+const OPAQUE = 255;
 // Moves the last line past the tear bar of a printer without a cutter.
 const FEED_LINE_COUNT = 4;
 const ASCII_REPLACEMENTS = [
@@ -27,9 +28,12 @@ function convertToAscii(text) {
 
 // A raster image, because some printers lack the QR code command.
 function writeQrCode(encoder, content) {
-  const data = createQrBitmap(content)
-    .flat()
-    .flatMap((isBlack) => (isBlack ? BLACK_RGBA : WHITE_RGBA));
+  // Every RGBA pixel starts as transparent black, which the encoder prints as white.
+  const data = new Uint8ClampedArray(QR_SIZE_DOTS * QR_SIZE_DOTS * BYTES_PER_PIXEL);
+  const dots = createQrBitmap(content).flat();
+  dots.forEach((isBlack, index) => {
+    if (isBlack) data[index * BYTES_PER_PIXEL + ALPHA_OFFSET] = OPAQUE;
+  });
   encoder.align("center").image({ data, width: QR_SIZE_DOTS, height: QR_SIZE_DOTS });
 }
 

@@ -23,7 +23,10 @@ function renderStyles(printableWidthMm) {
       width: ${printableWidthMm}mm; margin: 0 auto; padding: ${PADDING_MM}mm 0;
       font: ${FONT_SIZE_MM}mm/${LINE_HEIGHT} Menlo, monospace; text-rendering: geometricPrecision;
     }
-    p { display: flex; justify-content: space-between; margin: 0; overflow-wrap: anywhere; }
+    p {
+      display: flex; justify-content: space-between; min-height: ${LINE_HEIGHT}em; margin: 0;
+      overflow-wrap: anywhere;
+    }
     img { display: block; width: ${QR_SIZE_MM}mm; margin: 0 auto; image-rendering: pixelated; }
     .center { justify-content: center; }
     .bold { font-weight: bold; }

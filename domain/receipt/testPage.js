@@ -11,7 +11,7 @@ export function createTestPage({ business, branch, settings, paperWidthMm }) {
   return createReceipt("Tes cetak", [
     ...createHeaderBlocks({ business, branch, settings }),
     createQrCode("Lipat: tes cetak berhasil"),
-    createText("TES CETAK", { variant: "code" }),
+    createText("TES CETAK", { variant: "title" }),
     createRow("Lebar kertas", `${paperWidthMm} mm`),
     ...createFooterBlocks(settings),
   ]);

@@ -1,0 +1,24 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ChipGroup from "../../components/ChipGroup.js";
+import { useOrderReceipt } from "../../hooks/useOrderReceipt.js";
+import PrintPreviewScreen from "./PrintPreviewScreen.js";
+
+export default function ReceiptScreen({ route }) {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState("receipt");
+  const result = useOrderReceipt(route.params.orderId);
+  const kindOptions = [
+    { value: "receipt", label: t("receipts.kinds.receipt") },
+    { value: "bagLabel", label: t("receipts.kinds.bagLabel") },
+  ];
+
+  return (
+    <PrintPreviewScreen
+      title={t("receipts.title")}
+      toolbar={<ChipGroup layout="fill" options={kindOptions} value={kind} onChange={setKind} />}
+      result={{ ...result, data: result.data?.[kind] }}
+      printLabel={t(`receipts.print.${kind}`)}
+    />
+  );
+}

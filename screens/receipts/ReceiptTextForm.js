@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import { receiptSettingsSchema } from "../../domain/receipt/settings.js";
+import { useSaveReceiptSettings } from "../../hooks/useReceiptSettings.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import ReceiptPreview from "./ReceiptPreview.js";
+import { useTestPage } from "./useTestPage.js";
+
+export default function ReceiptTextForm({ settings: { header, footer } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useSchemaForm(receiptSettingsSchema, { header, footer });
+  const testPage = useTestPage(useWatch({ control: form.control }));
+  const saveSettings = useSaveReceiptSettings({
+    successMessage: t("receipts.text.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={t("receipts.text.title")}
+      form={form}
+      mutation={saveSettings}
+      submitLabel={t("receipts.text.save")}
+    >
+      <FormField
+        form={form}
+        name="header"
+        label={t("receipts.text.header")}
+        hint={t("receipts.text.headerHint")}
+        multiline
+      />
+      <FormField
+        form={form}
+        name="footer"
+        label={t("receipts.text.footer")}
+        hint={t("receipts.text.footerHint")}
+        multiline
+      />
+      <ReceiptPreview receipt={testPage} />
+    </FormScreen>
+  );
+}

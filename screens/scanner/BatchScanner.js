@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import ListCard from "../../components/ListCard.js";
+import SectionHeader from "../../components/SectionHeader.js";
+import { useScanBatch } from "../../hooks/useScanBatch.js";
+import { showToast } from "../../hooks/useToastStore.js";
+import AdvancePrompt from "../orders/AdvancePrompt.js";
+import OrderScanner from "./OrderScanner.js";
+import ScanLogRow from "./ScanLogRow.js";
+
+export default function BatchScanner() {
+  const { t } = useTranslation();
+  const [unpaidOrder, setUnpaidOrder] = useState(null);
+  const batch = useScanBatch({
+    onDuplicate: ({ code }) => showToast(t("scanner.duplicate", { code })),
+    onPaymentDue: (order) => setUnpaidOrder((promptedOrder) => promptedOrder ?? order),
+  });
+
+  function addOrder(order) {
+    // The camera keeps scanning behind the payment sheet.
+    if (!unpaidOrder) batch.addOrder(order);
+  }
+
+  return (
+    <>
+      <OrderScanner hint={t("scanner.batchHint")} onOrder={addOrder} />
+      {batch.entries.length === 0 ? (
+        <Banner icon="layers-outline" message={t("scanner.logHint")} />
+      ) : (
+        <>
+          <SectionHeader
+            title={t("scanner.logTitle", { count: batch.entries.length })}
+            action={{ label: t("scanner.restart"), onPress: batch.restart }}
+          />
+          <ListCard>
+            {batch.entries.map((entry) => (
+              <ScanLogRow key={entry.order.id} entry={entry} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {unpaidOrder && (
+        <AdvancePrompt
+          kind="handover"
+          order={unpaidOrder}
+          onAdvance={batch.advanceWithoutPayment}
+          onClose={() => setUnpaidOrder(null)}
+        />
+      )}
+    </>
+  );
+}
