@@ -11,7 +11,7 @@ const UNCOLLECTED_AFTER_MS = 3 * 24 * 3_600_000;
 const MAX_LISTED_LINE_COUNT = 5;
 
 // The Cloud API rejects a template that starts or ends with a placeholder.
-const DEFAULT_TEMPLATES = {
+export const DEFAULT_TEMPLATES = {
   received:
     "Halo {nama}, cucian Anda sudah diterima di {usaha}.\n\nNota: {kode}\nLayanan: {layanan}\nTotal: {total}\nPembayaran: {pembayaran}\nEstimasi siap: {estimasi}\n\nTerima kasih!",
   ready:
@@ -56,10 +56,6 @@ export const messageTemplateSchema = z.object({
     .overwrite(normalizeTemplate)
     .refine(hasOnlyKnownPlaceholders, "message/unknown-placeholder"),
 });
-
-export function getDefaultTemplate(kind) {
-  return DEFAULT_TEMPLATES[kind];
-}
 
 /** Returns the template of each kind. `settings` is the stored document, or null. */
 export function resolveTemplates(settings) {

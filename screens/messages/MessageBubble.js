@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 import Text from "../../components/Text.js";
 import { radii, spacing, tones } from "../../theme/index.js";
 
-export default function MessageBubble({ text, numberOfLines }) {
+export default function MessageBubble({ text }) {
   return (
     <View style={styles.bubble}>
-      <Text numberOfLines={numberOfLines}>{text}</Text>
+      <Text>{text}</Text>
     </View>
   );
 }

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import ConfirmSheet from "../../components/ConfirmSheet.js";
+import { useDisconnectChatChannel } from "../../hooks/useMessages.js";
+
+export default function DisconnectChannelButton({ channel }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const disconnectChannel = useDisconnectChatChannel({
+    successMessage: t("messages.channel.disconnected"),
+    onSuccess: () => setIsConfirming(false),
+  });
+
+  return (
+    <>
+      <Button
+        variant="dangerTonal"
+        icon="unlink"
+        label={t("messages.channel.disconnect")}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t("messages.channel.disconnectTitle")}
+          message={t("messages.channel.disconnectMessage", { phone: channel.displayPhone })}
+          confirmLabel={t("messages.channel.disconnect")}
+          mutation={disconnectChannel}
+          onConfirm={disconnectChannel.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

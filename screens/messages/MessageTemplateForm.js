@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import SectionHeader from "../../components/SectionHeader.js";
+import { DEFAULT_TEMPLATES, messageTemplateSchema } from "../../domain/message.js";
+import { useSaveMessageTemplate } from "../../hooks/useMessages.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import MessageBubble from "./MessageBubble.js";
+import TemplateInput from "./TemplateInput.js";
+import { useExampleMessage } from "./useExampleMessage.js";
+
+export default function MessageTemplateForm({ title, kind, savedTemplate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { business } = useSession();
+  const form = useSchemaForm(messageTemplateSchema, { template: savedTemplate });
+  const template = useWatch({ control: form.control, name: "template" });
+  const exampleMessage = useExampleMessage(template);
+  const saveTemplate = useSaveMessageTemplate({
+    successMessage: t("messages.templates.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  function restoreDefault() {
+    form.setValue("template", DEFAULT_TEMPLATES[kind], { shouldDirty: true, shouldValidate: true });
+  }
+
+  const restoreAction = { label: t("messages.templates.restore"), onPress: restoreDefault };
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      mutation={saveTemplate}
+      submitLabel={t("messages.templates.save")}
+      onSubmit={(values) => saveTemplate.run({ kind, ...values })}
+    >
+      <FormField
+        form={form}
+        name="template"
+        as={TemplateInput}
+        label={t("messages.templates.text")}
+      />
+      <SectionHeader
+        title={t("messages.templates.preview")}
+        action={template !== DEFAULT_TEMPLATES[kind] && restoreAction}
+      />
+      <MessageBubble text={exampleMessage} />
+      {business.hasChatChannel && <Banner message={t("messages.templates.reviewHint")} />}
+    </FormScreen>
+  );
+}
