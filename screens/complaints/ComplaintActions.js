@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import ErrorText from "../../components/ErrorText.js";
+import Row from "../../components/Row.js";
+import SaveButton from "../../components/SaveButton.js";
+import { useStartComplaint } from "../../hooks/useComplaints.js";
+import ResolveComplaintSheet from "./ResolveComplaintSheet.js";
+
+export default function ComplaintActions({ complaint: { id: complaintId, status } }) {
+  const { t } = useTranslation();
+  const [isResolving, setIsResolving] = useState(false);
+  const startComplaint = useStartComplaint({ successMessage: t("complaints.started") });
+  const isOpen = status === "open";
+
+  return (
+    <>
+      <ErrorText error={startComplaint.error} />
+      <Row>
+        <Button
+          fill
+          variant={isOpen ? "outline" : "primary"}
+          label={t("complaints.resolve")}
+          onPress={() => setIsResolving(true)}
+        />
+        {isOpen && (
+          <SaveButton
+            fill
+            mutation={startComplaint}
+            label={t("complaints.start")}
+            onPress={() => startComplaint.run({ complaintId })}
+          />
+        )}
+      </Row>
+      {isResolving && (
+        <ResolveComplaintSheet complaintId={complaintId} onClose={() => setIsResolving(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import ChipGroup from "../../components/ChipGroup.js";
+import FormField from "../../components/FormField.js";
+import FormScreen from "../../components/FormScreen.js";
+import { complaintSchema } from "../../domain/complaint.js";
+import { useCreateComplaint } from "../../hooks/useComplaints.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import OrderSummaryCard from "./OrderSummaryCard.js";
+
+const SUGGESTIONS = ["stain", "odor", "missing", "swapped", "damaged", "late"];
+
+export default function ComplaintForm({ order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const complaintId = useDocumentId();
+  const form = useSchemaForm(complaintSchema, { text: "" });
+  const createComplaint = useCreateComplaint({
+    successMessage: t("complaints.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+  const suggestionOptions = SUGGESTIONS.map((name) => {
+    const label = t(`complaints.suggestions.${name}`);
+    return { value: label, label, icon: "add" };
+  });
+
+  function appendSuggestion(suggestion) {
+    const text = `${form.getValues("text").trim()} ${suggestion}. `.trimStart();
+    form.setValue("text", text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <FormScreen
+      title={t("complaints.add")}
+      form={form}
+      mutation={createComplaint}
+      submitLabel={t("complaints.save")}
+      onSubmit={({ text }) => createComplaint.run({ complaintId, orderId: order.id, text })}
+    >
+      <OrderSummaryCard order={order} />
+      <FormField
+        form={form}
+        name="text"
+        label={t("complaints.text")}
+        placeholder={t("complaints.textPlaceholder")}
+        multiline
+      />
+      <ChipGroup
+        label={t("complaints.suggestionsLabel")}
+        options={suggestionOptions}
+        onChange={appendSuggestion}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import RadioList from "../../components/RadioList.js";
+import { COMPLAINT_OUTCOMES, resolutionSchema } from "../../domain/complaint.js";
+import { useResolveComplaint } from "../../hooks/useComplaints.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { OUTCOME_TILES } from "./complaintDisplay.js";
+
+export default function ResolveComplaintSheet({ complaintId, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(resolutionSchema, { outcome: null, outcomeNote: "" });
+  const outcome = useWatch({ control: form.control, name: "outcome" });
+  const resolveComplaint = useResolveComplaint({
+    successMessage: t("complaints.resolved"),
+    onSuccess: onClose,
+  });
+  const outcomeOptions = COMPLAINT_OUTCOMES.map((value) => ({
+    value,
+    label: t(`complaints.outcomes.${value}`),
+    ...OUTCOME_TILES[value],
+  }));
+
+  return (
+    <FormSheet
+      title={t("complaints.resolveTitle")}
+      form={form}
+      mutation={resolveComplaint}
+      submitLabel={t("complaints.confirmResolve")}
+      onSubmit={(resolution) => resolveComplaint.run({ complaintId, ...resolution })}
+      onClose={onClose}
+    >
+      <FormField
+        form={form}
+        name="outcome"
+        as={RadioList}
+        options={outcomeOptions}
+        hint={outcome === "compensated" && t("complaints.compensationHint")}
+      />
+      <FormField form={form} name="outcomeNote" label={t("complaints.outcomeNote")} multiline />
+    </FormSheet>
+  );
+}
