@@ -1,0 +1,55 @@
+import { formatOrderLink } from "../../../domain/orderCode.js";
+import { getBusinessReference } from "../../../functions/src/shared/firebase.js";
+
+async function scanCode({ page, runInApp }, text) {
+  await page.waitForFunction(() => globalThis.lipatAutomation.controls.device.camera.isScanning());
+  await runInApp(({ device }, scannedText) => device.camera.emitScan(scannedText), text);
+}
+
+/** Returns the ids of generated orders in progress, which no other scenario depends on. */
+async function listAdvanceableOrderIds() {
+  const { docs } = await getBusinessReference("melati")
+    .collection("orders")
+    .where("status", "in", ["washing", "washed", "ironing"])
+    .get();
+  return docs.map(({ id }) => id).filter((id) => id.startsWith("tbt-"));
+}
+
+export const scenarios = [
+  {
+    name: "modes",
+    login: "cashier",
+    async run(preview) {
+      const { openRoute, press, capture, waitForText } = preview;
+      await openRoute("Scanner");
+      await capture("single");
+      await scanCode(preview, "8991234567890");
+      await capture("foreign-code");
+      await press("Beruntun");
+      await capture("batch-empty");
+      await scanCode(preview, formatOrderLink("order-ready-unpaid"));
+      await waitForText("Terima dan serahkan");
+      await capture("batch-payment");
+      await press("Tutup");
+      await scanCode(preview, formatOrderLink("order-in-transit"));
+      await waitForText("Pesanan sedang dikirim ke cabang lain.");
+      const [orderId] = await listAdvanceableOrderIds();
+      await scanCode(preview, formatOrderLink(orderId));
+      await waitForText("→");
+      await capture("batch-log");
+    },
+  },
+  {
+    name: "denied",
+    login: "operator",
+    async run({ openRoute, capture, runInApp, setOnline }) {
+      await runInApp(({ device }) => {
+        device.camera.isGranted = false;
+      });
+      await openRoute("Scanner");
+      await capture("camera-denied");
+      await setOnline(false);
+      await capture("offline");
+    },
+  },
+];

@@ -1,0 +1,142 @@
+import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
+import { formatOrderLink } from "../../../domain/orderCode.js";
+import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
+import { createTestBusiness, DEPOK } from "../../support/business.js";
+import { decodeHtmlQrCode } from "../../support/receipts.js";
+import { addCashSession, addOrder, advanceToStatus } from "../../support/trading.js";
+import { waitForCall } from "../../support/waitForCall.js";
+
+let business;
+let cashier;
+let operator;
+let depokOrder;
+
+beforeAll(async () => {
+  business = await createTestBusiness();
+  cashier = await business.addStaff("cashier");
+  operator = await business.addStaff("operator");
+  depokOrder = await addOrder(business.owner, { branch: DEPOK });
+  await addCashSession(cashier);
+});
+
+async function openScanner(client, options) {
+  const app = await renderApp(client, options);
+  await app.openRoute("Scanner");
+  return { ...app, scanOrder: ({ orderId }) => app.scanCode(formatOrderLink(orderId)) };
+}
+
+async function openBatchScanner(client) {
+  const app = await openScanner(client);
+  await press("Beruntun");
+  await expectText("Setiap kantong maju satu tahap");
+  return app;
+}
+
+async function addReadyOrder() {
+  const order = await addOrder(cashier);
+  await advanceToStatus(cashier, order.orderId, "ready");
+  return order;
+}
+
+function readOrder({ orderId }) {
+  return business.read(`orders/${orderId}`);
+}
+
+test("the QR image of a printed 58 mm receipt opens its order, once", async () => {
+  const { orderId, code } = await addOrder(cashier);
+  const { device, openRoute, scanCode } = await renderApp(cashier);
+  await openRoute("Receipt", { orderId });
+  await press("Cetak nota");
+  const { html, width } = await waitForCall(device.printer.printHtml);
+  expect(width).toBe(164);
+  const qrContent = decodeHtmlQrCode(html);
+
+  await openRoute("Scanner");
+  await scanCode(qrContent);
+  device.camera.emitScan(qrContent);
+
+  await expectText("Mulai cuci");
+  await expectText(code);
+  await press("Kembali");
+  await expectText("Pindai nota");
+});
+
+test("a code that is not this laundry's says why it does not open", async () => {
+  const { scanCode, scanOrder } = await openScanner(operator);
+
+  await scanCode("8991234567890");
+  await expectText("QR ini bukan nota Lipat.");
+
+  await scanOrder(await addOrder((await createTestBusiness()).owner));
+  await expectText("Nota ini milik laundry lain.");
+
+  await fill("Kode pesanan", "999");
+  await press("Cari");
+  await expectText("Tidak ada pesanan dengan kode TBT-0999.");
+});
+
+test("another branch's order opens read-only", async () => {
+  const { scanOrder } = await openScanner(cashier);
+
+  await scanOrder(depokOrder);
+
+  await expectText("Pesanan cabang Depok");
+  await expectNoText("Mulai cuci");
+});
+
+test("without the camera permission, a typed code opens the order", async () => {
+  const { code } = await addOrder(cashier);
+  const device = createFakeDevice();
+  device.camera.isGranted = false;
+  await openScanner(operator, { device });
+  await expectText("Kamera belum diizinkan");
+
+  await fill("Kode pesanan", ` ${code.toLowerCase().replace(/-0+/, " ")} `);
+  await press("Cari");
+
+  await expectText(code);
+});
+
+describe("continuous mode", () => {
+  test("advances each bag once, and logs a refused one", async () => {
+    const orders = [await addOrder(cashier), await addOrder(cashier)];
+    const { scanOrder } = await openBatchScanner(operator);
+
+    await scanOrder(orders[0]);
+    await scanOrder(orders[1]);
+    await scanOrder(depokOrder);
+    await scanOrder(orders[0]);
+
+    await expectText(`${orders[0].code} sudah dipindai.`);
+    await expectText("3 kantong dipindai");
+    await expectText("Data ini milik cabang lain.");
+    await expectNoText("Menyimpan…");
+    expect(await Promise.all(orders.map(readOrder))).toMatchObject([
+      { status: "washing" },
+      { status: "washing" },
+    ]);
+  });
+
+  test("a cashier takes the balance before the handover", async () => {
+    const order = await addReadyOrder();
+    const { scanOrder } = await openBatchScanner(cashier);
+
+    await scanOrder(order);
+    await expectText("Serahkan, bayar nanti");
+    expect((await readOrder(order)).status).toBe("ready");
+    await press("Terima dan serahkan");
+
+    await expectText("Siap diambil → Diserahkan");
+    expect(await readOrder(order)).toMatchObject({ status: "delivered", balanceIdr: 0 });
+  });
+
+  test("an operator hands over directly, and the log shows the balance", async () => {
+    const order = await addReadyOrder();
+    const { scanOrder } = await openBatchScanner(operator);
+
+    await scanOrder(order);
+
+    await expectText("Siap diambil → Diserahkan");
+    await expectText("Sisa Rp24.500");
+  });
+});

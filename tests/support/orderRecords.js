@@ -1,0 +1,34 @@
+// In-memory records for tests of pure functions.
+import { BUSINESSES, SERVICES } from "../../dev/demoData/catalog.js";
+import { createOrderFields } from "../../domain/order.js";
+import { calculateBalanceFields } from "../../domain/orderBalance.js";
+import { calculateOrderPricing, createOrderLine } from "../../domain/orderPricing.js";
+
+/** Returns a line of Kiloan, Rp7.000 a kg with a minimum of 3 kg, unless `terms` differ. */
+export function createLine(qty, terms) {
+  return createOrderLine({ ...SERVICES[0], ...terms }, qty);
+}
+
+/** Returns `{ business, branch, order }`, with an unpaid order of Rp24.500 by default. */
+export function createOrderRecords({
+  lines = [createLine(3.5)],
+  discountIdr,
+  pointsRedeemed,
+  reward,
+  ...overrides
+} = {}) {
+  const [business] = BUSINESSES;
+  const [branch] = business.branches;
+  const fields = createOrderFields({
+    code: "TBT-0412",
+    branchId: branch.id,
+    customer: { id: "rina", name: "Rina Wulandari", phone: null },
+    pricing: calculateOrderPricing({ lines, discountIdr, pointsRedeemed, reward }),
+    details: { pieceCount: null, fragrance: "", note: "" },
+    dueAt: new Date("2027-01-10T07:00:00Z"),
+    delivery: false,
+    stamp: { staffId: "sari", staffName: "Sari", at: new Date("2027-01-08T07:00:00Z") },
+  });
+  const order = { id: "Zx81kQ0aPLm3Tt7YcV2b", ...fields, ...overrides };
+  return { business, branch, order: { ...order, ...calculateBalanceFields(null, order, 0.01) } };
+}
