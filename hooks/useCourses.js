@@ -12,13 +12,11 @@ import { useMutation } from "./useMutation.js";
 import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
 
-export function useUpcomingCourses() {
+/** `scope` is "upcoming" or "organized". */
+export function useCourses(scope) {
   const today = getBusinessDate(useNow(), useSession().activeBranch.timeZone);
-  return usePaginatedQuery("upcomingCourses", queryUpcomingCourses, { today });
-}
-
-export function useOrganizedCourses() {
-  return usePaginatedQuery("organizedCourses", queryOrganizedCourses);
+  const buildQuery = scope === "upcoming" ? queryUpcomingCourses : queryOrganizedCourses;
+  return usePaginatedQuery(`${scope}Courses`, buildQuery, { today });
 }
 
 export function useCourse(courseId) {

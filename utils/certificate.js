@@ -5,8 +5,8 @@ import { SEAL_SVG } from "./certificateSeal.js";
 
 // Portrait, because Android's print dialog ignores the requested page size.
 const A4_POINTS = { width: 595, height: 842 };
-// Names and titles with a greater combined length need smaller type to fit one page.
-const MAX_FULL_SIZE_LENGTH = 155;
+const MAX_FULL_SIZE_NAME_LENGTH = 32;
+const MAX_FULL_SIZE_TEXT_LENGTH = 155;
 
 // Sizes are relative to the page, so that the certificate also fills a Letter sheet.
 const STYLES = trustMarkup(`<style>
@@ -54,17 +54,16 @@ export function createCertificateText(enrollment, { t, language }) {
   };
 }
 
+// Long names and titles would otherwise overflow to a second page.
+function needsCompactType({ organizerName, staffName, businessName, courseTitle, details }) {
+  const detailText = details.map(({ value }) => value).join("");
+  const { length } = organizerName + staffName + businessName + courseTitle + detailText;
+  return staffName.length > MAX_FULL_SIZE_NAME_LENGTH || length > MAX_FULL_SIZE_TEXT_LENGTH;
+}
+
 /** Returns the argument of `printHtml` and `sharePdf` for a certificate's `text`. */
 export function createCertificateDocument(text) {
   const { organizerName, staffName, businessName, courseTitle } = text;
-  const values = [
-    organizerName,
-    staffName,
-    businessName,
-    courseTitle,
-    ...text.details.map(({ value }) => value),
-  ];
-  const isCompact = values.join("").length > MAX_FULL_SIZE_LENGTH;
   const details = text.details.map(
     ({ label, value }) =>
       html`<div>
@@ -83,7 +82,7 @@ export function createCertificateDocument(text) {
           <title>${text.documentTitle}</title>
           ${STYLES}
         </head>
-        <body class="${isCompact && "compact"}">
+        <body class="${needsCompactType(text) && "compact"}">
           <header>
             <p>${organizerName}</p>
             <h1>${text.heading}</h1>

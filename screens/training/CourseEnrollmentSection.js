@@ -35,7 +35,7 @@ export default function CourseEnrollmentSection({ courseId }) {
     if (!isOwner || status !== "registered") return null;
     return (
       <IconButton
-        icon="person-remove-outline"
+        icon="close"
         label={t("enrollments.withdrawStaff", { staffName })}
         onPress={() => setEnrollmentToWithdraw(enrollment)}
       />

@@ -6,9 +6,8 @@ import ScreenContainer from "../../components/ScreenContainer.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useIsOrganizer } from "../../hooks/useCourses.js";
 import { useHasRole } from "../../hooks/useSession.js";
+import CourseList from "./CourseList.js";
 import EnrollmentList from "./EnrollmentList.js";
-import OrganizedCourseList from "./organizer/OrganizedCourseList.js";
-import UpcomingCourseList from "./UpcomingCourseList.js";
 
 export default function CourseListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,9 +37,11 @@ export default function CourseListScreen({ navigation }) {
         )
       }
     >
-      {section === "upcoming" && <UpcomingCourseList />}
-      {section === "enrollments" && <EnrollmentList onBrowse={() => setSection("upcoming")} />}
-      {section === "organized" && <OrganizedCourseList />}
+      {section === "enrollments" ? (
+        <EnrollmentList onBrowse={() => setSection("upcoming")} />
+      ) : (
+        <CourseList key={section} scope={section} />
+      )}
     </ScreenContainer>
   );
 }

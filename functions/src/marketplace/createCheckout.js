@@ -55,7 +55,11 @@ function writeCheckout({ checkoutId, expectedTotalIdr, shipping, ...input }, buy
       createdAt: new Date(),
     });
     transaction.create(savedCheckout.ref, checkout);
-    purchases.forEach((purchase) => transaction.create(purchaseCollection.doc(), purchase));
+    purchases.forEach((purchase, index) => {
+      // Queries return documents by id, so the padded index keeps the cart's order.
+      const purchaseId = `${checkout.gatewayOrderId}-${String(index).padStart(2, "0")}`;
+      transaction.create(purchaseCollection.doc(purchaseId), purchase);
+    });
   });
 }
 

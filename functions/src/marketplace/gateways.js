@@ -1,3 +1,4 @@
+import { DomainError } from "../../../domain/DomainError.js";
 import { readCredential } from "../shared/credentials.js";
 import { createMidtransClient } from "./midtrans/api.js";
 
@@ -10,7 +11,14 @@ export function createGatewayClient(gateway, credential) {
 
 /** Returns a client for the seller's account at `gateway`. */
 export async function loadGatewayClient({ sellerBusinessId, gateway }) {
-  return createGatewayClient(gateway, await readCredential(sellerBusinessId, gateway));
+  const credential = await readCredential(sellerBusinessId, gateway);
+  if (!credential) {
+    throw new DomainError(
+      "gateway/key-rejected",
+      `sellerBusinessId ${sellerBusinessId} has no credential for gateway "${gateway}"`,
+    );
+  }
+  return createGatewayClient(gateway, credential);
 }
 
 /** Returns whether `error` will recur until the seller connects another key. */

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Column from "../../../components/Column.js";
 import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
@@ -26,8 +27,8 @@ export default function CartLine({ line }) {
             {stock === 0 ? t("cart.outOfStock") : t("cart.stockLimit", { stock })}
           </Text>
         )}
-        <Row wrap gap={0} justify="space-between">
-          <Text variant="bodyStrong" tone="primary">
+        <Row wrap gap={0} justify="flex-end">
+          <Text variant="bodyStrong" tone="primary" style={styles.price}>
             {formatRupiah(priceIdr)}
           </Text>
           {stock === 0 ? (
@@ -49,3 +50,7 @@ export default function CartLine({ line }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  price: { flexGrow: 1 },
+});

@@ -15,6 +15,7 @@ export default function CancelPurchaseSheet({ checkout: { id, sellerName, totalI
       title={t("checkouts.cancelTitle")}
       message={t("checkouts.cancelMessage", { sellerName, totalIdr })}
       confirmLabel={t("checkouts.cancelConfirm")}
+      cancelLabel={t("checkouts.keep")}
       mutation={cancelPurchase}
       onConfirm={() => cancelPurchase.run(id)}
       onClose={onClose}

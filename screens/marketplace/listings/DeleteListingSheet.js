@@ -1,17 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import { useDeleteProduct } from "../../../hooks/useProducts.js";
 
-export default function DeleteListingSheet({ product: { id, title }, onClose }) {
+export default function DeleteListingSheet({ product: { id, title }, onDeleted, onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const deleteProduct = useDeleteProduct({
     successMessage: t("listings.deleted"),
-    onSuccess() {
-      onClose();
-      navigation.goBack();
-    },
+    onSuccess: onDeleted,
   });
 
   return (

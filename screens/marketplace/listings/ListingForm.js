@@ -30,6 +30,12 @@ export default function ListingForm({ title, product }) {
     onSuccess: () => navigation.goBack(),
   });
 
+  function discardForm() {
+    setIsDeleting(false);
+    form.reset();
+    navigation.goBack();
+  }
+
   return (
     <FormScreen
       title={title}
@@ -73,7 +79,13 @@ export default function ListingForm({ title, product }) {
         placeholder={t("listings.descriptionPlaceholder")}
         multiline
       />
-      {isDeleting && <DeleteListingSheet product={product} onClose={() => setIsDeleting(false)} />}
+      {isDeleting && (
+        <DeleteListingSheet
+          product={product}
+          onDeleted={discardForm}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
     </FormScreen>
   );
 }

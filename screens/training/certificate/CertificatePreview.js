@@ -58,8 +58,8 @@ export default function CertificatePreview({ text }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: 6 },
+  card: { flexGrow: 1, gap: spacing.xs, padding: 6 },
   header: { gap: 2, paddingTop: spacing.lg, paddingBottom: 52, borderRadius: radii.tile },
   seal: { alignSelf: "center", marginTop: -42 },
-  body: { padding: 10, paddingTop: 0 },
+  body: { flexGrow: 1, justifyContent: "space-around", padding: 10, paddingTop: 0 },
 });

@@ -42,6 +42,12 @@ export default function CourseForm({ title, course }) {
     onSuccess: () => navigation.goBack(),
   });
 
+  function discardForm() {
+    setIsDeleting(false);
+    form.reset();
+    navigation.popTo("CourseList");
+  }
+
   return (
     <FormScreen
       title={title}
@@ -83,7 +89,13 @@ export default function CourseForm({ title, course }) {
         keyboardType="number-pad"
       />
       <FormField form={form} name="description" label={t("courses.description")} multiline />
-      {isDeleting && <DeleteCourseSheet course={course} onClose={() => setIsDeleting(false)} />}
+      {isDeleting && (
+        <DeleteCourseSheet
+          course={course}
+          onDeleted={discardForm}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
     </FormScreen>
   );
 }

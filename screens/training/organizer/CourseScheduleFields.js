@@ -28,6 +28,7 @@ export default function CourseScheduleFields({ form }) {
           form={form}
           name="startsAt"
           as={DateTimeField}
+          icon={null}
           timeZone={timeZone}
           label={t("organizer.date")}
           style={styles.datePicker}
@@ -36,6 +37,7 @@ export default function CourseScheduleFields({ form }) {
           form={form}
           name="startsAt"
           as={DateTimeField}
+          icon={null}
           mode="time"
           timeZone={timeZone}
           label={t("organizer.time")}

@@ -1,17 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import { useDeleteCourse } from "../../../hooks/useCourses.js";
 
-export default function DeleteCourseSheet({ course: { id, title }, onClose }) {
+export default function DeleteCourseSheet({ course: { id, title }, onDeleted, onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const deleteCourse = useDeleteCourse({
     successMessage: t("organizer.deleted"),
-    onSuccess() {
-      onClose();
-      navigation.popTo("CourseList");
-    },
+    onSuccess: onDeleted,
   });
 
   return (

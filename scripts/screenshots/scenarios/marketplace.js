@@ -1,3 +1,8 @@
+const OUTDATED_CART = [
+  { productId: "deleted", title: "Pemutih pakaian 1 liter", qty: 1 },
+  { productId: "fragrance", title: "Parfum laundry Sakura 1 liter", qty: 8 },
+];
+
 async function addToCart({ openRoute, press }, productId) {
   await openRoute("ProductDetail", { productId });
   await press("Masukkan keranjang");
@@ -59,6 +64,20 @@ export const scenarios = [
       await capture("purchase-pending");
       await press("Batalkan");
       await capture("purchase-cancel");
+    },
+  },
+  {
+    name: "outdated-cart",
+    async run({ page, signIn, openRoute, capture }) {
+      const state = { linesByUserId: { owner: OUTDATED_CART } };
+      await page.evaluate(
+        (json) => localStorage.setItem("carts", json),
+        JSON.stringify({ state, version: 1 }),
+      );
+      await page.reload();
+      await signIn("owner");
+      await openRoute("Cart");
+      await capture("cart-outdated");
     },
   },
   {

@@ -51,6 +51,22 @@ test("withdrawing an employee frees the seat", async () => {
   await expectText("Sisa 10 kursi");
 });
 
+test("an organizer deletes a course that has unsaved edits", async () => {
+  const organizer = await createOrganizer();
+  await publishCourse(organizer, { title: "Kelas ganda" });
+  await openRouteAs(organizer, "CourseList");
+  await press("Kelola");
+  await press("Kelas ganda");
+  await press("Ubah pelatihan");
+  await fill("Jumlah kursi", "3");
+
+  await press("Hapus pelatihan");
+  await expectText("Kelas ganda akan hilang dari jadwal.");
+  await press("Hapus pelatihan");
+
+  await expectText("Belum ada pelatihan");
+});
+
 test("an organizer publishes a course in another time zone", async () => {
   await openRouteAs(await createOrganizer(), "CourseList");
   await press("Kelola");
