@@ -1,6 +1,6 @@
 // The branch count bounds each query: a branch has one summary of a kind for each period.
 import { query, where } from "firebase/firestore";
-import { shiftPeriod } from "../domain/businessDate.js";
+import { getPeriodUnit, shiftPeriod } from "../domain/businessDate.js";
 import { whereEqualUnlessNull } from "./queryConstraints.js";
 import { getBusinessCollection } from "./references.js";
 
@@ -30,4 +30,18 @@ export function queryPeriodSummaries(client, { kind, branchId, firstPeriod, last
     where("period", ">=", firstPeriod),
     where("period", "<", shiftPeriod(lastPeriod, 1)),
   );
+}
+
+export function queryDaySummaries(client, { branchId, dates }) {
+  return querySummaries(client, "day", branchId, where("period", "in", dates));
+}
+
+/** Selects the summaries of `period`, and of the previous one for comparison. */
+export function queryReportSummaries(client, { branchId, period }) {
+  return queryPeriodSummaries(client, {
+    kind: getPeriodUnit(period) === "day" ? "day" : "month",
+    branchId,
+    firstPeriod: shiftPeriod(period, -1),
+    lastPeriod: period,
+  });
 }

@@ -1,6 +1,16 @@
-import { rebuildSummaries } from "../../functions/src/summaries/rebuildSummaries.js";
+import { listAuditEvents } from "../../domain/summaries/auditEvents.js";
+import {
+  calculateSummaries,
+  createHistoryLookups,
+} from "../../domain/summaries/calculateSummaries.js";
 import { BUSINESSES } from "./catalog.js";
+import { writeDocuments } from "./support.js";
+import { listDocuments } from "./tradingRecords.js";
 
-export async function seedSummaries() {
-  await rebuildSummaries(BUSINESSES[0].id);
+export async function seedSummaries(tradingRecords) {
+  const [{ id: businessId, branches }] = BUSINESSES;
+  const records = { ...tradingRecords, branches };
+  const summaries = calculateSummaries(records);
+  const auditEvents = listAuditEvents({}, records, createHistoryLookups(records));
+  await writeDocuments(listDocuments({ summaries, auditEvents }, businessId));
 }

@@ -7,6 +7,7 @@ const EMPTY_DETAILS = {
   orderCode: null,
   customerName: null,
   sessionId: null,
+  expenseId: null,
   category: null,
 };
 
@@ -80,7 +81,7 @@ function describeOrderChange(previousOrder, order, lookups) {
 }
 
 function describeReversal(payment) {
-  const { id, kind, branchId, reason, orderId, orderCode, customerName, sessionId } = payment;
+  const { id, kind, branchId, reason, orderId, orderCode, customerName } = payment;
   return {
     kind,
     sourceId: id,
@@ -91,11 +92,10 @@ function describeReversal(payment) {
     orderId,
     orderCode,
     customerName,
-    sessionId,
   };
 }
 
-function describeExpenseVoid({ id, voided, voidReason, branchId, amountIdr, sessionId, category }) {
+function describeExpenseVoid({ id, voided, voidReason, branchId, amountIdr, category }) {
   return {
     kind: "expenseVoid",
     sourceId: id,
@@ -103,7 +103,7 @@ function describeExpenseVoid({ id, voided, voidReason, branchId, amountIdr, sess
     branchId,
     amountIdr,
     reason: voidReason,
-    sessionId,
+    expenseId: id,
     category,
   };
 }

@@ -1,0 +1,43 @@
+import { getCountFromServer, limit, query, where } from "firebase/firestore";
+import { DASHBOARD_COUNT_LIMIT, DASHBOARD_LOW_STOCK_LIMIT } from "../domain/dashboard.js";
+import { IN_PROGRESS_STATUSES } from "../domain/orderStatus.js";
+import { queryOpenCashSessions } from "./cashSessions.js";
+import { whereEqualUnlessNull } from "./queryConstraints.js";
+import { getBusinessCollection } from "./references.js";
+import { queryLowStockItems } from "./stock.js";
+
+async function countRecords(client, collection, branchId, ...constraints) {
+  const countQuery = query(
+    getBusinessCollection(client, collection),
+    ...whereEqualUnlessNull("branchId", branchId),
+    ...constraints,
+    limit(DASHBOARD_COUNT_LIMIT),
+  );
+  return (await getCountFromServer(countQuery)).data().count;
+}
+
+export function countOverdueOrders(client, branchId) {
+  return countRecords(
+    client,
+    "orders",
+    branchId,
+    where("status", "in", IN_PROGRESS_STATUSES),
+    where("dueAt", "<", new Date()),
+  );
+}
+
+export function countStockItems(client, branchId) {
+  return countRecords(client, "stockItems", branchId);
+}
+
+export function queryDashboardSessions(client, { branchId, maxCount }) {
+  return query(queryOpenCashSessions(client, { branchId }), limit(maxCount));
+}
+
+export function queryDashboardLowStock(client, { branchId }) {
+  return query(queryLowStockItems(client, { branchId }), limit(DASHBOARD_LOW_STOCK_LIMIT));
+}
+
+export function queryAnyRecords(client, { collection, maxCount }) {
+  return query(getBusinessCollection(client, collection), limit(maxCount));
+}
