@@ -1,1 +1,10 @@
-export const reportRoutes = [];
+import { OPERATOR_ROLES, OWNER_ROLES } from "../../domain/roles.js";
+import DashboardScreen from "../../screens/dashboard/DashboardScreen.js";
+import AuditEventListScreen from "../../screens/reports/AuditEventListScreen.js";
+import ReportScreen from "../../screens/reports/ReportScreen.js";
+
+export const reportRoutes = [
+  { name: "Dashboard", component: DashboardScreen, roles: OPERATOR_ROLES },
+  { name: "Reports", component: ReportScreen, roles: OWNER_ROLES },
+  { name: "AuditEventList", component: AuditEventListScreen, roles: OWNER_ROLES },
+];

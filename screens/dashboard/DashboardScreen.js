@@ -1,0 +1,72 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Column from "../../components/Column.js";
+import OfflineBanner from "../../components/OfflineBanner.js";
+import PageBackground from "../../components/PageBackground.js";
+import QueryView from "../../components/QueryView.js";
+import { useDashboard } from "../../hooks/useDashboard.js";
+import { colors, spacing } from "../../theme/index.js";
+import DashboardHero from "./DashboardHero.js";
+import DashboardShortcuts from "./DashboardShortcuts.js";
+import DashboardTiles from "./DashboardTiles.js";
+import IncomingTransferCard from "./IncomingTransferCard.js";
+import OpenSessionSection from "./OpenSessionSection.js";
+import SetupChecklist from "./SetupChecklist.js";
+import StatusCountStrip from "./StatusCountStrip.js";
+
+const SKELETON_HEIGHTS = [112, 112, 96, 104];
+
+export default function DashboardScreen() {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const dashboard = useDashboard();
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  return (
+    <PageBackground>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.gutter }}
+      >
+        <DashboardHero statusCounts={dashboard.data?.statusCounts} />
+        <Column gap={spacing.md} style={styles.content}>
+          <OfflineBanner />
+          <QueryView result={dashboard} skeletonHeights={SKELETON_HEIGHTS}>
+            {({ hasOrders, statusCounts, receivables, lowStockItems, transfers, cashSessions }) => (
+              <>
+                {hasOrders === false && <SetupChecklist />}
+                <DashboardTiles
+                  statusCounts={statusCounts}
+                  receivables={receivables}
+                  lowStockCount={lowStockItems.length}
+                />
+                <StatusCountStrip statusCounts={statusCounts} />
+                {transfers.length > 0 && <IncomingTransferCard transfers={transfers} />}
+                <DashboardShortcuts />
+                {cashSessions && <OpenSessionSection cashSessions={cashSessions} />}
+              </>
+            )}
+          </QueryView>
+        </Column>
+      </ScrollView>
+      {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+    </PageBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  statusBarBackground: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.primaryDark,
+  },
+});

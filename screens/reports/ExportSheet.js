@@ -1,0 +1,87 @@
+import { useTranslation } from "react-i18next";
+import Column from "../../components/Column.js";
+import ErrorText from "../../components/ErrorText.js";
+import IconTile from "../../components/IconTile.js";
+import ListRow from "../../components/ListRow.js";
+import OfflineBanner from "../../components/OfflineBanner.js";
+import Sheet from "../../components/Sheet.js";
+import StatusBadge from "../../components/StatusBadge.js";
+import Text from "../../components/Text.js";
+import { useCsvExport } from "../../hooks/useCsvExport.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsOnline } from "../../hooks/useIsOnline.js";
+import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useSharing } from "../../hooks/useSharing.js";
+import { createCsvFormat } from "./csvFormats.js";
+import ExportProgress from "./ExportProgress.js";
+import { createReportDocument } from "./reportDocument.js";
+import { formatReportPeriod } from "./reportLabels.js";
+
+const CSV_ICONS = {
+  orders: "receipt-outline",
+  payments: "wallet-outline",
+  expenses: "cash-outline",
+  customers: "person-outline",
+};
+
+export default function ExportSheet({ report, onClose }) {
+  const { t } = useTranslation();
+  const { business, selectedBranchId, getBranch } = useSession();
+  const { formatPeriod } = useFormatters();
+  const { sharePdf } = useSharing();
+  const branches = useSelectedBranches();
+  const isOnline = useIsOnline();
+  const csvExport = useCsvExport();
+  const { period } = report;
+  const branchName = getBranch(selectedBranchId)?.name ?? t("common.allBranches");
+  const scopeText = `${formatReportPeriod(period, formatPeriod)} · ${branchName}`;
+  const csvTone = isOnline ? "success" : "neutral";
+
+  function exportPdf() {
+    const context = { t, formatPeriod, businessName: business.name, scopeText };
+    const title = `${t("reports.title")} ${branchName} ${period}`;
+    sharePdf({ title, ...createReportDocument(report, context) });
+  }
+
+  function exportCsv(collection) {
+    const name = t(`exports.collections.${collection}`);
+    csvExport.start({
+      title: collection === "customers" ? name : `${name} ${branchName} ${period}`,
+      filter: { collection, period, branches },
+      ...createCsvFormat(collection, { t, getBranch }),
+    });
+  }
+
+  return (
+    <Sheet title={t("exports.title")} onClose={onClose}>
+      <Text tone="secondary">{scopeText}</Text>
+      <OfflineBanner />
+      <ErrorText error={csvExport.error} />
+      {csvExport.progress ? (
+        <ExportProgress {...csvExport.progress} onCancel={csvExport.cancel} />
+      ) : (
+        <Column>
+          <ListRow
+            leading={<IconTile icon="document-text-outline" />}
+            title={t("exports.report")}
+            subtitle={t("exports.hints.report")}
+            trailing={<StatusBadge tone="primary" label="PDF" />}
+            onPress={exportPdf}
+          />
+          {Object.entries(CSV_ICONS).map(([collection, icon]) => (
+            <ListRow
+              key={collection}
+              leading={<IconTile icon={icon} tone={csvTone} />}
+              title={t(`exports.collections.${collection}`)}
+              subtitle={t(`exports.hints.${collection}`)}
+              trailing={<StatusBadge tone={csvTone} label="CSV" />}
+              disabled={!isOnline}
+              onPress={() => exportCsv(collection)}
+            />
+          ))}
+        </Column>
+      )}
+    </Sheet>
+  );
+}

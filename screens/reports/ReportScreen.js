@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import BranchPicker from "../../components/BranchPicker.js";
+import ChipGroup from "../../components/ChipGroup.js";
+import Column from "../../components/Column.js";
+import IconButton from "../../components/IconButton.js";
+import PeriodStepper from "../../components/PeriodStepper.js";
+import QueryView from "../../components/QueryView.js";
+import Row from "../../components/Row.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import { PERIOD_FORMATS } from "../../domain/businessDate.js";
+import { useReport } from "../../hooks/useReports.js";
+import ExportSheet from "./ExportSheet.js";
+import ReportSections from "./ReportSections.js";
+import { useReportPeriod } from "./useReportPeriod.js";
+
+const SKELETON_HEIGHTS = [380, 72, 184];
+
+export default function ReportScreen() {
+  const { t } = useTranslation();
+  const { now, period, unit, maxPeriod, setPeriod, setUnit } = useReportPeriod();
+  const report = useReport(period, now);
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const unitOptions = Object.keys(PERIOD_FORMATS).map((value) => ({
+    value,
+    label: t(`reports.units.${value}`),
+  }));
+
+  return (
+    <ScreenContainer
+      title={t("reports.title")}
+      headerActions={<BranchPicker allowsAll />}
+      toolbar={
+        <Row>
+          <Column fill>
+            <ChipGroup layout="fill" options={unitOptions} value={unit} onChange={setUnit} />
+          </Column>
+          <IconButton
+            icon="share-outline"
+            label={t("exports.title")}
+            disabled={!report.data}
+            onPress={() => setIsExportOpen(true)}
+          />
+        </Row>
+      }
+    >
+      <PeriodStepper value={period} max={maxPeriod} onChange={setPeriod} />
+      <QueryView result={report} skeletonHeights={SKELETON_HEIGHTS}>
+        {(data) => (
+          <>
+            <ReportSections report={data} onOpenPeriod={setPeriod} />
+            {isExportOpen && <ExportSheet report={data} onClose={() => setIsExportOpen(false)} />}
+          </>
+        )}
+      </QueryView>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,80 @@
+// A column maps its name to `getCell(record, { t, getBranch })`.
+import { toZonedMoment } from "../../domain/businessDate.js";
+import { sumBy } from "../../domain/collections.js";
+import { formatPhoneNumber } from "../../domain/phoneNumber.js";
+import { toHundredths } from "../../domain/quantity.js";
+import { isWellFormedLine } from "../../domain/summaries/orderLines.js";
+import { formatLineSummary } from "../../utils/orderDisplay.js";
+
+function createOriginColumns(branchField, dateField) {
+  function formatTime(record, { getBranch }, format) {
+    return toZonedMoment(record[dateField], getBranch(record[branchField]).timeZone).format(format);
+  }
+  return {
+    date: (record, context) => formatTime(record, context, "YYYY-MM-DD"),
+    time: (record, context) => formatTime(record, context, "HH:mm"),
+    branch: (record, { getBranch }) => getBranch(record[branchField]).name,
+  };
+}
+
+function sumWeight({ lines }) {
+  const weighedLines = lines.filter((line) => isWellFormedLine(line) && line.unit === "kg");
+  return sumBy(weighedLines, ({ measuredQty }) => toHundredths(measuredQty)) / 100;
+}
+
+const COLUMNS = {
+  orders: {
+    ...createOriginColumns("originBranchId", "createdAt"),
+    code: (order) => order.code,
+    customer: (order) => order.customerName,
+    services: (order) => formatLineSummary(order.lines.filter(isWellFormedLine)),
+    weight: sumWeight,
+    status: (order, { t }) => t(`orderStatuses.${order.status}`),
+    subtotal: (order) => order.subtotalIdr,
+    discount: (order) => order.discountIdr,
+    redeemedValue: (order) => order.redeemedValueIdr,
+    total: (order) => order.totalIdr,
+    paid: (order) => order.paidIdr,
+    balance: (order) => order.balanceIdr,
+    staff: (order) => order.timeline.received.staffName,
+    note: (order) => order.note,
+  },
+  payments: {
+    ...createOriginColumns("branchId", "createdAt"),
+    code: (payment) => payment.orderCode,
+    customer: (payment) => payment.customerName,
+    kind: ({ kind }, { t }) =>
+      kind === "payment" ? t("exports.payment") : t(`auditEvents.kinds.${kind}`),
+    method: (payment, { t }) => t(`paymentMethods.${payment.method}`),
+    amount: (payment) => payment.amountIdr,
+    staff: (payment) => payment.staffName,
+    reason: (payment) => payment.reason,
+  },
+  expenses: {
+    ...createOriginColumns("branchId", "date"),
+    category: (expense, { t }) => t(`expenseCategories.${expense.category}`),
+    amount: (expense) => (expense.voided ? 0 : expense.amountIdr),
+    source: ({ sessionId }, { t }) =>
+      sessionId ? t("exports.fromCashSession") : t("exports.fromElsewhere"),
+    staff: (expense) => expense.staffName,
+    note: (expense) => expense.note,
+    voidedAmount: (expense) => (expense.voided ? expense.amountIdr : null),
+    reason: (expense) => expense.voidReason,
+  },
+  customers: {
+    customer: (customer) => customer.name,
+    phone: ({ phone }) => phone && formatPhoneNumber(phone),
+    address: (customer) => customer.address,
+    points: (customer) => customer.points,
+    balance: (customer) => customer.balanceIdr,
+  },
+};
+
+/** Returns `{ headerRow, toRow }` for the records of `collection`. */
+export function createCsvFormat(collection, context) {
+  const columns = Object.entries(COLUMNS[collection]);
+  return {
+    headerRow: columns.map(([name]) => context.t(`exports.columns.${name}`)),
+    toRow: (record) => columns.map(([, getCell]) => getCell(record, context)),
+  };
+}

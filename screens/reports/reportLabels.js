@@ -1,0 +1,45 @@
+// Text that the report screen and the PDF share.
+import { getPeriodUnit } from "../../domain/businessDate.js";
+import { formatRupiah } from "../../domain/money.js";
+import { formatQuantity } from "../../domain/quantity.js";
+
+const PERIOD_STYLES = { day: "date", month: "monthYear", year: "year" };
+
+export function formatReportPeriod(period, formatPeriod) {
+  return formatPeriod(period, PERIOD_STYLES[getPeriodUnit(period)]);
+}
+
+export function formatComparison({ period, comparison: { isPartial, previousRevenueIdr } }, t) {
+  const label = t(`reports.${isPartial ? "previousToDate" : "previous"}.${getPeriodUnit(period)}`);
+  return `${label}: ${formatRupiah(previousRevenueIdr)}`;
+}
+
+/** Returns the report's breakdowns as `{ title, rows }`, where a row is `{ label, amountIdr }`. */
+export function describeBreakdowns({ services, methods, categories }, t) {
+  return {
+    services: {
+      title: t("reports.services"),
+      rows: services.map(({ name, qty, unit, subtotalIdr }) => ({
+        label: `${name} · ${formatQuantity(qty, unit)}`,
+        amountIdr: subtotalIdr,
+      })),
+    },
+    methods: {
+      title: t("reports.methods"),
+      rows: methods.map(({ id, amountIdr }) => ({ label: t(`paymentMethods.${id}`), amountIdr })),
+    },
+    categories: {
+      title: t("reports.categories"),
+      rows: categories.map(({ id, amountIdr }) => ({
+        label: t(`expenseCategories.${id}`),
+        amountIdr,
+      })),
+    },
+  };
+}
+
+/** Returns the name of the hour, day or month `key` in the series of a report by `unit`. */
+export function formatSeriesKey(key, unit, formatPeriod) {
+  if (unit === "day") return `${key.slice(-2)}.00–${key.slice(-2)}.59`;
+  return formatPeriod(key, unit === "month" ? "weekdayDate" : "monthYear");
+}
