@@ -1,0 +1,47 @@
+export const scenarios = [
+  {
+    name: "owner",
+    login: "owner",
+    async run({ waitForText, capture, scrollTo, press, setOnline }) {
+      await waitForText(/\d telat/);
+      await capture("owner");
+      await scrollTo("Sesi kasir");
+      await capture("owner-sessions");
+      await press("Pilih cabang");
+      await capture("branch-picker");
+      await press("Depok");
+      await capture("owner-branch");
+      await setOnline(false);
+      await capture("offline");
+    },
+  },
+  ...["cashier", "operator"].map((role) => ({
+    name: role,
+    login: role,
+    async run({ waitForText, capture }) {
+      await waitForText(/\d telat/);
+      await capture(role);
+    },
+  })),
+  {
+    name: "setup",
+    login: "organizer",
+    async run({ waitForText, capture }) {
+      await waitForText("Siapkan usaha Anda");
+      await capture("setup");
+    },
+  },
+  {
+    name: "states",
+    login: "owner",
+    async run({ waitForText, capture, press, pauseFirestore, setOnline }) {
+      await waitForText("Dalam proses");
+      await pauseFirestore();
+      await press("Pilih cabang");
+      await press("Depok");
+      await capture("loading", { isLoading: true });
+      await setOnline(false);
+      await capture("error");
+    },
+  },
+];

@@ -1,0 +1,178 @@
+import { screen } from "@testing-library/react-native";
+import { recordExpense, voidExpense } from "../../../data/money/expenses.js";
+import { correctOrderLines } from "../../../data/money/orderCorrections.js";
+import { SERVICES } from "../../../dev/demoData/catalog.js";
+import { addExpense, createStamp } from "../../../dev/demoData/tradingRecords.js";
+import { toZonedMoment } from "../../../domain/businessDate.js";
+import { createOrderLine } from "../../../domain/orderPricing.js";
+import { expectText, findText, press, renderApp } from "../../support/app.js";
+import { createTestBusiness, DEPOK, KILOAN, TEBET } from "../../support/business.js";
+import { createId } from "../../support/clients.js";
+import { seedDocuments } from "../../support/database.js";
+import { createHistory, SARI } from "../../support/history.js";
+import { addCashSession, addCustomer, addOrder } from "../../support/trading.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+/** Waits for the first of `texts`, and expects the others to follow it on the screen. */
+async function expectTextSequence(...texts) {
+  await findText(texts[0]);
+  const visibleTexts = screen.getAllByText(/\w/).map((element) => element.children.join(""));
+  const index = visibleTexts.indexOf(texts[0]);
+  expect(visibleTexts.slice(index, index + texts.length)).toEqual(texts);
+}
+
+describe("last year's trading", () => {
+  const year = toZonedMoment(new Date(), "WIB").year() - 1;
+  let business;
+  let device;
+
+  beforeAll(async () => {
+    business = await createTestBusiness({ name: "Melati <b>" });
+    const tebet = { ...TEBET, cashier: SARI };
+    const depok = { ...DEPOK, cashier: { id: "dimas", name: "Dimas" } };
+    const { records, addSale, getSummaryDocuments } = createHistory([tebet, depok]);
+    const at = new Date(`${year}-03-10T09:15+07:00`);
+    addSale(`${year - 1}-12-31T23:59+07:00`, { qty: 10 });
+    addSale(`${year}-02-28T12:00+07:00`, { qty: 5 });
+    addSale(at).timeline.washing = createStamp({ id: "joko", name: "Joko" }, at);
+    addSale(at, { qty: 4, discountIdr: 3000, method: null });
+    addSale(`${year}-03-11T16:00+07:00`, {
+      branch: depok,
+      service: SERVICES[3],
+      qty: 2,
+      method: "qris",
+    });
+    addExpense(records, { branch: tebet, staff: SARI, category: "gas", amountIdr: 22000, at });
+    await seedDocuments(getSummaryDocuments(business.id));
+  });
+
+  beforeEach(async () => {
+    ({ device } = await renderApp(business.owner));
+    await press("Laporan");
+    await press("Tahunan");
+    await press("Sebelumnya");
+  });
+
+  test("the year report shows every figure", async () => {
+    await expectTextSequence("Rp129.500", "+85%", "Tahun sebelumnya: Rp70.000");
+    await expectTextSequence("Omzet · 4 pesanan", "Rp154.500");
+    await expectTextSequence("Pengeluaran", "Rp22.000", "Laba kas", "Rp107.500");
+    await expectTextSequence("Kiloan · 12,5 kg", "Rp87.500", "Bed cover · 2 pcs", "Rp70.000");
+    await expectTextSequence("QRIS", "Rp70.000", "Tunai", "Rp59.500");
+    await expectTextSequence("Gas", "Rp22.000");
+    await expectTextSequence("1", "Depok", "1 pesanan", "Rp70.000", "Omzet", "Rp70 rb");
+    await expectTextSequence("2", "Tebet", "3 pesanan", "Rp59.500", "Omzet", "Rp84,5 rb");
+    await expectTextSequence("Sari", "3 pesanan · 0 tahap", "Rp59.500");
+    await expectTextSequence("Joko", "0 pesanan · 1 tahap", "Rp0");
+  });
+
+  test("a pressed bar shows its value and opens its month, then its day", async () => {
+    await press(`Februari ${year}`);
+    await expectText(`Februari ${year} · Rp35.000`);
+
+    await press(`Maret ${year}`);
+    await press("Rincian");
+    await expectTextSequence("Rp94.500", "+170%", "Bulan sebelumnya: Rp35.000");
+
+    await press(/, 10 Maret$/);
+    await press("Rincian");
+    await expectTextSequence("09.00–09.59 · Rp24.500", "Omzet · 2 pesanan", "Rp49.500");
+  });
+
+  test("one branch's report excludes the other branch", async () => {
+    await press("Pilih cabang");
+    await press("Tebet");
+
+    await expectText("\u221215%");
+    await expectTextSequence("Uang masuk", "Rp59.500");
+  });
+
+  test("the PDF holds the figures and escapes the business name", async () => {
+    await expectText("Rp129.500");
+
+    await press("Ekspor");
+    await press("Laporan lengkap");
+
+    const [{ fileName, html }] = device.printer.sharePdf.calls;
+    expect(fileName).toBe(`Laporan-Semua-cabang-${year}.pdf`);
+    expect(html).toContain("Rp129.500");
+    expect(html).toContain("Melati &lt;b&gt;");
+  });
+});
+
+describe("today's trading", () => {
+  let business;
+
+  beforeAll(async () => {
+    business = await createTestBusiness();
+    const cashier = await business.addStaff("cashier");
+    const { orderId } = await addOrder(cashier, {
+      customerId: await addCustomer(cashier, { name: "Rina, S.Pd", phone: "081200000142" }),
+      discountIdr: 2000,
+      tender: { sessionId: await addCashSession(cashier), method: "qris", tenderedIdr: 10000 },
+    });
+    const lines = [createOrderLine(KILOAN, 4.5)];
+    await correctOrderLines(cashier, {
+      correctionId: createId(),
+      orderId,
+      lines,
+      reason: "Salah timbang",
+    });
+    const expense = { id: createId(), sessionId: null };
+    await recordExpense(cashier, {
+      expenseId: expense.id,
+      branchId: "tebet",
+      category: "gas",
+      amountIdr: 22000,
+      note: "=1+1",
+    });
+    await voidExpense(cashier, { expense, reason: "Dobel" });
+  });
+
+  test("exceptions show what happened, who did it, when and why", async () => {
+    await renderApp(business.owner);
+    await press("Laporan");
+
+    await press("Perlu dicek");
+
+    await expectTextSequence("Diskon", "Rp2.000", "TBT-0001 · Rina, S.Pd");
+    await expectTextSequence("Pengeluaran dibatalkan", "Rp22.000", "Gas", "“Dobel”");
+    await expectTextSequence(
+      "Koreksi pesanan",
+      "+Rp7.000",
+      "TBT-0001 · Rina, S.Pd",
+      "“Salah timbang”",
+      expect.stringMatching(/^\d\d\.\d\d · Sari · Tebet$/),
+    );
+  });
+
+  test("another branch has no exceptions", async () => {
+    const app = await renderApp(business.owner);
+    await app.openRoute("AuditEventList");
+
+    await press("Pilih cabang");
+    await press("Depok");
+
+    await expectText("Tidak ada yang janggal");
+  });
+
+  test.each([
+    [
+      "Data pesanan",
+      ";Tebet;TBT-0001;Rina, S.Pd;Kiloan 4,5 kg;4,5;Diterima;31500;2000;0;29500;10000;19500;Sari;",
+    ],
+    ["Data pembayaran", ";Tebet;TBT-0001;Rina, S.Pd;Pembayaran;QRIS;10000;Sari;"],
+    ["Data pengeluaran", ";Tebet;Gas;0;Di luar laci;Sari;'=1+1;22000;Dobel"],
+    ["Data pelanggan", "Rina, S.Pd;0812-0000-0142;;0;19500"],
+  ])("%s is exported as CSV", async (label, expectedRow) => {
+    const { device, openRoute } = await renderApp(business.owner);
+    await openRoute("Reports");
+
+    await press("Ekspor");
+    await press(label);
+
+    const { calls } = device.sharing.shareFile;
+    await waitUntil(() => expect(calls).toHaveLength(1));
+    expect(calls[0].content.split("\r\n")[1]).toContain(expectedRow);
+  });
+});
