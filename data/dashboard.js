@@ -1,10 +1,15 @@
 import { getCountFromServer, limit, query, where } from "firebase/firestore";
-import { DASHBOARD_COUNT_LIMIT, DASHBOARD_LOW_STOCK_LIMIT } from "../domain/dashboard.js";
+import {
+  DASHBOARD_COUNT_LIMIT,
+  DASHBOARD_LOW_STOCK_LIMIT,
+  DASHBOARD_TRANSFER_LIMIT,
+} from "../domain/dashboard.js";
 import { IN_PROGRESS_STATUSES } from "../domain/orderStatus.js";
 import { queryOpenCashSessions } from "./cashSessions.js";
 import { whereEqualUnlessNull } from "./queryConstraints.js";
 import { getBusinessCollection } from "./references.js";
 import { queryLowStockItems } from "./stock.js";
+import { queryPendingTransfers } from "./transfers.js";
 
 async function countRecords(client, collection, branchId, ...constraints) {
   const countQuery = query(
@@ -36,6 +41,14 @@ export function queryDashboardSessions(client, { branchId, maxCount }) {
 
 export function queryDashboardLowStock(client, { branchId }) {
   return query(queryLowStockItems(client, { branchId }), limit(DASHBOARD_LOW_STOCK_LIMIT));
+}
+
+export function queryDashboardTransfers(client, { branchId }) {
+  return queryPendingTransfers(client, {
+    direction: "incoming",
+    branchId,
+    maxCount: DASHBOARD_TRANSFER_LIMIT,
+  });
 }
 
 export function queryAnyRecords(client, { collection, maxCount }) {

@@ -6,8 +6,9 @@ import {
   queryAnyRecords,
   queryDashboardLowStock,
   queryDashboardSessions,
+  queryDashboardTransfers,
 } from "../data/dashboard.js";
-import { DASHBOARD_TRANSFER_LIMIT, getDashboardSessionLimit } from "../domain/dashboard.js";
+import { getDashboardSessionLimit } from "../domain/dashboard.js";
 import { CASHIER_ROLES, OWNER_ROLES } from "../domain/roles.js";
 import { useClient } from "./useClient.js";
 import { useIsOnline } from "./useIsOnline.js";
@@ -16,7 +17,6 @@ import { useNow } from "./useNow.js";
 import { useSelectedBranches } from "./useSelectedBranches.js";
 import { useHasRole, useSession } from "./useSession.js";
 import { useReceivableTotals, useStatusCounts } from "./useSummaries.js";
-import { usePendingTransfers } from "./useTransfers.js";
 
 /** Returns `{ count, error }`. A count has no listener, so a new `refreshKey` repeats it. */
 function useRecordCount(countRecords, refreshKey) {
@@ -77,7 +77,7 @@ export function useDashboard() {
     statusCounts: useStatusCounts(branchId),
     receivables: useReceivableTotals(branchId),
     lowStockItems: useLiveQuery("dashboardLowStock", queryDashboardLowStock, { branchId }),
-    transfers: usePendingTransfers({ direction: "incoming", branchId }, DASHBOARD_TRANSFER_LIMIT),
+    transfers: useLiveQuery("dashboardTransfers", queryDashboardTransfers, { branchId }),
     cashSessions: useLiveQuery("dashboardSessions", queryDashboardSessions, sessionParams),
   });
 }

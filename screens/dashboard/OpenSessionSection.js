@@ -13,10 +13,14 @@ import CashSessionRow from "../cash/CashSessionRow.js";
 export default function OpenSessionSection({ cashSessions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { activeBranch } = useSession();
+  const { activeBranch, staff } = useSession();
   const branches = useSelectedBranches();
   // A truncated result cannot show that a branch has no open session.
   const isTruncated = cashSessions.length === getDashboardSessionLimit(branches.length);
+
+  function openSessions() {
+    navigation.navigate("CashSession");
+  }
 
   function openHistory() {
     navigation.navigate("CashSessionHistory");
@@ -35,7 +39,7 @@ export default function OpenSessionSection({ cashSessions }) {
         leading={<IconTile icon="lock-closed-outline" tone="neutral" size={42} />}
         title={name}
         subtitle={t("dashboard.noSession")}
-        onPress={id === activeBranch.id ? () => navigation.navigate("CashSession") : undefined}
+        onPress={id === activeBranch.id ? openSessions : undefined}
       />
     );
   }
@@ -48,7 +52,12 @@ export default function OpenSessionSection({ cashSessions }) {
       />
       <ListCard>
         {branches.flatMap(renderBranchRows)}
-        {isTruncated && <TextButton label={t("common.seeAll")} onPress={openHistory} />}
+        {isTruncated && (
+          <TextButton
+            label={t("common.seeAll")}
+            onPress={staff.role === "owner" ? openSessions : openHistory}
+          />
+        )}
       </ListCard>
     </>
   );
