@@ -1,0 +1,111 @@
+const LONG_NAME = "Raden Ayu Sekar Kinasih Prawirodiningrat";
+
+export const scenarios = [
+  {
+    name: "form",
+    login: "cashier",
+    async run({ press, fill, capture, setOnline, waitForText }) {
+      await press("Pesanan baru");
+      await waitForText("Pelanggan terakhir");
+      await capture("customers");
+      await press("Rina Wulandari");
+      await fill("Jumlah Kiloan", "3,5");
+      await capture("form");
+      await press("Lihat semua");
+      await capture("services");
+      await press("Gorden");
+      await fill("Jumlah Kiloan", "2");
+      await fill("Jumlah Gorden", "1,238");
+      await press("Lanjut bayar");
+      await setOnline(false);
+      await capture("form-invalid-offline");
+      await setOnline(true);
+      await press("Hapus Gorden");
+      await fill("Jumlah Kiloan", "35");
+      await press("Lanjut bayar");
+      await capture("weight-confirmation");
+    },
+  },
+  {
+    name: "options",
+    login: "owner",
+    async run({ openRoute, press, fill, capture }) {
+      await openRoute("NewOrder", { customerId: "rina" });
+      await fill("Jumlah Kiloan", "3,5");
+      await press("Sesuai lama pengerjaan");
+      await capture("due-date");
+      await press("Pakai waktu ini");
+      await press("Diskon dan poin");
+      await fill("Diskon", "2000");
+      await capture("deductions");
+      await press("Pakai potongan");
+      await capture("form-owner");
+      await press("Ganti pelanggan");
+      await capture("change-customer");
+    },
+  },
+  {
+    name: "lifecycle",
+    login: "cashier-depok",
+    async run({ press, pressTab, fill, capture, waitForText, scrollTo }) {
+      await press("Pesanan baru");
+      await fill("Cari nama atau nomor HP", LONG_NAME);
+      await waitForText("Tidak ada yang cocok");
+      await capture("customers-no-match");
+      await press("Pelanggan baru");
+      await press("Simpan pelanggan");
+      await waitForText("Ketuk layanan");
+      await capture("form-blank");
+      await press("Cuci lipat");
+      await fill("Jumlah Cuci lipat", "4,9");
+      await press("Foto dan catatan");
+      await fill("Jumlah potong", "14");
+      await press("Sakura");
+      await fill("Catatan", "Kemeja putih dipisah");
+      await press("Tambah foto");
+      await press("Ambil foto");
+      await scrollTo("Lihat foto 1");
+      await capture("notes");
+      await press("Simpan catatan");
+      await press("Lanjut bayar");
+      await press("50.000");
+      await capture("payment");
+      await press("Terima dan simpan");
+      await waitForText("Poin didapat");
+      await capture("saved");
+      await press("Selesai");
+      await pressTab("Pesanan");
+      await press(LONG_NAME);
+      await press("Tindakan lain");
+      await press("Batalkan Tunai Rp24.500");
+      await fill("Alasan", "Salah metode bayar");
+      await capture("void");
+      await press("Batalkan pembayaran");
+      await press("Mulai cuci");
+      await waitForText(": Dicuci");
+      await press("Selesai cuci");
+      await press("Tandai siap");
+      await fill("Rak", "B3");
+      await capture("ready-prompt");
+      await press("Simpan tanpa mengabari");
+      await press("Serahkan");
+      await press("50.000");
+      await press("Terima dan serahkan");
+      await waitForText(/\d diserahkan/);
+      await capture("handover-change");
+      await press("Selesai");
+      await capture("delivered");
+      await scrollTo("Poin didapat");
+      await capture("delivered-notes");
+    },
+  },
+  {
+    name: "no-services",
+    login: "organizer",
+    async run({ press, capture, waitForText }) {
+      await press("Pesanan baru");
+      await waitForText("Belum ada layanan");
+      await capture("no-services");
+    },
+  },
+];

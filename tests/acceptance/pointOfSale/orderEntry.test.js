@@ -1,0 +1,187 @@
+import Text from "../../../components/Text.js";
+import * as orderUpdates from "../../../data/money/orderUpdates.js";
+import { SERVICES } from "../../../dev/demoData/catalog.js";
+import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
+import { createTestBusiness } from "../../support/business.js";
+import { startKiloanOrder } from "../../support/orderScreens.js";
+import { addCashSession, addCustomer } from "../../support/trading.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+// Records each render of a text, and still renders it.
+jest.mock("../../../components/Text.js", () => {
+  const actual = jest.requireActual("../../../components/Text.js");
+  return { ...actual, __esModule: true, default: jest.fn(actual.default) };
+});
+
+let business;
+let customerId;
+
+beforeEach(async () => {
+  business = await createTestBusiness({ services: SERVICES });
+  customerId = await addCustomer(business.owner, { address: "Jl. Tebet Barat No. 7" });
+});
+
+function startOrder(quantityText) {
+  return startKiloanOrder(business.owner, customerId, quantityText);
+}
+
+async function saveUnpaidOrder() {
+  await press("Lanjut bayar");
+  await press("Bayar nanti");
+  await expectText("Pesanan tersimpan");
+}
+
+function expectSavedOrder(fields) {
+  return waitUntil(async () => expect(await business.list("orders")).toMatchObject([fields]));
+}
+
+test("typing a quantity re-renders only its line and the total", async () => {
+  await startOrder();
+  await press("Lihat semua");
+  await press("Selimut");
+  await expectText("Rp39.500");
+  // A round trip lets the form's other listeners deliver their first snapshots.
+  await business.seed(`customers/${customerId}`, { points: 10 });
+  await expectText("10 poin");
+  Text.mockClear();
+
+  await fill("Jumlah Kiloan", "2");
+
+  await expectText("Rp36.000");
+  const lineTexts = ["Kiloan", "Rp21.000", "kg", "Dihitung minimal 3 kg"];
+  const footerTexts = ["Total", "Rp36.000", "Lanjut bayar"];
+  expect(new Set(Text.mock.calls.map(([{ children }]) => children))).toEqual(
+    new Set([...lineTexts, ...footerTexts]),
+  );
+});
+
+test("invalid lines show their cause instead of the payment", async () => {
+  await startOrder("1,238");
+
+  await press("Lanjut bayar");
+  await expectText("Paling banyak 2 angka di belakang koma.");
+  await press("Hapus Kiloan");
+  await press("Lanjut bayar");
+
+  await expectText("Pilih minimal satu layanan.");
+  await expectNoText("Pembayaran");
+});
+
+test("a weight above 20 kg is confirmed before the payment", async () => {
+  await startOrder("35");
+
+  await press("Lanjut bayar");
+  await expectText("35 kg × Rp7.000");
+  await press("Ya, sudah benar");
+
+  await expectText("Terima dan simpan");
+});
+
+test("a tender above the total is refused by QRIS and gives change in cash", async () => {
+  await addCashSession(business.owner);
+  await startOrder();
+  await press("Lanjut bayar");
+  await press("QRIS");
+  await fill("Jumlah dibayar", "50000");
+  await expectText("Pembayaran nontunai paling banyak Rp24.500.");
+
+  await press("Tunai");
+  await press("Terima dan simpan");
+
+  await expectText("Pesanan tersimpan");
+  await expectText("Rp25.500");
+});
+
+test("a reward lowers the total and spends its points", async () => {
+  await business.seed(`customers/${customerId}`, { points: 2500 });
+  await business.seed("rewards/voucher", { name: "Voucher", costPoints: 2000, discountIdr: 5000 });
+  await startOrder();
+
+  await press("Diskon dan poin");
+  await press("Voucher");
+  await press("Pakai potongan");
+  await expectNoText("Pakai potongan");
+  await saveUnpaidOrder();
+
+  await expectText("Rp19.500");
+  expect(await business.read(`customers/${customerId}`)).toMatchObject({ points: 500 });
+});
+
+test("an order covered by a discount and points saves without a payment", async () => {
+  await business.seed(`customers/${customerId}`, { points: 9000 });
+  await startOrder();
+
+  await press("Diskon dan poin");
+  await fill("Diskon", "20.000");
+  await press("Pakai 4.500 poin");
+  await press("Pakai potongan");
+  await press("Simpan pesanan");
+
+  await expectText("Lunas");
+  await expectSavedOrder({ discountIdr: 20000, pointsRedeemed: 4500, totalIdr: 0 });
+});
+
+test("the owner's branch, due date, notes and delivery are saved with the order", async () => {
+  await startOrder();
+
+  await press("Ganti cabang");
+  await press("Depok");
+  await press("Sesuai lama pengerjaan");
+  await press("Tanggal");
+  await fill("YYYY-MM-DD HH:mm", "2099-01-10 14:00");
+  await press("Pilih");
+  await press("Pakai waktu ini");
+  await press("Foto dan catatan");
+  await fill("Jumlah potong", "14");
+  await press("Sakura");
+  await press("Simpan catatan");
+  await press("Ambil di outlet");
+  await press("Simpan antar jemput");
+  await expectText("Diantar kurir");
+  await saveUnpaidOrder();
+
+  await expectSavedOrder({
+    code: "DPK-0001",
+    dueAt: new Date("2099-01-10T07:00Z"),
+    pieceCount: 14,
+    fragrance: "Sakura",
+    delivery: true,
+  });
+});
+
+test("a failed photo upload keeps the order and can be retried", async () => {
+  jest.spyOn(orderUpdates, "addOrderPhoto").mockRejectedValueOnce({ code: "unavailable" });
+  await startOrder();
+  await press("Foto dan catatan");
+  await press("Tambah foto");
+  await press("Ambil foto");
+  await findLabel("Lihat foto 1");
+  await press("Simpan catatan");
+  await expectText("1 foto");
+
+  await saveUnpaidOrder();
+  await expectText("Foto belum tersimpan");
+  await expectSavedOrder({ photoPaths: [] });
+  await press("Coba lagi");
+
+  await expectSavedOrder({ photoPaths: [expect.stringContaining("/photos/")] });
+});
+
+test("leaving a filled order asks before discarding it", async () => {
+  await startOrder();
+
+  await press("Kembali");
+  await press("Buang isian");
+
+  await expectNoText("Lanjut bayar");
+});
+
+test("a business without services is offered the starter price list first", async () => {
+  const { owner } = await createTestBusiness({ services: [] });
+  await renderApp(owner);
+
+  await press("Pesanan baru");
+  await press("Pakai daftar harga contoh");
+
+  await expectText("Pelanggan baru");
+});
