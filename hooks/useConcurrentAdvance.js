@@ -2,8 +2,7 @@ import { useRef, useState } from "react";
 import { advanceOrder } from "../data/money/orderUpdates.js";
 import { useClient } from "./useClient.js";
 import { useDevice } from "./useDevice.js";
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from "./useDoubleTapGuard.js";
 
 /**
  * Returns `{ run(order), pendingOrderIds }`. Unlike useMutation, it saves several orders at once.

@@ -48,6 +48,7 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
 
   return (
     <PaymentSheet
+      title={t("payments.orderTitle", { code: order.code })}
       balanceIdr={order.balanceIdr}
       branchId={order.branchId}
       mutation={recordPayment}

@@ -12,6 +12,7 @@ import { captureDomainError } from "../../domain/captureDomainError.js";
 import { formatRupiah } from "../../domain/money.js";
 import { calculatePayment, suggestTenderedAmounts } from "../../domain/payment.js";
 import { tenderSchema } from "../../domain/paymentSchemas.js";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import BalanceBanner from "./BalanceBanner.js";
 import ChangeBanner from "./ChangeBanner.js";
@@ -24,6 +25,7 @@ import { useRequiredCashSession } from "./useRequiredCashSession.js";
  * `renderPreview(amountIdr)` shows the effect of the amount, which excludes change.
  */
 export default function PaymentSheet({
+  title,
   balanceIdr: currentBalanceIdr,
   branchId,
   mutation,
@@ -35,6 +37,8 @@ export default function PaymentSheet({
 }) {
   const { t } = useTranslation();
   const cashSession = useRequiredCashSession(branchId);
+  // The buttons appear where the button that opened the sheet was.
+  const isDisabled = useDoubleTapGuard() || mutation.isDisabled;
   const [lastPress, setLastPress] = useState(null);
   const pendingPress = mutation.isPending ? lastPress : null;
   // A listener can deliver the reduced balance before the save resolves, which would show as change.
@@ -66,7 +70,7 @@ export default function PaymentSheet({
     const isLoading = pendingPress?.buttonName === buttonName;
     return {
       isLoading,
-      disabled: isUnavailable || mutation.isDisabled || (mutation.isPending && !isLoading),
+      disabled: isUnavailable || isDisabled || (mutation.isPending && !isLoading),
       onPress() {
         setLastPress({ buttonName, balanceIdr });
         onPress();
@@ -76,7 +80,7 @@ export default function PaymentSheet({
 
   return (
     <Sheet
-      title={t("payments.title")}
+      title={title ?? t("payments.title")}
       headerRight={
         <Text variant="title" tone="primary">
           {formatRupiah(balanceIdr)}

@@ -10,16 +10,18 @@ export function useRequiredCashSession(branchId) {
   const { data: cashSession, isLoading } = useOwnCashSession();
   const [isPrompting, setIsPrompting] = useState(false);
   // The prompt reports a new session before the listener does.
-  const [openedSessionId, setOpenedSessionId] = useState(null);
-  const sessionId = cashSession?.branchId === branchId ? cashSession.id : openedSessionId;
+  const [openedSession, setOpenedSession] = useState(null);
+  const sessionId = [cashSession, openedSession].find(
+    (session) => session?.branchId === branchId,
+  )?.id;
 
   function runInSession(action) {
     if (sessionId) action(sessionId);
     else setIsPrompting(true);
   }
 
-  function handleOpened(newSessionId) {
-    setOpenedSessionId(newSessionId);
+  function handleOpened(id) {
+    setOpenedSession({ id, branchId });
     setIsPrompting(false);
   }
 

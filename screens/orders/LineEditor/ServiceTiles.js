@@ -1,10 +1,10 @@
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import Column from "../../../components/Column.js";
 import Row from "../../../components/Row.js";
 import SelectableTile from "../../../components/SelectableTile.js";
 import Text from "../../../components/Text.js";
 import { splitIntoChunks } from "../../../domain/collections.js";
-import { spacing } from "../../../theme/index.js";
+import { spacing, typography } from "../../../theme/index.js";
 import { formatUnitPrice } from "../../../utils/serviceDisplay.js";
 
 export default function ServiceTiles({ services, selectedIds, onSelect }) {
@@ -26,7 +26,13 @@ export default function ServiceTiles({ services, selectedIds, onSelect }) {
               <Text variant="label" numberOfLines={2}>
                 {service.name}
               </Text>
-              <Text variant="caption" tone="secondary" numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant="caption"
+                tone="secondary"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.price}
+              >
                 {formatUnitPrice(service.priceIdr, service.unit)}
               </Text>
             </SelectableTile>
@@ -36,3 +42,7 @@ export default function ServiceTiles({ services, selectedIds, onSelect }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  price: { fontSize: typography.micro.fontSize },
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Avatar from "../../../components/Avatar.js";
 import ListRow from "../../../components/ListRow.js";
+import Text from "../../../components/Text.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 
 export default function OrderCustomerRow({ customer, ...rowProps }) {
@@ -9,14 +10,18 @@ export default function OrderCustomerRow({ customer, ...rowProps }) {
   const profileText = [phone && formatPhoneNumber(phone), t("orders.points", { count: points })]
     .filter(Boolean)
     .join(" · ");
-  const debtText = balanceIdr > 0 ? `\n${t("orders.customer.debt", { balanceIdr })}` : "";
+  const subtitle = (
+    <>
+      {profileText}
+      {balanceIdr > 0 && (
+        <Text variant="captionStrong" tone="warning">
+          {`\n${t("orders.customer.debt", { balanceIdr })}`}
+        </Text>
+      )}
+    </>
+  );
 
   return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={name}
-      subtitle={profileText + debtText}
-      {...rowProps}
-    />
+    <ListRow leading={<Avatar name={name} />} title={name} subtitle={subtitle} {...rowProps} />
   );
 }

@@ -18,7 +18,7 @@ export default function SavedOrderSummary({ order, payment }) {
 
   return (
     <>
-      <DetailRow label={t("orders.saved.customer")} value={order.customerName} />
+      <DetailRow label={t("orders.customer.label")} value={order.customerName} />
       {order.lines.map((line) => (
         <DetailRow
           key={line.serviceId}

@@ -4,12 +4,15 @@ import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import { canAdvanceOrder } from "../../../domain/orderActions.js";
+import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
 import RackSheet from "../RackSheet.js";
 
 export default function NotesCard({ order }) {
   const { t } = useTranslation();
   const { staff, getBranch } = useSession();
+  const branch = getBranch(order.branchId);
+  const { formatDate } = useFormatters(branch.timeZone);
   const [isRackOpen, setIsRackOpen] = useState(false);
   const { rackCode, pieceCount, fragrance, note } = order;
 
@@ -19,8 +22,13 @@ export default function NotesCard({ order }) {
         <ListRow
           leading={<IconTile icon="file-tray-stacked-outline" tone="aqua" />}
           title={rackCode ? t("orders.rack.named", { rackCode }) : t("orders.rack.unset")}
-          subtitle={t("orders.branch", { name: getBranch(order.branchId).name })}
+          subtitle={t("orders.branch", { name: branch.name })}
           onPress={canAdvanceOrder(staff, order) ? () => setIsRackOpen(true) : null}
+        />
+        <ListRow
+          leading={<IconTile icon="time-outline" tone="success" />}
+          title={t("orders.due.title")}
+          subtitle={formatDate(order.dueAt, "weekdayDateTime")}
         />
         {pieceCount !== null && (
           <ListRow

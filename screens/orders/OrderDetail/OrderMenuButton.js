@@ -8,16 +8,16 @@ import {
   canCorrectOrder,
   listVoidablePayments,
 } from "../../../domain/orderActions.js";
-import { useCanOpenRoute } from "../../../hooks/useCanOpenRoute.js";
 import { useOwnCashSession } from "../../../hooks/useMoneyRecords.js";
 import { useSession } from "../../../hooks/useSession.js";
 import VoidPaymentSheet from "../../payments/VoidPaymentSheet.js";
 import CancelOrderSheet from "./CancelOrderSheet.js";
+import { useOrderLinks } from "./useOrderLinks.js";
 
 export default function OrderMenuButton({ order, payments = [] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canOpenRoute = useCanOpenRoute();
+  const links = useOrderLinks(order);
   const { staff } = useSession();
   const openSessionId = useOwnCashSession().data?.id;
   const [sheet, setSheet] = useState(null);
@@ -35,17 +35,7 @@ export default function OrderMenuButton({ order, payments = [] }) {
     }),
   );
   const actions = [
-    canOpenRoute("Receipt") && {
-      label: t("orders.detail.viewReceipt"),
-      icon: "receipt-outline",
-      onPress: () => navigation.navigate("Receipt", { orderId: order.id }),
-    },
-    canOpenRoute("CustomerDetail") && {
-      label: t("orders.detail.viewCustomer"),
-      icon: "person-outline",
-      tone: "aqua",
-      onPress: () => navigation.navigate("CustomerDetail", { customerId: order.customerId }),
-    },
+    ...links,
     canCorrectOrder(staff, order) && {
       label: t("orders.correction.title"),
       description: t("orders.correction.hint"),
@@ -61,8 +51,7 @@ export default function OrderMenuButton({ order, payments = [] }) {
       tone: "danger",
       onPress: () => setSheet({ name: "cancel" }),
     },
-  ].filter(Boolean);
-  if (actions.length === 0) return null;
+  ];
 
   return (
     <>

@@ -9,12 +9,17 @@ import { usePrintOrderReceipt } from "../../../hooks/useOrderReceipt.js";
 import { useSession } from "../../../hooks/useSession.js";
 import MessageSheet from "../../messages/MessageSheet.js";
 import SendTransferSheet from "../../transfers/SendTransferSheet.js";
+import { useOrderLinks } from "./useOrderLinks.js";
 
+const SHORTCUT_COUNT = 4;
+
+/** One row of the actions that apply to `order`. Links to related screens fill the remainder. */
 export default function OrderShortcuts({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
   const { staff, branches } = useSession();
+  const links = useOrderLinks(order);
   const printReceipt = usePrintOrderReceipt(order.id);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
@@ -48,11 +53,12 @@ export default function OrderShortcuts({ order }) {
         tone: "warning",
         onPress: () => navigation.navigate("ComplaintForm", { orderId: order.id }),
       },
+    ...links,
   ];
 
   return (
     <>
-      <ShortcutGrid shortcuts={shortcuts} />
+      <ShortcutGrid shortcuts={shortcuts.filter(Boolean).slice(0, SHORTCUT_COUNT)} />
       {sheetName === "message" && <MessageSheet order={order} onClose={closeSheet} />}
       {sheetName === "transfer" && <SendTransferSheet orders={[order]} onClose={closeSheet} />}
     </>

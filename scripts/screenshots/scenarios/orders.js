@@ -54,6 +54,9 @@ export const scenarios = [
       await press("Perbesar kode QR");
       await capture("detail-qr-code");
       await press("Tutup");
+      await press("Rak belum diisi");
+      await capture("rack");
+      await press("Tutup");
       await press("Terima bayar");
       await press("QRIS");
       await fill("Jumlah dibayar", "10000");

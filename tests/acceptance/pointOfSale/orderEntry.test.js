@@ -1,7 +1,15 @@
 import Text from "../../../components/Text.js";
 import * as orderUpdates from "../../../data/money/orderUpdates.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
-import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
+import {
+  expectNoText,
+  expectText,
+  fill,
+  findLabel,
+  findText,
+  press,
+  renderApp,
+} from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { startKiloanOrder } from "../../support/orderScreens.js";
 import { addCashSession, addCustomer } from "../../support/trading.js";
@@ -65,6 +73,35 @@ test("invalid lines show their cause instead of the payment", async () => {
 
   await expectText("Pilih minimal satu layanan.");
   await expectNoText("Pembayaran");
+});
+
+test("removing a line keeps the other's quantity, and the due date follows it", async () => {
+  await startOrder();
+  const [kiloanDueText] = (await findText(/^Siap /)).children;
+  await press("Karpet");
+  await fill("Jumlah Karpet", "6");
+
+  await press("Hapus Kiloan");
+  await press("Tambah Karpet");
+
+  expect(await findLabel("Jumlah Karpet")).toHaveDisplayValue("6,5");
+  await expectNoText(kiloanDueText);
+});
+
+test("changing the customer keeps the lines and drops the redeemed points", async () => {
+  await business.seed(`customers/${customerId}`, { points: 500 });
+  await addCustomer(business.owner, { name: "Budi Santoso" });
+  await startOrder();
+  await press("Diskon dan poin");
+  await fill("Tukar poin", "500");
+  await press("Pakai potongan");
+  await expectNoText("Pakai potongan");
+
+  await press("Ganti pelanggan");
+  await press("Budi Santoso");
+  await saveUnpaidOrder();
+
+  await expectSavedOrder({ customerName: "Budi Santoso", pointsRedeemed: 0, totalIdr: 24500 });
 });
 
 test("a weight above 20 kg is confirmed before the payment", async () => {

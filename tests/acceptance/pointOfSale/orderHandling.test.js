@@ -97,6 +97,22 @@ describe("order list", () => {
     await expectText("Tidak ada pesanan");
   });
 
+  test("the date filter lists one day's orders", async () => {
+    const orderId = await addOrderFor("Rina");
+    await business.seed(`orders/${orderId}`, { createdAt: new Date("2025-12-31T23:30Z") });
+    await addOrderFor("Budi");
+    await openOrderList(cashier);
+
+    await press("Tanggal pesanan");
+    await press("Tanggal lain");
+    await fill("YYYY-MM-DD HH:mm", "2026-01-01 12:00");
+    await press("Pilih");
+
+    await expectText("1 Januari 2026");
+    await expectText("Rina");
+    await expectNoText("Budi");
+  });
+
   test("a search finds another branch's order, which opens read-only", async () => {
     await addOrder(business.owner, { branch: DEPOK });
     await openOrderList(cashier);
@@ -142,6 +158,15 @@ describe("handover", () => {
     await press("Serahkan, bayar nanti");
 
     await expectOrder(orderId, { status: "delivered", balanceIdr: 24500 });
+  });
+
+  test("the second tap of a double tap cannot skip the payment", async () => {
+    await openOrderDetail(cashier, await addOrderFor("Rina", "ready"));
+    await expectText("Serahkan");
+
+    fireEvent.press(screen.getByLabelText("Serahkan"));
+
+    expect(screen.getByLabelText("Serahkan, bayar nanti")).toBeDisabled();
   });
 
   test("an operator hands over directly, and the balance stays", async () => {
