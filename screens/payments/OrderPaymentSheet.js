@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Sheet from "../../components/Sheet.js";
 import SuccessHeader from "../../components/SuccessHeader.js";
+import Text from "../../components/Text.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useRecordPayment } from "../../hooks/useOrderMutations.js";
 import { showToast } from "../../hooks/useToastStore.js";
@@ -48,7 +49,12 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
 
   return (
     <PaymentSheet
-      title={t("payments.orderTitle", { code: order.code })}
+      title={
+        <>
+          {t("payments.orderTitle", { code: order.code })}
+          <Text tone="secondary">{`\n${order.customerName}`}</Text>
+        </>
+      }
       balanceIdr={order.balanceIdr}
       branchId={order.branchId}
       mutation={recordPayment}
