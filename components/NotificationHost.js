@@ -8,37 +8,35 @@ import Column from "./Column.js";
 import Icon from "./Icon.js";
 import IconTile from "./IconTile.js";
 import Row from "./Row.js";
+import StatusBadge from "./StatusBadge.js";
 import Text from "./Text.js";
 
 const BANNER_DURATION_MS = 5000;
 
-/** Shows PushService's messages as banners, one at a time. A press dismisses the current one. */
+/** Shows PushService's latest message as a banner, with the count of those that it replaced. */
 export default function NotificationHost() {
   const { pushService, haptics } = useDevice();
   const insets = useSafeAreaInsets();
-  const [[message], setMessages] = useState([]);
+  const [messages, setMessages] = useState([]);
+  const message = messages.at(-1);
 
   useEffect(() => {
     pushService.register();
-    return pushService.onMessage((next) => setMessages((queue) => [...queue, next]));
+    return pushService.onMessage((next) => setMessages((previous) => [...previous, next]));
   }, [pushService]);
-
-  function dismissMessage() {
-    setMessages((queue) => queue.slice(1));
-  }
 
   useEffect(() => {
     if (!message) return undefined;
     haptics.notifySuccess();
     AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body}`);
-    const timeoutId = setTimeout(dismissMessage, BANNER_DURATION_MS);
+    const timeoutId = setTimeout(() => setMessages([]), BANNER_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [message, haptics]);
 
   if (!message) return null;
 
   return (
-    <Card onPress={dismissMessage} style={[styles.banner, { top: insets.top + spacing.sm }]}>
+    <Card onPress={() => setMessages([])} style={[styles.banner, { top: insets.top + spacing.sm }]}>
       <Row gap={10}>
         <IconTile icon="notifications" />
         <Column fill>
@@ -47,7 +45,8 @@ export default function NotificationHost() {
             {message.body}
           </Text>
         </Column>
-        <Icon name="close" tone="secondary" />
+        {messages.length > 1 && <StatusBadge tone="primary" label={`+${messages.length - 1}`} />}
+<Icon name="close" tone="secondary" />
       </Row>
     </Card>
   );

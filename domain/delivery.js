@@ -3,10 +3,11 @@ import { coordinatesSchema } from "./coordinates.js";
 import { DomainError } from "./DomainError.js";
 import { noteSchema, reasonSchema } from "./fieldSchemas.js";
 import { IN_PROGRESS_STATUSES } from "./orderStatus.js";
+import { canActInBranch } from "./roles.js";
 
 export const DELIVERY_KINDS = ["pickup", "dropoff"];
 /** Statuses in which a cashier must choose a driver. */
-export const DISPATCH_STATUSES = ["unassigned", "failed"];
+const DISPATCH_STATUSES = ["unassigned", "failed"];
 /** Statuses in which the assigned driver acts. */
 export const DRIVER_STATUSES = ["assigned", "en_route"];
 export const OPEN_DELIVERY_STATUSES = [...DISPATCH_STATUSES, ...DRIVER_STATUSES];
@@ -77,10 +78,28 @@ export function isBlockedByOrder({ kind, orderState }) {
   return kind === "dropoff" && !["ready", "delivered"].includes(orderState);
 }
 
-/** Returns whether the order was cancelled, or was collected while no driver had `delivery`. */
-export function isDeliveryObsolete(delivery) {
-  if (delivery.orderState === "cancelled") return isDeliveryOpen(delivery);
-  return delivery.orderState === "delivered" && delivery.needsDriver;
+export function canChangeDelivery(staff, delivery) {
+  return isDeliveryOpen(delivery) && canActInBranch(staff, delivery.branchId);
+}
+
+/** Returns whether the order has just been cancelled, or collected while no driver had `delivery`. */
+export function isDeliveryObsolete(delivery, nextOrderState) {
+  if (nextOrderState === delivery.orderState) return false;
+  if (nextOrderState === "cancelled") return isDeliveryOpen(delivery);
+  return nextOrderState === "delivered" && delivery.needsDriver;
+}
+
+function getDriverSortRank(delivery) {
+  if (delivery.status === "en_route") return 0;
+  return isBlockedByOrder(delivery) ? 2 : 1;
+}
+
+/** Puts deliveries that are en route first, and those that wait for their order last. */
+export function sortDriverDeliveries(deliveries) {
+  return [...deliveries].sort(
+    (first, second) =>
+      getDriverSortRank(first) - getDriverSortRank(second) || first.createdAt - second.createdAt,
+  );
 }
 
 export function assertDeliveryStatus(delivery, allowedStatuses) {

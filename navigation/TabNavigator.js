@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSession } from "../hooks/useSession.js";
 import { getRoleRoutes } from "./routes/index.js";
+import StaffListeners from "./StaffListeners.js";
 import TabBar from "./TabBar.js";
 import { ROLE_TABS } from "./tabs.js";
 
@@ -13,13 +14,13 @@ export default function TabNavigator() {
   const routes = routeNames.flatMap((name) => roleRoutes.filter((route) => route.name === name));
 
   return (
-    <Tab.Navigator
+    <><StaffListeners /><Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} routes={routes} centerAction={centerAction} />}
     >
       {routes.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
-    </Tab.Navigator>
+    </Tab.Navigator></>
   );
 }

@@ -1,1 +1,1 @@
-export {};
+export { recordAttendance } from "./recordAttendance.js";

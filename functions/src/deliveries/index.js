@@ -1,1 +1,2 @@
-export {};
+export { copyOrderToDeliveries } from "./copyOrderToDeliveries.js";
+export { markOrderDelivered } from "./markOrderDelivered.js";

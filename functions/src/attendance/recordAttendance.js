@@ -1,0 +1,59 @@
+import { attendanceSchema, validateAttendance } from "../../../domain/attendance.js";
+import { DomainError } from "../../../domain/DomainError.js";
+import { toRecord } from "../../../domain/record.js";
+import { ALL_ROLES, assertBranchAccess } from "../../../domain/roles.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { firestore, getBusinessReference } from "../shared/firebase.js";
+
+async function readLastShift(transaction, collection, staffId) {
+  const { docs } = await transaction.get(
+    collection.where("kind", "==", "in").where("staffId", "==", staffId).orderBy("at", "desc").limit(1),
+  );
+  return docs.length > 0 ? toRecord(docs[0]) : null;
+}
+
+async function readBranch(transaction, business, branchId) {
+  const branch = toRecord(await transaction.get(business.collection("branches").doc(branchId)));
+  if (!branch) throw new DomainError("access/branch", `branchId ${branchId} does not exist`);
+  return branch;
+}
+
+/** Clocks the caller in or out at the server's time. A repeated `attendanceId` changes nothing. */
+export const recordAttendance = defineCallable(
+  { schema: attendanceSchema, roles: ALL_ROLES },
+  ({ attendanceId, kind, branchId, ...position }, { staff }) => {
+    assertBranchAccess(staff, ALL_ROLES, branchId);
+    const business = getBusinessReference(staff.businessId);
+    const collection = business.collection("attendance");
+
+    return firestore.runTransaction(async (transaction) => {
+      const savedAttendance = toRecord(await transaction.get(collection.doc(attendanceId)));
+      if (savedAttendance?.staffId === staff.id) return { distanceM: savedAttendance.distanceM };
+
+      const lastShift = await readLastShift(transaction, collection, staff.id);
+      // A shift ends in the branch where it began.
+      const shiftBranchId = kind === "out" && lastShift ? lastShift.branchId : branchId;
+      const branch = await readBranch(transaction, business, shiftBranchId);
+      const at = new Date();
+      const distanceM = validateAttendance({ kind, position, branch, lastShift, now: at });
+
+      transaction.create(collection.doc(attendanceId), {
+        staffId: staff.id,
+        staffName: staff.name,
+        branchId: branch.id,
+        kind,
+        lat: position.lat,
+        lng: position.lng,
+        accuracyM: position.accuracyM,
+        distanceM,
+        at,
+        ...(kind === "in" && { clockOut: null, isSuperseded: false }),
+      });
+      if (lastShift && !lastShift.clockOut) {
+        const changes = kind === "out" ? { clockOut: { at, distanceM } } : { isSuperseded: true };
+        transaction.update(collection.doc(lastShift.id), changes);
+      }
+      return { distanceM };
+    });
+  },
+);

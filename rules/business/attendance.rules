@@ -1,0 +1,3 @@
+match /attendance/{attendanceId} {
+  allow read: if isOwner() || (isStaff() && isUser(resource.data.staffId));
+}

@@ -1,0 +1,102 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import Card from "../../components/Card.js";
+import Column from "../../components/Column.js";
+import HeroCard from "../../components/HeroCard.js";
+import LocationError from "../../components/map/LocationError.js";
+import SaveButton from "../../components/SaveButton.js";
+import Text from "../../components/Text.js";
+import { canClockIn, canClockOut, getShiftStatus } from "../../domain/attendance.js";
+import { formatDistance, getCoordinates } from "../../domain/coordinates.js";
+import { useRecordAttendance } from "../../hooks/useAttendance.js";
+import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useSession } from "../../hooks/useSession.js";
+import { showToast } from "../../hooks/useToastStore.js";
+import ClockButton from "./ClockButton.js";
+import MissingCoordinatesNotice from "./MissingCoordinatesNotice.js";
+
+/** Returns the hero's `{ title, caption }` for `openShift`, which is null before clock-in. */
+function useClockText(openShift, now) {
+  const { t } = useTranslation();
+  const { activeBranch, getBranch } = useSession();
+  const branch = openShift ? getBranch(openShift.branchId) : activeBranch;
+  const { formatDate } = useFormatters(branch.timeZone);
+  const formatDuration = useDurationFormatter();
+
+  if (!openShift) {
+    return {
+      title: t("attendance.notClockedIn"),
+      caption: t("attendance.geofenceHint", { distance: formatDistance(branch.geofenceM), branch: branch.name }),
+    };
+  }
+  return {
+    title: t("attendance.working", { duration: formatDuration(now - openShift.at) }),
+    caption: t("attendance.clockedInAt", {
+      time: formatDate(openShift.at, "time"),
+      distance: formatDistance(openShift.distanceM),
+      branch: branch.name,
+    }),
+  };
+}
+
+export default function ClockCard({ lastShift }) {
+  const { t } = useTranslation();
+  const { activeBranch } = useSession();
+  const { formatDate } = useFormatters();
+  const now = useNow();
+  const isWorking = canClockOut(lastShift, now);
+  const kind = isWorking ? "out" : "in";
+  const lacksCoordinates = !isWorking && !getCoordinates(activeBranch);
+  const { title, caption } = useClockText(isWorking ? lastShift : null, now);
+  const record = useRecordAttendance(lastShift?.id, {
+    onSuccess: (result, input) => showToast(t(`attendance.recorded.${input.kind}`)),
+  });
+
+  return (
+    <>
+      <HeroCard>
+        <Column align="center">
+          <Text variant="caption" tone="inverse">
+            {formatDate(now, "weekdayDate")}
+          </Text>
+          <Text variant="title" tone="inverse" align="center">
+            {title}
+          </Text>
+        </Column>
+        <ClockButton
+          label={t(`attendance.clock.${kind}`)}
+          icon={isWorking ? "log-out-outline" : "finger-print"}
+          isLoading={record.isPending}
+          disabled={record.isDisabled || lacksCoordinates}
+          onPress={() => record.run({ kind, branchId: activeBranch.id })}
+        />
+        <Text variant="caption" tone="inverse" align="center">
+          {record.isPending ? t("attendance.locating") : caption}
+        </Text>
+      </HeroCard>
+      <LocationError error={record.error} />
+      {lacksCoordinates && <MissingCoordinatesNotice branch={activeBranch} />}
+      {lastShift && getShiftStatus(lastShift, now) === "incomplete" && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          message={t("attendance.incompleteNotice", { date: formatDate(lastShift.at, "dayMonth") })}
+        />
+      )}
+      {isWorking && canClockIn(lastShift, now, activeBranch.timeZone) && (
+        <Card>
+          <Text tone="secondary">{t("attendance.overnightHint")}</Text>
+          <SaveButton
+            mutation={record}
+            variant="tonal"
+            size="small"
+            label={t("attendance.startNewShift")}
+            onPress={() => record.run({ kind: "in", branchId: activeBranch.id })}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import Card from "../../components/Card.js";
+import Column from "../../components/Column.js";
+import Divider from "../../components/Divider.js";
+import Row from "../../components/Row.js";
+import StatusBadge from "../../components/StatusBadge.js";
+import Text from "../../components/Text.js";
+import { getShiftDuration, getShiftStatus } from "../../domain/attendance.js";
+import { formatDistance } from "../../domain/coordinates.js";
+import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useSession } from "../../hooks/useSession.js";
+
+const STATUS_TONES = { closed: "primary", open: "success", incomplete: "warning" };
+
+function ClockEntry({ label, entry, branch }) {
+  const { formatDate } = useFormatters(branch.timeZone);
+  const distanceM = entry?.distanceM ?? null;
+
+  return (
+    <Column fill accessible>
+      <Text variant="caption" tone={distanceM > branch.geofenceM ? "warning" : "secondary"}>
+        {distanceM === null ? label : `${label} · ${formatDistance(distanceM)}`}
+      </Text>
+      <Text variant="section">{entry ? formatDate(entry.at, "time") : "–"}</Text>
+    </Column>
+  );
+}
+
+export default function ShiftCard({ shift, showsStaffName = false }) {
+  const { t } = useTranslation();
+  const branch = useSession().getBranch(shift.branchId);
+  const { formatDate } = useFormatters(branch.timeZone);
+  const formatDuration = useDurationFormatter();
+  const status = getShiftStatus(shift, useNow());
+  const dateText = formatDate(shift.at, "weekdayDate");
+
+  return (
+    <Card>
+      <Row>
+        <Column fill>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {showsStaffName ? shift.staffName : dateText}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {showsStaffName ? dateText : branch.name}
+          </Text>
+        </Column>
+        <StatusBadge
+          tone={STATUS_TONES[status]}
+          label={status === "closed" ? formatDuration(getShiftDuration(shift)) : t(`attendance.statuses.${status}`)}
+        />
+      </Row>
+      <Divider />
+      <Row>
+        <ClockEntry label={t("attendance.in")} entry={shift} branch={branch} />
+        <ClockEntry label={t("attendance.out")} entry={shift.clockOut} branch={branch} />
+      </Row>
+    </Card>
+  );
+}

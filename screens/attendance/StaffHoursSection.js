@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import Avatar from "../../components/Avatar.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
+import SectionHeader from "../../components/SectionHeader.js";
+import { summarizeShifts } from "../../domain/attendance.js";
+import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
+
+export default function StaffHoursSection({ shifts, now, timeZone, onExport }) {
+  const { t } = useTranslation();
+  const formatDuration = useDurationFormatter();
+
+  function describeTotal({ dayCount, incompleteCount }) {
+    const parts = [
+      t("attendance.dayCount", { count: dayCount }),
+      incompleteCount > 0 && t("attendance.incompleteCount", { count: incompleteCount }),
+    ];
+    return parts.filter(Boolean).join(" · ");
+  }
+
+  return (
+    <>
+      <SectionHeader title={t("attendance.hoursTitle")} action={{ label: t("attendance.export"), onPress: onExport }} />
+      <ListCard>
+        {summarizeShifts(shifts, { now, timeZone }).map((total) => (
+          <ListRow
+            key={total.staffId}
+            leading={<Avatar name={total.staffName} />}
+            title={total.staffName}
+            subtitle={describeTotal(total)}
+            value={total.durationMs > 0 ? formatDuration(total.durationMs) : "–"}
+            valueTone="primary"
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import Column from "../../components/Column.js";
+import Icon from "../../components/Icon.js";
+import IconTile from "../../components/IconTile.js";
+import Row from "../../components/Row.js";
+import StatusBadge from "../../components/StatusBadge.js";
+import Text from "../../components/Text.js";
+import { isDeliveryOpen } from "../../domain/delivery.js";
+import { useSession } from "../../hooks/useSession.js";
+import { spacing } from "../../theme/index.js";
+import { KIND_STYLES } from "./deliveryDisplay.js";
+import DeliveryStatusBadge from "./DeliveryStatusBadge.js";
+
+function DetailLine({ icon, tone = "secondary", text, lineCount }) {
+  if (!text) return null;
+  return (
+    <Row align="flex-start" gap={6}>
+      <Icon name={icon} size={18} tone={tone} />
+      <Column fill>
+        <Text tone={tone} numberOfLines={lineCount}>
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** `lineCount` truncates the address, the note and the failure reason. */
+export default function DeliverySummary({ delivery, lineCount }) {
+  const { t } = useTranslation();
+  const { selectedBranchId, getBranch } = useSession();
+  const { kind, orderCode, orderState, branchId, address, note, failureReason } = delivery;
+  const captionParts = [
+    t(`deliveries.kinds.${kind}`),
+    orderCode,
+    branchId !== selectedBranchId && getBranch(branchId).name,
+  ];
+
+  return (
+    <Column gap={spacing.sm}>
+      <Row gap={10}>
+        <IconTile {...KIND_STYLES[kind]} />
+        <Column fill>
+          <Text variant="section" numberOfLines={2}>
+            {delivery.customerName}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {captionParts.filter(Boolean).join(" · ")}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap gap={6}>
+        <DeliveryStatusBadge delivery={delivery} />
+        {kind === "dropoff" && isDeliveryOpen(delivery) && (
+          <StatusBadge
+            tone={orderState === "ready" ? "success" : "neutral"}
+            label={t(`deliveries.orderStates.${orderState}`)}
+          />
+        )}
+      </Row>
+      <DetailLine icon="location-outline" tone="default" text={address} lineCount={lineCount} />
+      <DetailLine icon="chatbubble-ellipses-outline" text={note} lineCount={lineCount} />
+      <DetailLine icon="alert-circle-outline" tone="danger" text={failureReason} lineCount={lineCount} />
+    </Column>
+  );
+}

@@ -1,0 +1,47 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import Card from "../../components/Card.js";
+import DetailRow from "../../components/DetailRow.js";
+import MapCard from "../../components/map/MapCard.js";
+import { getCoordinates } from "../../domain/coordinates.js";
+import { DRIVER_STATUSES } from "../../domain/delivery.js";
+import { useDrivers } from "../../hooks/useDrivers.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useSession } from "../../hooks/useSession.js";
+import { getBoundingRegion } from "../../utils/mapRegion.js";
+import { createBranchMarker, createDeliveryMarker, createDriverMarker } from "./deliveryDisplay.js";
+import DriverRow from "./DriverRow.js";
+import { usePositionDescription } from "./usePositionDescription.js";
+
+export default function DeliveryTracking({ delivery }) {
+  const { t } = useTranslation();
+  const { lat, lng, status, driverId, driverName, statusChangedAt } = delivery;
+  const branch = useSession().getBranch(delivery.branchId);
+  const { formatDate } = useFormatters(branch.timeZone);
+  const describePosition = usePositionDescription();
+  const drivers = useDrivers().data ?? [];
+  const driver = DRIVER_STATUSES.includes(status) ? drivers.find(({ id }) => id === driverId) : null;
+  const region = useMemo(
+    () => getBoundingRegion([branch, { lat, lng }].filter(getCoordinates)),
+    [branch, lat, lng],
+  );
+  const markers = [
+    createBranchMarker(branch),
+    createDeliveryMarker(delivery),
+    ...(driver?.position ? [createDriverMarker(driver, describePosition(driver.position))] : []),
+  ];
+
+  return (
+    <>
+      {lat !== null && <MapCard region={region} markers={markers.filter(getCoordinates)} />}
+      <Card>
+        {driver ? (
+          <DriverRow driver={driver} />
+        ) : (
+          <DetailRow label={t("roles.driver")} value={driverName ?? t("deliveries.noDriver")} />
+        )}
+        <DetailRow label={t("deliveries.statusChangedAt")} value={formatDate(statusChangedAt, "dayMonthTime")} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import FormSheet from "../../components/FormSheet.js";
+import { getCoordinates } from "../../domain/coordinates.js";
+import { destinationSchema } from "../../domain/delivery.js";
+import { useSetDeliveryDestination } from "../../hooks/useDeliveries.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import DestinationFields from "./DestinationFields.js";
+
+export default function DestinationSheet({ delivery, onClose }) {
+  const { t } = useTranslation();
+  const { id: deliveryId, address, note } = delivery;
+  const form = useSchemaForm(destinationSchema, { address, note, coordinates: getCoordinates(delivery) });
+  const save = useSetDeliveryDestination({ successMessage: t("deliveries.saved"), onSuccess: onClose });
+
+  return (
+    <FormSheet
+      title={t("deliveries.editAddress")}
+      form={form}
+      mutation={save}
+      submitLabel={t("deliveries.saveAddress")}
+      onSubmit={(destination) => save.run({ deliveryId, ...destination })}
+      onClose={onClose}
+    >
+      <DestinationFields form={form} />
+    </FormSheet>
+  );
+}

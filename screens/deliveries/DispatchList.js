@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState.js";
+import PaginatedList from "../../components/PaginatedList.js";
+import AssignDriverSheet from "./AssignDriverSheet.js";
+import DeliveryCard from "./DeliveryCard.js";
+
+export default function DispatchList({ deliveries, isOpen }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [deliveryToAssign, setDeliveryToAssign] = useState(null);
+
+  const emptyState = isOpen ? (
+    <EmptyState
+      icon="bicycle-outline"
+      title={t("deliveries.emptyTitle")}
+      hint={t("deliveries.emptyHint")}
+      action={{ label: t("tabs.NewOrder"), onPress: () => navigation.navigate("NewOrder") }}
+    />
+  ) : (
+    <EmptyState
+      icon="time-outline"
+      title={t("deliveries.noHistoryTitle")}
+      hint={t("deliveries.noHistoryHint")}
+    />
+  );
+
+  return (
+    <>
+      <PaginatedList
+        result={deliveries}
+        emptyState={emptyState}
+        skeletonHeights={[190, 190, 190]}
+        renderItem={({ item }) => <DeliveryCard delivery={item} onAssign={setDeliveryToAssign} />}
+      />
+      {deliveryToAssign && (
+        <AssignDriverSheet delivery={deliveryToAssign} onClose={() => setDeliveryToAssign(null)} />
+      )}
+    </>
+  );
+}

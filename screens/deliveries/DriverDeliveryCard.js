@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import Card from "../../components/Card.js";
+import ConfirmSheet from "../../components/ConfirmSheet.js";
+import Divider from "../../components/Divider.js";
+import ErrorText from "../../components/ErrorText.js";
+import ReasonSheet from "../../components/ReasonSheet.js";
+import Row from "../../components/Row.js";
+import SaveButton from "../../components/SaveButton.js";
+import { isBlockedByOrder } from "../../domain/delivery.js";
+import { useSetDeliveryStatus } from "../../hooks/useDeliveries.js";
+import { showToast } from "../../hooks/useToastStore.js";
+import BalanceBanner from "../payments/BalanceBanner.js";
+import ContactActions from "./ContactActions.js";
+import DeliverySummary from "./DeliverySummary.js";
+
+export default function DriverDeliveryCard({ delivery }) {
+  const { t } = useTranslation();
+  const { id: deliveryId, kind, customerName, orderCode, balanceIdr } = delivery;
+  const [statusToConfirm, setStatusToConfirm] = useState(null);
+  const closeSheet = () => setStatusToConfirm(null);
+  const setStatus = useSetDeliveryStatus({
+    onSuccess(result, { status }) {
+      closeSheet();
+      showToast(t(`drivers.statusToasts.${status}`));
+    },
+  });
+  const nextAction =
+    delivery.status === "assigned"
+      ? {
+          icon: "bicycle",
+          label: t("drivers.depart"),
+          onPress: () => setStatus.run({ deliveryId, status: "en_route" }),
+        }
+      : {
+          icon: "checkmark-circle",
+          label: t(`deliveries.done.${kind}`),
+          onPress: () => setStatusToConfirm("done"),
+        };
+
+  return (
+    <Card>
+      <DeliverySummary delivery={delivery} />
+      <BalanceBanner balanceIdr={balanceIdr} />
+      <ContactActions delivery={delivery} />
+      <Divider />
+      <ErrorText error={setStatus.error} />
+      <Row>
+        <Button variant="dangerTonal" label={t("drivers.fail")} onPress={() => setStatusToConfirm("failed")} />
+        <SaveButton fill mutation={setStatus} disabled={isBlockedByOrder(delivery)} {...nextAction} />
+      </Row>
+      {statusToConfirm === "done" && (
+        <ConfirmSheet
+          title={`${nextAction.label}?`}
+          message={t(`drivers.doneMessages.${balanceIdr > 0 ? "unpaid" : "paid"}`, { customerName, orderCode })}
+          confirmLabel={nextAction.label}
+          mutation={setStatus}
+          onConfirm={() => setStatus.run({ deliveryId, status: "done" })}
+          onClose={closeSheet}
+        >
+          <BalanceBanner balanceIdr={balanceIdr} />
+        </ConfirmSheet>
+      )}
+      {statusToConfirm === "failed" && (
+        <ReasonSheet
+          title={t("drivers.failTitle")}
+          message={t("drivers.failMessage", { customerName })}
+          confirmLabel={t("drivers.confirmFailure")}
+          mutation={setStatus}
+          onConfirm={(reason) => setStatus.run({ deliveryId, status: "failed", reason })}
+          onClose={closeSheet}
+        />
+      )}
+    </Card>
+  );
+}

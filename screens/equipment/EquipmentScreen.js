@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import BranchPicker from "../../components/BranchPicker.js";
+import ChipGroup from "../../components/ChipGroup.js";
+import Column from "../../components/Column.js";
+import IconButton from "../../components/IconButton.js";
+import Row from "../../components/Row.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
+import MachineFormSheet from "./MachineFormSheet.js";
+import MachineList from "./MachineList.js";
+import StockItemFormSheet from "./StockItemFormSheet.js";
+import StockList from "./StockList.js";
+
+export default function EquipmentScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const [isAdding, setIsAdding] = useState(false);
+  const section = route.params?.section ?? "machines";
+  const [List, AddSheet] =
+    section === "machines" ? [MachineList, MachineFormSheet] : [StockList, StockItemFormSheet];
+  const sectionOptions = [
+    { value: "machines", label: t("machines.title") },
+    { value: "stock", label: t("stock.title") },
+  ];
+
+  return (
+    <ScreenContainer
+      title={t("equipment.title")}
+      isScrollable={false}
+      headerActions={<IconButton icon="add" label={t(`${section}.add`)} onPress={() => setIsAdding(true)} />}
+      toolbar={
+        <Row>
+          <Column fill>
+            <ChipGroup
+              layout="fill"
+              options={sectionOptions}
+              value={section}
+              onChange={(value) => navigation.setParams({ section: value })}
+            />
+          </Column>
+          <BranchPicker allowsAll />
+        </Row>
+      }
+    >
+      <List onAdd={() => setIsAdding(true)} />
+      {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
+    </ScreenContainer>
+  );
+}

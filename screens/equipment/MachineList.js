@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState.js";
+import IconTile from "../../components/IconTile.js";
+import PaginatedList from "../../components/PaginatedList.js";
+import StatusBadge from "../../components/StatusBadge.js";
+import { useMachines } from "../../hooks/useMachines.js";
+import { useSession } from "../../hooks/useSession.js";
+import EquipmentCard from "./EquipmentCard.js";
+import { MACHINE_ICONS, MACHINE_STATUS_STYLES } from "./equipmentDisplay.js";
+import MachineActionButton from "./MachineActionButton.js";
+import MachineActivity from "./MachineActivity.js";
+
+export default function MachineList({ onAdd }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const machines = useMachines(useSession().selectedBranchId);
+
+  function renderMachine({ item: machine }) {
+    const statusStyle = MACHINE_STATUS_STYLES[machine.status];
+    return (
+      <EquipmentCard
+        record={machine}
+        leading={<IconTile icon={MACHINE_ICONS[machine.kind]} tone={statusStyle.tone} />}
+        subtitle={t(`machines.kinds.${machine.kind}`)}
+        trailing={<StatusBadge label={t(`machines.statuses.${machine.status}`)} {...statusStyle} />}
+        status={<MachineActivity machine={machine} variant="caption" tone="secondary" numberOfLines={2} />}
+        // The list recycles cards, and the button's save state belongs to one machine.
+        actions={<MachineActionButton key={machine.id} machine={machine} variant="tonal" size="small" />}
+        onPress={() => navigation.navigate("MachineDetail", { machineId: machine.id })}
+      />
+    );
+  }
+
+  return (
+    <PaginatedList
+      result={machines}
+      skeletonHeights={[128, 128, 128, 128]}
+      emptyState={
+        <EmptyState
+          icon="cog-outline"
+          title={t("machines.emptyTitle")}
+          hint={t("machines.emptyHint")}
+          action={{ label: t("machines.add"), onPress: onAdd }}
+        />
+      }
+      renderItem={renderMachine}
+    />
+  );
+}

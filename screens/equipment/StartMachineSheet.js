@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState.js";
+import ErrorText from "../../components/ErrorText.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
+import NoMatchState from "../../components/NoMatchState.js";
+import OfflineBanner from "../../components/OfflineBanner.js";
+import QueryView from "../../components/QueryView.js";
+import SaveButton from "../../components/SaveButton.js";
+import SearchField from "../../components/SearchField.js";
+import Sheet from "../../components/Sheet.js";
+import Text from "../../components/Text.js";
+import TextButton from "../../components/TextButton.js";
+import { OPEN_STATUSES } from "../../domain/orderStatus.js";
+import { useOrdersInProgress, useRecordMachineEvent } from "../../hooks/useMachines.js";
+import { useOrderSearch } from "../../hooks/useOrders.js";
+import { formatLineSummary } from "../../utils/orderDisplay.js";
+import OrderStatusBadge from "../orders/OrderStatusBadge.js";
+
+export default function StartMachineSheet({ machine, onClose }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const ordersInProgress = useOrdersInProgress(machine.branchId);
+  const searchResult = useOrderSearch(searchText);
+  const result = searchResult ?? ordersInProgress;
+  const orders = result.data?.filter(
+    ({ branchId, status }) => branchId === machine.branchId && OPEN_STATUSES.includes(status),
+  );
+  const start = useRecordMachineEvent(machine, {
+    successMessage: t("machines.startedToast", { name: machine.name }),
+    onSuccess: onClose,
+  });
+
+  const emptyState = searchResult ? (
+    <NoMatchState />
+  ) : (
+    <EmptyState icon="receipt-outline" title={t("machines.noOrdersTitle")} hint={t("machines.noOrdersHint")} />
+  );
+
+  return (
+    <Sheet
+      title={machine.name}
+      isBusy={start.isPending}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorText error={start.error} />
+          <SaveButton
+            mutation={start}
+            variant="outline"
+            label={t("machines.startWithoutOrder")}
+            onPress={() => start.run({ event: "started" })}
+          />
+        </>
+      }
+    >
+      <OfflineBanner />
+      <Text tone="secondary">{t("machines.chooseOrder")}</Text>
+      <SearchField placeholder={t("machines.searchOrders")} value={searchText} onChange={setSearchText} />
+      <QueryView result={{ ...result, data: orders }} emptyState={emptyState}>
+        {() => (
+          <ListCard>
+            {orders.map((order) => (
+              <ListRow
+                key={order.id}
+                title={order.customerName}
+                subtitle={`${order.code} · ${formatLineSummary(order.lines)}`}
+                trailing={<OrderStatusBadge status={order.status} />}
+                disabled={start.isDisabled}
+                onPress={() => start.run({ event: "started", order })}
+              />
+            ))}
+          </ListCard>
+        )}
+      </QueryView>
+      {result.hasMore && <TextButton label={t("machines.moreOrders")} onPress={result.loadMore} />}
+    </Sheet>
+  );
+}

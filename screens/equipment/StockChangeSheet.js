@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import { formatQuantity } from "../../domain/quantity.js";
+import { createStockChangeSchema } from "../../domain/stock.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useChangeStock } from "../../hooks/useStock.js";
+
+/** `kind` is "receive", "use" or "correct". */
+export default function StockChangeSheet({ item, kind, onClose }) {
+  const { t } = useTranslation();
+  const logId = useDocumentId();
+  const form = useSchemaForm(createStockChangeSchema(kind, item.unit), { qty: "", note: "" });
+  const changeStock = useChangeStock({ successMessage: t("stock.changed"), onSuccess: onClose });
+
+  return (
+    <FormSheet
+      title={t(`stock.changeTitles.${kind}`)}
+      form={form}
+      mutation={changeStock}
+      submitLabel={t("stock.saveChange")}
+      onSubmit={(values) => changeStock.run({ logId, itemId: item.id, kind, ...values })}
+      onClose={onClose}
+    >
+      <Banner icon="cube-outline" title={item.name} message={t("stock.current")} value={formatQuantity(item.qty, item.unit)} />
+      <FormField
+        form={form}
+        name="qty"
+        label={t(`stock.quantityLabels.${kind}`)}
+        variant="title"
+        placeholder="0"
+        suffix={item.unit}
+        keyboardType="decimal-pad"
+        autoFocus
+      />
+      <FormField form={form} name="note" label={kind === "correct" ? t("common.reason") : t("stock.optionalNote")} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import ChipGroup from "../../components/ChipGroup.js";
+import FormField from "../../components/FormField.js";
+import FormSheet from "../../components/FormSheet.js";
+import Row from "../../components/Row.js";
+import { formatDecimal } from "../../domain/quantity.js";
+import { stockItemSchema } from "../../domain/stock.js";
+import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useSaveStockItem } from "../../hooks/useStock.js";
+import { spacing } from "../../theme/index.js";
+import BranchField from "./BranchField.js";
+
+const SUGGESTED_UNITS = ["liter", "kg", "pcs", "pak", "tabung"];
+const UNIT_OPTIONS = SUGGESTED_UNITS.map((unit) => ({ value: unit, label: unit }));
+
+export default function StockItemFormSheet({ item, onClose }) {
+  const { t } = useTranslation();
+  const { activeBranch } = useSession();
+  const newItemId = useDocumentId();
+  const { id = newItemId, branchId = activeBranch.id, name = "", unit = SUGGESTED_UNITS[0] } = item ?? {};
+  const lowAt = item ? formatDecimal(item.lowAt) : "";
+  const form = useSchemaForm(stockItemSchema, { branchId, name, unit, qty: "", lowAt });
+  const save = useSaveStockItem({ successMessage: t("stock.saved"), onSuccess: onClose });
+  const quantityProps = { form, placeholder: "0", keyboardType: "decimal-pad", style: styles.field };
+
+  return (
+    <FormSheet
+      title={item ? t("stock.edit") : t("stock.add")}
+      form={form}
+      mutation={save}
+      submitLabel={t("stock.save")}
+      onSubmit={(values) => save.run({ itemId: id, ...values })}
+      onClose={onClose}
+    >
+      <FormField form={form} name="name" label={t("stock.name")} placeholder={t("stock.namePlaceholder")} />
+      <FormField form={form} name="unit" label={t("stock.unit")} autoCapitalize="none" />
+      <FormField form={form} name="unit" as={ChipGroup} layout="fill" options={UNIT_OPTIONS} error={null} />
+      <Row align="flex-start" gap={spacing.md}>
+        {!item && <FormField name="qty" label={t("stock.openingQty")} {...quantityProps} />}
+        <FormField name="lowAt" label={t("stock.lowAt")} {...quantityProps} />
+      </Row>
+      {!item && <BranchField form={form} />}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
+import EmptyState from "../../components/EmptyState.js";
+import IconTile from "../../components/IconTile.js";
+import PaginatedList from "../../components/PaginatedList.js";
+import Text from "../../components/Text.js";
+import { formatQuantity } from "../../domain/quantity.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useStockItems } from "../../hooks/useStock.js";
+import EquipmentCard from "./EquipmentCard.js";
+import StockChangeSheet from "./StockChangeSheet.js";
+import StockLevelBadge from "./StockLevelBadge.js";
+
+export default function StockList({ onAdd }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const items = useStockItems(useSession().selectedBranchId);
+  const [change, setChange] = useState(null);
+
+  function renderItem({ item }) {
+    return (
+      <EquipmentCard
+        record={item}
+        leading={<IconTile icon="cube-outline" tone={item.isLow ? "danger" : "violet"} />}
+        subtitle={t("stock.threshold", { quantity: formatQuantity(item.lowAt, item.unit) })}
+        trailing={
+          <Text variant="section" tone={item.isLow ? "danger" : "primary"}>
+            {formatQuantity(item.qty, item.unit)}
+          </Text>
+        }
+        status={<StockLevelBadge item={item} />}
+        actions={["receive", "use"].map((kind) => (
+          <Button
+            key={kind}
+            variant="tonal"
+            size="small"
+            label={t(`stock.actions.${kind}`)}
+            disabled={kind === "use" && item.qty === 0}
+            onPress={() => setChange({ item, kind })}
+          />
+        ))}
+        onPress={() => navigation.navigate("StockItemDetail", { itemId: item.id })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PaginatedList
+        result={items}
+        skeletonHeights={[128, 128, 128, 128]}
+        emptyState={
+          <EmptyState
+            icon="cube-outline"
+            title={t("stock.emptyTitle")}
+            hint={t("stock.emptyHint")}
+            action={{ label: t("stock.add"), onPress: onAdd }}
+          />
+        }
+        renderItem={renderItem}
+      />
+      {change && <StockChangeSheet {...change} onClose={() => setChange(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+export const MACHINE_ICONS = {
+  washer: "water-outline",
+  dryer: "sunny-outline",
+  iron: "shirt-outline",
+  other: "cog-outline",
+};
+
+export const MACHINE_STATUS_STYLES = {
+  ok: { tone: "success", icon: "checkmark-circle" },
+  in_use: { tone: "aqua", icon: "sync" },
+  broken: { tone: "danger", icon: "warning" },
+};
+
+export const STOCK_CHANGE_STYLES = {
+  use: { tone: "aqua", icon: "remove-circle-outline" },
+  receive: { tone: "success", icon: "add-circle-outline" },
+  correct: { tone: "warning", icon: "calculator-outline" },
+};
