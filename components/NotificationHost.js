@@ -46,7 +46,7 @@ export default function NotificationHost() {
           </Text>
         </Column>
         {messages.length > 1 && <StatusBadge tone="primary" label={`+${messages.length - 1}`} />}
-<Icon name="close" tone="secondary" />
+        <Icon name="close" tone="secondary" />
       </Row>
     </Card>
   );

@@ -1,15 +1,15 @@
 import { limit, orderBy, where } from "firebase/firestore";
 import { parseInput } from "../domain/fieldSchemas.js";
 import {
-  calculateStockChange,
+  createStockChange,
   createStockChangeSchema,
   createStockLevelFields,
+  MAX_LOW_STOCK_COUNT,
   stockItemSchema,
 } from "../domain/stock.js";
 import { queryEquipment, saveEquipment, saveLoggedChange } from "./equipment.js";
 
 const collection = "stockItems";
-const MAX_LOW_STOCK_COUNT = 10;
 
 export function queryStockItems(client, { branchId }) {
   return queryEquipment(
@@ -43,10 +43,6 @@ export async function saveStockItem(client, { itemId, ...input }) {
 export function changeStock(client, { logId, itemId, kind, ...input }) {
   return saveLoggedChange(client, { collection, id: itemId, logId }, (item) => {
     const change = parseInput(createStockChangeSchema(kind, item.unit), input);
-    const { qty, deltaQty } = calculateStockChange(item, { kind, qty: change.qty });
-    return {
-      changes: createStockLevelFields({ qty, lowAt: item.lowAt }),
-      logFields: { kind, qty, deltaQty, note: change.note },
-    };
+    return createStockChange(item, { kind, ...change });
   });
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { Platform, ScrollView, StyleSheet } from "react-native";
 import Button from "../components/Button.js";
 import Icon from "../components/Icon.js";
 import ListCard from "../components/ListCard.js";
@@ -9,12 +9,23 @@ import Text from "../components/Text.js";
 import Touchable from "../components/Touchable.js";
 import { colors, spacing } from "../theme/index.js";
 import { DEMO_LOGINS } from "./demoLogins.js";
+import PreviewControls from "./PreviewControls.js";
+import { startDemoDriver } from "./startDemoDriver.js";
+
+const SAMPLE_MESSAGE = { title: "Test message", body: "Sent from the dev panel" };
 
 export default function DevPanel({ controls }) {
   const [isOpen, setIsOpen] = useState(false);
   const [isOnline, setIsOnline] = useState(true);
+  const [isDriverMoving, setIsDriverMoving] = useState(false);
 
   useEffect(() => controls.device.connectivity.subscribe(setIsOnline), [controls]);
+  useEffect(() => (isDriverMoving ? startDemoDriver() : undefined), [isDriverMoving]);
+
+  function emitPushMessage() {
+    setIsOpen(false);
+    controls.device.pushService.emitMessage(SAMPLE_MESSAGE);
+  }
 
   async function signIn(email) {
     await controls.signIn(email);
@@ -46,7 +57,10 @@ export default function DevPanel({ controls }) {
       </ListCard>
       <ListCard>
         <SwitchField label="Network" value={isOnline} onChange={controls.setOnline} />
+        <SwitchField label="Move the demo driver" hint="Circles Tebet, with a position every 15 s" value={isDriverMoving} onChange={setIsDriverMoving} />
+        <ListRow title="Send a push message" onPress={emitPushMessage} />
       </ListCard>
+      {Platform.OS === "web" && <PreviewControls device={controls.device} onApplied={() => setIsOpen(false)} />}
     </ScrollView>
   );
 }

@@ -2,7 +2,12 @@
 import { z } from "zod";
 import { getBusinessDate } from "./businessDate.js";
 import { groupBy, sumBy } from "./collections.js";
-import { calculateDistance, coordinatesSchema, formatDistance, getCoordinates } from "./coordinates.js";
+import {
+  calculateDistance,
+  coordinatesSchema,
+  formatDistance,
+  getCoordinates,
+} from "./coordinates.js";
 import { DomainError } from "./DomainError.js";
 import { idSchema } from "./fieldSchemas.js";
 
@@ -43,9 +48,13 @@ function assertInsideGeofence(branch, { distanceM, accuracyM }) {
     throw new DomainError("attendance/no-coordinates", `branch ${branch.id} has no coordinates`);
   }
   if (accuracyM > MAX_ACCURACY_M) {
-    throw new DomainError("attendance/inaccurate", `accuracyM ${accuracyM} exceeds ${MAX_ACCURACY_M}`, {
-      accuracy: formatDistance(accuracyM),
-    });
+    throw new DomainError(
+      "attendance/inaccurate",
+      `accuracyM ${accuracyM} exceeds ${MAX_ACCURACY_M}`,
+      {
+        accuracy: formatDistance(accuracyM),
+      },
+    );
   }
   if (distanceM > branch.geofenceM) {
     throw new DomainError(
@@ -83,7 +92,8 @@ export function summarizeShifts(shifts, { now, timeZone }) {
       staffName: staffShifts[0].staffName,
       durationMs: sumBy(staffShifts, getShiftDuration),
       dayCount: new Set(staffShifts.map(({ at }) => getBusinessDate(at, timeZone))).size,
-      incompleteCount: staffShifts.filter((shift) => getShiftStatus(shift, now) === "incomplete").length,
+      incompleteCount: staffShifts.filter((shift) => getShiftStatus(shift, now) === "incomplete")
+        .length,
     }))
     .sort((first, second) => second.durationMs - first.durationMs);
 }

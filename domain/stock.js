@@ -4,6 +4,8 @@ import { createParserSchema, idSchema, nameSchema, noteSchema } from "./fieldSch
 import { formatQuantity, MAX_QUANTITY, parseQuantity, toHundredths } from "./quantity.js";
 import { normalizeText } from "./text.js";
 
+export const MAX_LOW_STOCK_COUNT = 6;
+
 const MAX_UNIT_LENGTH = 12;
 
 /** Parses a quantity that may be 0, and may end in `unit`. */
@@ -40,8 +42,8 @@ export function createStockLevelFields({ qty, lowAt }) {
   return { qty, lowAt, isLow: qty <= lowAt };
 }
 
-/** Returns `{ qty, deltaQty }`: `item`'s quantity after the change, and the signed difference. */
-export function calculateStockChange(item, { kind, qty }) {
+/** Returns `{ changes, logFields }` for a change that matches createStockChangeSchema. */
+export function createStockChange(item, { kind, qty, note }) {
   const currentHundredths = toHundredths(item.qty);
   const nextHundredths = {
     receive: currentHundredths + toHundredths(qty),
@@ -57,5 +59,7 @@ export function calculateStockChange(item, { kind, qty }) {
   if (nextHundredths > toHundredths(MAX_QUANTITY)) {
     throw new DomainError("stock/too-large", `qty ${item.qty} + ${qty} exceeds ${MAX_QUANTITY}`);
   }
-  return { qty: nextHundredths / 100, deltaQty: (nextHundredths - currentHundredths) / 100 };
+  const changes = createStockLevelFields({ qty: nextHundredths / 100, lowAt: item.lowAt });
+  const deltaQty = (nextHundredths - currentHundredths) / 100;
+  return { changes, logFields: { kind, qty: changes.qty, deltaQty, note } };
 }

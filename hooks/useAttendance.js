@@ -13,7 +13,12 @@ export function useOwnShifts() {
 
 export function useBranchShifts({ id: branchId, timeZone }, period) {
   // The offline cache truncates long lists, which would make the totals wrong.
-  const result = useLiveQuery("branchShifts", queryBranchShifts, { branchId, period, timeZone }, { cache: "none" });
+  const result = useLiveQuery(
+    "branchShifts",
+    queryBranchShifts,
+    { branchId, period, timeZone },
+    { cache: "none" },
+  );
   return { ...result, isTruncated: result.data?.length > MAX_LOG_SHIFT_COUNT };
 }
 
@@ -27,6 +32,11 @@ export function useRecordAttendance(lastShiftId, options) {
     const step = `${kind}:${lastShiftId}`;
     idsRef.current[step] ??= createDocumentId(client);
     const position = await readPosition(location);
-    return recordAttendance(client, { attendanceId: idsRef.current[step], kind, branchId, ...position });
+    return recordAttendance(client, {
+      attendanceId: idsRef.current[step],
+      kind,
+      branchId,
+      ...position,
+    });
   }, options);
 }

@@ -21,7 +21,8 @@ export function useRecordMachineEvent({ id: machineId, statusChangedAt }, option
   // The id stays the same for a retry, and changes with the machine's status.
   const logIdPrefix = `${useDocumentId()}-${statusChangedAt.getTime()}`;
   return useMutation(
-    (client, input) => recordMachineEvent(client, { ...input, machineId, logId: `${logIdPrefix}-${input.event}` }),
+    (client, input) =>
+      recordMachineEvent(client, { ...input, machineId, logId: `${logIdPrefix}-${input.event}` }),
     options,
   );
 }

@@ -14,13 +14,16 @@ export default function TabNavigator() {
   const routes = routeNames.flatMap((name) => roleRoutes.filter((route) => route.name === name));
 
   return (
-    <><StaffListeners /><Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} routes={routes} centerAction={centerAction} />}
-    >
-      {routes.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator></>
+    <>
+      <StaffListeners />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} routes={routes} centerAction={centerAction} />}
+      >
+        {routes.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }

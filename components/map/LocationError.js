@@ -20,7 +20,13 @@ export default function LocationError({ error }) {
     <Column role="alert" aria-live="polite" gap={spacing.sm}>
       <Banner tone="danger" icon="alert-circle-outline" title={getErrorMessage(error)} />
       {PERMISSION_ERROR_CODES.includes(error.code) && (
-        <Button variant="outline" size="small" icon="settings-outline" label={t("common.openSettings")} onPress={linking.openSettings} />
+        <Button
+          variant="outline"
+          size="small"
+          icon="settings-outline"
+          label={t("common.openSettings")}
+          onPress={linking.openSettings}
+        />
       )}
     </Column>
   );

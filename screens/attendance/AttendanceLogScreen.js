@@ -25,7 +25,10 @@ export default function AttendanceLogScreen() {
   const { shareCsv } = useSharing();
   const { timeZone } = activeBranch;
   const now = useNow();
-  const currentPeriods = { day: getBusinessDate(now, timeZone), month: getBusinessMonth(now, timeZone) };
+  const currentPeriods = {
+    day: getBusinessDate(now, timeZone),
+    month: getBusinessMonth(now, timeZone),
+  };
   const [period, setPeriod] = useState(currentPeriods.month);
   const unit = getPeriodUnit(period);
   const shifts = useBranchShifts(activeBranch, period);
@@ -45,7 +48,12 @@ export default function AttendanceLogScreen() {
     <>
       <Row>
         <Column fill>
-          <ChipGroup layout="fill" options={unitOptions} value={unit} onChange={(value) => setPeriod(currentPeriods[value])} />
+          <ChipGroup
+            layout="fill"
+            options={unitOptions}
+            value={unit}
+            onChange={(value) => setPeriod(currentPeriods[value])}
+          />
         </Column>
         <BranchPicker />
       </Row>
@@ -58,7 +66,12 @@ export default function AttendanceLogScreen() {
       {shifts.isTruncated ? (
         <Banner tone="warning" message={t("attendance.truncated")} />
       ) : (
-        <StaffHoursSection shifts={shifts.data} now={now} timeZone={timeZone} onExport={exportShifts} />
+        <StaffHoursSection
+          shifts={shifts.data}
+          now={now}
+          timeZone={timeZone}
+          onExport={exportShifts}
+        />
       )}
       <SectionHeader title={t("attendance.shiftsTitle")} />
     </>
@@ -69,7 +82,13 @@ export default function AttendanceLogScreen() {
       <PaginatedList
         result={shifts}
         header={header}
-        emptyState={<EmptyState icon="calendar-outline" title={t("attendance.emptyTitle")} hint={t("attendance.emptyLogHint")} />}
+        emptyState={
+          <EmptyState
+            icon="calendar-outline"
+            title={t("attendance.emptyTitle")}
+            hint={t("attendance.emptyLogHint")}
+          />
+        }
         renderItem={({ item }) => <ShiftCard showsStaffName shift={item} />}
       />
     </ScreenContainer>

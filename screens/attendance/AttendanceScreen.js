@@ -36,12 +36,22 @@ export default function AttendanceScreen({ navigation }) {
   );
 
   return (
-    <ScreenContainer title={t("tabs.Attendance")} isScrollable={false} headerActions={<BranchPicker />}>
+    <ScreenContainer
+      title={t("tabs.Attendance")}
+      isScrollable={false}
+      headerActions={<BranchPicker />}
+    >
       <PaginatedList
         result={shifts}
         header={header}
         skeletonHeights={[290, 110, 110]}
-        emptyState={<EmptyState icon="calendar-outline" title={t("attendance.emptyTitle")} hint={t("attendance.emptyHint")} />}
+        emptyState={
+          <EmptyState
+            icon="calendar-outline"
+            title={t("attendance.emptyTitle")}
+            hint={t("attendance.emptyHint")}
+          />
+        }
         renderItem={({ item }) => <ShiftCard shift={item} />}
       />
     </ScreenContainer>

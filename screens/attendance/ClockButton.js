@@ -32,7 +32,12 @@ export default function ClockButton({ label, icon, isLoading, disabled, onPress 
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: "center", padding: spacing.md, backgroundColor: colors.onPrimaryOverlay, borderRadius: radii.pill },
+  ring: {
+    alignSelf: "center",
+    padding: spacing.md,
+    backgroundColor: colors.onPrimaryOverlay,
+    borderRadius: radii.pill,
+  },
   button: {
     width: 148,
     height: 148,

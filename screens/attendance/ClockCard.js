@@ -28,7 +28,10 @@ function useClockText(openShift, now) {
   if (!openShift) {
     return {
       title: t("attendance.notClockedIn"),
-      caption: t("attendance.geofenceHint", { distance: formatDistance(branch.geofenceM), branch: branch.name }),
+      caption: t("attendance.geofenceHint", {
+        distance: formatDistance(branch.geofenceM),
+        branch: branch.name,
+      }),
     };
   }
   return {

@@ -12,7 +12,11 @@ export default function MissingCoordinatesNotice({ branch }) {
 
   return (
     <>
-      <Banner tone="warning" icon="location-outline" message={t("errors.attendance/no-coordinates")} />
+      <Banner
+        tone="warning"
+        icon="location-outline"
+        message={t("errors.attendance/no-coordinates")}
+      />
       {isOwner && (
         <Button
           variant="outline"

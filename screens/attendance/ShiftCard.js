@@ -49,7 +49,11 @@ export default function ShiftCard({ shift, showsStaffName = false }) {
         </Column>
         <StatusBadge
           tone={STATUS_TONES[status]}
-          label={status === "closed" ? formatDuration(getShiftDuration(shift)) : t(`attendance.statuses.${status}`)}
+          label={
+            status === "closed"
+              ? formatDuration(getShiftDuration(shift))
+              : t(`attendance.statuses.${status}`)
+          }
         />
       </Row>
       <Divider />

@@ -20,7 +20,10 @@ export default function StaffHoursSection({ shifts, now, timeZone, onExport }) {
 
   return (
     <>
-      <SectionHeader title={t("attendance.hoursTitle")} action={{ label: t("attendance.export"), onPress: onExport }} />
+      <SectionHeader
+        title={t("attendance.hoursTitle")}
+        action={{ label: t("attendance.export"), onPress: onExport }}
+      />
       <ListCard>
         {summarizeShifts(shifts, { now, timeZone }).map((total) => (
           <ListRow

@@ -22,7 +22,10 @@ function sortBranchFirst(drivers, branchId) {
 export default function AssignDriverSheet({ delivery, onClose }) {
   const { t } = useTranslation();
   const drivers = useDrivers();
-  const assign = useAssignDelivery({ successMessage: t("deliveries.assigned"), onSuccess: onClose });
+  const assign = useAssignDelivery({
+    successMessage: t("deliveries.assigned"),
+    onSuccess: onClose,
+  });
 
   return (
     <Sheet
@@ -32,9 +35,16 @@ export default function AssignDriverSheet({ delivery, onClose }) {
       onClose={onClose}
     >
       <OfflineBanner />
-      <Text tone="secondary" numberOfLines={2}>{`${delivery.customerName} · ${delivery.address}`}</Text>
+      <Text
+        tone="secondary"
+        numberOfLines={2}
+      >{`${delivery.customerName} · ${delivery.address}`}</Text>
       <ErrorText error={assign.error} />
-      <QueryView result={drivers} skeletonHeights={[72, 72]} emptyState={<NoDriverState onNavigate={onClose} />}>
+      <QueryView
+        result={drivers}
+        skeletonHeights={[72, 72]}
+        emptyState={<NoDriverState onNavigate={onClose} />}
+      >
         {(records) => (
           <ListCard>
             {sortBranchFirst(records, delivery.branchId).map((driver) => (

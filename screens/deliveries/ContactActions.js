@@ -34,8 +34,16 @@ export default function ContactActions({ delivery }) {
       />
       {phone !== null && (
         <>
-          <IconButton icon="call-outline" label={t("deliveries.call")} onPress={() => openUrl(`tel:${phone}`)} />
-          <IconButton icon="logo-whatsapp" label={t("deliveries.whatsApp")} onPress={() => openWhatsApp({ phone, text })} />
+          <IconButton
+            icon="call-outline"
+            label={t("deliveries.call")}
+            onPress={() => openUrl(`tel:${phone}`)}
+          />
+          <IconButton
+            icon="logo-whatsapp"
+            label={t("deliveries.whatsApp")}
+            onPress={() => openWhatsApp({ phone, text })}
+          />
         </>
       )}
     </Row>

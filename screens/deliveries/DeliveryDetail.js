@@ -25,7 +25,10 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
   const canChange = canChangeDelivery(useSession().staff, delivery);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const cancel = useCancelDelivery({ successMessage: t("deliveries.cancelled"), onSuccess: closeSheet });
+  const cancel = useCancelDelivery({
+    successMessage: t("deliveries.cancelled"),
+    onSuccess: closeSheet,
+  });
   const { kind, orderId, orderCode, customerName } = delivery;
 
   return (

@@ -27,7 +27,9 @@ export default function DeliveryListScreen() {
       title={t("deliveries.title")}
       isScrollable={section === "drivers"}
       headerActions={<BranchPicker allowsAll />}
-      toolbar={<ChipGroup layout="fill" options={sectionOptions} value={section} onChange={setSection} />}
+      toolbar={
+        <ChipGroup layout="fill" options={sectionOptions} value={section} onChange={setSection} />
+      }
     >
       {section === "drivers" ? (
         <DriverOverview key={selectedBranchId} deliveries={deliveries} />

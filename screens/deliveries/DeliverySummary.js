@@ -60,7 +60,12 @@ export default function DeliverySummary({ delivery, lineCount }) {
       </Row>
       <DetailLine icon="location-outline" tone="default" text={address} lineCount={lineCount} />
       <DetailLine icon="chatbubble-ellipses-outline" text={note} lineCount={lineCount} />
-      <DetailLine icon="alert-circle-outline" tone="danger" text={failureReason} lineCount={lineCount} />
+      <DetailLine
+        icon="alert-circle-outline"
+        tone="danger"
+        text={failureReason}
+        lineCount={lineCount}
+      />
     </Column>
   );
 }

@@ -20,7 +20,9 @@ export default function DeliveryTracking({ delivery }) {
   const { formatDate } = useFormatters(branch.timeZone);
   const describePosition = usePositionDescription();
   const drivers = useDrivers().data ?? [];
-  const driver = DRIVER_STATUSES.includes(status) ? drivers.find(({ id }) => id === driverId) : null;
+  const driver = DRIVER_STATUSES.includes(status)
+    ? drivers.find(({ id }) => id === driverId)
+    : null;
   const region = useMemo(
     () => getBoundingRegion([branch, { lat, lng }].filter(getCoordinates)),
     [branch, lat, lng],
@@ -40,7 +42,10 @@ export default function DeliveryTracking({ delivery }) {
         ) : (
           <DetailRow label={t("roles.driver")} value={driverName ?? t("deliveries.noDriver")} />
         )}
-        <DetailRow label={t("deliveries.statusChangedAt")} value={formatDate(statusChangedAt, "dayMonthTime")} />
+        <DetailRow
+          label={t("deliveries.statusChangedAt")}
+          value={formatDate(statusChangedAt, "dayMonthTime")}
+        />
       </Card>
     </>
   );

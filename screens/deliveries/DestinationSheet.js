@@ -9,8 +9,15 @@ import DestinationFields from "./DestinationFields.js";
 export default function DestinationSheet({ delivery, onClose }) {
   const { t } = useTranslation();
   const { id: deliveryId, address, note } = delivery;
-  const form = useSchemaForm(destinationSchema, { address, note, coordinates: getCoordinates(delivery) });
-  const save = useSetDeliveryDestination({ successMessage: t("deliveries.saved"), onSuccess: onClose });
+  const form = useSchemaForm(destinationSchema, {
+    address,
+    note,
+    coordinates: getCoordinates(delivery),
+  });
+  const save = useSetDeliveryDestination({
+    successMessage: t("deliveries.saved"),
+    onSuccess: onClose,
+  });
 
   return (
     <FormSheet

@@ -26,7 +26,11 @@ export default function DriverDeliveriesScreen() {
         result={openDeliveries}
         skeletonHeights={[240, 240]}
         emptyState={
-          <EmptyState icon="bicycle-outline" title={t("drivers.noDeliveriesTitle")} hint={t("drivers.noDeliveriesHint")} />
+          <EmptyState
+            icon="bicycle-outline"
+            title={t("drivers.noDeliveriesTitle")}
+            hint={t("drivers.noDeliveriesHint")}
+          />
         }
       >
         {(deliveries) =>

@@ -47,13 +47,25 @@ export default function DriverDeliveryCard({ delivery }) {
       <Divider />
       <ErrorText error={setStatus.error} />
       <Row>
-        <Button variant="dangerTonal" label={t("drivers.fail")} onPress={() => setStatusToConfirm("failed")} />
-        <SaveButton fill mutation={setStatus} disabled={isBlockedByOrder(delivery)} {...nextAction} />
+        <Button
+          variant="dangerTonal"
+          label={t("drivers.fail")}
+          onPress={() => setStatusToConfirm("failed")}
+        />
+        <SaveButton
+          fill
+          mutation={setStatus}
+          disabled={isBlockedByOrder(delivery)}
+          {...nextAction}
+        />
       </Row>
       {statusToConfirm === "done" && (
         <ConfirmSheet
           title={`${nextAction.label}?`}
-          message={t(`drivers.doneMessages.${balanceIdr > 0 ? "unpaid" : "paid"}`, { customerName, orderCode })}
+          message={t(`drivers.doneMessages.${balanceIdr > 0 ? "unpaid" : "paid"}`, {
+            customerName,
+            orderCode,
+          })}
           confirmLabel={nextAction.label}
           mutation={setStatus}
           onConfirm={() => setStatus.run({ deliveryId, status: "done" })}

@@ -44,7 +44,13 @@ export default function DriverMap({ drivers, deliveries }) {
         height={Math.round(height / 2)}
         region={region}
         markers={[...branches.filter(getCoordinates).map(createBranchMarker), ...markers]}
-        action={<IconButton icon="expand-outline" label={t("drivers.fitMap")} onPress={() => setRegion(fullRegion)} />}
+        action={
+          <IconButton
+            icon="expand-outline"
+            label={t("drivers.fitMap")}
+            onPress={() => setRegion(fullRegion)}
+          />
+        }
       />
       {map.isAvailable && deliveries.hasMore && (
         <TextButton label={t("drivers.loadMoreMarkers")} onPress={deliveries.loadMore} />
@@ -54,7 +60,11 @@ export default function DriverMap({ drivers, deliveries }) {
       ) : (
         <ListCard>
           {drivers.map((driver) => (
-            <DriverRow key={driver.id} driver={driver} onPress={driver.position && (() => showPosition(driver.position))} />
+            <DriverRow
+              key={driver.id}
+              driver={driver}
+              onPress={driver.position && (() => showPosition(driver.position))}
+            />
           ))}
         </ListCard>
       )}

@@ -19,7 +19,9 @@ export default function DriverOverview({ deliveries }) {
 
   return (
     <QueryView result={result} skeletonHeights={[320, 72, 72]}>
-      {({ drivers }) => <DriverMap drivers={drivers.filter(servesSelectedBranch)} deliveries={deliveries} />}
+      {({ drivers }) => (
+        <DriverMap drivers={drivers.filter(servesSelectedBranch)} deliveries={deliveries} />
+      )}
     </QueryView>
   );
 }

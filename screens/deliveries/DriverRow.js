@@ -29,7 +29,11 @@ export default function DriverRow({ driver: { name, branchId, position }, ...row
     <ListRow
       subtitle={distanceText}
       trailing={
-        <StatusBadge tone={isStale ? "warning" : "success"} icon={isStale ? "time" : "radio"} label={ageText} />
+        <StatusBadge
+          tone={isStale ? "warning" : "success"}
+          icon={isStale ? "time" : "radio"}
+          label={ageText}
+        />
       }
       {...commonProps}
     />

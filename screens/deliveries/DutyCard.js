@@ -38,7 +38,12 @@ export default function DutyCard({ openCount, doneCount }) {
         </Row>
         <ListCard>
           <SwitchField
-            leading={<IconTile icon={isOnDuty ? "radio" : "moon-outline"} tone={isOnDuty ? "success" : "neutral"} />}
+            leading={
+              <IconTile
+                icon={isOnDuty ? "radio" : "moon-outline"}
+                tone={isOnDuty ? "success" : "neutral"}
+              />
+            }
             label={t("drivers.onDuty")}
             hint={isOnDuty ? t("drivers.onDutyHint") : t("drivers.offDutyHint")}
             value={isOnDuty}

@@ -15,7 +15,9 @@ export function usePositionDescription() {
     const ageMs = now - position.at;
     return {
       ageText:
-        ageMs < 60_000 ? t("durations.justNow") : t("durations.ago", { duration: formatDuration(ageMs) }),
+        ageMs < 60_000
+          ? t("durations.justNow")
+          : t("durations.ago", { duration: formatDuration(ageMs) }),
       isStale: isPositionStale(position, now),
     };
   };

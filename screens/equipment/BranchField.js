@@ -10,5 +10,13 @@ export default function BranchField({ form }) {
   if (selectedBranchId !== null) return null;
 
   const options = branches.map(({ id, name }) => ({ value: id, label: name }));
-  return <FormField form={form} name="branchId" as={SelectField} label={t("common.branch")} options={options} />;
+  return (
+    <FormField
+      form={form}
+      name="branchId"
+      as={SelectField}
+      label={t("common.branch")}
+      options={options}
+    />
+  );
 }

@@ -27,7 +27,13 @@ export default function EquipmentDetail({ title, target, name, footer, renderLog
     <ScreenContainer
       title={title}
       isScrollable={false}
-      headerActions={<IconButton icon="trash-outline" label={t("common.delete")} onPress={() => setIsArchiving(true)} />}
+      headerActions={
+        <IconButton
+          icon="trash-outline"
+          label={t("common.delete")}
+          onPress={() => setIsArchiving(true)}
+        />
+      }
       footer={footer}
     >
       <PaginatedList
@@ -38,7 +44,13 @@ export default function EquipmentDetail({ title, target, name, footer, renderLog
             <SectionHeader title={t("equipment.log")} />
           </>
         }
-        emptyState={<EmptyState icon="time-outline" title={t("equipment.emptyLogTitle")} hint={t("equipment.emptyLogHint")} />}
+        emptyState={
+          <EmptyState
+            icon="time-outline"
+            title={t("equipment.emptyLogTitle")}
+            hint={t("equipment.emptyLogHint")}
+          />
+        }
         renderItem={({ item }) => renderLog(item)}
       />
       {isArchiving && (

@@ -10,7 +10,11 @@ export default function EquipmentLogRow({ log, branchId, icon, tone, ...rowProps
 
   return (
     <ListCard>
-      <ListRow leading={<IconTile icon={icon} tone={tone} />} subtitle={lines.filter(Boolean).join("\n")} {...rowProps} />
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        subtitle={lines.filter(Boolean).join("\n")}
+        {...rowProps}
+      />
     </ListCard>
   );
 }

@@ -26,7 +26,9 @@ export default function EquipmentScreen({ navigation, route }) {
     <ScreenContainer
       title={t("equipment.title")}
       isScrollable={false}
-      headerActions={<IconButton icon="add" label={t(`${section}.add`)} onPress={() => setIsAdding(true)} />}
+      headerActions={
+        <IconButton icon="add" label={t(`${section}.add`)} onPress={() => setIsAdding(true)} />
+      }
       toolbar={
         <Row>
           <Column fill>

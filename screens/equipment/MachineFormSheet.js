@@ -14,7 +14,12 @@ export default function MachineFormSheet({ machine, onClose }) {
   const { t } = useTranslation();
   const { activeBranch } = useSession();
   const newMachineId = useDocumentId();
-  const { id = newMachineId, branchId = activeBranch.id, name = "", kind = "washer" } = machine ?? {};
+  const {
+    id = newMachineId,
+    branchId = activeBranch.id,
+    name = "",
+    kind = "washer",
+  } = machine ?? {};
   const form = useSchemaForm(machineSchema, { branchId, name, kind });
   const save = useSaveMachine({ successMessage: t("machines.saved"), onSuccess: onClose });
   const kindOptions = MACHINE_KINDS.map((value) => ({
@@ -32,8 +37,19 @@ export default function MachineFormSheet({ machine, onClose }) {
       onSubmit={(values) => save.run({ machineId: id, ...values })}
       onClose={onClose}
     >
-      <FormField form={form} name="name" label={t("machines.name")} placeholder={t("machines.namePlaceholder")} />
-      <FormField form={form} name="kind" as={ChipGroup} label={t("machines.kind")} options={kindOptions} />
+      <FormField
+        form={form}
+        name="name"
+        label={t("machines.name")}
+        placeholder={t("machines.namePlaceholder")}
+      />
+      <FormField
+        form={form}
+        name="kind"
+        as={ChipGroup}
+        label={t("machines.kind")}
+        options={kindOptions}
+      />
       {!machine && <BranchField form={form} />}
     </FormSheet>
   );

@@ -24,9 +24,13 @@ export default function MachineList({ onAdd }) {
         leading={<IconTile icon={MACHINE_ICONS[machine.kind]} tone={statusStyle.tone} />}
         subtitle={t(`machines.kinds.${machine.kind}`)}
         trailing={<StatusBadge label={t(`machines.statuses.${machine.status}`)} {...statusStyle} />}
-        status={<MachineActivity machine={machine} variant="caption" tone="secondary" numberOfLines={2} />}
+        status={
+          <MachineActivity machine={machine} variant="caption" tone="secondary" numberOfLines={2} />
+        }
         // The list recycles cards, and the button's save state belongs to one machine.
-        actions={<MachineActionButton key={machine.id} machine={machine} variant="tonal" size="small" />}
+        actions={
+          <MachineActionButton key={machine.id} machine={machine} variant="tonal" size="small" />
+        }
         onPress={() => navigation.navigate("MachineDetail", { machineId: machine.id })}
       />
     );

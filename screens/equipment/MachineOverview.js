@@ -32,7 +32,10 @@ export default function MachineOverview({ machine }) {
       <HeroCard>
         <Row align="flex-start">
           <Column fill>
-            <Text variant="caption" tone="inverse">{`${t(`machines.kinds.${kind}`)} · ${branch.name}`}</Text>
+            <Text
+              variant="caption"
+              tone="inverse"
+            >{`${t(`machines.kinds.${kind}`)} · ${branch.name}`}</Text>
             <Text variant="headline" tone="inverse">
               {name}
             </Text>
@@ -47,14 +50,24 @@ export default function MachineOverview({ machine }) {
           )}
         </Row>
         <Row>
-          <StatusBadge label={t(`machines.statuses.${status}`)} {...MACHINE_STATUS_STYLES[status]} />
+          <StatusBadge
+            label={t(`machines.statuses.${status}`)}
+            {...MACHINE_STATUS_STYLES[status]}
+          />
           <Column fill>
             <MachineActivity machine={machine} variant="label" tone="inverse" />
           </Column>
         </Row>
       </HeroCard>
       <Row>
-        <Button fill variant="tonal" size="small" icon="create-outline" label={t("machines.edit")} onPress={() => setOpenSheet("edit")} />
+        <Button
+          fill
+          variant="tonal"
+          size="small"
+          icon="create-outline"
+          label={t("machines.edit")}
+          onPress={() => setOpenSheet("edit")}
+        />
         {status !== "broken" && (
           <Button
             fill

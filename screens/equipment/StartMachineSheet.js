@@ -35,7 +35,11 @@ export default function StartMachineSheet({ machine, onClose }) {
   const emptyState = searchResult ? (
     <NoMatchState />
   ) : (
-    <EmptyState icon="receipt-outline" title={t("machines.noOrdersTitle")} hint={t("machines.noOrdersHint")} />
+    <EmptyState
+      icon="receipt-outline"
+      title={t("machines.noOrdersTitle")}
+      hint={t("machines.noOrdersHint")}
+    />
   );
 
   return (
@@ -57,7 +61,11 @@ export default function StartMachineSheet({ machine, onClose }) {
     >
       <OfflineBanner />
       <Text tone="secondary">{t("machines.chooseOrder")}</Text>
-      <SearchField placeholder={t("machines.searchOrders")} value={searchText} onChange={setSearchText} />
+      <SearchField
+        placeholder={t("machines.searchOrders")}
+        value={searchText}
+        onChange={setSearchText}
+      />
       <QueryView result={{ ...result, data: orders }} emptyState={emptyState}>
         {() => (
           <ListCard>

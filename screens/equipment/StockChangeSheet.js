@@ -24,7 +24,12 @@ export default function StockChangeSheet({ item, kind, onClose }) {
       onSubmit={(values) => changeStock.run({ logId, itemId: item.id, kind, ...values })}
       onClose={onClose}
     >
-      <Banner icon="cube-outline" title={item.name} message={t("stock.current")} value={formatQuantity(item.qty, item.unit)} />
+      <Banner
+        icon="cube-outline"
+        title={item.name}
+        message={t("stock.current")}
+        value={formatQuantity(item.qty, item.unit)}
+      />
       <FormField
         form={form}
         name="qty"
@@ -35,7 +40,11 @@ export default function StockChangeSheet({ item, kind, onClose }) {
         keyboardType="decimal-pad"
         autoFocus
       />
-      <FormField form={form} name="note" label={kind === "correct" ? t("common.reason") : t("stock.optionalNote")} />
+      <FormField
+        form={form}
+        name="note"
+        label={kind === "correct" ? t("common.reason") : t("stock.optionalNote")}
+      />
     </FormSheet>
   );
 }

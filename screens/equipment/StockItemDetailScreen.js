@@ -35,7 +35,12 @@ export default function StockItemDetailScreen({ route }) {
   return (
     <RecordScreen title={t("stock.title")} result={result}>
       {(item) => (
-        <EquipmentDetail title={t("stock.title")} target={target} name={item.name} renderLog={renderLog}>
+        <EquipmentDetail
+          title={t("stock.title")}
+          target={target}
+          name={item.name}
+          renderLog={renderLog}
+        >
           <StockItemOverview item={item} />
         </EquipmentDetail>
       )}

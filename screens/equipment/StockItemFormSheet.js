@@ -20,11 +20,21 @@ export default function StockItemFormSheet({ item, onClose }) {
   const { t } = useTranslation();
   const { activeBranch } = useSession();
   const newItemId = useDocumentId();
-  const { id = newItemId, branchId = activeBranch.id, name = "", unit = SUGGESTED_UNITS[0] } = item ?? {};
+  const {
+    id = newItemId,
+    branchId = activeBranch.id,
+    name = "",
+    unit = SUGGESTED_UNITS[0],
+  } = item ?? {};
   const lowAt = item ? formatDecimal(item.lowAt) : "";
   const form = useSchemaForm(stockItemSchema, { branchId, name, unit, qty: "", lowAt });
   const save = useSaveStockItem({ successMessage: t("stock.saved"), onSuccess: onClose });
-  const quantityProps = { form, placeholder: "0", keyboardType: "decimal-pad", style: styles.field };
+  const quantityProps = {
+    form,
+    placeholder: "0",
+    keyboardType: "decimal-pad",
+    style: styles.field,
+  };
 
   return (
     <FormSheet
@@ -35,9 +45,21 @@ export default function StockItemFormSheet({ item, onClose }) {
       onSubmit={(values) => save.run({ itemId: id, ...values })}
       onClose={onClose}
     >
-      <FormField form={form} name="name" label={t("stock.name")} placeholder={t("stock.namePlaceholder")} />
+      <FormField
+        form={form}
+        name="name"
+        label={t("stock.name")}
+        placeholder={t("stock.namePlaceholder")}
+      />
       <FormField form={form} name="unit" label={t("stock.unit")} autoCapitalize="none" />
-      <FormField form={form} name="unit" as={ChipGroup} layout="fill" options={UNIT_OPTIONS} error={null} />
+      <FormField
+        form={form}
+        name="unit"
+        as={ChipGroup}
+        layout="fill"
+        options={UNIT_OPTIONS}
+        error={null}
+      />
       <Row align="flex-start" gap={spacing.md}>
         {!item && <FormField name="qty" label={t("stock.openingQty")} {...quantityProps} />}
         <FormField name="lowAt" label={t("stock.lowAt")} {...quantityProps} />

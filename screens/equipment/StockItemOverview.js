@@ -24,7 +24,12 @@ export default function StockItemOverview({ item }) {
       label: t(`stock.actions.${kind}`),
       onPress: () => setChangeKind(kind),
     })),
-    { label: t("common.edit"), icon: "create-outline", tone: "violet", onPress: () => setIsEditing(true) },
+    {
+      label: t("common.edit"),
+      icon: "create-outline",
+      tone: "violet",
+      onPress: () => setIsEditing(true),
+    },
   ];
 
   return (
@@ -44,7 +49,9 @@ export default function StockItemOverview({ item }) {
         </Row>
       </HeroCard>
       <ShortcutGrid shortcuts={shortcuts} />
-      {changeKind && <StockChangeSheet item={item} kind={changeKind} onClose={() => setChangeKind(null)} />}
+      {changeKind && (
+        <StockChangeSheet item={item} kind={changeKind} onClose={() => setChangeKind(null)} />
+      )}
       {isEditing && <StockItemFormSheet item={item} onClose={() => setIsEditing(false)} />}
     </>
   );

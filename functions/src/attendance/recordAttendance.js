@@ -7,7 +7,11 @@ import { firestore, getBusinessReference } from "../shared/firebase.js";
 
 async function readLastShift(transaction, collection, staffId) {
   const { docs } = await transaction.get(
-    collection.where("kind", "==", "in").where("staffId", "==", staffId).orderBy("at", "desc").limit(1),
+    collection
+      .where("kind", "==", "in")
+      .where("staffId", "==", staffId)
+      .orderBy("at", "desc")
+      .limit(1),
   );
   return docs.length > 0 ? toRecord(docs[0]) : null;
 }

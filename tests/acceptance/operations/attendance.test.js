@@ -1,0 +1,69 @@
+import { expectText, press, renderApp } from "../../support/app.js";
+import { createTestBusiness, TEBET } from "../../support/business.js";
+import { DISTANT_COORDINATES } from "../../support/operations.js";
+
+async function openAttendance(options) {
+  const business = await createTestBusiness(options);
+  const { device, openRoute } = await renderApp(await business.addStaff("driver"));
+  await openRoute("Attendance");
+  return { business, device };
+}
+
+test("a clock-in 500 m from the branch is refused with the distance", async () => {
+  const { business, device } = await openAttendance();
+  device.location.setPosition(DISTANT_COORDINATES);
+
+  await press("Absen masuk");
+
+  await expectText("Anda 500 m dari cabang. Absen masuk hanya bisa dalam jarak 100 m.");
+  expect(await business.list("attendance")).toEqual([]);
+});
+
+test("a staff member clocks in and out, and sees both distances", async () => {
+  const { device } = await openAttendance();
+
+  await press("Absen masuk");
+  await expectText("Absen masuk tercatat. Selamat bekerja!");
+  device.location.setPosition(DISTANT_COORDINATES);
+  await press("Absen pulang");
+
+  await expectText("Masuk · 12 m");
+  await expectText("Pulang · 500 m");
+});
+
+test("a denied location permission offers the settings", async () => {
+  const { device } = await openAttendance();
+  device.location.isGranted = false;
+
+  await press("Absen masuk");
+  await press("Buka pengaturan");
+
+  expect(device.linking.openSettings.calls).toHaveLength(1);
+});
+
+test("a branch without coordinates asks for the owner to set them", async () => {
+  await openAttendance({ branches: [{ ...TEBET, lat: null, lng: null }] });
+
+  await expectText(/^Cabang ini belum punya titik lokasi/);
+});
+
+test("the owner sees hours for each person and exports them", async () => {
+  const business = await createTestBusiness();
+  const at = new Date();
+  await business.seed("attendance/shift", {
+    staffId: "joko",
+    staffName: "Joko",
+    branchId: TEBET.id,
+    kind: "in",
+    distanceM: 12,
+    at,
+    clockOut: { at: new Date(at.getTime() + 8.5 * 3_600_000), distanceM: 20 },
+  });
+  const { device, openRoute } = await renderApp(business.owner);
+  await openRoute("AttendanceLog");
+
+  await press("Ekspor CSV");
+
+  await expectText("8 jam 30 mnt");
+  expect(device.sharing.shareFile.calls[0].content).toMatch(/;Joko;\d\d:\d\d;12;\d\d:\d\d;20;8,5;Lengkap$/);
+});

@@ -1,0 +1,145 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { signOutUser } from "../../../data/auth.js";
+import { createPositionPublisher, queryDriverPositions } from "../../../data/drivers.js";
+import { subscribeToQuery } from "../../../data/subscriptions.js";
+import { expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
+import { createTestBusiness } from "../../support/business.js";
+import { addDelivery, ADDRESS, DISTANT_COORDINATES } from "../../support/operations.js";
+import { addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+let business;
+let cashier;
+let driver;
+
+beforeEach(async () => {
+  business = await createTestBusiness();
+  cashier = await business.addStaff("cashier");
+  driver = await business.addStaff("driver");
+});
+
+async function setOnDuty(isOnDuty) {
+  fireEvent(await findLabel("Bertugas"), "valueChange", isOnDuty);
+}
+
+/** Waits until a listener on the cashier's device receives the `expected` positions. */
+async function expectPositions(expected) {
+  let positions;
+  const unsubscribe = subscribeToQuery(queryDriverPositions(cashier), ({ data }) => {
+    positions = data;
+  });
+  await waitUntil(() => expect(positions).toMatchObject(expected)).finally(unsubscribe);
+}
+
+async function renderDriverOnDuty() {
+  const app = await renderApp(driver);
+  await setOnDuty(true);
+  await expectPositions([{ lat: -6.22631, lng: 106.8543 }]);
+  return app;
+}
+
+test("a drop-off goes from its request to a delivered order, with the position shared", async () => {
+  const customerId = await addCustomer(cashier, { address: ADDRESS });
+  const { orderId } = await addOrder(cashier, { customerId });
+  const { openRoute } = await renderApp(cashier);
+  await openRoute("OrderDetail", { orderId });
+
+  await press("Tambah antar jemput");
+  await press("Simpan antar jemput");
+  await press(ADDRESS);
+  await press("Tugaskan kurir");
+  await press("Agus");
+  await expectText("Kurir ditugaskan");
+
+  await renderDriverOnDuty();
+  await expectText("Cucian belum siap");
+  await expectText("Rp24.500");
+  await advanceToStatus(cashier, orderId, "ready");
+  await press("Berangkat");
+  await press("Sudah diantar");
+  await expectText("Sudah diantar?");
+  await press("Sudah diantar");
+
+  await expectText("Riwayat hari ini");
+  await waitUntil(async () =>
+    expect(await business.read(`orders/${orderId}`)).toMatchObject({
+      status: "delivered",
+      balanceIdr: 24500,
+      timeline: { delivered: { staffName: "Agus" } },
+    }),
+  );
+});
+
+test("the cashier's map shows a position from the driver's device, with its age", async () => {
+  const { openRoute } = await renderApp(cashier);
+  await openRoute("DeliveryList");
+  await press("Peta kurir");
+  await expectText("Tidak bertugas");
+
+  await createPositionPublisher(driver).publishPosition(DISTANT_COORDINATES);
+
+  await expectText("Agus · Baru saja");
+  await expectText("500 m dari Tebet");
+});
+
+test("a build without a maps key lists the drivers and mounts no map", async () => {
+  await createPositionPublisher(driver).publishPosition(DISTANT_COORDINATES);
+  const { device, openRoute } = await renderApp(cashier);
+  device.map.isAvailable = false;
+
+  await openRoute("DeliveryList");
+  await press("Kurir");
+
+  await expectText("500 m dari Tebet");
+  expect(screen.queryByLabelText("Peta")).toBeNull();
+});
+
+test("only a newly assigned delivery raises a banner", async () => {
+  await addDelivery(cashier, { kind: "dropoff", driver });
+  const { device } = await renderApp(driver);
+  await expectText(ADDRESS);
+
+  await addDelivery(cashier, { driver });
+
+  await expectText("Tugas jemput baru");
+  expect(device.pushService.log).toEqual([{ title: "Tugas jemput baru", body: "Rina Wulandari · Jl. Tebet Barat No. 7" }]);
+});
+
+test("the driver navigates, calls, and then reports a failure with its reason", async () => {
+  const customerId = await addCustomer(cashier, { phone: "0812-0000-0142" });
+  await addDelivery(cashier, { driver, customerId });
+  const { device } = await renderApp(driver);
+
+  await press("Buka navigasi");
+  await press("Telepon pelanggan");
+  await press("Gagal");
+  await fill("Alasan", "Rumah kosong");
+  await press("Laporkan gagal");
+
+  await expectText(/^TBT-0001 · .* · Rumah kosong$/);
+  expect(device.linking.openUrl.calls).toEqual([
+    "https://www.google.com/maps/dir/?api=1&destination=Jl.%20Tebet%20Barat%20No.%207",
+    "tel:+6281200000142",
+  ]);
+});
+
+test("going off duty while offline stops tracking, and removes the position on reconnection", async () => {
+  const { device, setOnline } = await renderDriverOnDuty();
+  await setOnline(false);
+  await expectText("Tidak ada internet");
+
+  await setOnDuty(false);
+  await waitUntil(() => expect(device.location.isTracking()).toBe(false));
+  await setOnline(true);
+
+  await expectPositions([]);
+});
+
+test("signing out stops tracking and removes the position", async () => {
+  const { device, firebase } = await renderDriverOnDuty();
+
+  await signOutUser(firebase);
+
+  expect(device.location.isTracking()).toBe(false);
+  await expectPositions([]);
+});

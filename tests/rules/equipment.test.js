@@ -1,0 +1,83 @@
+import { serverTimestamp } from "firebase/firestore";
+import { saveLoggedChange } from "../../data/equipment.js";
+import { createId } from "../support/clients.js";
+import { addMachine, addStockItem } from "../support/operations.js";
+import { createActors, deleteAs, expectAllowed, expectDenied, getAs, listActorsExcept, listAs, setAs, updateAs } from "../support/rules.js";
+
+const BRANCH_STAFF = ["owner", "cashier", "operator"];
+
+let business;
+let actors;
+
+beforeAll(async () => {
+  ({ business, actors } = await createActors());
+});
+
+describe.each([
+  ["machines", addMachine, { status: "in_use", statusChangedAt: serverTimestamp() }],
+  ["stockItems", addStockItem, { qty: 20 }],
+])("%s", (collection, addRecord, loggedFields) => {
+  let path;
+
+  beforeAll(async () => {
+    path = `${business.path}/${collection}/${await addRecord(actors.operator)}`;
+  });
+
+  async function createCopy(name) {
+    const fields = (await getAs(actors.owner, path)).data();
+    return setAs(actors[name], `${path}-${name}`, {
+      ...fields,
+      ...(fields.statusChangedAt && { statusChangedAt: serverTimestamp() }),
+      createdAt: serverTimestamp(),
+    });
+  }
+
+  describe.each([
+    ["read", (name) => getAs(actors[name], path)],
+    ["read the log", (name) => listAs(actors[name], `${path}/logs`)],
+    ["rename", (name) => updateAs(actors[name], path, { name: "Baru" })],
+    ["create", createCopy],
+  ])("%s", (action, sendRequest) => {
+    test.each(BRANCH_STAFF)("is allowed for %s", (name) => expectAllowed(sendRequest(name)));
+
+    test.each(listActorsExcept(...BRANCH_STAFF))("is denied for %s", (name) => expectDenied(sendRequest(name)));
+  });
+
+  test.each([{ branchId: "depok" }, { name: "" }, { extra: 1 }])("cannot take %j", async (fields) => {
+    await expectDenied(updateAs(actors.owner, path, fields));
+  });
+
+  test("cannot change state without a log entry", async () => {
+    await expectDenied(updateAs(actors.owner, path, { ...loggedFields, lastLogId: "missing" }));
+  });
+
+  test("cannot be deleted", async () => {
+    await expectDenied(deleteAs(actors.owner, path));
+  });
+});
+
+describe("stock log", () => {
+  async function commitUse({ qty, deltaQty }) {
+    const target = { collection: "stockItems", id: await addStockItem(actors.operator), logId: createId() };
+    await saveLoggedChange(actors.operator, target, () => ({
+      changes: { qty, isLow: qty <= 3 },
+      logFields: { kind: "use", qty, deltaQty, note: "" },
+    }));
+    return `${business.path}/stockItems/${target.id}/logs/${target.logId}`;
+  }
+
+  test.each([
+    ["takes stock below 0", { qty: -1, deltaQty: -11 }],
+    ["understates the change", { qty: 5, deltaQty: -1 }],
+    ["adds stock", { qty: 11, deltaQty: 1 }],
+  ])("refuses a use that %s", async (name, change) => {
+    await expectDenied(commitUse(change));
+  });
+
+  test("is append-only", async () => {
+    const logPath = await commitUse({ qty: 9, deltaQty: -1 });
+
+    await expectDenied(updateAs(actors.owner, logPath, { note: "Diubah" }));
+    await expectDenied(deleteAs(actors.owner, logPath));
+  });
+});
