@@ -57,10 +57,17 @@ export default function DevPanel({ controls }) {
       </ListCard>
       <ListCard>
         <SwitchField label="Network" value={isOnline} onChange={controls.setOnline} />
-        <SwitchField label="Move the demo driver" hint="Circles Tebet, with a position every 15 s" value={isDriverMoving} onChange={setIsDriverMoving} />
+        <SwitchField
+          label="Move the demo driver"
+          hint="Circles Tebet, with a position every 15 s"
+          value={isDriverMoving}
+          onChange={setIsDriverMoving}
+        />
         <ListRow title="Send a push message" onPress={emitPushMessage} />
       </ListCard>
-      {Platform.OS === "web" && <PreviewControls device={controls.device} onApplied={() => setIsOpen(false)} />}
+      {Platform.OS === "web" && (
+        <PreviewControls device={controls.device} onApplied={() => setIsOpen(false)} />
+      )}
     </ScrollView>
   );
 }

@@ -44,7 +44,9 @@ function listShiftDocuments(random, { login, branch, ageDays, now }) {
 /** Only cashiers with an open session have clocked in today; the operator forgot yesterday's clock-out. */
 export function listAttendanceDocuments({ business, now }) {
   const random = createRandom(8);
-  const logins = DEMO_LOGINS.filter(({ staff }) => staff.businessId === business.id && staff.role !== "owner");
+  const logins = DEMO_LOGINS.filter(
+    ({ staff }) => staff.businessId === business.id && staff.role !== "owner",
+  );
 
   return logins.flatMap((login, loginIndex) => {
     const branch = business.branches.find(({ id }) => id === login.staff.branchId);

@@ -35,14 +35,23 @@ const DELIVERY_PLANS = [
     offset: [-1, -7],
     failureReason: "Rumah kosong, telepon tidak diangkat",
   },
-  { orderId: "order-delivered", kind: "dropoff", status: "done", driver: FIRST_DRIVER, offset: [4, 2] },
+  {
+    orderId: "order-delivered",
+    kind: "dropoff",
+    status: "done",
+    driver: FIRST_DRIVER,
+    offset: [4, 2],
+  },
 ];
 
 function getOffsetCoordinates([latOffset, lngOffset]) {
   return { lat: BRANCH.lat + latOffset / 1000, lng: BRANCH.lng + lngOffset / 1000 };
 }
 
-function createDeliveryEntry({ order, kind, status, driver, offset, note = "", failureReason = null }, { now, customers }) {
+function createDeliveryEntry(
+  { order, kind, status, driver, offset, note = "", failureReason = null },
+  { now, customers },
+) {
   const customer = customers.find(({ id }) => id === order.customerId);
   const address = customer.address || "Jl. Tebet Utara No. 12";
   const destination = { address, note, coordinates: getOffsetCoordinates(offset) };
@@ -58,7 +67,10 @@ function createDeliveryEntry({ order, kind, status, driver, offset, note = "", f
 }
 
 function createPositionEntry({ id }, offset, at) {
-  return [`${BUSINESS_PATH}/driverPositions/${id}`, { driverId: id, ...getOffsetCoordinates(offset), at }];
+  return [
+    `${BUSINESS_PATH}/driverPositions/${id}`,
+    { driverId: id, ...getOffsetCoordinates(offset), at },
+  ];
 }
 
 async function seedSecondDriver(now) {
@@ -67,7 +79,10 @@ async function seedSecondDriver(now) {
   await getAuth().createUser({ uid: id, email, password: DEMO_PASSWORD });
   await writeDocuments([
     [`users/${id}`, { businessId }],
-    [`${BUSINESS_PATH}/staff/${id}`, { ...FIRST_DRIVER.staff, userId: id, name, email, active: true, createdAt }],
+    [
+      `${BUSINESS_PATH}/staff/${id}`,
+      { ...FIRST_DRIVER.staff, userId: id, name, email, active: true, createdAt },
+    ],
   ]);
 }
 
@@ -75,7 +90,9 @@ export async function seedDeliveries(context) {
   const { now, orders } = context;
   const ordersInProgress = orders.filter(
     ({ id, branchId, status }) =>
-      branchId === BRANCH.id && IN_PROGRESS_STATUSES.includes(status) && !id.startsWith(FIXED_ORDER_PREFIX),
+      branchId === BRANCH.id &&
+      IN_PROGRESS_STATUSES.includes(status) &&
+      !id.startsWith(FIXED_ORDER_PREFIX),
   );
   const plans = DELIVERY_PLANS.map((plan) => ({
     ...plan,
@@ -89,6 +106,8 @@ export async function seedDeliveries(context) {
     createPositionEntry(SECOND_DRIVER, [-6, -3], addTime(now, -12 * MINUTE_MS)),
   ]);
   await Promise.all(
-    plans.map(({ order }) => firestore.doc(`${BUSINESS_PATH}/orders/${order.id}`).update({ delivery: true })),
+    plans.map(({ order }) =>
+      firestore.doc(`${BUSINESS_PATH}/orders/${order.id}`).update({ delivery: true }),
+    ),
   );
 }

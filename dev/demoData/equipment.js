@@ -23,8 +23,22 @@ const STOCK_ITEMS = [
   { id: "fragrance", name: "Parfum Sakura", unit: "liter", lowAt: 2, quantities: [10, 1.25, 1.5] },
   { id: "bags", name: "Plastik kemasan", unit: "pak", lowAt: 5, quantities: [24, 3, 4] },
   { id: "hangers", name: "Gantungan baju", unit: "pcs", lowAt: 50, quantities: [300, 40] },
-  { id: "softener", name: "Pelembut", unit: "liter", lowAt: 3, quantities: [15, 4], branchId: "depok" },
-  { id: "powder", name: "Deterjen bubuk", unit: "kg", lowAt: 5, quantities: [25, 7], branchId: "bekasi" },
+  {
+    id: "softener",
+    name: "Pelembut",
+    unit: "liter",
+    lowAt: 3,
+    quantities: [15, 4],
+    branchId: "depok",
+  },
+  {
+    id: "powder",
+    name: "Deterjen bubuk",
+    unit: "kg",
+    lowAt: 5,
+    quantities: [25, 7],
+    branchId: "bekasi",
+  },
 ];
 
 /** Returns the record and its log. `createChange(record, step, at)` gives `{ changes, logFields }`. */
@@ -47,18 +61,26 @@ export function listEquipmentDocuments({ orders, now }) {
   const machineEntries = MACHINES.flatMap(({ id, events, branchId = "tebet", ...terms }, index) =>
     listLoggedDocuments({
       path: `machines/${id}`,
-      fields: { ...createMachineFields({ ...terms, branchId }, createdAt), createdAt: addTime(createdAt, index) },
+      fields: {
+        ...createMachineFields({ ...terms, branchId }, createdAt),
+        createdAt: addTime(createdAt, index),
+      },
       steps: events,
       intervalMs: 38 * MINUTE_MS,
       now,
-      createChange: (machine, event, at) => createMachineChange(machine, { event, order, reason: FAULT_NOTE, at }),
+      createChange: (machine, event, at) =>
+        createMachineChange(machine, { event, order, reason: FAULT_NOTE, at }),
     }),
   );
   const stockEntries = STOCK_ITEMS.flatMap(({ id, quantities, branchId = "tebet", ...terms }) =>
     listLoggedDocuments({
       path: `stockItems/${id}`,
       fields: { ...terms, branchId, qty: 0, createdAt },
-      steps: quantities.map((qty, index) => ({ kind: index === 0 ? "receive" : "use", qty, note: "" })),
+      steps: quantities.map((qty, index) => ({
+        kind: index === 0 ? "receive" : "use",
+        qty,
+        note: "",
+      })),
       intervalMs: DAY_MS + HOUR_MS,
       now,
       createChange: createStockChange,

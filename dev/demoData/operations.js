@@ -9,5 +9,7 @@ export function seedOperations({ now, orders }) {
     ...listAttendanceDocuments({ business, now }),
     ...listEquipmentDocuments({ orders, now }),
   ];
-  return writeDocuments(entries.map(([path, fields]) => [`businesses/${business.id}/${path}`, fields]));
+  return writeDocuments(
+    entries.map(([path, fields]) => [`businesses/${business.id}/${path}`, fields]),
+  );
 }

@@ -1,4 +1,11 @@
-import { assignDelivery, cancelDelivery, createOrderDeliveries, queryBranchDeliveries, setDeliveryDestination, setDeliveryStatus } from "../../data/deliveries.js";
+import {
+  assignDelivery,
+  cancelDelivery,
+  createOrderDeliveries,
+  queryBranchDeliveries,
+  setDeliveryDestination,
+  setDeliveryStatus,
+} from "../../data/deliveries.js";
 import { createPositionPublisher } from "../../data/drivers.js";
 import { createTestBusiness } from "../support/business.js";
 import { addDelivery, ADDRESS, completeDelivery, listDocumentIds } from "../support/operations.js";
@@ -43,13 +50,20 @@ test("a cancelled delivery can be requested again", async () => {
 
   await createOrderDeliveries(cashier, { orderId: delivery.orderId, request: PICKUP_REQUEST });
 
-  expect(await readDelivery(delivery.deliveryId)).toMatchObject({ status: "unassigned", driverId: null });
+  expect(await readDelivery(delivery.deliveryId)).toMatchObject({
+    status: "unassigned",
+    driverId: null,
+  });
 });
 
 test("a cashier corrects the destination", async () => {
   const { deliveryId } = await addDelivery(cashier, { driver });
 
-  await setDeliveryDestination(cashier, { deliveryId, address: "Jl. Baru 1", coordinates: { lat: -6.2, lng: 106.8 } });
+  await setDeliveryDestination(cashier, {
+    deliveryId,
+    address: "Jl. Baru 1",
+    coordinates: { lat: -6.2, lng: 106.8 },
+  });
 
   expect(await readDelivery(deliveryId)).toMatchObject({ address: "Jl. Baru 1", lat: -6.2 });
 });
@@ -66,7 +80,9 @@ test("a failed delivery can be assigned to the same driver again", async () => {
 test("a drop-off cannot depart before its order is ready", async () => {
   const { deliveryId } = await addDelivery(cashier, { kind: "dropoff", driver });
 
-  await expect(setDeliveryStatus(driver, { deliveryId, status: "en_route" })).rejects.toMatchObject({ code: "delivery/order-not-ready" });
+  await expect(setDeliveryStatus(driver, { deliveryId, status: "en_route" })).rejects.toMatchObject(
+    { code: "delivery/order-not-ready" },
+  );
 });
 
 describe("with an assigned, an unassigned and a finished delivery", () => {
@@ -85,20 +101,28 @@ describe("with an assigned, an unassigned and a finished delivery", () => {
     await completeDelivery(assignee, finished.deliveryId);
   });
 
-  test.each([null, "tebet"])("the open list of branch %s starts with the unassigned one", async (branchId) => {
-    const ids = await listDocumentIds(queryBranchDeliveries(owner, { branchId, isOpen: true }));
+  test.each([null, "tebet"])(
+    "the open list of branch %s starts with the unassigned one",
+    async (branchId) => {
+      const ids = await listDocumentIds(queryBranchDeliveries(owner, { branchId, isOpen: true }));
 
-    expect(ids).toEqual([unassigned.deliveryId, assigned.deliveryId]);
-  });
+      expect(ids).toEqual([unassigned.deliveryId, assigned.deliveryId]);
+    },
+  );
 
-  test.each([null, "tebet"])("the history of branch %s holds the finished one", async (branchId) => {
-    const ids = await listDocumentIds(queryBranchDeliveries(owner, { branchId, isOpen: false }));
+  test.each([null, "tebet"])(
+    "the history of branch %s holds the finished one",
+    async (branchId) => {
+      const ids = await listDocumentIds(queryBranchDeliveries(owner, { branchId, isOpen: false }));
 
-    expect(ids).toEqual([finished.deliveryId]);
-  });
+      expect(ids).toEqual([finished.deliveryId]);
+    },
+  );
 
   test("the finished one cannot be cancelled", async () => {
-    await expect(cancelDelivery(owner, finished)).rejects.toMatchObject({ code: "delivery/status-changed" });
+    await expect(cancelDelivery(owner, finished)).rejects.toMatchObject({
+      code: "delivery/status-changed",
+    });
   });
 });
 

@@ -42,7 +42,12 @@ describe("stock", () => {
   });
 
   test("a retried change counts once", async () => {
-    const input = { logId: createId(), itemId: await addStockItem(operator), kind: "receive", qty: 5 };
+    const input = {
+      logId: createId(),
+      itemId: await addStockItem(operator),
+      kind: "receive",
+      qty: 5,
+    };
 
     await changeStock(operator, input);
     await changeStock(operator, input);
@@ -53,7 +58,13 @@ describe("stock", () => {
   test("a correction sets the counted quantity", async () => {
     const itemId = await addStockItem(operator);
 
-    await changeStock(operator, { logId: createId(), itemId, kind: "correct", qty: 0, note: "Bocor" });
+    await changeStock(operator, {
+      logId: createId(),
+      itemId,
+      kind: "correct",
+      qty: 0,
+      note: "Bocor",
+    });
 
     expect(await business.read(`stockItems/${itemId}`)).toMatchObject({ qty: 0, isLow: true });
   });
@@ -70,10 +81,18 @@ describe("stock", () => {
     const { owner } = await createTestBusiness();
     const sufficientId = await addStockItem(owner);
     const lowId = await addStockItem(owner, { name: "Parfum", qty: 1, branchId: "depok" });
-    await archiveEquipment(owner, { collection: "stockItems", id: await addStockItem(owner, { qty: 0 }) });
+    await archiveEquipment(owner, {
+      collection: "stockItems",
+      id: await addStockItem(owner, { qty: 0 }),
+    });
 
-    expect(await listDocumentIds(queryStockItems(owner, { branchId: null }))).toEqual([lowId, sufficientId]);
-    expect(await listDocumentIds(queryStockItems(owner, { branchId: "tebet" }))).toEqual([sufficientId]);
+    expect(await listDocumentIds(queryStockItems(owner, { branchId: null }))).toEqual([
+      lowId,
+      sufficientId,
+    ]);
+    expect(await listDocumentIds(queryStockItems(owner, { branchId: "tebet" }))).toEqual([
+      sufficientId,
+    ]);
     expect(await listDocumentIds(queryLowStockItems(owner, { branchId: null }))).toEqual([lowId]);
     expect(await listDocumentIds(queryLowStockItems(owner, { branchId: "tebet" }))).toEqual([]);
   });
@@ -83,7 +102,10 @@ describe("machines", () => {
   test("only one of two simultaneous starts succeeds", async () => {
     const machineId = await addMachine(operator);
 
-    const errorCodes = await saveSimultaneously(recordMachineEvent, { machineId, event: "started" });
+    const errorCodes = await saveSimultaneously(recordMachineEvent, {
+      machineId,
+      event: "started",
+    });
 
     expect(errorCodes).toEqual(["machine/status-changed"]);
   });
@@ -107,7 +129,11 @@ describe("machines", () => {
   test("the list follows the selected branch", async () => {
     const machineId = await addMachine(business.owner, { branchId: "depok" });
 
-    expect(await listDocumentIds(queryMachines(business.owner, { branchId: null }))).toContain(machineId);
-    expect(await listDocumentIds(queryMachines(operator, { branchId: "tebet" }))).not.toContain(machineId);
+    expect(await listDocumentIds(queryMachines(business.owner, { branchId: null }))).toContain(
+      machineId,
+    );
+    expect(await listDocumentIds(queryMachines(operator, { branchId: "tebet" }))).not.toContain(
+      machineId,
+    );
   });
 });

@@ -12,9 +12,12 @@ test.each([
   expect(parseCoordinates(text)).toEqual({ lat: -6.2262, lng: 106.8543 });
 });
 
-test.each(["Jl. Tebet Raya", "106.8543, -6.2262", "https://maps.app.goo.gl/abc"])("refuses the coordinates %j", (text) => {
-  expect(() => parseCoordinates(text)).toThrow("holds no valid coordinates");
-});
+test.each(["Jl. Tebet Raya", "106.8543, -6.2262", "https://maps.app.goo.gl/abc"])(
+  "refuses the coordinates %j",
+  (text) => {
+    expect(() => parseCoordinates(text)).toThrow("holds no valid coordinates");
+  },
+);
 
 test("measures one degree of latitude", () => {
   expect(calculateDistance({ lat: -6, lng: 106 }, { lat: -7, lng: 106 })).toBe(111195);
@@ -40,7 +43,10 @@ describe("readPosition", () => {
   test.each([
     ["location/denied", { isGranted: false }],
     ["location/disabled", { isEnabled: false }],
-    ["location/unavailable", { getCurrentPosition: () => Promise.reject(new Error("no provider")) }],
+    [
+      "location/unavailable",
+      { getCurrentPosition: () => Promise.reject(new Error("no provider")) },
+    ],
   ])("reports %s", async (code, overrides) => {
     const location = Object.assign(createFakeLocation(), overrides);
 

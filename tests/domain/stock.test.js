@@ -30,5 +30,7 @@ test("a correction logs the difference from the counted quantity", () => {
 });
 
 test("refuses a total above the maximum quantity", () => {
-  expect(() => createStockChange(ITEM, { kind: "receive", qty: 9999.99 })).toThrow("exceeds 9999.99");
+  expect(() => createStockChange(ITEM, { kind: "receive", qty: 9999.99 })).toThrow(
+    "exceeds 9999.99",
+  );
 });

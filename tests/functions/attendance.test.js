@@ -29,7 +29,9 @@ function sendAttendance(overrides) {
 
 async function listOwnRecords() {
   const records = await business.list("attendance");
-  return records.filter(({ staffId }) => staffId === operator.userId).sort((first, second) => first.at - second.at);
+  return records
+    .filter(({ staffId }) => staffId === operator.userId)
+    .sort((first, second) => first.at - second.at);
 }
 
 test("the server sets the staff member, time and distance", async () => {
@@ -73,9 +75,14 @@ test("a clock-in supersedes a shift with a forgotten clock-out", async () => {
 
   await sendAttendance();
 
-  expect(await listOwnRecords()).toMatchObject([{ clockOut: null, isSuperseded: true }, { isSuperseded: false }]);
+  expect(await listOwnRecords()).toMatchObject([
+    { clockOut: null, isSuperseded: true },
+    { isSuperseded: false },
+  ]);
 });
 
 test("staff cannot clock in at another branch", async () => {
-  await expect(sendAttendance({ branchId: "depok" })).rejects.toMatchObject({ code: "access/branch" });
+  await expect(sendAttendance({ branchId: "depok" })).rejects.toMatchObject({
+    code: "access/branch",
+  });
 });

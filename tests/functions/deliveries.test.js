@@ -19,14 +19,20 @@ beforeAll(async () => {
 afterAll(() => firestore.terminate());
 
 function expectDelivery(deliveryId, fields) {
-  return waitUntil(async () => expect(await business.read(`deliveries/${deliveryId}`)).toMatchObject(fields));
+  return waitUntil(async () =>
+    expect(await business.read(`deliveries/${deliveryId}`)).toMatchObject(fields),
+  );
 }
 
 describe("copyOrderToDeliveries", () => {
   test("copies the balance after a payment", async () => {
     const { orderId, deliveryId } = await addDelivery(owner);
 
-    await addPayment(owner, { orderId, sessionId: await addCashSession(owner), tenderedIdr: 10000 });
+    await addPayment(owner, {
+      orderId,
+      sessionId: await addCashSession(owner),
+      tenderedIdr: 10000,
+    });
 
     await expectDelivery(deliveryId, { balanceIdr: 14500 });
   });
@@ -71,11 +77,18 @@ describe("markOrderDelivered", () => {
   ])("a finished %s leaves the order %j %s", async (kind, orderFields, expectedStatus) => {
     const { orderId, deliveryId } = await addDelivery(owner, { kind });
     await business.seed(`orders/${orderId}`, orderFields);
-    const delivery = { ...(await business.read(`deliveries/${deliveryId}`)), driverId: "agus", driverName: "Agus" };
+    const delivery = {
+      ...(await business.read(`deliveries/${deliveryId}`)),
+      driverId: "agus",
+      driverName: "Agus",
+    };
 
     await markOrderDelivered.run({
       params: { businessId: business.id },
-      data: { before: createSnapshot(delivery), after: createSnapshot({ ...delivery, status: "done" }) },
+      data: {
+        before: createSnapshot(delivery),
+        after: createSnapshot({ ...delivery, status: "done" }),
+      },
     });
 
     expect(await business.read(`orders/${orderId}`)).toMatchObject({ status: expectedStatus });

@@ -1,4 +1,14 @@
-import { ACTOR_NAMES, createActors, deleteAs, expectAllowed, expectDenied, getAs, listActorsExcept, setAs, updateAs } from "../support/rules.js";
+import {
+  ACTOR_NAMES,
+  createActors,
+  deleteAs,
+  expectAllowed,
+  expectDenied,
+  getAs,
+  listActorsExcept,
+  setAs,
+  updateAs,
+} from "../support/rules.js";
 
 let business;
 let actors;
@@ -16,9 +26,12 @@ test.each(["owner", "operator"])("%s reads the operator's attendance", async (na
   await expectAllowed(getAs(actors[name], path));
 });
 
-test.each(listActorsExcept("owner", "operator"))("%s cannot read the operator's attendance", async (name) => {
-  await expectDenied(getAs(actors[name], path));
-});
+test.each(listActorsExcept("owner", "operator"))(
+  "%s cannot read the operator's attendance",
+  async (name) => {
+    await expectDenied(getAs(actors[name], path));
+  },
+);
 
 test.each(ACTOR_NAMES)("%s cannot write an attendance record", async (name) => {
   await expectDenied(setAs(actors[name], `${business.path}/attendance/second`, fields));

@@ -2,7 +2,17 @@ import { serverTimestamp } from "firebase/firestore";
 import { queryOwnOpenDeliveries } from "../../data/deliveries.js";
 import { createDeliveryFields, createStatusFields } from "../../domain/delivery.js";
 import { addDelivery, ADDRESS, listDocumentIds } from "../support/operations.js";
-import { createActors, deleteAs, expectAllowed, expectDenied, getAs, listActorsExcept, listAs, setAs, updateAs } from "../support/rules.js";
+import {
+  createActors,
+  deleteAs,
+  expectAllowed,
+  expectDenied,
+  getAs,
+  listActorsExcept,
+  listAs,
+  setAs,
+  updateAs,
+} from "../support/rules.js";
 
 const READERS = ["owner", "cashier", "otherBranchCashier", "driver"];
 
@@ -17,7 +27,10 @@ function listOthers(...names) {
 }
 
 function changeStatus(name, status, fields) {
-  return updateAs(actors[name], deliveryPath, { ...createStatusFields(status, serverTimestamp()), ...fields });
+  return updateAs(actors[name], deliveryPath, {
+    ...createStatusFields(status, serverTimestamp()),
+    ...fields,
+  });
 }
 
 async function requestPickup(name, overrides) {
@@ -27,7 +40,10 @@ async function requestPickup(name, overrides) {
     destination: { address: ADDRESS, note: "" },
     createdAt: serverTimestamp(),
   });
-  return setAs(actors[name], `${business.path}/deliveries/${orderId}-pickup`, { ...fields, ...overrides });
+  return setAs(actors[name], `${business.path}/deliveries/${orderId}-pickup`, {
+    ...fields,
+    ...overrides,
+  });
 }
 
 function writePosition(name, overrides) {
@@ -58,9 +74,12 @@ describe("deliveries", () => {
     expect(await listDocumentIds(queryOwnOpenDeliveries(actors.otherDriver))).toEqual([deliveryId]);
   });
 
-  test.each(["deliveries", "customers", "orders", "payments", "driverPositions"])("a driver cannot list %s", async (collection) => {
-    await expectDenied(listAs(actors.driver, `${business.path}/${collection}`));
-  });
+  test.each(["deliveries", "customers", "orders", "payments", "driverPositions"])(
+    "a driver cannot list %s",
+    async (collection) => {
+      await expectDenied(listAs(actors.driver, `${business.path}/${collection}`));
+    },
+  );
 
   test("a driver cannot read the order of their delivery", async () => {
     await expectDenied(getAs(actors.driver, `${business.path}/orders/${orderId}`));
@@ -78,7 +97,13 @@ describe("deliveries", () => {
     await expectDenied(requestPickup(name));
   });
 
-  test.each([{ balanceIdr: 0 }, { orderState: "ready" }, { address: "" }, { lat: 91 }, { extra: 1 }])("a request cannot hold %j", async (overrides) => {
+  test.each([
+    { balanceIdr: 0 },
+    { orderState: "ready" },
+    { address: "" },
+    { lat: 91 },
+    { extra: 1 },
+  ])("a request cannot hold %j", async (overrides) => {
     await expectDenied(requestPickup("cashier", overrides));
   });
 
@@ -91,11 +116,15 @@ describe("deliveries", () => {
   });
 
   test.each(listOthers("owner", "cashier"))("%s cannot reassign the delivery", async (name) => {
-    await expectDenied(changeStatus(name, "assigned", { driverId: actors.otherDriver.userId, driverName: "Rudi" }));
+    await expectDenied(
+      changeStatus(name, "assigned", { driverId: actors.otherDriver.userId, driverName: "Rudi" }),
+    );
   });
 
   test("a cashier cannot assign an operator", async () => {
-    await expectDenied(changeStatus("cashier", "assigned", { driverId: actors.operator.userId, driverName: "Joko" }));
+    await expectDenied(
+      changeStatus("cashier", "assigned", { driverId: actors.operator.userId, driverName: "Joko" }),
+    );
   });
 
   test.each(listOthers("driver"))("%s cannot set the assignee's status", async (name) => {
@@ -125,9 +154,12 @@ describe("driver positions", () => {
     await expectDenied(deleteAs(actors[name], positionPath));
   });
 
-  test.each([{ at: new Date(0) }, { lng: 181 }, { lat: "0" }, { extra: 1 }])("a position cannot hold %j", async (overrides) => {
-    await expectDenied(writePosition("driver", overrides));
-  });
+  test.each([{ at: new Date(0) }, { lng: 181 }, { lat: "0" }, { extra: 1 }])(
+    "a position cannot hold %j",
+    async (overrides) => {
+      await expectDenied(writePosition("driver", overrides));
+    },
+  );
 
   test.each(READERS)("%s reads the position", async (name) => {
     await expectAllowed(getAs(actors[name], positionPath));

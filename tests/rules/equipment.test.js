@@ -2,7 +2,17 @@ import { serverTimestamp } from "firebase/firestore";
 import { saveLoggedChange } from "../../data/equipment.js";
 import { createId } from "../support/clients.js";
 import { addMachine, addStockItem } from "../support/operations.js";
-import { createActors, deleteAs, expectAllowed, expectDenied, getAs, listActorsExcept, listAs, setAs, updateAs } from "../support/rules.js";
+import {
+  createActors,
+  deleteAs,
+  expectAllowed,
+  expectDenied,
+  getAs,
+  listActorsExcept,
+  listAs,
+  setAs,
+  updateAs,
+} from "../support/rules.js";
 
 const BRANCH_STAFF = ["owner", "cashier", "operator"];
 
@@ -40,12 +50,17 @@ describe.each([
   ])("%s", (action, sendRequest) => {
     test.each(BRANCH_STAFF)("is allowed for %s", (name) => expectAllowed(sendRequest(name)));
 
-    test.each(listActorsExcept(...BRANCH_STAFF))("is denied for %s", (name) => expectDenied(sendRequest(name)));
+    test.each(listActorsExcept(...BRANCH_STAFF))("is denied for %s", (name) =>
+      expectDenied(sendRequest(name)),
+    );
   });
 
-  test.each([{ branchId: "depok" }, { name: "" }, { extra: 1 }])("cannot take %j", async (fields) => {
-    await expectDenied(updateAs(actors.owner, path, fields));
-  });
+  test.each([{ branchId: "depok" }, { name: "" }, { extra: 1 }])(
+    "cannot take %j",
+    async (fields) => {
+      await expectDenied(updateAs(actors.owner, path, fields));
+    },
+  );
 
   test("cannot change state without a log entry", async () => {
     await expectDenied(updateAs(actors.owner, path, { ...loggedFields, lastLogId: "missing" }));
@@ -58,7 +73,11 @@ describe.each([
 
 describe("stock log", () => {
   async function commitUse({ qty, deltaQty }) {
-    const target = { collection: "stockItems", id: await addStockItem(actors.operator), logId: createId() };
+    const target = {
+      collection: "stockItems",
+      id: await addStockItem(actors.operator),
+      logId: createId(),
+    };
     await saveLoggedChange(actors.operator, target, () => ({
       changes: { qty, isLow: qty <= 3 },
       logFields: { kind: "use", qty, deltaQty, note: "" },

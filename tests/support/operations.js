@@ -13,7 +13,10 @@ export const ADDRESS = "Jl. Tebet Barat No. 7";
 export const DISTANT_COORDINATES = { lat: -6.2307, lng: 106.8543 };
 
 /** Saves an order with one delivery, assigned to the client `driver` when given. */
-export async function addDelivery(client, { kind = "pickup", orderStatus = "received", driver, customerId } = {}) {
+export async function addDelivery(
+  client,
+  { kind = "pickup", orderStatus = "received", driver, customerId } = {},
+) {
   const { orderId } = await addOrder(client, { customerId });
   const deliveryId = getDeliveryId(orderId, kind);
   await advanceToStatus(client, orderId, orderStatus);
@@ -40,7 +43,13 @@ export async function addStockItem(client, fields) {
 
 export async function addMachine(client, fields) {
   const machineId = createId();
-  await saveMachine(client, { machineId, branchId: TEBET.id, name: "Mesin 1", kind: "washer", ...fields });
+  await saveMachine(client, {
+    machineId,
+    branchId: TEBET.id,
+    name: "Mesin 1",
+    kind: "washer",
+    ...fields,
+  });
   return machineId;
 }
 

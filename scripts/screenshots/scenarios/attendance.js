@@ -19,7 +19,11 @@ export const scenarios = [
       await capture("offline");
     },
   },
-  ...Object.entries({ working: "cashier", forgotten: "operator", "no-coordinates": "organizer" }).map(([name, login]) => ({
+  ...Object.entries({
+    working: "cashier",
+    forgotten: "operator",
+    "no-coordinates": "organizer",
+  }).map(([name, login]) => ({
     name,
     login,
     async run({ openRoute, capture }) {

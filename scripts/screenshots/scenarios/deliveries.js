@@ -69,7 +69,10 @@ export const scenarios = [
       await press("Tutup");
       await scrollTo("Cucian belum siap");
       await runInApp(({ device }) =>
-        device.pushService.emitMessage({ title: "Tugas jemput baru", body: "Rina · Jl. Kebon Baru No. 3" }),
+        device.pushService.emitMessage({
+          title: "Tugas jemput baru",
+          body: "Rina · Jl. Kebon Baru No. 3",
+        }),
       );
       await capture("driver-banner");
     },

@@ -65,5 +65,7 @@ test("the owner sees hours for each person and exports them", async () => {
   await press("Ekspor CSV");
 
   await expectText("8 jam 30 mnt");
-  expect(device.sharing.shareFile.calls[0].content).toMatch(/;Joko;\d\d:\d\d;12;\d\d:\d\d;20;8,5;Lengkap$/);
+  expect(device.sharing.shareFile.calls[0].content).toMatch(
+    /;Joko;\d\d:\d\d;12;\d\d:\d\d;20;8,5;Lengkap$/,
+  );
 });

@@ -102,7 +102,9 @@ test("only a newly assigned delivery raises a banner", async () => {
   await addDelivery(cashier, { driver });
 
   await expectText("Tugas jemput baru");
-  expect(device.pushService.log).toEqual([{ title: "Tugas jemput baru", body: "Rina Wulandari · Jl. Tebet Barat No. 7" }]);
+  expect(device.pushService.log).toEqual([
+    { title: "Tugas jemput baru", body: "Rina Wulandari · Jl. Tebet Barat No. 7" },
+  ]);
 });
 
 test("the driver navigates, calls, and then reports a failure with its reason", async () => {
