@@ -3,16 +3,30 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
 import EmptyState from "../../components/EmptyState.js";
+import GroupedList from "../../components/GroupedList.js";
 import IconButton from "../../components/IconButton.js";
-import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { useArchiveEquipment, useEquipmentLogs } from "../../hooks/useEquipment.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useSession } from "../../hooks/useSession.js";
+import EquipmentLogRow from "./EquipmentLogRow.js";
 
-/** The detail screen of the machine or stock item `target`: `children`, then its log. */
-export default function EquipmentDetail({ title, target, name, footer, renderLog, children }) {
+/**
+ * The detail screen of `record`, a machine or stock item: `children`, then its log.
+ * `describeLog(log)` returns the props of an EquipmentLogRow.
+ */
+export default function EquipmentDetail({
+  title,
+  target,
+  record: { name, branchId },
+  footer,
+  describeLog,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { timeZone, formatRelativeDay } = useFormatters(useSession().getBranch(branchId).timeZone);
   const logs = useEquipmentLogs(target);
   const [isArchiving, setIsArchiving] = useState(false);
   const archive = useArchiveEquipment({
@@ -36,7 +50,7 @@ export default function EquipmentDetail({ title, target, name, footer, renderLog
       }
       footer={footer}
     >
-      <PaginatedList
+      <GroupedList
         result={logs}
         header={
           <>
@@ -51,7 +65,8 @@ export default function EquipmentDetail({ title, target, name, footer, renderLog
             hint={t("equipment.emptyLogHint")}
           />
         }
-        renderItem={({ item }) => renderLog(item)}
+        getGroupTitle={(log) => formatRelativeDay(log.at)}
+        renderRow={(log) => <EquipmentLogRow log={log} timeZone={timeZone} {...describeLog(log)} />}
       />
       {isArchiving && (
         <ConfirmSheet

@@ -3,7 +3,6 @@ import RecordScreen from "../../components/RecordScreen.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
 import { useEquipmentRecord } from "../../hooks/useEquipment.js";
 import EquipmentDetail from "./EquipmentDetail.js";
-import EquipmentLogRow from "./EquipmentLogRow.js";
 import MachineActionButton from "./MachineActionButton.js";
 import MachineOverview from "./MachineOverview.js";
 
@@ -20,16 +19,12 @@ export default function MachineDetailScreen({ route }) {
   const target = { collection: "machines", id: route.params.machineId };
   const result = useEquipmentRecord(target);
 
-  function renderLog(log) {
-    return (
-      <EquipmentLogRow
-        log={log}
-        branchId={result.data.branchId}
-        title={[t(`machines.events.${log.event}`), log.orderCode].filter(Boolean).join(" · ")}
-        value={log.startedAt && formatDuration(log.at - log.startedAt)}
-        {...EVENT_STYLES[log.event]}
-      />
-    );
+  function describeLog({ event, orderCode, startedAt, at }) {
+    return {
+      ...EVENT_STYLES[event],
+      title: [t(`machines.events.${event}`), orderCode].filter(Boolean).join(" · "),
+      value: startedAt && formatDuration(at - startedAt),
+    };
   }
 
   return (
@@ -38,9 +33,9 @@ export default function MachineDetailScreen({ route }) {
         <EquipmentDetail
           title={t("machines.detailTitle")}
           target={target}
-          name={machine.name}
+          record={machine}
           footer={<MachineActionButton machine={machine} />}
-          renderLog={renderLog}
+          describeLog={describeLog}
         >
           <MachineOverview machine={machine} />
         </EquipmentDetail>

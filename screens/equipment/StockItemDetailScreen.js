@@ -5,7 +5,6 @@ import { formatQuantity } from "../../domain/quantity.js";
 import { useEquipmentRecord } from "../../hooks/useEquipment.js";
 import EquipmentDetail from "./EquipmentDetail.js";
 import { STOCK_CHANGE_STYLES } from "./equipmentDisplay.js";
-import EquipmentLogRow from "./EquipmentLogRow.js";
 import StockItemOverview from "./StockItemOverview.js";
 
 export default function StockItemDetailScreen({ route }) {
@@ -13,23 +12,19 @@ export default function StockItemDetailScreen({ route }) {
   const target = { collection: "stockItems", id: route.params.itemId };
   const result = useEquipmentRecord(target);
 
-  function renderLog(log) {
-    const { branchId, unit } = result.data;
-    return (
-      <EquipmentLogRow
-        log={log}
-        branchId={branchId}
-        title={t(`stock.logKinds.${log.kind}`)}
-        value={(log.deltaQty < 0 ? "−" : "+") + formatQuantity(Math.abs(log.deltaQty), unit)}
-        valueTone={log.deltaQty > 0 ? "success" : "default"}
-        trailing={
-          <Text variant="caption" tone="secondary">
-            {t("stock.remaining", { quantity: formatQuantity(log.qty, unit) })}
-          </Text>
-        }
-        {...STOCK_CHANGE_STYLES[log.kind]}
-      />
-    );
+  function describeLog({ kind, qty, deltaQty }) {
+    const { unit } = result.data;
+    return {
+      ...STOCK_CHANGE_STYLES[kind],
+      title: t(`stock.logKinds.${kind}`),
+      value: (deltaQty < 0 ? "−" : "+") + formatQuantity(Math.abs(deltaQty), unit),
+      valueTone: deltaQty > 0 ? "success" : "default",
+      trailing: (
+        <Text variant="caption" tone="secondary">
+          {t("stock.remaining", { quantity: formatQuantity(qty, unit) })}
+        </Text>
+      ),
+    };
   }
 
   return (
@@ -38,8 +33,8 @@ export default function StockItemDetailScreen({ route }) {
         <EquipmentDetail
           title={t("stock.title")}
           target={target}
-          name={item.name}
-          renderLog={renderLog}
+          record={item}
+          describeLog={describeLog}
         >
           <StockItemOverview item={item} />
         </EquipmentDetail>
