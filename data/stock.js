@@ -1,10 +1,9 @@
-import { limit, orderBy, where } from "firebase/firestore";
+import { orderBy, where } from "firebase/firestore";
 import { parseInput } from "../domain/fieldSchemas.js";
 import {
   createStockChange,
   createStockChangeSchema,
   createStockLevelFields,
-  MAX_LOW_STOCK_COUNT,
   stockItemSchema,
 } from "../domain/stock.js";
 import { queryEquipment, saveEquipment, saveLoggedChange } from "./equipment.js";
@@ -20,13 +19,9 @@ export function queryStockItems(client, { branchId }) {
   );
 }
 
+/** The caller adds the limit. */
 export function queryLowStockItems(client, { branchId }) {
-  return queryEquipment(
-    client,
-    { collection, branchId },
-    where("isLow", "==", true),
-    limit(MAX_LOW_STOCK_COUNT),
-  );
+  return queryEquipment(client, { collection, branchId }, where("isLow", "==", true));
 }
 
 /** Creates the item with the opening `qty`, or updates its name, unit and threshold. */

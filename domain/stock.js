@@ -4,8 +4,6 @@ import { createParserSchema, idSchema, nameSchema, noteSchema } from "./fieldSch
 import { formatQuantity, MAX_QUANTITY, parseQuantity, toHundredths } from "./quantity.js";
 import { normalizeText } from "./text.js";
 
-export const MAX_LOW_STOCK_COUNT = 6;
-
 const MAX_UNIT_LENGTH = 12;
 
 /** Parses a quantity that may be 0, and may end in `unit`. */

@@ -8,7 +8,8 @@ import {
 } from "../../data/deliveries.js";
 import { createPositionPublisher } from "../../data/drivers.js";
 import { createTestBusiness } from "../support/business.js";
-import { addDelivery, ADDRESS, completeDelivery, listDocumentIds } from "../support/operations.js";
+import { addDelivery, ADDRESS, completeDelivery } from "../support/operations.js";
+import { listFieldValues } from "../support/queries.js";
 
 const PICKUP_REQUEST = { pickup: true, dropoff: false, address: ADDRESS };
 
@@ -104,18 +105,24 @@ describe("with an assigned, an unassigned and a finished delivery", () => {
   test.each([null, "tebet"])(
     "the open list of branch %s starts with the unassigned one",
     async (branchId) => {
-      const ids = await listDocumentIds(queryBranchDeliveries(owner, { branchId, isOpen: true }));
+      const ids = await listFieldValues(
+        queryBranchDeliveries(owner, { branchId, isOpen: true }),
+        "orderId",
+      );
 
-      expect(ids).toEqual([unassigned.deliveryId, assigned.deliveryId]);
+      expect(ids).toEqual([unassigned.orderId, assigned.orderId]);
     },
   );
 
   test.each([null, "tebet"])(
     "the history of branch %s holds the finished one",
     async (branchId) => {
-      const ids = await listDocumentIds(queryBranchDeliveries(owner, { branchId, isOpen: false }));
+      const ids = await listFieldValues(
+        queryBranchDeliveries(owner, { branchId, isOpen: false }),
+        "orderId",
+      );
 
-      expect(ids).toEqual([finished.deliveryId]);
+      expect(ids).toEqual([finished.orderId]);
     },
   );
 

@@ -3,7 +3,8 @@ import { queryMachines, recordMachineEvent } from "../../data/machines.js";
 import { changeStock, queryLowStockItems, queryStockItems } from "../../data/stock.js";
 import { createTestBusiness } from "../support/business.js";
 import { createId } from "../support/clients.js";
-import { addMachine, addStockItem, listDocumentIds } from "../support/operations.js";
+import { addMachine, addStockItem } from "../support/operations.js";
+import { listFieldValues } from "../support/queries.js";
 import { addOrder } from "../support/trading.js";
 
 let business;
@@ -79,22 +80,26 @@ describe("stock", () => {
 
   test("lists hold low items first, by branch, without archived ones", async () => {
     const { owner } = await createTestBusiness();
-    const sufficientId = await addStockItem(owner);
-    const lowId = await addStockItem(owner, { name: "Parfum", qty: 1, branchId: "depok" });
+    await addStockItem(owner);
+    await addStockItem(owner, { name: "Parfum", qty: 1, branchId: "depok" });
     await archiveEquipment(owner, {
       collection: "stockItems",
       id: await addStockItem(owner, { qty: 0 }),
     });
 
-    expect(await listDocumentIds(queryStockItems(owner, { branchId: null }))).toEqual([
-      lowId,
-      sufficientId,
+    expect(await listFieldValues(queryStockItems(owner, { branchId: null }), "name")).toEqual([
+      "Parfum",
+      "Deterjen",
     ]);
-    expect(await listDocumentIds(queryStockItems(owner, { branchId: "tebet" }))).toEqual([
-      sufficientId,
+    expect(await listFieldValues(queryStockItems(owner, { branchId: "tebet" }), "name")).toEqual([
+      "Deterjen",
     ]);
-    expect(await listDocumentIds(queryLowStockItems(owner, { branchId: null }))).toEqual([lowId]);
-    expect(await listDocumentIds(queryLowStockItems(owner, { branchId: "tebet" }))).toEqual([]);
+    expect(await listFieldValues(queryLowStockItems(owner, { branchId: null }), "name")).toEqual([
+      "Parfum",
+    ]);
+    expect(await listFieldValues(queryLowStockItems(owner, { branchId: "tebet" }), "name")).toEqual(
+      [],
+    );
   });
 });
 
@@ -127,13 +132,13 @@ describe("machines", () => {
   });
 
   test("the list follows the selected branch", async () => {
-    const machineId = await addMachine(business.owner, { branchId: "depok" });
+    await addMachine(business.owner, { branchId: "depok", name: "Mesin Depok" });
 
-    expect(await listDocumentIds(queryMachines(business.owner, { branchId: null }))).toContain(
-      machineId,
-    );
-    expect(await listDocumentIds(queryMachines(operator, { branchId: "tebet" }))).not.toContain(
-      machineId,
-    );
+    expect(
+      await listFieldValues(queryMachines(business.owner, { branchId: null }), "name"),
+    ).toContain("Mesin Depok");
+    expect(
+      await listFieldValues(queryMachines(operator, { branchId: "tebet" }), "name"),
+    ).not.toContain("Mesin Depok");
   });
 });

@@ -1,7 +1,8 @@
 import { serverTimestamp } from "firebase/firestore";
 import { queryOwnOpenDeliveries } from "../../data/deliveries.js";
 import { createDeliveryFields, createStatusFields } from "../../domain/delivery.js";
-import { addDelivery, ADDRESS, listDocumentIds } from "../support/operations.js";
+import { addDelivery, ADDRESS } from "../support/operations.js";
+import { listFieldValues } from "../support/queries.js";
 import {
   createActors,
   deleteAs,
@@ -69,9 +70,11 @@ describe("deliveries", () => {
   });
 
   test("a driver lists only their own deliveries", async () => {
-    const { deliveryId } = await addDelivery(actors.cashier, { driver: actors.otherDriver });
+    const delivery = await addDelivery(actors.cashier, { driver: actors.otherDriver });
 
-    expect(await listDocumentIds(queryOwnOpenDeliveries(actors.otherDriver))).toEqual([deliveryId]);
+    expect(await listFieldValues(queryOwnOpenDeliveries(actors.otherDriver), "orderId")).toEqual([
+      delivery.orderId,
+    ]);
   });
 
   test.each(["deliveries", "customers", "orders", "payments", "driverPositions"])(

@@ -1,5 +1,4 @@
 // Fixtures that go through the app's own transactions.
-import { getDocsFromServer } from "firebase/firestore";
 import { assignDelivery, createOrderDeliveries, setDeliveryStatus } from "../../data/deliveries.js";
 import { saveMachine } from "../../data/machines.js";
 import { saveStockItem } from "../../data/stock.js";
@@ -51,8 +50,4 @@ export async function addMachine(client, fields) {
     ...fields,
   });
   return machineId;
-}
-
-export async function listDocumentIds(query) {
-  return (await getDocsFromServer(query)).docs.map(({ id }) => id);
 }
