@@ -1,22 +1,26 @@
 import { useEffect, useRef } from "react";
 import { useDevice } from "./useDevice.js";
 
+function isAbsentFrom(record, previousRecords) {
+  return previousRecords.every(({ id }) => id !== record.id);
+}
+
 /**
  * Shows `describeRecord(record)`, `{ title, body }`, through PushService for each record that
- * enters the query's `result` after its first snapshot.
+ * enters the query's `result` after its first snapshot, as `isNew(record, previousRecords)` decides.
  */
-export function useNewRecordNotification(result, describeRecord) {
+export function useNewRecordNotification(result, describeRecord, isNew = isAbsentFrom) {
   const { pushService } = useDevice();
-  const previousIdsRef = useRef(null);
-  const records = result.cachedAt ? undefined : result.data;
+  const previousRecordsRef = useRef(null);
+  const records = result.cachedAt ? null : result.data;
 
   useEffect(() => {
-    const previousIds = previousIdsRef.current;
-    previousIdsRef.current = records ? new Set(records.map(({ id }) => id)) : null;
-    if (!records || !previousIds) return;
-    for (const record of records.filter(({ id }) => !previousIds.has(id))) {
-      const { title, body } = describeRecord(record);
-      pushService.show(title, body);
-    }
-  }, [records, describeRecord, pushService]);
+    const previousRecords = previousRecordsRef.current;
+    previousRecordsRef.current = records;
+    if (!records || !previousRecords) return;
+    records
+      .filter((record) => isNew(record, previousRecords))
+      .map(describeRecord)
+      .forEach(({ title, body }) => pushService.show(title, body));
+  }, [records, describeRecord, isNew, pushService]);
 }

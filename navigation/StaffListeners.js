@@ -3,7 +3,7 @@ import { useOwnOpenDeliveries } from "../hooks/useDeliveries.js";
 import { useNewRecordNotification } from "../hooks/useNewRecordNotification.js";
 import { usePositionSharing } from "../hooks/usePositionSharing.js";
 import { useSession } from "../hooks/useSession.js";
-import { usePendingTransfers } from "../hooks/useTransfers.js";
+import { useIncomingTransfers } from "../hooks/useTransfers.js";
 
 function DriverListener() {
   const { t } = useTranslation();
@@ -16,15 +16,23 @@ function DriverListener() {
   return null;
 }
 
+// The query has a limit, so receiving one transfer can bring an older one into the result.
+function isSentAfter(transfer, previousTransfers) {
+  return previousTransfers.every(({ sentAt }) => sentAt < transfer.sentAt);
+}
+
 function TransferListener() {
   const { t } = useTranslation();
   const { activeBranch, getBranch } = useSession();
-  const transfers = usePendingTransfers({ direction: "incoming", branchId: activeBranch.id });
 
-  useNewRecordNotification(transfers, ({ fromBranchId, orderCode, customerName }) => ({
-    title: t("notifications.transfer", { branch: getBranch(fromBranchId).name }),
-    body: `${orderCode} · ${customerName}`,
-  }));
+  function describeTransfer({ fromBranchId, orderCode, customerName }) {
+    return {
+      title: t("notifications.transfer", { branch: getBranch(fromBranchId).name }),
+      body: `${orderCode} · ${customerName}`,
+    };
+  }
+
+  useNewRecordNotification(useIncomingTransfers(activeBranch.id), describeTransfer, isSentAfter);
   return null;
 }
 
