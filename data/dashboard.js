@@ -8,31 +8,27 @@ import { IN_PROGRESS_STATUSES } from "../domain/orderStatus.js";
 import { queryOpenCashSessions } from "./cashSessions.js";
 import { whereEqualUnlessNull } from "./queryConstraints.js";
 import { getBusinessCollection } from "./references.js";
-import { queryLowStockItems } from "./stock.js";
+import { queryLowStockItems, queryStockItems } from "./stock.js";
 import { queryPendingTransfers } from "./transfers.js";
 
-async function countRecords(client, collection, branchId, ...constraints) {
-  const countQuery = query(
-    getBusinessCollection(client, collection),
-    ...whereEqualUnlessNull("branchId", branchId),
-    ...constraints,
-    limit(DASHBOARD_COUNT_LIMIT),
-  );
-  return (await getCountFromServer(countQuery)).data().count;
+async function countRecords(recordQuery) {
+  const snapshot = await getCountFromServer(query(recordQuery, limit(DASHBOARD_COUNT_LIMIT)));
+  return snapshot.data().count;
 }
 
 export function countOverdueOrders(client, branchId) {
   return countRecords(
-    client,
-    "orders",
-    branchId,
-    where("status", "in", IN_PROGRESS_STATUSES),
-    where("dueAt", "<", new Date()),
+    query(
+      getBusinessCollection(client, "orders"),
+      ...whereEqualUnlessNull("branchId", branchId),
+      where("status", "in", IN_PROGRESS_STATUSES),
+      where("dueAt", "<", new Date()),
+    ),
   );
 }
 
 export function countStockItems(client, branchId) {
-  return countRecords(client, "stockItems", branchId);
+  return countRecords(queryStockItems(client, { branchId }));
 }
 
 export function queryDashboardSessions(client, { branchId, maxCount }) {

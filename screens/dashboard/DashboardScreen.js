@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Column from "../../components/Column.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
-import PageBackground from "../../components/PageBackground.js";
 import QueryView from "../../components/QueryView.js";
 import { useDashboard } from "../../hooks/useDashboard.js";
 import { colors, spacing } from "../../theme/index.js";
@@ -26,7 +25,7 @@ export default function DashboardScreen() {
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
-    <PageBackground>
+    <Column fill>
       {isFocused && <StatusBar style="light" />}
       <ScrollView
         bounces={false}
@@ -56,7 +55,7 @@ export default function DashboardScreen() {
         </Column>
       </ScrollView>
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
-    </PageBackground>
+    </Column>
   );
 }
 

@@ -8,7 +8,7 @@ import TextButton from "../../components/TextButton.js";
 import { getDashboardSessionLimit } from "../../domain/dashboard.js";
 import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useSession } from "../../hooks/useSession.js";
-import CashSessionRow from "../cash/CashSessionRow.js";
+import OpenSessionRow from "./OpenSessionRow.js";
 
 export default function OpenSessionSection({ cashSessions }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export default function OpenSessionSection({ cashSessions }) {
     const branchSessions = cashSessions.filter(({ branchId }) => branchId === id);
     if (branchSessions.length > 0 || isTruncated) {
       return branchSessions.map((cashSession) => (
-        <CashSessionRow key={cashSession.id} cashSession={cashSession} />
+        <OpenSessionRow key={cashSession.id} cashSession={cashSession} />
       ));
     }
     return (

@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingTop: spacing.md,
     paddingBottom: 10,
+    paddingHorizontal: 2,
   },
 });

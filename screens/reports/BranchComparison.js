@@ -28,6 +28,11 @@ export default function BranchComparison({ branches }) {
               title={branch.name}
               subtitle={t("reports.orderCount", { count: branch.orderCount })}
               value={formatRupiah(branch.revenueIdr)}
+              trailing={
+                <Text variant="caption" tone="secondary">
+                  {t("reports.figures.revenueIdr")}
+                </Text>
+              }
             />
             <Row align="flex-start" gap={spacing.xs} style={styles.figures}>
               {COLUMN_FIELDS.map((field) => (

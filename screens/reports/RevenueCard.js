@@ -26,15 +26,15 @@ export default function RevenueCard({ report, onOpenPeriod }) {
   return (
     <Card>
       <Column>
-        <Text variant="caption" tone="secondary">
-          {t("reports.figures.revenueIdr")}
-        </Text>
-        <Row wrap justify="space-between" gap={0}>
-          <Text variant="display" maxFontSizeMultiplier={1.1}>
-            {formatRupiah(revenueIdr)}
+        <Row justify="space-between">
+          <Text variant="caption" tone="secondary">
+            {t("reports.figures.revenueIdr")}
           </Text>
           {changePercent !== null && <ChangeBadge changePercent={changePercent} />}
         </Row>
+        <Text variant="display" maxFontSizeMultiplier={1.1}>
+          {formatRupiah(revenueIdr)}
+        </Text>
         <Text variant="caption" tone="secondary">
           {formatComparison(report, t)}
         </Text>

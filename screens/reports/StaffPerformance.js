@@ -3,6 +3,7 @@ import Avatar from "../../components/Avatar.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import SectionHeader from "../../components/SectionHeader.js";
+import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
 
 export default function StaffPerformance({ staff }) {
@@ -18,8 +19,13 @@ export default function StaffPerformance({ staff }) {
             accessible
             leading={<Avatar name={name} />}
             title={name}
-            subtitle={`${t("reports.orderCount", { count: orderCount })} · ${t("reports.stepCount", { count: stepCount })}`}
+            subtitle={`${t("reports.createdCount", { count: orderCount })}\n${t("reports.stepCount", { count: stepCount })}`}
             value={formatRupiah(revenueIdr)}
+            trailing={
+              <Text variant="caption" tone="secondary">
+                {t("reports.figures.revenueIdr")}
+              </Text>
+            }
             valueTone={revenueIdr === 0 ? "secondary" : "default"}
           />
         ))}

@@ -13,6 +13,7 @@ export const scenarios = [
       await openRoute("Reports");
       await capture("current-month");
       await press("Harian");
+      await press("Sebelumnya");
       await capture("day");
       await press("Tahunan");
       await press("Sebelumnya");
@@ -36,7 +37,7 @@ export const scenarios = [
       await press("Ekspor");
       await capture("export");
       // An unanswered page request holds the export in progress.
-      await page.route(/:runQuery/, () => {});
+      await page.route(/Listen\/channel/, () => {});
       await press("Data pesanan");
       await waitForText(/dari \d+ baris/);
       await capture("export-progress");

@@ -41,6 +41,15 @@ describe("a trading business", () => {
     await expectNoText("1 telat");
   });
 
+  test("a status count opens its orders", async () => {
+    await renderApp(business.owner);
+
+    await press("Dicuci: 1");
+
+    await expectText(/TBT-0001/);
+    await expectNoText(/DPK-0001/);
+  });
+
   test("a cashier sees only their own branch", async () => {
     await renderApp(cashier);
 

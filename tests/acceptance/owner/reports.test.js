@@ -54,16 +54,16 @@ describe("last year's trading", () => {
   });
 
   test("the year report shows every figure", async () => {
-    await expectTextSequence("Rp129.500", "+85%", "Tahun sebelumnya: Rp70.000");
+    await expectTextSequence("+85%", "Rp129.500", "Tahun sebelumnya: Rp70.000");
     await expectTextSequence("Omzet · 4 pesanan", "Rp154.500");
     await expectTextSequence("Pengeluaran", "Rp22.000", "Laba kas", "Rp107.500");
     await expectTextSequence("Kiloan · 12,5 kg", "Rp87.500", "Bed cover · 2 pcs", "Rp70.000");
     await expectTextSequence("QRIS", "Rp70.000", "Tunai", "Rp59.500");
     await expectTextSequence("Gas", "Rp22.000");
-    await expectTextSequence("1", "Depok", "1 pesanan", "Rp70.000", "Omzet", "Rp70 rb");
-    await expectTextSequence("2", "Tebet", "3 pesanan", "Rp59.500", "Omzet", "Rp84,5 rb");
-    await expectTextSequence("Sari", "3 pesanan · 0 tahap", "Rp59.500");
-    await expectTextSequence("Joko", "0 pesanan · 1 tahap", "Rp0");
+    await expectTextSequence("Depok", "1 pesanan", "Rp70.000", "Uang masuk", "Omzet", "Rp70 rb");
+    await expectTextSequence("Tebet", "3 pesanan", "Rp59.500", "Uang masuk", "Omzet", "Rp84,5 rb");
+    await expectTextSequence("Sari", "3 pesanan dibuat\n0 tahap dikerjakan", "Rp59.500");
+    await expectTextSequence("Joko", "0 pesanan dibuat\n1 tahap dikerjakan", "Rp0");
   });
 
   test("a pressed bar shows its value and opens its month, then its day", async () => {
@@ -72,7 +72,7 @@ describe("last year's trading", () => {
 
     await press(`Maret ${year}`);
     await press("Rincian");
-    await expectTextSequence("Rp94.500", "+170%", "Bulan sebelumnya: Rp35.000");
+    await expectTextSequence("+170%", "Rp94.500", "Bulan sebelumnya: Rp35.000");
 
     await press(/, 10 Maret$/);
     await press("Rincian");
@@ -83,8 +83,7 @@ describe("last year's trading", () => {
     await press("Pilih cabang");
     await press("Tebet");
 
-    await expectText("\u221215%");
-    await expectTextSequence("Uang masuk", "Rp59.500");
+    await expectTextSequence("\u221215%", "Rp59.500");
   });
 
   test("the PDF holds the figures and escapes the business name", async () => {
@@ -144,6 +143,15 @@ describe("today's trading", () => {
       "“Salah timbang”",
       expect.stringMatching(/^\d\d\.\d\d · Sari · Tebet$/),
     );
+  });
+
+  test("an exception opens its order", async () => {
+    const app = await renderApp(business.owner);
+    await app.openRoute("AuditEventList");
+
+    await press("Koreksi pesanan");
+
+    await expectText("Mulai cuci");
   });
 
   test("another branch has no exceptions", async () => {
