@@ -3,11 +3,11 @@ import { z } from "zod";
 import { formatDate } from "./dateFormat.js";
 import { reasonSchema } from "./fieldSchemas.js";
 import { formatRupiah } from "./money.js";
+import { countUncollectedDays, UNCOLLECTED_DAY_COUNTS } from "./orderFilter.js";
 import { formatQuantity } from "./quantity.js";
 
 export const MESSAGE_KINDS = ["received", "ready", "reminder", "uncollected"];
 
-const UNCOLLECTED_AFTER_MS = 3 * 24 * 3_600_000;
 const MAX_LISTED_LINE_COUNT = 5;
 
 // The Cloud API rejects a template that starts or ends with a placeholder.
@@ -98,7 +98,7 @@ export function listMessageKinds(order, now) {
   const reminderKinds = order.balanceIdr > 0 ? ["reminder"] : [];
   if (order.status === "delivered") return [...reminderKinds, "received"];
   if (order.status !== "ready") return ["received", ...reminderKinds];
-  const isUncollected = now - order.timeline.ready.at >= UNCOLLECTED_AFTER_MS;
+  const isUncollected = countUncollectedDays(order, now) >= UNCOLLECTED_DAY_COUNTS[0];
   const readyKinds = isUncollected ? ["uncollected", "ready"] : ["ready", "uncollected"];
   return [...readyKinds, ...reminderKinds, "received"];
 }

@@ -15,6 +15,8 @@ export function useScanBatch({ onDuplicate, onPaymentDue }) {
   const [entries, setEntries] = useState([]);
   // Two lookups of one order can resolve before either entry renders.
   const claimedIdsRef = useRef(new Set());
+  // A failed save may still have committed, so a retry expects the first attempt's status.
+  const expectedStatusesRef = useRef({});
 
   function logEntry(entry) {
     setEntries((loggedEntries) => [
@@ -25,9 +27,10 @@ export function useScanBatch({ onDuplicate, onPaymentDue }) {
 
   async function advanceWithoutPayment(order) {
     claimedIdsRef.current.add(order.id);
+    expectedStatusesRef.current[order.id] ??= order.status;
     logEntry({ order, outcome: "pending" });
     try {
-      const input = { orderId: order.id, expectedStatus: order.status };
+      const input = { orderId: order.id, expectedStatus: expectedStatusesRef.current[order.id] };
       const { status, didAdvance } = await advanceOrder(client, input);
       logEntry({ order, outcome: didAdvance ? "advanced" : "unchanged", status });
     } catch (error) {
@@ -50,6 +53,7 @@ export function useScanBatch({ onDuplicate, onPaymentDue }) {
 
   function restart() {
     claimedIdsRef.current.clear();
+    expectedStatusesRef.current = {};
     setEntries([]);
   }
 

@@ -24,7 +24,7 @@ export default function MessageActions({ order, kind, text, onDone }) {
     },
   });
   const canUseChannel =
-    business.hasChatChannel && order.customerPhone && kind && !sendNotification.isDisabled;
+    business.hasChatChannel && order.customerPhone && !sendNotification.isDisabled;
 
   // The sheet closes first, because a modal hides the toast.
   function openDraft() {
@@ -39,14 +39,7 @@ export default function MessageActions({ order, kind, text, onDone }) {
 
   return (
     <Row>
-      {kind && (
-        <Button
-          variant="tonal"
-          icon="copy-outline"
-          label={t("common.copy")}
-          onPress={copyMessage}
-        />
-      )}
+      <Button variant="tonal" icon="copy-outline" label={t("common.copy")} onPress={copyMessage} />
       {canUseChannel ? (
         <Button
           fill

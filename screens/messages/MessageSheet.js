@@ -22,7 +22,9 @@ export default function MessageSheet({ order, kind: initialKind, onClose }) {
   const templates = useMessageTemplates();
   const kinds = [...new Set([initialKind, ...listMessageKinds(order, useNow())])].filter(Boolean);
   const [selectedKind, setSelectedKind] = useState(null);
-  // Undefined for a cancelled order, to which no template applies.
+  // No template applies once the order is cancelled.
+  if (kinds.length === 0) return null;
+
   const kind = kinds.includes(selectedKind) ? selectedKind : kinds[0];
   const values = createMessageValues({ business, branch: getBranch(order.branchId), order });
   const text = fillTemplate(templates.data?.[kind] ?? "", values);
@@ -33,10 +35,7 @@ export default function MessageSheet({ order, kind: initialKind, onClose }) {
       title={t("messages.sheetTitle")}
       onClose={onClose}
       footer={
-        templates.data &&
-        (kind || customerPhone) && (
-          <MessageActions order={order} kind={kind} text={text} onDone={onClose} />
-        )
+        templates.data && <MessageActions order={order} kind={kind} text={text} onDone={onClose} />
       }
     >
       <ListRow
@@ -49,7 +48,7 @@ export default function MessageSheet({ order, kind: initialKind, onClose }) {
           tone="warning"
           icon="call-outline"
           title={t("messages.noPhoneTitle")}
-          message={kind && t("messages.noPhoneHint")}
+          message={t("messages.noPhoneHint")}
         />
       )}
       {kinds.length > 1 && (
@@ -60,13 +59,9 @@ export default function MessageSheet({ order, kind: initialKind, onClose }) {
           onChange={setSelectedKind}
         />
       )}
-      {kind ? (
-        <QueryView result={templates} skeletonHeights={[184]}>
-          {() => <MessageBubble text={text} />}
-        </QueryView>
-      ) : (
-        <Banner tone="neutral" message={t("messages.cancelledHint")} />
-      )}
+      <QueryView result={templates} skeletonHeights={[184]}>
+        {() => <MessageBubble text={text} />}
+      </QueryView>
     </Sheet>
   );
 }

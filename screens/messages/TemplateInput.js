@@ -12,7 +12,6 @@ export default function TemplateInput({ value, onChange, ...fieldProps }) {
   const selectionRef = useRef(END_OF_TEXT);
   const placeholderOptions = PLACEHOLDER_NAMES.map((name) => ({
     value: `{${name}}`,
-    icon: "add",
     label: t(`messages.placeholders.${name}`),
   }));
 
@@ -31,7 +30,7 @@ export default function TemplateInput({ value, onChange, ...fieldProps }) {
     <>
       <TextField
         multiline
-        rows={10}
+        rows={8}
         value={value}
         onChange={onChange}
         onSelectionChange={trackSelection}

@@ -11,15 +11,15 @@ import ScanLogRow from "./ScanLogRow.js";
 
 export default function BatchScanner() {
   const { t } = useTranslation();
-  const [unpaidOrder, setUnpaidOrder] = useState(null);
+  const [prompt, setPrompt] = useState(null);
   const batch = useScanBatch({
     onDuplicate: ({ code }) => showToast(t("scanner.duplicate", { code })),
-    onPaymentDue: (order) => setUnpaidOrder((promptedOrder) => promptedOrder ?? order),
+    onPaymentDue: (order) => setPrompt((openPrompt) => openPrompt ?? { kind: "handover", order }),
   });
 
   function addOrder(order) {
-    // The camera keeps scanning behind the payment sheet.
-    if (!unpaidOrder) batch.addOrder(order);
+    // The camera keeps scanning behind a sheet.
+    if (!prompt) batch.addOrder(order);
   }
 
   return (
@@ -35,17 +35,20 @@ export default function BatchScanner() {
           />
           <ListCard>
             {batch.entries.map((entry) => (
-              <ScanLogRow key={entry.order.id} entry={entry} />
+              <ScanLogRow
+                key={entry.order.id}
+                entry={entry}
+                onNotify={(order) => setPrompt({ kind: "ready", order })}
+              />
             ))}
           </ListCard>
         </>
       )}
-      {unpaidOrder && (
+      {prompt && (
         <AdvancePrompt
-          kind="handover"
-          order={unpaidOrder}
+          {...prompt}
           onAdvance={batch.advanceWithoutPayment}
-          onClose={() => setUnpaidOrder(null)}
+          onClose={() => setPrompt(null)}
         />
       )}
     </>

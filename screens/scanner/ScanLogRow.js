@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import IconButton from "../../components/IconButton.js";
 import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
 import StatusBadge from "../../components/StatusBadge.js";
@@ -23,7 +24,7 @@ function useCurrentEntry(entry) {
     : { ...entry, balanceIdr };
 }
 
-export default function ScanLogRow({ entry }) {
+export default function ScanLogRow({ entry, onNotify }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -33,6 +34,7 @@ export default function ScanLogRow({ entry }) {
     status: t(`orderStatuses.${status}`),
   };
   const showsBalance = order.status === "ready" && balanceIdr > 0;
+  const becameReady = outcome === "advanced" && status === "ready";
 
   return (
     <ListRow
@@ -41,6 +43,16 @@ export default function ScanLogRow({ entry }) {
       subtitle={error ? getErrorMessage(error) : t(`scanner.outcomes.${outcome}`, statusLabels)}
       trailing={
         showsBalance && <StatusBadge tone="warning" label={t("scanner.balance", { balanceIdr })} />
+      }
+      action={
+        becameReady && (
+          <IconButton
+            icon="logo-whatsapp"
+            variant="selected"
+            label={t("scanner.notify", { name: order.customerName })}
+            onPress={() => onNotify(order)}
+          />
+        )
       }
       onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
     />

@@ -6,13 +6,15 @@ async function scanCode({ page, runInApp }, text) {
   await runInApp(({ device }, scannedText) => device.camera.emitScan(scannedText), text);
 }
 
-/** Returns the ids of generated orders in progress, which no other scenario depends on. */
-async function listAdvanceableOrderIds() {
+/** Returns a generated order, on which no other scenario depends, preferably an ironed one. */
+async function findAdvanceableOrderId() {
   const { docs } = await getBusinessReference("melati")
     .collection("orders")
-    .where("status", "in", ["washing", "washed", "ironing"])
+    .where("status", "in", ["washing", "washed", "ironing", "ironed"])
     .get();
-  return docs.map(({ id }) => id).filter((id) => id.startsWith("tbt-"));
+  const generatedOrders = docs.filter(({ id }) => id.startsWith("tbt-"));
+  const ironedOrder = generatedOrders.find((order) => order.get("status") === "ironed");
+  return (ironedOrder ?? generatedOrders[0]).id;
 }
 
 export const scenarios = [
@@ -33,7 +35,7 @@ export const scenarios = [
       await press("Tutup");
       await scanCode(preview, formatOrderLink("order-in-transit"));
       await waitForText("Pesanan sedang dikirim ke cabang lain.");
-      const [orderId] = await listAdvanceableOrderIds();
+      const orderId = await findAdvanceableOrderId();
       await scanCode(preview, formatOrderLink(orderId));
       await waitForText("→");
       await capture("batch-log");

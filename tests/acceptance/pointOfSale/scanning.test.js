@@ -1,3 +1,4 @@
+import * as orderUpdates from "../../../data/money/orderUpdates.js";
 import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
 import { formatOrderLink } from "../../../domain/orderCode.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
@@ -5,6 +6,7 @@ import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { decodeHtmlQrCode } from "../../support/receipts.js";
 import { addCashSession, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
+import { waitUntil } from "../../support/waitUntil.js";
 
 let business;
 let cashier;
@@ -32,9 +34,9 @@ async function openBatchScanner(client) {
   return app;
 }
 
-async function addReadyOrder() {
+async function addOrderWithStatus(status) {
   const order = await addOrder(cashier);
-  await advanceToStatus(cashier, order.orderId, "ready");
+  await advanceToStatus(cashier, order.orderId, status);
   return order;
 }
 
@@ -59,6 +61,19 @@ test("the QR image of a printed 58 mm receipt opens its order, once", async () =
   await expectText(code);
   await press("Kembali");
   await expectText("Pindai nota");
+});
+
+test("a handover with exact cash takes two taps after the scan", async () => {
+  const order = await addOrderWithStatus("ready");
+  const { scanOrder } = await openScanner(cashier);
+
+  await scanOrder(order);
+  await press("Serahkan");
+  await press("Terima dan serahkan");
+
+  await waitUntil(async () =>
+    expect(await readOrder(order)).toMatchObject({ status: "delivered", paidIdr: 24500 }),
+  );
 });
 
 test("a code that is not this laundry's says why it does not open", async () => {
@@ -117,8 +132,35 @@ describe("continuous mode", () => {
     ]);
   });
 
+  test("a retry after a lost response does not advance the bag again", async () => {
+    const order = await addOrder(cashier);
+    const { advanceOrder } = orderUpdates;
+    jest.spyOn(orderUpdates, "advanceOrder").mockImplementationOnce(async (client, input) => {
+      await advanceOrder(client, input);
+      throw Object.assign(new Error("the response was lost"), { code: "unavailable" });
+    });
+    const { scanOrder } = await openBatchScanner(operator);
+    await scanOrder(order);
+    await expectText(/^Server tidak menjawab/);
+
+    await fill("Kode pesanan", order.code);
+    await press("Cari");
+
+    await expectText("Tidak diubah. Statusnya sudah Dicuci.");
+  });
+
+  test("offers the message for a bag that becomes ready", async () => {
+    const { scanOrder } = await openBatchScanner(operator);
+
+    await scanOrder(await addOrderWithStatus("ironed"));
+    await press("Kabari Rina Wulandari");
+    await press("Kabari lewat WhatsApp");
+
+    await expectText(/sudah siap diambil/);
+  });
+
   test("a cashier takes the balance before the handover", async () => {
-    const order = await addReadyOrder();
+    const order = await addOrderWithStatus("ready");
     const { scanOrder } = await openBatchScanner(cashier);
 
     await scanOrder(order);
@@ -131,7 +173,7 @@ describe("continuous mode", () => {
   });
 
   test("an operator hands over directly, and the log shows the balance", async () => {
-    const order = await addReadyOrder();
+    const order = await addOrderWithStatus("ready");
     const { scanOrder } = await openBatchScanner(operator);
 
     await scanOrder(order);
