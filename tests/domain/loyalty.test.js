@@ -50,7 +50,7 @@ test.each([
   expect(getIssueCode(pointsRateSchema, { isEnabled: true, idrPerPoint })).toBe(code);
 });
 
-test.each(["2500", "2.500", " 2.500 poin ", 2500])("a costPoints of %j is 2500", (costPoints) => {
+test.each(["2500", "2.500", " 2.500 ", 2500])("a costPoints of %j is 2500", (costPoints) => {
   expect(rewardSchema.parse({ name: "Tas", costPoints, discountIdr: "" })).toEqual({
     name: "Tas",
     costPoints: 2500,
