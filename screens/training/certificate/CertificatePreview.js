@@ -46,8 +46,8 @@ export default function CertificatePreview({ text }) {
             {text.courseTitle}
           </Text>
         </Column>
-        <Divider isDashed />
-        <Column gap={6}>
+        <Column gap={spacing.sm}>
+          <Divider isDashed />
           {text.details.map(({ label, value }) => (
             <DetailRow key={label} label={label} value={value} />
           ))}
