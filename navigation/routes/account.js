@@ -1,6 +1,7 @@
 import { ALL_ROLES, OWNER_ROLES } from "../../domain/roles.js";
 import AccountScreen from "../../screens/account/AccountScreen.js";
 import CreateBusinessScreen from "../../screens/auth/CreateBusinessScreen.js";
+import FirstBranchScreen from "../../screens/auth/FirstBranchScreen.js";
 import JoinBusinessScreen from "../../screens/auth/JoinBusinessScreen.js";
 import RegisterScreen from "../../screens/auth/RegisterScreen.js";
 import SignInScreen from "../../screens/auth/SignInScreen.js";
@@ -19,6 +20,7 @@ export const signedOutRoutes = [
 export const onboardingRoutes = [
   { name: "Welcome", component: WelcomeScreen },
   { name: "CreateBusiness", component: CreateBusinessScreen },
+  { name: "FirstBranch", component: FirstBranchScreen },
   { name: "JoinBusiness", component: JoinBusinessScreen },
 ];
 

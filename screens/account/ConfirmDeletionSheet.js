@@ -4,7 +4,9 @@ import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import PasswordField from "../../components/PasswordField.js";
 import { createAccountDeletionSchema } from "../../domain/account.js";
+import { DomainError } from "../../domain/DomainError.js";
 import { useDeleteAccount } from "../../hooks/useAuth.js";
+import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 
 export default function ConfirmDeletionSheet({ businessName, onClose }) {
@@ -14,7 +16,14 @@ export default function ConfirmDeletionSheet({ businessName, onClose }) {
     password: "",
     confirmation: "",
   });
-  const deleteAccount = useDeleteAccount({ successMessage: t("account.deletion.done") });
+  const showErrorToast = useErrorToast();
+  const deleteAccount = useDeleteAccount({
+    successMessage: t("account.deletion.done"),
+    onError(error) {
+      // Unlike a refusal, a failure can arrive after the loss of access has unmounted this sheet.
+      if (!(error instanceof DomainError)) showErrorToast(error);
+    },
+  });
 
   function submitDeletion({ password, confirmation }) {
     deleteAccount.run({ password, businessName: businessName ? confirmation : null });

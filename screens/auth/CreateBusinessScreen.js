@@ -1,41 +1,43 @@
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import Button from "../../components/Button.js";
 import FormField from "../../components/FormField.js";
-import FormScreen from "../../components/FormScreen.js";
+import ScreenContainer from "../../components/ScreenContainer.js";
 import { newBusinessSchema } from "../../domain/account.js";
-import { useCreateBusiness } from "../../hooks/useBusiness.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import PersonNameField from "../account/PersonNameField.js";
-import BranchIdentityCard from "../branches/BranchIdentityCard.js";
 import BusinessProfileFields from "../settings/BusinessProfileFields.js";
-import RegistrationProgress from "./RegistrationProgress.js";
+import RegistrationProgress, { STEP_COUNTS } from "./RegistrationProgress.js";
 
-const BLANK_BUSINESS = {
-  name: "",
-  city: "",
-  ownerName: "",
-  branch: { name: "", codePrefix: "", timeZone: null },
-};
+const stepSchema = newBusinessSchema.omit({ branch: true });
 
-export default function CreateBusinessScreen() {
+export default function CreateBusinessScreen({ navigation }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(newBusinessSchema, BLANK_BUSINESS);
-  const createBusiness = useCreateBusiness({ successMessage: t("onboarding.businessCreated") });
+  const form = useSchemaForm(stepSchema, { name: "", city: "", ownerName: "" });
+  const { isDirty } = useFormState({ control: form.control });
 
   return (
-    <FormScreen
+    <ScreenContainer
+      isForm
       title={t("onboarding.businessTitle")}
-      form={form}
-      mutation={createBusiness}
-      submitLabel={t("onboarding.createBusiness")}
+      hasUnsavedChanges={isDirty}
+      footer={
+        <Button
+          label={t("onboarding.continueToBranch")}
+          onPress={form.handleSubmit((business) =>
+            navigation.navigate("FirstBranch", { business }),
+          )}
+        />
+      }
     >
       <RegistrationProgress
         stepNumber={2}
+        stepCount={STEP_COUNTS.CreateBusiness}
         title={t("onboarding.businessHeading")}
         message={t("onboarding.businessHint")}
       />
       <BusinessProfileFields form={form} />
       <FormField form={form} name="ownerName" as={PersonNameField} />
-      <BranchIdentityCard form={form} namePrefix="branch." title={t("onboarding.firstBranch")} />
-    </FormScreen>
+    </ScreenContainer>
   );
 }

@@ -5,7 +5,7 @@ import { inviteRedemptionSchema } from "../../domain/staff.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useRedeemInvite } from "../../hooks/useStaff.js";
 import PersonNameField from "../account/PersonNameField.js";
-import RegistrationProgress from "./RegistrationProgress.js";
+import RegistrationProgress, { STEP_COUNTS } from "./RegistrationProgress.js";
 
 export default function JoinBusinessScreen() {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export default function JoinBusinessScreen() {
     >
       <RegistrationProgress
         stepNumber={2}
+        stepCount={STEP_COUNTS.JoinBusiness}
         title={t("onboarding.joinHeading")}
         message={t("onboarding.joinHint")}
       />

@@ -8,7 +8,7 @@ import { setNextOnboardingRoute } from "../../hooks/useOnboardingStore.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import EmailField from "./EmailField.js";
 import PromptLink from "./PromptLink.js";
-import RegistrationProgress from "./RegistrationProgress.js";
+import RegistrationProgress, { STEP_COUNTS } from "./RegistrationProgress.js";
 
 export default function RegisterScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -31,6 +31,7 @@ export default function RegisterScreen({ navigation, route }) {
     >
       <RegistrationProgress
         stepNumber={1}
+        stepCount={STEP_COUNTS[nextRouteName]}
         title={t("auth.registerHeading")}
         message={t(`auth.registerHints.${nextRouteName}`)}
       />

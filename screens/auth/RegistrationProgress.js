@@ -3,18 +3,19 @@ import HeroCard from "../../components/HeroCard.js";
 import ProgressBar from "../../components/ProgressBar.js";
 import Text from "../../components/Text.js";
 
-const STEP_COUNT = 2;
+/** Keyed by the route that follows account creation. */
+export const STEP_COUNTS = { CreateBusiness: 3, JoinBusiness: 2 };
 
-export default function RegistrationProgress({ stepNumber, title, message }) {
+export default function RegistrationProgress({ stepNumber, stepCount, title, message }) {
   const { t } = useTranslation();
-  const stepText = t("auth.step", { stepNumber, stepCount: STEP_COUNT });
+  const stepText = t("auth.step", { stepNumber, stepCount });
 
   return (
     <HeroCard>
       <Text variant="captionStrong" tone="inverse">
         {stepText}
       </Text>
-      <ProgressBar tone="inverse" value={stepNumber} max={STEP_COUNT} label={stepText} />
+      <ProgressBar tone="inverse" value={stepNumber} max={stepCount} label={stepText} />
       <Text role="heading" variant="title" tone="inverse">
         {title}
       </Text>

@@ -9,7 +9,7 @@ import { useSaveBranch } from "../../hooks/useBusiness.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
-import BranchIdentityCard from "./BranchIdentityCard.js";
+import BranchIdentityFields from "./BranchIdentityFields.js";
 
 const BLANK_BRANCH = {
   name: "",
@@ -56,9 +56,9 @@ export default function BranchFormScreen({ navigation, route }) {
           <FormField form={form} name="name" label={t("branches.name")} autoCapitalize="words" />
         </>
       ) : (
-        <BranchIdentityCard
+        <BranchIdentityFields
           form={form}
-          title={t("branches.identity")}
+
           takenPrefixes={takenPrefixes}
         />
       )}

@@ -19,7 +19,9 @@ export default function InviteStaffScreen({ navigation }) {
   const requestId = useDocumentId();
   const [invite, setInvite] = useState(null);
   const form = useSchemaForm(assignmentSchema, { role: "cashier", branchId: activeBranch.id });
-  const createInvite = useCreateInvite({ onSuccess: (savedInvite) => setInvite(savedInvite) });
+  const createInvite = useCreateInvite({
+    onSuccess: (savedInvite, assignment) => setInvite({ ...assignment, ...savedInvite }),
+  });
   const roleOptions = Object.entries(ROLE_STYLES).map(([role, style]) => ({
     ...style,
     value: role,

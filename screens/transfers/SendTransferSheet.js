@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
-import EmptyState from "../../components/EmptyState.js";
 import ErrorText from "../../components/ErrorText.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import RadioList from "../../components/RadioList.js";
@@ -36,18 +35,6 @@ export default function SendTransferSheet({ orders, onClose, onSent = onClose })
     successMessage: t("transfers.sentToast", { count, branch }),
     onSuccess: () => onSent(),
   });
-
-  if (options.length === 0) {
-    return (
-      <Sheet title={t("transfers.send")} onClose={onClose}>
-        <EmptyState
-          icon="storefront-outline"
-          title={t("transfers.noDestinationTitle")}
-          hint={t("transfers.noDestinationHint")}
-        />
-      </Sheet>
-    );
-  }
 
   return (
     <Sheet

@@ -56,7 +56,7 @@ describe("registration", () => {
   async function registerAccount(entryLabel, email) {
     await renderApp(null);
     await press(entryLabel);
-    await expectText("Langkah 1 dari 2");
+    await expectText("Mulai dari akun Anda");
     await fill("Email", email);
     await fill("Kata sandi", TEST_PASSWORD);
     await press("Buat akun");
@@ -73,7 +73,7 @@ describe("registration", () => {
 
     await press("Daftarkan usaha");
 
-    await expectText("Langkah 2 dari 2");
+    await expectText("Langkah 2 dari 3");
   });
 
   test("a new user joins with an invite code", async () => {

@@ -1,6 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { idSchema } from "../../../domain/fieldSchemas.js";
-import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { assignmentSchema } from "../../../domain/staff.js";
 import { generateAccessCode } from "../shared/accessCodes.js";
@@ -10,39 +9,34 @@ import { assertBranchExists } from "./staffRecords.js";
 
 const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Returns `{ code, role, branchId, expiresAtMs }`. A repeated request returns the same code. */
+/** Returns `{ code, expiresAtMs }`. Repeating the same input returns the same invite. */
 export const createInvite = defineCallable(
   { schema: assignmentSchema.extend({ requestId: idSchema }), roles: OWNER_ROLES },
-  async ({ requestId, role, branchId }, { staff: { id: createdById, businessId } }) => {
-    const invites = firestore.collection("invites");
-
-    const invite = await firestore.runTransaction(async (transaction) => {
+  ({ requestId, role, branchId }, { staff: { id: createdById, businessId } }) =>
+    firestore.runTransaction(async (transaction) => {
+      const invites = firestore.collection("invites");
+      const idempotencyKey = [businessId, requestId, role, branchId].join(":");
       const savedInvites = await transaction.get(
-        invites.where("businessId", "==", businessId).where("requestId", "==", requestId),
+        invites.where("idempotencyKey", "==", idempotencyKey),
       );
-      if (!savedInvites.empty) return toRecord(savedInvites.docs[0]);
+      const [savedInvite] = savedInvites.docs;
+      if (savedInvite) {
+        return { code: savedInvite.id, expiresAtMs: savedInvite.get("expiresAt").toMillis() };
+      }
 
       await assertBranchExists(transaction, businessId, branchId);
-      const reference = invites.doc(generateAccessCode());
-      const fields = {
+      const code = generateAccessCode();
+      const expiresAtMs = Date.now() + INVITE_LIFETIME_MS;
+      transaction.create(invites.doc(code), {
         businessId,
         branchId,
         role,
-        requestId,
+        idempotencyKey,
         createdById,
         usedById: null,
         createdAt: FieldValue.serverTimestamp(),
-        expiresAt: new Date(Date.now() + INVITE_LIFETIME_MS),
-      };
-      transaction.create(reference, fields);
-      return { ...fields, id: reference.id };
-    });
-
-    return {
-      code: invite.id,
-      role: invite.role,
-      branchId: invite.branchId,
-      expiresAtMs: invite.expiresAt.getTime(),
-    };
-  },
+        expiresAt: new Date(expiresAtMs),
+      });
+      return { code, expiresAtMs };
+    }),
 );

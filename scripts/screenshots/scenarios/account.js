@@ -5,11 +5,11 @@ const INVITE_CODE_PATTERN = /^[A-Z2-9]{4}-[A-Z2-9]{4}$/;
 
 async function registerAccount({ press, fill, waitForText }) {
   const login = `budi-${randomUUID().slice(0, 4)}`;
-  await waitForText("Langkah 1 dari 2");
+  await waitForText("Langkah 1");
   await fill("Email", `${login}@lipat.test`);
   await fill("Kata sandi", DEMO_PASSWORD);
   await press("Buat akun");
-  await waitForText("Langkah 2 dari 2");
+  await waitForText("Langkah 2");
   return login;
 }
 
@@ -37,7 +37,7 @@ export const scenarios = [
   {
     name: "registration",
     async run(preview) {
-      const { press, fill, capture, scrollTo, openRoute } = preview;
+      const { press, fill, capture, openRoute } = preview;
       await press("Daftarkan usaha");
       await capture("register");
       await registerAccount(preview);
@@ -47,12 +47,13 @@ export const scenarios = [
       await fill("Nama usaha", "Laundry Bersih Wangi Sejahtera Nusantara");
       await fill("Kota", "Denpasar");
       await fill("Nama Anda", "Ni Luh Putu Ayu Saraswati Kusumawardhani");
-      await fill("Nama cabang", "Renon");
       await capture("new-business");
+      await press("Lanjut ke cabang pertama");
+      await fill("Nama cabang", "Renon");
       await press("Buat usaha");
-      await scrollTo("Cabang pertama");
-      await capture("new-business-invalid");
+      await capture("first-branch-invalid");
       await press("WITA");
+      await capture("first-branch");
       await press("Buat usaha");
       await openRoute("StaffList");
       await capture("staff-only-owner");
@@ -91,8 +92,8 @@ export const scenarios = [
       await capture("settings-cashier");
 
       await signIn("owner");
-      await preview.pressTab("Komunitas");
-      await openRoute("StaffList");
+      await preview.pressTab("Menu");
+      await press("Karyawan");
       await press("Budi Hartono");
       await capture("staff-access");
       await page.getByRole("switch").last().click();

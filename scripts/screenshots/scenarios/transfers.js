@@ -47,6 +47,7 @@ export const scenarios = [
       await capture("receive-all");
       await press("Batal");
       await openRoute("OrderDetail", { orderId: orderIds[0] });
+      await waitForText("Sedang dikirim ke Depok");
       await press("Terima");
       await press("Kirim balik ke Bekasi");
       await capture("send-back");
