@@ -4,7 +4,7 @@ import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
 import ErrorText from "../../components/ErrorText.js";
-import Text from "../../components/Text.js";
+import SectionHeader from "../../components/SectionHeader.js";
 import TextButton from "../../components/TextButton.js";
 import { canSendBack } from "../../domain/transfer.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -26,28 +26,28 @@ export default function OrderTransferSection({ order }) {
   if (transfers.length === 0 && !hasLeftOrigin) return null;
 
   return (
-    <Card>
-      <Text role="heading" variant="section">
-        {t("transfers.title")}
-      </Text>
-      {pendingTransfer && <InTransitNotice transfer={pendingTransfer} />}
-      <Column>
-        {transfers.map((transfer) => (
-          <TransferHistoryRow key={transfer.id} transfer={transfer} />
-        ))}
-        <ErrorText error={result.error} />
-        {result.error && <TextButton label={t("common.retry")} onPress={result.retry} />}
-      </Column>
-      {canSendBack(staff, order) && (
-        <Button
-          size="small"
-          variant="tonal"
-          icon="arrow-undo-outline"
-          label={t("transfers.sendBack", { branch: getBranch(order.originBranchId).name })}
-          onPress={() => setIsSending(true)}
-        />
-      )}
-      {isSending && <SendTransferSheet orders={[order]} onClose={() => setIsSending(false)} />}
-    </Card>
+    <>
+      <SectionHeader title={t("transfers.title")} />
+      <Card>
+        {pendingTransfer && <InTransitNotice transfer={pendingTransfer} />}
+        <Column>
+          {transfers.map((transfer) => (
+            <TransferHistoryRow key={transfer.id} transfer={transfer} />
+          ))}
+          <ErrorText error={result.error} />
+          {result.error && <TextButton label={t("common.retry")} onPress={result.retry} />}
+        </Column>
+        {canSendBack(staff, order) && (
+          <Button
+            size="small"
+            variant="tonal"
+            icon="arrow-undo-outline"
+            label={t("transfers.sendBack", { branch: getBranch(order.originBranchId).name })}
+            onPress={() => setIsSending(true)}
+          />
+        )}
+        {isSending && <SendTransferSheet orders={[order]} onClose={() => setIsSending(false)} />}
+      </Card>
+    </>
   );
 }

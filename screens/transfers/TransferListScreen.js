@@ -75,6 +75,7 @@ export default function TransferListScreen({ navigation, route }) {
             />
           )
         }
+        skeletonHeights={[100, 128, 128]}
         emptyState={<TransferEmptyState />}
         renderItem={({ item }) => <TransferCard transfer={item} direction={direction} />}
       />

@@ -8,18 +8,13 @@ import {
   createUserClient,
   TEST_PASSWORD,
 } from "../support/clients.js";
+import { openScreen } from "../support/openScreen.js";
 
 let business;
 
 beforeEach(async () => {
   business = await createTestBusiness();
 });
-
-async function openScreen(client, routeName, params) {
-  const app = await renderApp(client);
-  await app.openRoute(routeName, params);
-  return app;
-}
 
 describe("signing in", () => {
   test("a wrong password shows the cause and keeps the form", async () => {

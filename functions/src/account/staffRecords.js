@@ -37,7 +37,7 @@ export async function readOwnStaff(transaction, userId) {
 
 /**
  * Returns the business's `ownerId` once `staff` is no longer an owner, or null when no other active
- * owner exists. The transaction locks the owners, so two of them cannot step down at once.
+ * owner exists. The transaction locks the owners, so concurrent removals cannot leave none.
  */
 export async function findRemainingOwnerId(transaction, staff) {
   const business = await transaction.get(getBusinessReference(staff.businessId));

@@ -1,3 +1,5 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import { expectNoText, expectText, fill, press, pressTab, renderApp } from "../../support/app.js";
 import { createId, TEST_PASSWORD } from "../../support/clients.js";
 import { readCollection, readDocument } from "../../support/database.js";
@@ -32,7 +34,9 @@ async function openCashSession(openingText) {
   await press("Sesi kasir");
   await press("Buka kasir");
   await fill("Modal awal", openingText);
-  await press("Buka kasir");
+  // The footer behind the sheet has a button with the same label.
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  fireEvent.press(sheet.getByRole("button", { name: "Buka kasir" }));
   await expectText("Belum ada transaksi");
   await press("Kembali");
 }

@@ -1,9 +1,10 @@
 import { advanceOrder } from "../../../data/money/orderUpdates.js";
 import { receiveTransfer, sendTransfer } from "../../../data/money/transfers.js";
 import { formatOrderLink } from "../../../domain/orderCode.js";
-import { expectNoText, expectText, fill, press, pressTab, renderApp } from "../../support/app.js";
+import { expectNoText, expectText, fill, press, pressTab } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
+import { openScreen } from "../../support/openScreen.js";
 import { addOrder } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -20,12 +21,6 @@ beforeEach(async () => {
     addOrder(business.owner),
   ]);
 });
-
-async function openScreen(client, routeName, params) {
-  const app = await renderApp(client);
-  await app.openRoute(routeName, params);
-  return app;
-}
 
 async function sendToDepok(order) {
   const ids = { transferId: createId(), orderId: order.orderId };
