@@ -20,6 +20,7 @@ export const saveDuesPlan = defineCommand("saveDuesPlan");
 export const issueDues = defineCommand("issueDues");
 export const issueMemberDues = defineCommand("issueMemberDues");
 export const issueOneOffBill = defineCommand("issueOneOffBill");
+export const resumeBilling = defineCommand("resumeCommunityBilling");
 export const voidBill = defineCommand("voidCommunityBill");
 
 export const recordPayment = defineCommand("recordDuesPayment");

@@ -1,12 +1,12 @@
 import { formatDate } from "../dateFormat.js";
 import { html, trustMarkup } from "../html.js";
 import { formatRupiah } from "../money.js";
+import { PAYMENT_METHOD_LABELS } from "../receipt/paymentLabels.js";
 import { spellRupiah } from "./amountInWords.js";
 import { formatBillTitle } from "./bill.js";
 import { formatMemberNumber } from "./memberAccount.js";
 
 const A5_PAGE_POINTS = { width: 420, height: 595 };
-const METHOD_NAMES = { cash: "Tunai", qris: "QRIS", transfer: "Transfer", ewallet: "E-wallet" };
 const STYLE_ELEMENT = trustMarkup(`<style>
   body { margin: 32px; font: 13px/1.5 sans-serif; overflow-wrap: anywhere; }
   header { display: flex; justify-content: space-between; gap: 24px; border-bottom: 2px solid; }
@@ -80,7 +80,7 @@ export function createDuesReceipt(community, payment) {
           </tr>
           <tr>
             <th>Cara bayar</th>
-            <td>${METHOD_NAMES[payment.method]}</td>
+            <td>${PAYMENT_METHOD_LABELS[payment.method]}</td>
           </tr>
           ${
             payment.note &&

@@ -1,6 +1,7 @@
 // Each schema validates a form and, extended with ids, the input of its callable.
 import { z } from "zod";
 import { ACCESS_CODE_LENGTH } from "../accessCode.js";
+import { createCountSchema } from "../count.js";
 import {
   idSchema,
   nameSchema,
@@ -71,11 +72,7 @@ export const memberSchema = memberContactSchema.extend({
 
 export const duesPlanSchema = z.object({
   amountIdr: positiveRupiahSchema,
-  dueDay: z.coerce
-    .number("community/due-day")
-    .int("community/due-day")
-    .min(1, "community/due-day")
-    .max(MAX_DUE_DAY, "community/due-day"),
+  dueDay: createCountSchema({ min: 1, max: MAX_DUE_DAY, errorCode: "community/due-day" }),
   firstPeriod: monthSchema,
 });
 

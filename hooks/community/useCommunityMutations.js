@@ -37,6 +37,7 @@ export const useSaveDuesPlan = createMutationHook(commands.saveDuesPlan);
 export const useIssueDues = createMutationHook(commands.issueDues);
 export const useIssueMemberDues = createMutationHook(commands.issueMemberDues);
 export const useIssueOneOffBill = createMutationHook(commands.issueOneOffBill);
+export const useResumeBilling = createMutationHook(commands.resumeBilling);
 export const useVoidBill = createMutationHook(commands.voidBill);
 
 export const useRecordDuesPayment = createMutationHook(commands.recordPayment);

@@ -14,6 +14,7 @@ export { refundMemberCredit } from "./refundMemberCredit.js";
 export { rejectPaymentProof } from "./rejectPaymentProof.js";
 export { removeCommunityMember } from "./removeCommunityMember.js";
 export { replaceJoinCode } from "./replaceJoinCode.js";
+export { resumeCommunityBilling } from "./resumeCommunityBilling.js";
 export { reverseCashBookEntry } from "./reverseCashBookEntry.js";
 export { saveCommunity } from "./saveCommunity.js";
 export { saveCommunityMember } from "./saveCommunityMember.js";

@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../../components/ChipGroup.js";
+import GroupedList from "../../../components/GroupedList.js";
 import HeroCard from "../../../components/HeroCard.js";
-import ListCard from "../../../components/ListCard.js";
 import NoMatchState from "../../../components/NoMatchState.js";
-import PaginatedList from "../../../components/PaginatedList.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import Text from "../../../components/Text.js";
@@ -13,6 +12,7 @@ import { useBillingRun, useRunBills } from "../../../hooks/community/useCommunit
 import BillRow from "../bills/BillRow.js";
 import BillSheet from "../bills/BillSheet.js";
 import AmountFigure from "../shared/AmountFigure.js";
+import IncompleteRunBanner from "./IncompleteRunBanner.js";
 import RunProgress from "./RunProgress.js";
 
 export default function BillingRunScreen({ route }) {
@@ -48,6 +48,7 @@ export default function BillingRunScreen({ route }) {
           />
           <RunProgress isInverse run={run} />
         </HeroCard>
+        <IncompleteRunBanner run={run} />
         <ChipGroup layout="scroll" options={filterOptions} value={filter} onChange={setFilter} />
       </>
     );
@@ -57,14 +58,12 @@ export default function BillingRunScreen({ route }) {
     <RecordScreen title={title} result={result}>
       {(run) => (
         <ScreenContainer title={title} isScrollable={false}>
-          <PaginatedList
+          <GroupedList
             result={bills}
             header={renderHeader(run)}
             emptyState={<NoMatchState />}
-            renderItem={({ item: bill }) => (
-              <ListCard>
-                <BillRow bill={bill} title={bill.memberName} onPress={() => setOpenedBill(bill)} />
-              </ListCard>
+            renderRow={(bill) => (
+              <BillRow bill={bill} title={bill.memberName} onPress={() => setOpenedBill(bill)} />
             )}
           />
           {openedBill && (

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
-import EmptyState from "../../../components/EmptyState.js";
-import PaginatedList from "../../../components/PaginatedList.js";
+import GroupedList from "../../../components/GroupedList.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useCashBook, useCashEntries } from "../../../hooks/community/useCommunityRecords.js";
 import CsvExportButton from "../shared/CsvExportButton.js";
+import EmptyRow from "../shared/EmptyRow.js";
 import CashBookSummary from "./CashBookSummary.js";
 import CashEntryRow from "./CashEntryRow.js";
 import CashEntrySheet from "./CashEntrySheet.js";
@@ -15,6 +16,7 @@ import CashEntrySheet from "./CashEntrySheet.js";
 export default function CashBookScreen({ navigation }) {
   const { t } = useTranslation();
   const { isManager, currentPeriod } = useCommunity();
+  const { formatPeriod } = useCommunityFormatters();
   const [period, setPeriod] = useState(currentPeriod);
   const [openedEntry, setOpenedEntry] = useState(null);
   const result = useCashBook();
@@ -38,24 +40,21 @@ export default function CashBookScreen({ navigation }) {
             )
           }
         >
-          <PaginatedList
+          <GroupedList
             result={entries}
             header={
               <CashBookSummary cashBook={cashBook} period={period} onChangePeriod={setPeriod} />
             }
             emptyState={
-              <EmptyState
+              <EmptyRow
                 icon="wallet-outline"
                 title={t("community.cashBook.emptyTitle")}
                 hint={t("community.cashBook.emptyHint")}
               />
             }
-            renderItem={({ item, index }) => (
-              <CashEntryRow
-                entry={item}
-                showsDate={item.date !== entries.data[index - 1]?.date}
-                onPress={() => setOpenedEntry(item)}
-              />
+            getGroupTitle={(entry) => formatPeriod(entry.date, "weekdayDate")}
+            renderRow={(entry) => (
+              <CashEntryRow entry={entry} onPress={() => setOpenedEntry(entry)} />
             )}
           />
           {openedEntry && (

@@ -1,17 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import AmountHero from "../../../components/AmountHero.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import DetailRow from "../../../components/DetailRow.js";
 import Divider from "../../../components/Divider.js";
-import HeroCard from "../../../components/HeroCard.js";
 import PeriodStepper from "../../../components/PeriodStepper.js";
 import Row from "../../../components/Row.js";
 import { createStatement, listCashBookPeriods } from "../../../domain/community/cashBook.js";
 import { formatRupiah, formatSignedRupiah } from "../../../domain/money.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import AmountFigure from "../shared/AmountFigure.js";
 import RecapSheet from "./RecapSheet.js";
 
 export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
@@ -24,13 +23,7 @@ export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
 
   return (
     <>
-      <HeroCard>
-        <AmountFigure
-          isInverse
-          label={t("community.cashBook.balance")}
-          amountIdr={cashBook.balanceIdr}
-        />
-      </HeroCard>
+      <AmountHero label={t("community.cashBook.balance")} amountIdr={cashBook.balanceIdr} />
       <Card>
         <PeriodStepper
           value={period}

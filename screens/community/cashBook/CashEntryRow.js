@@ -1,13 +1,8 @@
 import { useTranslation } from "react-i18next";
-import Column from "../../../components/Column.js";
 import IconTile from "../../../components/IconTile.js";
-import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
-import Text from "../../../components/Text.js";
 import { isReversal } from "../../../domain/community/cashBook.js";
 import { formatSignedRupiah } from "../../../domain/money.js";
-import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { spacing } from "../../../theme/index.js";
 import { joinDetails } from "../shared/joinDetails.js";
 
 const KIND_TILES = {
@@ -17,31 +12,21 @@ const KIND_TILES = {
   reversal: { icon: "arrow-undo-outline", tone: "neutral" },
 };
 
-export default function CashEntryRow({ entry, showsDate, onPress }) {
+export default function CashEntryRow({ entry, onPress }) {
   const { t } = useTranslation();
-  const { formatPeriod } = useCommunityFormatters();
   const kind = isReversal(entry) ? "reversal" : entry.kind;
 
   return (
-    <Column gap={spacing.sm}>
-      {showsDate && (
-        <Text variant="label" tone="secondary">
-          {formatPeriod(entry.date, "weekdayDate")}
-        </Text>
-      )}
-      <ListCard>
-        <ListRow
-          leading={<IconTile {...KIND_TILES[kind]} />}
-          title={entry.description}
-          subtitle={joinDetails([
-            t(`community.cashKinds.${kind}`),
-            entry.photoPath && t("community.cashEntry.hasPhoto"),
-          ])}
-          value={formatSignedRupiah(entry.amountIdr)}
-          valueTone={KIND_TILES[kind].tone}
-          onPress={onPress}
-        />
-      </ListCard>
-    </Column>
+    <ListRow
+      leading={<IconTile {...KIND_TILES[kind]} />}
+      title={entry.description}
+      subtitle={joinDetails([
+        t(`community.cashKinds.${kind}`),
+        entry.photoPath && t("community.cashEntry.hasPhoto"),
+      ])}
+      value={formatSignedRupiah(entry.amountIdr)}
+      valueTone={KIND_TILES[kind].tone}
+      onPress={onPress}
+    />
   );
 }

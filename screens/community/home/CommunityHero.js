@@ -8,7 +8,8 @@ import StatusBadge from "../../../components/StatusBadge.js";
 import Text from "../../../components/Text.js";
 import Touchable from "../../../components/Touchable.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { sizes, spacing } from "../../../theme/index.js";
+import { spacing } from "../../../theme/index.js";
+import { joinDetails } from "../shared/joinDetails.js";
 import SwitcherSheet from "./SwitcherSheet.js";
 
 /** The home screen's hero. Its heading opens the list of the user's communities. */
@@ -16,31 +17,28 @@ export default function CommunityHero({ subtitle, children }) {
   const { t } = useTranslation();
   const { community, membership, isManager } = useCommunity();
   const [isSwitching, setIsSwitching] = useState(false);
+  const standing = t(`community.standings.${isManager ? "manager" : membership.status}`);
 
   return (
     <HeroCard>
-      <Row>
-        <Touchable
-          aria-label={t("community.switcher.title")}
-          aria-valuetext={community.name}
-          onPress={() => setIsSwitching(true)}
-          style={styles.heading}
-        >
-          <Row gap={spacing.xs}>
-            <Text variant="section" tone="inverse" numberOfLines={2} style={styles.name}>
-              {community.name}
-            </Text>
-            <Icon name="chevron-down" size={16} tone="inverse" />
-          </Row>
-          <Text variant="caption" tone="inverse">
+      <Touchable
+        aria-label={t("community.switcher.title")}
+        aria-valuetext={joinDetails([community.name, standing, subtitle])}
+        onPress={() => setIsSwitching(true)}
+      >
+        <Row gap={spacing.xs}>
+          <Text variant="section" tone="inverse" numberOfLines={2} style={styles.text}>
+            {community.name}
+          </Text>
+          <Icon name="chevron-down" size={16} tone="inverse" />
+        </Row>
+        <Row justify="space-between">
+          <Text variant="caption" tone="inverse" style={styles.text}>
             {subtitle}
           </Text>
-        </Touchable>
-        <StatusBadge
-          tone="inverse"
-          label={t(`community.standings.${isManager ? "manager" : membership.status}`)}
-        />
-      </Row>
+          <StatusBadge tone="inverse" label={standing} />
+        </Row>
+      </Touchable>
       {children}
       {isSwitching && (
         <SwitcherSheet selectedId={community.id} onClose={() => setIsSwitching(false)} />
@@ -50,6 +48,5 @@ export default function CommunityHero({ subtitle, children }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flex: 1, minHeight: sizes.touchTarget },
-  name: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

@@ -14,6 +14,7 @@ import {
 } from "../../../hooks/community/useCommunityRecords.js";
 import { combineResults } from "../../../hooks/useLiveData.js";
 import DuesPlanSummary from "../billing/DuesPlanSummary.js";
+import IncompleteRunBanner from "../billing/IncompleteRunBanner.js";
 import ArrearsSection from "./ArrearsSection.js";
 import CashBookCard from "./CashBookCard.js";
 import CommunityHero from "./CommunityHero.js";
@@ -68,6 +69,7 @@ export default function ManagerHome() {
             >
               {duesRun ? <DuesProgress duesRun={duesRun} /> : <DuesPlanSummary />}
             </CommunityHero>
+            {duesRun && <IncompleteRunBanner run={duesRun} />}
             <ShortcutGrid shortcuts={shortcuts} />
             <MemberNotice overview={overview} />
             <ProofSection proofs={proofs} totalCount={overview.pendingProofCount} />

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
-import ListRow from "../../../components/ListRow.js";
 import SectionHeader from "../../../components/SectionHeader.js";
 import BillRow from "../bills/BillRow.js";
 import BillSheet from "../bills/BillSheet.js";
+import EmptyRow from "../shared/EmptyRow.js";
 
 const MAX_ROW_COUNT = 6;
 
@@ -29,18 +28,24 @@ export default function OwnBillSection({ account, latestBills }) {
           onPress: () => navigation.navigate("CommunityMember", { memberId: account.id }),
         }}
       />
-      <ListCard>
-        {bills.length === 0 && (
-          <ListRow
-            leading={<IconTile icon="calendar-outline" />}
-            title={t("community.history.bills.emptyTitle")}
-            subtitle={t("community.history.bills.emptyHint")}
-          />
-        )}
-        {bills.map((bill) => (
-          <BillRow key={bill.id} bill={bill} account={account} onPress={() => setBillId(bill.id)} />
-        ))}
-      </ListCard>
+      {bills.length === 0 ? (
+        <EmptyRow
+          icon="calendar-outline"
+          title={t("community.history.bills.emptyTitle")}
+          hint={t("community.history.bills.emptyHint")}
+        />
+      ) : (
+        <ListCard>
+          {bills.map((bill) => (
+            <BillRow
+              key={bill.id}
+              bill={bill}
+              account={account}
+              onPress={() => setBillId(bill.id)}
+            />
+          ))}
+        </ListCard>
+      )}
       {billId && (
         <BillSheet billId={billId} memberId={account.id} onClose={() => setBillId(null)} />
       )}

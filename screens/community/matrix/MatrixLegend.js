@@ -10,9 +10,9 @@ export default function MatrixLegend() {
   const { t } = useTranslation();
 
   return (
-    <Row wrap aria-hidden gap={spacing.md} style={styles.legend}>
+    <Row wrap aria-hidden gap={spacing.xs} style={styles.legend}>
       {Object.keys(BILL_STATE_STYLES).map((state) => (
-        <Row key={state} gap={spacing.xs}>
+        <Row key={state} gap={spacing.xs} style={styles.item}>
           <BillStateTile state={state} size={20} />
           <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.1}>
             {t(`community.billStates.${state}`)}
@@ -24,5 +24,6 @@ export default function MatrixLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  legend: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  item: { marginRight: spacing.xs },
 });

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ListCard from "../../../components/ListCard.js";
+import GroupedList from "../../../components/GroupedList.js";
 import NoMatchState from "../../../components/NoMatchState.js";
-import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import SearchField from "../../../components/SearchField.js";
 import { isManagedBy } from "../../../domain/community/community.js";
@@ -29,18 +28,16 @@ export default function DirectoryScreen() {
         />
       }
     >
-      <PaginatedList
+      <GroupedList
         result={members}
         emptyState={<NoMatchState />}
-        renderItem={({ item }) => (
-          <ListCard>
-            <MemberRow
-              member={item}
-              trailing={
-                isManagedBy(community, item.businessId) && <StandingBadge standing="manager" />
-              }
-            />
-          </ListCard>
+        renderRow={(member) => (
+          <MemberRow
+            member={member}
+            trailing={
+              isManagedBy(community, member.businessId) && <StandingBadge standing="manager" />
+            }
+          />
         )}
       />
     </ScreenContainer>

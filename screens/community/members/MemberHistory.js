@@ -1,14 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../../components/ChipGroup.js";
-import EmptyState from "../../../components/EmptyState.js";
-import ListCard from "../../../components/ListCard.js";
-import PaginatedList from "../../../components/PaginatedList.js";
+import GroupedList from "../../../components/GroupedList.js";
 import { useMemberHistory } from "../../../hooks/community/useCommunityRecords.js";
 import BillRow from "../bills/BillRow.js";
 import BillSheet from "../bills/BillSheet.js";
 import DuesPaymentRow from "../payments/DuesPaymentRow.js";
 import ProofHistoryRow from "../proofs/ProofHistoryRow.js";
+import EmptyRow from "../shared/EmptyRow.js";
 
 const SECTION_ICONS = {
   bills: "calendar-outline",
@@ -34,7 +33,7 @@ export default function MemberHistory({ account, header }) {
 
   return (
     <>
-      <PaginatedList
+      <GroupedList
         result={records}
         header={
           <>
@@ -48,13 +47,13 @@ export default function MemberHistory({ account, header }) {
           </>
         }
         emptyState={
-          <EmptyState
+          <EmptyRow
             icon={SECTION_ICONS[section]}
             title={t(`community.history.${section}.emptyTitle`)}
             hint={t(`community.history.${section}.emptyHint`)}
           />
         }
-        renderItem={({ item }) => <ListCard>{renderRow(item)}</ListCard>}
+        renderRow={renderRow}
       />
       {billId && (
         <BillSheet billId={billId} memberId={account.id} onClose={() => setBillId(null)} />

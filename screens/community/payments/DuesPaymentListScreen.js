@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/EmptyState.js";
-import ListCard from "../../../components/ListCard.js";
-import PaginatedList from "../../../components/PaginatedList.js";
+import GroupedList from "../../../components/GroupedList.js";
 import PeriodStepper from "../../../components/PeriodStepper.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
@@ -28,7 +27,7 @@ export default function DuesPaymentListScreen({ route }) {
         />
       }
     >
-      <PaginatedList
+      <GroupedList
         result={payments}
         emptyState={
           <EmptyState
@@ -37,11 +36,7 @@ export default function DuesPaymentListScreen({ route }) {
             hint={t("community.history.payments.emptyHint")}
           />
         }
-        renderItem={({ item }) => (
-          <ListCard>
-            <DuesPaymentRow showsMember payment={item} />
-          </ListCard>
-        )}
+        renderRow={(payment) => <DuesPaymentRow showsMember payment={payment} />}
       />
     </ScreenContainer>
   );

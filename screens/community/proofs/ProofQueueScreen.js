@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/EmptyState.js";
-import ListCard from "../../../components/ListCard.js";
-import PaginatedList from "../../../components/PaginatedList.js";
+import GroupedList from "../../../components/GroupedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { usePendingProofs } from "../../../hooks/community/useCommunityRecords.js";
 import PendingProofRow from "./PendingProofRow.js";
@@ -12,7 +11,7 @@ export default function ProofQueueScreen() {
 
   return (
     <ScreenContainer title={t("community.proofs.queueTitle")} isScrollable={false}>
-      <PaginatedList
+      <GroupedList
         result={proofs}
         emptyState={
           <EmptyState
@@ -22,11 +21,7 @@ export default function ProofQueueScreen() {
             hint={t("community.proofs.emptyHint")}
           />
         }
-        renderItem={({ item }) => (
-          <ListCard>
-            <PendingProofRow proof={item} />
-          </ListCard>
-        )}
+        renderRow={(proof) => <PendingProofRow proof={proof} />}
       />
     </ScreenContainer>
   );

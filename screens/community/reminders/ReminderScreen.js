@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
+import GroupedList from "../../../components/GroupedList.js";
 import IconButton from "../../../components/IconButton.js";
-import ListCard from "../../../components/ListCard.js";
-import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { useMemberAccounts, useOverview } from "../../../hooks/community/useCommunityRecords.js";
 import AccountListEmptyState from "../members/AccountListEmptyState.js";
@@ -28,15 +27,11 @@ export default function ReminderScreen({ navigation }) {
       }
       footer={hasDebtors && <ReminderStepper debtors={debtors} />}
     >
-      <PaginatedList
+      <GroupedList
         result={debtors}
         header={hasDebtors && overview && <TotalArrearsBanner overview={overview} />}
         emptyState={<AccountListEmptyState filter="arrears" />}
-        renderItem={({ item }) => (
-          <ListCard>
-            <ArrearsRow account={item} />
-          </ListCard>
-        )}
+        renderRow={(account) => <ArrearsRow account={account} />}
       />
     </ScreenContainer>
   );

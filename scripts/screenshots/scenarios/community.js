@@ -206,7 +206,7 @@ export const scenarios = [
   {
     name: "create",
     login: "member",
-    async run({ pressTab, press, fill, waitForText, capture }) {
+    async run({ page, pressTab, press, fill, waitForText, capture }) {
       await pressTab("Komunitas");
       await press("Komunitas saya");
       await press("Buat komunitas");
@@ -224,6 +224,7 @@ export const scenarios = [
       await press("Terbitkan tagihan");
       await waitForText("0 dari 1 lunas");
       await press("Kas");
+      await page.getByText("Tagihan baru").waitFor({ state: "hidden" });
       await capture("cash-book-empty");
       await press("Kembali");
       await press("Anggota");

@@ -34,7 +34,7 @@ async function readJoinCode() {
   return (await findText(/^[A-Z2-9]{4}-[A-Z2-9]{4}$/)).props.children;
 }
 
-async function createCommunityWithProof() {
+function createCommunityWithProof() {
   return createTestCommunity({
     prepare(builder) {
       builder.issueNextDues(new Date());
@@ -107,7 +107,7 @@ test("a new bill reaches the member as a notification and a tab badge", async ()
   await expectTabBadge("1");
   await waitFor(() =>
     expect(device.pushService.log).toContainEqual(
-      expect.objectContaining({ body: "Bayar Rp50.000 lewat tab Komunitas." }),
+      expect.objectContaining({ body: "Yang perlu dibayar Rp50.000." }),
     ),
   );
 });
@@ -120,7 +120,7 @@ test("an acceptance reaches the member's open screen", async () => {
   await acceptProof(community.manager, { communityId: community.id, proofId: "proof" });
 
   await expectText("Bukti Rp50.000 diterima");
-  await expectText("Tagihan Anda · semua lunas");
+  await expectText("Semua lunas");
 });
 
 test("a rejection reaches the member's open screen with its reason", async () => {

@@ -172,31 +172,34 @@ describe("the schedule", () => {
     expect(await listBillIds(jakarta)).toHaveLength(0);
     expect(await listBillIds(jayapura)).toHaveLength(3);
   });
+});
 
-  test("completes a run that stopped half-way", async () => {
-    const community = await createCallableCommunity({
-      prepare(builder) {
-        for (let index = 0; index < 157; index += 1)
-          builder.addMember({ id: `member-${index}`, name: "A" });
-      },
-    });
-    const runTransaction = firestore.runTransaction.bind(firestore);
-    jest
-      .spyOn(firestore, "runTransaction")
-      .mockImplementationOnce(runTransaction)
-      .mockImplementationOnce(runTransaction)
-      .mockRejectedValueOnce(new Error("timeout"));
-    await expect(community.runAsManager("issueDues")).rejects.toThrow("timeout");
-    expect(await community.list("billingRuns")).toMatchObject([
-      { isComplete: false, billCount: 150 },
-    ]);
-
-    await runSchedule("2018-01-02T00:05:00+07:00");
-
-    expect(await community.list("billingRuns")).toMatchObject([
-      { isComplete: true, billCount: 160, billedIdr: 8000000 },
-    ]);
+test.each([
+  ["the schedule", () => runSchedule("2018-01-02T00:05:00+07:00")],
+  ["the manager", (community) => community.runAsManager("resumeCommunityBilling")],
+])("%s completes a billing run that stopped half-way", async (_, resumeBilling) => {
+  const community = await createCallableCommunity({
+    prepare(builder) {
+      for (let index = 0; index < 157; index += 1)
+        builder.addMember({ id: `member-${index}`, name: "A" });
+    },
   });
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  jest
+    .spyOn(firestore, "runTransaction")
+    .mockImplementationOnce(runTransaction)
+    .mockImplementationOnce(runTransaction)
+    .mockRejectedValueOnce(new Error("timeout"));
+  await expect(community.runAsManager("issueDues")).rejects.toThrow("timeout");
+  expect(await community.list("billingRuns")).toMatchObject([
+    { isComplete: false, billCount: 150 },
+  ]);
+
+  await resumeBilling(community);
+
+  expect(await community.list("billingRuns")).toMatchObject([
+    { isComplete: true, billCount: 160, billedIdr: 8000000 },
+  ]);
 });
 
 describe("a one-off bill", () => {

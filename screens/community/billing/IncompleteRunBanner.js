@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../../components/Banner.js";
+import SaveButton from "../../../components/SaveButton.js";
+import { useResumeBilling } from "../../../hooks/community/useCommunityMutations.js";
+import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+
+export default function IncompleteRunBanner({ run }) {
+  const { t } = useTranslation();
+  const resumeBilling = useResumeBilling({
+    successMessage: t("community.billing.issued"),
+    onError: useErrorToast(),
+  });
+  if (run.isComplete) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="hourglass-outline"
+      message={t("community.billing.pendingCount", { count: run.pendingMemberIds.length })}
+      action={
+        <SaveButton
+          mutation={resumeBilling}
+          size="small"
+          variant="inverse"
+          label={t("community.billing.resume")}
+          onPress={resumeBilling.run}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { CommunityBuilder } from "../../../dev/demoData/CommunityBuilder.js";
+import { writeDocuments } from "../../../dev/demoData/support.js";
+import { getBusinessMonth } from "../../../domain/businessDate.js";
+import { setPendingMembers } from "../../../domain/community/billingRun.js";
+
+const LONG_NAME = "Bougenville Premium Laundry & Dry Cleaner";
+
+/** Seeds a community with large amounts, and switches to it. Its age keeps it from being the default. */
+async function openCommunity({ pressTab, press }, { prepare, ...fields }) {
+  const firstPeriod = getBusinessMonth(new Date(), "WIB");
+  const builder = new CommunityBuilder({
+    managerBusinessId: "demo-manager",
+    joinCode: null,
+    duesPlan: { amountIdr: 125_000_000, dueDay: 1, firstPeriod },
+    createdAt: new Date("2025-01-01"),
+    ...fields,
+  });
+  prepare(builder);
+  await writeDocuments(builder.listDocuments());
+  await pressTab("Komunitas");
+  await press("Komunitas saya");
+  await press(fields.name);
+}
+
+function addBilledMember(builder) {
+  builder.addMember({ id: "kenanga", businessId: "kenanga", name: LONG_NAME });
+  builder.issueNextDues(builder.community.createdAt);
+}
+
+export const scenarios = [
+  {
+    name: "former-member",
+    login: "member",
+    async run(preview) {
+      await openCommunity(preview, {
+        id: "former",
+        name: "Asosiasi Pengusaha Laundry Kiloan Jabodetabek",
+        prepare(builder) {
+          addBilledMember(builder);
+          builder.updateAccount("kenanga", { status: "left" });
+        },
+      });
+      await preview.capture("former-member");
+    },
+  },
+  {
+    name: "rejected",
+    login: "member",
+    async run(preview) {
+      await openCommunity(preview, {
+        id: "rejected",
+        name: "Laundry Depok",
+        prepare(builder) {
+          builder.addMember({
+            id: "kenanga",
+            businessId: "kenanga",
+            name: LONG_NAME,
+            isPending: true,
+          });
+          builder.updateAccount("kenanga", { status: "removed" });
+        },
+      });
+      await preview.capture("rejected");
+    },
+  },
+  {
+    name: "large-amounts",
+    login: "member",
+    async run(preview) {
+      const { press, capture, pauseFirestore, setOnline, openRoute } = preview;
+      await openCommunity(preview, {
+        id: "large",
+        name: "Koperasi Laundry Nusantara",
+        managerBusinessId: "kenanga",
+        prepare(builder) {
+          addBilledMember(builder);
+          builder.addPayment("kenanga", { amountIdr: 12_500_000, createdAt: new Date() });
+          builder.addMember({ id: "cemara", name: "Cemara Wash" });
+          builder.runs = [setPendingMembers(builder.runs[0], ["cemara"])];
+        },
+      });
+      await capture("interrupted-billing");
+      await press("Rekap iuran");
+      await capture("large-matrix");
+      await press(LONG_NAME);
+      await capture("large-member");
+      await press("Catat pembayaran");
+      await capture("large-payment");
+      await pauseFirestore();
+      await openRoute("CommunityCashBook");
+      await capture("loading", { isLoading: true });
+      await setOnline(false);
+      await capture("offline-cached");
+    },
+  },
+];
