@@ -1,5 +1,5 @@
 const MIN_SPAN_DEGREES = 0.008;
-const PADDING_FACTOR = 1.6;
+const PADDING_FACTOR = 1.9;
 const INDONESIA_REGION = { lat: -2.5, lng: 118, latSpan: 20, lngSpan: 46 };
 
 function getAxisBounds(values) {

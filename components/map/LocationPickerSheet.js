@@ -53,7 +53,6 @@ export default function LocationPickerSheet({ value, onPick, onClose }) {
         onChange={changeText}
       />
       <MapCard
-        height={320}
         region={region}
         markers={coordinates ? [{ ...MARKER, ...coordinates }] : []}
         onPress={(point) => setText(formatCoordinates(point))}

@@ -8,7 +8,7 @@ import MapMarker from "./MapMarker.js";
  * A map of `markers`, `{ id, lat, lng, icon, tone, label? }`, with the control `action` in its
  * corner. Keep `region` in state: a new object moves the map. Renders nothing in a build without maps.
  */
-export default function MapCard({ height = 240, action, ...mapProps }) {
+export default function MapCard({ height = 320, action, ...mapProps }) {
   const { t } = useTranslation();
   const { map } = useDevice();
   if (!map.isAvailable) return null;

@@ -80,6 +80,7 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
           title={t("deliveries.cancelTitle")}
           message={t("deliveries.cancelMessage", { customerName, orderCode })}
           confirmLabel={t("deliveries.cancel")}
+          cancelLabel={t("deliveries.keep")}
           mutation={cancel}
           onConfirm={() => cancel.run({ orderId, kind })}
           onClose={closeSheet}

@@ -38,6 +38,8 @@ export default function DriverMap({ drivers, deliveries }) {
     else openUrl(createMapUrl(position));
   }
 
+  if (drivers.length === 0) return <NoDriverState />;
+
   return (
     <>
       <MapCard
@@ -55,19 +57,16 @@ export default function DriverMap({ drivers, deliveries }) {
       {map.isAvailable && deliveries.hasMore && (
         <TextButton label={t("drivers.loadMoreMarkers")} onPress={deliveries.loadMore} />
       )}
-      {drivers.length === 0 ? (
-        <NoDriverState />
-      ) : (
-        <ListCard>
-          {drivers.map((driver) => (
-            <DriverRow
-              key={driver.id}
-              driver={driver}
-              onPress={driver.position && (() => showPosition(driver.position))}
-            />
-          ))}
-        </ListCard>
-      )}
+
+      <ListCard>
+        {drivers.map((driver) => (
+          <DriverRow
+            key={driver.id}
+            driver={driver}
+            onPress={driver.position && (() => showPosition(driver.position))}
+          />
+        ))}
+      </ListCard>
     </>
   );
 }

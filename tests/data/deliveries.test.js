@@ -78,6 +78,16 @@ test("a failed delivery can be assigned to the same driver again", async () => {
   expect(await readDelivery(deliveryId)).toMatchObject({ status: "assigned", failureReason: null });
 });
 
+test("reassigning a delivery that is en route restarts it for the new driver", async () => {
+  const { deliveryId } = await addDelivery(cashier, { driver });
+  const otherDriver = await business.addStaff("driver", { name: "Rudi" });
+  await setDeliveryStatus(driver, { deliveryId, status: "en_route" });
+
+  await assignDelivery(cashier, { deliveryId, driver: otherDriver.staff });
+
+  expect(await readDelivery(deliveryId)).toMatchObject({ status: "assigned", driverName: "Rudi" });
+});
+
 test("a drop-off cannot depart before its order is ready", async () => {
   const { deliveryId } = await addDelivery(cashier, { kind: "dropoff", driver });
 

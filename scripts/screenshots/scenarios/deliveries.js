@@ -22,7 +22,7 @@ export const scenarios = [
       await capture("detail");
       await press("Batalkan tugas");
       await capture("cancel");
-      await press("Batal");
+      await press("Tetap lanjutkan");
       await press("Ubah alamat");
       await scrollTo("Lokasi saya");
       await capture("address");
@@ -88,11 +88,16 @@ export const scenarios = [
   {
     name: "states",
     login: "organizer",
-    async run({ openRoute, press, capture }) {
+    async run({ openRoute, press, capture, pauseFirestore, setOnline }) {
       await openRoute("DeliveryList");
       await capture("empty");
       await press("Peta kurir");
       await capture("no-drivers");
+      await pauseFirestore();
+      await press("Riwayat");
+      await capture("loading", { isLoading: true });
+      await setOnline(false);
+      await capture("error");
     },
   },
 ];
