@@ -59,7 +59,7 @@ export function subscribeToQuery(boundedQuery, onResult, onError) {
  * Emits `{ data, hasMore, loadMore }` for `orderedQuery`, with one listener for each page. When a
  * page's last document changes, the next page restarts after it, so no record is skipped.
  */
-export function subscribeToPages(orderedQuery, onResult, onError) {
+export function subscribeToPages(orderedQuery, onResult, onError, pageSize = PAGE_SIZE) {
   const pages = [];
 
   function emitResult() {
@@ -81,7 +81,7 @@ export function subscribeToPages(orderedQuery, onResult, onError) {
     function handleRecords(records, lastDocument) {
       const hasNewCursor = records.at(-1) !== page.records.at(-1);
       page.records = records;
-      page.cursor = records.length === PAGE_SIZE ? lastDocument : null;
+      page.cursor = records.length === pageSize ? lastDocument : null;
       page.isLoaded = true;
       if (!page.cursor) closePagesFrom(pageIndex + 1);
       else if (hasNewCursor && pages[pageIndex + 1]) openPage(pageIndex + 1);
@@ -89,7 +89,7 @@ export function subscribeToPages(orderedQuery, onResult, onError) {
     }
 
     const start = pageIndex === 0 ? [] : [startAfter(pages[pageIndex - 1].cursor)];
-    const pageQuery = query(orderedQuery, ...start, limit(PAGE_SIZE));
+    const pageQuery = query(orderedQuery, ...start, limit(pageSize));
     page.unsubscribe = subscribeToRecords(pageQuery, handleRecords, onError);
   }
 

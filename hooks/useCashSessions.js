@@ -28,9 +28,9 @@ export function useCashSessionHistory({ branchId, period, timeZone }) {
 export function useCashLedger({ id: sessionId, branchId, staffId }) {
   const params = { sessionId, branchId, staffId };
   const resultsByType = {
-    payment: usePaginatedQuery("ledgerPayments", querySessionPayments, params),
-    expense: usePaginatedQuery("ledgerExpenses", querySessionExpenses, params),
-    movement: usePaginatedQuery("ledgerMovements", querySessionMovements, params),
+    payment: usePaginatedQuery("ledgerPayments", querySessionPayments, params, { pageSize: 18 }),
+    expense: usePaginatedQuery("ledgerExpenses", querySessionExpenses, params, { pageSize: 5 }),
+    movement: usePaginatedQuery("ledgerMovements", querySessionMovements, params, { pageSize: 5 }),
   };
   const combinedResult = combineResults(resultsByType);
   const partialResults = Object.values(resultsByType).filter(({ hasMore }) => hasMore);

@@ -23,7 +23,8 @@ function useCacheEntry(userId, key, isEnabled) {
   return state.key === key ? state.entry : undefined;
 }
 
-function useSubscription(subscribe, name, getTarget, params, { cache = "evictable" } = {}) {
+function useSubscription(subscribe, name, getTarget, params, options = {}) {
+  const { cache = "evictable", pageSize } = options;
   const client = useClient();
   const isOnline = useIsOnline();
   const [state, setState] = useState({});
@@ -51,12 +52,12 @@ function useSubscription(subscribe, name, getTarget, params, { cache = "evictabl
     }
 
     const target = getTarget(client, JSON.parse(paramsJson).params);
-    const unsubscribe = subscribe(target, handleResult, handleError);
+    const unsubscribe = subscribe(target, handleResult, handleError, pageSize);
     return () => {
       clearTimeout(timeoutId);
       unsubscribe();
     };
-  }, [subscribe, getTarget, client, key, paramsJson, cache, retryCount]);
+  }, [subscribe, getTarget, client, key, paramsJson, cache, pageSize, retryCount]);
 
   const { result, error = null, hasTimedOut } = state.key === key ? state : {};
   const isWaiting = key !== null && !result && !error;
@@ -94,7 +95,10 @@ export function useLiveQuery(name, buildQuery, params, options) {
   return useSubscription(subscribeToQuery, name, buildQuery, params, options);
 }
 
-/** Like useLiveQuery, for an ordered query without a limit. Adds `hasMore` and `loadMore`. */
+/**
+ * Like useLiveQuery, for an ordered query without a limit. Adds `hasMore` and `loadMore`, and
+ * accepts `options.pageSize`.
+ */
 export function usePaginatedQuery(name, buildQuery, params, options) {
   return useSubscription(subscribeToPages, name, buildQuery, params, options);
 }

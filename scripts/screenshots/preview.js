@@ -8,6 +8,14 @@ const VIEWPORTS = [
 const LANGUAGES = ["en", "id"];
 const ACTION_TIMEOUT_MS = 40_000;
 
+// Approximates a phone's font scale of 1.3. Unlike a phone, it ignores maxFontSizeMultiplier.
+const LARGE_TEXT_CSS = [11, 12, 13, 14, 15, 16, 20, 26, 32]
+  .map(
+    (sizePx) => `[style*="PlusJakartaSans"][style*="font-size: ${sizePx}px"] {
+      font-size: ${sizePx * 1.3}px !important; line-height: 1.38 !important; }`,
+  )
+  .join("");
+
 function waitForFrames() {
   return new Promise((resolve) =>
     requestAnimationFrame(() => requestAnimationFrame(() => requestAnimationFrame(resolve))),
@@ -43,7 +51,14 @@ export async function openPreview({ browser, emulators, url, area }) {
     );
   }
 
-  /** Saves the screen at both sizes in both languages, after its skeletons unless `isLoading`. */
+  async function saveScreenshot(directory, name) {
+    await page.evaluate(waitForFrames);
+    await page.screenshot({
+      path: resolveFromRoot("screenshots", directory, `${area}-${name}.png`),
+    });
+  }
+
+  /** Saves each size and language, and large text. Waits for skeletons to end unless `isLoading`. */
   async function capture(name, { isLoading = false } = {}) {
     await page.evaluate(waitForFrames);
     if (!isLoading)
@@ -55,11 +70,12 @@ export async function openPreview({ browser, emulators, url, area }) {
       await page.setViewportSize(viewport);
       for (const language of LANGUAGES) {
         await runInApp((controls, value) => controls.setLanguage(value), language);
-        await page.evaluate(waitForFrames);
-        const directory = `${viewport.width}x${viewport.height}-${language}`;
-        await page.screenshot({
-          path: resolveFromRoot("screenshots", directory, `${area}-${name}.png`),
-        });
+        await saveScreenshot(`${viewport.width}x${viewport.height}-${language}`, name);
+      }
+      if (viewport === VIEWPORTS[0]) {
+        const styleTag = await page.addStyleTag({ content: LARGE_TEXT_CSS });
+        await saveScreenshot("large-text", name);
+        await styleTag.evaluate((element) => element.remove());
       }
     }
   }
