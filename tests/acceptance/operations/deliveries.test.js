@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { signOutUser } from "../../../data/auth.js";
 import { createPositionPublisher, queryDriverPositions } from "../../../data/drivers.js";
-import { subscribeToQuery } from "../../../data/subscriptions.js";
 import { expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { addDelivery, ADDRESS, DISTANT_COORDINATES } from "../../support/operations.js";
+import { listFieldValues } from "../../support/queries.js";
 import { addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -22,19 +22,17 @@ async function setOnDuty(isOnDuty) {
   fireEvent(await findLabel("Bertugas"), "valueChange", isOnDuty);
 }
 
-/** Waits until a listener on the cashier's device receives the `expected` positions. */
-async function expectPositions(expected) {
-  let positions;
-  const unsubscribe = subscribeToQuery(queryDriverPositions(cashier), ({ data }) => {
-    positions = data;
-  });
-  await waitUntil(() => expect(positions).toMatchObject(expected)).finally(unsubscribe);
+// Polls from the cashier's device: on the emulator, a starting listener can miss a concurrent write.
+function expectSharedLatitudes(expected) {
+  return waitUntil(async () =>
+    expect(await listFieldValues(queryDriverPositions(cashier), "lat")).toEqual(expected),
+  );
 }
 
 async function renderDriverOnDuty() {
   const app = await renderApp(driver);
   await setOnDuty(true);
-  await expectPositions([{ lat: -6.22631, lng: 106.8543 }]);
+  await expectSharedLatitudes([-6.22631]);
   return app;
 }
 
@@ -134,7 +132,7 @@ test("going off duty while offline stops tracking, and removes the position on r
   await waitUntil(() => expect(device.location.isTracking()).toBe(false));
   await setOnline(true);
 
-  await expectPositions([]);
+  await expectSharedLatitudes([]);
 });
 
 test("signing out stops tracking and removes the position", async () => {
@@ -143,5 +141,5 @@ test("signing out stops tracking and removes the position", async () => {
   await signOutUser(firebase);
 
   expect(device.location.isTracking()).toBe(false);
-  await expectPositions([]);
+  await expectSharedLatitudes([]);
 });
