@@ -2,6 +2,7 @@ import { limit, orderBy, query, serverTimestamp, where } from "firebase/firestor
 import { complaintSchema, resolutionSchema } from "../domain/complaint.js";
 import { DomainError } from "../domain/DomainError.js";
 import { parseInput } from "../domain/fieldSchemas.js";
+import { assertSameInput } from "../domain/idempotency.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../domain/roles.js";
 import { getOrderReference } from "./money/references.js";
 import { whereEqualUnlessNull } from "./queryConstraints.js";
@@ -41,11 +42,15 @@ export function createComplaint(client, { complaintId, orderId, ...input }) {
     order: getOrderReference(client, orderId),
   };
   return runSave(client, references, (transaction, { savedComplaint, order }) => {
-    if (savedComplaint) return;
+    const fields = parseInput(complaintSchema, input);
+    if (savedComplaint) {
+      assertSameInput(savedComplaint, fields);
+      return;
+    }
     if (!order) throw new DomainError("order/not-found", `orderId ${orderId} does not exist`);
     assertBranchAccess(client.staff, CASHIER_ROLES, order.branchId);
     transaction.set(references.savedComplaint, {
-      ...parseInput(complaintSchema, input),
+      ...fields,
       orderId,
       orderCode: order.code,
       customerName: order.customerName,

@@ -1,8 +1,10 @@
 // Sequences of idempotent transactions. Repeating a call after a failure resumes it.
 import { DomainError } from "../domain/DomainError.js";
 import { requiresPaymentPrompt } from "../domain/orderActions.js";
+import { getAllocationId } from "../domain/payment.js";
 import { addOrderPhoto, advanceOrder } from "./money/orderUpdates.js";
-import { recordPayment } from "./money/payments.js";
+import { recordPayment, settleReceivables } from "./money/payments.js";
+import { getPaymentReference } from "./money/references.js";
 
 async function advanceSelectedOrder(client, order) {
   const { id: orderId, code, status: expectedStatus, balanceIdr } = order;
@@ -35,11 +37,30 @@ export async function advanceOrders(client, orders) {
   }));
 }
 
-/** Records `payment`, delivers its ready order, and returns the result of `recordPayment`. */
-export async function payAndDeliverOrder(client, payment) {
-  const result = await recordPayment(client, payment);
-  await advanceOrder(client, { orderId: payment.orderId, expectedStatus: "ready" });
-  return result;
+/**
+ * Pays `orders` with one `tender`, and returns `{ amountIdr, changeIdr }`. With `isHandover`, also
+ * delivers the single ready order, and adds `deliveredCode` or `handoverError`.
+ */
+export async function payOrders(client, { paymentId, orders, tender, isHandover }) {
+  if (orders.length > 1) {
+    return settleReceivables(client, { settlementId: paymentId, orders, ...tender });
+  }
+
+  // Unlike a settlement, a single payment keeps `tenderedIdr` for the order's receipt.
+  const [{ id: orderId, code }] = orders;
+  const payment = await recordPayment(client, { paymentId, orderId, ...tender });
+  if (!isHandover) return payment;
+  return advanceOrder(client, { orderId, expectedStatus: "ready" }).then(
+    () => ({ ...payment, deliveredCode: code }),
+    (handoverError) => ({ ...payment, handoverError }),
+  );
+}
+
+/** Returns the first document that `payOrders` creates for the same input. */
+export function getFirstPaymentReference(client, { paymentId, orders }) {
+  if (orders.length === 1) return getPaymentReference(client, paymentId);
+  const firstOrder = orders.find(({ balanceIdr }) => balanceIdr > 0);
+  return getPaymentReference(client, getAllocationId(paymentId, firstOrder.id));
 }
 
 export async function addOrderPhotos(client, { orderId, photos }) {

@@ -1,11 +1,15 @@
 import { runTransaction } from "firebase/firestore";
+import { DomainError } from "../domain/DomainError.js";
 import { toRecord } from "../domain/record.js";
 
 const MAX_ATTEMPT_COUNT = 16;
 const BACKOFF_STEP_MS = 60;
+// The SDK's requests have no timeout on a phone, and a saving sheet cannot be dismissed.
+const ATTEMPT_TIMEOUT_MS = 30_000;
 // Rules compare a commit with the current documents, so a lost race can also be
 // "permission-denied", which the SDK never retries.
 const CONFLICT_CODES = ["permission-denied", "failed-precondition", "aborted", "already-exists"];
+const NETWORK_CODES = ["unavailable", "deadline-exceeded", "cancelled", "internal", "unknown"];
 
 async function readRecords(transaction, references) {
   const entries = await Promise.all(
@@ -22,26 +26,52 @@ function waitForBackoff(attemptNumber) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
+function createTimeoutError() {
+  const error = new Error(`no response within ${ATTEMPT_TIMEOUT_MS} ms`);
+  return Object.assign(error, { code: "unavailable" });
+}
+
+async function attemptTransaction(client, update) {
+  let isCommitSent = false;
+  let timeoutId;
+  const timeout = new Promise((_, reject) => {
+    timeoutId = setTimeout(() => reject(createTimeoutError()), ATTEMPT_TIMEOUT_MS);
+  });
+
+  async function prepareCommit(transaction) {
+    // Reads that resolve after the timeout must not lead to a commit.
+    const result = await Promise.race([timeout, update(transaction)]);
+    isCommitSent = true;
+    return result;
+  }
+
+  try {
+    const commit = runTransaction(client.firestore, prepareCommit, { maxAttempts: 1 });
+    return await Promise.race([timeout, commit]);
+  } catch (error) {
+    if (isCommitSent && NETWORK_CODES.includes(error.code)) error.mayHaveCommitted = true;
+    throw error;
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
 /**
  * Runs every client write. Reads `references` (name to reference or null) in one round trip,
  * calls `write(transaction, records)`, commits in a second one, and returns `write`'s result.
- * Unlike `setDoc`, a transaction fails while offline and never commits later.
+ * Unlike `setDoc`, a transaction fails while offline and is never queued. An error means that
+ * nothing was written, unless it has `mayHaveCommitted`.
  */
 export async function runSave(client, references, write) {
   let deniedState = null;
-
   for (let attemptNumber = 1; ; attemptNumber += 1) {
     let readState = null;
     try {
-      return await runTransaction(
-        client.firestore,
-        async (transaction) => {
-          const records = await readRecords(transaction, references);
-          readState = JSON.stringify(records);
-          return write(transaction, records);
-        },
-        { maxAttempts: 1 },
-      );
+      return await attemptTransaction(client, async (transaction) => {
+        const records = await readRecords(transaction, references);
+        readState = JSON.stringify(records);
+        return write(transaction, records);
+      });
     } catch (error) {
       if (!CONFLICT_CODES.includes(error.code) || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
       if (error.code === "permission-denied") {
@@ -52,4 +82,11 @@ export async function runSave(client, references, write) {
       await waitForBackoff(attemptNumber);
     }
   }
+}
+
+/** Reads in a transaction, because `getDocFromServer` fails until the listeners have reconnected. */
+export function assertDocumentStored(client, reference) {
+  return runSave(client, { record: reference }, (_, { record }) => {
+    if (!record) throw new DomainError("save/not-stored", `${reference.path} does not exist`);
+  });
 }

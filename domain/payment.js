@@ -57,3 +57,7 @@ export function getChange(payment) {
 export function getVoidId(paymentId) {
   return `${paymentId}-void`;
 }
+
+export function getAllocationId(settlementId, orderId) {
+  return `${settlementId}-${orderId}`;
+}

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import {
   queryCashSessionHistory,
   queryOpenCashSessions,
@@ -10,9 +11,11 @@ import {
   openCashSession,
   recordCashMovement,
 } from "../data/money/cashSessions.js";
+import { getCashMovementReference } from "../data/money/references.js";
 import { mergeLedgerPages } from "../domain/cashLedger.js";
 import { combineResults, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
 import { useMutation } from "./useMutation.js";
+import { useRecoverableMutation } from "./useRecoverableMutation.js";
 
 /** A null `branchId` is all branches. */
 export function useOpenCashSessions(branchId) {
@@ -51,6 +54,17 @@ export function useCloseCashSession(options) {
   return useMutation(closeCashSession, options);
 }
 
-export function useRecordCashMovement(options) {
-  return useMutation(recordCashMovement, options);
+/** `direction` is "in" or "out". */
+export function useRecordCashMovement(direction, options) {
+  const { t } = useTranslation();
+  return useRecoverableMutation(recordCashMovement, {
+    ...options,
+    scope: `cashMovements/${direction}`,
+    getReference: (client, { movementId }) => getCashMovementReference(client, movementId),
+    describeInput: ({ reason, amountIdr }) => ({
+      title: t(`cashMovements.${direction}.title`),
+      subtitle: reason,
+      amountIdr,
+    }),
+  });
 }

@@ -1,8 +1,10 @@
+import { useTranslation } from "react-i18next";
 import { getExpenseReference, queryExpenses } from "../data/expenses.js";
 import { recordExpense, voidExpense } from "../data/money/expenses.js";
 import { getBusinessDate } from "../domain/businessDate.js";
 import { useLiveDocument, usePaginatedQuery } from "./useLiveData.js";
 import { useMutation } from "./useMutation.js";
+import { useRecoverableMutation } from "./useRecoverableMutation.js";
 import { useSelectedBranches } from "./useSelectedBranches.js";
 import { useSession } from "./useSession.js";
 
@@ -25,7 +27,17 @@ export function useExpense(expenseId) {
 }
 
 export function useRecordExpense(options) {
-  return useMutation(recordExpense, options);
+  const { t } = useTranslation();
+  return useRecoverableMutation(recordExpense, {
+    ...options,
+    scope: "expenses",
+    getReference: (client, { expenseId }) => getExpenseReference(client, expenseId),
+    describeInput: ({ category, note, amountIdr }) => ({
+      title: t(`expenseCategories.${category}`),
+      subtitle: note || t("expenses.singular"),
+      amountIdr,
+    }),
+  });
 }
 
 export function useVoidExpense(options) {

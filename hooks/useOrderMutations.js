@@ -1,12 +1,33 @@
+import { useTranslation } from "react-i18next";
 import { createOrder } from "../data/money/createOrder.js";
 import { cancelOrder, correctOrderLines } from "../data/money/orderCorrections.js";
 import { setRackCode } from "../data/money/orderUpdates.js";
-import { recordPayment, refundOrder, voidPayment } from "../data/money/payments.js";
-import { addOrderPhotos, advanceOrders, payAndDeliverOrder } from "../data/orderWorkflows.js";
+import { getOrderReference } from "../data/money/references.js";
+import { addOrderPhotos, advanceOrders } from "../data/orderWorkflows.js";
+import { calculateOrderPricing } from "../domain/orderPricing.js";
+import { formatLineSummary } from "../utils/orderDisplay.js";
 import { useMutation } from "./useMutation.js";
+import { useRecoverableMutation } from "./useRecoverableMutation.js";
 
 export function useCreateOrder(options) {
-  return useMutation(createOrder, options);
+  const { t } = useTranslation();
+
+  function describeInput(input) {
+    const { customerName, lines, tender } = input;
+    const paymentText = tender ? t(`paymentMethods.${tender.method}`) : t("orders.form.payLater");
+    return {
+      title: customerName,
+      subtitle: `${formatLineSummary(lines)} · ${paymentText}`,
+      amountIdr: calculateOrderPricing(input).totalIdr,
+    };
+  }
+
+  return useRecoverableMutation(createOrder, {
+    ...options,
+    scope: "orders",
+    getReference: (client, { orderId }) => getOrderReference(client, orderId),
+    describeInput,
+  });
 }
 
 export function useAddOrderPhotos(options) {
@@ -27,17 +48,4 @@ export function useCorrectOrderLines(options) {
 
 export function useCancelOrder(options) {
   return useMutation(cancelOrder, options);
-}
-
-/** With `isHandover`, also marks the ready order delivered. */
-export function useRecordPayment({ isHandover, ...options }) {
-  return useMutation(isHandover ? payAndDeliverOrder : recordPayment, options);
-}
-
-export function useVoidPayment(options) {
-  return useMutation(voidPayment, options);
-}
-
-export function useRefundOrder(options) {
-  return useMutation(refundOrder, options);
 }

@@ -2,12 +2,13 @@ import { serverTimestamp } from "firebase/firestore";
 import { calculateVariance, createCashSessionFields } from "../../domain/cashSession.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { noteSchema, parseInput, reasonSchema } from "../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../domain/idempotency.js";
 import { assertPositiveRupiah, assertRupiah } from "../../domain/money.js";
 import { assertBranchAccess, assertRole, CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { createAuthorFields } from "../stamps.js";
-import { getCashSessionReference } from "./references.js";
+import { getCashMovementReference, getCashSessionReference } from "./references.js";
 import { writeCashSessionTotals } from "./writes.js";
 
 /** The lock document that limits a staff member to one open session. */
@@ -23,7 +24,10 @@ export function openCashSession(client, { sessionId, branchId, openingIdr }) {
   };
 
   return runSave(client, references, (transaction, { savedSession, lock }) => {
-    if (savedSession) return { sessionId };
+    if (savedSession) {
+      assertSameInput(savedSession, { branchId, openingIdr });
+      return { sessionId };
+    }
     assertBranchAccess(staff, CASHIER_ROLES, branchId);
     assertRupiah(openingIdr);
     if (lock) {
@@ -73,12 +77,16 @@ export function closeCashSession(client, { sessionId, closingCountIdr, closingNo
 /** `amountIdr` is positive for cash in and negative for cash out. */
 export function recordCashMovement(client, { movementId, sessionId, amountIdr, reason }) {
   const references = {
-    savedMovement: getBusinessDocument(client, "cashMovements", movementId),
+    savedMovement: getCashMovementReference(client, movementId),
     cashSession: getCashSessionReference(client, sessionId),
   };
 
   return runSave(client, references, (transaction, { savedMovement, cashSession }) => {
-    if (savedMovement) return;
+    const fields = { amountIdr, reason: parseInput(reasonSchema, reason) };
+    if (savedMovement) {
+      assertSameInput(savedMovement, fields);
+      return;
+    }
     assertPositiveRupiah(Math.abs(amountIdr));
     const branchId = cashSession?.branchId;
     writeCashSessionTotals(client, transaction, {
@@ -91,8 +99,7 @@ export function recordCashMovement(client, { movementId, sessionId, amountIdr, r
       ...createAuthorFields(client),
       branchId,
       sessionId,
-      amountIdr,
-      reason: parseInput(reasonSchema, reason),
+      ...fields,
       createdAt: serverTimestamp(),
     });
   });

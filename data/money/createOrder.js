@@ -1,5 +1,6 @@
 import { DomainError } from "../../domain/DomainError.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../domain/idempotency.js";
 import { createOrderFields, orderDetailsSchema } from "../../domain/order.js";
 import { formatOrderCode } from "../../domain/orderCode.js";
 import { calculateDueAt, calculateOrderPricing } from "../../domain/orderPricing.js";
@@ -22,10 +23,34 @@ function createFirstPayment(paymentId, totalIdr, { method, tenderedIdr }) {
   return { id: paymentId, kind: "payment", method, amountIdr, tenderedIdr };
 }
 
+function assertSameOrder(savedOrder, savedPayment, input) {
+  const {
+    branch,
+    customerId,
+    lines,
+    discountIdr = 0,
+    pointsRedeemed = 0,
+    rewardId,
+    tender,
+  } = input;
+  const pricing = { lines, discountIdr, ...(rewardId ? { rewardId } : { pointsRedeemed }) };
+  assertSameInput(
+    { ...savedOrder, payment: savedPayment },
+    {
+      customerId,
+      originBranchId: branch.id,
+      payment: tender ? { method: tender.method, tenderedIdr: tender.tenderedIdr } : null,
+      ...parseInput(orderDetailsSchema, input),
+      // A correction replaces the pricing that the order was created with.
+      ...(savedOrder.lastCorrectionId === null && pricing),
+    },
+  );
+}
+
 /**
  * Saves an order in `branch`, and returns `{ orderId, code, changeIdr }`. `lines` come from
  * `createOrderLine`; `tender` is `{ sessionId, method, tenderedIdr }`, or null to pay later.
- * Repeating a call with the same `orderId` returns the saved result.
+ * Repeating the call returns the saved result.
  */
 export function createOrder(client, input) {
   const { orderId, branch, customerId, lines, discountIdr, pointsRedeemed, rewardId, tender } =
@@ -43,7 +68,10 @@ export function createOrder(client, input) {
 
   return runSave(client, references, (transaction, records) => {
     const { savedOrder, savedPayment, business, counter, customer, cashSession, reward } = records;
-    if (savedOrder) return { orderId, code: savedOrder.code, changeIdr: getChange(savedPayment) };
+    if (savedOrder) {
+      assertSameOrder(savedOrder, savedPayment, input);
+      return { orderId, code: savedOrder.code, changeIdr: getChange(savedPayment) };
+    }
 
     assertBranchAccess(client.staff, CASHIER_ROLES, branch.id);
     if (!customer || customer.deleted) {

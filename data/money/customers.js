@@ -34,19 +34,20 @@ export async function createCustomer(client, { customerId, ...input }) {
   const references = getReferences(client, customerId, profile.phone);
 
   return runSave(client, references, (transaction, { customer, phoneLookup }) => {
-    if (customer) return { customerId, isExisting: false };
-    if (phoneLookup) return { customerId: phoneLookup.customerId, isExisting: true };
-    transaction.set(
-      references.customer,
-      createCustomerFields({
-        businessId: client.businessId,
-        profile,
-        createdAt: serverTimestamp(),
-      }),
-    );
+    if (phoneLookup && phoneLookup.customerId !== customerId) {
+      return { customerId: phoneLookup.customerId, isExisting: true };
+    }
+    // After a lost response the customer exists, and the form may have been edited since.
+    if (customer) {
+      transaction.update(references.customer, createProfileFields(profile));
+    } else {
+      const { businessId } = client;
+      const fields = createCustomerFields({ businessId, profile, createdAt: serverTimestamp() });
+      transaction.set(references.customer, fields);
+    }
     writePhoneLookup(client, transaction, {
       customerId,
-      previousPhone: null,
+      previousPhone: customer?.phone ?? null,
       phone: profile.phone,
     });
     return { customerId, isExisting: false };

@@ -2,9 +2,10 @@ import { serverTimestamp } from "firebase/firestore";
 import { DomainError } from "../../domain/DomainError.js";
 import { expenseSchema } from "../../domain/expense.js";
 import { parseInput, reasonSchema } from "../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../domain/idempotency.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
+import { getExpenseReference } from "../expenses.js";
 import { writePhoto } from "../photos.js";
-import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { createAuthorFields, createStamp } from "../stamps.js";
 import { getCashSessionReference } from "./references.js";
@@ -12,7 +13,7 @@ import { writeCashSessionTotals } from "./writes.js";
 
 function getReferences(client, expenseId, sessionId) {
   return {
-    expense: getBusinessDocument(client, "expenses", expenseId),
+    expense: getExpenseReference(client, expenseId),
     cashSession: getCashSessionReference(client, sessionId),
   };
 }
@@ -35,9 +36,13 @@ export function recordExpense(client, { expenseId, branchId, sessionId = null, .
   const references = getReferences(client, expenseId, sessionId);
 
   return runSave(client, references, (transaction, { expense: savedExpense, cashSession }) => {
-    if (savedExpense) return;
-    assertBranchAccess(client.staff, CASHIER_ROLES, branchId);
     const { photo, ...details } = parseInput(expenseSchema, input);
+    if (savedExpense) {
+      assertSameInput(savedExpense, { ...details, branchId, sessionId });
+      return;
+    }
+    assertBranchAccess(client.staff, CASHIER_ROLES, branchId);
+
     if (sessionId) {
       writeExpenseTotals(client, transaction, {
         cashSession,

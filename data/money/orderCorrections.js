@@ -1,5 +1,6 @@
 import { DomainError } from "../../domain/DomainError.js";
 import { parseInput, reasonSchema } from "../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../domain/idempotency.js";
 import { assertOrderChangeable } from "../../domain/orderAccess.js";
 import { calculateCorrectedPricing } from "../../domain/orderPricing.js";
 import { assertOrderStatus, IN_PROGRESS_STATUSES } from "../../domain/orderStatus.js";
@@ -17,7 +18,10 @@ function getReferences(client, orderId) {
 /** Replaces a received order's `lines`. Existing lines come from `measureOrderLine`. */
 export function correctOrderLines(client, { correctionId, orderId, lines, reason }) {
   return runSave(client, getReferences(client, orderId), (transaction, { order, business }) => {
-    if (order?.corrections[correctionId]) return;
+    if (order?.corrections[correctionId]) {
+      assertSameInput(order, { lines });
+      return;
+    }
     assertOrderChangeable(client.staff, CASHIER_ROLES, order);
     assertOrderStatus(order, ["received"], "order/not-correctable");
     const pricing = calculateCorrectedPricing(order, lines);

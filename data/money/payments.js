@@ -1,23 +1,29 @@
-import { getDocsFromServer, query, where } from "firebase/firestore";
-import { sumBy } from "../../domain/collections.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { parseInput, reasonSchema } from "../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../domain/idempotency.js";
 import { assertVoidable } from "../../domain/order.js";
 import { assertOrderChangeable } from "../../domain/orderAccess.js";
 import { assertNotCancelled } from "../../domain/orderStatus.js";
-import { allocatePayment, calculatePayment, getChange, getVoidId } from "../../domain/payment.js";
-import { toRecord } from "../../domain/record.js";
+import {
+  allocatePayment,
+  calculatePayment,
+  getAllocationId,
+  getChange,
+  getVoidId,
+} from "../../domain/payment.js";
+import { sumBalances } from "../../domain/receivables.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
-import { getBusinessCollection, getBusinessDocument } from "../references.js";
+import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { getCashSessionReference, getOrderReference, getPaymentReference } from "./references.js";
 import { writeOrderRevision } from "./writes.js";
 
 /**
  * Appends the payment that `createFields(order, cashSession)` describes, and returns
- * `{ amountIdr, changeIdr, balanceIdr }`. A repeated `paymentId` returns the saved result.
+ * `{ amountIdr, changeIdr, balanceIdr }`. A repeated `paymentId` returns the saved result,
+ * provided that it has the same `inputFields`.
  */
-function appendPayment(client, { paymentId, orderId, sessionId }, createFields) {
+function appendPayment(client, { paymentId, orderId, sessionId, ...inputFields }, createFields) {
   const references = {
     savedPayment: getPaymentReference(client, paymentId),
     order: getOrderReference(client, orderId),
@@ -37,7 +43,10 @@ function appendPayment(client, { paymentId, orderId, sessionId }, createFields) 
     client,
     references,
     (transaction, { savedPayment, order, business, cashSession }) => {
-      if (savedPayment) return toResult(savedPayment, order);
+      if (savedPayment) {
+        assertSameInput(savedPayment, { orderId, ...inputFields });
+        return toResult(savedPayment, order);
+      }
       assertOrderChangeable(client.staff, CASHIER_ROLES, order);
       const payment = { id: paymentId, ...createFields(order, cashSession) };
       const changes = { hasRefund: order.hasRefund || payment.kind === "refund" };
@@ -48,7 +57,7 @@ function appendPayment(client, { paymentId, orderId, sessionId }, createFields) 
 }
 
 export function recordPayment(client, { paymentId, orderId, sessionId, method, tenderedIdr }) {
-  return appendPayment(client, { paymentId, orderId, sessionId }, (order) => {
+  return appendPayment(client, { paymentId, orderId, sessionId, method, tenderedIdr }, (order) => {
     assertNotCancelled(order);
     const { amountIdr } = calculatePayment({ balanceIdr: order.balanceIdr, method, tenderedIdr });
     return { kind: "payment", method, amountIdr, tenderedIdr };
@@ -85,11 +94,21 @@ export function voidPayment(client, { payment, reason }) {
   );
 }
 
-/** Pays out an order's whole `refundDueIdr`. */
-export function refundOrder(client, { paymentId, orderId, sessionId, method, reason }) {
-  return appendPayment(client, { paymentId, orderId, sessionId }, (order) => {
+/** Pays out an order's whole refund due. `refundDueIdr`, if given, is the amount that was shown. */
+export function refundOrder(
+  client,
+  { paymentId, orderId, sessionId, method, refundDueIdr, reason },
+) {
+  return appendPayment(client, { paymentId, orderId, sessionId, method }, (order) => {
     if (order.refundDueIdr === 0) {
       throw new DomainError("payment/no-refund-due", `refundDueIdr of order ${order.code} is 0`);
+    }
+    if (refundDueIdr !== undefined && refundDueIdr !== order.refundDueIdr) {
+      throw new DomainError(
+        "payment/refund-changed",
+        `order ${order.code} has refundDueIdr ${order.refundDueIdr}, not ${refundDueIdr}`,
+        { refundDueIdr: order.refundDueIdr },
+      );
     }
     return {
       kind: "refund",
@@ -100,49 +119,47 @@ export function refundOrder(client, { paymentId, orderId, sessionId, method, rea
   });
 }
 
+/** Pays exactly `amountIdr`, one order's share of the settlement `settlementId`. */
+function recordAllocation(client, { settlementId, orderId, sessionId, method, amountIdr }) {
+  const paymentId = getAllocationId(settlementId, orderId);
+  return appendPayment(client, { paymentId, orderId, sessionId, method, amountIdr }, (order) => {
+    if (amountIdr > order.balanceIdr) {
+      throw new DomainError(
+        "payment/balance-changed",
+        `amountIdr ${amountIdr} exceeds the changed balanceIdr ${order.balanceIdr}`,
+        { code: order.code, balanceIdr: order.balanceIdr },
+      );
+    }
+    return { kind: "payment", method, amountIdr, tenderedIdr: amountIdr, settlementId };
+  });
+}
+
 /**
- * Spreads one tender over the unpaid `orders`, in their order, with one transaction for each, and
- * returns `{ amountIdr, changeIdr }`. Repeating a call with the same `settlementId` resumes it.
+ * Spreads one tender over `orders`, in their order, with one transaction for each, and returns
+ * `{ amountIdr, changeIdr }`. Repeating the call resumes it. When an order refuses its share after
+ * another has been paid, the result also has `unrecordedIdr` and `settlementError`.
  */
 export async function settleReceivables(
   client,
   { settlementId, orders, sessionId, method, tenderedIdr },
 ) {
-  const savedQuery = query(
-    getBusinessCollection(client, "payments"),
-    where("settlementId", "==", settlementId),
-  );
-  const savedPayments = (await getDocsFromServer(savedQuery)).docs.map(toRecord);
-  const savedIdr = sumBy(savedPayments, (payment) => payment.amountIdr);
-  const remainingIdr = Math.max(tenderedIdr - savedIdr, 0);
-  const openOrders = orders.filter(
-    (order) => !savedPayments.some((payment) => payment.orderId === order.id),
-  );
-  const balancesIdr = openOrders.map((order) => order.balanceIdr);
-  const { allocationsIdr, surplusIdr } = allocatePayment(remainingIdr, balancesIdr);
-  // Refuses a non-cash tender above the combined balance before anything is written.
-  calculatePayment({
-    balanceIdr: savedIdr + sumBy(openOrders, (order) => order.balanceIdr),
-    method,
-    tenderedIdr,
-  });
+  const payment = calculatePayment({ balanceIdr: sumBalances(orders), method, tenderedIdr });
+  const balancesIdr = orders.map((order) => order.balanceIdr);
+  const { allocationsIdr } = allocatePayment(payment.amountIdr, balancesIdr);
 
-  for (const [index, { id: orderId }] of openOrders.entries()) {
-    const amountIdr = allocationsIdr[index];
-    if (amountIdr === 0) continue;
-    await appendPayment(
-      client,
-      { paymentId: `${settlementId}-${orderId}`, orderId, sessionId },
-      (order) => {
-        if (amountIdr > order.balanceIdr) {
-          throw new DomainError(
-            "save/conflict",
-            `amountIdr ${amountIdr} exceeds the changed balanceIdr ${order.balanceIdr}`,
-          );
-        }
-        return { kind: "payment", method, amountIdr, tenderedIdr: amountIdr, settlementId };
-      },
-    );
+  let recordedIdr = 0;
+  try {
+    for (const [index, { id: orderId }] of orders.entries()) {
+      const amountIdr = allocationsIdr[index];
+      if (amountIdr === 0) continue;
+      await recordAllocation(client, { settlementId, orderId, sessionId, method, amountIdr });
+      recordedIdr += amountIdr;
+    }
+  } catch (error) {
+    if (recordedIdr === 0) throw error;
+    if (!(error instanceof DomainError)) throw Object.assign(error, { mayHaveCommitted: true });
+    const unrecordedIdr = tenderedIdr - recordedIdr;
+    return { amountIdr: recordedIdr, changeIdr: 0, unrecordedIdr, settlementError: error };
   }
-  return { amountIdr: savedIdr + remainingIdr - surplusIdr, changeIdr: surplusIdr };
+  return payment;
 }

@@ -7,8 +7,8 @@ import Text from "../../components/Text.js";
 import { calculateExpectedCash } from "../../domain/cashSession.js";
 import { cashMovementSchema } from "../../domain/cashSessionSchemas.js";
 import { useRecordCashMovement } from "../../hooks/useCashSessions.js";
-import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import InterruptedSaveSheet from "../payments/InterruptedSaveSheet.js";
 
 const SIGNS = { in: 1, out: -1 };
 const SUGGESTED_REASONS = { in: ["capital", "change"], out: ["owner", "bank"] };
@@ -16,9 +16,8 @@ const SUGGESTED_REASONS = { in: ["capital", "change"], out: ["owner", "bank"] };
 /** `direction` is "in" or "out". */
 export default function CashMovementSheet({ cashSession, direction, onClose }) {
   const { t } = useTranslation();
-  const movementId = useDocumentId();
   const form = useSchemaForm(cashMovementSchema, { amountIdr: "", reason: "" });
-  const recordMovement = useRecordCashMovement({
+  const recordMovement = useRecordCashMovement(direction, {
     successMessage: t(`cashMovements.${direction}.saved`),
     onSuccess: onClose,
   });
@@ -27,8 +26,13 @@ export default function CashMovementSheet({ cashSession, direction, onClose }) {
     .map((label) => ({ value: label, label }));
 
   function saveMovement({ amountIdr, reason }) {
+    const movementId = recordMovement.documentId;
     const sessionId = cashSession.id;
     recordMovement.run({ movementId, sessionId, amountIdr: SIGNS[direction] * amountIdr, reason });
+  }
+
+  if (recordMovement.interruption) {
+    return <InterruptedSaveSheet mutation={recordMovement} onClose={onClose} />;
   }
 
   return (

@@ -36,6 +36,9 @@ export default function CashSessionScreen({ navigation }) {
     setScope("own");
   }
 
+  // After a lost response, only the listener reports the new session.
+  if (isOpening && ownSession.data) showOpenedSession();
+
   function renderContent() {
     if (showsOverview) return <OpenSessionOverview />;
     if (ownSession.data) return <OwnCashSession cashSession={ownSession.data} />;
@@ -75,7 +78,7 @@ export default function CashSessionScreen({ navigation }) {
       footer={isOwner && hasNoSession && <Button {...openAction} />}
     >
       {renderContent()}
-      {isOpening && hasNoSession && (
+      {isOpening && (
         <OpenCashSessionSheet
           title={t("cashSession.open")}
           branchId={activeBranch.id}

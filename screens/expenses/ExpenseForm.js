@@ -8,9 +8,9 @@ import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import { expenseSchema } from "../../domain/expense.js";
 import { idSchema } from "../../domain/fieldSchemas.js";
-import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useRecordExpense } from "../../hooks/useExpenses.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import InterruptedSaveScreen from "../payments/InterruptedSaveScreen.js";
 import { useRequiredCashSession } from "../payments/useRequiredCashSession.js";
 import CategoryField from "./CategoryField.js";
 import ExpenseSourceFields from "./ExpenseSourceFields.js";
@@ -23,7 +23,6 @@ const expenseFormSchema = expenseSchema.extend({
 export default function ExpenseForm({ ownSession, initialBranchId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const expenseId = useDocumentId();
   const form = useSchemaForm(expenseFormSchema, {
     amountIdr: "",
     category: null,
@@ -39,10 +38,13 @@ export default function ExpenseForm({ ownSession, initialBranchId }) {
   });
 
   function saveExpense({ isFromCashSession, ...expense }) {
+    const expenseId = recordExpense.documentId;
     const saveInSession = (sessionId) => recordExpense.run({ ...expense, expenseId, sessionId });
     if (isFromCashSession) cashSession.runInSession(saveInSession);
     else saveInSession(null);
   }
+
+  if (recordExpense.interruption) return <InterruptedSaveScreen mutation={recordExpense} />;
 
   return (
     <FormScreen

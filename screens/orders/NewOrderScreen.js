@@ -7,6 +7,7 @@ import Skeleton from "../../components/Skeleton.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useCustomer } from "../../hooks/useMoneyRecords.js";
 import { useServices } from "../../hooks/useServices.js";
+import InterruptedSaveScreen from "../payments/InterruptedSaveScreen.js";
 import ServiceEmptyState from "../services/ServiceEmptyState.js";
 import CustomerPicker from "./NewOrder/CustomerPicker.js";
 import OrderForm from "./NewOrder/OrderForm.js";
@@ -19,6 +20,7 @@ export default function NewOrderScreen({ route }) {
   const isOnline = useIsOnline();
   const services = useServices();
   const submission = useOrderSubmission();
+  const { createOrder } = submission;
   const [pickedCustomer, setPickedCustomer] = useState(null);
   const liveCustomer = useCustomer(pickedCustomer?.id ?? route.params?.customerId ?? null);
   const customer = liveCustomer.data ?? pickedCustomer;
@@ -29,11 +31,13 @@ export default function NewOrderScreen({ route }) {
       <OrderForm
         customer={customer}
         services={services.data}
-        submission={submission}
+        createOrder={createOrder}
         onChangeCustomer={setPickedCustomer}
       />
     );
   }
+
+  if (createOrder.interruption) return <InterruptedSaveScreen mutation={createOrder} />;
 
   function renderContent() {
     if (services.error || services.data?.length === 0) {

@@ -1,50 +1,35 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button.js";
-import Sheet from "../../components/Sheet.js";
-import SuccessHeader from "../../components/SuccessHeader.js";
 import Text from "../../components/Text.js";
-import { useDocumentId } from "../../hooks/useDocumentId.js";
-import { useRecordPayment } from "../../hooks/useOrderMutations.js";
+import { usePayOrders } from "../../hooks/usePayments.js";
 import { showToast } from "../../hooks/useToastStore.js";
-import ChangeBanner from "./ChangeBanner.js";
+import PaymentResultSheet from "./PaymentResultSheet.js";
 import PaymentSheet from "./PaymentSheet.js";
 
 /** Takes a payment on `order`. Change stays on screen until the cashier has counted it out. */
 export default function OrderPaymentSheet({ order, isHandover = false, secondaryAction, onClose }) {
   const { t } = useTranslation();
-  const paymentId = useDocumentId();
-  const [savedPayment, setSavedPayment] = useState(null);
+  const [result, setResult] = useState(null);
 
-  function describePayment({ amountIdr }) {
-    return isHandover
-      ? t("payments.handover.done", { code: order.code })
-      : t("payments.received", { amountIdr });
+  function describeHandover({ deliveredCode }) {
+    return deliveredCode && t("payments.handover.done", { code: deliveredCode });
   }
 
-  const recordPayment = useRecordPayment({
-    isHandover,
-    onSuccess(payment) {
-      if (payment.changeIdr > 0) {
-        setSavedPayment(payment);
+  const payOrders = usePayOrders(order.customerId, {
+    onSuccess(newResult) {
+      const { amountIdr, changeIdr, settlementError, handoverError } = newResult;
+      if (changeIdr > 0 || settlementError || handoverError) {
+        setResult(newResult);
       } else {
-        showToast(describePayment(payment));
+        showToast(describeHandover(newResult) ?? t("payments.received", { amountIdr }));
         onClose();
       }
     },
   });
 
-  if (savedPayment) {
-    return (
-      <Sheet
-        title={t("payments.title")}
-        footer={<Button label={t("common.done")} onPress={onClose} />}
-        onClose={onClose}
-      >
-        <SuccessHeader title={describePayment(savedPayment)} message={order.customerName} />
-        <ChangeBanner changeIdr={savedPayment.changeIdr} />
-      </Sheet>
-    );
+  if (result) {
+    const message = describeHandover(result) ?? order.customerName;
+    return <PaymentResultSheet result={result} message={message} onClose={onClose} />;
   }
 
   return (
@@ -57,10 +42,12 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
       }
       balanceIdr={order.balanceIdr}
       branchId={order.branchId}
-      mutation={recordPayment}
+      mutation={payOrders}
       submitLabel={isHandover ? t("payments.handover.pay") : t("payments.save")}
       secondaryAction={secondaryAction}
-      onSubmit={(tender) => recordPayment.run({ paymentId, orderId: order.id, ...tender })}
+      onSubmit={(tender) =>
+        payOrders.run({ paymentId: payOrders.documentId, orders: [order], tender, isHandover })
+      }
       onClose={onClose}
     />
   );

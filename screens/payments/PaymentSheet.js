@@ -16,6 +16,7 @@ import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import BalanceBanner from "./BalanceBanner.js";
 import ChangeBanner from "./ChangeBanner.js";
+import InterruptedSaveSheet from "./InterruptedSaveSheet.js";
 import PaymentMethodPicker from "./PaymentMethodPicker.js";
 import { useRequiredCashSession } from "./useRequiredCashSession.js";
 
@@ -77,6 +78,8 @@ export default function PaymentSheet({
       },
     };
   }
+
+  if (mutation.interruption) return <InterruptedSaveSheet mutation={mutation} onClose={onClose} />;
 
   return (
     <Sheet

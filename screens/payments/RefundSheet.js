@@ -3,10 +3,10 @@ import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import Text from "../../components/Text.js";
 import { refundSchema } from "../../domain/paymentSchemas.js";
-import { useDocumentId } from "../../hooks/useDocumentId.js";
-import { useRefundOrder } from "../../hooks/useOrderMutations.js";
+import { useRefundOrder } from "../../hooks/usePayments.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { showToast } from "../../hooks/useToastStore.js";
+import InterruptedSaveSheet from "./InterruptedSaveSheet.js";
 import PaymentMethodPicker from "./PaymentMethodPicker.js";
 import RefundDueBanner from "./RefundDueBanner.js";
 import { useRequiredCashSession } from "./useRequiredCashSession.js";
@@ -14,10 +14,9 @@ import { useRequiredCashSession } from "./useRequiredCashSession.js";
 export default function RefundSheet({ order, onClose }) {
   const { t } = useTranslation();
   const { refundDueIdr } = order;
-  const paymentId = useDocumentId();
   const cashSession = useRequiredCashSession(order.branchId);
   const form = useSchemaForm(refundSchema, { method: "cash", reason: order.cancelReason ?? "" });
-  const refundOrder = useRefundOrder({
+  const refundOrder = useRefundOrder(order, {
     onSuccess({ amountIdr }) {
       showToast(t("payments.refund.done", { refundDueIdr: -amountIdr }));
       onClose();
@@ -25,9 +24,12 @@ export default function RefundSheet({ order, onClose }) {
   });
 
   function submitRefund(refund) {
-    cashSession.runInSession((sessionId) =>
-      refundOrder.run({ paymentId, orderId: order.id, sessionId, ...refund }),
-    );
+    const input = { paymentId: refundOrder.documentId, orderId: order.id, refundDueIdr, ...refund };
+    cashSession.runInSession((sessionId) => refundOrder.run({ ...input, sessionId }));
+  }
+
+  if (refundOrder.interruption) {
+    return <InterruptedSaveSheet mutation={refundOrder} onClose={onClose} />;
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../components/ReasonSheet.js";
-import { useVoidPayment } from "../../hooks/useOrderMutations.js";
+import { useVoidPayment } from "../../hooks/usePayments.js";
 
 export default function VoidPaymentSheet({ payment, onClose }) {
   const { t } = useTranslation();

@@ -15,20 +15,20 @@ export function useRequiredCashSession(branchId) {
     (session) => session?.branchId === branchId,
   )?.id;
 
+  // After a lost response, only the listener reports the new session.
+  if (isPrompting && sessionId) setIsPrompting(false);
+  // The listener also reports when that session closes.
+  if (openedSession && openedSession.id === cashSession?.id) setOpenedSession(null);
+
   function runInSession(action) {
     if (sessionId) action(sessionId);
     else setIsPrompting(true);
   }
 
-  function handleOpened(id) {
-    setOpenedSession({ id, branchId });
-    setIsPrompting(false);
-  }
-
   const prompt = isPrompting && (
     <CashSessionPrompt
       branchId={branchId}
-      onOpened={handleOpened}
+      onOpened={(id) => setOpenedSession({ id, branchId })}
       onClose={() => setIsPrompting(false)}
     />
   );

@@ -1,39 +1,33 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button.js";
-import Sheet from "../../components/Sheet.js";
-import SuccessHeader from "../../components/SuccessHeader.js";
-import { formatRupiah } from "../../domain/money.js";
 import { sumBalances } from "../../domain/receivables.js";
-import { useDocumentId } from "../../hooks/useDocumentId.js";
-import { usePayOrders } from "../../hooks/useReceivables.js";
+import { usePayOrders } from "../../hooks/usePayments.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
-import ChangeBanner from "../payments/ChangeBanner.js";
+import PaymentResultSheet from "../payments/PaymentResultSheet.js";
 import PaymentSheet from "../payments/PaymentSheet.js";
 import AllocationPreview from "./AllocationPreview.js";
 
 /**
  * Takes one tender for `selectedOrders`, which keep their balances from when the sheet opened, so
- * that an interrupted settlement resumes with the same amount. `unpaidOrders` are the live records.
+ * that the preview is stable while they are paid in turn. `unpaidOrders` are the live records.
  */
 export default function SettlementSheet({ customer, selectedOrders, unpaidOrders, onClose }) {
   const { t } = useTranslation();
-  const settlementId = useDocumentId();
   const [result, setResult] = useState(null);
-  const payOrders = usePayOrders({ onSuccess: (paymentResult) => setResult(paymentResult) });
-  const orderIds = selectedOrders.map(({ id }) => id);
+  const payOrders = usePayOrders(customer.id, { onSuccess: (newResult) => setResult(newResult) });
+
+  function submitTender(tender) {
+    const orders = selectedOrders.map(
+      (order) => unpaidOrders.find(({ id }) => id === order.id) ?? { ...order, balanceIdr: 0 },
+    );
+    payOrders.run({ paymentId: payOrders.documentId, orders, tender });
+  }
 
   if (result) {
     return (
-      <Sheet
-        title={t("receivables.recorded")}
-        footer={<Button label={t("common.done")} onPress={onClose} />}
-        onClose={onClose}
-      >
-        <SuccessHeader title={formatRupiah(result.amountIdr)} message={customer.name} />
-        <ChangeBanner changeIdr={result.changeIdr} />
+      <PaymentResultSheet result={result} message={customer.name} onClose={onClose}>
         <BalanceBanner balanceIdr={customer.balanceIdr} />
-      </Sheet>
+      </PaymentResultSheet>
     );
   }
 
@@ -46,7 +40,7 @@ export default function SettlementSheet({ customer, selectedOrders, unpaidOrders
       renderPreview={(amountIdr) => (
         <AllocationPreview orders={selectedOrders} amountIdr={amountIdr} />
       )}
-      onSubmit={(tender) => payOrders.run({ settlementId, orderIds, unpaidOrders, tender })}
+      onSubmit={submitTender}
       onClose={onClose}
     />
   );

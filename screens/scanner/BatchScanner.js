@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
@@ -11,6 +12,7 @@ import ScanLogRow from "./ScanLogRow.js";
 
 export default function BatchScanner() {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [prompt, setPrompt] = useState(null);
   const batch = useScanBatch({
     onDuplicate: ({ code }) => showToast(t("scanner.duplicate", { code })),
@@ -44,7 +46,7 @@ export default function BatchScanner() {
           </ListCard>
         </>
       )}
-      {prompt && (
+      {prompt && isFocused && (
         <AdvancePrompt
           {...prompt}
           onAdvance={batch.advanceWithoutPayment}

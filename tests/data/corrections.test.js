@@ -161,6 +161,16 @@ describe("refundOrder", () => {
     await expect(refundInCash(orderId)).rejects.toMatchObject({ code: "payment/no-refund-due" });
   });
 
+  test("refuses an amount other than the one that was shown", async () => {
+    const orderId = await addPaidOrder();
+    await cancelOrder(business.owner, { orderId, reason });
+    const input = { paymentId: createId(), orderId, sessionId, method: "cash", reason };
+
+    await expect(refundOrder(cashier, { ...input, refundDueIdr: 3500 })).rejects.toMatchObject({
+      code: "payment/refund-changed",
+    });
+  });
+
   test("blocks a later void", async () => {
     const orderId = await addPaidOrder();
     await correctWeight(business.owner, orderId, 3);

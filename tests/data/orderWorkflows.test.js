@@ -1,6 +1,7 @@
-import { advanceOrders, payAndDeliverOrder } from "../../data/orderWorkflows.js";
+import * as orderUpdates from "../../data/money/orderUpdates.js";
+import { advanceOrders, payOrders } from "../../data/orderWorkflows.js";
 import { createTestBusiness } from "../support/business.js";
-import { addCashSession, addOrder, addPayment, advanceToStatus } from "../support/trading.js";
+import { addCashSession, addOrder, advanceToStatus } from "../support/trading.js";
 
 let business;
 let readyOrder;
@@ -30,12 +31,29 @@ test("an operator's multi-order advance delivers an order with a balance", async
   expect(results).toMatchObject([{ status: "delivered" }]);
 });
 
-test("a handover that stopped after its payment resumes without paying twice", async () => {
-  const sessionId = await addCashSession(business.owner);
-  const tender = { orderId: readyOrder.id, sessionId, method: "cash", tenderedIdr: 10000 };
-  const { paymentId } = await addPayment(business.owner, tender);
+describe("a paid handover", () => {
+  let input;
 
-  await payAndDeliverOrder(business.owner, { ...tender, paymentId });
+  beforeEach(async () => {
+    const sessionId = await addCashSession(business.owner);
+    const tender = { sessionId, method: "cash", tenderedIdr: 10000 };
+    input = { paymentId: "payment", orders: [readyOrder], tender, isHandover: true };
+  });
 
-  expect(await business.list("orders")).toMatchObject([{ status: "delivered", paidIdr: 10000 }]);
+  test("resumes after its payment without paying twice", async () => {
+    await payOrders(business.owner, { ...input, isHandover: false });
+
+    await payOrders(business.owner, input);
+
+    expect(await business.list("orders")).toMatchObject([{ status: "delivered", paidIdr: 10000 }]);
+  });
+
+  test("reports the recorded payment when the status change fails", async () => {
+    jest.spyOn(orderUpdates, "advanceOrder").mockRejectedValueOnce({ code: "unavailable" });
+
+    expect(await payOrders(business.owner, input)).toMatchObject({
+      amountIdr: 10000,
+      handoverError: { code: "unavailable" },
+    });
+  });
 });

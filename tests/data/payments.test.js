@@ -169,11 +169,21 @@ describe("settleReceivables", () => {
     expect(await readBalances()).toEqual([24500, 24500]);
   });
 
-  test("resumes with the remainder after the first order has left the unpaid list", async () => {
+  test("resumes without paying the first order twice", async () => {
     await settleReceivables(cashier, { ...input, orders: input.orders.slice(0, 1) });
 
-    await settleReceivables(cashier, { ...input, orders: input.orders.slice(1) });
+    await settleReceivables(cashier, input);
 
     expect(await readBalances()).toEqual([0, 19000]);
+  });
+
+  test("reports what was recorded when a later order was paid meanwhile", async () => {
+    await payOrder({ orderId: input.orders[1].id });
+
+    expect(await settleReceivables(cashier, input)).toMatchObject({
+      amountIdr: 24500,
+      unrecordedIdr: 5500,
+      settlementError: { code: "payment/balance-changed" },
+    });
   });
 });

@@ -2,6 +2,7 @@ import { runTransaction } from "firebase/firestore";
 import { getBusinessDocument } from "../../data/references.js";
 import { runSave } from "../../data/runSave.js";
 import { createTestBusiness } from "../support/business.js";
+import { createProxiedClient } from "../support/networkProxy.js";
 import { addCashSession, addCustomer, addOrder } from "../support/trading.js";
 
 jest.mock("firebase/firestore", () => {
@@ -43,4 +44,44 @@ test("a write that the rules refuse fails after two attempts", async () => {
     code: "permission-denied",
   });
   expect(write).toHaveBeenCalledTimes(2);
+});
+
+test("a commit whose response is lost fails with mayHaveCommitted", async () => {
+  const { owner } = await createTestBusiness();
+  const { client, proxy } = await createProxiedClient(owner);
+  proxy.failNextCommit("lostResponse");
+
+  const save = addCustomer(client).finally(proxy.stop);
+
+  await expect(save).rejects.toMatchObject({ mayHaveCommitted: true });
+});
+
+describe("without a response", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  /** Returns the error of a save whose read takes `readDelayMs`. */
+  async function runStalledSave(readDelayMs, commit) {
+    const snapshot = { data: () => undefined };
+    const get = () => new Promise((resolve) => setTimeout(resolve, readDelayMs, snapshot));
+    runTransaction.mockImplementationOnce((_, update) => update({ get }).then(commit));
+    const save = runSave({}, { order: "reference" }, () => undefined).catch((error) => error);
+    await jest.advanceTimersByTimeAsync(60_000);
+    return save;
+  }
+
+  test("a commit times out with mayHaveCommitted", async () => {
+    const error = await runStalledSave(100, () => new Promise(() => undefined));
+
+    expect(error).toMatchObject({ code: "unavailable", mayHaveCommitted: true });
+  });
+
+  test("a read that resolves after the timeout leads to no commit", async () => {
+    const commit = jest.fn();
+
+    const error = await runStalledSave(45_000, commit);
+
+    expect(error.mayHaveCommitted).toBeUndefined();
+    expect(commit).not.toHaveBeenCalled();
+  });
 });

@@ -8,6 +8,7 @@ import { orderLinesSchema } from "../../../domain/orderFormSchemas.js";
 import { useOwnCashSession } from "../../../hooks/useMoneyRecords.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
+import InterruptedSaveScreen from "../../payments/InterruptedSaveScreen.js";
 import LineEditor from "../LineEditor/LineEditor.js";
 import CheckoutFooter from "./CheckoutFooter.js";
 import CustomerCard from "./CustomerCard.js";
@@ -31,7 +32,7 @@ function DraftGuard({ control, hasOptions }) {
   return <DiscardGuard hasUnsavedChanges={isDirty || hasOptions} />;
 }
 
-export default function OrderForm({ customer, services, submission, onChangeCustomer }) {
+export default function OrderForm({ customer, services, createOrder, onChangeCustomer }) {
   const { t } = useTranslation();
   const { selectedBranchId, activeBranch, getBranch } = useSession();
   const cashSession = useOwnCashSession().data;
@@ -54,16 +55,19 @@ export default function OrderForm({ customer, services, submission, onChangeCust
   }
 
   function saveOrder({ lines, tender }) {
-    submission.createOrder.run({
+    createOrder.run({
       ...options,
-      orderId: submission.orderId,
+      orderId: createOrder.documentId,
       branch,
       customerId: customer.id,
+      customerName: customer.name,
       rewardId: options.reward?.id,
       lines,
       tender,
     });
   }
+
+  if (createOrder.interruption) return <InterruptedSaveScreen mutation={createOrder} />;
 
   return (
     <ScreenContainer
@@ -74,7 +78,7 @@ export default function OrderForm({ customer, services, submission, onChangeCust
           form={form}
           options={options}
           branchId={branch.id}
-          mutation={submission.createOrder}
+          mutation={createOrder}
           onSave={saveOrder}
         />
       }

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { refundOrder, voidPayment } from "../data/money/payments.js";
+import { getPaymentReference } from "../data/money/references.js";
+import { getFirstPaymentReference, payOrders } from "../data/orderWorkflows.js";
+import { useMutation } from "./useMutation.js";
+import { useRecoverableMutation } from "./useRecoverableMutation.js";
+
+/** The scope is the customer, because the order screens and Receivables pay the same orders. */
+export function usePayOrders(customerId, options) {
+  const { t } = useTranslation();
+  return useRecoverableMutation(payOrders, {
+    ...options,
+    scope: `payments/${customerId}`,
+    getReference: getFirstPaymentReference,
+    describeInput: ({ orders, tender }) => ({
+      title: orders[0].customerName,
+      subtitle: [t(`paymentMethods.${tender.method}`), ...orders.map(({ code }) => code)].join(
+        " · ",
+      ),
+      amountIdr: tender.tenderedIdr,
+    }),
+  });
+}
+
+export function useVoidPayment(options) {
+  return useMutation(voidPayment, options);
+}
+
+export function useRefundOrder({ id, code, customerName }, options) {
+  const { t } = useTranslation();
+  return useRecoverableMutation(refundOrder, {
+    ...options,
+    scope: `refunds/${id}`,
+    getReference: (client, { paymentId }) => getPaymentReference(client, paymentId),
+    describeInput: ({ method, refundDueIdr }) => ({
+      title: customerName,
+      subtitle: [t("payments.refund.title"), t(`paymentMethods.${method}`), code].join(" · "),
+      amountIdr: refundDueIdr,
+    }),
+  });
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import Button from "../../components/Button.js";
+import ErrorText from "../../components/ErrorText.js";
+import Sheet from "../../components/Sheet.js";
+import SuccessHeader from "../../components/SuccessHeader.js";
+import { formatRupiah } from "../../domain/money.js";
+import ChangeBanner from "./ChangeBanner.js";
+
+/** Shows a `result` of payOrders: what was recorded, the change, and any step that failed. */
+export default function PaymentResultSheet({ result, message, onClose, children }) {
+  const { t } = useTranslation();
+  const { amountIdr, changeIdr, unrecordedIdr, settlementError, handoverError } = result;
+
+  return (
+    <Sheet
+      title={t("payments.recorded")}
+      footer={<Button label={t("common.done")} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <SuccessHeader title={formatRupiah(amountIdr)} message={message} />
+      <ChangeBanner changeIdr={changeIdr} />
+      {settlementError && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t("payments.unrecorded")}
+          value={formatRupiah(unrecordedIdr)}
+        />
+      )}
+      {handoverError && (
+        <Banner
+          tone="warning"
+          icon="bag-handle-outline"
+          title={t("payments.handover.failedTitle")}
+          message={t("payments.handover.failedMessage")}
+        />
+      )}
+      <ErrorText error={settlementError ?? handoverError} />
+      {children}
+    </Sheet>
+  );
+}

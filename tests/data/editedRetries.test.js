@@ -1,0 +1,83 @@
+// After a lost response, a form repeats its document id, possibly with edited values.
+import { createComplaint } from "../../data/complaints.js";
+import { recordCashMovement } from "../../data/money/cashSessions.js";
+import { recordExpense } from "../../data/money/expenses.js";
+import { correctOrderLines } from "../../data/money/orderCorrections.js";
+import { createOrderLine } from "../../domain/orderPricing.js";
+import { createTestBusiness, KILOAN } from "../support/business.js";
+import { createId } from "../support/clients.js";
+import { addCashSession, addCustomer, addOrder, addPayment } from "../support/trading.js";
+
+const INPUT_CHANGED = { code: "save/input-changed" };
+const HEAVIER_LINES = [createOrderLine(KILOAN, 5)];
+
+let business;
+let owner;
+let sessionId;
+let orderId;
+let customerId;
+
+beforeAll(async () => {
+  business = await createTestBusiness();
+  ({ owner } = business);
+  sessionId = await addCashSession(owner);
+  ({ orderId, customerId } = await addOrder(owner));
+});
+
+async function retryWithChanges(save, input, changes) {
+  await save(owner, input);
+  return save(owner, { ...input, ...changes });
+}
+
+test.each([
+  ["a payment", () => ({ tender: { sessionId, method: "cash", tenderedIdr: 24500 } })],
+  ["another weight", () => ({ lines: HEAVIER_LINES })],
+  ["a discount", () => ({ discountIdr: 2000 })],
+  ["another customer", async () => ({ customerId: await addCustomer(owner) })],
+])("an unpaid order that is retried with %s is refused", async (_, createChanges) => {
+  const input = { orderId: createId(), customerId };
+
+  const retry = retryWithChanges(addOrder, input, await createChanges());
+
+  await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
+});
+
+test.each([
+  ["payment", addPayment, { paymentId: "payment", tenderedIdr: 10000 }, { method: "qris" }],
+  ["movement", recordCashMovement, { movementId: "movement", amountIdr: 5000 }, { amountIdr: 500 }],
+  [
+    "expense",
+    recordExpense,
+    { expenseId: "expense", branchId: "tebet", category: "gas", amountIdr: 5000 },
+    { sessionId: null },
+  ],
+  [
+    "correction",
+    correctOrderLines,
+    { correctionId: "correction", lines: [createOrderLine(KILOAN, 4)] },
+    { lines: HEAVIER_LINES },
+  ],
+  ["complaint", createComplaint, { complaintId: "complaint", text: "Noda" }, { text: "Sobek" }],
+])("a %s that is retried with other values is refused", async (_, save, input, changes) => {
+  const retry = retryWithChanges(
+    save,
+    { orderId, sessionId, reason: "Koreksi", ...input },
+    changes,
+  );
+
+  await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
+});
+
+test("an opening that is retried with another openingIdr is refused", async () => {
+  const retry = addCashSession(owner, { sessionId, openingIdr: 50000 });
+
+  await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
+});
+
+test("a new customer that is retried with another phone gets that phone", async () => {
+  const input = { customerId: "budi", phone: "081200000142" };
+
+  await retryWithChanges(addCustomer, input, { phone: "081200000143" });
+
+  expect((await business.read("customers/budi")).phone).toBe("+6281200000143");
+});
