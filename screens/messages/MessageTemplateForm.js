@@ -5,7 +5,11 @@ import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { DEFAULT_TEMPLATES, messageTemplateSchema } from "../../domain/message.js";
+import {
+  DEFAULT_TEMPLATES,
+  messageTemplateSchema,
+  PLACEHOLDER_NAMES,
+} from "../../domain/message.js";
 import { useSaveMessageTemplate } from "../../hooks/useMessages.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -29,6 +33,10 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
     form.setValue("template", DEFAULT_TEMPLATES[kind], { shouldDirty: true, shouldValidate: true });
   }
 
+  const placeholderOptions = PLACEHOLDER_NAMES.map((name) => ({
+    value: `{${name}}`,
+    label: t(`messages.placeholders.${name}`),
+  }));
   const restoreAction = { label: t("messages.templates.restore"), onPress: restoreDefault };
 
   return (
@@ -43,6 +51,7 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
         form={form}
         name="template"
         as={TemplateInput}
+        placeholderOptions={placeholderOptions}
         label={t("messages.templates.text")}
       />
       <SectionHeader

@@ -2,18 +2,13 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
 import TextField from "../../components/TextField.js";
-import { PLACEHOLDER_NAMES } from "../../domain/message.js";
 
 const END_OF_TEXT = { start: Infinity, end: Infinity };
 
-/** A multi-line input with chips that insert a placeholder at the cursor. */
-export default function TemplateInput({ value, onChange, ...fieldProps }) {
+/** A multi-line input whose `placeholderOptions`, `{ value, label }`, insert at the cursor. */
+export default function TemplateInput({ placeholderOptions, value, onChange, ...fieldProps }) {
   const { t } = useTranslation();
   const selectionRef = useRef(END_OF_TEXT);
-  const placeholderOptions = PLACEHOLDER_NAMES.map((name) => ({
-    value: `{${name}}`,
-    label: t(`messages.placeholders.${name}`),
-  }));
 
   function trackSelection({ nativeEvent }) {
     selectionRef.current = nativeEvent.selection;

@@ -1,4 +1,5 @@
 const LONG_NAME = "Raden Ayu Sekar Kinasih Prawirodiningrat";
+const COMMIT_URL_PATTERN = /documents:commit/;
 
 export const scenarios = [
   {
@@ -97,6 +98,28 @@ export const scenarios = [
       await capture("delivered");
       await scrollTo("Poin didapat");
       await capture("delivered-notes");
+    },
+  },
+  {
+    name: "interrupted",
+    login: "cashier",
+    async run({ page, openRoute, press, fill, capture, waitForText }) {
+      await page.route(COMMIT_URL_PATTERN, (route) => route.abort());
+      await openRoute("NewOrder", { customerId: "rina" });
+      await fill("Jumlah Kiloan", "3,5");
+      await press("Lanjut bayar");
+      await press("Terima dan simpan");
+      await waitForText("Belum pasti tersimpan");
+      await capture("interrupted-order");
+      await press("Periksa nanti");
+      await openRoute("CustomerBalance", { customerId: "budi" });
+      await press(/^Terima bayar Rp/);
+      await press("Catat pembayaran");
+      await waitForText("Belum pasti tersimpan");
+      await capture("interrupted-payment");
+      await press("Periksa sekarang");
+      await waitForText("Simpan sekarang");
+      await capture("unsaved-payment");
     },
   },
   {
