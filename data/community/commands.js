@@ -17,11 +17,14 @@ export const removeMember = defineCommand("removeCommunityMember");
 export const transferManagerRole = defineCommand("transferManagerRole");
 
 export const saveDuesPlan = defineCommand("saveDuesPlan");
+export const rescheduleDuesPlan = defineCommand("rescheduleDuesPlan");
+export const endDuesPlan = defineCommand("endDuesPlan");
 export const issueDues = defineCommand("issueDues");
 export const issueMemberDues = defineCommand("issueMemberDues");
 export const issueOneOffBill = defineCommand("issueOneOffBill");
 export const resumeBilling = defineCommand("resumeCommunityBilling");
 export const voidBill = defineCommand("voidCommunityBill");
+export const reissueBill = defineCommand("reissueCommunityBill");
 
 export const recordPayment = defineCommand("recordDuesPayment");
 export const voidPayment = defineCommand("voidDuesPayment");

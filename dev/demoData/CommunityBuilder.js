@@ -1,13 +1,16 @@
-import { getBusinessDate, getBusinessMonth, shiftPeriod } from "../../domain/businessDate.js";
+import { getBusinessDate, getBusinessMonth } from "../../domain/businessDate.js";
 import { createBill, summarizeBills } from "../../domain/community/bill.js";
 import { createBillingRun, createDuesTerms } from "../../domain/community/billingRun.js";
 import {
   createCashEntry,
+  createPaymentReversal,
   EMPTY_CASH_BOOK,
+  isPriorPeriodCorrection,
   postCashEntry,
-  postLedgerChange,
+  postPaymentChanges,
 } from "../../domain/community/cashBook.js";
 import { createCommunity } from "../../domain/community/community.js";
+import { advanceDuesSchedule } from "../../domain/community/duesPlan.js";
 import { addBill, addPayment } from "../../domain/community/ledger.js";
 import {
   activateAccount,
@@ -96,7 +99,7 @@ export class CommunityBuilder {
       accounts.map(({ id }) => id),
       createdAt,
     );
-    this.community.nextDuesPeriod = shiftPeriod(period, 1);
+    Object.assign(this.community, advanceDuesSchedule(this.community, [period]));
   }
 
   /** Returns the payment's id. */
@@ -146,7 +149,15 @@ export class CommunityBuilder {
       (totals, account) => applyAccountChange(totals, null, account),
       { ...createOverview({ communityId, managerBusinessId, joinCode }), ...this.sequences },
     );
-    const duesCashBook = postLedgerChange(EMPTY_CASH_BOOK, { payments: [] }, { payments });
+    const duesCashBook = postPaymentChanges(EMPTY_CASH_BOOK, {
+      previousPayments: [],
+      payments,
+      timeZone,
+    });
+    const duesCorrections = payments
+      .filter((payment) => payment.isVoided)
+      .map((payment) => createPaymentReversal(payment, timeZone))
+      .filter(isPriorPeriodCorrection);
     return {
       overviews: [overview],
       members: accounts.map(toDirectoryEntry),
@@ -159,7 +170,7 @@ export class CommunityBuilder {
       payments,
       paymentProofs: this.proofs,
       cashBook: [cashEntries.reduce(postCashEntry, duesCashBook)],
-      cashEntries,
+      cashEntries: [...cashEntries, ...duesCorrections],
     };
   }
 

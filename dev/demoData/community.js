@@ -4,8 +4,9 @@ import {
   getPeriodRange,
   shiftPeriod,
 } from "../../domain/businessDate.js";
-import { createOneOffTerms, listPeriods } from "../../domain/community/billingRun.js";
+import { createOneOffTerms } from "../../domain/community/billingRun.js";
 import { createReversal } from "../../domain/community/cashBook.js";
+import { listPeriods } from "../../domain/community/duesPlan.js";
 import { voidBill, voidPayment } from "../../domain/community/ledger.js";
 import { CommunityBuilder } from "./CommunityBuilder.js";
 import { DEMO_APPLICANTS, DEMO_MEMBERS } from "./communityMembers.js";
@@ -65,11 +66,16 @@ function addOpeningBalance(builder, getTime) {
   });
 }
 
-function addCorrections(builder, getTime) {
-  const voidedAt = getTime(0.5);
-  const paymentId = builder.addPayment("kenanga", { amountIdr: 50_000, createdAt: voidedAt });
+function addDuplicatePayment(builder, getTime) {
+  builder.addPayment("kenanga", { amountIdr: 50_000, createdAt: getTime(0.5) });
+}
+
+function voidDuplicatePayment(builder, getTime) {
   builder.updateLedger("kenanga", (ledger) =>
-    voidPayment(ledger, paymentId, { voidReason: "Tercatat dua kali", voidedAt }),
+    voidPayment(ledger, ledger.payments.at(-1).id, {
+      voidReason: "Tercatat dua kali",
+      voidedAt: getTime(0.5),
+    }),
   );
 }
 
@@ -169,6 +175,7 @@ function addRecentCashEntries(builder, getTime) {
     createReversal(builder.cashEntries.at(-1), {
       reason: "Dibayar sponsor",
       createdAt: getTime(0.61),
+      timeZone: "WIB",
     }),
   );
 }
@@ -176,8 +183,8 @@ function addRecentCashEntries(builder, getTime) {
 // What happens in each month, after its dues have been issued and collected.
 const MONTH_EVENTS = [
   [addOpeningBalance],
-  [addCorrections],
-  [endMemberships],
+  [addDuplicatePayment],
+  [voidDuplicatePayment, endMemberships],
   [addCredits],
   [addMeetup],
   [addPendingItems, addRecentCashEntries],

@@ -22,6 +22,7 @@ export function createBill(run, account, createdAt) {
     status: "unpaid",
     allocations: [],
     isVoided: false,
+    reissues: [],
     createdAt,
   };
 }

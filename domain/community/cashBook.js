@@ -1,14 +1,15 @@
 // The cash book's document holds the balance and, for each month, a signed total by kind. Dues
 // appear only in those totals, so that members never see who paid.
+import { getBusinessDate } from "../businessDate.js";
 import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
 import { getVoidId } from "../payment.js";
 
 export const CASH_ENTRY_KINDS = ["expense", "income", "opening"];
 export const CASH_BOOK_ID = "totals";
-export const EMPTY_CASH_BOOK = { id: CASH_BOOK_ID, balanceIdr: 0, months: {} };
+export const EMPTY_CASH_BOOK = { id: CASH_BOOK_ID, balanceIdr: 0, openingIdr: 0, months: {} };
 
-const EMPTY_MONTH = { opening: 0, dues: 0, income: 0, expense: 0 };
+const EMPTY_MONTH = { opening: 0, dues: 0, income: 0, expense: 0, correction: 0 };
 
 function getMonth(cashBook, period) {
   return cashBook.months[period] ?? EMPTY_MONTH;
@@ -24,60 +25,97 @@ function postAmount(cashBook, { kind, period, amountIdr }) {
 }
 
 export function hasOpeningBalance(cashBook) {
-  return Object.values(cashBook.months).some((month) => month.opening !== 0);
+  return cashBook.openingIdr !== 0;
+}
+
+function toDateFields(date) {
+  return { date, period: date.slice(0, "YYYY-MM".length) };
 }
 
 /** Takes a positive `amountIdr`, and returns an entry with a signed one. */
 export function createCashEntry({ kind, amountIdr, date, ...fields }) {
   return {
     ...fields,
+    ...toDateFields(date),
     kind,
     amountIdr: kind === "expense" ? -amountIdr : amountIdr,
-    date,
-    period: date.slice(0, "YYYY-MM".length),
+    originalPeriod: null,
     reversalReason: null,
   };
 }
 
 export function isReversal(entry) {
-  return entry.reversalReason !== null;
+  return entry.originalPeriod !== null;
 }
 
-/** The cash book is append-only, so an opposite entry on the same date corrects a wrong one. */
-export function createReversal(entry, { reason, createdAt }) {
+export function isPriorPeriodCorrection(entry) {
+  return isReversal(entry) && entry.originalPeriod !== entry.period;
+}
+
+/** Returns the opposite of `entry`, dated `createdAt`, so that no earlier statement changes. */
+export function createReversal(entry, { reason, createdAt, timeZone }) {
   if (isReversal(entry)) {
     throw new DomainError("community/entry-not-reversible", `entry ${entry.id} is a reversal`);
   }
   return {
     ...entry,
+    ...toDateFields(getBusinessDate(createdAt, timeZone)),
     id: getVoidId(entry.id),
     amountIdr: -entry.amountIdr,
     photoPath: null,
+    originalPeriod: entry.period,
     reversalReason: reason,
     createdAt,
   };
 }
 
+function toDuesEntry({ id, amountIdr, period }) {
+  return {
+    id,
+    kind: "dues",
+    paymentId: id,
+    description: null,
+    amountIdr,
+    period,
+    originalPeriod: null,
+  };
+}
+
+/** Every member reads the reversal, so it omits the payer and `voidReason`, which may name them. */
+export function createPaymentReversal(payment, timeZone) {
+  return createReversal(toDuesEntry(payment), {
+    reason: null,
+    createdAt: payment.voidedAt,
+    timeZone,
+  });
+}
+
+/** A reversal cancels out within its own month, and has a separate total in a later one. */
 export function postCashEntry(cashBook, entry) {
-  if (entry.kind === "opening" && entry.amountIdr > 0 && hasOpeningBalance(cashBook)) {
-    throw new DomainError("community/opening-exists", "the cash book has an opening balance");
+  const openingChangeIdr = entry.kind === "opening" ? entry.amountIdr : 0;
+  if (openingChangeIdr > 0 && hasOpeningBalance(cashBook)) {
+    throw new DomainError(
+      "community/opening-exists",
+      `the cash book has openingIdr ${cashBook.openingIdr}`,
+    );
   }
-  return postAmount(cashBook, entry);
+  return postAmount(
+    { ...cashBook, openingIdr: cashBook.openingIdr + openingChangeIdr },
+    isPriorPeriodCorrection(entry) ? { ...entry, kind: "correction" } : entry,
+  );
 }
 
-function getReceivedAmount(payment) {
-  return payment && !payment.isVoided ? payment.amountIdr : 0;
-}
-
-/** Posts each payment, refund and void between two ledgers to the month of its payment. */
-export function postLedgerChange(cashBook, previousLedger, ledger) {
-  return ledger.payments
-    .map((payment) => {
-      const previousPayment = previousLedger.payments.find(({ id }) => id === payment.id);
-      const amountIdr = getReceivedAmount(payment) - getReceivedAmount(previousPayment);
-      return { kind: "dues", period: payment.period, amountIdr };
-    })
-    .reduce(postAmount, cashBook);
+/** Posts each payment, refund and void that is in `payments` and not in `previousPayments`. */
+export function postPaymentChanges(cashBook, { previousPayments, payments, timeZone }) {
+  const findPrevious = (payment) => previousPayments.find(({ id }) => id === payment.id);
+  const newPayments = payments.filter((payment) => !findPrevious(payment));
+  const voidedPayments = payments.filter(
+    (payment) => payment.isVoided && !findPrevious(payment)?.isVoided,
+  );
+  return [
+    ...newPayments.map(toDuesEntry),
+    ...voidedPayments.map((payment) => createPaymentReversal(payment, timeZone)),
+  ].reduce(postCashEntry, cashBook);
 }
 
 export function listCashBookPeriods(cashBook) {
@@ -89,13 +127,17 @@ export function createStatement(cashBook, period) {
   const earlierAmountsIdr = listCashBookPeriods(cashBook)
     .filter((candidate) => candidate < period)
     .flatMap((earlierPeriod) => Object.values(cashBook.months[earlierPeriod]));
-  const { opening, dues, income, expense } = getMonth(cashBook, period);
-  const openingIdr = sumBy(earlierAmountsIdr, (amountIdr) => amountIdr) + opening;
+  const { opening, dues, income, expense, correction } = getMonth(cashBook, period);
+  // After the first month, an opening entry is a correction: a month opens as the previous closed.
+  const isFirstMonth = earlierAmountsIdr.length === 0;
+  const openingIdr = isFirstMonth ? opening : sumBy(earlierAmountsIdr, (amountIdr) => amountIdr);
+  const correctionIdr = isFirstMonth ? correction : correction + opening;
   return {
     openingIdr,
     duesIdr: dues,
     incomeIdr: income,
     expenseIdr: Math.abs(expense),
-    closingIdr: openingIdr + dues + income + expense,
+    correctionIdr,
+    closingIdr: openingIdr + dues + income + expense + correctionIdr,
   };
 }

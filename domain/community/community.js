@@ -10,6 +10,7 @@ export function createCommunity(profile, { managerBusinessId, createdAt }) {
     managerBusinessId,
     duesPlan: null,
     nextDuesPeriod: null,
+    issuedDuesPeriods: [],
     reminderTemplate: DEFAULT_REMINDER_TEMPLATE,
     createdPeriod: getBusinessMonth(createdAt, profile.timeZone),
     createdAt,

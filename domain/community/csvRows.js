@@ -50,6 +50,13 @@ export function createMatrixRows(accounts, today) {
   return [header, ...rows];
 }
 
+function describeLine({ kind, description, originalPeriod, reversalReason }) {
+  if (!originalPeriod) return description;
+  const detail =
+    kind === "dues" ? "transaksi iuran dibatalkan" : `${description} (${reversalReason})`;
+  return `Koreksi ${originalPeriod}: ${detail}`;
+}
+
 /** Returns `entries`, which are in date order, with each month's dues and a running balance. */
 export function createCashBookRows(cashBook, entries) {
   const lines = listCashBookPeriods(cashBook).flatMap((period) => {
@@ -62,10 +69,9 @@ export function createCashBookRows(cashBook, entries) {
     ].filter((line) => line.amountIdr !== 0);
   });
   let balanceIdr = 0;
-  const rows = lines.map(({ date, kind, description, reversalReason, amountIdr }) => {
-    balanceIdr += amountIdr;
-    const text = reversalReason ? `Koreksi: ${description} (${reversalReason})` : description;
-    return [date, KIND_NAMES[kind], text, amountIdr, balanceIdr];
+  const rows = lines.map((line) => {
+    balanceIdr += line.amountIdr;
+    return [line.date, KIND_NAMES[line.kind], describeLine(line), line.amountIdr, balanceIdr];
   });
   return [["Tanggal", "Jenis", "Keterangan", "Jumlah", "Saldo"], ...rows];
 }

@@ -134,6 +134,20 @@ export function voidBill(ledger, billId, voidFields) {
   return settleOpenBills(updateBill(nextLedger, billId, () => ({ ...voidFields, isVoided: true })));
 }
 
+/** Reopens a voided bill on its original terms, and moves the void to `reissues`. Idempotent. */
+export function reissueBill(ledger, billId, reissuedAt) {
+  const { isVoided, voidReason, voidedAt, reissues } = findRecord(ledger.bills, billId);
+  if (!isVoided) return ledger;
+  return settleOpenBills(
+    updateBill(ledger, billId, () => ({
+      isVoided: false,
+      voidReason: null,
+      voidedAt: null,
+      reissues: [...reissues, { voidReason, voidedAt, reissuedAt }],
+    })),
+  );
+}
+
 /** Voids a payment or a refund, like voidBill. A refund must be voided before its sources. */
 export function voidPayment(ledger, paymentId, voidFields) {
   const payment = findRecord(ledger.payments, paymentId);

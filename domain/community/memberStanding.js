@@ -2,7 +2,7 @@
 import { getBusinessDate } from "../businessDate.js";
 import { sumBy } from "../collections.js";
 import { getBillBalance, getBillId } from "./bill.js";
-import { getDuesRunId, isPeriodIssued } from "./billingRun.js";
+import { getDuesRunId } from "./billingRun.js";
 import { isBillable, wasAdmitted } from "./memberAccount.js";
 import { projectOpenBills } from "./paymentProof.js";
 
@@ -39,7 +39,7 @@ export function findUnbilledPeriod(account, community, currentPeriod) {
   return [account.joinedPeriod, currentPeriod].find(
     (period) =>
       isBillable(account, period) &&
-      isPeriodIssued(community, period) &&
+      community.issuedDuesPeriods.includes(period) &&
       !getDuesBill(account, period),
   );
 }

@@ -1,7 +1,7 @@
 // Messages to members are in Indonesian, whatever the sender's screen language.
 import { formatAccessCode } from "../accessCode.js";
 import { formatPeriod } from "../dateFormat.js";
-import { formatRupiah } from "../money.js";
+import { formatRupiah, formatSignedRupiah } from "../money.js";
 import { fillTemplate } from "../text.js";
 import { formatBillTitle, getBillBalance } from "./bill.js";
 
@@ -46,6 +46,10 @@ export function createRecapMessage({ community, period, duesRun, statement }) {
         "",
       ]
     : [];
+  const correctionLines =
+    statement.correctionIdr === 0
+      ? []
+      : [`Koreksi bulan sebelumnya: ${formatSignedRupiah(statement.correctionIdr)}`];
   return [
     `*Laporan ${community.name}*`,
     formatPeriod(period, "monthYear", "id"),
@@ -55,6 +59,7 @@ export function createRecapMessage({ community, period, duesRun, statement }) {
     `Iuran masuk: ${formatRupiah(statement.duesIdr)}`,
     `Pemasukan lain: ${formatRupiah(statement.incomeIdr)}`,
     `Pengeluaran: ${formatRupiah(statement.expenseIdr)}`,
+    ...correctionLines,
     `*Saldo akhir: ${formatRupiah(statement.closingIdr)}*`,
     "",
     `Pembayaran iuran lewat ${formatPaymentDestination(community)}.`,

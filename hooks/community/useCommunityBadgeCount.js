@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   queryManagedOverviews,
@@ -30,13 +31,27 @@ export function usePendingItemCounts() {
 function useNewBillNotification() {
   const { t } = useTranslation();
   const formatBillTitle = useBillTitleFormatter();
+  const [mountedAt] = useState(() => new Date());
 
-  useNewRecordNotification(useLiveQuery("ownNewestBills", queryOwnNewestBills), (bill) => ({
-    title: t("community.notification.title", { title: formatBillTitle(bill) }),
-    body: isBillOpen(bill)
-      ? t("community.notification.unpaid", { amountIdr: getBillBalance(bill) })
-      : t("community.notification.paid"),
-  }));
+  function describeBill(bill) {
+    return {
+      title: t("community.notification.title", { title: formatBillTitle(bill) }),
+      body: isBillOpen(bill)
+        ? t("community.notification.unpaid", { amountIdr: getBillBalance(bill) })
+        : t("community.notification.paid"),
+    };
+  }
+
+  // Redeeming a personal code adds the member's past bills to the query.
+  function isNewBill(bill, previousBills) {
+    return bill.createdAt >= mountedAt && previousBills.every(({ id }) => id !== bill.id);
+  }
+
+  useNewRecordNotification(
+    useLiveQuery("ownNewestBills", queryOwnNewestBills),
+    describeBill,
+    isNewBill,
+  );
 }
 
 /** The tab bar keeps this hook mounted, so it also raises the notification of a new bill. */

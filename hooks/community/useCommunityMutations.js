@@ -34,11 +34,14 @@ export const useRemoveMember = createMutationHook(commands.removeMember);
 export const useTransferManagerRole = createMutationHook(commands.transferManagerRole);
 
 export const useSaveDuesPlan = createMutationHook(commands.saveDuesPlan);
+export const useRescheduleDuesPlan = createMutationHook(commands.rescheduleDuesPlan);
+export const useEndDuesPlan = createMutationHook(commands.endDuesPlan);
 export const useIssueDues = createMutationHook(commands.issueDues);
 export const useIssueMemberDues = createMutationHook(commands.issueMemberDues);
 export const useIssueOneOffBill = createMutationHook(commands.issueOneOffBill);
 export const useResumeBilling = createMutationHook(commands.resumeBilling);
 export const useVoidBill = createMutationHook(commands.voidBill);
+export const useReissueBill = createMutationHook(commands.reissueBill);
 
 export const useRecordDuesPayment = createMutationHook(commands.recordPayment);
 export const useVoidDuesPayment = createMutationHook(commands.voidPayment);

@@ -1,5 +1,6 @@
 import { readExportRows } from "../../data/community/exports.js";
 import * as queries from "../../data/community/queries.js";
+import { voidPayment } from "../../domain/community/ledger.js";
 import { formatCsv } from "../../domain/csv.js";
 import { createTestCommunity } from "../support/community.js";
 import { listFieldValues } from "../support/queries.js";
@@ -34,6 +35,13 @@ beforeAll(async () => {
         amountIdr: 20000,
         createdAt: new Date("2026-01-06T09:00:00+07:00"),
       });
+      const paymentId = builder.addPayment("cemara", {
+        amountIdr: 5000,
+        createdAt: new Date("2026-02-10T09:00:00+07:00"),
+      });
+      builder.updateLedger("cemara", (ledger) =>
+        voidPayment(ledger, paymentId, { voidedAt: new Date("2026-03-02T09:00:00+07:00") }),
+      );
       builder.addProof("kenanga", { id: "proof", amountIdr: 30000, createdAt });
       builder.addCashEntry({
         kind: "expense",
@@ -113,5 +121,7 @@ test("a member's cash book export has dues as a monthly total, and a running bal
     "Tanggal;Jenis;Keterangan;Jumlah;Saldo",
     "2026-01;Iuran;Iuran dan tagihan anggota;80000;80000",
     "2026-01-05;Pengeluaran;'=Spanduk;-24500;55500",
+    "2026-02;Iuran;Iuran dan tagihan anggota;5000;60500",
+    "2026-03-02;Iuran;Koreksi 2026-02: transaksi iuran dibatalkan;-5000;55500",
   ]);
 });

@@ -4,12 +4,12 @@ import { DomainError } from "../../../domain/DomainError.js";
 import {
   admitAccount,
   assertMembershipCapacity,
-  assignBills,
   prepareBusinessAccount,
   readBusinessAccount,
   readMemberBills,
   saveMember,
   unlinkAccount,
+  updateBills,
 } from "./support/accounts.js";
 import { defineOwnerCallable } from "./support/callables.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
@@ -48,7 +48,7 @@ async function redeemPersonalCode(transaction, { ownAccount, staff, phone, joinC
   }
   const link = { businessId, joinCode: null, phone: phone ?? account.phone };
   saveMember(transaction, account, { ...account, ...link });
-  assignBills(transaction, bills, businessId);
+  updateBills(transaction, bills, { businessId });
 }
 
 export const joinCommunity = defineOwnerCallable(

@@ -7,7 +7,11 @@ export const reverseCashBookEntry = defineManagerCallable(
   communityRequestSchema.extend({ entryId: idSchema, reason: reasonSchema }),
   async (transaction, { entryId, reason }) => {
     const entry = await transaction.requireRecord("cashEntries", entryId);
-    const reversal = createReversal(entry, { reason, createdAt: transaction.now });
+    const reversal = createReversal(entry, {
+      reason,
+      createdAt: transaction.now,
+      timeZone: transaction.community.timeZone,
+    });
     if (await transaction.readRecord("cashEntries", reversal.id)) return;
 
     const cashBook = await transaction.requireRecord("cashBook", CASH_BOOK_ID);

@@ -1,6 +1,6 @@
 import { createMemberAccount, setMemberProfile } from "../../../domain/community/memberAccount.js";
 import { memberRequestSchema, memberSchema } from "../../../domain/community/schemas.js";
-import { admitAccount, saveMember } from "./support/accounts.js";
+import { admitAccount, readMemberBills, saveMember, updateBills } from "./support/accounts.js";
 import { defineManagerCallable } from "./support/callables.js";
 import { createJoinCode } from "./support/joinCodes.js";
 
@@ -10,6 +10,10 @@ export const saveCommunityMember = defineManagerCallable(
   async (transaction, { memberId, ...profile }) => {
     const savedAccount = await transaction.readRecord("memberAccounts", memberId);
     if (savedAccount) {
+      if (profile.name !== savedAccount.name) {
+        const bills = await readMemberBills(transaction, memberId);
+        updateBills(transaction, bills, { memberName: profile.name });
+      }
       saveMember(transaction, savedAccount, setMemberProfile(savedAccount, profile));
       return;
     }

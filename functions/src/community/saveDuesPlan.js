@@ -1,6 +1,9 @@
-import { getFirstPeriodRange, hasIssuedDues } from "../../../domain/community/billingRun.js";
+import {
+  assertPeriodInRange,
+  getFirstPeriodRange,
+  hasIssuedDues,
+} from "../../../domain/community/duesPlan.js";
 import { communityRequestSchema, duesPlanSchema } from "../../../domain/community/schemas.js";
-import { DomainError } from "../../../domain/DomainError.js";
 import { startDuesRuns } from "./support/billing.js";
 import { defineBillingCallable } from "./support/callables.js";
 
@@ -15,10 +18,7 @@ export const saveDuesPlan = defineBillingCallable(
       transaction.updateCommunity({ duesPlan: { ...community.duesPlan, amountIdr, dueDay } });
       return;
     }
-    const { min, max } = getFirstPeriodRange(community, transaction.currentPeriod);
-    if (firstPeriod < min || firstPeriod > max) {
-      throw new DomainError("date/invalid", `firstPeriod ${firstPeriod} is not ${min} to ${max}`);
-    }
+    assertPeriodInRange(firstPeriod, getFirstPeriodRange(community, transaction.currentPeriod));
     transaction.updateCommunity({
       duesPlan: { amountIdr, dueDay, firstPeriod },
       nextDuesPeriod: firstPeriod,

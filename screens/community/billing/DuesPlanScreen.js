@@ -5,11 +5,16 @@ import Field from "../../../components/Field.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import PeriodStepper from "../../../components/PeriodStepper.js";
-import { getFirstPeriodRange, hasIssuedDues } from "../../../domain/community/billingRun.js";
+import {
+  getFirstPeriodRange,
+  getResumePeriodRange,
+  hasIssuedDues,
+} from "../../../domain/community/duesPlan.js";
 import { duesPlanSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useSaveDuesPlan } from "../../../hooks/community/useCommunityMutations.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import DuesPlanActions from "./DuesPlanActions.js";
 
 const AMOUNT_PRESETS = [{ amountIdr: 25000 }, { amountIdr: 50000 }, { amountIdr: 100000 }];
 const DEFAULT_DUE_DAY = 10;
@@ -19,12 +24,21 @@ export default function DuesPlanScreen({ navigation }) {
   const { community, currentPeriod } = useCommunity();
   const form = useSchemaForm(
     duesPlanSchema,
-    community.duesPlan ?? { amountIdr: "", dueDay: DEFAULT_DUE_DAY, firstPeriod: currentPeriod },
+    community.duesPlan ?? {
+      amountIdr: "",
+      dueDay: DEFAULT_DUE_DAY,
+      firstPeriod: getResumePeriodRange(community, currentPeriod).min,
+    },
   );
   const savePlan = useSaveDuesPlan({
     successMessage: t("community.plan.saved"),
     onSuccess: () => navigation.goBack(),
   });
+
+  function discardForm() {
+    form.reset();
+    navigation.goBack();
+  }
 
   return (
     <FormScreen
@@ -63,6 +77,7 @@ export default function DuesPlanScreen({ navigation }) {
           <Banner message={t("community.plan.scheduleNotice")} />
         </>
       )}
+      {community.duesPlan && <DuesPlanActions onEnded={discardForm} />}
     </FormScreen>
   );
 }

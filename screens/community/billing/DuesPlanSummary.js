@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import Text from "../../../components/Text.js";
-import { listUnissuedPeriods } from "../../../domain/community/billingRun.js";
+import { listUnissuedPeriods } from "../../../domain/community/duesPlan.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
+import DuesSchedule from "./DuesSchedule.js";
 import DuesTerms from "./DuesTerms.js";
 import IssueDuesSheet from "./IssueDuesSheet.js";
 
@@ -14,7 +14,6 @@ export default function DuesPlanSummary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { community, currentPeriod } = useCommunity();
-  const { formatPeriod } = useCommunityFormatters();
   const [isIssuing, setIsIssuing] = useState(false);
   const periods = listUnissuedPeriods(community, currentPeriod);
 
@@ -33,18 +32,13 @@ export default function DuesPlanSummary() {
   return (
     <>
       <DuesTerms duesPlan={community.duesPlan} />
-      {periods.length > 0 ? (
+      <DuesSchedule />
+      {periods.length > 0 && (
         <Button
           variant="inverse"
           label={t("community.plan.issueNow")}
           onPress={() => setIsIssuing(true)}
         />
-      ) : (
-        <Text variant="caption" tone="inverse">
-          {t("community.plan.nextIssue", {
-            date: formatPeriod(community.nextDuesPeriod, "longDate"),
-          })}
-        </Text>
       )}
       {isIssuing && <IssueDuesSheet onClose={() => setIsIssuing(false)} />}
     </>

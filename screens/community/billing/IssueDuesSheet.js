@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import QueryView from "../../../components/QueryView.js";
-import { listUnissuedPeriods } from "../../../domain/community/billingRun.js";
+import { listUnissuedPeriods } from "../../../domain/community/duesPlan.js";
 import { countBillableMembers } from "../../../domain/community/overview.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";

@@ -17,7 +17,7 @@ import MemberRow from "../members/MemberRow.js";
 
 export default function BillDetails({ bill, account, onOpenRoute }) {
   const { t } = useTranslation();
-  const { formatPeriod } = useCommunityFormatters();
+  const { formatDate, formatPeriod } = useCommunityFormatters();
 
   return (
     <>
@@ -45,6 +45,15 @@ export default function BillDetails({ bill, account, onOpenRoute }) {
           message={bill.voidReason}
         />
       )}
+      {bill.reissues.map(({ voidReason, reissuedAt }, index) => (
+        <Banner
+          key={index}
+          tone="neutral"
+          icon="refresh"
+          title={t("community.reissue.reissuedOn", { date: formatDate(reissuedAt, "date") })}
+          message={t("community.reissue.voidReason", { reason: voidReason })}
+        />
+      ))}
       {bill.allocations.length > 0 && (
         <ListCard>
           {bill.allocations.map(({ paymentId, receiptNumber, amountIdr }) => (

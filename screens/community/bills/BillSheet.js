@@ -31,10 +31,7 @@ export default function BillSheet({ billId, memberId, onClose }) {
       title={bill ? formatBillTitle(bill) : t("community.bills.title")}
       headerRight={bill && <BillStateBadge bill={bill} account={account} />}
       footer={
-        bill &&
-        !bill.isVoided && (
-          <Actions bill={bill} account={account} onOpenRoute={openRoute} onClose={onClose} />
-        )
+        bill && <Actions bill={bill} account={account} onOpenRoute={openRoute} onClose={onClose} />
       }
       onClose={onClose}
     >

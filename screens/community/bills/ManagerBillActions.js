@@ -5,11 +5,13 @@ import Row from "../../../components/Row.js";
 import { isBillOpen } from "../../../domain/community/bill.js";
 import { findPendingProof } from "../../../domain/community/memberStanding.js";
 import MarkPaidAction from "./MarkPaidAction.js";
+import ReissueBillSheet from "./ReissueBillSheet.js";
 import VoidBillSheet from "./VoidBillSheet.js";
 
 export default function ManagerBillActions({ bill, account, onOpenRoute, onClose }) {
   const { t } = useTranslation();
   const [isVoiding, setIsVoiding] = useState(false);
+  const [isReissuing, setIsReissuing] = useState(false);
   const isOpen = isBillOpen(bill);
   const proof = findPendingProof(account, bill.id);
 
@@ -23,13 +25,22 @@ export default function ManagerBillActions({ bill, account, onOpenRoute, onClose
       )}
       {isOpen && !proof && <MarkPaidAction bill={bill} onPaid={onClose} />}
       <Row>
-        <Button
-          fill
-          size="small"
-          variant="dangerTonal"
-          label={t("community.voidBill.confirm")}
-          onPress={() => setIsVoiding(true)}
-        />
+        {bill.isVoided ? (
+          <Button
+            fill
+            icon="refresh"
+            label={t("community.reissue.confirm")}
+            onPress={() => setIsReissuing(true)}
+          />
+        ) : (
+          <Button
+            fill
+            size="small"
+            variant="dangerTonal"
+            label={t("community.voidBill.confirm")}
+            onPress={() => setIsVoiding(true)}
+          />
+        )}
         {isOpen && (
           <Button
             fill
@@ -43,6 +54,9 @@ export default function ManagerBillActions({ bill, account, onOpenRoute, onClose
         )}
       </Row>
       {isVoiding && <VoidBillSheet bill={bill} onClose={() => setIsVoiding(false)} />}
+      {isReissuing && (
+        <ReissueBillSheet bill={bill} account={account} onClose={() => setIsReissuing(false)} />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
+import EmptySection from "../../../components/EmptySection.js";
 import GroupedList from "../../../components/GroupedList.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
@@ -8,7 +9,6 @@ import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useCashBook, useCashEntries } from "../../../hooks/community/useCommunityRecords.js";
 import CsvExportButton from "../shared/CsvExportButton.js";
-import EmptyRow from "../shared/EmptyRow.js";
 import CashBookSummary from "./CashBookSummary.js";
 import CashEntryRow from "./CashEntryRow.js";
 import CashEntrySheet from "./CashEntrySheet.js";
@@ -46,7 +46,7 @@ export default function CashBookScreen({ navigation }) {
               <CashBookSummary cashBook={cashBook} period={period} onChangePeriod={setPeriod} />
             }
             emptyState={
-              <EmptyRow
+              <EmptySection
                 icon="wallet-outline"
                 title={t("community.cashBook.emptyTitle")}
                 hint={t("community.cashBook.emptyHint")}

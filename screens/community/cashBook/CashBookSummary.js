@@ -38,7 +38,7 @@ export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
         <DetailRow
           label={t("community.cashBook.dues")}
           value={formatSignedRupiah(statement.duesIdr)}
-          valueTone="success"
+          valueTone={statement.duesIdr < 0 ? "danger" : "success"}
         />
         <DetailRow
           label={t("community.cashBook.otherIncome")}
@@ -50,6 +50,13 @@ export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
           value={formatSignedRupiah(-statement.expenseIdr)}
           valueTone="danger"
         />
+        {statement.correctionIdr !== 0 && (
+          <DetailRow
+            label={t("community.cashBook.corrections")}
+            value={formatSignedRupiah(statement.correctionIdr)}
+            valueTone="warning"
+          />
+        )}
         <Divider isDashed />
         <DetailRow
           isTotal

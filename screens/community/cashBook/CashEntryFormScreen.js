@@ -1,5 +1,7 @@
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import AmountInput from "../../../components/AmountInput.js";
+import Banner from "../../../components/Banner.js";
 import PhotoField from "../../../components/camera/PhotoField.js";
 import ChipGroup from "../../../components/ChipGroup.js";
 import FormField from "../../../components/FormField.js";
@@ -16,7 +18,7 @@ import DayField from "../shared/DayField.js";
 
 export default function CashEntryFormScreen({ navigation }) {
   const { t } = useTranslation();
-  const { today } = useCommunity();
+  const { today, currentPeriod } = useCommunity();
   const now = useNow();
   const { data: cashBook } = useCashBook();
   const entryId = useDocumentId();
@@ -27,6 +29,7 @@ export default function CashEntryFormScreen({ navigation }) {
     date: today,
     photo: null,
   });
+  const date = useWatch({ control: form.control, name: "date" });
   const addEntry = useAddCashEntry({
     successMessage: t("community.cashEntry.saved"),
     onSuccess: () => navigation.goBack(),
@@ -65,6 +68,9 @@ export default function CashEntryFormScreen({ navigation }) {
         label={t("community.receipt.date")}
         maximumDate={now}
       />
+      {!date.startsWith(currentPeriod) && (
+        <Banner tone="warning" message={t("community.cashEntry.backdatedNotice")} />
+      )}
       <FormField form={form} name="photo" as={PhotoField} label={t("community.cashEntry.photo")} />
     </FormScreen>
   );

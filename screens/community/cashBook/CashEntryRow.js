@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/IconTile.js";
 import ListRow from "../../../components/ListRow.js";
-import { isReversal } from "../../../domain/community/cashBook.js";
+import { isPriorPeriodCorrection, isReversal } from "../../../domain/community/cashBook.js";
 import { formatSignedRupiah } from "../../../domain/money.js";
+import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { joinDetails } from "../shared/joinDetails.js";
 
 const KIND_TILES = {
@@ -14,14 +15,16 @@ const KIND_TILES = {
 
 export default function CashEntryRow({ entry, onPress }) {
   const { t } = useTranslation();
+  const { formatPeriod } = useCommunityFormatters();
   const kind = isReversal(entry) ? "reversal" : entry.kind;
 
   return (
     <ListRow
       leading={<IconTile {...KIND_TILES[kind]} />}
-      title={entry.description}
+      title={entry.description ?? t("community.cashEntry.voidedDues")}
       subtitle={joinDetails([
         t(`community.cashKinds.${kind}`),
+        isPriorPeriodCorrection(entry) && formatPeriod(entry.originalPeriod, "monthYear"),
         entry.photoPath && t("community.cashEntry.hasPhoto"),
       ])}
       value={formatSignedRupiah(entry.amountIdr)}

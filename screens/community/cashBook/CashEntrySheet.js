@@ -1,7 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Banner from "../../../components/Banner.js";
 import Button from "../../../components/Button.js";
+import DetailRow from "../../../components/DetailRow.js";
 import ReasonSheet from "../../../components/ReasonSheet.js";
 import Sheet from "../../../components/Sheet.js";
 import { isReversal } from "../../../domain/community/cashBook.js";
@@ -13,46 +14,57 @@ import { useCashEntry } from "../../../hooks/community/useCommunityRecords.js";
 import AmountFigure from "../shared/AmountFigure.js";
 import { joinDetails } from "../shared/joinDetails.js";
 import StoredPhoto from "../shared/StoredPhoto.js";
+import CorrectionNotice from "./CorrectionNotice.js";
+import ReversalBanner from "./ReversalBanner.js";
 
 export default function CashEntrySheet({ entry, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { isManager } = useCommunity();
-  const { formatPeriod } = useCommunityFormatters();
+  const { formatDate, formatPeriod } = useCommunityFormatters();
   const [isReversing, setIsReversing] = useState(false);
   const { data: reversal } = useCashEntry(isReversal(entry) ? entry.id : getVoidId(entry.id));
   const reverseEntry = useReverseCashEntry({ onSuccess: () => setIsReversing(false) });
   const label = joinDetails([
-    t(`community.cashKinds.${entry.kind}`),
+    t(`community.cashKinds.${isReversal(entry) ? "reversal" : entry.kind}`),
     formatPeriod(entry.date, "longDate"),
   ]);
 
+  function openReceipt() {
+    onClose();
+    navigation.navigate("CommunityReceipt", { paymentId: entry.paymentId });
+  }
+
+  function renderManagerAction() {
+    if (entry.kind === "dues") {
+      return <Button variant="tonal" label={t("community.receipt.open")} onPress={openReceipt} />;
+    }
+    return (
+      reversal === null && (
+        <Button
+          variant="dangerTonal"
+          label={t("community.cashEntry.reverse")}
+          onPress={() => setIsReversing(true)}
+        />
+      )
+    );
+  }
+
   return (
     <Sheet
-      title={entry.description}
-      footer={
-        isManager &&
-        reversal === null && (
-          <Button
-            variant="dangerTonal"
-            label={t("community.cashEntry.reverse")}
-            onPress={() => setIsReversing(true)}
-          />
-        )
-      }
+      title={entry.description ?? t("community.cashEntry.voidedDues")}
+      footer={isManager && renderManagerAction()}
       onClose={onClose}
     >
       <AmountFigure label={label} amountIdr={entry.amountIdr} />
+      <DetailRow
+        label={t("community.cashEntry.recordedAt")}
+        value={formatDate(entry.createdAt, "dateTime")}
+      />
       {entry.photoPath && (
         <StoredPhoto photoPath={entry.photoPath} label={t("community.cashEntry.photo")} />
       )}
-      {reversal && (
-        <Banner
-          tone="neutral"
-          icon="arrow-undo-outline"
-          title={t("community.cashEntry.reversed")}
-          message={reversal.reversalReason}
-        />
-      )}
+      {reversal && <ReversalBanner reversal={reversal} />}
       {isReversing && (
         <ReasonSheet
           title={t("community.cashEntry.reverseTitle")}
@@ -61,7 +73,9 @@ export default function CashEntrySheet({ entry, onClose }) {
           mutation={reverseEntry}
           onConfirm={(reason) => reverseEntry.run({ entryId: entry.id, reason })}
           onClose={() => setIsReversing(false)}
-        />
+        >
+          <CorrectionNotice period={entry.period} />
+        </ReasonSheet>
       )}
     </Sheet>
   );

@@ -15,7 +15,8 @@ export default function MemberHero({ account }) {
   const { community } = useCommunity();
   const describeMember = useMemberDescription();
   const hasPayableBills = projectOpenBills(account).length > 0;
-  const canPay = (hasPayableBills || paysDues(account)) && !isCommunityClosed(community);
+  const hasFutureDues = paysDues(account) && community.duesPlan !== null;
+  const canPay = (hasPayableBills || hasFutureDues) && !isCommunityClosed(community);
 
   return (
     <CommunityHero subtitle={describeMember(account)}>

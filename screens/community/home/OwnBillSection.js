@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import EmptySection from "../../../components/EmptySection.js";
 import ListCard from "../../../components/ListCard.js";
 import SectionHeader from "../../../components/SectionHeader.js";
 import BillRow from "../bills/BillRow.js";
 import BillSheet from "../bills/BillSheet.js";
-import EmptyRow from "../shared/EmptyRow.js";
 
 const MAX_ROW_COUNT = 6;
 
@@ -29,7 +29,7 @@ export default function OwnBillSection({ account, latestBills }) {
         }}
       />
       {bills.length === 0 ? (
-        <EmptyRow
+        <EmptySection
           icon="calendar-outline"
           title={t("community.history.bills.emptyTitle")}
           hint={t("community.history.bills.emptyHint")}

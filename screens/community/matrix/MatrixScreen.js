@@ -5,7 +5,7 @@ import Button from "../../../components/Button.js";
 import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { shiftPeriod } from "../../../domain/businessDate.js";
-import { listPeriods } from "../../../domain/community/billingRun.js";
+import { listPeriods } from "../../../domain/community/duesPlan.js";
 import { getTotalArrears } from "../../../domain/community/overview.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useMemberAccounts, useOverview } from "../../../hooks/community/useCommunityRecords.js";

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../../components/ChipGroup.js";
+import EmptySection from "../../../components/EmptySection.js";
 import GroupedList from "../../../components/GroupedList.js";
 import { useMemberHistory } from "../../../hooks/community/useCommunityRecords.js";
 import BillRow from "../bills/BillRow.js";
 import BillSheet from "../bills/BillSheet.js";
 import DuesPaymentRow from "../payments/DuesPaymentRow.js";
 import ProofHistoryRow from "../proofs/ProofHistoryRow.js";
-import EmptyRow from "../shared/EmptyRow.js";
 
 const SECTION_ICONS = {
   bills: "calendar-outline",
@@ -47,7 +47,7 @@ export default function MemberHistory({ account, header }) {
           </>
         }
         emptyState={
-          <EmptyRow
+          <EmptySection
             icon={SECTION_ICONS[section]}
             title={t(`community.history.${section}.emptyTitle`)}
             hint={t(`community.history.${section}.emptyHint`)}

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
@@ -11,10 +10,11 @@ import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import PaymentMethodPicker from "../../payments/PaymentMethodPicker.js";
 import MemberRow from "../members/MemberRow.js";
 import AllocationFields, { getAllocationDefaults } from "./AllocationFields.js";
+import { useReceiptRedirect } from "./useReceiptRedirect.js";
 
 export default function DuesPaymentForm({ account, billId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const redirectToReceipt = useReceiptRedirect();
   const paymentId = useDocumentId();
   const { id: memberId, openBills, pendingProofs } = account;
   const form = useSchemaForm(duesPaymentSchema, {
@@ -23,7 +23,7 @@ export default function DuesPaymentForm({ account, billId }) {
     note: "",
   });
   const recordPayment = useRecordDuesPayment({
-    onSuccess: () => navigation.replace("CommunityReceipt", { paymentId, isNew: true }),
+    onSuccess: () => redirectToReceipt(paymentId),
   });
 
   function submitPayment(payment) {

@@ -7,14 +7,17 @@ import ScreenContainer from "../../../components/ScreenContainer.js";
 import SuccessHeader from "../../../components/SuccessHeader.js";
 import { createDuesReceipt } from "../../../domain/community/duesReceipt.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useDuesPayment } from "../../../hooks/community/useCommunityRecords.js";
 import { useSharing } from "../../../hooks/useSharing.js";
+import { joinDetails } from "../shared/joinDetails.js";
 import DuesReceiptCard from "./DuesReceiptCard.js";
 import VoidPaymentButton from "./VoidPaymentButton.js";
 
 export default function DuesReceiptScreen({ route }) {
   const { t } = useTranslation();
   const { community, isManager } = useCommunity();
+  const { formatDate } = useCommunityFormatters();
   const { printHtml, sharePdf } = useSharing();
   const { paymentId, isNew } = route.params;
   const result = useDuesPayment(paymentId);
@@ -49,7 +52,7 @@ export default function DuesReceiptScreen({ route }) {
               tone="danger"
               icon="close-circle-outline"
               title={t(`community.voidPayment.${payment.kind}.done`)}
-              message={payment.voidReason}
+              message={joinDetails([formatDate(payment.voidedAt, "date"), payment.voidReason])}
             />
           )}
           <DuesReceiptCard payment={payment} />

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../../components/ReasonSheet.js";
 import TextButton from "../../../components/TextButton.js";
 import { useVoidDuesPayment } from "../../../hooks/community/useCommunityMutations.js";
+import CorrectionNotice from "../cashBook/CorrectionNotice.js";
 
 export default function VoidPaymentButton({
-  payment: { id: paymentId, kind, memberName, amountIdr },
+  payment: { id: paymentId, kind, memberName, amountIdr, period },
 }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -26,7 +27,9 @@ export default function VoidPaymentButton({
           mutation={voidPayment}
           onConfirm={(reason) => voidPayment.run({ paymentId, reason })}
           onClose={() => setIsOpen(false)}
-        />
+        >
+          <CorrectionNotice period={period} />
+        </ReasonSheet>
       )}
     </>
   );

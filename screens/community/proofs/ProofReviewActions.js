@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
@@ -7,14 +6,14 @@ import ReasonSheet from "../../../components/ReasonSheet.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
 import { useAcceptProof, useRejectProof } from "../../../hooks/community/useCommunityMutations.js";
+import { useReceiptRedirect } from "../payments/useReceiptRedirect.js";
 
 export default function ProofReviewActions({ proof: { id: proofId, memberName } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const redirectToReceipt = useReceiptRedirect();
   const [isRejecting, setIsRejecting] = useState(false);
   const acceptProof = useAcceptProof({
-    onSuccess: ({ paymentId }) =>
-      navigation.replace("CommunityReceipt", { paymentId, isNew: true }),
+    onSuccess: ({ paymentId }) => redirectToReceipt(paymentId),
   });
   const rejectProof = useRejectProof({ onSuccess: () => setIsRejecting(false) });
 

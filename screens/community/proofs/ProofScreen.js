@@ -7,6 +7,7 @@ import ListRow from "../../../components/ListRow.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import Text from "../../../components/Text.js";
+import { isCommunityClosed } from "../../../domain/community/community.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useProof } from "../../../hooks/community/useCommunityRecords.js";
@@ -19,7 +20,7 @@ import ProofStatusBanner from "./ProofStatusBanner.js";
 
 export default function ProofScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { isManager } = useCommunity();
+  const { community, isManager } = useCommunity();
   const { formatDate } = useCommunityFormatters();
   const result = useProof(route.params.proofId);
   const title = isManager ? t("community.proofs.reviewTitle") : t("community.proofs.title");
@@ -37,7 +38,8 @@ export default function ProofScreen({ navigation, route }) {
     }
     if (isManager) return status === "pending" && <ProofReviewActions proof={proof} />;
     return (
-      status === "rejected" && (
+      status === "rejected" &&
+      !isCommunityClosed(community) && (
         <Button
           label={t("community.proofs.sendAnother")}
           onPress={() => navigation.replace("CommunityProofForm")}

@@ -6,6 +6,7 @@ import HeroCard from "../../../components/HeroCard.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import Text from "../../../components/Text.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import DuesSchedule from "../billing/DuesSchedule.js";
 import DuesTerms from "../billing/DuesTerms.js";
 import { joinDetails } from "../shared/joinDetails.js";
 import BankAccountCard from "./BankAccountCard.js";
@@ -29,6 +30,7 @@ export default function CommunitySettingsScreen() {
           <Text tone="inverse">{joinDetails([city, timeZone])}</Text>
         </Column>
         <DuesTerms duesPlan={duesPlan} />
+        <DuesSchedule />
       </HeroCard>
       <BankAccountCard />
       {isManager && <ManagerSettings />}

@@ -124,6 +124,12 @@ export const scenarios = [
       await capture("billing-run");
       await openRoute("CommunityDuesPlan");
       await capture("plan-edit");
+      await press("Jeda iuran");
+      await capture("plan-pause");
+      await press("Tutup");
+      await press("Hentikan iuran");
+      await capture("plan-end");
+      await press("Batal");
       await openRoute("CommunityBillForm");
       await fill("Nama tagihan", "Bakti sosial");
       await fill("Nominal per anggota", "25000");
@@ -154,6 +160,13 @@ export const scenarios = [
       await press("Cetak spanduk");
       await capture("cash-entry");
       await press("Tutup");
+      for (let monthCount = 0; monthCount < 3; monthCount += 1) await press("Sebelumnya");
+      await capture("cash-book-correction");
+      await press("Transaksi iuran dibatalkan");
+      await capture("cash-correction");
+      await press("Lihat kuitansi");
+      await capture("receipt-voided");
+      await press("Kembali");
       await press("Catat kas");
       await press("Simpan catatan");
       await capture("cash-entry-form-invalid");

@@ -64,6 +64,38 @@ export const scenarios = [
     },
   },
   {
+    name: "corrections",
+    login: "member",
+    async run(preview) {
+      const { press, fill, waitForText, capture, openRoute } = preview;
+      await openCommunity(preview, {
+        id: "corrections",
+        name: "Laundry Bekasi",
+        managerBusinessId: "kenanga",
+        prepare: addBilledMember,
+      });
+      await openRoute("CommunityDuesPlan");
+      await press("Jeda iuran");
+      await press("Simpan jadwal");
+      await waitForText("Jadwal iuran tersimpan");
+      await capture("plan-paused");
+      await openRoute("CommunityBilling");
+      await capture("billing-paused");
+      await press("0 dari 1 lunas");
+      await press(LONG_NAME);
+      await press("Batalkan tagihan");
+      await fill("Alasan", "Salah pilih anggota");
+      await press("Batalkan tagihan");
+      await preview.page.getByText("Batalkan tagihan ini?").waitFor({ state: "hidden" });
+      await capture("bill-voided");
+      await press("Terbitkan ulang");
+      await capture("bill-reissue");
+      await press("Terbitkan ulang");
+      await preview.page.getByText("Terbitkan ulang tagihan?").waitFor({ state: "hidden" });
+      await capture("bill-reissued");
+    },
+  },
+  {
     name: "large-amounts",
     login: "member",
     async run(preview) {

@@ -1,15 +1,17 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { acceptProof, issueDues, rejectProof } from "../../../data/community/commands.js";
 import {
   expectNoText,
   expectText,
   fill,
+  findLabel,
   findText,
   press,
   pressTab,
   renderApp,
 } from "../../support/app.js";
 import { createNamedBusiness, createTestCommunity } from "../../support/community.js";
+import { seedDocuments } from "../../support/database.js";
 
 async function openCommunityTab(client) {
   const app = await renderApp(client);
@@ -97,11 +99,18 @@ test("a manager and a member go from creating a community to a receipt", async (
   ]);
 });
 
-test("a new bill reaches the member as a notification and a tab badge", async () => {
+test("only a new bill reaches the member as a notification and a tab badge", async () => {
   const community = await createTestCommunity();
   const { device } = await openCommunityTab(community.member);
   await expectText("Belum ada tagihan");
 
+  await seedDocuments({
+    [`${community.path}/bills/linked`]: {
+      businessId: community.member.businessId,
+      title: "Kopdar",
+      createdAt: new Date("2026-01-01"),
+    },
+  });
   await issueDues(community.manager, { communityId: community.id });
 
   await expectTabBadge("1");
@@ -110,6 +119,21 @@ test("a new bill reaches the member as a notification and a tab badge", async ()
       expect.objectContaining({ body: "Yang perlu dibayar Rp50.000." }),
     ),
   );
+  expect(device.pushService.log).not.toContainEqual(
+    expect.objectContaining({ title: "Tagihan baru: Kopdar" }),
+  );
+});
+
+test("a manager who goes back during an acceptance stays on the tabs", async () => {
+  const community = await createCommunityWithProof();
+  await openCommunityTab(community.manager);
+  await press("Periksa bukti Kenanga Laundry");
+  const buttons = [await findLabel("Terima pembayaran"), await findLabel("Kembali")];
+
+  buttons.forEach((button) => fireEvent.press(button));
+
+  await expectText("Pembayaran tercatat");
+  await expectText("Kas komunitas Rp50.000");
 });
 
 test("an acceptance reaches the member's open screen", async () => {

@@ -1,7 +1,7 @@
 import { COMMUNITY_PROFILE } from "../../../dev/demoData/CommunityBuilder.js";
 import { spellRupiah } from "../../../domain/community/amountInWords.js";
 import { createDuesReceipt } from "../../../domain/community/duesReceipt.js";
-import { createReminderMessage } from "../../../domain/community/messages.js";
+import { createRecapMessage, createReminderMessage } from "../../../domain/community/messages.js";
 import { addNextPayment, createTwoBillLedger } from "./ledgerFixtures.js";
 
 const ledger = addNextPayment(createTwoBillLedger(), 20000);
@@ -54,4 +54,24 @@ test("a reminder lists what is left on each bill", () => {
     "- Iuran Februari 2027: Rp50.000",
     "Rp80.000 ke BCA 0000123456 a.n. Dewi Anggraini",
   ]);
+});
+
+test("a recap lists the corrections that its closing balance includes", () => {
+  const statement = {
+    openingIdr: 80000,
+    duesIdr: 0,
+    incomeIdr: 0,
+    expenseIdr: 0,
+    correctionIdr: -50000,
+    closingIdr: 30000,
+  };
+
+  expect(
+    createRecapMessage({
+      community: COMMUNITY_PROFILE,
+      period: "2027-01",
+      duesRun: null,
+      statement,
+    }),
+  ).toContain("Koreksi bulan sebelumnya: −Rp50.000\n*Saldo akhir: Rp30.000*");
 });

@@ -1,4 +1,9 @@
-import { refundCredit, voidBill, voidPayment } from "../../../domain/community/ledger.js";
+import {
+  refundCredit,
+  reissueBill,
+  voidBill,
+  voidPayment,
+} from "../../../domain/community/ledger.js";
 import { getErrorCode } from "../../support/errors.js";
 import { addDuesBill, addNextPayment, createTwoBillLedger, VOID_FIELDS } from "./ledgerFixtures.js";
 
@@ -51,6 +56,23 @@ test("what was paid on a voided bill goes to other bills, and then to credit", (
 
   expect(listPaidAmounts(ledger)).toEqual([0, 50000]);
   expect(ledger.account.creditIdr).toBe(20000);
+});
+
+describe("a reissued bill", () => {
+  const BILL_ID = "dues-2027-01_kenanga";
+  const REISSUED_AT = new Date("2027-01-09T10:00:00+07:00");
+  const voidedLedger = voidBill(addNextPayment(createTwoBillLedger(), 70000), BILL_ID, VOID_FIELDS);
+  const ledger = reissueBill(voidedLedger, BILL_ID, REISSUED_AT);
+
+  test("is settled from credit", () => {
+    expect(ledger.account).toMatchObject({ balanceIdr: 30000, creditIdr: 0 });
+  });
+
+  test("keeps the record of its void", () => {
+    expect(ledger.bills[0].reissues).toMatchObject([
+      { voidReason: "Salah catat", reissuedAt: REISSUED_AT },
+    ]);
+  });
 });
 
 test("a refund cannot exceed the credit", () => {

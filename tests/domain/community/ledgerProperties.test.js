@@ -7,11 +7,12 @@ import {
   createStatement,
   EMPTY_CASH_BOOK,
   postCashEntry,
-  postLedgerChange,
+  postPaymentChanges,
 } from "../../../domain/community/cashBook.js";
 import {
   addPayment,
   refundCredit,
+  reissueBill,
   voidBill,
   voidPayment,
 } from "../../../domain/community/ledger.js";
@@ -23,6 +24,7 @@ import {
 import { addDuesBill, createEmptyLedger, VOID_FIELDS } from "./ledgerFixtures.js";
 
 const MEMBER_IDS = ["melati", "kenanga"];
+const PERIODS = Array.from({ length: 60 }, (_, index) => shiftPeriod("2027-01", index));
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 150 };
 
 function selectRecord(records, selector) {
@@ -46,9 +48,13 @@ const LEDGER_OPERATIONS = {
     const bill = selectRecord(ledger.bills, selector);
     return bill ? voidBill(ledger, bill.id, VOID_FIELDS) : ledger;
   },
-  voidPayment(ledger, { selector }) {
+  reissueBill(ledger, { selector, now }) {
+    const bill = selectRecord(ledger.bills, selector);
+    return bill ? reissueBill(ledger, bill.id, now) : ledger;
+  },
+  voidPayment(ledger, { selector, now }) {
     const payment = selectRecord(ledger.payments, selector);
-    return payment?.refundedIdr === 0 ? voidPayment(ledger, payment.id, VOID_FIELDS) : ledger;
+    return payment?.refundedIdr === 0 ? voidPayment(ledger, payment.id, { voidedAt: now }) : ledger;
   },
 };
 
@@ -59,7 +65,7 @@ const stepsArbitrary = fc.array(
     amountIdr: fc.oneof(fc.constant(50000), fc.integer({ min: 1, max: 200000 })),
     selector: fc.nat(),
   }),
-  { maxLength: 60, size: "max" },
+  { maxLength: PERIODS.length, size: "max" },
 );
 
 /** Applies `steps`, and keeps the cash book and the overview incrementally, as the server does. */
@@ -73,7 +79,7 @@ function applySteps(steps) {
   );
 
   steps.forEach(({ operation, memberIndex, amountIdr, selector }, index) => {
-    const period = shiftPeriod("2027-01", index);
+    const period = PERIODS[index];
     if (!LEDGER_OPERATIONS[operation]) {
       entries.push(createCashEntry({ kind: operation, amountIdr, date: `${period}-01` }));
       cashBook = postCashEntry(cashBook, entries.at(-1));
@@ -85,8 +91,13 @@ function applySteps(steps) {
       period,
       amountIdr,
       selector,
+      now: new Date(period),
     });
-    cashBook = postLedgerChange(cashBook, previousLedger, ledger);
+    cashBook = postPaymentChanges(cashBook, {
+      previousPayments: previousLedger.payments,
+      payments: ledger.payments,
+      timeZone: "WIB",
+    });
     overview = applyAccountChange(overview, previousLedger.account, ledger.account);
     ledgers[memberIndex] = ledger;
   });
@@ -123,6 +134,20 @@ test("the cash book's balance equals the sum of its entries", () => {
     expect(cashBook.balanceIdr).toBe(expectedIdr);
     expect(createStatement(cashBook, "2099-01").closingIdr).toBe(expectedIdr);
   });
+});
+
+test("no operation changes the statement of an earlier month", () => {
+  fc.assert(
+    fc.property(stepsArbitrary, fc.nat(20), (steps, index) => {
+      const period = PERIODS[index];
+      const expectedStatement = createStatement(
+        applySteps(steps.slice(0, index + 1)).cashBook,
+        period,
+      );
+      expect(createStatement(applySteps(steps).cashBook, period)).toEqual(expectedStatement);
+    }),
+    PROPERTY_OPTIONS,
+  );
 });
 
 test("no bill is overpaid, no credit is negative, and credit never sits beside a balance", () => {

@@ -1,5 +1,9 @@
 import { getBillState } from "../../../domain/community/bill.js";
-import { getArrears, needsReminder } from "../../../domain/community/memberStanding.js";
+import {
+  findUnbilledPeriod,
+  getArrears,
+  needsReminder,
+} from "../../../domain/community/memberStanding.js";
 import { addPendingProof, createPaymentProof } from "../../../domain/community/paymentProof.js";
 import { createTwoBillLedger } from "./ledgerFixtures.js";
 
@@ -24,6 +28,12 @@ test.each([
 
 test("arrears exclude a bill that is not due yet", () => {
   expect(getArrears(account, "2027-02-05")).toEqual({ billCount: 1, amountIdr: 50000 });
+});
+
+test("a paused month is not offered for billing by hand", () => {
+  const community = { issuedDuesPeriods: ["2027-01", "2027-02"], nextDuesPeriod: "2027-05" };
+
+  expect(findUnbilledPeriod(account, community, "2027-03")).toBeUndefined();
 });
 
 test("a second proof addresses the bill that the first does not cover", () => {

@@ -135,6 +135,54 @@ test("a new amount leaves a month that the schedule missed at the old amount", a
   ]);
 });
 
+describe("a dues plan", () => {
+  const NEXT_PERIOD = shiftPeriod(CURRENT_PERIOD, 1);
+  const PLAN = { amountIdr: 80000, dueDay: 10, firstPeriod: CURRENT_PERIOD };
+
+  function createBilledCommunity(firstPeriod) {
+    return createCallableCommunity({
+      firstPeriod,
+      prepare: (builder) => builder.issueNextDues(new Date()),
+    });
+  }
+
+  test.each([
+    ["is paused", "rescheduleDuesPlan", { nextDuesPeriod: NEXT_PERIOD }],
+    ["has ended", "endDuesPlan", {}],
+  ])("that %s issues no bill", async (_, name, input) => {
+    const community = await createBilledCommunity(shiftPeriod(CURRENT_PERIOD, -1));
+
+    await community.runAsManager(name, input);
+    await community.runAsManager("issueDues");
+
+    expect(await community.list("bills")).toHaveLength(3);
+  });
+
+  test("that resumes does not bill the paused months", async () => {
+    const community = await createBilledCommunity("2026-01");
+    await community.runAsManager("rescheduleDuesPlan", { nextDuesPeriod: NEXT_PERIOD });
+
+    await community.runAsManager("rescheduleDuesPlan", { nextDuesPeriod: CURRENT_PERIOD });
+    await community.runAsManager("issueDues");
+
+    expect(await community.list("billingRuns")).toMatchObject([
+      { period: "2026-01" },
+      { period: CURRENT_PERIOD },
+    ]);
+  });
+
+  test("that replaces an ended one cannot start in an issued month", async () => {
+    const community = await createBilledCommunity(CURRENT_PERIOD);
+
+    await community.runAsManager("endDuesPlan");
+
+    await expectRefusal(
+      community.runAsManager("saveDuesPlan", PLAN),
+      "community/period-unavailable",
+    );
+  });
+});
+
 describe("the schedule", () => {
   test("catches up on a missed month, without billing a member for a month before joining", async () => {
     const community = await createCallableCommunity({

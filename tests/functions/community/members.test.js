@@ -144,6 +144,19 @@ describe("a personal code", () => {
   });
 });
 
+test("renaming a member renames their bills", async () => {
+  const community = await createCallableCommunity(TWO_OVERDUE_MONTHS);
+
+  await community.runAsManager("saveCommunityMember", {
+    memberId: "cemara",
+    name: "Cemara Kiloan",
+    ownerName: "",
+    isExempt: false,
+  });
+
+  expect((await community.read("bills/dues-2026-01_cemara")).memberName).toBe("Cemara Kiloan");
+});
+
 describe("leaving", () => {
   test("keeps the member's arrears", async () => {
     const community = await createCallableCommunity(TWO_OVERDUE_MONTHS);
@@ -203,7 +216,10 @@ describe("the manager role", () => {
     ],
     ["acceptPaymentProof", { proofId: "proof" }],
     ["voidCommunityBill", { billId: "bill", reason: "Salah" }],
+    ["reissueCommunityBill", { billId: "bill" }],
     ["issueDues", {}],
+    ["rescheduleDuesPlan", { nextDuesPeriod: CURRENT_PERIOD }],
+    ["endDuesPlan", {}],
   ])("is required for %s", async (name, input) => {
     await expectRefusal(community.runAsMember(name, input), "access/not-manager");
   });

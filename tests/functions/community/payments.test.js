@@ -1,5 +1,5 @@
 import { SAMPLE_PHOTO_BASE64 } from "../../../dev/fakes/samplePhoto.js";
-import { TWO_OVERDUE_MONTHS } from "../../support/community.js";
+import { CURRENT_PERIOD, TWO_OVERDUE_MONTHS } from "../../support/community.js";
 import { createCallableCommunity, expectRefusal } from "../../support/communityFunctions.js";
 
 const JANUARY_BILL_ID = "dues-2026-01_kenanga";
@@ -103,6 +103,37 @@ test("voiding a paid bill moves its money to the next bill", async () => {
   ]);
 });
 
+test("a voided bill that is reissued twice counts once", async () => {
+  const input = { billId: JANUARY_BILL_ID };
+  await community.runAsManager("voidCommunityBill", { ...input, reason: "Salah anggota" });
+
+  await community.runAsManager("reissueCommunityBill", input);
+  await community.runAsManager("reissueCommunityBill", input);
+
+  expect(await readAccount()).toMatchObject({ balanceIdr: 100000 });
+  expect(await community.read("billingRuns/dues-2026-01")).toMatchObject({
+    billCount: 3,
+    billedIdr: 150000,
+  });
+});
+
+test("voiding an earlier month's payment appends one correction to the current month", async () => {
+  const { runAsManager, read, list } = await createCallableCommunity({
+    prepare: (builder) =>
+      builder.addPayment("kenanga", { amountIdr: 50000, createdAt: new Date("2026-01-05") }),
+  });
+  const input = { paymentId: "receipt-1", reason: "Ganda" };
+
+  await runAsManager("voidDuesPayment", input);
+  await runAsManager("voidDuesPayment", input);
+
+  expect((await read("cashBook/totals")).months).toMatchObject({
+    "2026-01": { dues: 50000, correction: 0 },
+    [CURRENT_PERIOD]: { dues: 0, correction: -50000 },
+  });
+  expect(await list("cashEntries")).toMatchObject([{ amountIdr: -50000, period: CURRENT_PERIOD }]);
+});
+
 describe("a credit refund", () => {
   const REFUND = { memberId: "kenanga", paymentId: "refund", amountIdr: 20000, method: "cash" };
 
@@ -182,8 +213,8 @@ describe("a cash book entry", () => {
     await community.runAsManager("reverseCashBookEntry", input);
 
     expect(await community.list("cashEntries")).toMatchObject([
-      { amountIdr: -40000 },
-      { amountIdr: 40000 },
+      { amountIdr: -40000, period: "2026-02" },
+      { amountIdr: 40000, period: CURRENT_PERIOD },
     ]);
     expect(await readCashBalance()).toBe(0);
   });

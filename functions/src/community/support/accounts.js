@@ -82,8 +82,8 @@ export function readMemberBills(transaction, memberId) {
   );
 }
 
-export function assignBills(transaction, bills, businessId) {
-  for (const bill of bills) transaction.saveRecord("bills", bill, { ...bill, businessId });
+export function updateBills(transaction, bills, changes) {
+  for (const bill of bills) transaction.saveRecord("bills", bill, { ...bill, ...changes });
 }
 
 /**
@@ -96,7 +96,7 @@ export function unlinkAccount(transaction, account, bills) {
   if (wasAdmitted(account)) {
     const status = account.status === "removed" ? "removed" : "left";
     saveMember(transaction, account, { ...account, status, businessId: null });
-    assignBills(transaction, bills, null);
+    updateBills(transaction, bills, { businessId: null });
     return;
   }
   firestoreTransaction.delete(transaction.getReference("members", account.id));

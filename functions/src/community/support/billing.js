@@ -1,14 +1,14 @@
 // Billing has two steps. One transaction starts a run, which fixes its members and amount. Further
 // transactions each bill a chunk of its pending members, so an interrupted run can resume.
-import { getBusinessMonth, shiftPeriod } from "../../../../domain/businessDate.js";
+import { getBusinessMonth } from "../../../../domain/businessDate.js";
 import { groupBy } from "../../../../domain/collections.js";
 import { createBill } from "../../../../domain/community/bill.js";
 import {
   createBillingRun,
   createDuesTerms,
-  listUnissuedPeriods,
   setPendingMembers,
 } from "../../../../domain/community/billingRun.js";
+import { advanceDuesSchedule, listUnissuedPeriods } from "../../../../domain/community/duesPlan.js";
 import { addBill } from "../../../../domain/community/ledger.js";
 import { isBillable } from "../../../../domain/community/memberAccount.js";
 import { firestore } from "../../shared/firebase.js";
@@ -39,7 +39,7 @@ export async function startDuesRuns(transaction, date) {
     const terms = createDuesTerms(community.duesPlan, period);
     transaction.createRecord("billingRuns", createBillingRun(terms, memberIds, transaction.now));
   }
-  transaction.updateCommunity({ nextDuesPeriod: shiftPeriod(periods.at(-1), 1) });
+  transaction.updateCommunity(advanceDuesSchedule(community, periods));
 }
 
 /** Bills the next chunk of the run `runId`, and returns whether the run is complete. */

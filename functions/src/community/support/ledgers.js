@@ -1,7 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { groupBy } from "../../../../domain/collections.js";
 import { summarizeBills } from "../../../../domain/community/bill.js";
-import { CASH_BOOK_ID, postLedgerChange } from "../../../../domain/community/cashBook.js";
+import { CASH_BOOK_ID, postPaymentChanges } from "../../../../domain/community/cashBook.js";
 import { addPayment } from "../../../../domain/community/ledger.js";
 import { saveAccount } from "./accounts.js";
 
@@ -52,7 +52,12 @@ export async function updateLedger(
 
   saveLedger(transaction, previousLedger, ledger);
   updateRunTotals(transaction, bills, ledger.bills);
-  transaction.saveRecord("cashBook", cashBook, postLedgerChange(cashBook, previousLedger, ledger));
+  const nextCashBook = postPaymentChanges(cashBook, {
+    previousPayments: payments,
+    payments: ledger.payments,
+    timeZone: transaction.community.timeZone,
+  });
+  transaction.saveRecord("cashBook", cashBook, nextCashBook);
 }
 
 /** Returns the fields that say for whom, by whom and when a payment or a refund is recorded. */

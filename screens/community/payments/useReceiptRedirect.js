@@ -1,0 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { showToast } from "../../../hooks/useToastStore.js";
+
+/** Returns `redirectToReceipt(paymentId)`, which replaces the screen that recorded the payment. */
+export function useReceiptRedirect() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (paymentId) => {
+    // replace() removes the focused route, which is another one if the user left during the save.
+    if (navigation.isFocused()) navigation.replace("CommunityReceipt", { paymentId, isNew: true });
+    else showToast(t("community.payments.recorded"));
+  };
+}
