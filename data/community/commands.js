@@ -24,6 +24,7 @@ export const issueMemberDues = defineCommand("issueMemberDues");
 export const issueOneOffBill = defineCommand("issueOneOffBill");
 export const resumeBilling = defineCommand("resumeCommunityBilling");
 export const voidBill = defineCommand("voidCommunityBill");
+export const voidBillingRun = defineCommand("voidBillingRun");
 export const reissueBill = defineCommand("reissueCommunityBill");
 
 export const recordPayment = defineCommand("recordDuesPayment");

@@ -32,19 +32,21 @@ export function hasIssuedDues({ duesPlan, issuedDuesPeriods }) {
   return duesPlan !== null && issuedDuesPeriods.some((period) => period >= duesPlan.firstPeriod);
 }
 
-/** Returns the inclusive bounds of a new plan's `firstPeriod`, which follows every issued period. */
-export function getFirstPeriodRange({ createdPeriod, issuedDuesPeriods }, currentPeriod) {
+/** Returns the inclusive bounds of `nextDuesPeriod`, which excludes past and issued months. */
+export function getResumePeriodRange({ issuedDuesPeriods }, currentPeriod) {
   const lastIssuedPeriod = issuedDuesPeriods.at(-1);
   return {
-    min: lastIssuedPeriod ? shiftPeriod(lastIssuedPeriod, 1) : createdPeriod,
+    min: lastIssuedPeriod >= currentPeriod ? shiftPeriod(lastIssuedPeriod, 1) : currentPeriod,
     max: shiftPeriod(currentPeriod, MAX_LEAD_MONTHS),
   };
 }
 
-/** Like getFirstPeriodRange, without past months: one that a pause skipped is never billed. */
-export function getResumePeriodRange(community, currentPeriod) {
-  const { min, max } = getFirstPeriodRange(community, currentPeriod);
-  return { min: min > currentPeriod ? min : currentPeriod, max };
+/** Returns the inclusive bounds of `firstPeriod`. Only a community's first dues can be backdated. */
+export function getFirstPeriodRange(community, currentPeriod) {
+  const range = getResumePeriodRange(community, currentPeriod);
+  return community.issuedDuesPeriods.length > 0
+    ? range
+    : { ...range, min: community.createdPeriod };
 }
 
 export function isDuesPlanPaused(community, currentPeriod) {

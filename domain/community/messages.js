@@ -39,7 +39,7 @@ export function createInvitationMessage(community, joinCode) {
 
 /** The recap names no member. `duesRun` is null when `period` has no dues. */
 export function createRecapMessage({ community, period, duesRun, statement }) {
-  const duesLines = duesRun
+  const duesLines = duesRun?.billCount
     ? [
         `Iuran lunas: ${duesRun.paidCount} dari ${duesRun.billCount} anggota`,
         `Terkumpul: ${formatRupiah(duesRun.collectedIdr)} dari ${formatRupiah(duesRun.billedIdr)}`,

@@ -41,6 +41,7 @@ export const useIssueMemberDues = createMutationHook(commands.issueMemberDues);
 export const useIssueOneOffBill = createMutationHook(commands.issueOneOffBill);
 export const useResumeBilling = createMutationHook(commands.resumeBilling);
 export const useVoidBill = createMutationHook(commands.voidBill);
+export const useVoidBillingRun = createMutationHook(commands.voidBillingRun);
 export const useReissueBill = createMutationHook(commands.reissueBill);
 
 export const useRecordDuesPayment = createMutationHook(commands.recordPayment);

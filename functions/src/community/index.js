@@ -25,5 +25,6 @@ export { saveDuesPlan } from "./saveDuesPlan.js";
 export { saveDuesReminderTemplate } from "./saveDuesReminderTemplate.js";
 export { submitPaymentProof } from "./submitPaymentProof.js";
 export { transferManagerRole } from "./transferManagerRole.js";
+export { voidBillingRun } from "./voidBillingRun.js";
 export { voidCommunityBill } from "./voidCommunityBill.js";
 export { voidDuesPayment } from "./voidDuesPayment.js";

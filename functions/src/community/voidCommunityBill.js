@@ -2,15 +2,14 @@ import { voidBill } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
 import { defineManagerCallable } from "./support/callables.js";
-import { updateLedger } from "./support/ledgers.js";
+import { getBillScope, updateLedger } from "./support/ledgers.js";
 
 export const voidCommunityBill = defineManagerCallable(
   communityRequestSchema.extend({ billId: idSchema, reason: reasonSchema }),
   async (transaction, { billId, reason }) => {
-    const { memberId, allocations } = await transaction.requireRecord("bills", billId);
-    const paymentIds = allocations.map((allocation) => allocation.paymentId);
+    const bill = await transaction.requireRecord("bills", billId);
 
-    await updateLedger(transaction, { memberId, billIds: [billId], paymentIds }, (ledger) =>
+    await updateLedger(transaction, getBillScope(bill), (ledger) =>
       voidBill(ledger, billId, { voidReason: reason, voidedAt: transaction.now }),
     );
   },

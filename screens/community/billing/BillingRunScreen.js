@@ -14,6 +14,7 @@ import BillSheet from "../bills/BillSheet.js";
 import AmountFigure from "../shared/AmountFigure.js";
 import IncompleteRunBanner from "./IncompleteRunBanner.js";
 import RunProgress from "./RunProgress.js";
+import VoidRunButton from "./VoidRunButton.js";
 
 export default function BillingRunScreen({ route }) {
   const { t } = useTranslation();
@@ -57,7 +58,11 @@ export default function BillingRunScreen({ route }) {
   return (
     <RecordScreen title={title} result={result}>
       {(run) => (
-        <ScreenContainer title={title} isScrollable={false}>
+        <ScreenContainer
+          title={title}
+          isScrollable={false}
+          headerActions={<VoidRunButton run={run} />}
+        >
           <GroupedList
             result={bills}
             header={renderHeader(run)}

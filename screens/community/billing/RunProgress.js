@@ -9,6 +9,12 @@ export default function RunProgress({ run, isInverse = false }) {
   const { paidCount, billCount, collectedIdr, billedIdr } = run;
   const textTone = isInverse ? "inverse" : "secondary";
 
+  function describeProgress() {
+    if (!run.isComplete) return t("community.billing.issuing");
+    if (billCount === 0) return t("community.billing.noBills");
+    return t("community.billing.paidCount", { paidCount, billCount });
+  }
+
   return (
     <>
       <ProgressBar
@@ -19,9 +25,7 @@ export default function RunProgress({ run, isInverse = false }) {
       />
       <Row wrap justify="space-between">
         <Text variant="caption" tone={textTone}>
-          {run.isComplete
-            ? t("community.billing.paidCount", { paidCount, billCount })
-            : t("community.billing.issuing")}
+          {describeProgress()}
         </Text>
         <Text variant="caption" tone={textTone}>
           {t("community.billing.ofBilled", { amountIdr: billedIdr })}

@@ -9,7 +9,6 @@ import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 import { useSharing } from "../../../hooks/useSharing.js";
 import ReminderButton from "../reminders/ReminderButton.js";
 import { useReminderDescription } from "../reminders/useReminderDescription.js";
-import { joinDetails } from "../shared/joinDetails.js";
 
 export default function MemberContactCard({ account }) {
   const { t } = useTranslation();
@@ -17,6 +16,7 @@ export default function MemberContactCard({ account }) {
   const { openWhatsApp } = useSharing();
   const describeReminder = useReminderDescription();
   const { id: memberId, name, ownerName, phone, balanceIdr, businessId } = account;
+  const phoneText = phone ? formatPhoneNumber(phone) : t("community.members.noPhone");
 
   function renderWhatsAppButton() {
     if (balanceIdr > 0) return <ReminderButton account={account} />;
@@ -35,10 +35,7 @@ export default function MemberContactCard({ account }) {
       <ListRow
         leading={<Avatar name={ownerName || name} />}
         title={ownerName || name}
-        subtitle={joinDetails([
-          phone ? formatPhoneNumber(phone) : t("community.members.noPhone"),
-          balanceIdr > 0 && describeReminder(account),
-        ])}
+        subtitle={balanceIdr > 0 ? `${phoneText}\n${describeReminder(account)}` : phoneText}
         action={renderWhatsAppButton()}
       />
       {businessId === null && (

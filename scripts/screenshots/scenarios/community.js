@@ -122,6 +122,9 @@ export const scenarios = [
       await capture("billing");
       await press("Kaus seragam");
       await capture("billing-run");
+      await press("Batalkan semua tagihan");
+      await capture("billing-run-void");
+      await press("Tutup");
       await openRoute("CommunityDuesPlan");
       await capture("plan-edit");
       await press("Jeda iuran");

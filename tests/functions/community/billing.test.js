@@ -250,6 +250,23 @@ test.each([
   ]);
 });
 
+test("voiding a billing run continues past its first chunk", async () => {
+  const community = await createCallableCommunity({
+    prepare(builder) {
+      for (let index = 0; index < 48; index += 1)
+        builder.addMember({ id: `member-${index}`, name: "A" });
+      builder.issueNextDues(new Date());
+    },
+  });
+
+  await community.runAsManager("voidBillingRun", {
+    runId: `dues-${CURRENT_PERIOD}`,
+    reason: "Libur",
+  });
+
+  expect(await community.list("billingRuns")).toMatchObject([{ billCount: 0, billedIdr: 0 }]);
+});
+
 describe("a one-off bill", () => {
   const MEETUP = {
     requestId: "meetup",

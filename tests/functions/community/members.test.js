@@ -217,6 +217,7 @@ describe("the manager role", () => {
     ["acceptPaymentProof", { proofId: "proof" }],
     ["voidCommunityBill", { billId: "bill", reason: "Salah" }],
     ["reissueCommunityBill", { billId: "bill" }],
+    ["voidBillingRun", { runId: "run", reason: "Salah" }],
     ["issueDues", {}],
     ["rescheduleDuesPlan", { nextDuesPeriod: CURRENT_PERIOD }],
     ["endDuesPlan", {}],

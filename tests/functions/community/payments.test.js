@@ -103,6 +103,21 @@ test("voiding a paid bill moves its money to the next bill", async () => {
   ]);
 });
 
+test("voiding a billing run voids each member's bill, and moves their money to the next", async () => {
+  await community.recordPayment({ amountIdr: 50000 });
+  await community.recordPayment({ memberId: "cemara", amountIdr: 20000 });
+
+  await community.runAsManager("voidBillingRun", { runId: "dues-2026-01", reason: "Libur" });
+
+  expect(await community.list("billingRuns")).toMatchObject([
+    { billCount: 0, billedIdr: 0, collectedIdr: 0 },
+    { billCount: 3, billedIdr: 150000, collectedIdr: 70000 },
+  ]);
+  expect((await community.read("overviews/current")).balanceIdrByDueDate).toEqual({
+    "2026-02-10": 80000,
+  });
+});
+
 test("a voided bill that is reissued twice counts once", async () => {
   const input = { billId: JANUARY_BILL_ID };
   await community.runAsManager("voidCommunityBill", { ...input, reason: "Salah anggota" });

@@ -32,28 +32,33 @@ export function updateRunTotals(transaction, previousBills, bills) {
   }
 }
 
-/**
- * Reads a member's ledger with the additional `billIds` and `paymentIds`, and saves the result of
- * `applyChange(ledger)` with every total that depends on it.
- */
-export async function updateLedger(
-  transaction,
-  { memberId, billIds = [], paymentIds = [] },
-  applyChange,
-) {
+/** Reads a member's ledger, with the additional `billIds` and `paymentIds`. */
+export async function readLedger(transaction, { memberId, billIds = [], paymentIds = [] }) {
   const account = await transaction.requireRecord("memberAccounts", memberId);
-  const [bills, payments, cashBook] = await Promise.all([
+  const [bills, payments] = await Promise.all([
     transaction.requireRecords("bills", [...listIds(account.openBills), ...billIds]),
     transaction.requireRecords("payments", [...listIds(account.credits), ...paymentIds]),
+  ]);
+  return { account, bills, payments };
+}
+
+/** Returns the readLedger scope that holds `bill` and the payments allocated to it. */
+export function getBillScope({ id, memberId, allocations }) {
+  return { memberId, billIds: [id], paymentIds: allocations.map(({ paymentId }) => paymentId) };
+}
+
+/** Saves `applyChange(ledger)` for the ledger of `scope`, with every total that depends on it. */
+export async function updateLedger(transaction, scope, applyChange) {
+  const [previousLedger, cashBook] = await Promise.all([
+    readLedger(transaction, scope),
     transaction.requireRecord("cashBook", CASH_BOOK_ID),
   ]);
-  const previousLedger = { account, bills, payments };
   const ledger = applyChange(previousLedger);
 
   saveLedger(transaction, previousLedger, ledger);
-  updateRunTotals(transaction, bills, ledger.bills);
+  updateRunTotals(transaction, previousLedger.bills, ledger.bills);
   const nextCashBook = postPaymentChanges(cashBook, {
-    previousPayments: payments,
+    previousPayments: previousLedger.payments,
     payments: ledger.payments,
     timeZone: transaction.community.timeZone,
   });

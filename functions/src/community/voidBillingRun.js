@@ -1,0 +1,51 @@
+import { setPendingMembers } from "../../../domain/community/billingRun.js";
+import { voidBill } from "../../../domain/community/ledger.js";
+import { communityRequestSchema } from "../../../domain/community/schemas.js";
+import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
+import { defineOwnerCallable } from "./support/callables.js";
+import { runManagerTransaction } from "./support/CommunityTransaction.js";
+import { getBillScope, readLedger, saveLedger, updateRunTotals } from "./support/ledgers.js";
+
+const CHUNK_SIZE = 50;
+
+function listBills(ledgers) {
+  return ledgers.flatMap((ledger) => ledger.bills);
+}
+
+/** Voids up to CHUNK_SIZE bills of the run `runId`, and returns whether more may remain. */
+async function voidNextChunk(transaction, { runId, reason }) {
+  const run = await transaction.requireRecord("billingRuns", runId);
+  const bills = await transaction.queryRecords(
+    transaction
+      .getCollection("bills")
+      .where("runId", "==", runId)
+      .where("isVoided", "==", false)
+      .limit(CHUNK_SIZE),
+  );
+  const previousLedgers = await Promise.all(
+    bills.map((bill) => readLedger(transaction, getBillScope(bill))),
+  );
+
+  const voidFields = { voidReason: reason, voidedAt: transaction.now };
+  const ledgers = previousLedgers.map((previousLedger, index) => {
+    const ledger = voidBill(previousLedger, bills[index].id, voidFields);
+    saveLedger(transaction, previousLedger, ledger);
+    return ledger;
+  });
+  transaction.saveRecord("billingRuns", run, setPendingMembers(run, []));
+  updateRunTotals(transaction, listBills(previousLedgers), listBills(ledgers));
+  return bills.length === CHUNK_SIZE;
+}
+
+/** Voids every bill of a billing run. A repeated call resumes an interrupted one. */
+export const voidBillingRun = defineOwnerCallable(
+  communityRequestSchema.extend({ runId: idSchema, reason: reasonSchema }),
+  async ({ communityId, ...input }, { staff }) => {
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await runManagerTransaction(communityId, staff, (transaction) =>
+        voidNextChunk(transaction, input),
+      );
+    }
+  },
+);
