@@ -21,6 +21,8 @@ module.exports = {
     package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: PRIMARY_COLOR },
+    // expo-task-manager delivers positions through persisted jobs, which require this permission.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
     blockedPermissions: [
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -60,6 +62,7 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission:
           permissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
       },

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, spacing } from "../theme/index.js";
+import { colors, sizes, spacing } from "../theme/index.js";
 import DiscardGuard from "./DiscardGuard.js";
 import OfflineBanner from "./OfflineBanner.js";
 import PageBackground from "./PageBackground.js";
@@ -28,6 +28,7 @@ export default function ScreenContainer({
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar covers the safe area, but its centre action overlaps the screen.
   const bottomInset = isTabScreen ? spacing.md : insets.bottom;
+  const tabBarHeight = isTabScreen ? sizes.tabBar + insets.bottom : 0;
 
   return (
     <PageBackground style={{ paddingTop: insets.top }}>
@@ -50,7 +51,7 @@ export default function ScreenContainer({
         <View style={styles.body}>{children}</View>
       )}
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}

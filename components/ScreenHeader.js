@@ -22,6 +22,7 @@ export default function ScreenHeader({ title, actions }) {
         variant={isTabScreen ? "headline" : "title"}
         align={isTabScreen ? "left" : "center"}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.title}
       >
         {title}

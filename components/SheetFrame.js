@@ -1,11 +1,13 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Modal, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../theme/index.js";
 import Row from "./Row.js";
+import SheetScrollView from "./SheetScrollView.js";
 import Text from "./Text.js";
+import Toast from "./Toast.js";
 
 const ENTRY_OFFSET = 120;
 const ENTRY_DURATION_MS = 160;
@@ -46,16 +48,11 @@ export default function SheetFrame({ title, headerRight, footer, onClose, childr
             </Text>
             {headerRight}
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <Toast />
     </Modal>
   );
 }
@@ -79,7 +76,5 @@ const styles = StyleSheet.create({
   },
   header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   title: { flexShrink: 1 },
-  scroll: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
   footer: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

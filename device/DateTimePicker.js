@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import Button from "../components/Button.js";
 import Sheet from "../components/Sheet.js";
+import { useStableCallback } from "../hooks/useStableCallback.js";
 import { colors } from "../theme/index.js";
 
 const IANA_TIME_ZONES = { WIB: "Asia/Jakarta", WITA: "Asia/Makassar", WIT: "Asia/Jayapura" };
@@ -13,14 +14,17 @@ export default function DateTimePicker({ title, value, timeZone, onConfirm, onCl
   const { t, i18n } = useTranslation();
   const [selectedDate, setSelectedDate] = useState(value);
   const pickerProps = { ...props, value: selectedDate, timeZoneName: IANA_TIME_ZONES[timeZone] };
+  // Android resets the open dialog to `value` whenever a callback's identity changes.
+  const confirmDialog = useStableCallback((event, date) => onConfirm(date));
+  const dismissDialog = useStableCallback(onClose);
 
   if (Platform.OS === "android") {
     return (
       <NativeDateTimePicker
         {...pickerProps}
         is24Hour
-        onValueChange={(event, date) => onConfirm(date)}
-        onDismiss={onClose}
+        onValueChange={confirmDialog}
+        onDismiss={dismissDialog}
       />
     );
   }

@@ -23,7 +23,10 @@ export const locale = {
   getLanguageCode: () => getLocales()[0].languageCode,
 };
 
+// Without an ephemeral session, iOS asks for consent to "sign in" before it opens each page.
+const BROWSER_OPTIONS = { preferEphemeralSession: true };
+
 export const browser = {
   /** Resolves when the user closes the page, or when it redirects to `returnUrl`. */
-  openPage: (url, returnUrl) => WebBrowser.openAuthSessionAsync(url, returnUrl),
+  openPage: (url, returnUrl) => WebBrowser.openAuthSessionAsync(url, returnUrl, BROWSER_OPTIONS),
 };

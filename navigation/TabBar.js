@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Icon from "../components/Icon.js";
 import Text from "../components/Text.js";
 import Touchable from "../components/Touchable.js";
-import { colors, radii, shadows, spacing, tones } from "../theme/index.js";
+import { colors, radii, shadows, sizes, spacing, tones } from "../theme/index.js";
 import { TAB_ICONS } from "./tabs.js";
 
 const CENTER_INDEX = 2;
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     borderTopWidth: 1,
   },
-  slot: { flex: 1, height: 60, alignItems: "center", justifyContent: "center", gap: 2 },
+  slot: { flex: 1, height: sizes.tabBar, alignItems: "center", justifyContent: "center", gap: 2 },
   centerAction: {
     top: -spacing.gutter,
     width: 56,

@@ -9,15 +9,28 @@ function isSingleEdit(text, previousText) {
   );
 }
 
+function removeSeparators(text) {
+  return text.replaceAll(".", "");
+}
+
+// During fast typing the native input has not received the last regrouping, so its separators differ
+// from those of `previousText`.
+function isDigitEdit(text, previousText) {
+  if (!/^[\d.]*$/.test(text)) return false;
+  return (
+    (text.startsWith(previousText) && /^\d+$/.test(text.slice(previousText.length))) ||
+    isSingleEdit(text, previousText) ||
+    isSingleEdit(removeSeparators(text), removeSeparators(previousText))
+  );
+}
+
 /**
  * Returns an amount input's next text. A keystroke regroups the digits. Pasted text is parsed
  * instead, so that `100.000,00` never becomes ten million; invalid text is kept for validation.
  */
 export function formatAmountText(text, previousText) {
-  const isAppendingDigits =
-    text.startsWith(previousText) && /^\d+$/.test(text.slice(previousText.length));
-  if (/^[\d.]*$/.test(text) && (isAppendingDigits || isSingleEdit(text, previousText))) {
-    return text.replaceAll(".", "").replace(/\B(?=(\d{3})+$)/g, text.startsWith("0") ? "" : ".");
+  if (isDigitEdit(text, previousText)) {
+    return removeSeparators(text).replace(/\B(?=(\d{3})+$)/g, text.startsWith("0") ? "" : ".");
   }
   if (isSingleEdit(text, previousText)) return text;
   try {

@@ -22,6 +22,7 @@ export default function PhotoCapture({ onCapture, onClose }) {
   const createPhoto = useCreatePhoto();
   const cameraRef = useRef(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
+  const [hasMountError, setHasMountError] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   const capture = useMutation(async (client, getImage) => {
@@ -30,6 +31,7 @@ export default function PhotoCapture({ onCapture, onClose }) {
     onCapture(await createPhoto(image));
     onClose();
   });
+  const error = capture.error ?? (hasMountError ? { code: "camera/unavailable" } : null);
 
   const controls = (
     <>
@@ -64,6 +66,7 @@ export default function PhotoCapture({ onCapture, onClose }) {
           ref={cameraRef}
           enableTorch={isTorchOn}
           onCameraReady={() => setIsCameraReady(true)}
+          onMountError={() => setHasMountError(true)}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -78,9 +81,9 @@ export default function PhotoCapture({ onCapture, onClose }) {
           </PermissionState>
         </Card>
       )}
-      {capture.error && (
+      {error && (
         <Card style={styles.notice}>
-          <ErrorText error={capture.error} />
+          <ErrorText error={error} />
         </Card>
       )}
     </FullScreenModal>

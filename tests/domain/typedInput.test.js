@@ -86,6 +86,13 @@ describe("formatAmountText", () => {
     expect(formatAmountText("100.00", "100.000")).toBe("10.000");
   });
 
+  test.each([
+    ["1.00000", "10.000", "100.000"],
+    ["100.0", "10.000", "1.000"],
+  ])("regroups %j from an input that has not received %j", (text, previousText, expected) => {
+    expect(formatAmountText(text, previousText)).toBe(expected);
+  });
+
   test("drops the zero decimals of a pasted amount", () => {
     expect(formatAmountText("Rp 100.000,00", "")).toBe("100.000");
   });
