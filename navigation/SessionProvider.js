@@ -6,9 +6,10 @@ import { useSessionStore } from "../hooks/useSessionStore.js";
 import StartupScreen from "../screens/startup/StartupScreen.js";
 
 function createSession({ user, staff, business, branches, pickedBranchId }) {
-  const selectedBranchId =
-    staff.role === "owner" && branches.length > 1 ? pickedBranchId : staff.branchId;
   const getBranch = (branchId) => branches.find((branch) => branch.id === branchId);
+  const canPickBranch = staff.role === "owner" && branches.length > 1;
+  // `pickedBranchId` can belong to a business that the user has left.
+  const selectedBranchId = canPickBranch ? (getBranch(pickedBranchId)?.id ?? null) : staff.branchId;
   const activeBranch = getBranch(selectedBranchId) ?? getBranch(staff.branchId);
   return { user, staff, business, branches, selectedBranchId, activeBranch, getBranch };
 }

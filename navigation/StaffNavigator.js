@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { RouteNamesContext } from "../hooks/useCanOpenRoute.js";
 import { useSession } from "../hooks/useSession.js";
+import { ignoreStaleActions } from "./ignoreStaleActions.js";
 import { navigationTheme } from "./navigationTheme.js";
 import { getRoleRoutes } from "./routes/index.js";
 import TabNavigator from "./TabNavigator.js";
@@ -18,7 +19,10 @@ export default function StaffNavigator({ navigationProps }) {
   return (
     <RouteNamesContext value={routeNames}>
       <NavigationContainer key={role} theme={navigationTheme} {...navigationProps}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          UNSTABLE_router={ignoreStaleActions}
+          screenOptions={{ headerShown: false }}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {routes.map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />

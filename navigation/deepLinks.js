@@ -1,5 +1,9 @@
 /** Opens `lipat://orders/<orderId>`, the content of an order's QR code. */
 export const deepLinks = {
   prefixes: ["lipat://"],
-  config: { initialRouteName: "Tabs", screens: { OrderDetail: "orders/:orderId" } },
+  config: {
+    initialRouteName: "Tabs",
+    // The pattern excludes an encoded slash, with which a document reference throws.
+    screens: { OrderDetail: "orders/:orderId([A-Za-z0-9_-]+)" },
+  },
 };
