@@ -2,9 +2,11 @@ import { useTranslation } from "react-i18next";
 import SaveButton from "../../components/SaveButton.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useSetServiceArchived } from "../../hooks/useServices.js";
+import { useServiceLimit } from "./useServiceLimit.js";
 
 export default function ArchiveServiceButton({ service: { id, name, archived } }) {
   const { t } = useTranslation();
+  const { runWithinLimit, isLoading } = useServiceLimit();
   const setArchived = useSetServiceArchived({
     successMessage: archived
       ? t("services.restoredToast", { name })
@@ -12,13 +14,19 @@ export default function ArchiveServiceButton({ service: { id, name, archived } }
     onError: useErrorToast(),
   });
 
+  function toggleArchived() {
+    if (archived) runWithinLimit(() => setArchived.run({ serviceId: id, archived: false }));
+    else setArchived.run({ serviceId: id, archived: true });
+  }
+
   return (
     <SaveButton
       mutation={setArchived}
+      disabled={isLoading}
       variant="tonal"
       icon={archived ? "arrow-undo-outline" : "archive-outline"}
       label={archived ? t("services.restore") : t("services.archive")}
-      onPress={() => setArchived.run({ serviceId: id, archived: !archived })}
+      onPress={toggleArchived}
     />
   );
 }

@@ -6,18 +6,18 @@ import IconButton from "../../components/IconButton.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { MAX_SERVICE_COUNT } from "../../domain/service.js";
 import { useServices } from "../../hooks/useServices.js";
 import { useHasRole } from "../../hooks/useSession.js";
-import { showToast } from "../../hooks/useToastStore.js";
 import ServiceEmptyState from "./ServiceEmptyState.js";
 import ServiceRow from "./ServiceRow.js";
+import { useServiceLimit } from "./useServiceLimit.js";
 
 export default function ServiceListScreen({ navigation }) {
   const { t } = useTranslation();
   const isOwner = useHasRole(OWNER_ROLES);
   const [archived, setArchived] = useState(false);
   const services = useServices({ archived });
+  const { runWithinLimit } = useServiceLimit();
   const filterOptions = [
     { value: false, label: t("services.active") },
     { value: true, label: t("services.archived") },
@@ -28,9 +28,7 @@ export default function ServiceListScreen({ navigation }) {
   }
 
   function addService() {
-    if (services.data?.length >= MAX_SERVICE_COUNT)
-      showToast(t("services.limitReached", { limit: MAX_SERVICE_COUNT }), "danger");
-    else navigation.navigate("ServiceForm");
+    runWithinLimit(() => navigation.navigate("ServiceForm"));
   }
 
   return (

@@ -1,10 +1,11 @@
 import { expectNoText, expectText, fill, press, renderApp } from "../support/app.js";
-import { createTestBusiness } from "../support/business.js";
+import { createTestBusiness, KILOAN } from "../support/business.js";
 
 async function openServiceList(options) {
   const business = await createTestBusiness(options);
   const app = await renderApp(business.owner);
   await app.openRoute("ServiceList");
+  return app;
 }
 
 test("the owner adds a service", async () => {
@@ -35,6 +36,21 @@ test("an archived service leaves the active list", async () => {
   await press("Kembali");
 
   await expectText("Belum ada layanan");
+});
+
+test("a service is not restored above the limit of active services", async () => {
+  const services = Array.from({ length: 201 }, (_, index) => ({
+    ...KILOAN,
+    id: `service-${index}`,
+    archived: index === 200,
+  }));
+  const app = await openServiceList({ services });
+  await expectText("Kiloan");
+  await app.openRoute("ServiceForm", { serviceId: "service-200" });
+
+  await press("Aktifkan lagi");
+
+  await expectText("Paling banyak 200 layanan aktif. Arsipkan salah satu dulu.");
 });
 
 test("an invalid price shows its cause beside the field", async () => {
