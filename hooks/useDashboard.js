@@ -12,7 +12,7 @@ import { getDashboardSessionLimit } from "../domain/dashboard.js";
 import { CASHIER_ROLES, OWNER_ROLES } from "../domain/roles.js";
 import { useClient } from "./useClient.js";
 import { useIsOnline } from "./useIsOnline.js";
-import { combineResults, useLiveQuery } from "./useLiveData.js";
+import { combineResults, PINNED, useLiveQuery } from "./useLiveData.js";
 import { useNow } from "./useNow.js";
 import { useSelectedBranches } from "./useSelectedBranches.js";
 import { useHasRole, useSession } from "./useSession.js";
@@ -52,7 +52,7 @@ export function useStockItemCount(lowStockCount) {
 /** `data` is whether `collection` holds at least `minCount` records. Enabled only for an owner. */
 function useHasRecords(collection, minCount = 1) {
   const params = useHasRole(OWNER_ROLES) ? { collection, maxCount: minCount } : null;
-  const result = useLiveQuery("anyRecords", queryAnyRecords, params);
+  const result = useLiveQuery("anyRecords", queryAnyRecords, params, PINNED);
   return { ...result, data: result.data && result.data.length === minCount };
 }
 
@@ -76,8 +76,8 @@ export function useDashboard() {
     hasOrders: useHasRecords("orders"),
     statusCounts: useStatusCounts(branchId),
     receivables: useReceivableTotals(branchId),
-    lowStockItems: useLiveQuery("dashboardLowStock", queryDashboardLowStock, { branchId }),
-    transfers: useLiveQuery("dashboardTransfers", queryDashboardTransfers, { branchId }),
-    cashSessions: useLiveQuery("dashboardSessions", queryDashboardSessions, sessionParams),
+    lowStockItems: useLiveQuery("dashboardLowStock", queryDashboardLowStock, { branchId }, PINNED),
+    transfers: useLiveQuery("dashboardTransfers", queryDashboardTransfers, { branchId }, PINNED),
+    cashSessions: useLiveQuery("dashboardSessions", queryDashboardSessions, sessionParams, PINNED),
   });
 }

@@ -6,19 +6,28 @@ import { useClient } from "./useClient.js";
 import { useIsOnline } from "./useIsOnline.js";
 
 const LOAD_TIMEOUT_MS = 15_000;
+// Start-up loads pinned records in sequence, so on a stalled connection their timeouts would add up.
+const PINNED_CACHE_DELAY_MS = 3000;
 
-/** Returns undefined until read, then `{ data, cachedAt }` or null. */
-function useCacheEntry(userId, key, isEnabled) {
+/** The options of a subscription that the first screen needs: its offline copy is never evicted. */
+export const PINNED = { cache: "pinned" };
+
+/** Reads after `delayMs`. Returns undefined until then, and `{ data, cachedAt }` or null after. */
+function useCacheEntry(userId, key, { isEnabled, delayMs }) {
   const [state, setState] = useState({});
 
   useEffect(() => {
     if (!isEnabled) return undefined;
     let isCurrent = true;
-    readCacheEntry(userId, key).then((entry) => isCurrent && setState({ key, entry }));
+    const timeoutId = setTimeout(async () => {
+      const entry = await readCacheEntry(userId, key);
+      if (isCurrent) setState({ key, entry });
+    }, delayMs);
     return () => {
       isCurrent = false;
+      clearTimeout(timeoutId);
     };
-  }, [userId, key, isEnabled]);
+  }, [userId, key, isEnabled, delayMs]);
 
   return state.key === key ? state.entry : undefined;
 }
@@ -62,7 +71,10 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
   const { result, error = null, hasTimedOut } = state.key === key ? state : {};
   const isWaiting = key !== null && !result && !error;
   const isUnreachable = !isOnline || Boolean(hasTimedOut);
-  const cacheEntry = useCacheEntry(client.userId, key, isWaiting && isUnreachable);
+  const cacheEntry = useCacheEntry(client.userId, key, {
+    isEnabled: isWaiting && (isUnreachable || cache === "pinned"),
+    delayMs: isUnreachable ? 0 : PINNED_CACHE_DELAY_MS,
+  });
 
   function retry() {
     setState({});

@@ -6,10 +6,7 @@ import {
   queryBranches,
 } from "../data/session.js";
 import { clearOfflineCache } from "../utils/offlineCache.js";
-import { combineResults, useLiveDocument, useLiveQuery } from "./useLiveData.js";
-
-// The app cannot start offline without these records, so the cache never evicts them.
-const PINNED = { cache: "pinned" };
+import { combineResults, PINNED, useLiveDocument, useLiveQuery } from "./useLiveData.js";
 
 function useCacheErasure(hasLostAccess) {
   useEffect(() => {

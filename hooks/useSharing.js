@@ -1,3 +1,4 @@
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatCsv } from "../domain/csv.js";
 import { useDevice } from "./useDevice.js";
@@ -8,11 +9,26 @@ function toFileName(title, extension) {
   return `${title.replace(/[^A-Za-z0-9]+/g, "-")}.${extension}`;
 }
 
-/** Returns actions that pass content to other apps. Each reports its own failure in a toast. */
+/**
+ * Returns actions that pass content to other apps. Each reports its own failure in a toast.
+ * `isPending` is true during a share or print request.
+ */
 export function useSharing() {
   const { t } = useTranslation();
   const { clipboard, linking, printer, sharing } = useDevice();
   const showErrorToast = useErrorToast();
+  const [isPending, setIsPending] = useState(false);
+  const isRunningRef = useRef(false);
+
+  // The system rejects a second share or print request during one.
+  async function runExclusively(request) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsPending(true);
+    await request().catch(showErrorToast);
+    isRunningRef.current = false;
+    setIsPending(false);
+  }
 
   function copyText(text, message = t("common.copied")) {
     return clipboard.copyText(text).then(() => showToast(message), showErrorToast);
@@ -28,7 +44,7 @@ export function useSharing() {
   }
 
   function shareText(text) {
-    return sharing.shareText(text).catch(showErrorToast);
+    return runExclusively(() => sharing.shareText(text));
   }
 
   function shareCsv({ title, rows }) {
@@ -37,18 +53,18 @@ export function useSharing() {
       mimeType: "text/csv",
       content: formatCsv(rows),
     };
-    return sharing.shareFile(file).catch(showErrorToast);
+    return runExclusively(() => sharing.shareFile(file));
   }
 
   /** `width` and `height` are in points, 72 to the inch. */
   function sharePdf({ title, html, width, height }) {
     const document = { fileName: toFileName(title, "pdf"), html: String(html), width, height };
-    return printer.sharePdf(document).catch(showErrorToast);
+    return runExclusively(() => printer.sharePdf(document));
   }
 
   function printHtml({ html, width, height }) {
-    return printer.printHtml({ html: String(html), width, height }).catch(showErrorToast);
+    return runExclusively(() => printer.printHtml({ html: String(html), width, height }));
   }
 
-  return { copyText, openWhatsApp, shareText, shareCsv, sharePdf, printHtml };
+  return { copyText, openWhatsApp, shareText, shareCsv, sharePdf, printHtml, isPending };
 }

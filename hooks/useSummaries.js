@@ -8,7 +8,7 @@ import { getPeriodUnit } from "../domain/businessDate.js";
 import { OPEN_STATUSES } from "../domain/orderStatus.js";
 import { CASHIER_ROLES, OWNER_ROLES } from "../domain/roles.js";
 import { sumTotals } from "../domain/summaries/totals.js";
-import { useLiveQuery } from "./useLiveData.js";
+import { PINNED, useLiveQuery } from "./useLiveData.js";
 import { useHasRole } from "./useSession.js";
 
 const ZERO_STATUS_COUNTS = Object.fromEntries(OPEN_STATUSES.map((status) => [status, 0]));
@@ -23,14 +23,14 @@ function sumResult(result, defaults) {
 
 /** `data` is the number of orders in each of OPEN_STATUSES. */
 export function useStatusCounts(branchId) {
-  const result = useLiveQuery("statusCounts", queryStatusCounts, { branchId });
+  const result = useLiveQuery("statusCounts", queryStatusCounts, { branchId }, PINNED);
   return sumResult(result, ZERO_STATUS_COUNTS);
 }
 
 /** `data` is `{ balanceIdr, orderCount }`. Disabled for roles that cannot read money. */
 export function useReceivableTotals(branchId) {
   const params = useHasRole(CASHIER_ROLES) ? { branchId } : null;
-  const result = useLiveQuery("receivableTotals", queryReceivableTotals, params);
+  const result = useLiveQuery("receivableTotals", queryReceivableTotals, params, PINNED);
   return sumResult(result, { balanceIdr: 0, orderCount: 0 });
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 import Column from "../../components/Column.js";
 import ErrorText from "../../components/ErrorText.js";
 import IconTile from "../../components/IconTile.js";
@@ -13,6 +14,7 @@ import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";
+import { colors } from "../../theme/index.js";
 import { createCsvFormat } from "./csvFormats.js";
 import ExportProgress from "./ExportProgress.js";
 import { createReportDocument } from "./reportDocument.js";
@@ -29,7 +31,7 @@ export default function ExportSheet({ report, onClose }) {
   const { t } = useTranslation();
   const { business, selectedBranchId, getBranch } = useSession();
   const { formatPeriod } = useFormatters();
-  const { sharePdf } = useSharing();
+  const { sharePdf, isPending: isPdfPending } = useSharing();
   const branches = useSelectedBranches();
   const isOnline = useIsOnline();
   const csvExport = useCsvExport();
@@ -66,7 +68,13 @@ export default function ExportSheet({ report, onClose }) {
             leading={<IconTile icon="document-text-outline" />}
             title={t("exports.report")}
             subtitle={t("exports.hints.report")}
-            trailing={<StatusBadge tone="primary" label="PDF" />}
+            trailing={
+              isPdfPending ? (
+                <ActivityIndicator color={colors.primary} />
+              ) : (
+                <StatusBadge tone="primary" label="PDF" />
+              )
+            }
             onPress={exportPdf}
           />
           {Object.entries(CSV_ICONS).map(([collection, icon]) => (
@@ -76,7 +84,7 @@ export default function ExportSheet({ report, onClose }) {
               title={t(`exports.collections.${collection}`)}
               subtitle={t(`exports.hints.${collection}`)}
               trailing={<StatusBadge tone={csvTone} label="CSV" />}
-              disabled={!isOnline}
+              disabled={!isOnline || isPdfPending}
               onPress={() => exportCsv(collection)}
             />
           ))}

@@ -5,6 +5,7 @@ import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
+import { getBusinessDate } from "../../domain/businessDate.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { radii, sizes, spacing, tones } from "../../theme/index.js";
@@ -16,7 +17,7 @@ const AXIS_LABEL_STEPS = { day: 4, month: 7, year: 2 };
 /** The chart, and the value of its selected bar. The highest bar is selected first. */
 export default function RevenueSeries({ unit, series, onOpenPeriod }) {
   const { t } = useTranslation();
-  const { formatPeriod } = useFormatters();
+  const { formatPeriod, timeZone } = useFormatters();
   const values = series.map(({ revenueIdr }) => revenueIdr);
   const [selectedIndex, setSelectedIndex] = useState(values.indexOf(Math.max(...values)));
 
@@ -32,6 +33,7 @@ export default function RevenueSeries({ unit, series, onOpenPeriod }) {
     axisLabel: index % AXIS_LABEL_STEPS[unit] === 0 ? formatAxisLabel(key) : null,
   }));
   const selectedBar = bars[selectedIndex];
+  const hasStarted = selectedBar.key <= getBusinessDate(new Date(), timeZone);
 
   return (
     <>
@@ -42,7 +44,7 @@ export default function RevenueSeries({ unit, series, onOpenPeriod }) {
             {`${selectedBar.label} · ${formatRupiah(selectedBar.revenueIdr)}`}
           </Text>
         </Column>
-        {unit !== "day" && (
+        {unit !== "day" && hasStarted && (
           <TextButton
             label={t("reports.openPeriod")}
             onPress={() => onOpenPeriod(selectedBar.key)}

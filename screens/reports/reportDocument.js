@@ -6,9 +6,10 @@ import { describeBreakdowns, formatComparison, formatSeriesKey } from "./reportL
 
 const A4_SIZE = { width: 595, height: 842 };
 const FIGURE_FIELDS = ["revenueIdr", "salesIdr", "expensesIdr", "netIdr"];
+// iOS can ignore the margin of @page, so the side margins are the body's padding.
 const STYLESHEET = trustMarkup(`
-  @page { margin: 14mm; }
-  body { margin: 0; font: 12px sans-serif; color: ${colors.text}; -webkit-print-color-adjust: exact; }
+  @page { margin: 14mm 0; }
+  body { margin: 0; padding: 0 14mm; font: 12px sans-serif; color: ${colors.text}; -webkit-print-color-adjust: exact; }
   header { padding: 18px; border-radius: 14px; background: ${colors.primary}; color: ${colors.onPrimary}; }
   h1 { margin: 0 0 4px; font-size: 22px; }
   h2 { margin: 20px 0 6px; font-size: 14px; }

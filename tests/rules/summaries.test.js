@@ -1,9 +1,11 @@
 import { getDocsFromServer } from "firebase/firestore";
+import { queryAuditEvents } from "../../data/auditEvents.js";
 import {
   queryPeriodSummaries,
   queryReceivableTotals,
   queryStatusCounts,
 } from "../../data/summaries.js";
+import { listFieldValues } from "../support/queries.js";
 import {
   ACTOR_NAMES,
   createActors,
@@ -58,8 +60,16 @@ describe.each(SUMMARY_KINDS)("$kind summaries", ({ kind, buildQuery, readers }) 
   });
 });
 
-test("the owner lists audit events", async () => {
-  await expectAllowed(listAs(actors.owner, `${business.path}/auditEvents`));
+test.each([
+  [null, ["discount"]],
+  ["depok", []],
+])("the owner lists the audit events of branchId %s", async (branchId, expectedKinds) => {
+  const auditEvent = { kind: "discount", branchId: "tebet", businessDate: "2027-01-08" };
+  await business.seed("auditEvents/discount", { ...auditEvent, at: new Date() });
+
+  const eventQuery = queryAuditEvents(actors.owner, { branchId, period: "2027-01" });
+
+  expect(await listFieldValues(eventQuery, "kind")).toEqual(expectedKinds);
 });
 
 test.each(listActorsExcept("owner"))("%s cannot list audit events", async (name) => {

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { sendTransfer } from "../../../data/money/transfers.js";
+import { writeCacheEntry } from "../../../utils/offlineCache.js";
 import { expectNoText, expectText, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
@@ -48,6 +49,16 @@ describe("a trading business", () => {
 
     await expectText(/TBT-0001/);
     await expectNoText(/DPK-0001/);
+  });
+
+  test("the offline copy of the dashboard survives a full cache", async () => {
+    await renderApp(cashier);
+    await expectText("Rp14.500");
+    await writeCacheEntry(cashier.userId, "large", "x".repeat(1_999_900));
+
+    await renderApp(cashier, { isOnline: false });
+
+    await expectText("Rp14.500");
   });
 
   test("a cashier sees only their own branch", async () => {
