@@ -11,7 +11,10 @@ const NODE_PROJECT = {
   },
   modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/dev/dist/", "<rootDir>/functions/dist/"],
 };
-const EMULATOR_SETUP = "<rootDir>/tests/support/setUpEmulatorTests.js";
+const EMULATOR_SETUP = [
+  "<rootDir>/tests/support/disableKeepAlive.js",
+  "<rootDir>/tests/support/setUpEmulatorTests.js",
+];
 
 function matchTests(...directories) {
   return directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js`);
@@ -25,7 +28,7 @@ function createNativeProject(platform, testMatch) {
     testMatch,
     testEnvironment: "<rootDir>/tests/support/NativeEnvironment.cjs",
     setupFiles: [...preset.setupFiles, "<rootDir>/tests/support/restoreNetworkGlobals.js"],
-    setupFilesAfterEnv: [EMULATOR_SETUP, "<rootDir>/tests/support/setUpNativeTests.js"],
+    setupFilesAfterEnv: [...EMULATOR_SETUP, "<rootDir>/tests/support/setUpNativeTests.js"],
     modulePathIgnorePatterns: NODE_PROJECT.modulePathIgnorePatterns,
   };
 }
@@ -41,14 +44,14 @@ module.exports = {
       ...NODE_PROJECT,
       displayName: "firestore",
       testMatch: matchTests("rules", "data"),
-      setupFilesAfterEnv: [EMULATOR_SETUP],
+      setupFilesAfterEnv: EMULATOR_SETUP,
       globals: { IS_TRIGGERLESS: true },
     },
     {
       ...NODE_PROJECT,
       displayName: "functions",
       testMatch: matchTests("functions"),
-      setupFilesAfterEnv: [EMULATOR_SETUP],
+      setupFilesAfterEnv: EMULATOR_SETUP,
     },
     createNativeProject("android", matchTests("screens", "acceptance")),
     createNativeProject("ios", matchTests("acceptance/cashier")),
