@@ -40,11 +40,10 @@ async function saveBatch(client, save, inputs) {
   if (!firstError) return;
   if (inputs.length === 1) throw firstError;
 
-  const orderCodes = inputs
-    .filter((_, index) => outcomes[index].status === "rejected")
-    .map(({ orderCode }) => orderCode)
-    .join(", ");
+  const failedInputs = inputs.filter((_, index) => outcomes[index].status === "rejected");
+  const orderCodes = failedInputs.map(({ orderCode }) => orderCode).join(", ");
   throw new DomainError("transfer/incomplete", `orders ${orderCodes} failed: ${firstError}`, {
+    orderIds: failedInputs.map(({ orderId }) => orderId),
     orderCodes,
     firstError,
   });

@@ -12,8 +12,11 @@ import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSendTransfers } from "../../hooks/useTransfers.js";
 
-/** Sends `orders` to another branch. After a save it calls `onSent`, or else `onClose`. */
-export default function SendTransferSheet({ orders, onClose, onSent = onClose }) {
+/**
+ * Sends `orders` to another branch. After a save it calls `onSent`, or else `onClose`. When some of
+ * a batch fail, it calls `onIncomplete(failedOrderIds)`.
+ */
+export default function SendTransferSheet({ orders, onClose, onSent = onClose, onIncomplete }) {
   const { t } = useTranslation();
   const { branches, getBranch } = useSession();
   const batchId = useDocumentId();
@@ -34,6 +37,9 @@ export default function SendTransferSheet({ orders, onClose, onSent = onClose })
   const sendTransfers = useSendTransfers({
     successMessage: t("transfers.sentToast", { count, branch }),
     onSuccess: () => onSent(),
+    onError({ code, details }) {
+      if (code === "transfer/incomplete") onIncomplete?.(details.orderIds);
+    },
   });
 
   return (

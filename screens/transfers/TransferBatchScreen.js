@@ -10,32 +10,38 @@ import ScreenContainer from "../../components/ScreenContainer.js";
 import { addOrderToBatch } from "../../domain/transfer.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import OrderScanner from "../scanner/OrderScanner.js";
 import SendTransferSheet from "./SendTransferSheet.js";
+import { useTransferBatch } from "./useTransferBatch.js";
 
 export default function TransferBatchScreen({ navigation }) {
   const { t } = useTranslation();
   const { staff } = useSession();
   const showErrorToast = useErrorToast();
-  const [orders, setOrders] = useState([]);
+  const [orders, updateOrders] = useTransferBatch();
   const [isSending, setIsSending] = useState(false);
   const count = orders.length;
 
-  function addOrder(order) {
+  const addOrder = useStableCallback((order) => {
     // The camera keeps scanning behind the sheet.
     if (isSending) return;
     try {
-      setOrders(addOrderToBatch(staff, orders, order));
+      updateOrders((batch) => addOrderToBatch(staff, batch, order));
       showToast(t("transfers.addedToast", { code: order.code }));
     } catch (error) {
       showErrorToast(error);
     }
+  });
+
+  function keepOrders(isKept) {
+    updateOrders((batch) => batch.filter(isKept));
   }
 
   function finishBatch() {
     setIsSending(false);
-    setOrders([]);
+    updateOrders(() => []);
     navigation.popTo("TransferList", { direction: "outgoing" });
   }
 
@@ -68,7 +74,7 @@ export default function TransferBatchScreen({ navigation }) {
                 <IconButton
                   icon="close"
                   label={t("transfers.removeOrder", { code })}
-                  onPress={() => setOrders(orders.filter((order) => order.id !== id))}
+                  onPress={() => keepOrders((order) => order.id !== id)}
                 />
               }
             />
@@ -79,6 +85,7 @@ export default function TransferBatchScreen({ navigation }) {
         <SendTransferSheet
           orders={orders}
           onSent={finishBatch}
+          onIncomplete={(failedOrderIds) => keepOrders(({ id }) => failedOrderIds.includes(id))}
           onClose={() => setIsSending(false)}
         />
       )}

@@ -1,4 +1,3 @@
-import { getDocsFromServer } from "firebase/firestore";
 import {
   queryClosedTransfers,
   queryPendingTransfers,
@@ -6,6 +5,7 @@ import {
   sendTransfers,
 } from "../../data/transfers.js";
 import { createTestBusiness, DEPOK } from "../support/business.js";
+import { listFieldValues } from "../support/queries.js";
 import { addOrder, advanceToStatus } from "../support/trading.js";
 
 async function createBatch() {
@@ -49,9 +49,8 @@ describe("with TBT-0001 received in Depok and TBT-0002 in transit", () => {
     );
   });
 
-  async function listCodes(buildQuery, filter) {
-    const snapshot = await getDocsFromServer(buildQuery(owner, filter));
-    return snapshot.docs.map((transfer) => transfer.get("orderCode"));
+  function listCodes(buildQuery, filter) {
+    return listFieldValues(buildQuery(owner, filter), "orderCode");
   }
 
   test.each([

@@ -16,7 +16,7 @@ export const scenarios = [
   {
     name: "batch",
     login: "cashier-bekasi",
-    async run({ openRoute, press, pressTab, capture, waitForText, runInApp, signIn }) {
+    async run({ openRoute, press, pressTab, capture, waitForText, runInApp, signIn, scrollTo }) {
       const orderIds = await listOpenBekasiOrderIds();
       await openRoute("TransferList");
       await capture("empty");
@@ -52,6 +52,7 @@ export const scenarios = [
       await press("Kirim balik ke Bekasi");
       await capture("send-back");
       await press("Tutup");
+      await scrollTo("Kirim balik ke Bekasi");
       await capture("order-history");
       await press("Kembali");
       await capture("incoming");

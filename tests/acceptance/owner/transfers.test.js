@@ -73,6 +73,29 @@ test("a scanned and a typed order are sent as one batch", async () => {
   await expectText("2 pesanan");
 });
 
+test("a scan made during another order's lookup keeps both orders", async () => {
+  const secondOrder = await addOrder(business.owner);
+  const app = await openScreen(sender, "TransferBatch");
+
+  await Promise.all([orderId, secondOrder.orderId].map((id) => app.scanCode(formatOrderLink(id))));
+
+  await expectText("Kirim 2 pesanan");
+});
+
+test("a partly sent batch keeps only the refused order", async () => {
+  const secondOrder = await addOrder(business.owner);
+  const app = await openScreen(sender, "TransferBatch");
+  await app.scanCode(formatOrderLink(orderId));
+  await app.scanCode(formatOrderLink(secondOrder.orderId));
+  await press("Kirim 2 pesanan");
+  await sendToDepok(secondOrder);
+
+  await press("Kirim ke Depok");
+
+  await expectText("Belum tersimpan: TBT-0002.");
+  await expectText("Kirim 1 pesanan");
+});
+
 test("the destination receives every incoming order at once", async () => {
   await sendToDepok({ orderId });
   await sendToDepok(await addOrder(business.owner));
