@@ -2,14 +2,11 @@ import { useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
+import TimeZoneField from "../../components/TimeZoneField.js";
 import { suggestCodePrefix } from "../../domain/branch.js";
-import { TIME_ZONES } from "../../domain/businessDate.js";
 import { formatOrderCode } from "../../domain/orderCode.js";
 import { normalizeCode } from "../../domain/text.js";
-
-const TIME_ZONE_OPTIONS = TIME_ZONES.map((timeZone) => ({ value: timeZone, label: timeZone }));
 
 /** Keeps `codePrefix` equal to `suggestion` until the user types another value. */
 function useSuggestedPrefix(form, suggestion) {
@@ -41,11 +38,9 @@ export default function BranchIdentityFields({ form, takenPrefixes }) {
       <FormField
         form={form}
         name="timeZone"
-        as={ChipGroup}
-        layout="fill"
+        as={TimeZoneField}
         label={t("branches.timeZone")}
         hint={timeZone ? t(`branches.regions.${timeZone}`) : t("branches.timeZoneHint")}
-        options={TIME_ZONE_OPTIONS}
       />
       <FormField
         form={form}

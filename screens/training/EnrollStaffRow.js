@@ -26,7 +26,7 @@ export default function EnrollStaffRow({ course, staff, enrollment }) {
             <SaveButton
               mutation={enrollStaff}
               size="small"
-              variant="tonal"
+              variant="outline"
               label={t("enrollments.enroll")}
               accessibilityLabel={t("enrollments.enrollStaff", { staffName: staff.name })}
               disabled={getFreeSeatCount(course) === 0}

@@ -16,11 +16,15 @@ export default function EnrollmentCard({ enrollment }) {
   return (
     <ListCard>
       <ListRow
-        leading={<Avatar name={staffName} />}
+        leading={<IconTile icon="school-outline" size={42} />}
         title={enrollment.courseTitle}
-        subtitle={`${staffName} · ${formatPeriod(enrollment.courseDate, "date")}`}
-        trailing={<EnrollmentStatusBadge status={enrollment.status} />}
+        subtitle={formatPeriod(enrollment.courseDate, "longDate")}
         onPress={() => navigation.navigate("CourseDetail", { courseId })}
+      />
+      <ListRow
+        leading={<Avatar name={staffName} />}
+        title={staffName}
+        trailing={<EnrollmentStatusBadge status={enrollment.status} />}
       />
       {certificateNo && (
         <ListRow

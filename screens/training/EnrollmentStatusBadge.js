@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import StatusBadge from "../../components/StatusBadge.js";
 
-const STATUS_TONES = { registered: "primary", passed: "success", failed: "danger" };
+const STATUS_TONES = { registered: "aqua", passed: "success", failed: "danger" };
 
 export default function EnrollmentStatusBadge({ status }) {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { assertHasOrganizer } from "./organizers.js";
 import { getCourseReference, getEnrollmentReference } from "./references.js";
 
 export const enrollStaff = defineCallable(
@@ -30,6 +31,7 @@ export const enrollStaff = defineCallable(
       if (!course) throw new DomainError("course/missing", `courseId ${courseId} does not exist`);
       const now = new Date();
       assertCanEnroll({ course, staff, now });
+      await assertHasOrganizer(transaction, course);
 
       transaction.create(
         enrollmentReference,

@@ -32,3 +32,13 @@ export function assertOwnCourse(course, organizer) {
     throw new DomainError("access/denied", `courseId names no course of organizer ${organizer.id}`);
   }
 }
+
+/** No one can record the results of a course whose organizer lost the role or their account. */
+export async function assertHasOrganizer(transaction, course) {
+  if (!(await transaction.get(organizerCollection.doc(course.organizerId))).exists) {
+    throw new DomainError(
+      "course/no-organizer",
+      `organizerId ${course.organizerId} of course ${course.id} is not an organizer`,
+    );
+  }
+}

@@ -67,12 +67,7 @@ export default function CourseForm({ title, course }) {
     >
       <FormField form={form} name="title" label={t("organizer.courseTitle")} />
       <CourseScheduleFields form={form} />
-      <FormField
-        form={form}
-        name="location"
-        icon="location-outline"
-        label={t("courses.location")}
-      />
+      <FormField form={form} name="location" label={t("courses.location")} multiline />
       <FormField
         form={form}
         name="instructorName"

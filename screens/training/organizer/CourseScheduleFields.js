@@ -1,13 +1,11 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import ChipGroup from "../../../components/ChipGroup.js";
 import DateTimeField from "../../../components/DateTimeField.js";
 import FormField from "../../../components/FormField.js";
 import Row from "../../../components/Row.js";
-import { TIME_ZONES, toZonedMoment, UTC_OFFSET_MINUTES } from "../../../domain/businessDate.js";
-
-const TIME_ZONE_OPTIONS = TIME_ZONES.map((value) => ({ value, label: value }));
+import TimeZoneField from "../../../components/TimeZoneField.js";
+import { toZonedMoment, UTC_OFFSET_MINUTES } from "../../../domain/businessDate.js";
 
 export default function CourseScheduleFields({ form }) {
   const { t } = useTranslation();
@@ -44,12 +42,7 @@ export default function CourseScheduleFields({ form }) {
           style={styles.timePicker}
         />
       </Row>
-      <ChipGroup
-        layout="fill"
-        options={TIME_ZONE_OPTIONS}
-        value={timeZone}
-        onChange={changeTimeZone}
-      />
+      <TimeZoneField value={timeZone} onChange={changeTimeZone} />
     </>
   );
 }

@@ -43,6 +43,10 @@ export const scenarios = [
       await capture("team-empty");
       await press("Kelola");
       await capture("organized");
+      await press("Buat pelatihan");
+      await press("Terbitkan pelatihan");
+      await capture("course-invalid");
+      await press("Kembali");
       await press("Teknik setrika uap dan lipat cepat");
       await press("Joko Susilo");
       await press("Lulus");

@@ -1,15 +1,10 @@
-import { expectText, fill, press, renderApp } from "../../support/app.js";
+import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
+import { openScreen } from "../../support/openScreen.js";
 import { createOrganizer, moveCourseToPast, publishCourse } from "../../support/training.js";
 
-async function openRouteAs(client, routeName, params) {
-  const app = await renderApp(client);
-  await app.openRoute(routeName, params);
-  return app;
-}
-
 async function enrollThroughApp(owner, courseId, staffName) {
-  await openRouteAs(owner, "CourseDetail", { courseId });
+  await openScreen(owner, "CourseDetail", { courseId });
   await press("Daftarkan karyawan");
   await press(`Daftarkan ${staffName}`);
   await expectText("Sisa 9 kursi");
@@ -23,13 +18,13 @@ test("an employee goes from enrollment to a printed certificate", async () => {
   await enrollThroughApp(business.owner, courseId, "Joko");
   await moveCourseToPast(courseId);
 
-  await openRouteAs(organizer, "CourseRoster", { courseId });
+  await openScreen(organizer, "CourseRoster", { courseId });
   await press("Joko");
   await press("Lulus");
   await press("Simpan hasil");
   await expectText(/LPT-2020-\d{5}/);
 
-  const { device } = await openRouteAs(operator, "CourseList");
+  const { device } = await openScreen(operator, "CourseList");
   await press("Pelatihan saya");
   await press("Lihat sertifikat");
   await press("Cetak");
@@ -54,7 +49,7 @@ test("withdrawing an employee frees the seat", async () => {
 test("an organizer deletes a course that has unsaved edits", async () => {
   const organizer = await createOrganizer();
   await publishCourse(organizer, { title: "Kelas ganda" });
-  await openRouteAs(organizer, "CourseList");
+  await openScreen(organizer, "CourseList");
   await press("Kelola");
   await press("Kelas ganda");
   await press("Ubah pelatihan");
@@ -68,7 +63,7 @@ test("an organizer deletes a course that has unsaved edits", async () => {
 });
 
 test("an organizer publishes a course in another time zone", async () => {
-  await openRouteAs(await createOrganizer(), "CourseList");
+  await openScreen(await createOrganizer(), "CourseList");
   await press("Kelola");
   await press("Buat pelatihan");
 
