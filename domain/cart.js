@@ -18,6 +18,10 @@ export function setLineQuantity(lines, product, qty) {
   return [...lines, newLine];
 }
 
+export function calculateCartTotal(joinedLines) {
+  return sumBy(joinedLines, ({ product, qty }) => product.priceIdr * qty);
+}
+
 /** Groups `lines` by seller at current prices. `unlistedLines` name products that were deleted. */
 export function summarizeCart(lines, products) {
   const joinedLines = lines.map((line) => ({
@@ -34,7 +38,7 @@ export function summarizeCart(lines, products) {
       sellerBusinessId,
       sellerName: sellerLines[0].product.sellerName,
       lines: sellerLines,
-      totalIdr: sumBy(sellerLines, ({ product, qty }) => product.priceIdr * qty),
+      totalIdr: calculateCartTotal(sellerLines),
       isInStock: sellerLines.every(({ product, qty }) => qty <= product.stock),
     })),
   };

@@ -1,7 +1,6 @@
 // A checkout is one payment to one seller. It has a Purchase for each product.
 import { z } from "zod";
-import { MAX_CART_LINE_COUNT } from "./cart.js";
-import { sumBy } from "./collections.js";
+import { calculateCartTotal, MAX_CART_LINE_COUNT } from "./cart.js";
 import { DomainError } from "./DomainError.js";
 import { idSchema, nameSchema, phoneSchema, reasonSchema } from "./fieldSchemas.js";
 import { assertRupiah } from "./money.js";
@@ -27,10 +26,6 @@ export const checkoutSchema = checkoutIdSchema.extend({
   shipping: shippingSchema,
 });
 
-function calculateTotal(lines) {
-  return sumBy(lines, ({ product, qty }) => product.priceIdr * qty);
-}
-
 /** Throws unless `lines`, `{ productId, product, qty }`, can be bought for `expectedTotalIdr`. */
 export function assertCanCheckOut({ lines, buyerBusinessId, expectedTotalIdr }) {
   for (const { productId, product, qty } of lines) {
@@ -50,7 +45,7 @@ export function assertCanCheckOut({ lines, buyerBusinessId, expectedTotalIdr }) 
       });
     }
   }
-  const totalIdr = calculateTotal(lines);
+  const totalIdr = calculateCartTotal(lines);
   assertRupiah(totalIdr);
   if (totalIdr !== expectedTotalIdr) {
     throw new DomainError(
@@ -91,7 +86,7 @@ export function createCheckoutRecords({
       title: firstProduct.title,
       photoPath: firstProduct.photoPath,
       purchaseCount: lines.length,
-      totalIdr: calculateTotal(lines),
+      totalIdr: calculateCartTotal(lines),
       paymentPage: null,
       payment: null,
       hasOpenFlag: false,

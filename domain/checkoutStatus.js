@@ -19,6 +19,12 @@ function getReversalTransition(checkout, { state, transactionId }) {
   return { status: checkout.status, flag: "reversed" };
 }
 
+function isUnrecordedPayment({ payment }, { state, transactionId }) {
+  if (!payment) return RECEIVED_STATES.includes(state);
+  // A buyer can pay again after a reversal, in an attempt with another transactionId.
+  return state === "paid" && transactionId !== payment.transactionId;
+}
+
 function getPaymentTransition(checkout, { state, transactionId, amountIdr }) {
   const payment = { transactionId, amountIdr };
   if (amountIdr !== checkout.totalIdr) return { status: "failed", flag: "wrong_amount", payment };
@@ -28,8 +34,8 @@ function getPaymentTransition(checkout, { state, transactionId, amountIdr }) {
 
 /** Returns the change that `report` causes, `{ status, flag, payment? }`, or null for none. */
 export function getCheckoutTransition(checkout, report) {
+  if (isUnrecordedPayment(checkout, report)) return getPaymentTransition(checkout, report);
   if (checkout.payment) return getReversalTransition(checkout, report);
-  if (RECEIVED_STATES.includes(report.state)) return getPaymentTransition(checkout, report);
   if (checkout.status !== "pending") return null;
   return UNPAID_TRANSITIONS[report.state] ?? null;
 }

@@ -118,6 +118,18 @@ describe("getCheckoutTransition", () => {
     expect(getCheckoutTransition(paid, { state: "denied", transactionId: "first" })).toBeNull();
   });
 
+  test("a new payment after a reversal is recorded and flagged", () => {
+    const payment = { transactionId: "third", amountIdr: 170000 };
+
+    expect(
+      getCheckoutTransition({ ...paid, flag: "reversed" }, { state: "paid", ...payment }),
+    ).toEqual({
+      status: "paid",
+      flag: "late_payment",
+      payment,
+    });
+  });
+
   test("a refund whose settlement was never reported records the payment", () => {
     const payment = { transactionId: "first", amountIdr: 170000 };
 

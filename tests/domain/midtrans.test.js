@@ -3,6 +3,8 @@ import {
   hasValidSignature,
   toReport,
 } from "../../functions/src/marketplace/midtrans/messages.js";
+import { getAcceptedMode } from "../../functions/src/marketplace/midtrans/parameters.js";
+import { getErrorCode } from "../support/errors.js";
 
 // The inputs of the example in Midtrans's documentation.
 const SERVER_KEY = "askvnoibnosifnboseofinbofinfgbiufglnbfg";
@@ -62,4 +64,27 @@ test.each([
   const request = createSnapRequest(CHECKOUT, [{ title, unitPriceIdr: 85000, qty: 2 }]);
 
   expect(request.item_details).toEqual([{ name, price: 85000, quantity: 2 }]);
+});
+
+describe("getAcceptedMode", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ["production", "app.midtrans.com", "api.midtrans.com", null],
+    ["sandbox", "app.sandbox.midtrans.com", "api.sandbox.midtrans.com", null],
+    ["production", "app.sandbox.midtrans.com", "api.midtrans.com", "gateway/misconfigured"],
+    ["production", "app.midtrans.com", "api.sandbox.midtrans.com", "gateway/misconfigured"],
+    ["sandbox", "app.midtrans.com", "api.midtrans.com", "gateway/misconfigured"],
+  ])(
+    "the mode %s with %s and %s has the error code %s",
+    (mode, snapHost, apiHost, expectedCode) => {
+      jest.replaceProperty(process, "env", {
+        MIDTRANS_MODE: mode,
+        MIDTRANS_SNAP_BASE_URL: `https://${snapHost}`,
+        MIDTRANS_API_BASE_URL: `https://${apiHost}`,
+      });
+
+      expect(getErrorCode(getAcceptedMode)).toBe(expectedCode);
+    },
+  );
 });

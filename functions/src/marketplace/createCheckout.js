@@ -13,6 +13,7 @@ import { defineCallable } from "../shared/defineCallable.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { obtainPaymentUrl, readOwnCheckout } from "./checkouts.js";
 import { checkoutCollection, productCollection, purchaseCollection } from "./collections.js";
+import { canAcceptPayments } from "./gateways.js";
 
 // A buyer who could choose this id could name an order that the seller was already paid for.
 function generateGatewayOrderId() {
@@ -25,7 +26,16 @@ function writeCheckout({ checkoutId, expectedTotalIdr, shipping, ...input }, buy
       checkoutCollection.doc(checkoutId),
       ...input.lines.map(({ productId }) => productCollection.doc(productId)),
     );
-    if (savedCheckout.exists) return;
+    if (savedCheckout.exists) {
+      // After a lost response the form is still open, and the buyer may have corrected the address.
+      if (
+        savedCheckout.get("buyerBusinessId") === buyerBusinessId &&
+        savedCheckout.get("status") === "pending"
+      ) {
+        transaction.update(savedCheckout.ref, { shipping });
+      }
+      return;
+    }
 
     const lines = input.lines.map((line, index) => ({
       ...line,
@@ -38,10 +48,10 @@ function writeCheckout({ checkoutId, expectedTotalIdr, shipping, ...input }, buy
       getBusinessReference(sellerBusinessId),
     );
     const [buyer, seller] = businesses.map(toRecord);
-    if (seller?.gateway !== gateway) {
+    if (!canAcceptPayments(seller, gateway)) {
       throw new DomainError(
-        "checkout/unlisted",
-        `sellerBusinessId ${sellerBusinessId} is not connected to gateway "${gateway}"`,
+        "checkout/seller-unavailable",
+        `sellerBusinessId ${sellerBusinessId} has no usable account at gateway "${gateway}"`,
       );
     }
 

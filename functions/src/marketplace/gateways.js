@@ -1,12 +1,18 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { readCredential } from "../shared/credentials.js";
 import { createMidtransClient } from "./midtrans/api.js";
+import { getAcceptedMode } from "./midtrans/parameters.js";
 
-const CLIENT_FACTORIES = { midtrans: createMidtransClient };
+const GATEWAYS = { midtrans: { createClient: createMidtransClient, getAcceptedMode } };
 const UNUSABLE_KEY_CODES = ["gateway/key-rejected", "gateway/wrong-mode"];
 
 export function createGatewayClient(gateway, credential) {
-  return CLIENT_FACTORIES[gateway](credential);
+  return GATEWAYS[gateway].createClient(credential);
+}
+
+/** An account that was connected before the deployment changed its mode can take no payment. */
+export function canAcceptPayments(seller, gateway) {
+  return seller?.gateway === gateway && seller.gatewayMode === GATEWAYS[gateway].getAcceptedMode();
 }
 
 /** Returns a client for the seller's account at `gateway`. */

@@ -37,7 +37,7 @@ export default function CartSellerCard({ sellerGroup }) {
         <CartLine key={line.productId} line={line} />
       ))}
       <Divider isDashed />
-      <Row wrap justify="space-between">
+      <Row wrap gap={spacing.md}>
         <Column>
           <Text variant="caption" tone="secondary">
             {t("common.total")}
@@ -45,11 +45,11 @@ export default function CartSellerCard({ sellerGroup }) {
           <Text variant="title">{formatRupiah(totalIdr)}</Text>
         </Column>
         <Button
+          fill
           label={t("cart.checkOut")}
           accessibilityLabel={t("cart.checkOutSeller", { sellerName })}
           disabled={!isInStock}
           onPress={() => navigation.navigate("Checkout", { sellerBusinessId })}
-          style={styles.checkoutButton}
         />
       </Row>
     </Card>
@@ -59,5 +59,4 @@ export default function CartSellerCard({ sellerGroup }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingTop: 10 },
   sellerName: { flex: 1 },
-  checkoutButton: { paddingHorizontal: spacing.lg },
 });

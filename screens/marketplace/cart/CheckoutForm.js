@@ -36,6 +36,8 @@ export default function CheckoutForm({
 
   function startPayment({ paymentUrl }) {
     removeLines(lines);
+    // A buyer who left during the request finds the checkout in their purchase history.
+    if (!navigation.isFocused()) return;
     navigation.replace("CheckoutDetail", { checkoutId });
     if (paymentUrl) openPaymentPage(checkoutId, paymentUrl);
     else showToast(t("checkouts.pageUnavailable"), "danger");

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import Divider from "../../../components/Divider.js";
@@ -37,14 +38,18 @@ export default function CheckoutCard({ checkout, party }) {
         </Column>
       </Row>
       <Divider />
-      <Row wrap justify="space-between">
-        <Row gap={6}>
+      <Row>
+        <Row wrap gap={6} style={styles.badges}>
           <StatusBadge
             tone={STATUS_STYLES[status].tone}
             label={t(`checkouts.statuses.${status}`)}
           />
-          {checkout.hasOpenFlag && (
-            <StatusBadge tone="warning" icon="flag" label={t(`checkouts.flags.${flag}.label`)} />
+          {flag && (
+            <StatusBadge
+              tone={checkout.hasOpenFlag ? "warning" : "neutral"}
+              icon="flag"
+              label={t(`checkouts.flags.${flag}.label`)}
+            />
           )}
         </Row>
         <Text variant="section">{formatRupiah(checkout.totalIdr)}</Text>
@@ -52,3 +57,7 @@ export default function CheckoutCard({ checkout, party }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flex: 1 },
+});

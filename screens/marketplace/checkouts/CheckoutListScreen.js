@@ -34,7 +34,7 @@ export default function CheckoutListScreen({ navigation, route }) {
       title={t(`checkouts.${party}.title`)}
       isScrollable={false}
       toolbar={
-        <ChipGroup layout="scroll" options={filterOptions} value={filter} onChange={setFilter} />
+        <ChipGroup layout="fill" options={filterOptions} value={filter} onChange={setFilter} />
       }
     >
       <PaginatedList

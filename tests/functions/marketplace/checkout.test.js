@@ -7,6 +7,7 @@ import {
   createSeller,
   listPurchases,
   readOutcome,
+  SHIPPING,
   startCheckout,
 } from "../../support/marketplace.js";
 import {
@@ -72,6 +73,28 @@ describe("createCheckout", () => {
 
     expect(retry.paymentUrl).toBe(sale.paymentUrl);
     expect(await listPurchases(sale)).toMatchObject([{ status: "pending", amountIdr: 170000 }]);
+  });
+
+  test("a retry saves a corrected address", async () => {
+    const { checkoutId } = await startCheckout(buyer, productId);
+    const shipping = { ...SHIPPING, address: "Jl. Margonda No. 8" };
+
+    await startCheckout(buyer, productId, { checkoutId, shipping });
+
+    expect((await readDocument(`checkouts/${checkoutId}`)).shipping.address).toBe(
+      "Jl. Margonda No. 8",
+    );
+  });
+
+  test("refuses a seller who connected in the other mode", async () => {
+    const otherSeller = await createTestBusiness({
+      gateway: "midtrans",
+      gatewayMode: "production",
+    });
+
+    await expect(startCheckout(buyer, await addProduct(otherSeller))).rejects.toMatchObject({
+      code: "checkout/seller-unavailable",
+    });
   });
 
   test("the purchases of one checkout share a gatewayOrderId", async () => {

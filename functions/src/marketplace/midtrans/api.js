@@ -1,21 +1,14 @@
 // The official SDK has no timeout, base URL option or token cancellation, so this uses REST.
 import { randomUUID } from "node:crypto";
-import { defineInt, defineString, select } from "firebase-functions/params";
 import { DomainError } from "../../../../domain/DomainError.js";
-import { GATEWAY_MODES } from "../../../../domain/gateway.js";
 import { createSnapRequest, hasValidSignature, toReport } from "./messages.js";
-
-const acceptedMode = defineString("MIDTRANS_MODE", { input: select(GATEWAY_MODES) });
-const snapBaseUrl = defineString("MIDTRANS_SNAP_BASE_URL", {
-  description: "The origin of the Snap API for MIDTRANS_MODE",
-});
-const apiBaseUrl = defineString("MIDTRANS_API_BASE_URL", {
-  description: "The origin of the /v2 API for MIDTRANS_MODE",
-});
-const timeoutMs = defineInt("MIDTRANS_TIMEOUT_MS", { default: 10_000 });
-const functionsBaseUrl = defineString("FUNCTIONS_BASE_URL", {
-  description: "The public URL of this project's functions, without a trailing slash",
-});
+import {
+  apiBaseUrl,
+  functionsBaseUrl,
+  getAcceptedMode,
+  snapBaseUrl,
+  timeoutMs,
+} from "./parameters.js";
 
 const NO_TRANSACTION = { state: "none", transactionId: null, amountIdr: null };
 
@@ -89,11 +82,12 @@ async function cancelPayment(serverKey, { gatewayOrderId, paymentPage }) {
  * that is settled or not started, so only a later `fetchReport` gives the outcome of either.
  */
 export function createMidtransClient({ serverKey, mode }) {
-  if (mode !== acceptedMode.value()) {
+  const acceptedMode = getAcceptedMode();
+  if (mode !== acceptedMode) {
     throw new DomainError(
       "gateway/wrong-mode",
-      `mode "${mode}" differs from MIDTRANS_MODE "${acceptedMode.value()}"`,
-      { acceptedMode: acceptedMode.value() },
+      `mode "${mode}" differs from MIDTRANS_MODE "${acceptedMode}"`,
+      { acceptedMode },
     );
   }
   return {
