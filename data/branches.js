@@ -2,6 +2,7 @@ import { serverTimestamp } from "firebase/firestore";
 import { branchSchema, toBranchFields } from "../domain/branch.js";
 import { DomainError } from "../domain/DomainError.js";
 import { parseInput } from "../domain/fieldSchemas.js";
+import { assertSameInput } from "../domain/idempotency.js";
 import { getBusinessDocument } from "./references.js";
 import { runSave } from "./runSave.js";
 
@@ -15,6 +16,7 @@ export async function saveBranch(client, { branchId, ...input }) {
 
   await runSave(client, references, (transaction, { branch, prefixLookup }) => {
     if (branch) {
+      assertSameInput(branch, { codePrefix, timeZone });
       transaction.update(references.branch, settings);
       return;
     }

@@ -20,8 +20,20 @@ export function queryTwoActiveOwners(client) {
   );
 }
 
+export function queryPendingInvites(client) {
+  return query(
+    getBusinessCollection(client, "pendingInvites"),
+    where("expiresAt", ">", new Date()),
+    orderBy("expiresAt", "desc"),
+  );
+}
+
 export function createInvite(client, input) {
   return callFunction(client, "createInvite", input);
+}
+
+export function revokeInvite(client, code) {
+  return callFunction(client, "revokeInvite", { code });
 }
 
 export function redeemInvite(client, input) {

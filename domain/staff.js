@@ -10,8 +10,16 @@ export const assignmentSchema = z.object({
 
 export const staffAccessSchema = assignmentSchema.extend({ active: z.boolean() });
 
+// WhatsApp copies only whole messages. In an invite's message, the code follows every name.
+function extractInviteCode(text) {
+  return text.match(/\b[A-Z\d]{4}-[A-Z\d]{4}\b/g)?.at(-1) ?? text;
+}
+
 export const inviteRedemptionSchema = z.object({
-  code: codeSchema.length(ACCESS_CODE_LENGTH, "invite/invalid-length"),
+  code: z
+    .string()
+    .overwrite(extractInviteCode)
+    .pipe(codeSchema.length(ACCESS_CODE_LENGTH, "invite/invalid-length")),
   name: nameSchema,
 });
 

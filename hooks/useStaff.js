@@ -1,9 +1,11 @@
 import {
   createInvite,
   leaveBusiness,
+  queryPendingInvites,
   queryStaff,
   queryTwoActiveOwners,
   redeemInvite,
+  revokeInvite,
   updateProfile,
   updateStaff,
 } from "../data/staff.js";
@@ -18,8 +20,16 @@ export function useTwoActiveOwners() {
   return useLiveQuery("twoActiveOwners", queryTwoActiveOwners);
 }
 
+export function usePendingInvites() {
+  return usePaginatedQuery("pendingInvites", queryPendingInvites);
+}
+
 export function useCreateInvite(options) {
   return useMutation(createInvite, options);
+}
+
+export function useRevokeInvite(options) {
+  return useMutation(revokeInvite, options);
 }
 
 export function useRedeemInvite(options) {

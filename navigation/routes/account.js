@@ -9,6 +9,7 @@ import WelcomeScreen from "../../screens/auth/WelcomeScreen.js";
 import BranchFormScreen from "../../screens/branches/BranchFormScreen.js";
 import BranchListScreen from "../../screens/branches/BranchListScreen.js";
 import SettingsScreen from "../../screens/settings/SettingsScreen.js";
+import InviteDetailScreen from "../../screens/staff/InviteDetailScreen.js";
 import InviteStaffScreen from "../../screens/staff/InviteStaffScreen.js";
 import StaffListScreen from "../../screens/staff/StaffListScreen.js";
 
@@ -29,6 +30,7 @@ export const accountRoutes = [
   { name: "Account", component: AccountScreen, roles: ALL_ROLES },
   { name: "StaffList", component: StaffListScreen, roles: OWNER_ROLES },
   { name: "InviteStaff", component: InviteStaffScreen, roles: OWNER_ROLES },
+  { name: "InviteDetail", component: InviteDetailScreen, roles: OWNER_ROLES },
   { name: "BranchList", component: BranchListScreen, roles: OWNER_ROLES },
   { name: "BranchForm", component: BranchFormScreen, roles: OWNER_ROLES },
 ];

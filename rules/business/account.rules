@@ -12,3 +12,7 @@ match /staff/{staffId} {
   allow get: if isUser(staffId);
   allow read: if isStaff();
 }
+
+match /pendingInvites/{code} {
+  allow read: if isOwner();
+}

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
@@ -10,17 +9,16 @@ import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useCreateInvite } from "../../hooks/useStaff.js";
 import BranchSelectField from "./BranchSelectField.js";
-import InviteResult from "./InviteResult.js";
 import { ROLE_STYLES } from "./roleStyles.js";
 
 export default function InviteStaffScreen({ navigation }) {
   const { t } = useTranslation();
   const { activeBranch } = useSession();
   const requestId = useDocumentId();
-  const [invite, setInvite] = useState(null);
   const form = useSchemaForm(assignmentSchema, { role: "cashier", branchId: activeBranch.id });
   const createInvite = useCreateInvite({
-    onSuccess: (savedInvite, assignment) => setInvite({ ...assignment, ...savedInvite }),
+    onSuccess: (invite, { role, branchId }) =>
+      navigation.replace("InviteDetail", { ...invite, role, branchId }),
   });
   const roleOptions = Object.entries(ROLE_STYLES).map(([role, style]) => ({
     ...style,
@@ -29,11 +27,9 @@ export default function InviteStaffScreen({ navigation }) {
     description: t(`staff.roleHints.${role}`),
   }));
 
-  if (invite) return <InviteResult invite={invite} onDone={navigation.goBack} />;
-
   return (
     <FormScreen
-      title={t("staff.invite")}
+      title={t("staff.newInvite")}
       form={form}
       mutation={createInvite}
       submitLabel={t("staff.createInvite")}

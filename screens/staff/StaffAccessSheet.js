@@ -21,6 +21,7 @@ export default function StaffAccessSheet({ staff, onClose }) {
   const { id: staffId, name, email, role, branchId, active } = staff;
   const form = useSchemaForm(staffAccessSchema, { role, branchId, active });
   const access = useWatch({ control: form.control });
+  const isRemovingOwner = isActiveOwner(staff) && !isActiveOwner(access);
   const updateStaff = useUpdateStaff({
     successMessage: t("staff.saved", { name }),
     onSuccess: onClose,
@@ -49,8 +50,14 @@ export default function StaffAccessSheet({ staff, onClose }) {
           hint={t("staff.hasAccessHint")}
         />
       </ListCard>
-      {staffId === user.uid && !isActiveOwner(access) && (
-        <Banner tone="warning" icon="warning-outline" message={t("staff.ownAccessWarning")} />
+      {isRemovingOwner && (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          message={
+            staffId === user.uid ? t("staff.ownAccessWarning") : t("staff.ownerRemovalWarning")
+          }
+        />
       )}
       <FormField
         form={form}

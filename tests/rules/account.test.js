@@ -1,5 +1,7 @@
 import { saveBusinessProfile } from "../../data/business.js";
+import { queryPendingInvites } from "../../data/staff.js";
 import { seedDocuments } from "../support/database.js";
+import { listFieldValues } from "../support/queries.js";
 import {
   ACTOR_NAMES,
   createActors,
@@ -101,6 +103,28 @@ describe("staff", () => {
 
   test("the owner cannot delete a record", async () => {
     await expectDenied(deleteAs(actors.owner, getStaffPath("cashier")));
+  });
+});
+
+describe("pendingInvites", () => {
+  beforeAll(async () => {
+    await business.seed("pendingInvites/ABCD2345", {
+      role: "driver",
+      expiresAt: new Date("2099-01-01"),
+    });
+    await business.seed("pendingInvites/EFGH6789", { role: "cashier", expiresAt: new Date(0) });
+  });
+
+  test("the owner lists the unexpired ones", async () => {
+    expect(await listFieldValues(queryPendingInvites(actors.owner), "role")).toEqual(["driver"]);
+  });
+
+  test.each(listActorsExcept("owner"))("%s cannot list them", async (name) => {
+    await expectDenied(listAs(actors[name], `${business.path}/pendingInvites`));
+  });
+
+  test.each(ACTOR_NAMES)("%s cannot restore a revoked one", async (name) => {
+    await expectDenied(setAs(actors[name], `${business.path}/pendingInvites/JKMN2345`, {}));
   });
 });
 

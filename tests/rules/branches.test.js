@@ -76,6 +76,12 @@ test("a retried save succeeds", async () => {
   await expectAllowed(saveBranch(actors.owner, BOGOR));
 });
 
+test("a retry with another time zone is refused", async () => {
+  await expect(saveBranch(actors.owner, { ...BOGOR, timeZone: "WIT" })).rejects.toMatchObject({
+    code: "save/input-changed",
+  });
+});
+
 test("only one of two simultaneous branches gets a prefix", async () => {
   const outcomes = await Promise.allSettled(
     ["first", "second"].map((branchId) =>

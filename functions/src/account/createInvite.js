@@ -5,7 +5,8 @@ import { assignmentSchema } from "../../../domain/staff.js";
 import { generateAccessCode } from "../shared/accessCodes.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore } from "../shared/firebase.js";
-import { assertBranchExists } from "./staffRecords.js";
+import { getPendingInviteCollection, inviteCollection } from "./invites.js";
+import { assertActiveOwner, assertBranchExists } from "./staffRecords.js";
 
 const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -14,10 +15,10 @@ export const createInvite = defineCallable(
   { schema: assignmentSchema.extend({ requestId: idSchema }), roles: OWNER_ROLES },
   ({ requestId, role, branchId }, { staff: { id: createdById, businessId } }) =>
     firestore.runTransaction(async (transaction) => {
-      const invites = firestore.collection("invites");
+      await assertActiveOwner(transaction, businessId, createdById);
       const idempotencyKey = [businessId, requestId, role, branchId].join(":");
       const savedInvites = await transaction.get(
-        invites.where("idempotencyKey", "==", idempotencyKey),
+        inviteCollection.where("idempotencyKey", "==", idempotencyKey),
       );
       const [savedInvite] = savedInvites.docs;
       if (savedInvite) {
@@ -26,17 +27,17 @@ export const createInvite = defineCallable(
 
       await assertBranchExists(transaction, businessId, branchId);
       const code = generateAccessCode();
-      const expiresAtMs = Date.now() + INVITE_LIFETIME_MS;
-      transaction.create(invites.doc(code), {
+      const expiresAt = new Date(Date.now() + INVITE_LIFETIME_MS);
+      const terms = { role, branchId, expiresAt };
+      transaction.create(getPendingInviteCollection(businessId).doc(code), terms);
+      transaction.create(inviteCollection.doc(code), {
+        ...terms,
         businessId,
-        branchId,
-        role,
         idempotencyKey,
         createdById,
         usedById: null,
         createdAt: FieldValue.serverTimestamp(),
-        expiresAt: new Date(expiresAtMs),
       });
-      return { code, expiresAtMs };
+      return { code, expiresAtMs: expiresAt.getTime() };
     }),
 );

@@ -7,7 +7,7 @@ import { nameSchema } from "../../../domain/fieldSchemas.js";
 import { toRecord } from "../../../domain/record.js";
 import { isActiveOwner, isFormerStaff } from "../../../domain/staff.js";
 import { assertManagesNoCommunity } from "../community/businessDeletion.js";
-import { removeBusinessFromMarketplace } from "../marketplace/businessDeletion.js";
+import { assertNoPendingCheckout } from "../marketplace/businessDeletion.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { app, firestore, getBusinessReference } from "../shared/firebase.js";
 import {
@@ -15,6 +15,7 @@ import {
   getStaffCollection,
   readOwnStaff,
   writeDeparture,
+  writeOwnerRemoval,
 } from "./staffRecords.js";
 
 const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
@@ -33,7 +34,8 @@ async function readDeletionPlan(transaction, userId, businessName) {
   const nextOwnerId = isActiveOwner(staff) ? await findRemainingOwnerId(transaction, staff) : null;
   const erasesBusiness = isActiveOwner(staff) && nextOwnerId === null;
 
-  if (erasesBusiness !== (businessName !== null)) {
+  // A retry after the commit finds no `staff`, and must still delete the Auth account.
+  if (staff && erasesBusiness !== (businessName !== null)) {
     throw new DomainError(
       "account/owners-changed",
       `businessName is ${businessName} but erasesBusiness is ${erasesBusiness}`,
@@ -53,23 +55,24 @@ async function readDeletionPlan(transaction, userId, businessName) {
 
 /** Ends everyone's access at once, and leaves the slow erasure to the eraseBusiness trigger. */
 async function closeBusiness(transaction, businessId) {
+  await assertManagesNoCommunity(businessId);
+  await assertNoPendingCheckout(transaction, businessId);
   const allStaff = await transaction.get(getStaffCollection(businessId));
 
   for (const staff of allStaff.docs.map(toRecord)) {
     if (!isFormerStaff(staff)) writeDeparture(transaction, staff);
   }
+  // Without a gateway, no sale can start before the trigger deletes the listings.
+  transaction.update(getBusinessReference(businessId), { gateway: null });
   transaction.create(firestore.doc(`businessDeletions/${businessId}`), {
     createdAt: FieldValue.serverTimestamp(),
   });
 }
 
 async function writeDeletion(transaction, userId, { staff, nextOwnerId, erasesBusiness }) {
+  if (nextOwnerId) await writeOwnerRemoval(transaction, staff.businessId, nextOwnerId);
   if (erasesBusiness) await closeBusiness(transaction, staff.businessId);
   else if (staff) writeDeparture(transaction, staff);
-
-  if (nextOwnerId) {
-    transaction.update(getBusinessReference(staff.businessId), { ownerId: nextOwnerId });
-  }
   transaction.delete(firestore.doc(`organizers/${userId}`));
 }
 
@@ -78,17 +81,10 @@ export const deleteAccount = defineCallable(
   { schema: z.object({ businessName: nameSchema.nullable() }) },
   async ({ businessName }, { userId, token }) => {
     assertRecentSignIn(token);
-    const readPlan = (transaction) => readDeletionPlan(transaction, userId, businessName);
-
-    const { staff, erasesBusiness } = await firestore.runTransaction(readPlan);
-    if (erasesBusiness) {
-      await assertManagesNoCommunity(staff.businessId);
-      await removeBusinessFromMarketplace(staff.businessId);
-    }
-    // The owners can change during the steps above, so the write reads the plan again.
-    await firestore.runTransaction(async (transaction) =>
-      writeDeletion(transaction, userId, await readPlan(transaction)),
-    );
+    await firestore.runTransaction(async (transaction) => {
+      const plan = await readDeletionPlan(transaction, userId, businessName);
+      await writeDeletion(transaction, userId, plan);
+    });
     // Last, so that the user can still sign in and retry after a failure above.
     await getAuth(app).deleteUser(userId);
   },

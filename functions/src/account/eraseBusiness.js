@@ -1,10 +1,12 @@
 import { onDocumentCreated } from "firebase-functions/v2/firestore";
 import { detachBusinessFromCommunities } from "../community/businessDeletion.js";
+import { deleteBusinessProducts } from "../marketplace/businessDeletion.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { releaseBusinessSeats } from "../training/businessDeletion.js";
+import { inviteCollection } from "./invites.js";
 
 async function deleteInvites(businessId) {
-  const invites = await firestore.collection("invites").where("businessId", "==", businessId).get();
+  const invites = await inviteCollection.where("businessId", "==", businessId).get();
   await Promise.all(invites.docs.map(({ ref }) => ref.delete()));
 }
 
@@ -12,6 +14,7 @@ async function deleteInvites(businessId) {
 export const eraseBusiness = onDocumentCreated(
   { document: "businessDeletions/{businessId}", retry: true, timeoutSeconds: 540 },
   async ({ data: deletion, params: { businessId } }) => {
+    await deleteBusinessProducts(businessId);
     await detachBusinessFromCommunities(businessId);
     await releaseBusinessSeats(businessId);
     await deleteInvites(businessId);

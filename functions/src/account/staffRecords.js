@@ -2,7 +2,9 @@ import { getAuth } from "firebase-admin/auth";
 import { FieldValue } from "firebase-admin/firestore";
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
+import { isActiveOwner } from "../../../domain/staff.js";
 import { app, firestore, getBusinessReference } from "../shared/firebase.js";
+import { getPendingInviteCollection } from "./invites.js";
 
 function getUserReference(userId) {
   return firestore.doc(`users/${userId}`);
@@ -19,6 +21,14 @@ export async function requireEmail(userId) {
     throw new DomainError("auth/user-token-expired", `userId ${userId} has no account`);
   }
   return users[0].email;
+}
+
+/** Another owner can remove the caller between a callable's role check and its transaction. */
+export async function assertActiveOwner(transaction, businessId, userId) {
+  const caller = toRecord(await transaction.get(getStaffCollection(businessId).doc(userId)));
+  if (!isActiveOwner(caller)) {
+    throw new DomainError("access/role", `userId ${userId} is not an active owner`);
+  }
 }
 
 export async function assertBranchExists(transaction, businessId, branchId) {
@@ -46,6 +56,16 @@ export async function findRemainingOwnerId(transaction, staff) {
   );
   const ownerIds = owners.docs.map(({ id }) => id).filter((id) => id !== staff.id);
   return ownerIds.find((id) => id === business.get("ownerId")) ?? ownerIds[0] ?? null;
+}
+
+/**
+ * Sets `ownerId`, and revokes the pending invites, because the removed owner could read their codes.
+ * It reads first, so it must precede the transaction's other writes.
+ */
+export async function writeOwnerRemoval(transaction, businessId, ownerId) {
+  const pendingInvites = await transaction.get(getPendingInviteCollection(businessId));
+  pendingInvites.forEach(({ ref }) => transaction.delete(ref));
+  transaction.update(getBusinessReference(businessId), { ownerId });
 }
 
 export function writeNewStaff(transaction, { userId, businessId, branchId, role, name, email }) {

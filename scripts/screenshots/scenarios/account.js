@@ -57,6 +57,8 @@ export const scenarios = [
       await press("Buat usaha");
       await openRoute("StaffList");
       await capture("staff-only-owner");
+      await press("Undangan");
+      await capture("invites-empty");
       await press("Nonaktif");
       await capture("staff-empty");
       await openRoute("BranchList");
@@ -77,6 +79,12 @@ export const scenarios = [
       await press("Buat kode undangan");
       const code = await page.getByText(INVITE_CODE_PATTERN).textContent();
       await capture("invite-code");
+      await press("Cabut undangan");
+      await capture("invite-revoke");
+      await press("Batal");
+      await press("Selesai");
+      await press("Undangan");
+      await capture("invites");
 
       await runInApp((controls) => controls.firebase.auth.signOut());
       await press("Pakai kode undangan");

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Column from "../../components/Column.js";
@@ -5,6 +6,7 @@ import HeroCard from "../../components/HeroCard.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
+import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import Text from "../../components/Text.js";
 import { formatAccessCode } from "../../domain/accessCode.js";
@@ -12,13 +14,15 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";
 import { spacing } from "../../theme/index.js";
+import RevokeInviteSheet from "./RevokeInviteSheet.js";
 import { ROLE_STYLES } from "./roleStyles.js";
 
-export default function InviteResult({ invite, onDone }) {
+export default function InviteDetailScreen({ navigation, route: { params: invite } }) {
   const { t } = useTranslation();
   const { business, getBranch } = useSession();
   const { formatDate } = useFormatters();
   const { copyText, openWhatsApp } = useSharing();
+  const [isRevoking, setIsRevoking] = useState(false);
   const code = formatAccessCode(invite.code);
   const role = t(`roles.${invite.role}`);
   const branch = getBranch(invite.branchId).name;
@@ -35,7 +39,22 @@ export default function InviteResult({ invite, onDone }) {
             label={t("staff.sendInvite")}
             onPress={() => openWhatsApp({ text })}
           />
-          <Button variant="tonal" label={t("common.done")} onPress={onDone} />
+          <Row>
+            <Button
+              fill
+              size="small"
+              variant="dangerTonal"
+              label={t("staff.revoke")}
+              onPress={() => setIsRevoking(true)}
+            />
+            <Button
+              fill
+              size="small"
+              variant="tonal"
+              label={t("common.done")}
+              onPress={navigation.goBack}
+            />
+          </Row>
         </>
       }
     >
@@ -73,6 +92,13 @@ export default function InviteResult({ invite, onDone }) {
           subtitle={t("staff.inviteUsageHint")}
         />
       </ListCard>
+      {isRevoking && (
+        <RevokeInviteSheet
+          code={code}
+          onRevoked={navigation.goBack}
+          onClose={() => setIsRevoking(false)}
+        />
+      )}
     </ScreenContainer>
   );
 }

@@ -1,18 +1,14 @@
-import { getAuth } from "firebase-admin/auth";
-import * as account from "../../functions/src/account/index.js";
-import { firestore } from "../../functions/src/shared/firebase.js";
-import { createTestBusiness } from "../support/business.js";
-import { createId, createUserClient } from "../support/clients.js";
-import { readCollection, readDocument, seedDocuments } from "../support/database.js";
-import { addOrder } from "../support/trading.js";
-import { waitUntil } from "../support/waitUntil.js";
-
-const NEW_BUSINESS = {
-  name: " Mawar  Laundry ",
-  city: "Denpasar",
-  ownerName: "Ayu",
-  branch: { name: "Renon", codePrefix: "rnn", timeZone: "WITA" },
-};
+import {
+  callAs,
+  createInvite,
+  expectRefusal,
+  NEW_BUSINESS,
+  redeemInvite,
+  updateStaff,
+} from "../../support/accountFunctions.js";
+import { createTestBusiness } from "../../support/business.js";
+import { createUserClient } from "../../support/clients.js";
+import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
 
 let business;
 let owner;
@@ -21,32 +17,6 @@ beforeEach(async () => {
   business = await createTestBusiness();
   owner = business.owner;
 });
-
-function callAs(client, name, data = {}, { signInAgeSeconds = 0 } = {}) {
-  const token = { auth_time: Date.now() / 1000 - signInAgeSeconds };
-  return account[name].run({ auth: { uid: client.userId, token }, data });
-}
-
-async function expectRefusal(request, code) {
-  await expect(request).rejects.toMatchObject({ details: { code } });
-}
-
-function createInvite(client, fields) {
-  return callAs(client, "createInvite", {
-    requestId: createId(),
-    role: "cashier",
-    branchId: "depok",
-    ...fields,
-  });
-}
-
-function redeemInvite(client, code) {
-  return callAs(client, "redeemInvite", { code, name: "Budi" });
-}
-
-function updateStaff(client, { staff: { id: staffId, role, branchId } }, changes) {
-  return callAs(client, "updateStaff", { staffId, role, branchId, active: true, ...changes });
-}
 
 function readStaff(client) {
   return business.read(`staff/${client.userId}`);
@@ -168,10 +138,16 @@ describe("redeemInvite", () => {
     await expectRefusal(redeemInvite(user, code), "invite/expired");
   });
 
-  test("refuses a code whose creator is no longer an owner", async () => {
-    await updateStaff(await business.addStaff("owner"), owner, { role: "driver" });
+  test("refuses a code that a removed owner could read", async () => {
+    await updateStaff(owner, await business.addStaff("owner"), { role: "driver" });
 
     await expectRefusal(redeemInvite(user, code), "invite/expired");
+  });
+
+  test("removes the invite from the pending list", async () => {
+    await redeemInvite(user, code);
+
+    expect(await business.list("pendingInvites")).toEqual([]);
   });
 
   test("refuses a user who has a business", async () => {
@@ -184,6 +160,40 @@ describe("redeemInvite", () => {
     }
 
     await expectRefusal(redeemInvite(user, code), "code/rate-limited");
+  });
+});
+
+describe("revokeInvite", () => {
+  let code;
+
+  beforeEach(async () => {
+    ({ code } = await createInvite(owner));
+  });
+
+  test("a revoked code admits no one", async () => {
+    await callAs(owner, "revokeInvite", { code });
+
+    await expectRefusal(redeemInvite(await createUserClient(), code), "invite/expired");
+  });
+
+  test("names the user who has already joined", async () => {
+    await redeemInvite(await createUserClient(), code);
+
+    await expect(callAs(owner, "revokeInvite", { code })).rejects.toMatchObject({
+      details: { code: "invite/already-joined", details: { name: "Budi" } },
+    });
+  });
+
+  test("refuses a cashier", async () => {
+    const cashier = await business.addStaff("cashier");
+
+    await expectRefusal(callAs(cashier, "revokeInvite", { code }), "access/role");
+  });
+
+  test("another business's owner changes nothing", async () => {
+    await callAs((await createTestBusiness()).owner, "revokeInvite", { code });
+
+    expect(await business.list("pendingInvites")).toMatchObject([{ id: code }]);
   });
 });
 
@@ -270,102 +280,4 @@ describe("leaveBusiness", () => {
 
     await expectRefusal(updateStaff(owner, cashier, { active: true }), "staff/not-found");
   });
-});
-
-describe("deleteAccount", () => {
-  const KEEP_BUSINESS = { businessName: null };
-  const ERASE_BUSINESS = { businessName: "melati laundry" };
-
-  test("refuses a sign-in older than 5 minutes", async () => {
-    const request = callAs(owner, "deleteAccount", ERASE_BUSINESS, { signInAgeSeconds: 301 });
-
-    await expectRefusal(request, "auth/requires-recent-login");
-  });
-
-  test("deletes a cashier's account and keeps the business's records", async () => {
-    const cashier = await business.addStaff("cashier");
-    await addOrder(cashier);
-
-    await callAs(cashier, "deleteAccount", KEEP_BUSINESS);
-
-    await expect(getAuth().getUser(cashier.userId)).rejects.toMatchObject({
-      code: "auth/user-not-found",
-    });
-    expect(await readDocument(`users/${cashier.userId}`)).toBeNull();
-    expect(await readStaff(cashier)).toMatchObject({ name: "Sari", email: null, active: false });
-    expect(await business.list("orders")).toMatchObject([{ totalIdr: 24500 }]);
-  });
-
-  test.each([
-    [KEEP_BUSINESS, "account/owners-changed"],
-    [{ businessName: "Melati" }, "account/confirmation-mismatch"],
-  ])("refuses %j from the only owner", async (input, code) => {
-    await expectRefusal(callAs(owner, "deleteAccount", input), code);
-  });
-
-  test("one of two owners cannot erase the business", async () => {
-    await business.addStaff("owner");
-
-    await expectRefusal(callAs(owner, "deleteAccount", ERASE_BUSINESS), "account/owners-changed");
-  });
-
-  test("moves ownerId to the remaining owner", async () => {
-    const secondOwner = await business.addStaff("owner");
-
-    await callAs(owner, "deleteAccount", KEEP_BUSINESS);
-
-    expect((await readDocument(business.path)).ownerId).toBe(secondOwner.userId);
-  });
-
-  test("the only owner must first hand over a managed community", async () => {
-    const communityPath = `communities/${createId()}`;
-    await seedDocuments({
-      [communityPath]: { name: "Paguyuban", managerBusinessId: business.id },
-      [`${communityPath}/members/other`]: { status: "active", businessId: "other" },
-    });
-
-    await expectRefusal(
-      callAs(owner, "deleteAccount", ERASE_BUSINESS),
-      "community/handover-required",
-    );
-  });
-
-  test("the only owner's deletion frees the staff and erases the business with its invites", async () => {
-    const cashier = await business.addStaff("cashier");
-    await addOrder(cashier);
-    const { code } = await createInvite(owner);
-
-    await callAs(owner, "deleteAccount", ERASE_BUSINESS);
-
-    expect(await readDocument(`users/${cashier.userId}`)).toBeNull();
-    await waitUntil(async () =>
-      expect(await readDocument(`businessDeletions/${business.id}`)).toBeNull(),
-    );
-    expect(await readDocument(business.path)).toBeNull();
-    expect(await readDocument(`invites/${code}`)).toBeNull();
-    for (const collectionName of ["staff", "branches", "customers", "orders", "summaries"]) {
-      expect(await business.list(collectionName)).toEqual([]);
-    }
-  });
-
-  test("an erasure leaves former staff in their new business", async () => {
-    const cashier = await business.addStaff("cashier", { active: false });
-    await callAs(cashier, "leaveBusiness");
-    const { businessId } = await callAs(cashier, "createBusiness", NEW_BUSINESS);
-
-    await callAs(owner, "deleteAccount", ERASE_BUSINESS);
-
-    expect(await readDocument(`users/${cashier.userId}`)).toMatchObject({ businessId });
-  });
-});
-
-test("eraseBusiness resumes after the business document is gone", async () => {
-  await firestore.doc(business.path).delete();
-
-  await account.eraseBusiness.run({
-    data: { ref: firestore.doc(`businessDeletions/${business.id}`) },
-    params: { businessId: business.id },
-  });
-
-  expect(await business.list("branches")).toEqual([]);
 });

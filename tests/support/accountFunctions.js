@@ -1,0 +1,36 @@
+import * as accountFunctions from "../../functions/src/account/index.js";
+import { createId } from "./clients.js";
+
+export const NEW_BUSINESS = {
+  name: " Mawar  Laundry ",
+  city: "Denpasar",
+  ownerName: "Ayu",
+  branch: { name: "Renon", codePrefix: "rnn", timeZone: "WITA" },
+};
+
+/** Runs the account callable `name` in this process, as `client`'s user. */
+export function callAs(client, name, data = {}, { signInAgeSeconds = 0 } = {}) {
+  const token = { auth_time: Date.now() / 1000 - signInAgeSeconds };
+  return accountFunctions[name].run({ auth: { uid: client.userId, token }, data });
+}
+
+export async function expectRefusal(request, code) {
+  await expect(request).rejects.toMatchObject({ details: { code } });
+}
+
+export function createInvite(client, fields) {
+  return callAs(client, "createInvite", {
+    requestId: createId(),
+    role: "cashier",
+    branchId: "depok",
+    ...fields,
+  });
+}
+
+export function redeemInvite(client, code) {
+  return callAs(client, "redeemInvite", { code, name: "Budi" });
+}
+
+export function updateStaff(client, { staff: { id: staffId, role, branchId } }, changes) {
+  return callAs(client, "updateStaff", { staffId, role, branchId, active: true, ...changes });
+}
