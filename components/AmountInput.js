@@ -12,6 +12,9 @@ import Text from "./Text.js";
 import TextButton from "./TextButton.js";
 import TextInput from "./TextInput.js";
 
+// Rp125.000.000 fits a 360 dp screen up to this scale.
+const MAX_AMOUNT_FONT_SCALE = 1.15;
+
 /**
  * A rupiah input. `value` is text or a number; `onChange` receives text for `rupiahSchema`.
  * `presets` are `{ amountIdr, label? }`; `action` is `{ label, onPress }`.
@@ -46,12 +49,13 @@ export default function AmountInput({
               {action && <TextButton {...action} style={styles.action} />}
             </Row>
             <Row gap={0}>
-              <Text variant="display" aria-hidden>
+              <Text variant="display" maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE} aria-hidden>
                 Rp
               </Text>
               <TextInput
                 aria-label={label}
                 variant="display"
+                maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
                 keyboardType="number-pad"
                 placeholder="0"
                 placeholderTextColor={colors.inputBorder}

@@ -39,7 +39,13 @@ export default function BranchPicker({ allowsAll = false, variant = "default" })
         onPress={() => setIsOpen(true)}
         style={[styles.button, styles[variant]]}
       >
-        <Text variant="label" tone={variant} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          tone={variant}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.05}
+          style={styles.label}
+        >
           {label}
         </Text>
         <Icon name="chevron-down" size={16} tone={variant} />

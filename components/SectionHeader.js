@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { sizes, spacing } from "../theme/index.js";
 import Row from "./Row.js";
 import Text from "./Text.js";
 import TextButton from "./TextButton.js";
@@ -16,6 +17,6 @@ export default function SectionHeader({ title, action }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 44, marginVertical: -8 },
-  title: { flex: 1 },
+  header: { minHeight: sizes.touchTarget, marginVertical: -spacing.sm },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

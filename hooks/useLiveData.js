@@ -7,7 +7,7 @@ import { useIsOnline } from "./useIsOnline.js";
 
 const LOAD_TIMEOUT_MS = 15_000;
 // Start-up loads pinned records in sequence, so on a stalled connection their timeouts would add up.
-const PINNED_CACHE_DELAY_MS = 3000;
+const PINNED_CACHE_DELAY_MS = 2000;
 
 /** The options of a subscription that the first screen needs: its offline copy is never evicted. */
 export const PINNED = { cache: "pinned" };

@@ -32,7 +32,7 @@ function TabButton({ route, isSelected, onPress }) {
         size={24}
         tone={tone}
       />
-      <Text variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {t(`tabs.${name}`)}
       </Text>
       {badgeCount > 0 && (

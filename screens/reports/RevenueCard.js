@@ -32,7 +32,7 @@ export default function RevenueCard({ report, onOpenPeriod }) {
           </Text>
           {changePercent !== null && <ChangeBadge changePercent={changePercent} />}
         </Row>
-        <Text variant="display" maxFontSizeMultiplier={1.1}>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
           {formatRupiah(revenueIdr)}
         </Text>
         <Text variant="caption" tone="secondary">

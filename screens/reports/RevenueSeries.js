@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
@@ -12,7 +11,7 @@ import { radii, sizes, spacing, tones } from "../../theme/index.js";
 import { formatSeriesKey } from "./reportLabels.js";
 import RevenueChart from "./RevenueChart.js";
 
-const AXIS_LABEL_STEPS = { day: 4, month: 7, year: 2 };
+const AXIS_LABEL_STEPS = { day: 3, month: 7, year: 2 };
 
 /** The chart, and the value of its selected bar. The highest bar is selected first. */
 export default function RevenueSeries({ unit, series, onOpenPeriod }) {
@@ -23,7 +22,7 @@ export default function RevenueSeries({ unit, series, onOpenPeriod }) {
 
   function formatAxisLabel(key) {
     if (unit === "year") return formatPeriod(key, "shortMonth");
-    return unit === "day" ? `${key.slice(-2)}.00` : String(Number(key.slice(-2)));
+    return unit === "day" ? key.slice(-2) : String(Number(key.slice(-2)));
   }
 
   const bars = series.map(({ key, revenueIdr }, index) => ({
@@ -39,11 +38,9 @@ export default function RevenueSeries({ unit, series, onOpenPeriod }) {
     <>
       <RevenueChart bars={bars} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
       <Row style={styles.selection}>
-        <Column fill>
-          <Text variant="label" aria-live="polite">
-            {`${selectedBar.label} · ${formatRupiah(selectedBar.revenueIdr)}`}
-          </Text>
-        </Column>
+        <Text variant="label" aria-live="polite" style={styles.selectionText}>
+          {`${selectedBar.label} · ${formatRupiah(selectedBar.revenueIdr)}`}
+        </Text>
         {unit !== "day" && hasStarted && (
           <TextButton
             label={t("reports.openPeriod")}
@@ -62,4 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: tones.primary.tint,
     borderRadius: radii.tile,
   },
+  selectionText: { flex: 1, paddingVertical: spacing.sm },
 });

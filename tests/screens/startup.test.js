@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { signOutUser } from "../../data/auth.js";
+import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { expectText, pressTab, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -40,6 +41,15 @@ test("starts offline from the cached session", async () => {
   await openMenu({ isOnline: false });
 
   await expectText("Tidak ada internet");
+  await expectText("Kurir · Melati Laundry");
+});
+
+test("starts from the cached session when the connection stalls", async () => {
+  await openMenu();
+  const connectivity = { subscribe: () => jest.fn(), setOnline: jest.fn() };
+
+  await openMenu({ device: { ...createFakeDevice(), connectivity }, isOnline: false });
+
   await expectText("Kurir · Melati Laundry");
 });
 

@@ -13,6 +13,9 @@ export const scenarios = [
       await capture("owner-branch");
       await setOnline(false);
       await capture("offline");
+      await press("Pilih cabang");
+      await press("Semua cabang");
+      await capture("cached");
     },
   },
   ...["cashier", "operator"].map((role) => ({
