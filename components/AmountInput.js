@@ -13,7 +13,7 @@ import TextButton from "./TextButton.js";
 import TextInput from "./TextInput.js";
 
 // Rp125.000.000 fits a 360 dp screen up to this scale.
-const MAX_AMOUNT_FONT_SCALE = 1.15;
+const MAX_AMOUNT_FONT_SCALE = 1.1;
 
 /**
  * A rupiah input. `value` is text or a number; `onChange` receives text for `rupiahSchema`.
