@@ -18,11 +18,12 @@ export default function Banner({
   return (
     <Row
       accessible={!action}
+      wrap={Boolean(value)}
       gap={10}
       style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
     >
       <Icon name={icon} size={22} tone={tone} />
-      <Column fill>
+      <Column fill style={Boolean(value) && styles.label}>
         {Boolean(title) && (
           <Text variant="bodyStrong" tone={tone}>
             {title}
@@ -35,7 +36,7 @@ export default function Banner({
         )}
       </Column>
       {Boolean(value) && (
-        <Text variant="title" tone={tone}>
+        <Text variant="title" tone={tone} style={styles.value}>
           {value}
         </Text>
       )}
@@ -46,9 +47,14 @@ export default function Banner({
 
 const styles = StyleSheet.create({
   banner: {
+    alignContent: "center",
+    rowGap: 0,
     minHeight: 50,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     borderRadius: radii.input,
   },
+  // A `value` that would leave the label less than this width moves to its own line.
+  label: { minWidth: 100 },
+  value: { marginLeft: "auto" },
 });
