@@ -55,15 +55,17 @@ export function createStatusFields(status, statusChangedAt) {
   return { status, statusChangedAt, needsDriver: DISPATCH_STATUSES.includes(status) };
 }
 
+export function createUnassignedFields(statusChangedAt) {
+  return { ...createStatusFields("unassigned", statusChangedAt), driverId: null, driverName: null };
+}
+
 export function createDeliveryFields({ order, kind, destination, createdAt }) {
   return {
     orderId: order.id,
     kind,
     ...createDeliveryOrderFields(order),
     ...createDestinationFields(destination),
-    ...createStatusFields("unassigned", createdAt),
-    driverId: null,
-    driverName: null,
+    ...createUnassignedFields(createdAt),
     failureReason: null,
     createdAt,
   };

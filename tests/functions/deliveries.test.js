@@ -1,10 +1,11 @@
 import { cancelOrder } from "../../data/money/orderCorrections.js";
 import { receiveTransfer, sendTransfer } from "../../data/money/transfers.js";
 import { markOrderDelivered } from "../../functions/src/deliveries/markOrderDelivered.js";
+import { releaseDriverDeliveries } from "../../functions/src/deliveries/releaseDriverDeliveries.js";
 import { firestore } from "../../functions/src/shared/firebase.js";
 import { createTestBusiness } from "../support/business.js";
 import { createId } from "../support/clients.js";
-import { addDelivery } from "../support/operations.js";
+import { addDelivery, completeDelivery } from "../support/operations.js";
 import { addCashSession, addPayment, advanceToStatus } from "../support/trading.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -92,5 +93,43 @@ describe("markOrderDelivered", () => {
     });
 
     expect(await business.read(`orders/${orderId}`)).toMatchObject({ status: expectedStatus });
+  });
+});
+
+describe("releaseDriverDeliveries", () => {
+  let driver;
+  let deliveryId;
+
+  beforeEach(async () => {
+    driver = await business.addStaff("driver");
+    ({ deliveryId } = await addDelivery(owner, { driver }));
+  });
+
+  async function updateDriver(changes) {
+    const reference = firestore.doc(`${business.path}/staff/${driver.userId}`);
+    const before = await reference.get();
+    await reference.update(changes);
+    await releaseDriverDeliveries.run({
+      params: { businessId: business.id, staffId: driver.userId },
+      data: { before, after: await reference.get() },
+    });
+  }
+
+  test.each([
+    [{ active: false }, { status: "unassigned", needsDriver: true, driverId: null }],
+    [{ role: "operator" }, { status: "unassigned" }],
+    [{ branchId: "depok" }, { status: "assigned" }],
+  ])("the staff change %j leaves the delivery %j", async (changes, expected) => {
+    await updateDriver(changes);
+
+    await expectDelivery(deliveryId, expected);
+  });
+
+  test("keeps a finished delivery", async () => {
+    await completeDelivery(driver, deliveryId);
+
+    await updateDriver({ active: false });
+
+    await expectDelivery(deliveryId, { status: "done", driverName: "Agus" });
   });
 });
