@@ -14,6 +14,7 @@ import {
   OPEN_DELIVERY_STATUSES,
 } from "../domain/delivery.js";
 import { parseInput, reasonSchema } from "../domain/fieldSchemas.js";
+import { assertSameInput } from "../domain/idempotency.js";
 import { assertOrderChangeable, canChangeOrder } from "../domain/orderAccess.js";
 import { assertOrderStatus, OPEN_STATUSES } from "../domain/orderStatus.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../domain/roles.js";
@@ -83,9 +84,12 @@ export function createOrderDeliveries(client, { orderId, request }) {
 
   return runSave(client, references, (transaction, { order, ...deliveries }) => {
     const destination = parseInput(deliveryRequestSchema, request);
-    const kinds = DELIVERY_KINDS.filter(
-      (kind) => request[kind] && (!deliveries[kind] || deliveries[kind].status === "cancelled"),
-    );
+    const requestedKinds = DELIVERY_KINDS.filter((kind) => request[kind]);
+    const isSaved = (kind) => deliveries[kind] !== null && deliveries[kind].status !== "cancelled";
+    for (const kind of requestedKinds.filter(isSaved)) {
+      assertSameInput(deliveries[kind], createDestinationFields(destination));
+    }
+    const kinds = requestedKinds.filter((kind) => !isSaved(kind));
     if (kinds.length === 0) return;
 
     assertOrderChangeable(client.staff, CASHIER_ROLES, order);

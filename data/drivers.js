@@ -33,8 +33,9 @@ export function createPositionPublisher(client) {
 
   /** Resolves to false, without a write, within POSITION_INTERVAL_MS of the previous one. */
   async function publishPosition({ lat, lng }) {
-    const nowMs = performance.now();
-    if (nowMs - publishedAtMs < POSITION_INTERVAL_MS) return false;
+    // Not performance.now(), which stops while Android sleeps between two positions.
+    const nowMs = Date.now();
+    if (Math.abs(nowMs - publishedAtMs) < POSITION_INTERVAL_MS) return false;
     publishedAtMs = nowMs;
     const fields = { driverId: client.userId, lat, lng, at: serverTimestamp() };
     await enqueueWrite((transaction) => transaction.set(reference, fields));

@@ -1,6 +1,7 @@
 // Shared by machines and stock items. `collection` is "machines" or "stockItems".
 import { orderBy, query, serverTimestamp, where } from "firebase/firestore";
 import { DomainError } from "../domain/DomainError.js";
+import { assertSameInput } from "../domain/idempotency.js";
 import { assertBranchAccess, OPERATOR_ROLES } from "../domain/roles.js";
 import { whereEqualUnlessNull } from "./queryConstraints.js";
 import { getBusinessCollection, getBusinessDocument } from "./references.js";
@@ -36,15 +37,25 @@ export function saveEquipment(client, target, { newFields, getChanges }) {
   });
 }
 
-/** Commits `createChange(record)`, `{ changes, logFields }`, once for each `logId`. */
-export function saveLoggedChange(client, { collection, id, logId }, createChange) {
+/**
+ * Commits `createChange(record)`, `{ changes, logFields }`, once for each `logId`. On a retry, the
+ * saved log entry must hold `getInputFields(record)`.
+ */
+export function saveLoggedChange(
+  client,
+  { collection, id, logId },
+  { createChange, getInputFields },
+) {
   const references = {
     record: getEquipmentReference(client, { collection, id }),
     log: getBusinessDocument(client, collection, id, "logs", logId),
   };
 
   return runSave(client, references, (transaction, { record, log }) => {
-    if (log) return;
+    if (log) {
+      assertSameInput(log, getInputFields(record));
+      return;
+    }
     if (record.archived) {
       throw new DomainError("equipment/archived", `${collection}/${id} is archived`);
     }

@@ -19,7 +19,10 @@ export async function saveMachine(client, { machineId, ...input }) {
 }
 
 export function recordMachineEvent(client, { logId, machineId, event, order, reason }) {
-  return saveLoggedChange(client, { collection, id: machineId, logId }, (machine) =>
-    createMachineChange(machine, { event, order, reason, at: serverTimestamp() }),
-  );
+  const target = { collection, id: machineId, logId };
+  return saveLoggedChange(client, target, {
+    createChange: (machine) =>
+      createMachineChange(machine, { event, order, reason, at: serverTimestamp() }),
+    getInputFields: () => ({ event, ...(order && { orderId: order.id }) }),
+  });
 }

@@ -36,8 +36,14 @@ export async function saveStockItem(client, { itemId, ...input }) {
 
 /** `kind` is "receive", "use" or "correct"; `input` holds `qty` and `note`. */
 export function changeStock(client, { logId, itemId, kind, ...input }) {
-  return saveLoggedChange(client, { collection, id: itemId, logId }, (item) => {
-    const change = parseInput(createStockChangeSchema(kind, item.unit), input);
-    return createStockChange(item, { kind, ...change });
+  const target = { collection, id: itemId, logId };
+  const parseChange = (item) => parseInput(createStockChangeSchema(kind, item.unit), input);
+
+  return saveLoggedChange(client, target, {
+    createChange: (item) => createStockChange(item, { kind, ...parseChange(item) }),
+    getInputFields(item) {
+      const { qty } = parseChange(item);
+      return { receive: { deltaQty: qty }, use: { deltaQty: -qty }, correct: { qty } }[kind];
+    },
   });
 }

@@ -4,7 +4,13 @@ import { DomainError } from "./DomainError.js";
 import { normalizeText } from "./text.js";
 
 const EARTH_RADIUS_M = 6_371_000;
-const COORDINATES_PATTERN = /(-?\d+\.\d+)(?:,|%2C| )[ +]*(-?\d+\.\d+)/i;
+const COORDINATES_PATTERNS = [
+  // The pin of a Google Maps link, whose "@lat,lng" is only the centre of the viewport.
+  /.*!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
+  /(-?\d+\.\d+)(?: ?,|%2C| )(?:[ +]|%20)*(-?\d+\.\d+)/i,
+  // Decimal commas, as in the Indonesian locale.
+  /^\(?(-?\d+,\d+)[,;]? (-?\d+,\d+)\)?$/,
+];
 
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -18,10 +24,13 @@ export function getCoordinates({ lat, lng }) {
 
 /** Reads `-6.2262, 106.8543`, alone or inside a map link. */
 export function parseCoordinates(text) {
-  const [, lat, lng] = COORDINATES_PATTERN.exec(normalizeText(text)) ?? [];
-  const result = coordinatesSchema.safeParse({ lat: Number(lat), lng: Number(lng) });
+  const cleanText = normalizeText(text).replace(/[−–]/g, "-");
+  const match = COORDINATES_PATTERNS.map((pattern) => pattern.exec(cleanText)).find(Boolean) ?? [];
+  const [lat, lng] = match.slice(1).map((degrees) => Number(degrees.replace(",", ".")));
+  const result = coordinatesSchema.safeParse({ lat, lng });
   if (!result.success) {
-    throw new DomainError("location/invalid", `text "${text}" holds no valid coordinates`);
+    const code = cleanText.includes("://") ? "location/unsupported-link" : "location/invalid";
+    throw new DomainError(code, `text "${text}" holds no valid coordinates`);
   }
   return result.data;
 }

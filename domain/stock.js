@@ -8,21 +8,27 @@ const MAX_UNIT_LENGTH = 12;
 
 /** Parses a quantity that may be 0, and may end in `unit`. */
 function parseStockQuantity(input, unit = "") {
-  const numberText = normalizeText(input).toLowerCase().replace(unit.toLowerCase(), "").trim();
-  // parseQuantity accepts a trailing "kg", which is wrong for an item in another unit.
-  if (/[a-z]/.test(numberText)) {
+  const unitText = unit.toLowerCase();
+  const [, numberText, suffix] = /^([-\d.,]*) ?(.*)$/.exec(normalizeText(input).toLowerCase());
+  if (suffix !== "" && suffix !== unitText) {
     throw new DomainError("quantity/invalid", `input "${input}" is not a quantity in "${unit}"`);
   }
-  return /^0+([.,]0*)?$/.test(numberText) ? 0 : parseQuantity(numberText);
+  if (/^0+([.,]0*)?$/.test(numberText)) return 0;
+  return parseQuantity(numberText, unitText === "pcs" ? "pcs" : "kg");
 }
 
-export const stockItemSchema = z.object({
-  branchId: idSchema,
-  name: nameSchema,
-  unit: nameSchema.max(MAX_UNIT_LENGTH, "stock/unit-too-long"),
-  qty: createParserSchema(parseStockQuantity, 0),
-  lowAt: createParserSchema(parseStockQuantity, 0),
-});
+export const stockItemSchema = z
+  .object({
+    branchId: idSchema,
+    name: nameSchema,
+    unit: nameSchema.max(MAX_UNIT_LENGTH, "stock/unit-too-long"),
+    qty: createParserSchema(parseStockQuantity, 0),
+    lowAt: createParserSchema(parseStockQuantity, 0),
+  })
+  .refine(({ unit, qty }) => unit.toLowerCase() !== "pcs" || Number.isInteger(qty), {
+    path: ["qty"],
+    message: "quantity/not-whole",
+  });
 
 /** `kind` is "receive", "use" or "correct". A correction's `qty` is the counted quantity. */
 export function createStockChangeSchema(kind, unit) {

@@ -61,7 +61,13 @@ export default function StockList({ onAdd }) {
         }
         renderItem={renderItem}
       />
-      {change && <StockChangeSheet {...change} onClose={() => setChange(null)} />}
+      {change && (
+        <StockChangeSheet
+          item={items.data?.find(({ id }) => id === change.item.id) ?? change.item}
+          kind={change.kind}
+          onClose={() => setChange(null)}
+        />
+      )}
     </>
   );
 }

@@ -37,6 +37,15 @@ test("a repeated request keeps the assigned delivery", async () => {
   expect(await readDelivery(deliveryId)).toMatchObject({ status: "assigned", balanceIdr: 24500 });
 });
 
+test("a repeated request with another address is refused", async () => {
+  const { orderId } = await addDelivery(cashier);
+  const request = { ...PICKUP_REQUEST, address: "Jl. Baru 1" };
+
+  await expect(createOrderDeliveries(cashier, { orderId, request })).rejects.toMatchObject({
+    code: "save/input-changed",
+  });
+});
+
 test("cancelling an order's only delivery clears its flag", async () => {
   const delivery = await addDelivery(cashier);
 
@@ -147,12 +156,14 @@ describe("position publisher", () => {
   test.each([
     [14_999, 1],
     [15_000, 2],
+    [-60_000, 2],
   ])("%i ms after a write, the stored lat is %i", async (elapsedMs, expectedLat) => {
     const publisher = createPositionPublisher(driver);
-    const clock = jest.spyOn(performance, "now").mockReturnValue(0);
+    const startedAtMs = Date.now();
+    const clock = jest.spyOn(Date, "now").mockReturnValue(startedAtMs);
     await publisher.publishPosition({ lat: 1, lng: 1 });
 
-    clock.mockReturnValue(elapsedMs);
+    clock.mockReturnValue(startedAtMs + elapsedMs);
     await publisher.publishPosition({ lat: 2, lng: 2 });
 
     expect(await business.list("driverPositions")).toMatchObject([{ lat: expectedLat }]);

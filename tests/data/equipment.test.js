@@ -56,6 +56,15 @@ describe("stock", () => {
     expect(await business.read(`stockItems/${input.itemId}`)).toMatchObject({ qty: 15 });
   });
 
+  test("a retry with another quantity is refused", async () => {
+    const input = { logId: createId(), itemId: await addStockItem(operator), kind: "use" };
+    await changeStock(operator, { ...input, qty: 5 });
+
+    await expect(changeStock(operator, { ...input, qty: 2 })).rejects.toMatchObject({
+      code: "save/input-changed",
+    });
+  });
+
   test("a correction sets the counted quantity", async () => {
     const itemId = await addStockItem(operator);
 

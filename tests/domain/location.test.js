@@ -8,16 +8,23 @@ test.each([
   " -6.2262 106.8543 ",
   "https://maps.google.com/maps?q=-6.2262%2C106.8543&z=17",
   "https://www.google.com/maps/place/Tebet/@-6.2262,106.8543,17z",
+  "https://www.google.com/maps/place/Tebet/@-6.2301,106.8511,17z/data=!8m2!3d-6.2262!4d106.8543",
+  "https://maps.google.com/?q=-6.2262,%20106.8543",
+  "(-6,2262000, 106,8543000)",
+  "−6.2262 , 106.8543",
 ])("reads coordinates from %j", (text) => {
   expect(parseCoordinates(text)).toEqual({ lat: -6.2262, lng: 106.8543 });
 });
 
-test.each(["Jl. Tebet Raya", "106.8543, -6.2262", "https://maps.app.goo.gl/abc"])(
-  "refuses the coordinates %j",
-  (text) => {
-    expect(() => parseCoordinates(text)).toThrow("holds no valid coordinates");
-  },
-);
+test.each(["Jl. Tebet Raya", "106.8543, -6.2262"])("refuses the coordinates %j", (text) => {
+  expect(() => parseCoordinates(text)).toThrow("holds no valid coordinates");
+});
+
+test("names a short link as the cause", () => {
+  expect(() => parseCoordinates("https://maps.app.goo.gl/abc")).toThrow(
+    expect.objectContaining({ code: "location/unsupported-link" }),
+  );
+});
 
 test("measures one degree of latitude", () => {
   expect(calculateDistance({ lat: -6, lng: 106 }, { lat: -7, lng: 106 })).toBe(111195);

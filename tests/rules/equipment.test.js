@@ -78,10 +78,12 @@ describe("stock log", () => {
       id: await addStockItem(actors.operator),
       logId: createId(),
     };
-    await saveLoggedChange(actors.operator, target, () => ({
-      changes: { qty, isLow: qty <= 3 },
-      logFields: { kind: "use", qty, deltaQty, note: "" },
-    }));
+    await saveLoggedChange(actors.operator, target, {
+      createChange: () => ({
+        changes: { qty, isLow: qty <= 3 },
+        logFields: { kind: "use", qty, deltaQty, note: "" },
+      }),
+    });
     return `${business.path}/stockItems/${target.id}/logs/${target.logId}`;
   }
 
