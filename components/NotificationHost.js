@@ -1,5 +1,5 @@
-import { useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useEffect, useState, useSyncExternalStore } from "react";
+import { AccessibilityInfo, AppState, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDevice } from "../hooks/useDevice.js";
 import { shadows, spacing } from "../theme/index.js";
@@ -13,12 +13,23 @@ import Text from "./Text.js";
 
 const BANNER_DURATION_MS = 5000;
 
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+function isAppInBackground() {
+  return AppState.currentState === "background";
+}
+
 /** Shows PushService's latest message as a banner, with the count of those that it replaced. */
 export default function NotificationHost() {
   const { pushService, haptics } = useDevice();
   const insets = useSafeAreaInsets();
   const [messages, setMessages] = useState([]);
-  const message = messages.at(-1);
+  // A driver's listeners run behind the maps app, so the banner waits for the foreground.
+  const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
+  const message = isInBackground ? null : messages.at(-1);
 
   useEffect(() => {
     pushService.register();

@@ -1,9 +1,23 @@
-import { useEffect, useRef } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import NativeMapView, { Marker } from "react-native-maps";
 
 function toNativeRegion({ lat, lng, latSpan, lngSpan }) {
   return { latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan };
+}
+
+/** Puts the bottom centre of `children` on the point. Apple Maps would put their centre there. */
+function AnchoredMarker({ lat, lng, children }) {
+  const [height, setHeight] = useState(0);
+
+  // Android sizes the marker's bitmap from its first native child, which must not be flattened.
+  return (
+    <Marker coordinate={{ latitude: lat, longitude: lng }} centerOffset={{ x: 0, y: -height / 2 }}>
+      <View collapsable={false} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+        {children}
+      </View>
+    </Marker>
+  );
 }
 
 /**
@@ -12,13 +26,25 @@ function toNativeRegion({ lat, lng, latSpan, lngSpan }) {
  */
 function MapView({ region, markers, renderMarker, onPress }) {
   const mapRef = useRef(null);
+  const [initialRegion] = useState(region);
 
   useEffect(() => {
-    mapRef.current.animateToRegion(toNativeRegion(region));
-  }, [region]);
+    // Google Maps throws when it fits bounds before its first layout.
+    if (region !== initialRegion) mapRef.current.animateToRegion(toNativeRegion(region));
+  }, [region, initialRegion]);
 
   function handlePress({ nativeEvent: { coordinate } }) {
     onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
+  function renderAnchoredMarker(marker) {
+    const { lat, lng, ...content } = marker;
+    // Android redraws a marker only when its size changes, so new content needs a new key.
+    return (
+      <AnchoredMarker key={JSON.stringify(content)} lat={lat} lng={lng}>
+        {renderMarker(marker)}
+      </AnchoredMarker>
+    );
   }
 
   return (
@@ -33,11 +59,7 @@ function MapView({ region, markers, renderMarker, onPress }) {
       onPoiClick={handlePress}
       style={StyleSheet.absoluteFill}
     >
-      {markers.map((marker) => (
-        <Marker key={marker.id} coordinate={{ latitude: marker.lat, longitude: marker.lng }}>
-          {renderMarker(marker)}
-        </Marker>
-      ))}
+      {markers.map(renderAnchoredMarker)}
     </NativeMapView>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { queryBranchShifts, queryOwnShifts, recordAttendance } from "../data/attendance.js";
 import { createDocumentId } from "../data/references.js";
 import { MAX_LOG_SHIFT_COUNT } from "../domain/attendance.js";
@@ -22,14 +22,17 @@ export function useBranchShifts({ id: branchId, timeZone }, period) {
   return { ...result, isTruncated: result.data?.length > MAX_LOG_SHIFT_COUNT };
 }
 
-/** `run({ kind, branchId })` reads the position, and records it after the shift `lastShiftId`. */
-export function useRecordAttendance(lastShiftId, options) {
+/** `run({ kind, branchId })` reads the position, and records it after `lastShift`. */
+export function useRecordAttendance(lastShift, options) {
   const { location } = useDevice();
   const idsRef = useRef({});
+  const shiftKey = `${lastShift?.id}:${Boolean(lastShift?.clockOut)}`;
+  const [attemptedShiftKey, setAttemptedShiftKey] = useState(null);
 
-  return useMutation(async (client, { kind, branchId }) => {
+  const mutation = useMutation(async (client, { kind, branchId }) => {
+    setAttemptedShiftKey(shiftKey);
     // The screen outlives a shift, so only a retry of the same step reuses an id.
-    const step = `${kind}:${lastShiftId}`;
+    const step = `${kind}:${shiftKey}`;
     idsRef.current[step] ??= createDocumentId(client);
     const position = await readPosition(location);
     return recordAttendance(client, {
@@ -39,4 +42,7 @@ export function useRecordAttendance(lastShiftId, options) {
       ...position,
     });
   }, options);
+
+  // After a lost response the shift changes anyway, and retrying a clock-in would clock out.
+  return { ...mutation, error: attemptedShiftKey === shiftKey ? mutation.error : null };
 }

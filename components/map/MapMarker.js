@@ -7,9 +7,8 @@ import Text from "../Text.js";
 export default function MapMarker({ icon, tone, label }) {
   const fill = { backgroundColor: getForegroundColor(tone) };
 
-  // Android sizes a marker's bitmap from its first native child, so the root must not be flattened.
   return (
-    <Column align="center" collapsable={false}>
+    <Column align="center">
       {Boolean(label) && (
         <View style={styles.label}>
           <Text variant="micro" tone={tone} numberOfLines={1} allowFontScaling={false}>

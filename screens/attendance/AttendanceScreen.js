@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
-import EmptyState from "../../components/EmptyState.js";
+import EmptySection from "../../components/EmptySection.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
@@ -46,7 +46,7 @@ export default function AttendanceScreen({ navigation }) {
         header={header}
         skeletonHeights={[290, 110, 110]}
         emptyState={
-          <EmptyState
+          <EmptySection
             icon="calendar-outline"
             title={t("attendance.emptyTitle")}
             hint={t("attendance.emptyHint")}

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
     backgroundColor: colors.card,
     borderRadius: radii.pill,
   },

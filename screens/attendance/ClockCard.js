@@ -53,7 +53,7 @@ export default function ClockCard({ lastShift }) {
   const kind = isWorking ? "out" : "in";
   const lacksCoordinates = !isWorking && !getCoordinates(activeBranch);
   const { title, caption } = useClockText(isWorking ? lastShift : null, now);
-  const record = useRecordAttendance(lastShift?.id, {
+  const record = useRecordAttendance(lastShift, {
     onSuccess: (result, input) => showToast(t(`attendance.recorded.${input.kind}`)),
   });
 

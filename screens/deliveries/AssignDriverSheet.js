@@ -7,6 +7,7 @@ import QueryView from "../../components/QueryView.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import { useAssignDelivery } from "../../hooks/useDeliveries.js";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useDrivers } from "../../hooks/useDrivers.js";
 import { colors } from "../../theme/index.js";
 import DriverRow from "./DriverRow.js";
@@ -26,6 +27,8 @@ export default function AssignDriverSheet({ delivery, onClose }) {
     successMessage: t("deliveries.assigned"),
     onSuccess: onClose,
   });
+  // One tap assigns, and a row can appear where the button that opened the sheet was.
+  const isDisabled = useDoubleTapGuard() || assign.isDisabled || assign.isPending;
 
   return (
     <Sheet
@@ -51,7 +54,7 @@ export default function AssignDriverSheet({ delivery, onClose }) {
               <DriverRow
                 key={driver.id}
                 driver={driver}
-                disabled={assign.isDisabled || assign.isPending}
+                disabled={isDisabled}
                 onPress={() => assign.run({ deliveryId: delivery.id, driver })}
               />
             ))}

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
-import ConfirmSheet from "../../components/ConfirmSheet.js";
 import Divider from "../../components/Divider.js";
 import ErrorText from "../../components/ErrorText.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
@@ -12,12 +11,13 @@ import { isBlockedByOrder } from "../../domain/delivery.js";
 import { useSetDeliveryStatus } from "../../hooks/useDeliveries.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
+import CompleteDeliverySheet from "./CompleteDeliverySheet.js";
 import ContactActions from "./ContactActions.js";
 import DeliverySummary from "./DeliverySummary.js";
 
 export default function DriverDeliveryCard({ delivery }) {
   const { t } = useTranslation();
-  const { id: deliveryId, kind, customerName, orderCode, balanceIdr } = delivery;
+  const { id: deliveryId, kind, customerName, balanceIdr } = delivery;
   const [statusToConfirm, setStatusToConfirm] = useState(null);
   const closeSheet = () => setStatusToConfirm(null);
   const setStatus = useSetDeliveryStatus({
@@ -60,19 +60,12 @@ export default function DriverDeliveryCard({ delivery }) {
         />
       </Row>
       {statusToConfirm === "done" && (
-        <ConfirmSheet
-          title={`${nextAction.label}?`}
-          message={t(`drivers.doneMessages.${balanceIdr > 0 ? "unpaid" : "paid"}`, {
-            customerName,
-            orderCode,
-          })}
-          confirmLabel={nextAction.label}
+        <CompleteDeliverySheet
+          delivery={delivery}
           mutation={setStatus}
           onConfirm={() => setStatus.run({ deliveryId, status: "done" })}
           onClose={closeSheet}
-        >
-          <BalanceBanner balanceIdr={balanceIdr} />
-        </ConfirmSheet>
+        />
       )}
       {statusToConfirm === "failed" && (
         <ReasonSheet

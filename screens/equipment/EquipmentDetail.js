@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import EmptyState from "../../components/EmptyState.js";
+import EmptySection from "../../components/EmptySection.js";
 import GroupedList from "../../components/GroupedList.js";
 import IconButton from "../../components/IconButton.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
@@ -59,7 +59,7 @@ export default function EquipmentDetail({
           </>
         }
         emptyState={
-          <EmptyState
+          <EmptySection
             icon="time-outline"
             title={t("equipment.emptyLogTitle")}
             hint={t("equipment.emptyLogHint")}

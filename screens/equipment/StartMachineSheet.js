@@ -13,6 +13,7 @@ import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
 import { OPEN_STATUSES } from "../../domain/orderStatus.js";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useOrdersInProgress, useRecordMachineEvent } from "../../hooks/useMachines.js";
 import { useOrderSearch } from "../../hooks/useOrders.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
@@ -31,6 +32,8 @@ export default function StartMachineSheet({ machine, onClose }) {
     successMessage: t("machines.startedToast", { name: machine.name }),
     onSuccess: onClose,
   });
+  // One tap starts the use, and a control can appear where the button that opened the sheet was.
+  const isDisabled = useDoubleTapGuard() || start.isDisabled;
 
   const emptyState = searchResult ? (
     <NoMatchState />
@@ -53,6 +56,7 @@ export default function StartMachineSheet({ machine, onClose }) {
           <SaveButton
             mutation={start}
             variant="outline"
+            disabled={isDisabled}
             label={t("machines.startWithoutOrder")}
             onPress={() => start.run({ event: "started" })}
           />
@@ -75,7 +79,7 @@ export default function StartMachineSheet({ machine, onClose }) {
                 title={order.customerName}
                 subtitle={`${order.code} · ${formatLineSummary(order.lines)}`}
                 trailing={<OrderStatusBadge status={order.status} />}
-                disabled={start.isDisabled}
+                disabled={isDisabled}
                 onPress={() => start.run({ event: "started", order })}
               />
             ))}

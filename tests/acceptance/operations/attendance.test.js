@@ -1,12 +1,24 @@
-import { expectText, press, renderApp } from "../../support/app.js";
+import { expectNoText, expectText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
 import { DISTANT_COORDINATES } from "../../support/operations.js";
 
 async function openAttendance(options) {
   const business = await createTestBusiness(options);
-  const { device, openRoute } = await renderApp(await business.addStaff("driver"));
+  const driver = await business.addStaff("driver");
+  const { device, openRoute } = await renderApp(driver);
   await openRoute("Attendance");
-  return { business, device };
+  return { business, driver, device };
+}
+
+function seedShift(business, fields) {
+  const defaults = {
+    branchId: TEBET.id,
+    kind: "in",
+    distanceM: 12,
+    at: new Date(),
+    clockOut: null,
+  };
+  return business.seed("attendance/shift", { ...defaults, ...fields });
 }
 
 test("a clock-in 500 m from the branch is refused with the distance", async () => {
@@ -31,6 +43,18 @@ test("a staff member clocks in and out, and sees both distances", async () => {
   await expectText("Pulang · 500 m");
 });
 
+test("a clock-in's error disappears when the shift was recorded after all", async () => {
+  const { business, driver, device } = await openAttendance();
+  device.location.isEnabled = false;
+  await press("Absen masuk");
+  await expectText(/coba lagi/);
+
+  await seedShift(business, { staffId: driver.userId });
+
+  await expectText("Absen pulang");
+  await expectNoText(/coba lagi/);
+});
+
 test("a denied location permission offers the settings", async () => {
   const { device } = await openAttendance();
   device.location.isGranted = false;
@@ -50,12 +74,9 @@ test("a branch without coordinates asks for the owner to set them", async () => 
 test("the owner sees hours for each person and exports them", async () => {
   const business = await createTestBusiness();
   const at = new Date();
-  await business.seed("attendance/shift", {
+  await seedShift(business, {
     staffId: "joko",
     staffName: "Joko",
-    branchId: TEBET.id,
-    kind: "in",
-    distanceM: 12,
     at,
     clockOut: { at: new Date(at.getTime() + 8.5 * 3_600_000), distanceM: 20 },
   });

@@ -1,12 +1,17 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, Text } from "react-native";
 import { signOutUser } from "../../../data/auth.js";
 import { createPositionPublisher, queryDriverPositions } from "../../../data/drivers.js";
+import { map } from "../../../device/map.js";
+import { getBoundingRegion } from "../../../utils/mapRegion.js";
 import { expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { addDelivery, ADDRESS, DISTANT_COORDINATES } from "../../support/operations.js";
 import { listFieldValues } from "../../support/queries.js";
 import { addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
+
+jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
 
 let business;
 let cashier;
@@ -20,6 +25,11 @@ beforeEach(async () => {
 
 async function setOnDuty(isOnDuty) {
   fireEvent(await findLabel("Bertugas"), "valueChange", isOnDuty);
+}
+
+function setAppState(state) {
+  AppState.currentState = state;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 // Polls from the cashier's device: on the emulator, a starting listener can miss a concurrent write.
@@ -55,8 +65,7 @@ test("a drop-off goes from its request to a delivered order, with the position s
   await advanceToStatus(cashier, orderId, "ready");
   await press("Berangkat");
   await press("Sudah diantar");
-  await expectText("Sudah diantar?");
-  await press("Sudah diantar");
+  await press("Ya, sudah diantar");
 
   await expectText("Riwayat hari ini");
   await waitUntil(async () =>
@@ -105,6 +114,30 @@ test("only a newly assigned delivery raises a banner", async () => {
   ]);
 });
 
+test("a banner that arrives in the background waits for the foreground", async () => {
+  AppState.addEventListener.mockClear();
+  const { device } = await renderApp(driver);
+  await expectText("Belum ada tugas");
+  setAppState("background");
+
+  act(() => device.pushService.show("Tugas jemput baru", "Rina"));
+  expect(screen.queryByText("Tugas jemput baru")).toBeNull();
+  setAppState("active");
+
+  await expectText("Tugas jemput baru");
+});
+
+test("a double tap does not confirm a finished delivery", async () => {
+  await addDelivery(cashier, { driver });
+  await renderApp(driver);
+  await press("Berangkat");
+  await expectText("Hati-hati di jalan!");
+
+  fireEvent.press(await findLabel("Sudah dijemput"));
+
+  expect(screen.getByLabelText("Ya, sudah dijemput")).toBeDisabled();
+});
+
 test("the driver navigates, calls, and then reports a failure with its reason", async () => {
   const customerId = await addCustomer(cashier, { phone: "0812-0000-0142" });
   await addDelivery(cashier, { driver, customerId });
@@ -142,4 +175,17 @@ test("signing out stops tracking and removes the position", async () => {
 
   expect(device.location.isTracking()).toBe(false);
   await expectSharedLatitudes([]);
+});
+
+test("the native map puts the bottom of a marker on its point", () => {
+  const markers = [{ id: "driver", ...DISTANT_COORDINATES }];
+  const region = getBoundingRegion(markers);
+  render(<map.MapView region={region} markers={markers} renderMarker={() => <Text>Agus</Text>} />);
+
+  fireEvent(screen.getByText("Agus"), "layout", { nativeEvent: { layout: { height: 60 } } });
+
+  expect(screen.UNSAFE_getByType("Marker").props).toMatchObject({
+    coordinate: { latitude: -6.2307, longitude: 106.8543 },
+    centerOffset: { x: 0, y: -30 },
+  });
 });
