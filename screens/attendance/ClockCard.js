@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
-import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
 import HeroCard from "../../components/HeroCard.js";
 import LocationError from "../../components/map/LocationError.js";
-import SaveButton from "../../components/SaveButton.js";
 import Text from "../../components/Text.js";
 import { canClockIn, canClockOut, getShiftStatus } from "../../domain/attendance.js";
 import { formatDistance, getCoordinates } from "../../domain/coordinates.js";
@@ -16,6 +14,7 @@ import { useSession } from "../../hooks/useSession.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import ClockButton from "./ClockButton.js";
 import MissingCoordinatesNotice from "./MissingCoordinatesNotice.js";
+import OvernightShiftNotice from "./OvernightShiftNotice.js";
 
 /** Returns the hero's `{ title, caption }` for `openShift`, which is null before clock-in. */
 function useClockText(openShift, now) {
@@ -89,16 +88,10 @@ export default function ClockCard({ lastShift }) {
         />
       )}
       {isWorking && canClockIn(lastShift, now, activeBranch.timeZone) && (
-        <Card>
-          <Text tone="secondary">{t("attendance.overnightHint")}</Text>
-          <SaveButton
-            mutation={record}
-            variant="tonal"
-            size="small"
-            label={t("attendance.startNewShift")}
-            onPress={() => record.run({ kind: "in", branchId: activeBranch.id })}
-          />
-        </Card>
+        <OvernightShiftNotice
+          disabled={record.isDisabled || record.isPending}
+          onClockIn={() => record.run({ kind: "in", branchId: activeBranch.id })}
+        />
       )}
     </>
   );

@@ -35,7 +35,7 @@ export default function StockChangeSheet({ item, kind, onClose }) {
         name="qty"
         label={t(`stock.quantityLabels.${kind}`)}
         variant="title"
-        placeholder="0"
+        placeholder={kind === "correct" ? undefined : "0"}
         suffix={item.unit}
         keyboardType="decimal-pad"
         autoFocus

@@ -1,3 +1,16 @@
+import { addTime, HOUR_MS, writeDocuments } from "../../../dev/demoData/support.js";
+import { getBusinessDate, getPeriodRange } from "../../../domain/businessDate.js";
+
+const OPEN_SHIFT = {
+  staffId: "member",
+  staffName: "Hendra Gunawan",
+  branchId: "kemang",
+  kind: "in",
+  distanceM: 14,
+  clockOut: null,
+  isSuperseded: false,
+};
+
 export const scenarios = [
   {
     name: "clock",
@@ -31,6 +44,32 @@ export const scenarios = [
       await capture(name);
     },
   })),
+  {
+    name: "overnight",
+    login: "member",
+    async run({ page, openRoute, press, capture, waitForText }) {
+      const { start: midnight } = getPeriodRange(getBusinessDate(new Date(), "WIB"), "WIB");
+      const shift = { ...OPEN_SHIFT, at: addTime(midnight, -3 * HOUR_MS) };
+      await writeDocuments([["businesses/kenanga/attendance/overnight", shift]]);
+      await page.clock.setSystemTime(addTime(midnight, 6 * HOUR_MS));
+      await openRoute("Attendance");
+      await waitForText("Absen masuk hari ini");
+      await capture("overnight");
+      await press("Absen masuk hari ini");
+      await capture("overnight-confirmation");
+      // The fake position is outside this branch's geofence, so the shift stays open.
+      await press("Ya, mulai hari baru");
+      await waitForText("Absen masuk hanya bisa dalam jarak");
+    },
+  },
+  {
+    name: "log-empty",
+    login: "organizer",
+    async run({ openRoute, capture }) {
+      await openRoute("AttendanceLog");
+      await capture("log-empty");
+    },
+  },
   {
     name: "log",
     login: "owner",

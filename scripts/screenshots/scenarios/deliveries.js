@@ -1,3 +1,5 @@
+import { getBusinessReference } from "../../../functions/src/shared/firebase.js";
+
 export const scenarios = [
   {
     name: "dispatch",
@@ -17,7 +19,7 @@ export const scenarios = [
   {
     name: "detail",
     login: "cashier",
-    async run({ openRoute, press, capture, scrollTo }) {
+    async run({ openRoute, press, fill, capture, scrollTo }) {
       await openRoute("DeliveryDetail", { deliveryId: "order-ready-unpaid-dropoff" });
       await capture("detail");
       await press("Batalkan tugas");
@@ -29,6 +31,8 @@ export const scenarios = [
       await press("Pilih di peta");
       await press("Peta");
       await capture("pin");
+      await fill("Koordinat atau tautan peta", "https://maps.app.goo.gl/Xk3v9");
+      await capture("pin-short-link");
     },
   },
   {
@@ -83,6 +87,33 @@ export const scenarios = [
     async run({ page, capture }) {
       await page.getByRole("button", { name: "Sudah diantar" }).click();
       await capture("driver-done");
+    },
+  },
+  {
+    name: "driver-empty",
+    login: "driver-2",
+    async run({ capture, waitForText }) {
+      await waitForText("Belum ada tugas");
+      await capture("driver-empty");
+    },
+  },
+  {
+    name: "driver-long-values",
+    login: "driver-2",
+    async run({ capture, waitForText }) {
+      const deliveries = getBusinessReference("melati").collection("deliveries");
+      const fields = {
+        ...(await deliveries.doc("order-ready-unpaid-dropoff").get()).data(),
+        driverId: "driver-2",
+        customerName: "Raden Ayu Siti Nurhaliza Kusumawardhanie",
+        balanceIdr: 125_000_000,
+        statusChangedAt: new Date(),
+      };
+      const statuses = ["en_route", "done"];
+      for (const status of statuses) await deliveries.doc(status).set({ ...fields, status });
+      await waitForText("Sisa Rp125.000.000");
+      await capture("driver-long-values");
+      for (const status of statuses) await deliveries.doc(status).delete();
     },
   },
   {

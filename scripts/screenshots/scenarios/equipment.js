@@ -31,6 +31,10 @@ export const scenarios = [
       await press("Hapus");
       await capture("delete");
       await press("Batal");
+      await press("Koreksi");
+      await press("Perbarui stok");
+      await capture("stock-correction");
+      await press("Tutup");
       await press("Pakai");
       await fill("Jumlah dipakai", "8");
       await press("Perbarui stok");
