@@ -1,6 +1,6 @@
 // Usage: npm run dev, or npm run dev:phone to serve on the local network.
+import { networkInterfaces } from "node:os";
 import getPort from "get-port";
-import { lanNetwork } from "lan-network";
 import QRCode from "qrcode";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../dev/demoLogins.js";
 import { DEFAULT_PORTS } from "../dev/emulatorConfig.js";
@@ -8,8 +8,20 @@ import { runWithEmulators } from "./support/emulators.js";
 import { runExpo } from "./support/expo.js";
 import { seedEmulators } from "./support/seedEmulators.js";
 
+function getLanAddress() {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === "IPv4" && !internal);
+  const address = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanInterface?.address;
+  if (!address)
+    throw new Error(
+      "No network interface has an IPv4 address. Set REACT_NATIVE_PACKAGER_HOSTNAME.",
+    );
+  return address;
+}
+
 const isLan = process.argv.includes("--lan");
-const publicHost = isLan ? (await lanNetwork()).address : "127.0.0.1";
+const publicHost = isLan ? getLanAddress() : "127.0.0.1";
 
 async function printInstructions(port) {
   console.log(`\nPreview: http://${isLan ? publicHost : "localhost"}:${port}`);
