@@ -6,13 +6,18 @@ import {
 import { cashEntrySchema, communityRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../../domain/idempotency.js";
 import { writePhoto } from "../shared/photos.js";
 import { defineManagerCallable } from "./support/callables.js";
 
 export const addCashBookEntry = defineManagerCallable(
   communityRequestSchema.extend({ ...cashEntrySchema.shape, entryId: idSchema }),
   async (transaction, { entryId, photo, ...input }) => {
-    if (await transaction.readRecord("cashEntries", entryId)) return;
+    const savedEntry = await transaction.readRecord("cashEntries", entryId);
+    if (savedEntry) {
+      assertSameInput(savedEntry, createCashEntry(input));
+      return;
+    }
     if (input.date > transaction.today) {
       throw new DomainError(
         "community/future-date",

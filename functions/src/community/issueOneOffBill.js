@@ -2,20 +2,25 @@ import { createBillingRun, createOneOffTerms } from "../../../domain/community/b
 import { assertActiveMember } from "../../../domain/community/memberAccount.js";
 import { communityRequestSchema, oneOffBillSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../../domain/idempotency.js";
 import { readActiveAccounts } from "./support/billing.js";
 import { defineBillingCallable } from "./support/callables.js";
 import { listIds } from "./support/ledgers.js";
 
 export const issueOneOffBill = defineBillingCallable(
   communityRequestSchema.extend({ ...oneOffBillSchema.shape, requestId: idSchema }),
-  async (transaction, { memberIds, ...input }) => {
-    const terms = createOneOffTerms(input, transaction.currentPeriod);
-    if (await transaction.readRecord("billingRuns", terms.id)) return;
+  async (transaction, { requestId, memberIds, ...input }) => {
+    const terms = createOneOffTerms({ ...input, requestId }, transaction.currentPeriod);
+    const savedRun = await transaction.readRecord("billingRuns", terms.id);
+    if (savedRun) {
+      assertSameInput(savedRun, { ...input, chosenMemberIds: memberIds });
+      return;
+    }
     const accounts = memberIds
       ? await transaction.requireRecords("memberAccounts", memberIds)
       : await readActiveAccounts(transaction);
     accounts.forEach(assertActiveMember);
     const run = createBillingRun(terms, listIds(accounts), transaction.now);
-    transaction.createRecord("billingRuns", run);
+    transaction.createRecord("billingRuns", { ...run, chosenMemberIds: memberIds });
   },
 );

@@ -2,6 +2,7 @@ import { assertAdmitted } from "../../../domain/community/memberAccount.js";
 import { duesPaymentSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../../domain/idempotency.js";
 import { defineManagerCallable } from "./support/callables.js";
 import { addNumberedPayment, listIds, updateLedger } from "./support/ledgers.js";
 
@@ -18,14 +19,17 @@ function assertBillsOpen(account, billIds) {
 
 export const recordDuesPayment = defineManagerCallable(
   memberRequestSchema.extend({ ...duesPaymentSchema.shape, paymentId: idSchema }),
-  async (transaction, { memberId, paymentId, ...input }, staff) => {
+  async (transaction, { memberId, paymentId, billIds, ...input }, staff) => {
     const savedPayment = await transaction.readRecord("payments", paymentId);
-    if (savedPayment) return { receiptNumber: savedPayment.receiptNumber };
+    if (savedPayment) {
+      assertSameInput(savedPayment, input);
+      return { receiptNumber: savedPayment.receiptNumber };
+    }
 
     await updateLedger(transaction, { memberId }, (ledger) => {
       assertAdmitted(ledger.account);
-      assertBillsOpen(ledger.account, input.billIds);
-      return addNumberedPayment(transaction, ledger, { ...input, id: paymentId, staff });
+      assertBillsOpen(ledger.account, billIds);
+      return addNumberedPayment(transaction, ledger, { ...input, id: paymentId, billIds, staff });
     });
     return { receiptNumber: transaction.overview.lastReceiptNumber };
   },

@@ -1,13 +1,18 @@
 import { refundCredit } from "../../../domain/community/ledger.js";
 import { creditRefundSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../../domain/idempotency.js";
 import { defineManagerCallable } from "./support/callables.js";
 import { createPaymentStamp, updateLedger } from "./support/ledgers.js";
 
 export const refundMemberCredit = defineManagerCallable(
   memberRequestSchema.extend({ ...creditRefundSchema.shape, paymentId: idSchema }),
   async (transaction, { memberId, paymentId, ...input }, staff) => {
-    if (await transaction.readRecord("payments", paymentId)) return;
+    const savedRefund = await transaction.readRecord("payments", paymentId);
+    if (savedRefund) {
+      assertSameInput(savedRefund, { ...input, amountIdr: -input.amountIdr });
+      return;
+    }
 
     await updateLedger(transaction, { memberId }, (ledger) => {
       const stamp = createPaymentStamp(transaction, ledger.account, staff);

@@ -4,6 +4,7 @@ import { addPendingProof, createPaymentProof } from "../../../domain/community/p
 import { communityRequestSchema, paymentProofSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../../domain/idempotency.js";
 import { writePhoto } from "../shared/photos.js";
 import { readBusinessAccount, saveAccount } from "./support/accounts.js";
 import { defineOwnerCallable } from "./support/callables.js";
@@ -20,7 +21,11 @@ export const submitPaymentProof = defineOwnerCallable(
       }
       assertAdmitted(account);
       assertCommunityOpen(transaction.community);
-      if (await transaction.readRecord("paymentProofs", proofId)) return;
+      const savedProof = await transaction.readRecord("paymentProofs", proofId);
+      if (savedProof) {
+        assertSameInput(savedProof, { amountIdr: input.amountIdr, note: input.note });
+        return;
+      }
 
       const reference = transaction.getReference("paymentProofs", proofId);
       const proof = createPaymentProof(account, {

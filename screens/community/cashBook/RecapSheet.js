@@ -7,7 +7,7 @@ import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useDuesRun } from "../../../hooks/community/useCommunityRecords.js";
 import { combineResults } from "../../../hooks/useLiveData.js";
 import { useSharing } from "../../../hooks/useSharing.js";
-import MessagePreview from "../shared/MessagePreview.js";
+import MessageBubble from "../../messages/MessageBubble.js";
 
 export default function RecapSheet({ period, statement, onClose }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export default function RecapSheet({ period, statement, onClose }) {
       onClose={onClose}
     >
       <QueryView result={result} skeletonHeights={[240]}>
-        {() => <MessagePreview text={text} />}
+        {() => <MessageBubble text={text} />}
       </QueryView>
     </Sheet>
   );

@@ -1,6 +1,5 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../../components/ChipGroup.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import SectionHeader from "../../../components/SectionHeader.js";
@@ -14,7 +13,8 @@ import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useSaveReminderTemplate } from "../../../hooks/community/useCommunityMutations.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
-import MessagePreview from "../shared/MessagePreview.js";
+import MessageBubble from "../../messages/MessageBubble.js";
+import TemplateInput from "../../messages/TemplateInput.js";
 
 const SAMPLE_DUES_IDR = 50000;
 
@@ -36,9 +36,16 @@ export default function ReminderTemplateScreen({ navigation }) {
     onSuccess: () => navigation.goBack(),
   });
   const sampleAccount = createSampleAccount(business.name, community, currentPeriod);
+  const placeholderOptions = REMINDER_PLACEHOLDERS.map((name) => ({
+    value: `{${name}}`,
+    label: t(`community.template.placeholders.${name}`),
+  }));
 
-  function setTemplate(text) {
-    form.setValue("reminderTemplate", text, { shouldDirty: true, shouldValidate: true });
+  function restoreDefaultTemplate() {
+    form.setValue("reminderTemplate", DEFAULT_REMINDER_TEMPLATE, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return (
@@ -52,25 +59,19 @@ export default function ReminderTemplateScreen({ navigation }) {
         form={form}
         name="reminderTemplate"
         label={t("community.template.text")}
-        multiline
-        numberOfLines={8}
-      />
-      <ChipGroup
-        layout="scroll"
-        hint={t("community.template.placeholderHint")}
-        options={REMINDER_PLACEHOLDERS.map((name) => ({ value: `{${name}}`, label: `{${name}}` }))}
-        onChange={(placeholder) => setTemplate(`${reminderTemplate} ${placeholder}`)}
+        as={TemplateInput}
+        placeholderOptions={placeholderOptions}
       />
       <SectionHeader
         title={t("community.template.preview")}
         action={
           reminderTemplate !== DEFAULT_REMINDER_TEMPLATE && {
             label: t("community.template.reset"),
-            onPress: () => setTemplate(DEFAULT_REMINDER_TEMPLATE),
+            onPress: restoreDefaultTemplate,
           }
         }
       />
-      <MessagePreview
+      <MessageBubble
         text={createReminderMessage({ ...community, reminderTemplate }, sampleAccount)}
       />
     </FormScreen>

@@ -29,6 +29,26 @@ beforeEach(async () => {
   community = await createCallableCommunity(TWO_OVERDUE_MONTHS);
 });
 
+test.each([
+  [
+    "recordDuesPayment",
+    { memberId: "kenanga", paymentId: "payment", method: "cash", billIds: [], note: "" },
+  ],
+  ["submitPaymentProof", PROOF],
+  ["addCashBookEntry", EXPENSE],
+  [
+    "issueOneOffBill",
+    { requestId: "meetup", title: "Kopdar", dueDate: "2026-12-20", memberIds: null },
+  ],
+])("a retry of %s with another amount is refused", async (name, input) => {
+  await community.runAsManager(name, { ...input, amountIdr: 5000 });
+
+  await expectRefusal(
+    community.runAsManager(name, { ...input, amountIdr: 50000 }),
+    "save/input-changed",
+  );
+});
+
 describe("a payment", () => {
   test("of 70.000 pays the older bill and leaves 30.000 on the newer", async () => {
     await community.recordPayment({ amountIdr: 70000 });
