@@ -34,7 +34,7 @@ export default function DuesPaymentForm({ account, billId }) {
 
   return (
     <FormScreen
-      title={t("community.payments.record")}
+      title={t("community.payments.title")}
       form={form}
       mutation={recordPayment}
       submitLabel={t("community.payments.save")}

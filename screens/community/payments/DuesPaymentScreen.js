@@ -8,7 +8,7 @@ export default function DuesPaymentScreen({ route }) {
   const { memberId, billId } = route.params;
 
   return (
-    <RecordScreen title={t("community.payments.record")} result={useMemberAccount(memberId)}>
+    <RecordScreen title={t("community.payments.title")} result={useMemberAccount(memberId)}>
       {(account) => <DuesPaymentForm account={account} billId={billId} />}
     </RecordScreen>
   );

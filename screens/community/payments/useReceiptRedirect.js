@@ -8,7 +8,7 @@ export function useReceiptRedirect() {
   const navigation = useNavigation();
 
   return (paymentId) => {
-    // replace() removes the focused route, which is another one if the user left during the save.
+    // A manager who left during the save needs the confirmation, or may record the payment again.
     if (navigation.isFocused()) navigation.replace("CommunityReceipt", { paymentId, isNew: true });
     else showToast(t("community.payments.recorded"));
   };

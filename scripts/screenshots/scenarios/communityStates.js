@@ -93,6 +93,13 @@ export const scenarios = [
       await press("Terbitkan ulang");
       await preview.page.getByText("Terbitkan ulang tagihan?").waitFor({ state: "hidden" });
       await capture("bill-reissued");
+      await press("Tutup");
+      await press("Kembali");
+      await press("Iuran bulanan");
+      await press("Hentikan iuran");
+      await press("Hentikan iuran");
+      await waitForText("Atur iuran bulanan");
+      await capture("billing-ended");
     },
   },
   {
