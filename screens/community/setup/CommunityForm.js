@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Card from "../../../components/Card.js";
-import ChipGroup from "../../../components/ChipGroup.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import SwitchField from "../../../components/SwitchField.js";
-import { TIME_ZONES } from "../../../domain/businessDate.js";
+import TimeZoneField from "../../../components/TimeZoneField.js";
 import { communitySchema } from "../../../domain/community/schemas.js";
 import { useSaveCommunity } from "../../../hooks/community/useCommunityMutations.js";
 import { selectCommunity } from "../../../hooks/community/useMemberships.js";
@@ -71,10 +70,8 @@ export default function CommunityForm({ title, community }) {
       <FormField
         form={form}
         name="timeZone"
-        as={ChipGroup}
-        layout="fill"
+        as={TimeZoneField}
         label={t("community.form.timeZone")}
-        options={TIME_ZONES.map((timeZone) => ({ value: timeZone, label: timeZone }))}
       />
       <ListCard>
         <FormField
