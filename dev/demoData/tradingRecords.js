@@ -171,3 +171,9 @@ export function listDocuments(records, businessId) {
     ]),
   );
 }
+
+export function toRecordArrays(records) {
+  return Object.fromEntries(
+    Object.entries(records).map(([name, recordsById]) => [name, [...recordsById.values()]]),
+  );
+}

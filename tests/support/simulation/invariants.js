@@ -119,23 +119,25 @@ function compareOrderCodes({ orders, branches }) {
   });
 }
 
-function compareSummaries(records) {
-  return [
-    [
-      "summaries equal a recomputation",
-      isDeepStrictEqual(mergeSummaries(records.summaries), calculateSummaries(records)),
-      true,
-    ],
-  ];
-}
-
 /** Returns a description of each stored total that disagrees with the records that it sums. */
-export function findViolations(records) {
-  return [compareOrders, compareCashSessions, compareCustomers, compareOrderCodes, compareSummaries]
+export function findRecordViolations(records) {
+  return [compareOrders, compareCashSessions, compareCustomers, compareOrderCodes]
     .flatMap((compare) => compare(records))
     .filter(([, actual, expected]) => !isDeepStrictEqual(actual, expected))
     .map(
       ([description, actual, expected]) =>
         `${description}: ${JSON.stringify(actual)}, expected ${JSON.stringify(expected)}`,
     );
+}
+
+/** Like findRecordViolations, and also compares the summaries with a recomputation. */
+export function findViolations(records) {
+  const areSummariesEqual = isDeepStrictEqual(
+    mergeSummaries(records.summaries),
+    calculateSummaries(records),
+  );
+  return [
+    ...findRecordViolations(records),
+    ...(areSummariesEqual ? [] : ["summaries differ from a recomputation"]),
+  ];
 }

@@ -1,0 +1,198 @@
+import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
+import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { calculateDueAt } from "../../domain/orderPricing.js";
+import { getStatusSequence } from "../../domain/orderStatus.js";
+import { createRandom } from "../createRandom.js";
+import { DEMO_LOGINS } from "../demoLogins.js";
+import { BUSINESSES } from "./catalog.js";
+import { createCustomers } from "./customers.js";
+import {
+  createOrderPlans,
+  getDailyOrderRate,
+  HISTORY_DAY_COUNT,
+  pickTradingTime,
+} from "./orderPlans.js";
+import { addTime, DAY_MS, HOUR_MS } from "./support.js";
+import {
+  addExpense,
+  addOrder,
+  addPayment,
+  addRecord,
+  createStamp,
+  createTradingRecords,
+  getCashSession,
+  reviseOrder,
+} from "./tradingRecords.js";
+
+const [BUSINESS] = BUSINESSES;
+const METHODS = ["cash", "cash", "cash", "cash", "qris", "qris", "transfer", "ewallet"];
+const FRAGRANCES = ["Sakura", "Lavender", "Akasia", "Tanpa parfum"];
+const CANCEL_REASON = "Pelanggan membatalkan";
+const CASH_EXPENSES = [
+  { category: "supplies", amountIdr: 45000, note: "Deterjen cair 5 liter" },
+  { category: "supplies", amountIdr: 28000, note: "Plastik kemasan" },
+  { category: "gas", amountIdr: 22000, note: "Gas 3 kg" },
+  { category: "transport", amountIdr: 15000, note: "Bensin motor" },
+  { category: "meals", amountIdr: 20000, note: "Air galon" },
+];
+const OWNER_EXPENSES = [
+  { category: "utilities", amountIdr: 100000, note: "Token listrik" },
+  { category: "salary", amountIdr: 350000, note: "Upah mingguan" },
+  { category: "maintenance", amountIdr: 85000, note: "Servis mesin" },
+];
+
+function findStaff(role, branchId) {
+  return DEMO_LOGINS.find(({ staff }) => staff.role === role && staff.branchId === branchId);
+}
+
+function pickStatus(random, order, now) {
+  if (random.nextBoolean(0.025)) return "cancelled";
+  const sequence = getStatusSequence(order);
+  const progress = (now - order.createdAt) / (order.dueAt - order.createdAt);
+  return progress > 1.4
+    ? "delivered"
+    : sequence[Math.min(Math.floor(progress * sequence.length), sequence.length - 2)];
+}
+
+function advanceToStatus(random, { order, branch, status, now }) {
+  const sequence = getStatusSequence(order);
+  const steps = sequence.slice(1, sequence.indexOf(status) + 1);
+  const stepDurationMs = (Math.min(order.dueAt, now) - order.createdAt) / (steps.length + 1);
+  steps.forEach((step, index) => {
+    const staff = step === "delivered" ? branch.cashier : branch.operator;
+    order.timeline[step] = createStamp(
+      staff,
+      addTime(order.createdAt, (index + 1) * stepDurationMs),
+    );
+  });
+  order.status = status;
+  if (order.timeline.ready)
+    order.rackCode = `${random.pickItem(["A", "B", "C"])}${random.nextInteger(1, 6)}`;
+}
+
+function playOrderPlan(records, random, plan, now) {
+  const { branch, lines, createdAt } = plan;
+  const details = {
+    pieceCount: lines[0].unit === "kg" ? Math.round(lines[0].measuredQty * 4) : null,
+    fragrance: random.pickItem(FRAGRANCES),
+    note: "",
+  };
+  const order = addOrder(records, {
+    delivery: false,
+    ...plan,
+    details,
+    dueAt: calculateDueAt(lines, createdAt),
+  });
+  const status = plan.status ?? pickStatus(random, order, now);
+  const isPaid = status === "delivered" || random.nextBoolean(0.7);
+  const amountIdr = Math.min(plan.paidIdr ?? (isPaid ? Infinity : 0), order.totalIdr);
+  const payment = {
+    order,
+    branch,
+    method: plan.id ? "cash" : random.pickItem(METHODS),
+    at: createdAt,
+  };
+  if (amountIdr > 0) addPayment(records, { ...payment, amountIdr });
+
+  if (status !== "cancelled") {
+    advanceToStatus(random, { order, branch, status, now });
+    return;
+  }
+  const at = addTime(createdAt, Math.min(HOUR_MS / 4, now - createdAt));
+  const timeline = { ...order.timeline, cancelled: createStamp(findStaff("owner", "tebet"), at) };
+  reviseOrder(records, order, { status, timeline, cancelReason: CANCEL_REASON }, at);
+  // The order with a fixed id keeps its refund due.
+  if (amountIdr > 0 && !plan.id)
+    addPayment(records, { ...payment, amountIdr: -amountIdr, reason: CANCEL_REASON, at });
+}
+
+function addExpenses(records, random, branch, now) {
+  for (let ageDays = 0; ageDays < HISTORY_DAY_COUNT; ageDays += 1) {
+    const orderRate = getDailyOrderRate(branch, ageDays);
+    const at = pickTradingTime(random, now, ageDays);
+    if (random.nextBoolean(orderRate / 6)) {
+      addExpense(records, { ...random.pickItem(CASH_EXPENSES), branch, staff: branch.cashier, at });
+    }
+    if (random.nextBoolean(orderRate / 12)) {
+      addExpense(records, {
+        ...random.pickItem(OWNER_EXPENSES),
+        branch,
+        staff: findStaff("owner", "tebet"),
+        at,
+      });
+    }
+  }
+}
+
+function closeCashSession(random, cashSession) {
+  const varianceIdr = random.nextBoolean(0.1) ? random.pickItem([-5000, -2000, -500, 1000]) : 0;
+  const { start } = getPeriodRange(getBusinessDate(cashSession.openedAt, "WIB"), "WIB");
+  const isOpenedLate = cashSession.openedAt - start > 20 * HOUR_MS;
+  Object.assign(cashSession, {
+    status: "closed",
+    closingCountIdr: calculateExpectedCash(cashSession) + varianceIdr,
+    varianceIdr,
+    closingNote: varianceIdr < 0 ? "Salah memberi kembalian" : "",
+    closedById: cashSession.staffId,
+    closedByName: cashSession.staffName,
+    closedAt: addTime(start, isOpenedLate ? DAY_MS - 1 : 21 * HOUR_MS),
+  });
+}
+
+function addTransfer(records, { order, staff, toBranchId }) {
+  order.transferId = `${order.id}-transfer`;
+  addRecord(records.transfers, {
+    id: order.transferId,
+    orderId: order.id,
+    orderCode: order.code,
+    customerName: order.customerName,
+    fromBranchId: order.branchId,
+    toBranchId,
+    status: "sent",
+    sentBy: { staffId: staff.id, staffName: staff.name },
+    closedBy: null,
+    sentAt: order.createdAt,
+    receivedAt: null,
+    recalledAt: null,
+  });
+}
+
+/** Returns Melati Laundry's trading records up to `now`. */
+export function createTradingHistory(now) {
+  const random = createRandom(412);
+  const records = createTradingRecords();
+  const branches = BUSINESS.branches.map((branch) => {
+    const cashier = findStaff("cashier", branch.id);
+    return { ...branch, cashier, operator: findStaff("operator", branch.id) ?? cashier };
+  });
+  const [tebet, depok] = branches;
+  const customers = createCustomers({
+    random,
+    businessId: BUSINESS.id,
+    createdAt: addTime(now, -HISTORY_DAY_COUNT * DAY_MS),
+  });
+
+  customers.forEach((customer) => addRecord(records.customers, customer));
+  for (const plan of createOrderPlans({ random, now, branches, customers }))
+    playOrderPlan(records, random, plan, now);
+  branches.forEach((branch) => addExpenses(records, random, branch, now));
+
+  const orders = [...records.orders.values()];
+  const depokOrder = orders.findLast(
+    (order) => order.branchId === depok.id && order.status === "received",
+  );
+  addTransfer(records, {
+    order: records.orders.get("order-in-transit"),
+    staff: tebet.operator,
+    toBranchId: depok.id,
+  });
+  if (depokOrder)
+    addTransfer(records, { order: depokOrder, staff: depok.cashier, toBranchId: tebet.id });
+
+  const openSessions = [tebet, depok].map((branch) => getCashSession(records, branch, now));
+  for (const cashSession of records.cashSessions.values()) {
+    if (!openSessions.includes(cashSession)) closeCashSession(random, cashSession);
+  }
+
+  return records;
+}
