@@ -8,17 +8,22 @@ import { useRecoverableMutation } from "./useRecoverableMutation.js";
 /** The scope is the customer, because the order screens and Receivables pay the same orders. */
 export function usePayOrders(customerId, options) {
   const { t } = useTranslation();
+
+  function describeInput({ orders, tender }) {
+    const [{ code, customerName }] = orders;
+    const orderText = orders.length > 1 ? t("payments.orderCount", { count: orders.length }) : code;
+    return {
+      title: customerName,
+      subtitle: `${orderText} · ${t(`paymentMethods.${tender.method}`)}`,
+      amountIdr: tender.tenderedIdr,
+    };
+  }
+
   return useRecoverableMutation(payOrders, {
     ...options,
     scope: `payments/${customerId}`,
     getReference: getFirstPaymentReference,
-    describeInput: ({ orders, tender }) => ({
-      title: orders[0].customerName,
-      subtitle: [t(`paymentMethods.${tender.method}`), ...orders.map(({ code }) => code)].join(
-        " · ",
-      ),
-      amountIdr: tender.tenderedIdr,
-    }),
+    describeInput,
   });
 }
 

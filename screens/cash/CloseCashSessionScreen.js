@@ -11,18 +11,13 @@ import { useClosingForm } from "./useClosingForm.js";
 
 function ClosingForm({ cashSession }) {
   const { t } = useTranslation();
-  const formProps = useClosingForm(cashSession.id);
+  const { varianceIdr, formProps } = useClosingForm(cashSession);
 
   return (
-    <FormScreen
-      title={t("cashSession.close")}
-      submitLabel={t("cashSession.close")}
-      submitIcon="lock-closed-outline"
-      {...formProps}
-    >
+    <FormScreen title={t("cashSession.close")} submitIcon="lock-closed-outline" {...formProps}>
       <SessionStaffCard cashSession={cashSession} />
       <ExpectedCashCard cashSession={cashSession} />
-      <ClosingFields form={formProps.form} cashSession={cashSession} />
+      <ClosingFields form={formProps.form} varianceIdr={varianceIdr} />
       <NonCashCard cashSession={cashSession} />
     </FormScreen>
   );

@@ -12,15 +12,10 @@ import { useClosingForm } from "./useClosingForm.js";
 export default function CloseCashSessionSheet({ cashSession, nextBranchId, onClose }) {
   const { t } = useTranslation();
   const { getBranch } = useSession();
-  const formProps = useClosingForm(cashSession.id);
+  const { varianceIdr, formProps } = useClosingForm(cashSession);
 
   return (
-    <FormSheet
-      title={t("cashSession.closeFirstTitle")}
-      submitLabel={t("cashSession.close")}
-      onClose={onClose}
-      {...formProps}
-    >
+    <FormSheet title={t("cashSession.closeFirstTitle")} onClose={onClose} {...formProps}>
       <Banner
         tone="warning"
         icon="storefront-outline"
@@ -32,7 +27,7 @@ export default function CloseCashSessionSheet({ cashSession, nextBranchId, onClo
         label={t("cashSession.expected")}
         value={formatRupiah(calculateExpectedCash(cashSession))}
       />
-      <ClosingFields form={formProps.form} cashSession={cashSession} />
+      <ClosingFields form={formProps.form} varianceIdr={varianceIdr} />
     </FormSheet>
   );
 }

@@ -1,21 +1,15 @@
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import AmountInput from "../../components/AmountInput.js";
 import FormField from "../../components/FormField.js";
-import { calculateVariance } from "../../domain/cashSession.js";
 import { calculateCountedCash } from "../../domain/denominations.js";
-import { rupiahSchema } from "../../domain/fieldSchemas.js";
 import DenominationSheet from "./DenominationSheet.js";
 import VarianceBanner from "./VarianceBanner.js";
 
-export default function ClosingFields({ form, cashSession }) {
+export default function ClosingFields({ form, varianceIdr }) {
   const { t } = useTranslation();
   const [denominationCounts, setDenominationCounts] = useState({});
   const [isCounting, setIsCounting] = useState(false);
-  const closingCount = rupiahSchema.safeParse(
-    useWatch({ control: form.control, name: "closingCountIdr" }),
-  );
 
   function applyCounts(counts) {
     setDenominationCounts(counts);
@@ -34,9 +28,7 @@ export default function ClosingFields({ form, cashSession }) {
         label={t("cashSession.closingCount")}
         action={{ label: t("denominations.title"), onPress: () => setIsCounting(true) }}
       />
-      {closingCount.success && (
-        <VarianceBanner varianceIdr={calculateVariance(cashSession, closingCount.data)} />
-      )}
+      {varianceIdr !== null && <VarianceBanner varianceIdr={varianceIdr} />}
       <FormField form={form} name="closingNote" label={t("cashSession.closingNote")} />
       {isCounting && (
         <DenominationSheet

@@ -1,10 +1,26 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { calculateVariance } from "../../domain/cashSession.js";
 import { sessionClosingSchema } from "../../domain/cashSessionSchemas.js";
+import { rupiahSchema } from "../../domain/fieldSchemas.js";
+import { formatSignedRupiah } from "../../domain/money.js";
 import { useCloseCashSession } from "../../hooks/useCashSessions.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 
-/** Returns the `{ form, mutation, onSubmit }` props of a FormScreen or FormSheet. */
-export function useClosingForm(sessionId) {
+/** Returns the `formProps` of a FormScreen or FormSheet, and `varianceIdr`, null without a count. */
+export function useClosingForm(cashSession) {
+  const { t } = useTranslation();
   const form = useSchemaForm(sessionClosingSchema, { closingCountIdr: "", closingNote: "" });
   const mutation = useCloseCashSession();
-  return { form, mutation, onSubmit: (values) => mutation.run({ sessionId, ...values }) };
+  const count = rupiahSchema.safeParse(
+    useWatch({ control: form.control, name: "closingCountIdr" }),
+  );
+  const varianceIdr = count.success ? calculateVariance(cashSession, count.data) : null;
+  // Closing is final, and on a small phone the keyboard covers the variance banner.
+  const submitLabel = varianceIdr
+    ? t("cashSession.closeWithVariance", { variance: formatSignedRupiah(varianceIdr) })
+    : t("cashSession.close");
+  const onSubmit = (values) => mutation.run({ sessionId: cashSession.id, ...values });
+
+  return { varianceIdr, formProps: { form, mutation, submitLabel, onSubmit } };
 }

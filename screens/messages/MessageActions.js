@@ -26,7 +26,6 @@ export default function MessageActions({ order, kind, text, onDone }) {
   const canUseChannel =
     business.hasChatChannel && order.customerPhone && !sendNotification.isDisabled;
 
-  // The sheet closes first, because a modal hides the toast.
   function openDraft() {
     onDone();
     openWhatsApp({ phone: order.customerPhone, text });

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
 import IconButton from "../../components/IconButton.js";
@@ -20,10 +19,9 @@ const SKELETON_HEIGHTS = [168, 168, 168];
 
 export default function OrderListScreen({ navigation }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
   const filters = useOrderFilters();
   const filteredOrders = useOrders(filters);
-  const foundOrders = useOrderSearch(searchText);
+  const foundOrders = useOrderSearch(filters.searchText);
   const isSearching = foundOrders !== null;
   const orders = foundOrders ?? filteredOrders;
   const advanceFlow = useAdvanceFlow();
@@ -43,14 +41,7 @@ export default function OrderListScreen({ navigation }) {
           />
         </>
       }
-      toolbar={
-        <OrderListToolbar
-          filters={filters}
-          searchText={searchText}
-          isSearching={isSearching}
-          onSearch={setSearchText}
-        />
-      }
+      toolbar={<OrderListToolbar filters={filters} isSearching={isSearching} />}
       footer={selection.isActive && <SelectionFooter selection={selection} />}
     >
       <PaginatedList

@@ -15,7 +15,7 @@ export default function InterruptedSaveScreen({ mutation }) {
       title={t("interruptedSave.title")}
       footer={<InterruptionActions mutation={mutation} onClose={navigation.goBack} />}
     >
-      <InterruptionNotice interruption={mutation.interruption} />
+      <InterruptionNotice isFullScreen interruption={mutation.interruption} />
     </ScreenContainer>
   );
 }

@@ -3,10 +3,18 @@ import { useTranslation } from "react-i18next";
 import Text from "../../components/Text.js";
 import { usePayOrders } from "../../hooks/usePayments.js";
 import { showToast } from "../../hooks/useToastStore.js";
+import BalanceBanner from "./BalanceBanner.js";
 import PaymentResultSheet from "./PaymentResultSheet.js";
 import PaymentSheet from "./PaymentSheet.js";
 
-/** Takes a payment on `order`. Change stays on screen until the cashier has counted it out. */
+/** Change, a failed step and a handover that leaves a balance stay on screen, unlike a toast. */
+function requiresAcknowledgement(result) {
+  const { changeIdr, balanceIdr, deliveredCode, settlementError, handoverError } = result;
+  return Boolean(
+    changeIdr > 0 || settlementError || handoverError || (deliveredCode && balanceIdr > 0),
+  );
+}
+
 export default function OrderPaymentSheet({ order, isHandover = false, secondaryAction, onClose }) {
   const { t } = useTranslation();
   const [result, setResult] = useState(null);
@@ -17,8 +25,8 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
 
   const payOrders = usePayOrders(order.customerId, {
     onSuccess(newResult) {
-      const { amountIdr, changeIdr, settlementError, handoverError } = newResult;
-      if (changeIdr > 0 || settlementError || handoverError) {
+      const { amountIdr } = newResult;
+      if (requiresAcknowledgement(newResult)) {
         setResult(newResult);
       } else {
         showToast(describeHandover(newResult) ?? t("payments.received", { amountIdr }));
@@ -29,14 +37,18 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
 
   if (result) {
     const message = describeHandover(result) ?? order.customerName;
-    return <PaymentResultSheet result={result} message={message} onClose={onClose} />;
+    return (
+      <PaymentResultSheet result={result} message={message} onClose={onClose}>
+        <BalanceBanner balanceIdr={result.balanceIdr ?? 0} />
+      </PaymentResultSheet>
+    );
   }
 
   return (
     <PaymentSheet
       title={
         <>
-          {t("payments.orderTitle", { code: order.code })}
+          {order.code}
           <Text tone="secondary">{`\n${order.customerName}`}</Text>
         </>
       }

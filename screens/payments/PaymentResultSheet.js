@@ -36,7 +36,7 @@ export default function PaymentResultSheet({ result, message, onClose, children 
           message={t("payments.handover.failedMessage")}
         />
       )}
-      <ErrorText error={settlementError ?? handoverError} />
+      <ErrorText error={settlementError} />
       {children}
     </Sheet>
   );

@@ -32,11 +32,14 @@ export default function CustomerBalance({ customer, unpaidOrders }) {
       <ListCard>
         <CustomerRow
           customer={customer}
-          action={orders.length > 0 && <ReminderButton customer={customer} orders={orders} />}
           onPress={() => navigation.navigate("CustomerDetail", { customerId: customer.id })}
         />
       </ListCard>
-      <AmountHero label={t("payments.balance")} amountIdr={customer.balanceIdr} />
+      <AmountHero
+        label={t("payments.balance")}
+        amountIdr={customer.balanceIdr}
+        accessory={orders.length > 0 && <ReminderButton customer={customer} orders={orders} />}
+      />
       {orders.length === MAX_UNPAID_ORDER_COUNT && (
         <Banner message={t("receivables.truncated", { limit: MAX_UNPAID_ORDER_COUNT })} />
       )}

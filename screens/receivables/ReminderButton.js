@@ -25,7 +25,7 @@ export default function ReminderButton({ customer, orders }) {
   return (
     <>
       <Button
-        variant="tonal"
+        variant="inverse"
         size="small"
         icon="logo-whatsapp"
         label={t("receivables.remind")}

@@ -131,7 +131,7 @@ test("the owner closes a session that a cashier left open", async () => {
   await press("Belum ditutup");
   await press("Tutup kasir");
   await fill("Hasil hitung", "98000");
-  await press("Tutup kasir");
+  await press("Tutup, selisih −Rp2.000");
 
   await expectText("Kasir ditutup");
   expect(await business.read(`cashSessions/${sessionId}`)).toMatchObject({

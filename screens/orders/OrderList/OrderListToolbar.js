@@ -9,7 +9,7 @@ import { spacing } from "../../../theme/index.js";
 import DateFilterButton from "./DateFilterButton.js";
 import OrderFilterChips from "./OrderFilterChips.js";
 
-export default function OrderListToolbar({ filters, searchText, isSearching, onSearch }) {
+export default function OrderListToolbar({ filters, isSearching }) {
   const { t } = useTranslation();
   const dayCountOptions = UNCOLLECTED_DAY_COUNTS.map((count) => ({
     value: count,
@@ -22,8 +22,8 @@ export default function OrderListToolbar({ filters, searchText, isSearching, onS
         <Column fill>
           <SearchField
             placeholder={t("orders.list.search")}
-            value={searchText}
-            onChange={onSearch}
+            value={filters.searchText}
+            onChange={filters.setSearchText}
           />
         </Column>
         {!isSearching && <DateFilterButton value={filters.date} onChange={filters.selectDate} />}

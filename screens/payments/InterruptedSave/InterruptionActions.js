@@ -10,7 +10,7 @@ export default function InterruptionActions({ mutation, onClose }) {
 
   return (
     <>
-      <ErrorText error={mutation.error} />
+      {!mutation.error?.mayHaveCommitted && <ErrorText error={mutation.error} />}
       <SaveButton
         mutation={mutation}
         label={t(`interruptedSave.${status}.resume`)}

@@ -42,7 +42,7 @@ export const scenarios = [
       await capture("denominations");
       await press("Selesai menghitung");
       await capture("close");
-      await press("Tutup kasir");
+      await press("Tutup, selisih −Rp500");
       await waitForText("Kasir ditutup");
       await capture("closed");
     },

@@ -1,6 +1,13 @@
 const LONG_NAME = "Raden Ayu Sekar Kinasih Prawirodiningrat";
 const COMMIT_URL_PATTERN = /documents:commit/;
 
+/** Aborts each Firestore commit whose request contains `text`, until the route is removed. */
+function abortCommits(page, text = "") {
+  return page.route(COMMIT_URL_PATTERN, (route) =>
+    route.request().postData().includes(text) ? route.abort() : route.continue(),
+  );
+}
+
 export const scenarios = [
   {
     name: "form",
@@ -48,7 +55,7 @@ export const scenarios = [
   {
     name: "lifecycle",
     login: "cashier-depok",
-    async run({ press, pressTab, fill, capture, waitForText, scrollTo }) {
+    async run({ page, press, pressTab, fill, capture, waitForText, scrollTo }) {
       await press("Pesanan baru");
       await fill("Cari nama atau nomor HP", LONG_NAME);
       await waitForText("Tidak ada yang cocok");
@@ -71,8 +78,13 @@ export const scenarios = [
       await press("Lanjut bayar");
       await press("50.000");
       await capture("payment");
+      await abortCommits(page, "thumbnails");
       await press("Terima dan simpan");
-      await waitForText("Poin didapat");
+      await waitForText("Foto belum tersimpan");
+      await capture("saved-photo-failed");
+      await page.unroute(COMMIT_URL_PATTERN);
+      await press("Coba lagi");
+      await page.getByText("Menyimpan foto").waitFor({ state: "hidden" });
       await capture("saved");
       await press("Selesai");
       await pressTab("Pesanan");
@@ -91,10 +103,14 @@ export const scenarios = [
       await press("Simpan tanpa mengabari");
       await press("Serahkan");
       await press("50.000");
+      await abortCommits(page, "delivered");
       await press("Terima dan serahkan");
-      await waitForText(/\d diserahkan/);
-      await capture("handover-change");
+      await waitForText("Pembayaran tercatat");
+      await capture("handover-unconfirmed");
+      await page.unroute(COMMIT_URL_PATTERN);
       await press("Selesai");
+      await press("Serahkan");
+      await waitForText(": Diserahkan");
       await capture("delivered");
       await scrollTo("Poin didapat");
       await capture("delivered-notes");
@@ -104,7 +120,7 @@ export const scenarios = [
     name: "interrupted",
     login: "cashier",
     async run({ page, openRoute, press, fill, capture, waitForText }) {
-      await page.route(COMMIT_URL_PATTERN, (route) => route.abort());
+      await abortCommits(page);
       await openRoute("NewOrder", { customerId: "rina" });
       await fill("Jumlah Kiloan", "3,5");
       await press("Lanjut bayar");

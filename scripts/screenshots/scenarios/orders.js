@@ -21,7 +21,7 @@ export const scenarios = [
       await capture("list-selection");
       // The order has a balance, so this reports a failure and changes nothing.
       await press("Serahkan");
-      await waitForText("tidak berubah");
+      await waitForText("perlu diperiksa");
       await capture("list-selection-result");
       await press("Selesai");
       await fill("Nama, nomor HP, atau kode", "0142");

@@ -32,7 +32,7 @@ test("a count of 119.000 after opening 100.000, taking 24.500 and spending 5.000
 
   await press("Tutup kasir");
   await fill("Hasil hitung", "119000");
-  await press("Tutup kasir");
+  await press("Tutup, selisih −Rp500");
 
   await expectText("Kasir ditutup");
   await expectText("−Rp500");

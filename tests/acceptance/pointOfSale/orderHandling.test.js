@@ -114,6 +114,17 @@ describe("order list", () => {
     await expectNoText("Budi");
   });
 
+  test("a link to a filter ends an earlier search", async () => {
+    await addOrderFor("Rina");
+    const app = await openOrderList(cashier);
+    await fill("Nama, nomor HP, atau kode", "Zulkifli");
+    await expectText("Tidak ada yang cocok");
+
+    await app.openRoute("OrderList", { status: "received" });
+
+    await expectText("Rina");
+  });
+
   test("a search finds another branch's order, which opens read-only", async () => {
     await addOrder(business.owner, { branch: DEPOK });
     await openOrderList(cashier);
