@@ -9,13 +9,15 @@ export default function SaveStatusBanner({ mutation, pendingTitle, errorTitle, o
   const getErrorMessage = useErrorMessage();
   if (mutation.isPending) return <Banner icon="cloud-upload-outline" title={pendingTitle} />;
   if (!mutation.error) return null;
+  // The retry is idempotent, so the warning about a duplicate does not apply.
+  const { code, details } = mutation.error;
 
   return (
     <Banner
       tone="danger"
       icon="alert-circle-outline"
       title={errorTitle}
-      message={getErrorMessage(mutation.error)}
+      message={getErrorMessage({ code, details })}
       action={
         <TextButton
           tone="danger"
