@@ -3,8 +3,8 @@ import DiscardSheet from "./DiscardSheet.js";
 import SheetFrame from "./SheetFrame.js";
 
 /**
- * A bottom sheet, open while mounted. iOS presents one modal for each parent, so render a second
- * sheet inside the first one's `children`. While `isBusy`, the user cannot dismiss it.
+ * A bottom sheet, open while mounted. Render a second sheet inside the first one's `children`, so
+ * that they share one Modal. While `isBusy`, the user cannot dismiss it.
  */
 export default function Sheet({
   hasUnsavedChanges = false,

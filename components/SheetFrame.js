@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Modal, Pressable, StyleSheet, View } from "react-native";
+import { Animated, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../theme/index.js";
+import ModalLayer from "./ModalLayer.js";
 import Row from "./Row.js";
 import SheetScrollView from "./SheetScrollView.js";
 import Text from "./Text.js";
-import Toast from "./Toast.js";
 
 const ENTRY_OFFSET = 120;
 const ENTRY_DURATION_MS = 160;
@@ -26,7 +26,7 @@ export default function SheetFrame({ title, headerRight, footer, onClose, childr
   }, [translateY]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <ModalLayer onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -52,8 +52,7 @@ export default function SheetFrame({ title, headerRight, footer, onClose, childr
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <Toast />
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -6,7 +6,7 @@ import Icon from "./Icon.js";
 import Row from "./Row.js";
 import Text from "./Text.js";
 
-/** The current toast. A Modal covers the app's window, so each sheet renders its own. */
+/** The current toast. A Modal covers the app's window, so ModalLayer renders its own. */
 export default function Toast() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();

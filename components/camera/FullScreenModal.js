@@ -1,9 +1,10 @@
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../theme/index.js";
 import IconButton from "../IconButton.js";
+import ModalLayer from "../ModalLayer.js";
 import Row from "../Row.js";
 import Text from "../Text.js";
 
@@ -13,7 +14,7 @@ export default function FullScreenModal({ title, controls, onClose, children }) 
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <ModalLayer onClose={onClose}>
       <StatusBar style="light" />
       <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row justify="space-between" style={styles.bar}>
@@ -27,7 +28,7 @@ export default function FullScreenModal({ title, controls, onClose, children }) 
           {controls}
         </Row>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -30,6 +30,33 @@ test("a toast appears above an open sheet", () => {
   expect(within(screen.UNSAFE_getByType(Modal)).getByText("Disalin")).toBeTruthy();
 });
 
+describe("a sheet inside another", () => {
+  function renderNestedSheets() {
+    const closedTitles = [];
+    render(
+      <Sheet title="Pembayaran" onClose={() => closedTitles.push("Pembayaran")}>
+        <Sheet title="Buka kasir" onClose={() => closedTitles.push("Buka kasir")} />
+      </Sheet>,
+      { wrapper: TranslationProvider },
+    );
+    return closedTitles;
+  }
+
+  test("shares its native Modal", () => {
+    renderNestedSheets();
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test("is the only one that the back button closes", () => {
+    const closedTitles = renderNestedSheets();
+
+    fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+    expect(closedTitles).toEqual(["Buka kasir"]);
+  });
+});
+
 test("the date dialog keeps its props when its parent renders", () => {
   const createPicker = () => (
     <DateTimePicker mode="date" value={new Date()} onConfirm={jest.fn()} onClose={jest.fn()} />

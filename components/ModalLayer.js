@@ -1,0 +1,64 @@
+import { createContext, useContext, useId, useLayoutEffect, useState } from "react";
+import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import Toast from "./Toast.js";
+
+const SetNestedLayersContext = createContext(null);
+
+function RootLayer({ onClose, children }) {
+  const [nestedLayers, setNestedLayers] = useState(() => new Map());
+  const layers = [{ id: "root", onClose, children }, ...nestedLayers.values()];
+  const topLayer = layers.at(-1);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => topLayer.onClose()}
+    >
+      <SetNestedLayersContext value={setNestedLayers}>
+        {layers.map((layer) => (
+          <View
+            key={layer.id}
+            collapsable={false}
+            aria-hidden={layer !== topLayer}
+            style={StyleSheet.absoluteFill}
+          >
+            {layer.children}
+          </View>
+        ))}
+      </SetNestedLayersContext>
+      <Toast />
+    </Modal>
+  );
+}
+
+function NestedLayer({ setNestedLayers, onClose, children }) {
+  const id = useId();
+
+  useLayoutEffect(() => {
+    setNestedLayers((layers) => new Map(layers).set(id, { id, onClose, children }));
+  }, [setNestedLayers, id, onClose, children]);
+
+  useLayoutEffect(() => {
+    // The focused input is about to be covered.
+    Keyboard.dismiss();
+    return () =>
+      setNestedLayers((layers) => new Map([...layers].filter(([layerId]) => layerId !== id)));
+  }, [setNestedLayers, id]);
+
+  return null;
+}
+
+/**
+ * Covers the screen with `children`; Android's back button calls `onClose`. A layer inside another
+ * shares its native Modal, because iOS can fail to dismiss two nested Modals at once.
+ */
+export default function ModalLayer(props) {
+  const setNestedLayers = useContext(SetNestedLayersContext);
+  return setNestedLayers ? (
+    <NestedLayer setNestedLayers={setNestedLayers} {...props} />
+  ) : (
+    <RootLayer {...props} />
+  );
+}
