@@ -15,6 +15,7 @@ import { createChannelCredential, listSentMessages } from "../support/chatChanne
 import { createId } from "../support/clients.js";
 import { readDocument } from "../support/database.js";
 import { addCustomer, addOrder } from "../support/trading.js";
+import { expectRefusal } from "../support/errors.js";
 
 const PHONE = "+6281200000142";
 
@@ -22,10 +23,6 @@ afterAll(() => firestore.terminate());
 
 function runAs(client, callable, data = {}) {
   return callable.run({ auth: { uid: client.userId }, data });
-}
-
-async function expectRefusal(request, code) {
-  await expect(request).rejects.toMatchObject({ details: { code } });
 }
 
 /** The fake leaves templates in review until the first sync. */

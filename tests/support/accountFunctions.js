@@ -14,10 +14,6 @@ export function callAs(client, name, data = {}, { signInAgeSeconds = 0 } = {}) {
   return accountFunctions[name].run({ auth: { uid: client.userId, token }, data });
 }
 
-export async function expectRefusal(request, code) {
-  await expect(request).rejects.toMatchObject({ details: { code } });
-}
-
 export function createInvite(client, fields) {
   return callAs(client, "createInvite", {
     requestId: createId(),

@@ -7,10 +7,6 @@ export function runFunction(client, name, data) {
   return communityFunctions[name].run({ auth: { uid: client.userId, token: {} }, data });
 }
 
-export async function expectRefusal(request, code) {
-  await expect(request).rejects.toMatchObject({ details: { code } });
-}
-
 /** Like createTestCommunity, and adds shortcuts that run callables on the community. */
 export async function createCallableCommunity(options) {
   const community = await createTestCommunity(options);

@@ -7,3 +7,8 @@ export function getErrorCode(action) {
     return error.code;
   }
 }
+
+/** Expects an in-process callable to reject with the DomainError `code`. */
+export async function expectRefusal(request, code) {
+  await expect(request).rejects.toMatchObject({ details: { code } });
+}

@@ -1,7 +1,6 @@
 import {
   callAs,
   createInvite,
-  expectRefusal,
   NEW_BUSINESS,
   redeemInvite,
   updateStaff,
@@ -9,6 +8,7 @@ import {
 import { createTestBusiness } from "../../support/business.js";
 import { createUserClient } from "../../support/clients.js";
 import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
+import { expectRefusal } from "../../support/errors.js";
 
 let business;
 let owner;

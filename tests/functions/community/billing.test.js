@@ -4,7 +4,8 @@ import { getBillBalance } from "../../../domain/community/bill.js";
 import { issueScheduledDues } from "../../../functions/src/community/index.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { CURRENT_PERIOD } from "../../support/community.js";
-import { createCallableCommunity, expectRefusal } from "../../support/communityFunctions.js";
+import { createCallableCommunity } from "../../support/communityFunctions.js";
+import { expectRefusal } from "../../support/errors.js";
 
 // The schedule bills every community that is due, so these tests use years that no other test does.
 function runSchedule(scheduleTime) {

@@ -9,12 +9,9 @@ import {
   CURRENT_PERIOD,
   TWO_OVERDUE_MONTHS,
 } from "../../support/community.js";
-import {
-  createCallableCommunity,
-  expectRefusal,
-  runFunction,
-} from "../../support/communityFunctions.js";
+import { createCallableCommunity, runFunction } from "../../support/communityFunctions.js";
 import { readDocument } from "../../support/database.js";
+import { expectRefusal } from "../../support/errors.js";
 
 async function createCommunityAndOutsider(options) {
   const [community, outsider] = await Promise.all([

@@ -1,6 +1,7 @@
 import { SAMPLE_PHOTO_BASE64 } from "../../../dev/fakes/samplePhoto.js";
 import { CURRENT_PERIOD, TWO_OVERDUE_MONTHS } from "../../support/community.js";
-import { createCallableCommunity, expectRefusal } from "../../support/communityFunctions.js";
+import { createCallableCommunity } from "../../support/communityFunctions.js";
+import { expectRefusal } from "../../support/errors.js";
 
 const JANUARY_BILL_ID = "dues-2026-01_kenanga";
 const FEBRUARY_BILL_ID = "dues-2026-02_kenanga";
