@@ -27,7 +27,8 @@ export async function readBusinessRecords(business) {
 
 /** Sums `field` over the records that have every value in `filter`. */
 function sumWhere(records, field, filter) {
-  const isMatch = (record) => Object.entries(filter).every(([key, value]) => record[key] === value);
+  const conditions = Object.entries(filter);
+  const isMatch = (record) => conditions.every(([key, value]) => record[key] === value);
   return sumBy(records.filter(isMatch), (record) => record[field]);
 }
 
