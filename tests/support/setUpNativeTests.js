@@ -16,6 +16,8 @@ jest.mock(
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
 configure({ asyncUtilTimeout: 30_000 });
+// React captures a stack for each element in development, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
 
 beforeEach(async () => {
   // Snapshots arrive outside act().
