@@ -1,11 +1,26 @@
+import { create as createQrSymbol } from "qrcode";
+import { useMemo } from "react";
 import { View } from "react-native";
-import QRCodeSvg from "react-native-qrcode-svg";
+import Svg, { Path } from "react-native-svg";
 import { colors } from "../theme/index.js";
 
+function createQrPath(value) {
+  const { size: moduleCount, data } = createQrSymbol(value).modules;
+  const squares = Array.from(data, (isDark, index) =>
+    isDark ? `M${index % moduleCount} ${Math.floor(index / moduleCount)}h1v1h-1z` : "",
+  );
+  return { moduleCount, path: squares.join("") };
+}
+
+/** Needs a white surface around it, as its quiet zone. */
 export default function QrCode({ value, size, label }) {
+  const { moduleCount, path } = useMemo(() => createQrPath(value), [value]);
+
   return (
     <View accessible role="img" aria-label={label}>
-      <QRCodeSvg value={value} size={size} color={colors.text} backgroundColor={colors.card} />
+      <Svg width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
+        <Path d={path} fill={colors.text} />
+      </Svg>
     </View>
   );
 }

@@ -30,7 +30,7 @@ export const SERVICES = [
   createService("gorden", "Gorden", "m2", 10000, 96),
 ];
 
-export const REWARDS = [
+const REWARDS = [
   { id: "voucher-5000", name: "Potongan Rp5.000", costPoints: 2000, discountIdr: 5000 },
   { id: "laundry-bag", name: "Tas laundry", costPoints: 3500, discountIdr: 0 },
   { id: "free-3kg", name: "Gratis kiloan 3 kg", costPoints: 7500, discountIdr: 21000 },
