@@ -5,6 +5,7 @@ import path from "node:path";
 import { execa } from "execa";
 import getPort from "get-port";
 import { EMULATOR_PROJECT_ID } from "../../dev/emulatorConfig.js";
+import { FUNCTIONS_REGION } from "../../domain/region.js";
 import { importDirectory } from "./importDirectory.js";
 import { resolveFromRoot } from "./paths.js";
 import { buildServer } from "./serverBuild.js";
@@ -96,7 +97,7 @@ function waitUntilReady(subprocess) {
  * port is taken from `preferredPorts` when it is free. `publicHost` is the address that the app
  * uses; any but the loopback address exposes the servers on the local network.
  */
-export async function startEmulators({
+async function startEmulators({
   withFunctions = true,
   publicHost = LOOPBACK_HOST,
   preferredPorts = {},
@@ -110,7 +111,7 @@ export async function startEmulators({
   for (const name of EMULATOR_NAMES) ports[name] = await getPort({ port: preferredPorts[name] });
   const functionsEnvironment = Object.assign(
     {
-      FUNCTIONS_BASE_URL: `http://${LOOPBACK_HOST}:${ports.functions}/${EMULATOR_PROJECT_ID}/asia-southeast2`,
+      FUNCTIONS_BASE_URL: `http://${LOOPBACK_HOST}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`,
     },
     ...fakeServers.map((server) => server.environment),
   );
@@ -160,7 +161,7 @@ export async function startEmulators({
     }
   }
 
-  return { host: publicHost, ports, directory, runWithoutTriggers, stop };
+  return { host: publicHost, ports, runWithoutTriggers, stop };
 }
 
 /** Calls `run(emulators)`, and stops the emulators when it settles. */
