@@ -1,13 +1,10 @@
 import { useState } from "react";
-import { create } from "zustand";
 import { createDocumentId } from "../data/references.js";
 import { assertDocumentStored } from "../data/runSave.js";
 import { DomainError } from "../domain/DomainError.js";
 import { useClient } from "./useClient.js";
+import { useInterruptionStore } from "./useInterruptionStore.js";
 import { useMutation } from "./useMutation.js";
-
-// Outlives the forms, so that reopening one cannot record the same money under a new id.
-const useInterruptionStore = create(() => ({}));
 
 /**
  * A useMutation for a save that moves money. Adds `documentId`, the id to save under, and

@@ -1,5 +1,6 @@
 // The last result of each live query, kept in AsyncStorage for read-only use while offline.
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { reviveDate, serializeDate } from "./dateJson.js";
 
 const KEY_PREFIX = "offline:v1:";
 const INDEX_KEY = `${KEY_PREFIX}index`;
@@ -17,14 +18,6 @@ function enqueueOperation(operation) {
     return null;
   });
   return pendingOperation;
-}
-
-function serializeDate(key, value) {
-  return this[key] instanceof Date ? { $date: value } : value;
-}
-
-function reviveDate(key, value) {
-  return value?.$date ? new Date(value.$date) : value;
 }
 
 async function removeAllEntries() {

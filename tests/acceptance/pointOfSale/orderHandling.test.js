@@ -1,11 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { advanceOrder } from "../../../data/money/orderUpdates.js";
+import { useInterruptionStore } from "../../../hooks/useInterruptionStore.js";
 import * as orderDisplay from "../../../utils/orderDisplay.js";
 import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { interruptNextSave } from "../../support/interruptions.js";
 import { openOrderDetail, openOrderList } from "../../support/orderScreens.js";
 import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
+import { reloadStore } from "../../support/reloadStore.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 const DAY_MS = 86_400_000;
@@ -184,6 +186,24 @@ test("a payment whose response was lost is confirmed before the customer can pay
   await press("Periksa sekarang");
 
   await expectText("Pembayaran tercatat");
+  expect(await business.list("payments")).toMatchObject([{ amountIdr: 10000 }]);
+});
+
+test("a payment whose response was lost is still confirmed after a restart", async () => {
+  const [{ orderId }] = await Promise.all([addOrder(cashier), addCashSession(cashier)]);
+  await openOrderDetail(cashier, orderId);
+  await press("Terima bayar");
+  await fill("Uang diterima", "10000");
+  interruptNextSave({ isCommitted: true });
+  await press("Simpan pembayaran");
+  await expectText("Periksa sekarang");
+
+  await reloadStore(useInterruptionStore);
+  await openOrderDetail(cashier, orderId);
+  await press("Terima bayar");
+  await press("Periksa sekarang");
+
+  await expectNoText("Periksa sekarang");
   expect(await business.list("payments")).toMatchObject([{ amountIdr: 10000 }]);
 });
 
