@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { deleteProduct } from "../../../data/products.js";
 import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
 import { useCartStore } from "../../../hooks/useCartStore.js";
@@ -7,6 +6,7 @@ import { createTestBusiness } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
 import { readCollection, readDocument } from "../../support/database.js";
 import { addProduct, createSeller, startCheckout } from "../../support/marketplace.js";
+import { reloadStore } from "../../support/reloadStore.js";
 import { setGatewayFault, submitPaymentPage } from "../../support/paymentGateway.js";
 
 let seller;
@@ -104,10 +104,7 @@ test("the seller sees a flagged sale with the buyer's contact, and marks it hand
 
 test("a cart survives a restart, and only its user sees it", async () => {
   await addTwoToCart();
-  const storedCarts = await AsyncStorage.getItem("carts");
-  useCartStore.setState(useCartStore.getInitialState());
-  await AsyncStorage.setItem("carts", storedCarts);
-  await useCartStore.persist.rehydrate();
+  await reloadStore(useCartStore);
 
   await (await renderApp(await buyer.addStaff("owner"))).openRoute("Cart");
   await expectText("Keranjang masih kosong");
