@@ -1,16 +1,8 @@
-import {
-  getCountFromServer,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-} from "firebase/firestore";
+import { getCountFromServer, orderBy, query, where } from "firebase/firestore";
 import { sumBy } from "../domain/collections.js";
 import { DomainError } from "../domain/DomainError.js";
-import { toRecord } from "../domain/record.js";
 import { whereInPeriod } from "./queryConstraints.js";
+import { readPages } from "./readPages.js";
 import { getBusinessCollection } from "./references.js";
 
 const EXPORT_PAGE_SIZE = 250;
@@ -51,14 +43,12 @@ export async function readExportRows(client, filter, { toRow, onProgress, signal
 
   const rows = [];
   for (const recordQuery of queries) {
-    let pageQuery = query(recordQuery, limit(EXPORT_PAGE_SIZE));
-    while (pageQuery && !signal.aborted) {
-      onProgress({ rowCount: rows.length, totalCount });
-      const { docs } = await getDocsFromServer(pageQuery);
-      rows.push(...docs.map((snapshot) => toRow(toRecord(snapshot))));
-      pageQuery =
-        docs.length === EXPORT_PAGE_SIZE ? query(pageQuery, startAfter(docs.at(-1))) : null;
-    }
+    await readPages(recordQuery, {
+      pageSize: EXPORT_PAGE_SIZE,
+      signal,
+      onPageStart: () => onProgress({ rowCount: rows.length, totalCount }),
+      onRecords: (records) => rows.push(...records.map((record) => toRow(record))),
+    });
   }
   return signal.aborted ? null : rows;
 }

@@ -1,25 +1,18 @@
-import {
-  getDocFromServer,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-} from "firebase/firestore";
+import { getDocFromServer, orderBy, query } from "firebase/firestore";
 import { createCashBookRows, createMatrixRows } from "../../domain/community/csvRows.js";
 import { toRecord } from "../../domain/record.js";
+import { readPages } from "../readPages.js";
 import { getCashBookReference, getCommunityCollection } from "./references.js";
 
 const EXPORT_PAGE_SIZE = 500;
 
 async function readAllRecords(orderedQuery) {
-  const documents = [];
-  for (;;) {
-    const cursor = documents.length > 0 ? [startAfter(documents.at(-1))] : [];
-    const page = await getDocsFromServer(query(orderedQuery, ...cursor, limit(EXPORT_PAGE_SIZE)));
-    documents.push(...page.docs);
-    if (page.size < EXPORT_PAGE_SIZE) return documents.map(toRecord);
-  }
+  const records = [];
+  await readPages(orderedQuery, {
+    pageSize: EXPORT_PAGE_SIZE,
+    onRecords: (pageRecords) => records.push(...pageRecords),
+  });
+  return records;
 }
 
 async function readMatrixRows(client, { communityId, today }) {
