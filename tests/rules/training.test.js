@@ -70,6 +70,14 @@ test.each(ACTOR_NAMES)("%s cannot write a course, a result or the organizer role
   await expectDenied(setAs(client, `organizers/${client.userId}`, { name: "Palsu" }));
 });
 
+test.each(ACTOR_NAMES)("%s cannot read a certificate counter", async (name) => {
+  await expectDenied(getAs(actors[name], "certificateCounters/2020"));
+});
+
+test.each(ACTOR_NAMES)("%s cannot write a certificate counter", async (name) => {
+  await expectDenied(setAs(actors[name], "certificateCounters/2020", { lastNumber: 0 }));
+});
+
 test("an organizer reads their own role", async () => {
   await expectAllowed(getAs(actors.owner, `organizers/${actors.owner.userId}`));
 });
