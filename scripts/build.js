@@ -8,6 +8,7 @@ import { buildServer } from "./support/serverBuild.js";
 
 const DEV_MARKERS = [
   "lipat.test",
+  "127.0.0.1",
   DEMO_PASSWORD,
   EMULATOR_PROJECT_ID,
   "createFakeDevice",
