@@ -9,12 +9,12 @@ import {
   getCoordinates,
 } from "./coordinates.js";
 import { DomainError } from "./DomainError.js";
+import { MINUTE_MS } from "./duration.js";
 import { idSchema } from "./fieldSchemas.js";
 
 export const MAX_LOG_SHIFT_COUNT = 1500;
 
 const MAX_ACCURACY_M = 80;
-const MINUTE_MS = 60_000;
 const MAX_SHIFT_DURATION_MS = 16 * 60 * MINUTE_MS;
 
 export const attendanceSchema = coordinatesSchema.extend({

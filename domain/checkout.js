@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { calculateCartTotal, MAX_CART_LINE_COUNT } from "./cart.js";
 import { DomainError } from "./DomainError.js";
+import { HOUR_MS } from "./duration.js";
 import { idSchema, nameSchema, phoneSchema, reasonSchema } from "./fieldSchemas.js";
 import { assertRupiah } from "./money.js";
 import { MAX_STOCK } from "./product.js";
@@ -90,7 +91,7 @@ export function createCheckoutRecords({
       paymentPage: null,
       payment: null,
       hasOpenFlag: false,
-      expiresAt: new Date(createdAt.getTime() + PAYMENT_WINDOW_HOURS * 3_600_000),
+      expiresAt: new Date(createdAt.getTime() + PAYMENT_WINDOW_HOURS * HOUR_MS),
     },
     purchases: lines.map(({ product, qty }) => ({
       ...sharedFields,

@@ -1,3 +1,4 @@
+import { DAY_MS } from "./duration.js";
 import {
   IN_PROGRESS_STATUSES,
   isOrderOverdue,
@@ -13,8 +14,6 @@ export const FILTER_STATUSES = {
   inProgress: IN_PROGRESS_STATUSES,
   ...Object.fromEntries(ORDER_STATUSES.map((status) => [status, [status]])),
 };
-
-const DAY_MS = 86_400_000;
 
 /** The other filters sort by a field of their own, which excludes a range on `createdAt`. */
 export function canFilterByDate(filter) {

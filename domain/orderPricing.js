@@ -1,12 +1,12 @@
 import { sumBy } from "./collections.js";
 import { DomainError } from "./DomainError.js";
+import { HOUR_MS } from "./duration.js";
 import { assertRupiah } from "./money.js";
 import { assertQuantity, toHundredths } from "./quantity.js";
 
 export const MAX_LINE_COUNT = 50;
 
 const UNUSUAL_WEIGHT_KG = 20;
-const HOUR_MS = 3_600_000;
 
 /** Returns `qty` × `unitPriceIdr`, rounded half up. */
 export function calculateSubtotal(qty, unitPriceIdr) {

@@ -1,11 +1,11 @@
 import { getBusinessDate } from "./businessDate.js";
 import { sumBy } from "./collections.js";
+import { DAY_MS } from "./duration.js";
 import { formatRupiah } from "./money.js";
 import { canChangeOrder } from "./orderAccess.js";
 
 export const MAX_UNPAID_ORDER_COUNT = 200;
 
-const DAY_MS = 86_400_000;
 const AGE_BRACKETS = [
   { name: "overMonth", minDays: 31 },
   { name: "overWeek", minDays: 8 },

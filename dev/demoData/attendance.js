@@ -1,8 +1,9 @@
 import { getBusinessDate, getPeriodRange, shiftPeriod } from "../../domain/businessDate.js";
 import { calculateDistance } from "../../domain/coordinates.js";
+import { HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
 import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
-import { addTime, HOUR_MS, MINUTE_MS } from "./support.js";
+import { addTime } from "./support.js";
 import { createStamp } from "./tradingRecords.js";
 
 const HISTORY_DAY_COUNT = 35;

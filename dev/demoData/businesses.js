@@ -1,7 +1,8 @@
 import { getAuth } from "firebase-admin/auth";
+import { DAY_MS, MINUTE_MS } from "../../domain/duration.js";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
-import { addTime, DAY_MS, MINUTE_MS, writeDocuments } from "./support.js";
+import { addTime, writeDocuments } from "./support.js";
 
 const BUSINESS_AGE_DAYS = 420;
 

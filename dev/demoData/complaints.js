@@ -1,5 +1,6 @@
+import { HOUR_MS } from "../../domain/duration.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
-import { addTime, HOUR_MS, writeDocuments } from "./support.js";
+import { addTime, writeDocuments } from "./support.js";
 import { createStamp } from "./tradingRecords.js";
 
 const BUSINESS_PATH = "businesses/melati";

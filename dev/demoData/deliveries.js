@@ -1,10 +1,11 @@
 import { getAuth } from "firebase-admin/auth";
 import { createDeliveryFields, createStatusFields, getDeliveryId } from "../../domain/delivery.js";
+import { DAY_MS, MINUTE_MS } from "../../domain/duration.js";
 import { IN_PROGRESS_STATUSES } from "../../domain/orderStatus.js";
 import { firestore } from "../../functions/src/shared/firebase.js";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
-import { addTime, DAY_MS, MINUTE_MS, writeDocuments } from "./support.js";
+import { addTime, writeDocuments } from "./support.js";
 
 const [{ id: businessId, branches }] = BUSINESSES;
 const [BRANCH] = branches;

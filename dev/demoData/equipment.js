@@ -1,7 +1,8 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
 import { createMachineChange, createMachineFields } from "../../domain/machine.js";
 import { createStockChange } from "../../domain/stock.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
-import { addTime, DAY_MS, HOUR_MS, MINUTE_MS } from "./support.js";
+import { addTime } from "./support.js";
 import { createStamp } from "./tradingRecords.js";
 
 const LOGIN_IDS = { tebet: "operator", depok: "cashier-depok", bekasi: "cashier-bekasi" };

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { createCheckoutRecords } from "../../domain/checkout.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
 import { createProductFields } from "../../domain/product.js";
 import { writeCredential } from "../../functions/src/shared/credentials.js";
 import { firestore, getBusinessReference } from "../../functions/src/shared/firebase.js";
@@ -8,7 +9,7 @@ import { writePhoto } from "../../functions/src/shared/photos.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
 import { PRODUCTS } from "./products.js";
-import { addTime, DAY_MS, HOUR_MS, MINUTE_MS } from "./support.js";
+import { addTime } from "./support.js";
 
 const CHECKOUTS = [
   {

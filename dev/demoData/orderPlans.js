@@ -1,8 +1,9 @@
 // A plan describes an order to generate: who, what, when, and how far it has progressed.
 import { getBusinessDate, getPeriodRange, shiftPeriod } from "../../domain/businessDate.js";
+import { HOUR_MS } from "../../domain/duration.js";
 import { createOrderLine } from "../../domain/orderPricing.js";
 import { SERVICES } from "./catalog.js";
-import { addTime, HOUR_MS } from "./support.js";
+import { addTime } from "./support.js";
 
 export const HISTORY_DAY_COUNT = 400;
 

@@ -1,10 +1,6 @@
 import { splitIntoChunks } from "../../domain/collections.js";
 import { firestore } from "../../functions/src/shared/firebase.js";
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 const BATCH_SIZE = 400;
 
 export function addTime(date, durationMs) {

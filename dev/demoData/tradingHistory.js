@@ -1,5 +1,6 @@
 import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
 import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { DAY_MS, HOUR_MS } from "../../domain/duration.js";
 import { calculateDueAt } from "../../domain/orderPricing.js";
 import { getStatusSequence } from "../../domain/orderStatus.js";
 import { createRandom } from "../createRandom.js";
@@ -12,7 +13,7 @@ import {
   HISTORY_DAY_COUNT,
   pickTradingTime,
 } from "./orderPlans.js";
-import { addTime, DAY_MS, HOUR_MS } from "./support.js";
+import { addTime } from "./support.js";
 import {
   addExpense,
   addOrder,

@@ -1,4 +1,5 @@
 import { getBusinessDate, toZonedMoment } from "../../domain/businessDate.js";
+import { DAY_MS } from "../../domain/duration.js";
 import {
   createEnrollmentFields,
   formatCertificateNumber,
@@ -6,7 +7,7 @@ import {
 } from "../../domain/enrollment.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
-import { addTime, DAY_MS, writeDocuments } from "./support.js";
+import { addTime, writeDocuments } from "./support.js";
 
 const ORGANIZER = { organizerId: "organizer", organizerName: "Akademi Binatu" };
 

@@ -1,8 +1,8 @@
 import { getShiftDuration, getShiftStatus } from "../../domain/attendance.js";
 import { getBusinessDate, toZonedMoment } from "../../domain/businessDate.js";
+import { HOUR_MS } from "../../domain/duration.js";
 
 const COLUMNS = ["date", "staff", "in", "inDistance", "out", "outDistance", "hours", "status"];
-const HOUR_MS = 3_600_000;
 
 /** Returns CSV rows, oldest first, for `shifts` that are newest first. */
 export function createAttendanceRows(shifts, { t, now, timeZone }) {

@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { DAY_MS } from "../../../domain/duration.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { assignmentSchema } from "../../../domain/staff.js";
@@ -8,7 +9,7 @@ import { firestore } from "../shared/firebase.js";
 import { getPendingInviteCollection, inviteCollection } from "./invites.js";
 import { assertActiveOwner, assertBranchExists } from "./staffRecords.js";
 
-const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
 /** Returns `{ code, expiresAtMs }`. Repeating the same input returns the same invite. */
 export const createInvite = defineCallable(

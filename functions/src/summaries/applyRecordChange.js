@@ -1,11 +1,12 @@
 import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
+import { DAY_MS } from "../../../domain/duration.js";
 import { listAuditEvents } from "../../../domain/summaries/auditEvents.js";
 import { calculateSummaryDeltas } from "../../../domain/summaries/calculateSummaries.js";
 import { mapTotals } from "../../../domain/summaries/totals.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
 // Longer than the 24 hours for which Cloud Functions retries an event.
-const PROCESSED_EVENT_TTL_MS = 7 * 24 * 3_600_000;
+const PROCESSED_EVENT_TTL_MS = 7 * DAY_MS;
 
 /** Returns null when the business has been erased. */
 async function readLookups(businessReference, { branchId, originBranchId = branchId }) {

@@ -1,5 +1,6 @@
-import { addTime, HOUR_MS, writeDocuments } from "../../../dev/demoData/support.js";
+import { addTime, writeDocuments } from "../../../dev/demoData/support.js";
 import { getBusinessDate, getPeriodRange } from "../../../domain/businessDate.js";
+import { HOUR_MS } from "../../../domain/duration.js";
 
 const OPEN_SHIFT = {
   staffId: "member",

@@ -1,7 +1,8 @@
 import { getBusinessDate } from "../../../domain/businessDate.js";
+import { HOUR_MS } from "../../../domain/duration.js";
 
 // The age of the paid demo order "order-ironing", whose day therefore has a closed session.
-const PAID_ORDER_AGE_MS = 26 * 3_600_000;
+const PAID_ORDER_AGE_MS = 26 * HOUR_MS;
 
 export const scenarios = [
   {
