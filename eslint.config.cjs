@@ -32,7 +32,7 @@ module.exports = defineConfig([
             { target: [...APP_LAYERS, "./domain"], from: "./functions" },
             { target: "./data", from: [...UI_LAYERS, "./hooks", "./device"] },
             { target: "./hooks", from: [...UI_LAYERS, "./device"] },
-            { target: UI_LAYERS, from: ["./data", "./device"] },
+            { target: UI_LAYERS, from: "./device" },
             { target: "./components", from: ["./screens", "./navigation"] },
           ],
         },

@@ -6,15 +6,10 @@ import {
   querySessionMovements,
   querySessionPayments,
 } from "../data/cashSessions.js";
-import {
-  closeCashSession,
-  openCashSession,
-  recordCashMovement,
-} from "../data/money/cashSessions.js";
+import { recordCashMovement } from "../data/money/cashSessions.js";
 import { getCashMovementReference } from "../data/money/references.js";
 import { mergeLedgerPages } from "../domain/cashLedger.js";
 import { combineResults, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 import { useRecoverableMutation } from "./useRecoverableMutation.js";
 
 /** A null `branchId` is all branches. */
@@ -44,14 +39,6 @@ export function useCashLedger({ id: sessionId, branchId, staffId }) {
     hasMore: partialResults.length > 0,
     loadMore: () => partialResults.forEach(({ loadMore }) => loadMore()),
   };
-}
-
-export function useOpenCashSession(options) {
-  return useMutation(openCashSession, options);
-}
-
-export function useCloseCashSession(options) {
-  return useMutation(closeCashSession, options);
 }
 
 /** `direction` is "in" or "out". */

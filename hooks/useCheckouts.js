@@ -1,21 +1,15 @@
 import {
-  cancelPurchase,
-  connectGateway,
-  createCheckout,
   getCheckoutReference,
   queryCheckoutPurchases,
   queryCheckouts,
   queryLatestCheckout,
   refreshCheckout,
-  resolveCheckoutFlag,
-  resumeCheckout,
 } from "../data/checkouts.js";
 import { PAYMENT_RETURN_URL } from "../domain/gateway.js";
 import { useClient } from "./useClient.js";
 import { useDevice } from "./useDevice.js";
 import { useErrorToast } from "./useErrorMessage.js";
 import { useLiveDocument, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 
 export function useCheckouts(party, filter) {
   return usePaginatedQuery("checkouts", queryCheckouts, { party, filter });
@@ -46,28 +40,4 @@ export function useOpenPaymentPage() {
       .openPage(paymentUrl, PAYMENT_RETURN_URL)
       .then(() => refreshCheckout(client, checkoutId))
       .catch(showErrorToast);
-}
-
-export function useConnectGateway(options) {
-  return useMutation(connectGateway, options);
-}
-
-export function useCreateCheckout(options) {
-  return useMutation(createCheckout, options);
-}
-
-export function useResumeCheckout(options) {
-  return useMutation(resumeCheckout, options);
-}
-
-export function useRefreshCheckout(options) {
-  return useMutation(refreshCheckout, options);
-}
-
-export function useCancelPurchase(options) {
-  return useMutation(cancelPurchase, options);
-}
-
-export function useResolveCheckoutFlag(options) {
-  return useMutation(resolveCheckoutFlag, options);
 }

@@ -1,14 +1,10 @@
 import {
-  createComplaint,
   getComplaintReference,
   queryComplaints,
   queryOrderComplaints,
-  resolveComplaint,
-  startComplaint,
 } from "../data/complaints.js";
 import { CASHIER_ROLES } from "../domain/roles.js";
 import { useLiveDocument, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 import { useHasRole } from "./useSession.js";
 
 export function useComplaints({ branchId, status }) {
@@ -23,16 +19,4 @@ export function useOrderComplaints(orderId) {
 
 export function useComplaint(complaintId) {
   return useLiveDocument("complaint", getComplaintReference, complaintId);
-}
-
-export function useCreateComplaint(options) {
-  return useMutation(createComplaint, options);
-}
-
-export function useStartComplaint(options) {
-  return useMutation(startComplaint, options);
-}
-
-export function useResolveComplaint(options) {
-  return useMutation(resolveComplaint, options);
 }

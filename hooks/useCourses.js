@@ -1,14 +1,11 @@
 import {
-  deleteCourse,
   getCourseReference,
   getOwnOrganizerReference,
   queryOrganizedCourses,
   queryUpcomingCourses,
-  saveCourse,
 } from "../data/courses.js";
 import { getBusinessDate } from "../domain/businessDate.js";
 import { useLiveDocument, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
 
@@ -25,12 +22,4 @@ export function useCourse(courseId) {
 
 export function useIsOrganizer() {
   return Boolean(useLiveDocument("ownOrganizer", getOwnOrganizerReference).data);
-}
-
-export function useSaveCourse(options) {
-  return useMutation(saveCourse, options);
-}
-
-export function useDeleteCourse(options) {
-  return useMutation(deleteCourse, options);
 }

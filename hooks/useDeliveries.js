@@ -1,18 +1,12 @@
 import {
-  assignDelivery,
-  cancelDelivery,
-  createOrderDeliveries,
   getDeliveryReference,
   queryBranchDeliveries,
   queryOrderDeliveries,
   queryOwnFinishedDeliveries,
   queryOwnOpenDeliveries,
-  setDeliveryDestination,
-  setDeliveryStatus,
 } from "../data/deliveries.js";
 import { getBusinessDate } from "../domain/businessDate.js";
 import { useLiveDocument, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
 
@@ -36,24 +30,4 @@ export function useOwnDeliveriesFinishedToday() {
   const { timeZone } = useSession().activeBranch;
   const date = getBusinessDate(useNow(), timeZone);
   return useLiveQuery("ownFinishedDeliveries", queryOwnFinishedDeliveries, { date, timeZone });
-}
-
-export function useCreateOrderDeliveries(options) {
-  return useMutation(createOrderDeliveries, options);
-}
-
-export function useCancelDelivery(options) {
-  return useMutation(cancelDelivery, options);
-}
-
-export function useSetDeliveryDestination(options) {
-  return useMutation(setDeliveryDestination, options);
-}
-
-export function useAssignDelivery(options) {
-  return useMutation(assignDelivery, options);
-}
-
-export function useSetDeliveryStatus(options) {
-  return useMutation(setDeliveryStatus, options);
 }

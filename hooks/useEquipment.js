@@ -1,7 +1,6 @@
 // A `target` is `{ collection: "machines" | "stockItems", id }`.
-import { archiveEquipment, getEquipmentReference, queryEquipmentLogs } from "../data/equipment.js";
+import { getEquipmentReference, queryEquipmentLogs } from "../data/equipment.js";
 import { useLiveDocument, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 
 export function useEquipmentRecord(target) {
   return useLiveDocument("equipment", getEquipmentReference, target);
@@ -9,8 +8,4 @@ export function useEquipmentRecord(target) {
 
 export function useEquipmentLogs(target) {
   return usePaginatedQuery("equipmentLogs", queryEquipmentLogs, target);
-}
-
-export function useArchiveEquipment(options) {
-  return useMutation(archiveEquipment, options);
 }

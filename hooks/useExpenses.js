@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { getExpenseReference, queryExpenses } from "../data/expenses.js";
-import { recordExpense, voidExpense } from "../data/money/expenses.js";
+import { recordExpense } from "../data/money/expenses.js";
 import { getBusinessDate } from "../domain/businessDate.js";
 import { useLiveDocument, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 import { useRecoverableMutation } from "./useRecoverableMutation.js";
 import { useSelectedBranches } from "./useSelectedBranches.js";
 import { useSession } from "./useSession.js";
@@ -38,8 +37,4 @@ export function useRecordExpense(options) {
       amountIdr,
     }),
   });
-}
-
-export function useVoidExpense(options) {
-  return useMutation(voidExpense, options);
 }

@@ -1,4 +1,4 @@
-import { queryMachines, recordMachineEvent, saveMachine } from "../data/machines.js";
+import { queryMachines, recordMachineEvent } from "../data/machines.js";
 import { queryOrders } from "../data/orders.js";
 import { useDocumentId } from "./useDocumentId.js";
 import { usePaginatedQuery } from "./useLiveData.js";
@@ -10,10 +10,6 @@ export function useMachines(branchId) {
 
 export function useOrdersInProgress(branchId) {
   return usePaginatedQuery("ordersInProgress", queryOrders, { branchId, filter: "inProgress" });
-}
-
-export function useSaveMachine(options) {
-  return useMutation(saveMachine, options);
 }
 
 /** `run({ event, order?, reason? })` records an event of `machine`. */

@@ -1,12 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { createOrder } from "../data/money/createOrder.js";
-import { cancelOrder, correctOrderLines } from "../data/money/orderCorrections.js";
-import { setRackCode } from "../data/money/orderUpdates.js";
 import { getOrderReference } from "../data/money/references.js";
-import { addOrderPhotos, advanceOrders } from "../data/orderWorkflows.js";
 import { calculateOrderPricing } from "../domain/orderPricing.js";
 import { formatLineSummary } from "../utils/orderDisplay.js";
-import { useMutation } from "./useMutation.js";
 import { useRecoverableMutation } from "./useRecoverableMutation.js";
 
 export function useCreateOrder(options) {
@@ -28,24 +24,4 @@ export function useCreateOrder(options) {
     getReference: (client, { orderId }) => getOrderReference(client, orderId),
     describeInput,
   });
-}
-
-export function useAddOrderPhotos(options) {
-  return useMutation(addOrderPhotos, options);
-}
-
-export function useAdvanceOrders(options) {
-  return useMutation(advanceOrders, options);
-}
-
-export function useSetRackCode(options) {
-  return useMutation(setRackCode, options);
-}
-
-export function useCorrectOrderLines(options) {
-  return useMutation(correctOrderLines, options);
-}
-
-export function useCancelOrder(options) {
-  return useMutation(cancelOrder, options);
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { refundOrder, voidPayment } from "../data/money/payments.js";
+import { refundOrder } from "../data/money/payments.js";
 import { getPaymentReference } from "../data/money/references.js";
 import { getFirstPaymentReference, payOrders } from "../data/orderWorkflows.js";
-import { useMutation } from "./useMutation.js";
 import { useRecoverableMutation } from "./useRecoverableMutation.js";
 
 /** The scope is the customer, because the order screens and Receivables pay the same orders. */
@@ -25,10 +24,6 @@ export function usePayOrders(customerId, options) {
     getReference: getFirstPaymentReference,
     describeInput,
   });
-}
-
-export function useVoidPayment(options) {
-  return useMutation(voidPayment, options);
 }
 
 export function useRefundOrder({ id, code, customerName }, options) {

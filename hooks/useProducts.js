@@ -1,14 +1,7 @@
-import {
-  deleteProduct,
-  getProductReference,
-  queryOwnProducts,
-  queryProducts,
-  saveProduct,
-} from "../data/products.js";
+import { getProductReference, queryOwnProducts, queryProducts } from "../data/products.js";
 import { toSearchToken } from "../domain/search.js";
 import { useDebouncedValue } from "./useDebouncedValue.js";
 import { useLiveDocument, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 
 /** Blank `text` gives the newest products. */
 export function useProductSearch(text) {
@@ -22,12 +15,4 @@ export function useOwnProducts() {
 
 export function useProduct(productId) {
   return useLiveDocument("product", getProductReference, productId);
-}
-
-export function useSaveProduct(options) {
-  return useMutation(saveProduct, options);
-}
-
-export function useDeleteProduct(options) {
-  return useMutation(deleteProduct, options);
 }

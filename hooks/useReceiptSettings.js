@@ -1,14 +1,9 @@
-import { getReceiptSettingsReference, saveReceiptSettings } from "../data/receiptSettings.js";
+import { getReceiptSettingsReference } from "../data/receiptSettings.js";
 import { DEFAULT_RECEIPT_SETTINGS } from "../domain/receipt/settings.js";
 import { useLiveDocument } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 
 /** `data` holds the defaults until the owner saves the settings. */
 export function useReceiptSettings() {
   const result = useLiveDocument("receiptSettings", getReceiptSettingsReference);
   return { ...result, data: result.data === null ? DEFAULT_RECEIPT_SETTINGS : result.data };
-}
-
-export function useSaveReceiptSettings(options) {
-  return useMutation(saveReceiptSettings, options);
 }

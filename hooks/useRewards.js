@@ -1,16 +1,7 @@
-import { deleteReward, queryRewards, saveReward } from "../data/rewards.js";
+import { queryRewards } from "../data/rewards.js";
 import { useLiveQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 
 /** `data` holds the rewards in ascending order of `costPoints`. */
 export function useRewards() {
   return useLiveQuery("rewards", queryRewards);
-}
-
-export function useSaveReward(options) {
-  return useMutation(saveReward, options);
-}
-
-export function useDeleteReward(options) {
-  return useMutation(deleteReward, options);
 }

@@ -1,15 +1,11 @@
 // A `filter` is `{ direction: "incoming" | "outgoing", branchId }`. A null branchId is all branches.
-import { recallTransfer } from "../data/money/transfers.js";
 import {
   queryClosedTransfers,
   queryOrderTransfers,
   queryPendingTransfers,
-  receiveTransfers,
-  sendTransfers,
 } from "../data/transfers.js";
 import { MAX_PENDING_TRANSFER_COUNT } from "../domain/transfer.js";
 import { combineResults, useLiveQuery, usePaginatedQuery } from "./useLiveData.js";
-import { useMutation } from "./useMutation.js";
 
 const MAX_BADGE_COUNT = 10;
 
@@ -37,16 +33,4 @@ export function useTransferList(filter) {
 
 export function useOrderTransfers(orderId) {
   return useLiveQuery("orderTransfers", queryOrderTransfers, orderId);
-}
-
-export function useSendTransfers(options) {
-  return useMutation(sendTransfers, options);
-}
-
-export function useReceiveTransfers(options) {
-  return useMutation(receiveTransfers, options);
-}
-
-export function useRecallTransfer(options) {
-  return useMutation(recallTransfer, options);
 }

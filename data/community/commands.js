@@ -11,9 +11,9 @@ export const joinCommunity = defineCommand("joinCommunity");
 export const leaveCommunity = defineCommand("leaveCommunity");
 export const replaceJoinCode = defineCommand("replaceJoinCode");
 
-export const saveMember = defineCommand("saveCommunityMember");
-export const admitMember = defineCommand("admitCommunityMember");
-export const removeMember = defineCommand("removeCommunityMember");
+export const saveCommunityMember = defineCommand("saveCommunityMember");
+export const admitCommunityMember = defineCommand("admitCommunityMember");
+export const removeCommunityMember = defineCommand("removeCommunityMember");
 export const transferManagerRole = defineCommand("transferManagerRole");
 
 export const saveDuesPlan = defineCommand("saveDuesPlan");
@@ -22,21 +22,21 @@ export const endDuesPlan = defineCommand("endDuesPlan");
 export const issueDues = defineCommand("issueDues");
 export const issueMemberDues = defineCommand("issueMemberDues");
 export const issueOneOffBill = defineCommand("issueOneOffBill");
-export const resumeBilling = defineCommand("resumeCommunityBilling");
-export const voidBill = defineCommand("voidCommunityBill");
+export const resumeCommunityBilling = defineCommand("resumeCommunityBilling");
+export const voidCommunityBill = defineCommand("voidCommunityBill");
 export const voidBillingRun = defineCommand("voidBillingRun");
-export const reissueBill = defineCommand("reissueCommunityBill");
+export const reissueCommunityBill = defineCommand("reissueCommunityBill");
 
-export const recordPayment = defineCommand("recordDuesPayment");
-export const voidPayment = defineCommand("voidDuesPayment");
-export const refundCredit = defineCommand("refundMemberCredit");
+export const recordDuesPayment = defineCommand("recordDuesPayment");
+export const voidDuesPayment = defineCommand("voidDuesPayment");
+export const refundMemberCredit = defineCommand("refundMemberCredit");
 
-export const submitProof = defineCommand("submitPaymentProof");
-export const acceptProof = defineCommand("acceptPaymentProof");
-export const rejectProof = defineCommand("rejectPaymentProof");
+export const submitPaymentProof = defineCommand("submitPaymentProof");
+export const acceptPaymentProof = defineCommand("acceptPaymentProof");
+export const rejectPaymentProof = defineCommand("rejectPaymentProof");
 
-export const saveReminderTemplate = defineCommand("saveDuesReminderTemplate");
-export const recordReminder = defineCommand("recordDuesReminder");
+export const saveDuesReminderTemplate = defineCommand("saveDuesReminderTemplate");
+export const recordDuesReminder = defineCommand("recordDuesReminder");
 
-export const addCashEntry = defineCommand("addCashBookEntry");
-export const reverseCashEntry = defineCommand("reverseCashBookEntry");
+export const addCashBookEntry = defineCommand("addCashBookEntry");
+export const reverseCashBookEntry = defineCommand("reverseCashBookEntry");

@@ -30,6 +30,6 @@ async function readCashBookRows(client, { communityId }) {
 }
 
 /** Returns the CSV rows of the whole `table`, which is "matrix" or "cashBook". */
-export function readExportRows(client, { table, ...params }) {
+export function readCommunityExportRows(client, { table, ...params }) {
   return table === "matrix" ? readMatrixRows(client, params) : readCashBookRows(client, params);
 }

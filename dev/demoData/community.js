@@ -7,7 +7,7 @@ import {
 import { createOneOffTerms } from "../../domain/community/billingRun.js";
 import { createReversal } from "../../domain/community/cashBook.js";
 import { listPeriods } from "../../domain/community/duesPlan.js";
-import { voidBill, voidPayment } from "../../domain/community/ledger.js";
+import { voidLedgerBill, voidLedgerPayment } from "../../domain/community/ledger.js";
 import { CommunityBuilder } from "./CommunityBuilder.js";
 import { DEMO_APPLICANTS, DEMO_MEMBERS } from "./communityMembers.js";
 import { addTime, writeDocuments } from "./support.js";
@@ -72,7 +72,7 @@ function addDuplicatePayment(builder, getTime) {
 
 function voidDuplicatePayment(builder, getTime) {
   builder.updateLedger("kenanga", (ledger) =>
-    voidPayment(ledger, ledger.payments.at(-1).id, {
+    voidLedgerPayment(ledger, ledger.payments.at(-1).id, {
       voidReason: "Tercatat dua kali",
       voidedAt: getTime(0.5),
     }),
@@ -88,7 +88,7 @@ function addCredits(builder, getTime) {
   const createdAt = getTime(0.5);
   builder.addPayment("anggrek", { amountIdr: 300_000, createdAt });
   builder.updateLedger("asoka", (ledger) =>
-    voidBill(ledger, ledger.bills.at(-1).id, {
+    voidLedgerBill(ledger, ledger.bills.at(-1).id, {
       voidReason: "Toko tutup karena banjir",
       voidedAt: createdAt,
     }),

@@ -97,7 +97,7 @@ export function addPayment(ledger, fields, chosenBillIds) {
 }
 
 /** Pays `fields.amountIdr` of credit back, as a record of kind "refund" with a negative amount. */
-export function refundCredit(ledger, fields) {
+export function refundLedgerCredit(ledger, fields) {
   const creditPayments = listCreditPayments(ledger);
   const creditsIdr = creditPayments.map((payment) => payment.creditIdr);
   const { allocationsIdr, surplusIdr } = allocatePayment(fields.amountIdr, creditsIdr);
@@ -125,7 +125,7 @@ export function refundCredit(ledger, fields) {
 }
 
 /** `voidFields` is `{ voidReason, voidedAt }`. Voiding twice changes nothing. */
-export function voidBill(ledger, billId, voidFields) {
+export function voidLedgerBill(ledger, billId, voidFields) {
   const bill = findRecord(ledger.bills, billId);
   if (bill.isVoided) return ledger;
   const nextLedger = bill.allocations
@@ -135,7 +135,7 @@ export function voidBill(ledger, billId, voidFields) {
 }
 
 /** Reopens a voided bill on its original terms, and moves the void to `reissues`. Idempotent. */
-export function reissueBill(ledger, billId, reissuedAt) {
+export function reissueLedgerBill(ledger, billId, reissuedAt) {
   const { isVoided, voidReason, voidedAt, reissues } = findRecord(ledger.bills, billId);
   if (!isVoided) return ledger;
   return settleOpenBills(
@@ -148,8 +148,8 @@ export function reissueBill(ledger, billId, reissuedAt) {
   );
 }
 
-/** Voids a payment or a refund, like voidBill. A refund must be voided before its sources. */
-export function voidPayment(ledger, paymentId, voidFields) {
+/** Voids a payment or a refund, like voidLedgerBill. A refund must be voided before its sources. */
+export function voidLedgerPayment(ledger, paymentId, voidFields) {
   const payment = findRecord(ledger.payments, paymentId);
   if (payment.isVoided) return ledger;
   if (payment.refundedIdr > 0) {

@@ -5,8 +5,9 @@ import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
-import { useSignOut } from "../../hooks/useAuth.js";
+import { signOutUser } from "../../data/auth.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSessionStore } from "../../hooks/useSessionStore.js";
 import { spacing } from "../../theme/index.js";
 import DeleteAccountSheet from "./DeleteAccountSheet.js";
@@ -15,7 +16,7 @@ import DeleteAccountSheet from "./DeleteAccountSheet.js";
 export default function AccountLinks() {
   const { t } = useTranslation();
   const email = useSessionStore((state) => state.user?.email);
-  const signOut = useSignOut({ onError: useErrorToast() });
+  const signOut = useMutation(signOutUser, { onError: useErrorToast() });
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (

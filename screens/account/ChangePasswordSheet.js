@@ -2,14 +2,15 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import PasswordField from "../../components/PasswordField.js";
+import { changePassword } from "../../data/auth.js";
 import { passwordChangeSchema } from "../../domain/account.js";
-import { useChangePassword } from "../../hooks/useAuth.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 
 export default function ChangePasswordSheet({ onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(passwordChangeSchema, { password: "", newPassword: "" });
-  const changePassword = useChangePassword({
+  const mutation = useMutation(changePassword, {
     successMessage: t("account.passwordChanged"),
     onSuccess: onClose,
   });
@@ -18,7 +19,7 @@ export default function ChangePasswordSheet({ onClose }) {
     <FormSheet
       title={t("account.changePassword")}
       form={form}
-      mutation={changePassword}
+      mutation={mutation}
       submitLabel={t("account.savePassword")}
       onClose={onClose}
     >

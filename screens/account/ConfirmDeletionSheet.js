@@ -3,10 +3,11 @@ import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import PasswordField from "../../components/PasswordField.js";
+import { deleteAccount } from "../../data/auth.js";
 import { createAccountDeletionSchema } from "../../domain/account.js";
 import { DomainError } from "../../domain/DomainError.js";
-import { useDeleteAccount } from "../../hooks/useAuth.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 
 export default function ConfirmDeletionSheet({ businessName, onClose }) {
@@ -17,7 +18,7 @@ export default function ConfirmDeletionSheet({ businessName, onClose }) {
     confirmation: "",
   });
   const showErrorToast = useErrorToast();
-  const deleteAccount = useDeleteAccount({
+  const mutation = useMutation(deleteAccount, {
     successMessage: t("account.deletion.done"),
     onError(error) {
       // Unlike a refusal, a failure can arrive after the loss of access has unmounted this sheet.
@@ -26,14 +27,14 @@ export default function ConfirmDeletionSheet({ businessName, onClose }) {
   });
 
   function submitDeletion({ password, confirmation }) {
-    deleteAccount.run({ password, businessName: businessName ? confirmation : null });
+    mutation.run({ password, businessName: businessName ? confirmation : null });
   }
 
   return (
     <FormSheet
       title={t("account.deletion.confirmTitle")}
       form={form}
-      mutation={deleteAccount}
+      mutation={mutation}
       submitLabel={
         businessName ? t("account.deletion.confirmBusiness") : t("account.deletion.confirm")
       }

@@ -1,16 +1,17 @@
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
+import { updateProfile } from "../../data/staff.js";
 import { profileSchema } from "../../domain/account.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useUpdateProfile } from "../../hooks/useStaff.js";
 import PersonNameField from "./PersonNameField.js";
 
 export default function ProfileSheet({ onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(profileSchema, { name: useSession().staff.name });
-  const updateProfile = useUpdateProfile({
+  const mutation = useMutation(updateProfile, {
     successMessage: t("account.nameSaved"),
     onSuccess: onClose,
   });
@@ -19,7 +20,7 @@ export default function ProfileSheet({ onClose }) {
     <FormSheet
       title={t("account.changeName")}
       form={form}
-      mutation={updateProfile}
+      mutation={mutation}
       submitLabel={t("account.saveName")}
       onClose={onClose}
     >

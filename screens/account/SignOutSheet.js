@@ -1,15 +1,16 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { useSignOut } from "../../hooks/useAuth.js";
+import { signOutUser } from "../../data/auth.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function SignOutSheet({ onClose }) {
   const { t } = useTranslation();
   const cashSession = useOwnCashSession().data;
   // Not passed as the sheet's `mutation`, which would disable it offline.
-  const signOut = useSignOut({ onError: useErrorToast() });
+  const signOut = useMutation(signOutUser, { onError: useErrorToast() });
 
   return (
     <ConfirmSheet

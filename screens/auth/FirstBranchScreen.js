@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import FormScreen from "../../components/FormScreen.js";
+import { createBusiness } from "../../data/business.js";
 import { branchIdentitySchema } from "../../domain/branch.js";
-import { useCreateBusiness } from "../../hooks/useBusiness.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import BranchIdentityFields from "../branches/BranchIdentityFields.js";
 import RegistrationProgress, { STEP_COUNTS } from "./RegistrationProgress.js";
@@ -9,15 +10,15 @@ import RegistrationProgress, { STEP_COUNTS } from "./RegistrationProgress.js";
 export default function FirstBranchScreen({ route }) {
   const { t } = useTranslation();
   const form = useSchemaForm(branchIdentitySchema, { name: "", codePrefix: "", timeZone: null });
-  const createBusiness = useCreateBusiness({ successMessage: t("onboarding.businessCreated") });
+  const mutation = useMutation(createBusiness, { successMessage: t("onboarding.businessCreated") });
 
   return (
     <FormScreen
       title={t("onboarding.businessTitle")}
       form={form}
-      mutation={createBusiness}
+      mutation={mutation}
       submitLabel={t("onboarding.createBusiness")}
-      onSubmit={(branch) => createBusiness.run({ ...route.params.business, branch })}
+      onSubmit={(branch) => mutation.run({ ...route.params.business, branch })}
     >
       <RegistrationProgress
         stepNumber={3}

@@ -1,22 +1,23 @@
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
+import { redeemInvite } from "../../data/staff.js";
 import { inviteRedemptionSchema } from "../../domain/staff.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { useRedeemInvite } from "../../hooks/useStaff.js";
 import PersonNameField from "../account/PersonNameField.js";
 import RegistrationProgress, { STEP_COUNTS } from "./RegistrationProgress.js";
 
 export default function JoinBusinessScreen() {
   const { t } = useTranslation();
   const form = useSchemaForm(inviteRedemptionSchema, { code: "", name: "" });
-  const redeemInvite = useRedeemInvite({ successMessage: t("onboarding.joined") });
+  const mutation = useMutation(redeemInvite, { successMessage: t("onboarding.joined") });
 
   return (
     <FormScreen
       title={t("onboarding.joinTitle")}
       form={form}
-      mutation={redeemInvite}
+      mutation={mutation}
       submitLabel={t("onboarding.join")}
     >
       <RegistrationProgress

@@ -6,8 +6,9 @@ import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
+import { sendPasswordReset } from "../../data/auth.js";
 import { passwordResetSchema } from "../../domain/account.js";
-import { useSendPasswordReset } from "../../hooks/useAuth.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import EmailField from "./EmailField.js";
 
@@ -15,7 +16,9 @@ export default function PasswordResetSheet({ initialEmail, onClose }) {
   const { t, i18n } = useTranslation();
   const [recipientEmail, setRecipientEmail] = useState(null);
   const form = useSchemaForm(passwordResetSchema, { email: initialEmail });
-  const sendReset = useSendPasswordReset({ onSuccess: (_, { email }) => setRecipientEmail(email) });
+  const sendReset = useMutation(sendPasswordReset, {
+    onSuccess: (_, { email }) => setRecipientEmail(email),
+  });
 
   if (recipientEmail) {
     return (

@@ -2,8 +2,9 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import PasswordField from "../../components/PasswordField.js";
+import { registerUser } from "../../data/auth.js";
 import { registrationSchema } from "../../domain/account.js";
-import { useRegister } from "../../hooks/useAuth.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { setNextOnboardingRoute } from "../../hooks/useOnboardingStore.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import EmailField from "./EmailField.js";
@@ -14,7 +15,7 @@ export default function RegisterScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { nextRouteName } = route.params;
   const form = useSchemaForm(registrationSchema, { email: "", password: "" });
-  const register = useRegister({ onError: () => setNextOnboardingRoute(null) });
+  const register = useMutation(registerUser, { onError: () => setNextOnboardingRoute(null) });
 
   function createAccount(credentials) {
     setNextOnboardingRoute(nextRouteName);

@@ -8,8 +8,9 @@ import FormField from "../../components/FormField.js";
 import PasswordField from "../../components/PasswordField.js";
 import SaveButton from "../../components/SaveButton.js";
 import TextButton from "../../components/TextButton.js";
+import { signInUser } from "../../data/auth.js";
 import { signInSchema } from "../../domain/account.js";
-import { useSignIn } from "../../hooks/useAuth.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { spacing } from "../../theme/index.js";
 import EmailField from "./EmailField.js";
@@ -23,7 +24,7 @@ export default function SignInForm() {
   const { t } = useTranslation();
   const [isResettingPassword, setIsResettingPassword] = useState(false);
   const form = useSchemaForm(signInSchema, { email: "", password: "" });
-  const signIn = useSignIn({
+  const signIn = useMutation(signInUser, {
     onError(error) {
       if (isCredentialError(error)) form.setError("password", { message: error.code });
     },

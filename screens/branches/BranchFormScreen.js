@@ -3,10 +3,11 @@ import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import LocationField from "../../components/map/LocationField.js";
+import { saveBranch } from "../../data/branches.js";
 import { branchSchema, DEFAULT_GEOFENCE_M } from "../../domain/branch.js";
 import { getCoordinates } from "../../domain/coordinates.js";
-import { useSaveBranch } from "../../hooks/useBusiness.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import BranchIdentityFields from "./BranchIdentityFields.js";
@@ -30,7 +31,7 @@ export default function BranchFormScreen({ navigation, route }) {
   const branch = getBranch(route.params?.branchId);
   const newBranchId = useDocumentId();
   const form = useSchemaForm(branchSchema, branch ? toFormValues(branch) : BLANK_BRANCH);
-  const saveBranch = useSaveBranch({
+  const mutation = useMutation(saveBranch, {
     successMessage: t("branches.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -42,9 +43,9 @@ export default function BranchFormScreen({ navigation, route }) {
     <FormScreen
       title={branch ? t("branches.edit") : t("branches.add")}
       form={form}
-      mutation={saveBranch}
+      mutation={mutation}
       submitLabel={t("branches.save")}
-      onSubmit={(values) => saveBranch.run({ branchId: branch?.id ?? newBranchId, ...values })}
+      onSubmit={(values) => mutation.run({ branchId: branch?.id ?? newBranchId, ...values })}
     >
       {branch ? (
         <>

@@ -3,9 +3,10 @@ import AmountInput from "../../components/AmountInput.js";
 import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
+import { openCashSession } from "../../data/money/cashSessions.js";
 import { sessionOpeningSchema } from "../../domain/cashSessionSchemas.js";
-import { useOpenCashSession } from "../../hooks/useCashSessions.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 
@@ -16,7 +17,7 @@ export default function OpenCashSessionSheet({ title, branchId, onOpened, onClos
   const { getBranch } = useSession();
   const sessionId = useDocumentId();
   const form = useSchemaForm(sessionOpeningSchema, { openingIdr: "" });
-  const openSession = useOpenCashSession({
+  const openSession = useMutation(openCashSession, {
     successMessage: t("cashSession.opened"),
     onSuccess: () => onOpened(sessionId),
   });

@@ -1,17 +1,18 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { closeCashSession } from "../../data/money/cashSessions.js";
 import { calculateVariance } from "../../domain/cashSession.js";
 import { sessionClosingSchema } from "../../domain/cashSessionSchemas.js";
 import { rupiahSchema } from "../../domain/fieldSchemas.js";
 import { formatSignedRupiah } from "../../domain/money.js";
-import { useCloseCashSession } from "../../hooks/useCashSessions.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 
 /** Returns the `formProps` of a FormScreen or FormSheet, and `varianceIdr`, null without a count. */
 export function useClosingForm(cashSession) {
   const { t } = useTranslation();
   const form = useSchemaForm(sessionClosingSchema, { closingCountIdr: "", closingNote: "" });
-  const mutation = useCloseCashSession();
+  const mutation = useMutation(closeCashSession);
   const count = rupiahSchema.safeParse(
     useWatch({ control: form.control, name: "closingCountIdr" }),
   );

@@ -4,18 +4,19 @@ import Button from "../../components/Button.js";
 import ErrorText from "../../components/ErrorText.js";
 import Row from "../../components/Row.js";
 import SaveButton from "../../components/SaveButton.js";
-import { useStartComplaint } from "../../hooks/useComplaints.js";
+import { startComplaint } from "../../data/complaints.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import ResolveComplaintSheet from "./ResolveComplaintSheet.js";
 
 export default function ComplaintActions({ complaint: { id: complaintId, status } }) {
   const { t } = useTranslation();
   const [isResolving, setIsResolving] = useState(false);
-  const startComplaint = useStartComplaint({ successMessage: t("complaints.started") });
+  const mutation = useMutation(startComplaint, { successMessage: t("complaints.started") });
   const isOpen = status === "open";
 
   return (
     <>
-      <ErrorText error={startComplaint.error} />
+      <ErrorText error={mutation.error} />
       <Row>
         <Button
           fill
@@ -26,9 +27,9 @@ export default function ComplaintActions({ complaint: { id: complaintId, status 
         {isOpen && (
           <SaveButton
             fill
-            mutation={startComplaint}
+            mutation={mutation}
             label={t("complaints.start")}
-            onPress={() => startComplaint.run({ complaintId })}
+            onPress={() => mutation.run({ complaintId })}
           />
         )}
       </Row>

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
+import { createComplaint } from "../../data/complaints.js";
 import { complaintSchema } from "../../domain/complaint.js";
-import { useCreateComplaint } from "../../hooks/useComplaints.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import OrderSummaryCard from "./OrderSummaryCard.js";
 
@@ -16,7 +17,7 @@ export default function ComplaintForm({ order }) {
   const navigation = useNavigation();
   const complaintId = useDocumentId();
   const form = useSchemaForm(complaintSchema, { text: "" });
-  const createComplaint = useCreateComplaint({
+  const mutation = useMutation(createComplaint, {
     successMessage: t("complaints.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -34,9 +35,9 @@ export default function ComplaintForm({ order }) {
     <FormScreen
       title={t("complaints.add")}
       form={form}
-      mutation={createComplaint}
+      mutation={mutation}
       submitLabel={t("complaints.save")}
-      onSubmit={({ text }) => createComplaint.run({ complaintId, orderId: order.id, text })}
+      onSubmit={({ text }) => mutation.run({ complaintId, orderId: order.id, text })}
     >
       <OrderSummaryCard order={order} />
       <FormField

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import RadioList from "../../components/RadioList.js";
+import { resolveComplaint } from "../../data/complaints.js";
 import { COMPLAINT_OUTCOMES, resolutionSchema } from "../../domain/complaint.js";
-import { useResolveComplaint } from "../../hooks/useComplaints.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { OUTCOME_TILES } from "./complaintDisplay.js";
 
@@ -12,7 +13,7 @@ export default function ResolveComplaintSheet({ complaintId, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(resolutionSchema, { outcome: null, outcomeNote: "" });
   const outcome = useWatch({ control: form.control, name: "outcome" });
-  const resolveComplaint = useResolveComplaint({
+  const mutation = useMutation(resolveComplaint, {
     successMessage: t("complaints.resolved"),
     onSuccess: onClose,
   });
@@ -26,9 +27,9 @@ export default function ResolveComplaintSheet({ complaintId, onClose }) {
     <FormSheet
       title={t("complaints.resolveTitle")}
       form={form}
-      mutation={resolveComplaint}
+      mutation={mutation}
       submitLabel={t("complaints.confirmResolve")}
-      onSubmit={(resolution) => resolveComplaint.run({ complaintId, ...resolution })}
+      onSubmit={(resolution) => mutation.run({ complaintId, ...resolution })}
       onClose={onClose}
     >
       <FormField

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
+import { createCustomer, updateCustomer } from "../../data/money/customers.js";
 import { customerSchema } from "../../domain/customer.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { toSearchToken } from "../../domain/search.js";
-import { useCreateCustomer, useUpdateCustomer } from "../../hooks/useCustomers.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { showToast } from "../../hooks/useToastStore.js";
 
@@ -27,17 +28,17 @@ export default function CustomerFormSheet({ customer, initialText = "", onSaved,
   const newCustomerId = useDocumentId();
   const defaultValues = getDefaultValues(customer, initialText);
   const form = useSchemaForm(customerSchema, defaultValues);
-  const createCustomer = useCreateCustomer({
+  const createCustomerMutation = useMutation(createCustomer, {
     onSuccess({ customerId, isExisting }) {
       showToast(isExisting ? t("customers.existingSelected") : t("customers.saved"));
       onSaved(customerId);
     },
   });
-  const updateCustomer = useUpdateCustomer({
+  const updateCustomerMutation = useMutation(updateCustomer, {
     successMessage: t("customers.saved"),
     onSuccess: () => onSaved(customer.id),
   });
-  const mutation = customer ? updateCustomer : createCustomer;
+  const mutation = customer ? updateCustomerMutation : createCustomerMutation;
 
   return (
     <FormSheet

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { useDeleteCustomer } from "../../hooks/useCustomers.js";
+import { deleteCustomer } from "../../data/money/customers.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function DeleteCustomerSheet({ customer, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: customerId, name, balanceIdr } = customer;
-  const deleteCustomer = useDeleteCustomer({
+  const mutation = useMutation(deleteCustomer, {
     successMessage: t("customers.deleted", { name }),
     onSuccess() {
       onClose();
@@ -38,8 +39,8 @@ export default function DeleteCustomerSheet({ customer, onClose }) {
       title={t("customers.deleteTitle", { name })}
       message={t("customers.deleteMessage")}
       confirmLabel={t("customers.delete")}
-      mutation={deleteCustomer}
-      onConfirm={() => deleteCustomer.run({ customerId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ customerId })}
       onClose={onClose}
     />
   );

@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
+import { createOrderDeliveries } from "../../data/deliveries.js";
 import { getCoordinates } from "../../domain/coordinates.js";
-import { useCreateOrderDeliveries } from "../../hooks/useDeliveries.js";
 import { useCustomer } from "../../hooks/useMoneyRecords.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import DeliveryRequestSheet from "./DeliveryRequestSheet.js";
 
 /** Adds deliveries to a saved order, starting from `previousDelivery`'s or the customer's address. */
 export default function AddDeliverySheet({ order, kinds, previousDelivery, onClose }) {
   const { t } = useTranslation();
   const customer = useCustomer(order.customerId);
-  const createDeliveries = useCreateOrderDeliveries({
+  const createDeliveries = useMutation(createOrderDeliveries, {
     successMessage: t("deliveries.saved"),
     onSuccess: onClose,
   });

@@ -6,9 +6,10 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import QueryView from "../../components/QueryView.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
-import { useAssignDelivery } from "../../hooks/useDeliveries.js";
+import { assignDelivery } from "../../data/deliveries.js";
 import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useDrivers } from "../../hooks/useDrivers.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { colors } from "../../theme/index.js";
 import DriverRow from "./DriverRow.js";
 import NoDriverState from "./NoDriverState.js";
@@ -23,7 +24,7 @@ function sortBranchFirst(drivers, branchId) {
 export default function AssignDriverSheet({ delivery, onClose }) {
   const { t } = useTranslation();
   const drivers = useDrivers();
-  const assign = useAssignDelivery({
+  const assign = useMutation(assignDelivery, {
     successMessage: t("deliveries.assigned"),
     onSuccess: onClose,
   });

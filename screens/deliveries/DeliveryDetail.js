@@ -9,8 +9,9 @@ import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import { cancelDelivery } from "../../data/deliveries.js";
 import { canChangeDelivery } from "../../domain/delivery.js";
-import { useCancelDelivery } from "../../hooks/useDeliveries.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
 import AssignDriverSheet from "./AssignDriverSheet.js";
@@ -25,7 +26,7 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
   const canChange = canChangeDelivery(useSession().staff, delivery);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const cancel = useCancelDelivery({
+  const cancel = useMutation(cancelDelivery, {
     successMessage: t("deliveries.cancelled"),
     onSuccess: closeSheet,
   });

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import FormSheet from "../../components/FormSheet.js";
+import { setDeliveryDestination } from "../../data/deliveries.js";
 import { getCoordinates } from "../../domain/coordinates.js";
 import { destinationSchema } from "../../domain/delivery.js";
-import { useSetDeliveryDestination } from "../../hooks/useDeliveries.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import DestinationFields from "./DestinationFields.js";
 
@@ -14,7 +15,7 @@ export default function DestinationSheet({ delivery, onClose }) {
     note,
     coordinates: getCoordinates(delivery),
   });
-  const save = useSetDeliveryDestination({
+  const save = useMutation(setDeliveryDestination, {
     successMessage: t("deliveries.saved"),
     onSuccess: onClose,
   });

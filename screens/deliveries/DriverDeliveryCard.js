@@ -7,8 +7,9 @@ import ErrorText from "../../components/ErrorText.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import Row from "../../components/Row.js";
 import SaveButton from "../../components/SaveButton.js";
+import { setDeliveryStatus } from "../../data/deliveries.js";
 import { isBlockedByOrder } from "../../domain/delivery.js";
-import { useSetDeliveryStatus } from "../../hooks/useDeliveries.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
 import CompleteDeliverySheet from "./CompleteDeliverySheet.js";
@@ -20,7 +21,7 @@ export default function DriverDeliveryCard({ delivery }) {
   const { id: deliveryId, kind, customerName, balanceIdr } = delivery;
   const [statusToConfirm, setStatusToConfirm] = useState(null);
   const closeSheet = () => setStatusToConfirm(null);
-  const setStatus = useSetDeliveryStatus({
+  const setStatus = useMutation(setDeliveryStatus, {
     onSuccess(result, { status }) {
       closeSheet();
       showToast(t(`drivers.statusToasts.${status}`));

@@ -7,8 +7,10 @@ import GroupedList from "../../components/GroupedList.js";
 import IconButton from "../../components/IconButton.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { useArchiveEquipment, useEquipmentLogs } from "../../hooks/useEquipment.js";
+import { archiveEquipment } from "../../data/equipment.js";
+import { useEquipmentLogs } from "../../hooks/useEquipment.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 import EquipmentLogRow from "./EquipmentLogRow.js";
 
@@ -29,7 +31,7 @@ export default function EquipmentDetail({
   const { timeZone, formatRelativeDay } = useFormatters(useSession().getBranch(branchId).timeZone);
   const logs = useEquipmentLogs(target);
   const [isArchiving, setIsArchiving] = useState(false);
-  const archive = useArchiveEquipment({
+  const archive = useMutation(archiveEquipment, {
     successMessage: t("equipment.archived", { name }),
     onSuccess() {
       setIsArchiving(false);

@@ -2,9 +2,10 @@ import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
+import { saveMachine } from "../../data/machines.js";
 import { MACHINE_KINDS, machineSchema } from "../../domain/machine.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
-import { useSaveMachine } from "../../hooks/useMachines.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import BranchField from "./BranchField.js";
@@ -21,7 +22,10 @@ export default function MachineFormSheet({ machine, onClose }) {
     kind = "washer",
   } = machine ?? {};
   const form = useSchemaForm(machineSchema, { branchId, name, kind });
-  const save = useSaveMachine({ successMessage: t("machines.saved"), onSuccess: onClose });
+  const save = useMutation(saveMachine, {
+    successMessage: t("machines.saved"),
+    onSuccess: onClose,
+  });
   const kindOptions = MACHINE_KINDS.map((value) => ({
     value,
     label: t(`machines.kinds.${value}`),

@@ -2,26 +2,30 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
+import { changeStock } from "../../data/stock.js";
 import { formatQuantity } from "../../domain/quantity.js";
 import { createStockChangeSchema } from "../../domain/stock.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { useChangeStock } from "../../hooks/useStock.js";
 
 /** `kind` is "receive", "use" or "correct". */
 export default function StockChangeSheet({ item, kind, onClose }) {
   const { t } = useTranslation();
   const logId = useDocumentId();
   const form = useSchemaForm(createStockChangeSchema(kind, item.unit), { qty: "", note: "" });
-  const changeStock = useChangeStock({ successMessage: t("stock.changed"), onSuccess: onClose });
+  const mutation = useMutation(changeStock, {
+    successMessage: t("stock.changed"),
+    onSuccess: onClose,
+  });
 
   return (
     <FormSheet
       title={t(`stock.changeTitles.${kind}`)}
       form={form}
-      mutation={changeStock}
+      mutation={mutation}
       submitLabel={t("stock.saveChange")}
-      onSubmit={(values) => changeStock.run({ logId, itemId: item.id, kind, ...values })}
+      onSubmit={(values) => mutation.run({ logId, itemId: item.id, kind, ...values })}
       onClose={onClose}
     >
       <Banner

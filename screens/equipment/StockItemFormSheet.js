@@ -4,12 +4,13 @@ import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import Row from "../../components/Row.js";
+import { saveStockItem } from "../../data/stock.js";
 import { formatDecimal } from "../../domain/quantity.js";
 import { stockItemSchema } from "../../domain/stock.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSaveStockItem } from "../../hooks/useStock.js";
 import { spacing } from "../../theme/index.js";
 import BranchField from "./BranchField.js";
 
@@ -28,7 +29,7 @@ export default function StockItemFormSheet({ item, onClose }) {
   } = item ?? {};
   const lowAt = item ? formatDecimal(item.lowAt) : "";
   const form = useSchemaForm(stockItemSchema, { branchId, name, unit, qty: "", lowAt });
-  const save = useSaveStockItem({ successMessage: t("stock.saved"), onSuccess: onClose });
+  const save = useMutation(saveStockItem, { successMessage: t("stock.saved"), onSuccess: onClose });
   const quantityProps = {
     form,
     placeholder: "0",

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
-import { useVoidExpense } from "../../hooks/useExpenses.js";
+import { voidExpense } from "../../data/money/expenses.js";
 import { useCashSession } from "../../hooks/useMoneyRecords.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 import { getExpenseSource } from "./expenseDisplay.js";
 
@@ -13,7 +14,7 @@ export default function VoidExpenseSection({ expense }) {
   const { staff } = useSession();
   const cashSession = useCashSession(expense.sessionId);
   const [isConfirming, setIsConfirming] = useState(false);
-  const voidExpense = useVoidExpense({
+  const mutation = useMutation(voidExpense, {
     successMessage: t("expenses.voidedToast"),
     onSuccess: () => setIsConfirming(false),
   });
@@ -45,8 +46,8 @@ export default function VoidExpenseSection({ expense }) {
             amountIdr: expense.amountIdr,
           })}
           confirmLabel={t("expenses.void")}
-          mutation={voidExpense}
-          onConfirm={(reason) => voidExpense.run({ expense, reason })}
+          mutation={mutation}
+          onConfirm={(reason) => mutation.run({ expense, reason })}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -2,12 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
 import IconButton from "../../components/IconButton.js";
-import { useDeleteReward } from "../../hooks/useRewards.js";
+import { deleteReward } from "../../data/rewards.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function DeleteRewardButton({ reward: { id, name }, onDeleted }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleteReward = useDeleteReward({
+  const mutation = useMutation(deleteReward, {
     successMessage: t("rewards.deleted"),
     onSuccess: onDeleted,
   });
@@ -25,8 +26,8 @@ export default function DeleteRewardButton({ reward: { id, name }, onDeleted }) 
           title={t("rewards.deleteTitle", { name })}
           message={t("rewards.deleteMessage")}
           confirmLabel={t("rewards.delete")}
-          mutation={deleteReward}
-          onConfirm={() => deleteReward.run({ rewardId: id })}
+          mutation={mutation}
+          onConfirm={() => mutation.run({ rewardId: id })}
           onClose={() => setIsConfirming(false)}
         />
       )}

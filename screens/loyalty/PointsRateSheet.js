@@ -4,8 +4,9 @@ import AmountInput from "../../components/AmountInput.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import SwitchField from "../../components/SwitchField.js";
+import { savePointsRate } from "../../data/pointsRate.js";
 import { pointsRateSchema, toIdrPerPoint } from "../../domain/pointsRate.js";
-import { useSavePointsRate } from "../../hooks/usePointsRate.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import PointsExample from "./PointsExample.js";
 
@@ -19,7 +20,7 @@ export default function PointsRateSheet({ pointsPerIdr, onClose }) {
   });
   const values = useWatch({ control: form.control });
   const draftRate = pointsRateSchema.safeParse(values).data?.pointsPerIdr;
-  const saveRate = useSavePointsRate({
+  const saveRate = useMutation(savePointsRate, {
     successMessage: t("loyalty.rateSaved"),
     onSuccess: onClose,
   });

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import AmountInput from "../../components/AmountInput.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
+import { saveReward } from "../../data/rewards.js";
 import { toIdrPerPoint } from "../../domain/pointsRate.js";
 import { rewardSchema } from "../../domain/reward.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
-import { useSaveReward } from "../../hooks/useRewards.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import DeleteRewardButton from "./DeleteRewardButton.js";
@@ -19,7 +20,10 @@ export default function RewardFormSheet({ reward, onClose }) {
   const newRewardId = useDocumentId();
   const form = useSchemaForm(rewardSchema, reward ?? BLANK_REWARD);
   const costText = useWatch({ control: form.control, name: "costPoints" });
-  const saveReward = useSaveReward({ successMessage: t("rewards.saved"), onSuccess: onClose });
+  const mutation = useMutation(saveReward, {
+    successMessage: t("rewards.saved"),
+    onSuccess: onClose,
+  });
 
   function getCostHint() {
     const costPoints = rewardSchema.shape.costPoints.safeParse(costText).data;
@@ -32,9 +36,9 @@ export default function RewardFormSheet({ reward, onClose }) {
       title={reward ? t("rewards.edit") : t("rewards.newReward")}
       headerRight={reward && <DeleteRewardButton reward={reward} onDeleted={onClose} />}
       form={form}
-      mutation={saveReward}
+      mutation={mutation}
       submitLabel={t("rewards.save")}
-      onSubmit={(terms) => saveReward.run({ rewardId: reward?.id ?? newRewardId, ...terms })}
+      onSubmit={(terms) => mutation.run({ rewardId: reward?.id ?? newRewardId, ...terms })}
       onClose={onClose}
     >
       <FormField

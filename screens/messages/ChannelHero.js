@@ -7,15 +7,16 @@ import IconTile from "../../components/IconTile.js";
 import Row from "../../components/Row.js";
 import SaveButton from "../../components/SaveButton.js";
 import Text from "../../components/Text.js";
+import { syncChatTemplates } from "../../data/messages.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useSyncChatTemplates } from "../../hooks/useMessages.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { spacing } from "../../theme/index.js";
 
 /** Shows who sends the messages. `channel` is null without a Cloud API channel. */
 export default function ChannelHero({ channel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const syncTemplates = useSyncChatTemplates({
+  const syncTemplates = useMutation(syncChatTemplates, {
     successMessage: t("messages.channel.synced"),
     onError: useErrorToast(),
   });

@@ -5,8 +5,9 @@ import FormScreen from "../../components/FormScreen.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
+import { connectChatChannel } from "../../data/messages.js";
 import { chatChannelSchema } from "../../domain/chatChannel.js";
-import { useConnectChatChannel } from "../../hooks/useMessages.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 
 const BLANK_CREDENTIAL = { accountId: "", phoneNumberId: "", accessToken: "" };
@@ -14,7 +15,7 @@ const BLANK_CREDENTIAL = { accountId: "", phoneNumberId: "", accessToken: "" };
 export default function ChatChannelFormScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useSchemaForm(chatChannelSchema, BLANK_CREDENTIAL);
-  const connectChannel = useConnectChatChannel({
+  const connectChannel = useMutation(connectChatChannel, {
     successMessage: t("messages.channel.connected"),
     onSuccess: () => navigation.goBack(),
   });

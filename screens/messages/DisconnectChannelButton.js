@@ -2,12 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { useDisconnectChatChannel } from "../../hooks/useMessages.js";
+import { disconnectChatChannel } from "../../data/messages.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function DisconnectChannelButton({ channel }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const disconnectChannel = useDisconnectChatChannel({
+  const disconnectChannel = useMutation(disconnectChatChannel, {
     successMessage: t("messages.channel.disconnected"),
     onSuccess: () => setIsConfirming(false),
   });

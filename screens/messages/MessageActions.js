@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
+import { sendChatNotification } from "../../data/messages.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
-import { useSendChatNotification } from "../../hooks/useMessages.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";
 import { showToast } from "../../hooks/useToastStore.js";
@@ -15,7 +16,7 @@ export default function MessageActions({ order, kind, text, onDone }) {
   const { copyText, openWhatsApp } = useSharing();
   const getErrorMessage = useErrorMessage();
   const messageId = useDocumentId();
-  const sendNotification = useSendChatNotification({
+  const sendNotification = useMutation(sendChatNotification, {
     successMessage: t("messages.sent"),
     onSuccess: () => onDone(),
     onError(error) {

@@ -5,12 +5,13 @@ import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import SectionHeader from "../../components/SectionHeader.js";
+import { saveMessageTemplate } from "../../data/messages.js";
 import {
   DEFAULT_TEMPLATES,
   messageTemplateSchema,
   PLACEHOLDER_NAMES,
 } from "../../domain/message.js";
-import { useSaveMessageTemplate } from "../../hooks/useMessages.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import MessageBubble from "./MessageBubble.js";
@@ -24,7 +25,7 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
   const form = useSchemaForm(messageTemplateSchema, { template: savedTemplate });
   const template = useWatch({ control: form.control, name: "template" });
   const exampleMessage = useExampleMessage(template);
-  const saveTemplate = useSaveMessageTemplate({
+  const saveTemplate = useMutation(saveMessageTemplate, {
     successMessage: t("messages.templates.saved"),
     onSuccess: () => navigation.goBack(),
   });

@@ -10,8 +10,9 @@ import ListRow from "../../components/ListRow.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import SaveButton from "../../components/SaveButton.js";
 import Sheet from "../../components/Sheet.js";
+import { setRackCode } from "../../data/money/orderUpdates.js";
 import { optionalNameSchema } from "../../domain/fieldSchemas.js";
-import { useSetRackCode } from "../../hooks/useOrderMutations.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
 import MessageSheet from "../messages/MessageSheet.js";
@@ -24,11 +25,11 @@ export default function RackSheet({ order, offersMessage = false, onClose }) {
   const [isMessageOpen, setIsMessageOpen] = useState(false);
   const form = useSchemaForm(rackFormSchema, { rackCode: order.rackCode });
   const { isDirty } = form.formState;
-  const setRackCode = useSetRackCode({ onSuccess: (_, { onSaved }) => onSaved() });
+  const mutation = useMutation(setRackCode, { onSuccess: (_, { onSaved }) => onSaved() });
 
   function createSubmitHandler(onSaved) {
     return form.handleSubmit(({ rackCode }) => {
-      if (isDirty) setRackCode.run({ orderId: order.id, rackCode, onSaved });
+      if (isDirty) mutation.run({ orderId: order.id, rackCode, onSaved });
       else onSaved();
     });
   }
@@ -38,7 +39,7 @@ export default function RackSheet({ order, offersMessage = false, onClose }) {
   const buttons = offersMessage ? (
     <>
       <SaveButton
-        mutation={setRackCode}
+        mutation={mutation}
         icon="logo-whatsapp"
         label={t("orders.ready.notify")}
         onPress={createSubmitHandler(() => setIsMessageOpen(true))}
@@ -46,13 +47,13 @@ export default function RackSheet({ order, offersMessage = false, onClose }) {
       <Button
         variant="tonal"
         label={t("orders.ready.skipMessage")}
-        disabled={setRackCode.isPending || setRackCode.isDisabled}
+        disabled={mutation.isPending || mutation.isDisabled}
         onPress={createSubmitHandler(onClose)}
       />
     </>
   ) : (
     <SaveButton
-      mutation={setRackCode}
+      mutation={mutation}
       label={t("orders.rack.save")}
       onPress={createSubmitHandler(onClose)}
     />
@@ -62,11 +63,11 @@ export default function RackSheet({ order, offersMessage = false, onClose }) {
     <Sheet
       title={offersMessage ? t("orders.ready.title", { code: order.code }) : t("orders.rack.title")}
       hasUnsavedChanges={isDirty}
-      isBusy={setRackCode.isPending}
+      isBusy={mutation.isPending}
       onClose={onClose}
       footer={
         <>
-          <ErrorText error={setRackCode.error} />
+          <ErrorText error={mutation.error} />
           {buttons}
         </>
       }

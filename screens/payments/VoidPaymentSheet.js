@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../components/ReasonSheet.js";
-import { useVoidPayment } from "../../hooks/usePayments.js";
+import { voidPayment } from "../../data/money/payments.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function VoidPaymentSheet({ payment, onClose }) {
   const { t } = useTranslation();
   const { amountIdr, method, orderCode } = payment;
-  const voidPayment = useVoidPayment({
+  const mutation = useMutation(voidPayment, {
     successMessage: t("payments.void.done", { amountIdr }),
     onSuccess: onClose,
   });
@@ -19,8 +20,8 @@ export default function VoidPaymentSheet({ payment, onClose }) {
         code: orderCode,
       })}
       confirmLabel={t("payments.void.action")}
-      mutation={voidPayment}
-      onConfirm={(reason) => voidPayment.run({ payment, reason })}
+      mutation={mutation}
+      onConfirm={(reason) => mutation.run({ payment, reason })}
       onClose={onClose}
     />
   );

@@ -3,8 +3,9 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
+import { saveReceiptSettings } from "../../data/receiptSettings.js";
 import { receiptSettingsSchema } from "../../domain/receipt/settings.js";
-import { useSaveReceiptSettings } from "../../hooks/useReceiptSettings.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import ReceiptPreview from "./ReceiptPreview.js";
 import { useTestPage } from "./useTestPage.js";
@@ -14,7 +15,7 @@ export default function ReceiptTextForm({ settings: { header, footer } }) {
   const navigation = useNavigation();
   const form = useSchemaForm(receiptSettingsSchema, { header, footer });
   const testPage = useTestPage(useWatch({ control: form.control }));
-  const saveSettings = useSaveReceiptSettings({
+  const saveSettings = useMutation(saveReceiptSettings, {
     successMessage: t("receipts.text.saved"),
     onSuccess: () => navigation.goBack(),
   });

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import SaveButton from "../../components/SaveButton.js";
+import { setServiceArchived } from "../../data/services.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useSetServiceArchived } from "../../hooks/useServices.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useServiceLimit } from "./useServiceLimit.js";
 
 export default function ArchiveServiceButton({ service: { id, name, archived } }) {
   const { t } = useTranslation();
   const { runWithinLimit, isLoading } = useServiceLimit();
-  const setArchived = useSetServiceArchived({
+  const setArchived = useMutation(setServiceArchived, {
     successMessage: archived
       ? t("services.restoredToast", { name })
       : t("services.archivedToast", { name }),

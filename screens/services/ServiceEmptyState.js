@@ -2,15 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import SaveButton from "../../components/SaveButton.js";
+import { addStarterServices } from "../../data/services.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useAddStarterServices } from "../../hooks/useServices.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 
 export default function ServiceEmptyState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { staff } = useSession();
-  const addStarterServices = useAddStarterServices({
+  const mutation = useMutation(addStarterServices, {
     successMessage: t("services.starterAdded"),
     onError: useErrorToast(),
   });
@@ -33,10 +34,10 @@ export default function ServiceEmptyState() {
       action={{ label: t("services.add"), onPress: () => navigation.navigate("ServiceForm") }}
     >
       <SaveButton
-        mutation={addStarterServices}
+        mutation={mutation}
         variant="tonal"
         label={t("services.addStarter")}
-        onPress={addStarterServices.run}
+        onPress={mutation.run}
       />
     </EmptyState>
   );

@@ -9,11 +9,12 @@ import FormScreen from "../../components/FormScreen.js";
 import ListCard from "../../components/ListCard.js";
 import Row from "../../components/Row.js";
 import SwitchField from "../../components/SwitchField.js";
+import { saveService } from "../../data/services.js";
 import { formatDecimal, SERVICE_UNITS, UNIT_SYMBOLS } from "../../domain/quantity.js";
 import { serviceSchema } from "../../domain/service.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { useSaveService } from "../../hooks/useServices.js";
 import { spacing } from "../../theme/index.js";
 import ArchiveServiceButton from "./ArchiveServiceButton.js";
 
@@ -43,7 +44,7 @@ export default function ServiceForm({ title, service }) {
   const newServiceId = useDocumentId();
   const form = useSchemaForm(serviceSchema, toFormValues(service ?? BLANK_SERVICE));
   const unitSymbol = UNIT_SYMBOLS[useWatch({ control: form.control, name: "unit" })];
-  const saveService = useSaveService({
+  const mutation = useMutation(saveService, {
     successMessage: t("services.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -56,9 +57,9 @@ export default function ServiceForm({ title, service }) {
     <FormScreen
       title={title}
       form={form}
-      mutation={saveService}
+      mutation={mutation}
       submitLabel={t("services.save")}
-      onSubmit={(terms) => saveService.run({ serviceId: service?.id ?? newServiceId, ...terms })}
+      onSubmit={(terms) => mutation.run({ serviceId: service?.id ?? newServiceId, ...terms })}
     >
       <FormField form={form} name="name" label={t("services.name")} autoCapitalize="sentences" />
       <FormField

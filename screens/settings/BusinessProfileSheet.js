@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import FormSheet from "../../components/FormSheet.js";
+import { saveBusinessProfile } from "../../data/business.js";
 import { businessProfileSchema } from "../../domain/account.js";
-import { useSaveBusinessProfile } from "../../hooks/useBusiness.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import BusinessProfileFields from "./BusinessProfileFields.js";
@@ -10,7 +11,7 @@ export default function BusinessProfileSheet({ onClose }) {
   const { t } = useTranslation();
   const { name, city } = useSession().business;
   const form = useSchemaForm(businessProfileSchema, { name, city });
-  const saveProfile = useSaveBusinessProfile({
+  const saveProfile = useMutation(saveBusinessProfile, {
     successMessage: t("settings.profileSaved"),
     onSuccess: onClose,
   });

@@ -3,11 +3,12 @@ import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import RadioList from "../../components/RadioList.js";
+import { createInvite } from "../../data/staff.js";
 import { assignmentSchema } from "../../domain/staff.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useCreateInvite } from "../../hooks/useStaff.js";
 import BranchSelectField from "./BranchSelectField.js";
 import { ROLE_STYLES } from "./roleStyles.js";
 
@@ -16,7 +17,7 @@ export default function InviteStaffScreen({ navigation }) {
   const { activeBranch } = useSession();
   const requestId = useDocumentId();
   const form = useSchemaForm(assignmentSchema, { role: "cashier", branchId: activeBranch.id });
-  const createInvite = useCreateInvite({
+  const mutation = useMutation(createInvite, {
     onSuccess: (invite, { role, branchId }) =>
       navigation.replace("InviteDetail", { ...invite, role, branchId }),
   });
@@ -31,11 +32,11 @@ export default function InviteStaffScreen({ navigation }) {
     <FormScreen
       title={t("staff.newInvite")}
       form={form}
-      mutation={createInvite}
+      mutation={mutation}
       submitLabel={t("staff.createInvite")}
       submitIcon="ticket-outline"
       hasUnsavedChanges={false}
-      onSubmit={(assignment) => createInvite.run({ requestId, ...assignment })}
+      onSubmit={(assignment) => mutation.run({ requestId, ...assignment })}
     >
       <FormField form={form} name="branchId" as={BranchSelectField} />
       <FormField

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { useRevokeInvite } from "../../hooks/useStaff.js";
+import { revokeInvite } from "../../data/staff.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function RevokeInviteSheet({ code, onRevoked, onClose }) {
   const { t } = useTranslation();
-  const revokeInvite = useRevokeInvite({
+  const mutation = useMutation(revokeInvite, {
     successMessage: t("staff.inviteRevoked"),
     onSuccess() {
       onClose();
@@ -18,8 +19,8 @@ export default function RevokeInviteSheet({ code, onRevoked, onClose }) {
       title={t("staff.revokeTitle")}
       message={t("staff.revokeMessage", { code })}
       confirmLabel={t("staff.revokeConfirm")}
-      mutation={revokeInvite}
-      onConfirm={() => revokeInvite.run(code)}
+      mutation={mutation}
+      onConfirm={() => mutation.run(code)}
       onClose={onClose}
     />
   );

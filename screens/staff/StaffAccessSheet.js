@@ -8,10 +8,11 @@ import FormSheet from "../../components/FormSheet.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import SwitchField from "../../components/SwitchField.js";
+import { updateStaff } from "../../data/staff.js";
 import { isActiveOwner, staffAccessSchema } from "../../domain/staff.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useUpdateStaff } from "../../hooks/useStaff.js";
 import BranchSelectField from "./BranchSelectField.js";
 import { ROLE_STYLES } from "./roleStyles.js";
 
@@ -22,7 +23,7 @@ export default function StaffAccessSheet({ staff, onClose }) {
   const form = useSchemaForm(staffAccessSchema, { role, branchId, active });
   const access = useWatch({ control: form.control });
   const isRemovingOwner = isActiveOwner(staff) && !isActiveOwner(access);
-  const updateStaff = useUpdateStaff({
+  const mutation = useMutation(updateStaff, {
     successMessage: t("staff.saved", { name }),
     onSuccess: onClose,
   });
@@ -35,9 +36,9 @@ export default function StaffAccessSheet({ staff, onClose }) {
     <FormSheet
       title={t("staff.accessTitle")}
       form={form}
-      mutation={updateStaff}
+      mutation={mutation}
       submitLabel={t("staff.save")}
-      onSubmit={(values) => updateStaff.run({ staffId, ...values })}
+      onSubmit={(values) => mutation.run({ staffId, ...values })}
       onClose={onClose}
     >
       <ListCard>

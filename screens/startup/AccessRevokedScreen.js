@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
 import EmptyState from "../../components/EmptyState.js";
 import PageBackground from "../../components/PageBackground.js";
-import { useLeaveBusiness } from "../../hooks/useStaff.js";
+import { leaveBusiness } from "../../data/staff.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { spacing } from "../../theme/index.js";
 import AccountLinks from "../account/AccountLinks.js";
 
@@ -13,7 +14,7 @@ export default function AccessRevokedScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isLeaving, setIsLeaving] = useState(false);
-  const leaveBusiness = useLeaveBusiness();
+  const mutation = useMutation(leaveBusiness);
 
   return (
     <PageBackground style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
@@ -38,8 +39,8 @@ export default function AccessRevokedScreen() {
           title={t("account.leaveTitle")}
           message={t("account.leaveMessage")}
           confirmLabel={t("account.leave")}
-          mutation={leaveBusiness}
-          onConfirm={leaveBusiness.run}
+          mutation={mutation}
+          onConfirm={mutation.run}
           onClose={() => setIsLeaving(false)}
         />
       )}

@@ -4,13 +4,14 @@ import ErrorState from "../../components/ErrorState.js";
 import Logo from "../../components/Logo.js";
 import PageBackground from "../../components/PageBackground.js";
 import TextButton from "../../components/TextButton.js";
-import { useSignOut } from "../../hooks/useAuth.js";
+import { signOutUser } from "../../data/auth.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { colors, spacing } from "../../theme/index.js";
 
 /** Shown while the session loads, and when its `result` has failed. */
 export default function StartupScreen({ result }) {
   const { t } = useTranslation();
-  const signOut = useSignOut();
+  const signOut = useMutation(signOutUser);
 
   if (result?.error) {
     return (

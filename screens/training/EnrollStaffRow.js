@@ -3,15 +3,16 @@ import Avatar from "../../components/Avatar.js";
 import ErrorText from "../../components/ErrorText.js";
 import ListRow from "../../components/ListRow.js";
 import SaveButton from "../../components/SaveButton.js";
+import { enrollStaff } from "../../data/enrollments.js";
 import { getFreeSeatCount } from "../../domain/course.js";
-import { useEnrollStaff } from "../../hooks/useEnrollments.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 import EnrollmentStatusBadge from "./EnrollmentStatusBadge.js";
 
 export default function EnrollStaffRow({ course, staff, enrollment }) {
   const { t } = useTranslation();
   const { getBranch } = useSession();
-  const enrollStaff = useEnrollStaff();
+  const mutation = useMutation(enrollStaff);
 
   return (
     <>
@@ -24,18 +25,18 @@ export default function EnrollStaffRow({ course, staff, enrollment }) {
             <EnrollmentStatusBadge status={enrollment.status} />
           ) : (
             <SaveButton
-              mutation={enrollStaff}
+              mutation={mutation}
               size="small"
               variant="outline"
               label={t("enrollments.enroll")}
               accessibilityLabel={t("enrollments.enrollStaff", { staffName: staff.name })}
               disabled={getFreeSeatCount(course) === 0}
-              onPress={() => enrollStaff.run({ courseId: course.id, staffId: staff.id })}
+              onPress={() => mutation.run({ courseId: course.id, staffId: staff.id })}
             />
           )
         }
       />
-      <ErrorText error={enrollStaff.error} />
+      <ErrorText error={mutation.error} />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { useWithdrawStaff } from "../../hooks/useEnrollments.js";
+import { withdrawStaff } from "../../data/enrollments.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function WithdrawStaffSheet({ enrollment, onClose }) {
   const { t } = useTranslation();
   const { staffName, courseTitle } = enrollment;
-  const withdrawStaff = useWithdrawStaff({
+  const mutation = useMutation(withdrawStaff, {
     successMessage: t("enrollments.withdrawn", { staffName }),
     onSuccess: onClose,
   });
@@ -16,8 +17,8 @@ export default function WithdrawStaffSheet({ enrollment, onClose }) {
       title={t("enrollments.withdrawTitle")}
       message={t("enrollments.withdrawMessage", { staffName, courseTitle })}
       confirmLabel={t("enrollments.withdraw")}
-      mutation={withdrawStaff}
-      onConfirm={() => withdrawStaff.run(enrollment)}
+      mutation={mutation}
+      onConfirm={() => mutation.run(enrollment)}
       onClose={onClose}
     />
   );

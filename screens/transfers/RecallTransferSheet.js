@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
+import { recallTransfer } from "../../data/money/transfers.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useRecallTransfer } from "../../hooks/useTransfers.js";
 
 export default function RecallTransferSheet({ transfer, onClose }) {
   const { t } = useTranslation();
   const { getBranch } = useSession();
   const { id: transferId, orderId, orderCode: code } = transfer;
-  const recallTransfer = useRecallTransfer({
+  const mutation = useMutation(recallTransfer, {
     successMessage: t("transfers.recalledToast", { code }),
     onSuccess: onClose,
   });
@@ -21,8 +22,8 @@ export default function RecallTransferSheet({ transfer, onClose }) {
         to: getBranch(transfer.toBranchId).name,
       })}
       confirmLabel={t("transfers.recallConfirm")}
-      mutation={recallTransfer}
-      onConfirm={() => recallTransfer.run({ transferId, orderId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ transferId, orderId })}
       onClose={onClose}
     />
   );

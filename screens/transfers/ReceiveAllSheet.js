@@ -4,12 +4,13 @@ import ErrorText from "../../components/ErrorText.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
-import { useReceiveTransfers } from "../../hooks/useTransfers.js";
+import { receiveTransfers } from "../../data/transfers.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function ReceiveAllSheet({ transfers, onClose }) {
   const { t } = useTranslation();
   const count = transfers.length;
-  const receiveTransfers = useReceiveTransfers({
+  const mutation = useMutation(receiveTransfers, {
     successMessage: t("transfers.receivedToast", { count }),
     onSuccess: onClose,
   });
@@ -19,11 +20,11 @@ export default function ReceiveAllSheet({ transfers, onClose }) {
       title={t("transfers.receiveAllTitle")}
       message={t("transfers.receiveAllMessage")}
       confirmLabel={t("transfers.receiveCount", { count })}
-      mutation={receiveTransfers}
-      onConfirm={() => receiveTransfers.run(transfers)}
+      mutation={mutation}
+      onConfirm={() => mutation.run(transfers)}
       onClose={onClose}
     >
-      <ErrorText error={receiveTransfers.error?.details?.firstError} />
+      <ErrorText error={mutation.error?.details?.firstError} />
       <ListCard>
         {transfers.map(({ id, orderCode, customerName }) => (
           <ListRow

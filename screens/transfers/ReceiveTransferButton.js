@@ -1,22 +1,23 @@
 import { useTranslation } from "react-i18next";
 import SaveButton from "../../components/SaveButton.js";
+import { receiveTransfers } from "../../data/transfers.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useReceiveTransfers } from "../../hooks/useTransfers.js";
+import { useMutation } from "../../hooks/useMutation.js";
 
 export default function ReceiveTransferButton({ transfer, ...buttonProps }) {
   const { t } = useTranslation();
-  const receiveTransfers = useReceiveTransfers({
+  const mutation = useMutation(receiveTransfers, {
     successMessage: t("transfers.receivedToast", { count: 1 }),
     onError: useErrorToast(),
   });
 
   return (
     <SaveButton
-      mutation={receiveTransfers}
+      mutation={mutation}
       size="small"
       label={t("transfers.receive")}
       accessibilityLabel={t("transfers.receiveOrder", { code: transfer.orderCode })}
-      onPress={() => receiveTransfers.run([transfer])}
+      onPress={() => mutation.run([transfer])}
       {...buttonProps}
     />
   );

@@ -7,10 +7,11 @@ import RadioList from "../../components/RadioList.js";
 import SaveButton from "../../components/SaveButton.js";
 import Sheet from "../../components/Sheet.js";
 import StatusBadge from "../../components/StatusBadge.js";
+import { sendTransfers } from "../../data/transfers.js";
 import { getReturnBranchId } from "../../domain/transfer.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSendTransfers } from "../../hooks/useTransfers.js";
 
 /**
  * Sends `orders` to another branch. After a save it calls `onSent`, or else `onClose`. When some of
@@ -34,7 +35,7 @@ export default function SendTransferSheet({ orders, onClose, onSent = onClose, o
   );
   const branch = getBranch(toBranchId)?.name;
   const count = orders.length;
-  const sendTransfers = useSendTransfers({
+  const mutation = useMutation(sendTransfers, {
     successMessage: t("transfers.sentToast", { count, branch }),
     onSuccess: () => onSent(),
     onError({ code, details }) {
@@ -51,18 +52,18 @@ export default function SendTransferSheet({ orders, onClose, onSent = onClose, o
           label={count === 1 ? orders[0].code : t("transfers.orderCount", { count })}
         />
       }
-      isBusy={sendTransfers.isPending}
+      isBusy={mutation.isPending}
       onClose={onClose}
       footer={
         <>
-          <ErrorText error={sendTransfers.error} />
-          <ErrorText error={sendTransfers.error?.details?.firstError} />
+          <ErrorText error={mutation.error} />
+          <ErrorText error={mutation.error?.details?.firstError} />
           <SaveButton
-            mutation={sendTransfers}
+            mutation={mutation}
             icon="paper-plane-outline"
             label={branch ? t("transfers.sendTo", { branch }) : t("transfers.selectDestination")}
             disabled={!branch}
-            onPress={() => sendTransfers.run({ batchId, orders, toBranchId })}
+            onPress={() => mutation.run({ batchId, orders, toBranchId })}
           />
         </>
       }

@@ -1,6 +1,6 @@
-import { readExportRows } from "../../data/community/exports.js";
+import { readCommunityExportRows } from "../../data/community/exports.js";
 import * as queries from "../../data/community/queries.js";
-import { voidPayment } from "../../domain/community/ledger.js";
+import { voidLedgerPayment } from "../../domain/community/ledger.js";
 import { formatCsv } from "../../domain/csv.js";
 import { createTestCommunity } from "../support/community.js";
 import { listFieldValues } from "../support/queries.js";
@@ -17,7 +17,11 @@ function listValues(buildQuery, params, fieldName, client = community.manager) {
 }
 
 async function readCsvLines(client, table) {
-  const rows = await readExportRows(client, { communityId: community.id, table, today: TODAY });
+  const rows = await readCommunityExportRows(client, {
+    communityId: community.id,
+    table,
+    today: TODAY,
+  });
   return formatCsv(rows).slice(1).split("\r\n");
 }
 
@@ -40,7 +44,7 @@ beforeAll(async () => {
         createdAt: new Date("2026-02-10T09:00:00+07:00"),
       });
       builder.updateLedger("cemara", (ledger) =>
-        voidPayment(ledger, paymentId, { voidedAt: new Date("2026-03-02T09:00:00+07:00") }),
+        voidLedgerPayment(ledger, paymentId, { voidedAt: new Date("2026-03-02T09:00:00+07:00") }),
       );
       builder.addProof("kenanga", { id: "proof", amountIdr: 30000, createdAt });
       builder.addCashEntry({

@@ -1,4 +1,4 @@
-import { refundCredit } from "../../../domain/community/ledger.js";
+import { refundLedgerCredit } from "../../../domain/community/ledger.js";
 import { creditRefundSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../../domain/idempotency.js";
@@ -16,7 +16,7 @@ export const refundMemberCredit = defineManagerCallable(
 
     await updateLedger(transaction, { memberId }, (ledger) => {
       const stamp = createPaymentStamp(transaction, ledger.account, staff);
-      return refundCredit(ledger, { ...input, ...stamp, id: paymentId, note: "" });
+      return refundLedgerCredit(ledger, { ...input, ...stamp, id: paymentId, note: "" });
     });
   },
 );

@@ -1,4 +1,4 @@
-import { reissueBill } from "../../../domain/community/ledger.js";
+import { reissueLedgerBill } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { defineManagerCallable } from "./support/callables.js";
@@ -10,7 +10,7 @@ export const reissueCommunityBill = defineManagerCallable(
     const { memberId } = await transaction.requireRecord("bills", billId);
 
     await updateLedger(transaction, { memberId, billIds: [billId] }, (ledger) =>
-      reissueBill(ledger, billId, transaction.now),
+      reissueLedgerBill(ledger, billId, transaction.now),
     );
   },
 );

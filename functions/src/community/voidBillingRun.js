@@ -1,5 +1,5 @@
 import { setPendingMembers } from "../../../domain/community/billingRun.js";
-import { voidBill } from "../../../domain/community/ledger.js";
+import { voidLedgerBill } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
 import { defineOwnerCallable } from "./support/callables.js";
@@ -28,7 +28,7 @@ async function voidNextChunk(transaction, { runId, reason }) {
 
   const voidFields = { voidReason: reason, voidedAt: transaction.now };
   const ledgers = previousLedgers.map((previousLedger, index) => {
-    const ledger = voidBill(previousLedger, bills[index].id, voidFields);
+    const ledger = voidLedgerBill(previousLedger, bills[index].id, voidFields);
     saveLedger(transaction, previousLedger, ledger);
     return ledger;
   });

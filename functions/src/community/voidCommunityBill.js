@@ -1,4 +1,4 @@
-import { voidBill } from "../../../domain/community/ledger.js";
+import { voidLedgerBill } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
 import { defineManagerCallable } from "./support/callables.js";
@@ -10,7 +10,7 @@ export const voidCommunityBill = defineManagerCallable(
     const bill = await transaction.requireRecord("bills", billId);
 
     await updateLedger(transaction, getBillScope(bill), (ledger) =>
-      voidBill(ledger, billId, { voidReason: reason, voidedAt: transaction.now }),
+      voidLedgerBill(ledger, billId, { voidReason: reason, voidedAt: transaction.now }),
     );
   },
 );

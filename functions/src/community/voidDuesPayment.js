@@ -2,7 +2,7 @@ import {
   createPaymentReversal,
   isPriorPeriodCorrection,
 } from "../../../domain/community/cashBook.js";
-import { voidPayment } from "../../../domain/community/ledger.js";
+import { voidLedgerPayment } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
 import { defineManagerCallable } from "./support/callables.js";
@@ -20,7 +20,9 @@ export const voidDuesPayment = defineManagerCallable(
       paymentIds: [paymentId, ...payment.sources.map((source) => source.paymentId)],
     };
 
-    await updateLedger(transaction, scope, (ledger) => voidPayment(ledger, paymentId, voidFields));
+    await updateLedger(transaction, scope, (ledger) =>
+      voidLedgerPayment(ledger, paymentId, voidFields),
+    );
     // updateLedger has posted the amount; the entry itemizes the statement's correction total.
     const reversal = createPaymentReversal(
       { ...payment, ...voidFields },

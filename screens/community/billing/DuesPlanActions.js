@@ -4,10 +4,11 @@ import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
+import { endDuesPlan } from "../../../data/community/commands.js";
 import { hasIssuedDues, isDuesPlanPaused } from "../../../domain/community/duesPlan.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useEndDuesPlan } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import PauseDuesSheet from "./PauseDuesSheet.js";
 
 /** Pauses or ends the community's dues plan. */
@@ -17,7 +18,7 @@ export default function DuesPlanActions({ onEnded }) {
   const { formatPeriod } = useCommunityFormatters();
   const [isPausing, setIsPausing] = useState(false);
   const [isEnding, setIsEnding] = useState(false);
-  const endPlan = useEndDuesPlan({
+  const endPlan = useCommunityMutation(endDuesPlan, {
     successMessage: t("community.endPlan.done"),
     onSuccess() {
       setIsEnding(false);

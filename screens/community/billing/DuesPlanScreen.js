@@ -5,6 +5,7 @@ import Field from "../../../components/Field.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import PeriodStepper from "../../../components/PeriodStepper.js";
+import { saveDuesPlan } from "../../../data/community/commands.js";
 import {
   getFirstPeriodRange,
   getResumePeriodRange,
@@ -12,7 +13,7 @@ import {
 } from "../../../domain/community/duesPlan.js";
 import { duesPlanSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useSaveDuesPlan } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DuesPlanActions from "./DuesPlanActions.js";
 
@@ -30,7 +31,7 @@ export default function DuesPlanScreen({ navigation }) {
       firstPeriod: getResumePeriodRange(community, currentPeriod).min,
     },
   );
-  const savePlan = useSaveDuesPlan({
+  const savePlan = useCommunityMutation(saveDuesPlan, {
     successMessage: t("community.plan.saved"),
     onSuccess: () => navigation.goBack(),
   });

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import SaveButton from "../../../components/SaveButton.js";
-import { useResumeBilling } from "../../../hooks/community/useCommunityMutations.js";
+import { resumeCommunityBilling } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 
 export default function IncompleteRunBanner({ run }) {
   const { t } = useTranslation();
-  const resumeBilling = useResumeBilling({
+  const resumeBilling = useCommunityMutation(resumeCommunityBilling, {
     successMessage: t("community.billing.issued"),
     onError: useErrorToast(),
   });

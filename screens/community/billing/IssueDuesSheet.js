@@ -2,11 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import QueryView from "../../../components/QueryView.js";
+import { issueDues } from "../../../data/community/commands.js";
 import { listUnissuedPeriods } from "../../../domain/community/duesPlan.js";
 import { countBillableMembers } from "../../../domain/community/overview.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useIssueDues } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useOverview } from "../../../hooks/community/useCommunityRecords.js";
 import BillingTotal from "./BillingTotal.js";
 
@@ -17,7 +18,7 @@ export default function IssueDuesSheet({ onClose }) {
   const result = useOverview();
   // The community advances to its next period before the last bill is written.
   const [periods] = useState(() => listUnissuedPeriods(community, currentPeriod));
-  const issueDues = useIssueDues({
+  const mutation = useCommunityMutation(issueDues, {
     successMessage: t("community.billing.issued"),
     onSuccess: onClose,
   });
@@ -27,8 +28,8 @@ export default function IssueDuesSheet({ onClose }) {
       title={t("community.plan.issueTitle")}
       message={t("community.plan.issueMessage")}
       confirmLabel={t("community.billing.issue")}
-      mutation={issueDues}
-      onConfirm={issueDues.run}
+      mutation={mutation}
+      onConfirm={mutation.run}
       onClose={onClose}
     >
       <QueryView result={result} skeletonHeights={[72]}>

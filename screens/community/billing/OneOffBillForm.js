@@ -5,11 +5,12 @@ import AmountInput from "../../../components/AmountInput.js";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
+import { issueOneOffBill } from "../../../data/community/commands.js";
 import { shiftPeriod } from "../../../domain/businessDate.js";
 import { oneOffBillSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useIssueOneOffBill } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DayField from "../shared/DayField.js";
@@ -31,7 +32,7 @@ export default function OneOffBillForm({ activeMemberCount }) {
     dueDate: shiftPeriod(today, DEFAULT_TERM_DAYS),
     memberIds: null,
   });
-  const issueBill = useIssueOneOffBill({
+  const issueBill = useCommunityMutation(issueOneOffBill, {
     successMessage: t("community.billing.issued"),
     onSuccess() {
       setDraft(null);

@@ -4,11 +4,12 @@ import Banner from "../../../components/Banner.js";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import Field from "../../../components/Field.js";
 import PeriodStepper from "../../../components/PeriodStepper.js";
+import { rescheduleDuesPlan } from "../../../data/community/commands.js";
 import { shiftPeriod } from "../../../domain/businessDate.js";
 import { getResumePeriodRange, isDuesPlanPaused } from "../../../domain/community/duesPlan.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useRescheduleDuesPlan } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 export default function PauseDuesSheet({ onClose }) {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export default function PauseDuesSheet({ onClose }) {
   const [nextDuesPeriod, setNextDuesPeriod] = useState(
     isDuesPlanPaused(community, currentPeriod) ? community.nextDuesPeriod : shiftPeriod(min, 1),
   );
-  const reschedulePlan = useRescheduleDuesPlan({
+  const reschedulePlan = useCommunityMutation(rescheduleDuesPlan, {
     successMessage: t("community.pausePlan.saved"),
     onSuccess: onClose,
   });

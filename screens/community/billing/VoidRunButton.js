@@ -3,14 +3,15 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import IconButton from "../../../components/IconButton.js";
 import ReasonSheet from "../../../components/ReasonSheet.js";
+import { voidBillingRun } from "../../../data/community/commands.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useVoidBillingRun } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 export default function VoidRunButton({ run }) {
   const { t } = useTranslation();
   const { formatBillTitle } = useCommunityFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  const voidRun = useVoidBillingRun({
+  const voidRun = useCommunityMutation(voidBillingRun, {
     successMessage: t("community.voidRun.done"),
     onSuccess: () => setIsOpen(false),
   });

@@ -2,9 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ErrorText from "../../../components/ErrorText.js";
 import SaveButton from "../../../components/SaveButton.js";
+import { recordDuesPayment } from "../../../data/community/commands.js";
 import { getBillBalance } from "../../../domain/community/bill.js";
 import { formatReceiptNumber } from "../../../domain/community/duesReceipt.js";
-import { useRecordDuesPayment } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { showToast } from "../../../hooks/useToastStore.js";
 import PaymentMethodPicker from "../../payments/PaymentMethodPicker.js";
@@ -14,7 +15,7 @@ export default function MarkPaidAction({ bill, onPaid }) {
   const { t } = useTranslation();
   const paymentId = useDocumentId();
   const [method, setMethod] = useState("cash");
-  const recordPayment = useRecordDuesPayment({
+  const recordPayment = useCommunityMutation(recordDuesPayment, {
     onSuccess({ receiptNumber }) {
       showToast(
         t("community.bills.markedPaid", {

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
+import { reissueCommunityBill } from "../../../data/community/commands.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useReissueBill } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 export default function ReissueBillSheet({ bill, account: { name, creditIdr }, onClose }) {
   const { t } = useTranslation();
   const { formatBillTitle, formatPeriod } = useCommunityFormatters();
-  const reissueBill = useReissueBill({ onSuccess: onClose });
+  const reissueBill = useCommunityMutation(reissueCommunityBill, { onSuccess: onClose });
   const { id: billId, amountIdr, dueDate } = bill;
 
   return (

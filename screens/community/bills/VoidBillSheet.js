@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import ReasonSheet from "../../../components/ReasonSheet.js";
+import { voidCommunityBill } from "../../../data/community/commands.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useVoidBill } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 export default function VoidBillSheet({ bill, onClose }) {
   const { t } = useTranslation();
   const { formatBillTitle } = useCommunityFormatters();
-  const voidBill = useVoidBill({ onSuccess: onClose });
+  const voidBill = useCommunityMutation(voidCommunityBill, { onSuccess: onClose });
 
   return (
     <ReasonSheet

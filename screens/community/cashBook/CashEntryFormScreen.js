@@ -6,10 +6,11 @@ import PhotoField from "../../../components/camera/PhotoField.js";
 import ChipGroup from "../../../components/ChipGroup.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
+import { addCashBookEntry } from "../../../data/community/commands.js";
 import { CASH_ENTRY_KINDS, hasOpeningBalance } from "../../../domain/community/cashBook.js";
 import { cashEntrySchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useAddCashEntry } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useCashBook } from "../../../hooks/community/useCommunityRecords.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useNow } from "../../../hooks/useNow.js";
@@ -30,7 +31,7 @@ export default function CashEntryFormScreen({ navigation }) {
     photo: null,
   });
   const date = useWatch({ control: form.control, name: "date" });
-  const addEntry = useAddCashEntry({
+  const addEntry = useCommunityMutation(addCashBookEntry, {
     successMessage: t("community.cashEntry.saved"),
     onSuccess: () => navigation.goBack(),
   });

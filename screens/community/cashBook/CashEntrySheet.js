@@ -5,11 +5,12 @@ import Button from "../../../components/Button.js";
 import DetailRow from "../../../components/DetailRow.js";
 import ReasonSheet from "../../../components/ReasonSheet.js";
 import Sheet from "../../../components/Sheet.js";
+import { reverseCashBookEntry } from "../../../data/community/commands.js";
 import { isReversal } from "../../../domain/community/cashBook.js";
 import { getVoidId } from "../../../domain/payment.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useReverseCashEntry } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useCashEntry } from "../../../hooks/community/useCommunityRecords.js";
 import AmountFigure from "../shared/AmountFigure.js";
 import { joinDetails } from "../shared/joinDetails.js";
@@ -24,7 +25,9 @@ export default function CashEntrySheet({ entry, onClose }) {
   const { formatDate, formatPeriod } = useCommunityFormatters();
   const [isReversing, setIsReversing] = useState(false);
   const { data: reversal } = useCashEntry(isReversal(entry) ? entry.id : getVoidId(entry.id));
-  const reverseEntry = useReverseCashEntry({ onSuccess: () => setIsReversing(false) });
+  const reverseEntry = useCommunityMutation(reverseCashBookEntry, {
+    onSuccess: () => setIsReversing(false),
+  });
   const label = joinDetails([
     t(`community.cashKinds.${isReversal(entry) ? "reversal" : entry.kind}`),
     formatPeriod(entry.date, "longDate"),

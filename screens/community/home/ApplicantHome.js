@@ -4,8 +4,9 @@ import EmptyState from "../../../components/EmptyState.js";
 import IconButton from "../../../components/IconButton.js";
 import SaveButton from "../../../components/SaveButton.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
-import { useLeaveCommunity } from "../../../hooks/community/useCommunityMutations.js";
+import { leaveCommunity } from "../../../data/community/commands.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import SwitcherSheet from "./SwitcherSheet.js";
 
 const APPLICATION_STYLES = {
@@ -16,7 +17,7 @@ const APPLICATION_STYLES = {
 export default function ApplicantHome({ membership }) {
   const { t } = useTranslation();
   const [isSwitching, setIsSwitching] = useState(false);
-  const withdraw = useLeaveCommunity({ onError: useErrorToast() });
+  const withdraw = useMutation(leaveCommunity, { onError: useErrorToast() });
   const { id: communityId, status, communityName } = membership;
 
   return (

@@ -3,14 +3,15 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
-import { useAdmitMember } from "../../../hooks/community/useCommunityMutations.js";
+import { admitCommunityMember } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import RemoveMemberSheet from "./RemoveMemberSheet.js";
 
 export default function ApplicationActions({ account, size }) {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
-  const admitMember = useAdmitMember({
+  const admitMember = useCommunityMutation(admitCommunityMember, {
     successMessage: t("community.members.admitted", { name: account.name }),
     onError: useErrorToast(),
   });

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { useTransferManagerRole } from "../../../hooks/community/useCommunityMutations.js";
+import { transferManagerRole } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 export default function HandoverSheet({ account: { id: memberId, name }, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const transferRole = useTransferManagerRole({
+  const transferRole = useCommunityMutation(transferManagerRole, {
     successMessage: t("community.handover.done", { name }),
     onSuccess() {
       onClose();

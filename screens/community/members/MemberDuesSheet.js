@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import QueryView from "../../../components/QueryView.js";
+import { issueMemberDues } from "../../../data/community/commands.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useIssueMemberDues } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDuesRun } from "../../../hooks/community/useCommunityRecords.js";
 import BillingTotal from "../billing/BillingTotal.js";
 
@@ -10,7 +11,7 @@ export default function MemberDuesSheet({ account, period, onClose }) {
   const { t } = useTranslation();
   const { formatBillTitle } = useCommunityFormatters();
   const result = useDuesRun(period);
-  const issueDues = useIssueMemberDues({
+  const issueDues = useCommunityMutation(issueMemberDues, {
     successMessage: t("community.billing.issued"),
     onSuccess: onClose,
   });

@@ -3,9 +3,10 @@ import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
 import SwitchField from "../../../components/SwitchField.js";
 import Text from "../../../components/Text.js";
+import { saveCommunityMember } from "../../../data/community/commands.js";
 import { memberSchema } from "../../../domain/community/schemas.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
-import { useSaveMember } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 
@@ -20,7 +21,7 @@ export default function MemberFormSheet({ account, onClose }) {
   const { t } = useTranslation();
   const newMemberId = useDocumentId();
   const form = useSchemaForm(memberSchema, toFormValues(account ?? BLANK_MEMBER));
-  const saveMember = useSaveMember({
+  const saveMember = useCommunityMutation(saveCommunityMember, {
     successMessage: t("community.members.saved"),
     onSuccess: onClose,
   });

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { useAdmitMember } from "../../../hooks/community/useCommunityMutations.js";
+import { admitCommunityMember } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 export default function ReinstateMemberSheet({ account: { id: memberId, name }, onClose }) {
   const { t } = useTranslation();
-  const admitMember = useAdmitMember({
+  const admitMember = useCommunityMutation(admitCommunityMember, {
     successMessage: t("community.members.admitted", { name }),
     onSuccess: onClose,
   });

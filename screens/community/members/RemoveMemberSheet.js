@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { useRemoveMember } from "../../../hooks/community/useCommunityMutations.js";
+import { removeCommunityMember } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 /** Removes an active member, or rejects an applicant. */
 export default function RemoveMemberSheet({ account: { id: memberId, name, status }, onClose }) {
   const { t } = useTranslation();
   const action = status === "pending" ? "rejection" : "removal";
-  const removeMember = useRemoveMember({
+  const removeMember = useCommunityMutation(removeCommunityMember, {
     successMessage: t(`community.${action}.done`, { name }),
     onSuccess: onClose,
   });

@@ -3,8 +3,9 @@ import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import ListCard from "../../../components/ListCard.js";
+import { recordDuesPayment } from "../../../data/community/commands.js";
 import { duesPaymentSchema } from "../../../domain/community/schemas.js";
-import { useRecordDuesPayment } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import PaymentMethodPicker from "../../payments/PaymentMethodPicker.js";
@@ -22,7 +23,7 @@ export default function DuesPaymentForm({ account, billId }) {
     method: "cash",
     note: "",
   });
-  const recordPayment = useRecordDuesPayment({
+  const recordPayment = useCommunityMutation(recordDuesPayment, {
     onSuccess: () => redirectToReceipt(paymentId),
   });
 

@@ -3,8 +3,9 @@ import AmountInput from "../../../components/AmountInput.js";
 import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
 import Text from "../../../components/Text.js";
+import { refundMemberCredit } from "../../../data/community/commands.js";
 import { creditRefundSchema } from "../../../domain/community/schemas.js";
-import { useRefundCredit } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import PaymentMethodPicker from "../../payments/PaymentMethodPicker.js";
@@ -13,7 +14,7 @@ export default function RefundCreditSheet({ account: { id: memberId, name, credi
   const { t } = useTranslation();
   const paymentId = useDocumentId();
   const form = useSchemaForm(creditRefundSchema, { amountIdr: creditIdr, method: "cash" });
-  const refund = useRefundCredit({
+  const refund = useCommunityMutation(refundMemberCredit, {
     successMessage: t("community.refund.done"),
     onSuccess: onClose,
   });

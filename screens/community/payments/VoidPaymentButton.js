@@ -2,7 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../../components/ReasonSheet.js";
 import TextButton from "../../../components/TextButton.js";
-import { useVoidDuesPayment } from "../../../hooks/community/useCommunityMutations.js";
+import { voidDuesPayment } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import CorrectionNotice from "../cashBook/CorrectionNotice.js";
 
 export default function VoidPaymentButton({
@@ -10,7 +11,7 @@ export default function VoidPaymentButton({
 }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const voidPayment = useVoidDuesPayment({ onSuccess: () => setIsOpen(false) });
+  const voidPayment = useCommunityMutation(voidDuesPayment, { onSuccess: () => setIsOpen(false) });
   const label = t(`community.voidPayment.${kind}.confirm`);
 
   return (

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import PhotoField from "../../../components/camera/PhotoField.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
+import { submitPaymentProof } from "../../../data/community/commands.js";
 import { paymentProofSchema } from "../../../domain/community/schemas.js";
-import { useSubmitProof } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import AllocationFields, { getAllocationDefaults } from "../payments/AllocationFields.js";
@@ -19,7 +20,7 @@ export default function ProofForm({ openBills, billId }) {
     photo: null,
     note: "",
   });
-  const submitProof = useSubmitProof({
+  const submitProof = useCommunityMutation(submitPaymentProof, {
     successMessage: t("community.proofs.sent"),
     onSuccess: () => navigation.goBack(),
   });

@@ -5,17 +5,20 @@ import ErrorText from "../../../components/ErrorText.js";
 import ReasonSheet from "../../../components/ReasonSheet.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
-import { useAcceptProof, useRejectProof } from "../../../hooks/community/useCommunityMutations.js";
+import { acceptPaymentProof, rejectPaymentProof } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useReceiptRedirect } from "../payments/useReceiptRedirect.js";
 
 export default function ProofReviewActions({ proof: { id: proofId, memberName } }) {
   const { t } = useTranslation();
   const redirectToReceipt = useReceiptRedirect();
   const [isRejecting, setIsRejecting] = useState(false);
-  const acceptProof = useAcceptProof({
+  const acceptProof = useCommunityMutation(acceptPaymentProof, {
     onSuccess: ({ paymentId }) => redirectToReceipt(paymentId),
   });
-  const rejectProof = useRejectProof({ onSuccess: () => setIsRejecting(false) });
+  const rejectProof = useCommunityMutation(rejectPaymentProof, {
+    onSuccess: () => setIsRejecting(false),
+  });
 
   return (
     <>

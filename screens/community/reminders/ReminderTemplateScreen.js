@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import SectionHeader from "../../../components/SectionHeader.js";
+import { saveDuesReminderTemplate } from "../../../data/community/commands.js";
 import {
   createReminderMessage,
   DEFAULT_REMINDER_TEMPLATE,
@@ -10,7 +11,7 @@ import {
 } from "../../../domain/community/messages.js";
 import { reminderTemplateSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useSaveReminderTemplate } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import MessageBubble from "../../messages/MessageBubble.js";
@@ -31,7 +32,7 @@ export default function ReminderTemplateScreen({ navigation }) {
     reminderTemplate: community.reminderTemplate,
   });
   const reminderTemplate = useWatch({ control: form.control, name: "reminderTemplate" });
-  const saveTemplate = useSaveReminderTemplate({
+  const saveTemplate = useCommunityMutation(saveDuesReminderTemplate, {
     successMessage: t("community.template.saved"),
     onSuccess: () => navigation.goBack(),
   });

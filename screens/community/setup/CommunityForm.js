@@ -8,10 +8,11 @@ import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import SwitchField from "../../../components/SwitchField.js";
 import TimeZoneField from "../../../components/TimeZoneField.js";
+import { saveCommunity } from "../../../data/community/commands.js";
 import { communitySchema } from "../../../domain/community/schemas.js";
-import { useSaveCommunity } from "../../../hooks/community/useCommunityMutations.js";
 import { selectCommunity } from "../../../hooks/community/useMemberships.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 
@@ -36,7 +37,7 @@ export default function CommunityForm({ title, community }) {
       ? communitySchema.parse(community)
       : { ...BLANK_PROFILE, city: business.city, timeZone: activeBranch.timeZone },
   );
-  const saveCommunity = useSaveCommunity({
+  const mutation = useMutation(saveCommunity, {
     successMessage: t("community.form.saved"),
     onSuccess() {
       selectCommunity(communityId);
@@ -48,9 +49,9 @@ export default function CommunityForm({ title, community }) {
     <FormScreen
       title={title}
       form={form}
-      mutation={saveCommunity}
+      mutation={mutation}
       submitLabel={t("community.form.save")}
-      onSubmit={(profile) => saveCommunity.run({ ...profile, communityId })}
+      onSubmit={(profile) => mutation.run({ ...profile, communityId })}
     >
       <FormField
         form={form}

@@ -5,9 +5,10 @@ import ErrorText from "../../../components/ErrorText.js";
 import FormField from "../../../components/FormField.js";
 import SaveButton from "../../../components/SaveButton.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
+import { previewCommunity } from "../../../data/community/commands.js";
 import { joinCodeSchema } from "../../../domain/community/schemas.js";
-import { usePreviewCommunity } from "../../../hooks/community/useCommunityMutations.js";
 import { selectCommunity } from "../../../hooks/community/useMemberships.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import JoinSheet from "./JoinSheet.js";
 
@@ -15,10 +16,10 @@ export default function JoinScreen({ navigation }) {
   const { t } = useTranslation();
   const [preview, setPreview] = useState(null);
   const form = useSchemaForm(joinCodeSchema, { code: "" });
-  const previewCommunity = usePreviewCommunity({
+  const mutation = useMutation(previewCommunity, {
     onSuccess: (community, { code }) => setPreview({ ...community, code }),
   });
-  const submitCode = form.handleSubmit((values) => previewCommunity.run(values));
+  const submitCode = form.handleSubmit((values) => mutation.run(values));
 
   function submitScannedCode(text) {
     if (preview) return;
@@ -38,12 +39,8 @@ export default function JoinScreen({ navigation }) {
       title={t("community.join.title")}
       footer={
         <>
-          <ErrorText error={previewCommunity.error} />
-          <SaveButton
-            mutation={previewCommunity}
-            label={t("community.join.lookUp")}
-            onPress={submitCode}
-          />
+          <ErrorText error={mutation.error} />
+          <SaveButton mutation={mutation} label={t("community.join.lookUp")} onPress={submitCode} />
         </>
       }
     >

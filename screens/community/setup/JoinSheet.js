@@ -4,8 +4,9 @@ import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
 import HeroCard from "../../../components/HeroCard.js";
 import Text from "../../../components/Text.js";
+import { joinCommunity } from "../../../data/community/commands.js";
 import { memberContactSchema } from "../../../domain/community/schemas.js";
-import { useJoinCommunity } from "../../../hooks/community/useCommunityMutations.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DuesTerms from "../billing/DuesTerms.js";
 import { joinDetails } from "../shared/joinDetails.js";
@@ -14,15 +15,15 @@ export default function JoinSheet({ preview, onJoined, onClose }) {
   const { t } = useTranslation();
   const { code, name, city, memberCount, duesPlan, memberName, requiresApproval } = preview;
   const form = useSchemaForm(memberContactSchema, { phone: "" });
-  const joinCommunity = useJoinCommunity({ onSuccess: onJoined });
+  const mutation = useMutation(joinCommunity, { onSuccess: onJoined });
 
   return (
     <FormSheet
       title={name}
       form={form}
-      mutation={joinCommunity}
+      mutation={mutation}
       submitLabel={requiresApproval ? t("community.join.apply") : t("community.join.confirm")}
-      onSubmit={({ phone }) => joinCommunity.run({ code, phone })}
+      onSubmit={({ phone }) => mutation.run({ code, phone })}
       onClose={onClose}
     >
       <HeroCard>

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
+import { leaveCommunity } from "../../../data/community/commands.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useLeaveCommunity } from "../../../hooks/community/useCommunityMutations.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function LeaveSheet({ onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: communityId, name } = useCommunity().community;
-  const leaveCommunity = useLeaveCommunity({
+  const mutation = useMutation(leaveCommunity, {
     successMessage: t("community.leave.done", { name }),
     onSuccess() {
       onClose();
@@ -22,8 +23,8 @@ export default function LeaveSheet({ onClose }) {
       title={t("community.leave.title", { name })}
       message={t("community.leave.message")}
       confirmLabel={t("community.leave.confirm")}
-      mutation={leaveCommunity}
-      onConfirm={() => leaveCommunity.run({ communityId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ communityId })}
       onClose={onClose}
     />
   );

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { useReplaceJoinCode } from "../../../hooks/community/useCommunityMutations.js";
+import { replaceJoinCode } from "../../../data/community/commands.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 
 export default function ReplaceCodeSheet({ memberId, onClose }) {
   const { t } = useTranslation();
-  const replaceCode = useReplaceJoinCode({
+  const replaceCode = useCommunityMutation(replaceJoinCode, {
     successMessage: t("community.invite.replaced"),
     onSuccess: onClose,
   });

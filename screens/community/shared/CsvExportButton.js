@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import IconButton from "../../../components/IconButton.js";
+import { readCommunityExportRows } from "../../../data/community/exports.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useReadExportRows } from "../../../hooks/community/useCommunityMutations.js";
+import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import { useSharing } from "../../../hooks/useSharing.js";
 
@@ -10,7 +11,7 @@ export default function CsvExportButton({ table, title }) {
   const { t } = useTranslation();
   const { today } = useCommunity();
   const { shareCsv } = useSharing();
-  const readRows = useReadExportRows({
+  const readRows = useCommunityMutation(readCommunityExportRows, {
     onSuccess: (rows) => shareCsv({ title: `${title} ${today}`, rows }),
     onError: useErrorToast(),
   });

@@ -5,12 +5,14 @@ import FormScreen from "../../../components/FormScreen.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import SectionHeader from "../../../components/SectionHeader.js";
+import { createCheckout } from "../../../data/checkouts.js";
 import { shippingSchema } from "../../../domain/checkout.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 import { useCart } from "../../../hooks/useCart.js";
-import { useCreateCheckout, useOpenPaymentPage } from "../../../hooks/useCheckouts.js";
+import { useOpenPaymentPage } from "../../../hooks/useCheckouts.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { showToast } from "../../../hooks/useToastStore.js";
@@ -32,7 +34,7 @@ export default function CheckoutForm({
   const { removeLines } = useCart();
   const openPaymentPage = useOpenPaymentPage();
   const form = useSchemaForm(shippingSchema, toFormValues(lastShipping, useSession()));
-  const createCheckout = useCreateCheckout({ onSuccess: startPayment });
+  const mutation = useMutation(createCheckout, { onSuccess: startPayment });
 
   function startPayment({ paymentUrl }) {
     removeLines(lines);
@@ -47,11 +49,11 @@ export default function CheckoutForm({
     <FormScreen
       title={t("checkouts.formTitle")}
       form={form}
-      mutation={createCheckout}
+      mutation={mutation}
       submitIcon="lock-closed-outline"
       submitLabel={t("checkouts.pay", { totalIdr })}
       onSubmit={(shipping) =>
-        createCheckout.run({ checkoutId, lines, expectedTotalIdr: totalIdr, shipping })
+        mutation.run({ checkoutId, lines, expectedTotalIdr: totalIdr, shipping })
       }
     >
       <FormField

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { useCancelPurchase } from "../../../hooks/useCheckouts.js";
+import { cancelPurchase } from "../../../data/checkouts.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function CancelPurchaseSheet({ checkout: { id, sellerName, totalIdr }, onClose }) {
   const { t } = useTranslation();
-  const cancelPurchase = useCancelPurchase({
+  const mutation = useMutation(cancelPurchase, {
     successMessage: t("checkouts.cancelled"),
     onSuccess: onClose,
   });
@@ -16,8 +17,8 @@ export default function CancelPurchaseSheet({ checkout: { id, sellerName, totalI
       message={t("checkouts.cancelMessage", { sellerName, totalIdr })}
       confirmLabel={t("checkouts.cancelConfirm")}
       cancelLabel={t("checkouts.keep")}
-      mutation={cancelPurchase}
-      onConfirm={() => cancelPurchase.run(id)}
+      mutation={mutation}
+      onConfirm={() => mutation.run(id)}
       onClose={onClose}
     />
   );

@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import SaveButton from "../../../components/SaveButton.js";
-import { useResolveCheckoutFlag } from "../../../hooks/useCheckouts.js";
+import { resolveCheckoutFlag } from "../../../data/checkouts.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSharing } from "../../../hooks/useSharing.js";
 
 export default function FulfillmentActions({ checkout, party }) {
   const { t } = useTranslation();
   const { openWhatsApp } = useSharing();
-  const resolveFlag = useResolveCheckoutFlag({ onError: useErrorToast() });
+  const resolveFlag = useMutation(resolveCheckoutFlag, { onError: useErrorToast() });
   const { id, title, gatewayOrderId, sellerPhone, shipping } = checkout;
   const canResolveFlag = party === "seller" && checkout.hasOpenFlag;
 

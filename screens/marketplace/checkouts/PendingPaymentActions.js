@@ -3,12 +3,10 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
-import {
-  useOpenPaymentPage,
-  useRefreshCheckout,
-  useResumeCheckout,
-} from "../../../hooks/useCheckouts.js";
+import { refreshCheckout, resumeCheckout } from "../../../data/checkouts.js";
+import { useOpenPaymentPage } from "../../../hooks/useCheckouts.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { showToast } from "../../../hooks/useToastStore.js";
 import CancelPurchaseSheet from "./CancelPurchaseSheet.js";
 
@@ -17,11 +15,11 @@ export default function PendingPaymentActions({ checkout }) {
   const [isCancelling, setIsCancelling] = useState(false);
   const showErrorToast = useErrorToast();
   const openPaymentPage = useOpenPaymentPage();
-  const resumeCheckout = useResumeCheckout({
+  const resumeCheckoutMutation = useMutation(resumeCheckout, {
     onSuccess: ({ paymentUrl }) => openPaymentPage(checkout.id, paymentUrl),
     onError: showErrorToast,
   });
-  const refreshCheckout = useRefreshCheckout({
+  const refreshCheckoutMutation = useMutation(refreshCheckout, {
     onSuccess: ({ status }) => status === "pending" && showToast(t("checkouts.stillPending")),
     onError: showErrorToast,
   });
@@ -29,9 +27,9 @@ export default function PendingPaymentActions({ checkout }) {
   return (
     <>
       <SaveButton
-        mutation={resumeCheckout}
+        mutation={resumeCheckoutMutation}
         label={t("checkouts.resume")}
-        onPress={() => resumeCheckout.run(checkout.id)}
+        onPress={() => resumeCheckoutMutation.run(checkout.id)}
       />
       <Row>
         <Button
@@ -43,12 +41,12 @@ export default function PendingPaymentActions({ checkout }) {
         />
         <SaveButton
           fill
-          mutation={refreshCheckout}
+          mutation={refreshCheckoutMutation}
           size="small"
           variant="tonal"
           icon="refresh"
           label={t("checkouts.refresh")}
-          onPress={() => refreshCheckout.run(checkout.id)}
+          onPress={() => refreshCheckoutMutation.run(checkout.id)}
         />
       </Row>
       {isCancelling && (

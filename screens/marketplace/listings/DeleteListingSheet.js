@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { useDeleteProduct } from "../../../hooks/useProducts.js";
+import { deleteProduct } from "../../../data/products.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function DeleteListingSheet({ product: { id, title }, onDeleted, onClose }) {
   const { t } = useTranslation();
-  const deleteProduct = useDeleteProduct({
+  const mutation = useMutation(deleteProduct, {
     successMessage: t("listings.deleted"),
     onSuccess: onDeleted,
   });
@@ -15,8 +16,8 @@ export default function DeleteListingSheet({ product: { id, title }, onDeleted, 
       title={t("listings.deleteTitle")}
       message={t("listings.deleteMessage", { title })}
       confirmLabel={t("listings.delete")}
-      mutation={deleteProduct}
-      onConfirm={() => deleteProduct.run(id)}
+      mutation={mutation}
+      onConfirm={() => mutation.run(id)}
       onClose={onClose}
     />
   );

@@ -7,9 +7,10 @@ import HeroCard from "../../../components/HeroCard.js";
 import Row from "../../../components/Row.js";
 import StatusBadge from "../../../components/StatusBadge.js";
 import Text from "../../../components/Text.js";
+import { connectGateway } from "../../../data/checkouts.js";
 import { GATEWAY_MODES, gatewayConnectionSchema } from "../../../domain/gateway.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
-import { useConnectGateway } from "../../../hooks/useCheckouts.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 
@@ -22,7 +23,7 @@ export default function GatewayScreen({ navigation }) {
     serverKey: "",
     sellerPhone: sellerPhone ? formatPhoneNumber(sellerPhone) : "",
   });
-  const connectGateway = useConnectGateway({
+  const mutation = useMutation(connectGateway, {
     successMessage: t("gateway.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -32,7 +33,7 @@ export default function GatewayScreen({ navigation }) {
     <FormScreen
       title={t("gateway.title")}
       form={form}
-      mutation={connectGateway}
+      mutation={mutation}
       submitLabel={gateway ? t("gateway.update") : t("gateway.connect")}
     >
       <HeroCard>

@@ -6,9 +6,10 @@ import PhotoField from "../../../components/camera/PhotoField.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import IconButton from "../../../components/IconButton.js";
+import { saveProduct } from "../../../data/products.js";
 import { productSchema } from "../../../domain/product.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
-import { useSaveProduct } from "../../../hooks/useProducts.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DeleteListingSheet from "./DeleteListingSheet.js";
 
@@ -25,7 +26,7 @@ export default function ListingForm({ title, product }) {
   const [initialStock] = useState(product?.stock);
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm(productSchema, toFormValues(product ?? BLANK_PRODUCT));
-  const saveProduct = useSaveProduct({
+  const mutation = useMutation(saveProduct, {
     successMessage: t("listings.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -40,10 +41,10 @@ export default function ListingForm({ title, product }) {
     <FormScreen
       title={title}
       form={form}
-      mutation={saveProduct}
+      mutation={mutation}
       submitLabel={t("listings.save")}
       onSubmit={(terms) =>
-        saveProduct.run({ productId: product?.id ?? newProductId, initialStock, ...terms })
+        mutation.run({ productId: product?.id ?? newProductId, initialStock, ...terms })
       }
       headerActions={
         product && (

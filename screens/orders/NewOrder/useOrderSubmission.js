@@ -1,12 +1,14 @@
 import { useState } from "react";
-import { useCreateOrderDeliveries } from "../../../hooks/useDeliveries.js";
-import { useAddOrderPhotos, useCreateOrder } from "../../../hooks/useOrderMutations.js";
+import { createOrderDeliveries } from "../../../data/deliveries.js";
+import { addOrderPhotos } from "../../../data/orderWorkflows.js";
+import { useMutation } from "../../../hooks/useMutation.js";
+import { useCreateOrder } from "../../../hooks/useOrderMutations.js";
 
 /** Saves the order first, so that a failure of its photos or deliveries never loses it. */
 export function useOrderSubmission() {
   const [savedOrder, setSavedOrder] = useState(null);
-  const addPhotos = useAddOrderPhotos();
-  const createDeliveries = useCreateOrderDeliveries();
+  const addPhotos = useMutation(addOrderPhotos);
+  const createDeliveries = useMutation(createOrderDeliveries);
   const createOrder = useCreateOrder({
     onSuccess(result, { orderId, photos, deliveryRequest }) {
       setSavedOrder({ ...result, photos, deliveryRequest });

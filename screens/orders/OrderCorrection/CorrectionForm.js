@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
+import { correctOrderLines } from "../../../data/money/orderCorrections.js";
 import { toLineDraft } from "../../../domain/lineDraft.js";
 import { orderCorrectionSchema } from "../../../domain/orderFormSchemas.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
-import { useCorrectOrderLines } from "../../../hooks/useOrderMutations.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import LineEditor from "../LineEditor/LineEditor.js";
 import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
@@ -19,7 +20,7 @@ export default function CorrectionForm({ order, services }) {
     lines: order.lines.map(toLineDraft),
     reason: "",
   });
-  const correctLines = useCorrectOrderLines({
+  const correctLines = useMutation(correctOrderLines, {
     successMessage: t("orders.correction.saved"),
     onSuccess: () => navigation.goBack(),
   });

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../../components/ReasonSheet.js";
-import { useCancelOrder } from "../../../hooks/useOrderMutations.js";
+import { cancelOrder } from "../../../data/money/orderCorrections.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
 
 export default function CancelOrderSheet({ order, onClose }) {
   const { t } = useTranslation();
-  const cancelOrder = useCancelOrder({
+  const mutation = useMutation(cancelOrder, {
     successMessage: t("orders.cancellation.done", { code: order.code }),
     onSuccess: onClose,
   });
@@ -15,8 +16,8 @@ export default function CancelOrderSheet({ order, onClose }) {
       title={t("orders.cancellation.title", { code: order.code })}
       message={t("orders.cancellation.message", { name: order.customerName })}
       confirmLabel={t("orders.cancellation.action")}
-      mutation={cancelOrder}
-      onConfirm={(reason) => cancelOrder.run({ orderId: order.id, reason })}
+      mutation={mutation}
+      onConfirm={(reason) => mutation.run({ orderId: order.id, reason })}
       onClose={onClose}
     >
       <RefundDueBanner refundDueIdr={order.paidIdr} />

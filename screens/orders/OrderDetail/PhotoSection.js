@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import PhotoGrid from "../../../components/camera/PhotoGrid.js";
 import Card from "../../../components/Card.js";
 import DiscardGuard from "../../../components/DiscardGuard.js";
-import PhotoGrid from "../../../components/camera/PhotoGrid.js";
 import SectionHeader from "../../../components/SectionHeader.js";
 import Text from "../../../components/Text.js";
+import { addOrderPhotos } from "../../../data/orderWorkflows.js";
 import { MAX_ORDER_PHOTO_COUNT } from "../../../domain/order.js";
 import { canChangeOrder } from "../../../domain/orderAccess.js";
-import { useAddOrderPhotos } from "../../../hooks/useOrderMutations.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSession } from "../../../hooks/useSession.js";
 import SaveStatusBanner from "../SaveStatusBanner.js";
 
@@ -15,7 +16,7 @@ export default function PhotoSection({ order }) {
   const { t } = useTranslation();
   const canAddPhotos = canChangeOrder(useSession().staff, order);
   const [unsavedPhotos, setUnsavedPhotos] = useState([]);
-  const addPhotos = useAddOrderPhotos({ onSuccess: () => setUnsavedPhotos([]) });
+  const addPhotos = useMutation(addOrderPhotos, { onSuccess: () => setUnsavedPhotos([]) });
   const photos = [
     ...order.photoPaths.map((path) => ({ path })),
     ...unsavedPhotos.filter(({ id }) => !order.photoPaths.some((path) => path.endsWith(id))),

@@ -2,7 +2,8 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
-import { useAdvanceOrders } from "../../../hooks/useOrderMutations.js";
+import { advanceOrders } from "../../../data/orderWorkflows.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useStableCallback } from "../../../hooks/useStableCallback.js";
 import { showToast } from "../../../hooks/useToastStore.js";
 
@@ -18,7 +19,7 @@ export function useOrderSelection() {
   const isActive = selectedOrders !== null;
   const orders = selectedOrders ?? [];
 
-  const advanceOrders = useAdvanceOrders({
+  const mutation = useMutation(advanceOrders, {
     onSuccess(newResults) {
       setSelectedOrders(null);
       if (newResults.some(({ error, status }) => error || status === "ready")) {
@@ -54,7 +55,7 @@ export function useOrderSelection() {
     isActive,
     orders,
     results,
-    advanceOrders,
+    mutation,
     includesOrder,
     toggleOrder,
     toggleActive: () => setSelectedOrders(isActive ? null : []),

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import IconButton from "../../../components/IconButton.js";
+import { saveCourse } from "../../../data/courses.js";
 import { toZonedMoment } from "../../../domain/businessDate.js";
 import { courseSchema } from "../../../domain/course.js";
-import { useSaveCourse } from "../../../hooks/useCourses.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import CourseScheduleFields from "./CourseScheduleFields.js";
@@ -37,7 +38,7 @@ export default function CourseForm({ title, course }) {
   const newCourseId = useDocumentId();
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm(courseSchema, course ?? createBlankValues(activeBranch.timeZone));
-  const saveCourse = useSaveCourse({
+  const mutation = useMutation(saveCourse, {
     successMessage: t("organizer.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -52,9 +53,9 @@ export default function CourseForm({ title, course }) {
     <FormScreen
       title={title}
       form={form}
-      mutation={saveCourse}
+      mutation={mutation}
       submitLabel={course ? t("organizer.save") : t("organizer.publish")}
-      onSubmit={(terms) => saveCourse.run({ courseId: course?.id ?? newCourseId, ...terms })}
+      onSubmit={(terms) => mutation.run({ courseId: course?.id ?? newCourseId, ...terms })}
       headerActions={
         course?.enrolledCount === 0 && (
           <IconButton

@@ -4,15 +4,16 @@ import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
 import ListRow from "../../../components/ListRow.js";
 import RadioList from "../../../components/RadioList.js";
+import { recordCourseResult } from "../../../data/enrollments.js";
 import { courseResultSchema } from "../../../domain/enrollment.js";
-import { useRecordCourseResult } from "../../../hooks/useEnrollments.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 
 export default function CourseResultSheet({ courseId, enrollment, onSaved, onClose }) {
   const { t } = useTranslation();
   const { businessId, businessName, staffId, staffName } = enrollment;
   const form = useSchemaForm(courseResultSchema, { courseId, businessId, staffId, status: null });
-  const recordResult = useRecordCourseResult({
+  const recordResult = useMutation(recordCourseResult, {
     successMessage: t("organizer.resultSaved", { staffName }),
     onSuccess() {
       onClose();

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { useDeleteCourse } from "../../../hooks/useCourses.js";
+import { deleteCourse } from "../../../data/courses.js";
+import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function DeleteCourseSheet({ course: { id, title }, onDeleted, onClose }) {
   const { t } = useTranslation();
-  const deleteCourse = useDeleteCourse({
+  const mutation = useMutation(deleteCourse, {
     successMessage: t("organizer.deleted"),
     onSuccess: onDeleted,
   });
@@ -15,8 +16,8 @@ export default function DeleteCourseSheet({ course: { id, title }, onDeleted, on
       title={t("organizer.deleteTitle")}
       message={t("organizer.deleteMessage", { title })}
       confirmLabel={t("organizer.delete")}
-      mutation={deleteCourse}
-      onConfirm={() => deleteCourse.run(id)}
+      mutation={mutation}
+      onConfirm={() => mutation.run(id)}
       onClose={onClose}
     />
   );

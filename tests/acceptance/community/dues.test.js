@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { issueDues, rejectProof } from "../../../data/community/commands.js";
+import { issueDues, rejectPaymentProof } from "../../../data/community/commands.js";
 import {
   expectNoText,
   expectText,
@@ -141,7 +141,7 @@ test("a rejection reaches the member's open screen with its reason", async () =>
   await openCommunityTab(community.member);
   await expectText("Perlu dicek");
 
-  await rejectProof(community.manager, {
+  await rejectPaymentProof(community.manager, {
     communityId: community.id,
     proofId: "proof",
     reason: "Fotonya buram",

@@ -1,8 +1,8 @@
 import {
-  refundCredit,
-  reissueBill,
-  voidBill,
-  voidPayment,
+  refundLedgerCredit,
+  reissueLedgerBill,
+  voidLedgerBill,
+  voidLedgerPayment,
 } from "../../../domain/community/ledger.js";
 import { getErrorCode } from "../../support/errors.js";
 import { addDuesBill, addNextPayment, createTwoBillLedger, VOID_FIELDS } from "./ledgerFixtures.js";
@@ -38,17 +38,19 @@ test("credit settles a later bill", () => {
 test("voiding a payment also reverses what its credit funded later", () => {
   const ledger = addDuesBill(addNextPayment(createTwoBillLedger(), 130000), "2027-03");
 
-  expect(listPaidAmounts(voidPayment(ledger, "payment-1", VOID_FIELDS))).toEqual([0, 0, 0]);
+  expect(listPaidAmounts(voidLedgerPayment(ledger, "payment-1", VOID_FIELDS))).toEqual([0, 0, 0]);
 });
 
 test("another payment's credit settles a bill that a void reopens", () => {
   const ledger = addNextPayment(addNextPayment(createTwoBillLedger(), 100000), 60000);
 
-  expect(listPaidAmounts(voidPayment(ledger, "payment-1", VOID_FIELDS))).toEqual([50000, 10000]);
+  expect(listPaidAmounts(voidLedgerPayment(ledger, "payment-1", VOID_FIELDS))).toEqual([
+    50000, 10000,
+  ]);
 });
 
 test("what was paid on a voided bill goes to other bills, and then to credit", () => {
-  const ledger = voidBill(
+  const ledger = voidLedgerBill(
     addNextPayment(createTwoBillLedger(), 70000),
     "dues-2027-01_kenanga",
     VOID_FIELDS,
@@ -61,8 +63,12 @@ test("what was paid on a voided bill goes to other bills, and then to credit", (
 describe("a reissued bill", () => {
   const BILL_ID = "dues-2027-01_kenanga";
   const REISSUED_AT = new Date("2027-01-09T10:00:00+07:00");
-  const voidedLedger = voidBill(addNextPayment(createTwoBillLedger(), 70000), BILL_ID, VOID_FIELDS);
-  const ledger = reissueBill(voidedLedger, BILL_ID, REISSUED_AT);
+  const voidedLedger = voidLedgerBill(
+    addNextPayment(createTwoBillLedger(), 70000),
+    BILL_ID,
+    VOID_FIELDS,
+  );
+  const ledger = reissueLedgerBill(voidedLedger, BILL_ID, REISSUED_AT);
 
   test("is settled from credit", () => {
     expect(ledger.account).toMatchObject({ balanceIdr: 30000, creditIdr: 0 });
@@ -78,18 +84,18 @@ describe("a reissued bill", () => {
 test("a refund cannot exceed the credit", () => {
   const ledger = addNextPayment(createTwoBillLedger(), 130000);
 
-  expect(getErrorCode(() => refundCredit(ledger, { id: "refund", amountIdr: 30001 }))).toBe(
+  expect(getErrorCode(() => refundLedgerCredit(ledger, { id: "refund", amountIdr: 30001 }))).toBe(
     "community/refund-exceeds-credit",
   );
 });
 
 test("a payment that funded a refund cannot be voided", () => {
-  const ledger = refundCredit(addNextPayment(createTwoBillLedger(), 130000), {
+  const ledger = refundLedgerCredit(addNextPayment(createTwoBillLedger(), 130000), {
     id: "refund",
     amountIdr: 30000,
   });
 
-  expect(getErrorCode(() => voidPayment(ledger, "payment-1", VOID_FIELDS))).toBe(
+  expect(getErrorCode(() => voidLedgerPayment(ledger, "payment-1", VOID_FIELDS))).toBe(
     "community/payment-refunded",
   );
 });

@@ -11,10 +11,10 @@ import {
 } from "../../../domain/community/cashBook.js";
 import {
   addPayment,
-  refundCredit,
-  reissueBill,
-  voidBill,
-  voidPayment,
+  refundLedgerCredit,
+  reissueLedgerBill,
+  voidLedgerBill,
+  voidLedgerPayment,
 } from "../../../domain/community/ledger.js";
 import {
   applyAccountChange,
@@ -38,23 +38,25 @@ const LEDGER_OPERATIONS = {
     const fields = { id: `payment-${index}`, receiptNumber: index, amountIdr, period };
     return addPayment(ledger, fields, [selectRecord(ledger.bills, selector)?.id]);
   },
-  refundCredit(ledger, { index, period, amountIdr }) {
+  refundLedgerCredit(ledger, { index, period, amountIdr }) {
     const refundIdr = Math.min(amountIdr, ledger.account.creditIdr);
     return refundIdr > 0
-      ? refundCredit(ledger, { id: `refund-${index}`, amountIdr: refundIdr, period })
+      ? refundLedgerCredit(ledger, { id: `refund-${index}`, amountIdr: refundIdr, period })
       : ledger;
   },
-  voidBill(ledger, { selector }) {
+  voidLedgerBill(ledger, { selector }) {
     const bill = selectRecord(ledger.bills, selector);
-    return bill ? voidBill(ledger, bill.id, VOID_FIELDS) : ledger;
+    return bill ? voidLedgerBill(ledger, bill.id, VOID_FIELDS) : ledger;
   },
-  reissueBill(ledger, { selector, now }) {
+  reissueLedgerBill(ledger, { selector, now }) {
     const bill = selectRecord(ledger.bills, selector);
-    return bill ? reissueBill(ledger, bill.id, now) : ledger;
+    return bill ? reissueLedgerBill(ledger, bill.id, now) : ledger;
   },
-  voidPayment(ledger, { selector, now }) {
+  voidLedgerPayment(ledger, { selector, now }) {
     const payment = selectRecord(ledger.payments, selector);
-    return payment?.refundedIdr === 0 ? voidPayment(ledger, payment.id, { voidedAt: now }) : ledger;
+    return payment?.refundedIdr === 0
+      ? voidLedgerPayment(ledger, payment.id, { voidedAt: now })
+      : ledger;
   },
 };
 
