@@ -1,7 +1,7 @@
 import ListCard from "../components/ListCard.js";
 import ListRow from "../components/ListRow.js";
 import Text from "../components/Text.js";
-import { formatOrderLink } from "../domain/orderCode.js";
+import { formatOrderLink } from "../domain/orders/orderCode.js";
 import { showToast } from "../hooks/useToastStore.js";
 import { BUSINESSES } from "./demoData/catalog.js";
 

@@ -5,7 +5,7 @@ import * as firebaseAuth from "firebase/auth";
 import { disableNetwork } from "firebase/firestore";
 import { Platform } from "react-native";
 import App from "../App.js";
-import { signInUser } from "../data/auth.js";
+import { signInUser } from "../data/account/auth.js";
 import { setLanguage } from "../hooks/usePreferenceStore.js";
 import { hideToast } from "../hooks/useToastStore.js";
 import { createDevDevice } from "./createDevDevice.js";

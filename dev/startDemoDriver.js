@@ -1,6 +1,6 @@
-import { createPositionPublisher } from "../data/drivers.js";
-import { BUSINESSES } from "./demoData/catalog.js";
+import { createPositionPublisher } from "../data/deliveries/drivers.js";
 import { createEmulatorFirebase } from "./createEmulatorFirebase.js";
+import { BUSINESSES } from "./demoData/catalog.js";
 
 const [{ id: businessId, branches }] = BUSINESSES;
 const ROUTE_RADIUS_DEGREES = 0.005;

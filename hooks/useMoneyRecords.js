@@ -1,10 +1,10 @@
 // Live records that several areas read. A null id disables the subscription.
-import { queryOrderPayments, queryOwnOpenCashSession } from "../data/money/queries.js";
 import {
   getCashSessionReference,
   getCustomerReference,
   getOrderReference,
 } from "../data/money/references.js";
+import { queryOrderPayments, queryOwnOpenCashSession } from "../data/payments/queries.js";
 import { CASHIER_ROLES } from "../domain/roles.js";
 import { useLiveDocument, useLiveQuery } from "./useLiveData.js";
 import { useHasRole } from "./useSession.js";

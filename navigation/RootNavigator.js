@@ -1,10 +1,10 @@
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
-import { useAuthUser } from "../hooks/useAuthUser.js";
+import { useAuthUser } from "../hooks/account/useAuthUser.js";
+import { useOwnStaff, useUserRecord } from "../hooks/account/useSessionRecords.js";
 import { ClientContext, useClient } from "../hooks/useClient.js";
-import { useOwnStaff, useUserRecord } from "../hooks/useSessionRecords.js";
-import AccessRevokedScreen from "../screens/startup/AccessRevokedScreen.js";
-import StartupScreen from "../screens/startup/StartupScreen.js";
+import AccessRevokedScreen from "../screens/account/startup/AccessRevokedScreen.js";
+import StartupScreen from "../screens/account/startup/StartupScreen.js";
 import GuestNavigator from "./GuestNavigator.js";
 import { onboardingRoutes, signedOutRoutes } from "./routes/account.js";
 import SessionProvider from "./SessionProvider.js";

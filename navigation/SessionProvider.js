@@ -1,9 +1,9 @@
 import { useMemo } from "react";
+import { useBusinessRecords } from "../hooks/account/useSessionRecords.js";
 import { useClient } from "../hooks/useClient.js";
 import { SessionContext } from "../hooks/useSession.js";
-import { useBusinessRecords } from "../hooks/useSessionRecords.js";
 import { useSessionStore } from "../hooks/useSessionStore.js";
-import StartupScreen from "../screens/startup/StartupScreen.js";
+import StartupScreen from "../screens/account/startup/StartupScreen.js";
 
 function createSession({ user, staff, business, branches, pickedBranchId }) {
   const getBranch = (branchId) => branches.find((branch) => branch.id === branchId);

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { useOwnOpenDeliveries } from "../hooks/useDeliveries.js";
+import { useOwnOpenDeliveries } from "../hooks/deliveries/useDeliveries.js";
+import { usePositionSharing } from "../hooks/deliveries/usePositionSharing.js";
+import { useIncomingTransfers } from "../hooks/transfers/useTransfers.js";
 import { useNewRecordNotification } from "../hooks/useNewRecordNotification.js";
-import { usePositionSharing } from "../hooks/usePositionSharing.js";
 import { useSession } from "../hooks/useSession.js";
-import { useIncomingTransfers } from "../hooks/useTransfers.js";
 
 function DriverListener() {
   const { t } = useTranslation();

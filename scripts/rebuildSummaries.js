@@ -1,5 +1,5 @@
 // Uses the Application Default Credentials, or the emulator at FIRESTORE_EMULATOR_HOST.
-import { rebuildSummaries } from "../functions/src/summaries/rebuildSummaries.js";
+import { rebuildSummaries } from "../functions/src/reports/rebuildSummaries.js";
 
 const USAGE = "Usage: GCLOUD_PROJECT=<projectId> node scripts/rebuildSummaries.js <businessId>";
 

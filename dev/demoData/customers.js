@@ -1,4 +1,4 @@
-import { createCustomerFields } from "../../domain/customer.js";
+import { createCustomerFields } from "../../domain/customers/customer.js";
 
 const CUSTOMER_COUNT = 90;
 const NAMED_CUSTOMERS = { rina: "Rina Wulandari", budi: "Budi Santoso", ayu: "Ayu Lestari" };

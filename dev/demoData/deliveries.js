@@ -1,7 +1,11 @@
 import { getAuth } from "firebase-admin/auth";
-import { createDeliveryFields, createStatusFields, getDeliveryId } from "../../domain/delivery.js";
+import {
+  createDeliveryFields,
+  createStatusFields,
+  getDeliveryId,
+} from "../../domain/deliveries/delivery.js";
 import { DAY_MS, MINUTE_MS } from "../../domain/duration.js";
-import { IN_PROGRESS_STATUSES } from "../../domain/orderStatus.js";
+import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
 import { firestore } from "../../functions/src/shared/firebase.js";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";

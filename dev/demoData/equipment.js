@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
-import { createMachineChange, createMachineFields } from "../../domain/machine.js";
-import { createStockChange } from "../../domain/stock.js";
+import { createMachineChange, createMachineFields } from "../../domain/equipment/machine.js";
+import { createStockChange } from "../../domain/equipment/stock.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { addTime } from "./support.js";
 import { createStamp } from "./tradingRecords.js";

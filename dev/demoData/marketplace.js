@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
-import { createCheckoutRecords } from "../../domain/checkout.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
-import { createProductFields } from "../../domain/product.js";
+import { createCheckoutRecords } from "../../domain/marketplace/checkout.js";
+import { createProductFields } from "../../domain/marketplace/product.js";
 import { writeCredential } from "../../functions/src/shared/credentials.js";
 import { firestore, getBusinessReference } from "../../functions/src/shared/firebase.js";
 import { writePhoto } from "../../functions/src/shared/photos.js";

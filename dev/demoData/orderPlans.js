@@ -1,7 +1,7 @@
 // A plan describes an order to generate: who, what, when, and how far it has progressed.
 import { getBusinessDate, getPeriodRange, shiftPeriod } from "../../domain/businessDate.js";
 import { HOUR_MS } from "../../domain/duration.js";
-import { createOrderLine } from "../../domain/orderPricing.js";
+import { createOrderLine } from "../../domain/orders/orderPricing.js";
 import { SERVICES } from "./catalog.js";
 import { addTime } from "./support.js";
 

@@ -1,8 +1,8 @@
-import { listAuditEvents } from "../../domain/summaries/auditEvents.js";
+import { listAuditEvents } from "../../domain/audit/auditEvents.js";
 import {
   calculateSummaries,
   createHistoryLookups,
-} from "../../domain/summaries/calculateSummaries.js";
+} from "../../domain/reports/calculateSummaries.js";
 import { BUSINESSES } from "./catalog.js";
 import { writeDocuments } from "./support.js";
 import { listDocuments } from "./tradingRecords.js";

@@ -1,8 +1,8 @@
 import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
-import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { DAY_MS, HOUR_MS } from "../../domain/duration.js";
-import { calculateDueAt } from "../../domain/orderPricing.js";
-import { getStatusSequence } from "../../domain/orderStatus.js";
+import { calculateDueAt } from "../../domain/orders/orderPricing.js";
+import { getStatusSequence } from "../../domain/orders/orderStatus.js";
 import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";

@@ -1,11 +1,11 @@
 // Builds consistent trading records in memory, with the domain rules that the app's transactions use.
 import { getBusinessDate } from "../../domain/businessDate.js";
-import { calculatePaymentTotals, createCashSessionFields } from "../../domain/cashSession.js";
-import { createOrderFields } from "../../domain/order.js";
-import { calculateBalanceFields } from "../../domain/orderBalance.js";
-import { formatOrderCode } from "../../domain/orderCode.js";
-import { calculateOrderPricing } from "../../domain/orderPricing.js";
-import { calculatePointsEntries } from "../../domain/points.js";
+import { calculatePaymentTotals, createCashSessionFields } from "../../domain/cash/cashSession.js";
+import { calculatePointsEntries } from "../../domain/loyalty/points.js";
+import { createOrderFields } from "../../domain/orders/order.js";
+import { calculateBalanceFields } from "../../domain/orders/orderBalance.js";
+import { formatOrderCode } from "../../domain/orders/orderCode.js";
+import { calculateOrderPricing } from "../../domain/orders/orderPricing.js";
 
 const POINTS_PER_IDR = 0.01;
 const OPENING_IDR = 150_000;

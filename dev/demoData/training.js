@@ -4,7 +4,7 @@ import {
   createEnrollmentFields,
   formatCertificateNumber,
   getEnrollmentId,
-} from "../../domain/enrollment.js";
+} from "../../domain/training/enrollment.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
 import { addTime, writeDocuments } from "./support.js";

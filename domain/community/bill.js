@@ -1,6 +1,6 @@
 import { sumBy } from "../collections.js";
 import { formatPeriod } from "../dateFormat.js";
-import { allocatePayment } from "../payment.js";
+import { allocatePayment } from "../payments/payment.js";
 
 /** A member has at most one bill in a billing run, because both determine the bill's id. */
 export function getBillId(runId, memberId) {

@@ -3,7 +3,7 @@
 import { getBusinessDate } from "../businessDate.js";
 import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
-import { getVoidId } from "../payment.js";
+import { getVoidId } from "../payments/payment.js";
 
 export const CASH_ENTRY_KINDS = ["expense", "income", "opening"];
 export const CASH_BOOK_ID = "totals";

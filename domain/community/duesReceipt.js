@@ -1,7 +1,7 @@
 import { formatDate } from "../dateFormat.js";
 import { html, trustMarkup } from "../html.js";
 import { formatRupiah } from "../money.js";
-import { PAYMENT_METHOD_LABELS } from "../receipt/paymentLabels.js";
+import { PAYMENT_METHOD_LABELS } from "../receipts/paymentLabels.js";
 import { spellRupiah } from "./amountInWords.js";
 import { formatBillTitle } from "./bill.js";
 import { formatMemberNumber } from "./memberAccount.js";

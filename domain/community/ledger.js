@@ -3,7 +3,7 @@
 // Each operation returns a new ledger in which credit and open bills never coexist.
 import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
-import { allocatePayment } from "../payment.js";
+import { allocatePayment } from "../payments/payment.js";
 import { summarizeLedger } from "./accountSummary.js";
 import { isBillOpen, planAllocation, toBillLabel } from "./bill.js";
 

@@ -13,7 +13,7 @@ import {
   reasonSchema,
   timeZoneSchema,
 } from "../fieldSchemas.js";
-import { PAYMENT_METHODS } from "../payment.js";
+import { PAYMENT_METHODS } from "../payments/payment.js";
 import { normalizeCode } from "../text.js";
 import { CASH_ENTRY_KINDS } from "./cashBook.js";
 

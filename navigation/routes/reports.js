@@ -1,6 +1,6 @@
 import { OPERATOR_ROLES, OWNER_ROLES } from "../../domain/roles.js";
+import AuditEventListScreen from "../../screens/audit/AuditEventListScreen.js";
 import DashboardScreen from "../../screens/dashboard/DashboardScreen.js";
-import AuditEventListScreen from "../../screens/reports/AuditEventListScreen.js";
 import ReportScreen from "../../screens/reports/ReportScreen.js";
 
 export const reportRoutes = [

@@ -5,7 +5,7 @@ import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
-import { signOutUser } from "../../data/auth.js";
+import { signOutUser } from "../../data/account/auth.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSessionStore } from "../../hooks/useSessionStore.js";

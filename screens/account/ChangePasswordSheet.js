@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import PasswordField from "../../components/PasswordField.js";
-import { changePassword } from "../../data/auth.js";
-import { passwordChangeSchema } from "../../domain/account.js";
+import { changePassword } from "../../data/account/auth.js";
+import { passwordChangeSchema } from "../../domain/account/account.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 

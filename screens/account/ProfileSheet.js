@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
-import { updateProfile } from "../../data/staff.js";
-import { profileSchema } from "../../domain/account.js";
+import { updateProfile } from "../../data/staff/staff.js";
+import { profileSchema } from "../../domain/account/account.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";

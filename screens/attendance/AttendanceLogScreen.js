@@ -11,7 +11,7 @@ import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { getBusinessDate, getBusinessMonth, getPeriodUnit } from "../../domain/businessDate.js";
-import { useBranchShifts } from "../../hooks/useAttendance.js";
+import { useBranchShifts } from "../../hooks/attendance/useAttendance.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";

@@ -8,7 +8,7 @@ import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { useOwnShifts } from "../../hooks/useAttendance.js";
+import { useOwnShifts } from "../../hooks/attendance/useAttendance.js";
 import { useHasRole } from "../../hooks/useSession.js";
 import ClockCard from "./ClockCard.js";
 import ShiftCard from "./ShiftCard.js";

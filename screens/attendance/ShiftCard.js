@@ -5,7 +5,7 @@ import Divider from "../../components/Divider.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { getShiftDuration, getShiftStatus } from "../../domain/attendance.js";
+import { getShiftDuration, getShiftStatus } from "../../domain/attendance/attendance.js";
 import { formatDistance } from "../../domain/coordinates.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
 import { useFormatters } from "../../hooks/useFormatters.js";

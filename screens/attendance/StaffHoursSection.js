@@ -3,7 +3,7 @@ import Avatar from "../../components/Avatar.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { summarizeShifts } from "../../domain/attendance.js";
+import { summarizeShifts } from "../../domain/attendance/attendance.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
 
 export default function StaffHoursSection({ shifts, now, timeZone, onExport }) {

@@ -1,4 +1,4 @@
-import { getShiftDuration, getShiftStatus } from "../../domain/attendance.js";
+import { getShiftDuration, getShiftStatus } from "../../domain/attendance/attendance.js";
 import { getBusinessDate, toZonedMoment } from "../../domain/businessDate.js";
 import { HOUR_MS } from "../../domain/duration.js";
 

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import TimeZoneField from "../../components/TimeZoneField.js";
-import { suggestCodePrefix } from "../../domain/branch.js";
-import { formatOrderCode } from "../../domain/orderCode.js";
+import { suggestCodePrefix } from "../../domain/branches/branch.js";
+import { formatOrderCode } from "../../domain/orders/orderCode.js";
 import { normalizeCode } from "../../domain/text.js";
 
 /** Keeps `codePrefix` equal to `suggestion` until the user types another value. */

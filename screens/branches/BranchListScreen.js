@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { MAX_BRANCH_COUNT } from "../../domain/branch.js";
+import { MAX_BRANCH_COUNT } from "../../domain/branches/branch.js";
 import { useSession } from "../../hooks/useSession.js";
 import { showToast } from "../../hooks/useToastStore.js";
-import BusinessProfileCard from "../settings/BusinessProfileCard.js";
+import BusinessProfileCard from "../account/settings/BusinessProfileCard.js";
 import BranchCard from "./BranchCard.js";
 
 export default function BranchListScreen({ navigation }) {

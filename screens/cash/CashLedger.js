@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import EmptySection from "../../components/EmptySection.js";
 import GroupedList from "../../components/GroupedList.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { useCashLedger } from "../../hooks/useCashSessions.js";
+import { useCashLedger } from "../../hooks/cash/useCashSessions.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
 import ExpenseRow from "../expenses/ExpenseRow.js";

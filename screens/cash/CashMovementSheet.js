@@ -4,9 +4,9 @@ import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import Text from "../../components/Text.js";
-import { calculateExpectedCash } from "../../domain/cashSession.js";
-import { cashMovementSchema } from "../../domain/cashSessionSchemas.js";
-import { useRecordCashMovement } from "../../hooks/useCashSessions.js";
+import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
+import { cashMovementSchema } from "../../domain/cash/cashSessionSchemas.js";
+import { useRecordCashMovement } from "../../hooks/cash/useCashSessions.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import InterruptedSaveSheet from "../payments/InterruptedSaveSheet.js";
 

@@ -6,7 +6,7 @@ import GroupedList from "../../components/GroupedList.js";
 import PeriodStepper from "../../components/PeriodStepper.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { getBusinessMonth } from "../../domain/businessDate.js";
-import { useCashSessionHistory } from "../../hooks/useCashSessions.js";
+import { useCashSessionHistory } from "../../hooks/cash/useCashSessions.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Avatar from "../../components/Avatar.js";
 import ListRow from "../../components/ListRow.js";
-import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import CashSessionBadge from "./CashSessionBadge.js";

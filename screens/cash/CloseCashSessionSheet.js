@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import DetailRow from "../../components/DetailRow.js";
 import FormSheet from "../../components/FormSheet.js";
-import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useSession } from "../../hooks/useSession.js";
 import ClosingFields from "./ClosingFields.js";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import AmountInput from "../../components/AmountInput.js";
 import FormField from "../../components/FormField.js";
-import { calculateCountedCash } from "../../domain/denominations.js";
+import { calculateCountedCash } from "../../domain/cash/denominations.js";
 import DenominationSheet from "./DenominationSheet.js";
 import VarianceBanner from "./VarianceBanner.js";
 

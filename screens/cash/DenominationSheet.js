@@ -4,7 +4,7 @@ import Column from "../../components/Column.js";
 import DetailRow from "../../components/DetailRow.js";
 import Divider from "../../components/Divider.js";
 import Sheet from "../../components/Sheet.js";
-import { calculateCountedCash, DENOMINATIONS } from "../../domain/denominations.js";
+import { calculateCountedCash, DENOMINATIONS } from "../../domain/cash/denominations.js";
 import { formatRupiah } from "../../domain/money.js";
 import DenominationRow from "./DenominationRow.js";
 

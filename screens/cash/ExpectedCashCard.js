@@ -3,7 +3,7 @@ import Card from "../../components/Card.js";
 import DetailRow from "../../components/DetailRow.js";
 import Divider from "../../components/Divider.js";
 import Text from "../../components/Text.js";
-import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { formatRupiah, formatSignedRupiah } from "../../domain/money.js";
 
 export default function ExpectedCashCard({ cashSession }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import AmountHero from "../../components/AmountHero.js";
-import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { sumBy } from "../../domain/collections.js";
 import { NON_CASH_METHODS } from "./NonCashCard.js";
 

@@ -3,7 +3,7 @@ import Card from "../../components/Card.js";
 import DetailRow from "../../components/DetailRow.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
-import { PAYMENT_METHODS } from "../../domain/payment.js";
+import { PAYMENT_METHODS } from "../../domain/payments/payment.js";
 
 export const NON_CASH_METHODS = PAYMENT_METHODS.filter((method) => method !== "cash");
 

@@ -5,7 +5,7 @@ import EmptySection from "../../components/EmptySection.js";
 import ListCard from "../../components/ListCard.js";
 import QueryView from "../../components/QueryView.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { useOpenCashSessions } from "../../hooks/useCashSessions.js";
+import { useOpenCashSessions } from "../../hooks/cash/useCashSessions.js";
 import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useSession } from "../../hooks/useSession.js";
 import CashSessionRow from "./CashSessionRow.js";

@@ -1,8 +1,8 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { closeCashSession } from "../../data/money/cashSessions.js";
-import { calculateVariance } from "../../domain/cashSession.js";
-import { sessionClosingSchema } from "../../domain/cashSessionSchemas.js";
+import { closeCashSession } from "../../data/cash/commands.js";
+import { calculateVariance } from "../../domain/cash/cashSession.js";
+import { sessionClosingSchema } from "../../domain/cash/cashSessionSchemas.js";
 import { rupiahSchema } from "../../domain/fieldSchemas.js";
 import { formatSignedRupiah } from "../../domain/money.js";
 import { useMutation } from "../../hooks/useMutation.js";

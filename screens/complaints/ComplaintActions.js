@@ -4,7 +4,7 @@ import Button from "../../components/Button.js";
 import ErrorText from "../../components/ErrorText.js";
 import Row from "../../components/Row.js";
 import SaveButton from "../../components/SaveButton.js";
-import { startComplaint } from "../../data/complaints.js";
+import { startComplaint } from "../../data/complaints/complaints.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import ResolveComplaintSheet from "./ResolveComplaintSheet.js";
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { canActInBranch } from "../../domain/roles.js";
-import { useComplaint } from "../../hooks/useComplaints.js";
+import { useComplaint } from "../../hooks/complaints/useComplaints.js";
 import { useSession } from "../../hooks/useSession.js";
 import ComplaintActions from "./ComplaintActions.js";
 import ComplaintSummary from "./ComplaintSummary.js";

@@ -6,8 +6,8 @@ import ChipGroup from "../../components/ChipGroup.js";
 import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { COMPLAINT_STATUSES } from "../../domain/complaint.js";
-import { useComplaints } from "../../hooks/useComplaints.js";
+import { COMPLAINT_STATUSES } from "../../domain/complaints/complaint.js";
+import { useComplaints } from "../../hooks/complaints/useComplaints.js";
 import { useSession } from "../../hooks/useSession.js";
 import ComplaintCard from "./ComplaintCard.js";
 

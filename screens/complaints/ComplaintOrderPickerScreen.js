@@ -5,7 +5,7 @@ import NoMatchState from "../../components/NoMatchState.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SearchField from "../../components/SearchField.js";
-import { useOrders, useOrderSearch } from "../../hooks/useOrders.js";
+import { useOrders, useOrderSearch } from "../../hooks/orders/useOrders.js";
 import OrderSummaryCard from "./OrderSummaryCard.js";
 
 export default function ComplaintOrderPickerScreen({ navigation }) {

@@ -3,7 +3,7 @@ import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { COMPLAINT_STATUSES } from "../../domain/complaint.js";
+import { COMPLAINT_STATUSES } from "../../domain/complaints/complaint.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
 import { COMPLAINT_STATUS_STYLES } from "./complaintDisplay.js";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import ErrorText from "../../components/ErrorText.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { useOrderComplaints } from "../../hooks/useComplaints.js";
+import { useOrderComplaints } from "../../hooks/complaints/useComplaints.js";
 import ComplaintCard from "./ComplaintCard.js";
 
 /** Renders nothing for an order without complaints, or for a role that cannot read them. */

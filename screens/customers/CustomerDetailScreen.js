@@ -6,7 +6,7 @@ import PaginatedList from "../../components/PaginatedList.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { useCustomerOrders } from "../../hooks/useCustomers.js";
+import { useCustomerOrders } from "../../hooks/customers/useCustomers.js";
 import { useCustomer } from "../../hooks/useMoneyRecords.js";
 import OrderCard from "../orders/OrderCard.js";
 import CustomerActions from "./CustomerActions.js";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
-import { createCustomer, updateCustomer } from "../../data/money/customers.js";
-import { customerSchema } from "../../domain/customer.js";
+import { createCustomer, updateCustomer } from "../../data/customers/commands.js";
+import { customerSchema } from "../../domain/customers/customer.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { toSearchToken } from "../../domain/search.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";

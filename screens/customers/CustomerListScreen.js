@@ -10,7 +10,7 @@ import SearchField from "../../components/SearchField.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
-import { useCustomerSearch } from "../../hooks/useCustomers.js";
+import { useCustomerSearch } from "../../hooks/customers/useCustomers.js";
 import CustomerFormSheet from "./CustomerFormSheet.js";
 import CustomerRow from "./CustomerRow.js";
 

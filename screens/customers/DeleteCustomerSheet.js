@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { deleteCustomer } from "../../data/money/customers.js";
+import { deleteCustomer } from "../../data/customers/commands.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function DeleteCustomerSheet({ customer, onClose }) {

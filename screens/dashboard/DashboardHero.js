@@ -9,7 +9,7 @@ import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { sumBy } from "../../domain/collections.js";
-import { OPEN_STATUSES } from "../../domain/orderStatus.js";
+import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";

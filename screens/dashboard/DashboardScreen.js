@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Column from "../../components/Column.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import QueryView from "../../components/QueryView.js";
-import { useDashboard } from "../../hooks/useDashboard.js";
+import { useDashboard } from "../../hooks/dashboard/useDashboard.js";
 import { colors, spacing } from "../../theme/index.js";
 import DashboardHero from "./DashboardHero.js";
 import DashboardShortcuts from "./DashboardShortcuts.js";

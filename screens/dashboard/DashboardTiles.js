@@ -8,10 +8,10 @@ import {
   DASHBOARD_COUNT_LIMIT,
   DASHBOARD_LOW_STOCK_LIMIT,
   formatBoundedCount,
-} from "../../domain/dashboard.js";
+} from "../../domain/dashboard/dashboard.js";
 import { formatInteger, formatRupiah } from "../../domain/money.js";
-import { IN_PROGRESS_STATUSES } from "../../domain/orderStatus.js";
-import { useOverdueCount, useStockItemCount } from "../../hooks/useDashboard.js";
+import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
+import { useOverdueCount, useStockItemCount } from "../../hooks/dashboard/useDashboard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import FigureTile from "./FigureTile.js";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
-import { DASHBOARD_TRANSFER_LIMIT, formatBoundedCount } from "../../domain/dashboard.js";
+import { DASHBOARD_TRANSFER_LIMIT, formatBoundedCount } from "../../domain/dashboard/dashboard.js";
 
 export default function IncomingTransferCard({ transfers }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import TextButton from "../../components/TextButton.js";
-import { getDashboardSessionLimit } from "../../domain/dashboard.js";
+import { getDashboardSessionLimit } from "../../domain/dashboard/dashboard.js";
 import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useSession } from "../../hooks/useSession.js";
 import OpenSessionRow from "./OpenSessionRow.js";

@@ -9,7 +9,7 @@ import QueryView from "../../components/QueryView.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { useSetupProgress } from "../../hooks/useDashboard.js";
+import { useSetupProgress } from "../../hooks/dashboard/useDashboard.js";
 
 const SETUP_STEPS = [
   { name: "services", icon: "pricetags-outline", routeName: "ServiceList" },

@@ -6,7 +6,7 @@ import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { formatInteger } from "../../domain/money.js";
-import { IN_PROGRESS_STATUSES } from "../../domain/orderStatus.js";
+import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
 import { spacing } from "../../theme/index.js";
 import { STATUS_STYLES } from "../../utils/orderDisplay.js";
 

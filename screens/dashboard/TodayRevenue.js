@@ -3,7 +3,7 @@ import Column from "../../components/Column.js";
 import IconButton from "../../components/IconButton.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
-import { useTodayFigures } from "../../hooks/useReports.js";
+import { useTodayFigures } from "../../hooks/reports/useReports.js";
 import HeroFigure from "./HeroFigure.js";
 
 export default function TodayRevenue({ now }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { createOrderDeliveries } from "../../data/deliveries.js";
+import { createOrderDeliveries } from "../../data/deliveries/deliveries.js";
 import { getCoordinates } from "../../domain/coordinates.js";
 import { useCustomer } from "../../hooks/useMoneyRecords.js";
 import { useMutation } from "../../hooks/useMutation.js";

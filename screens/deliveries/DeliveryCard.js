@@ -7,7 +7,7 @@ import Divider from "../../components/Divider.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { canChangeDelivery } from "../../domain/delivery.js";
+import { canChangeDelivery } from "../../domain/deliveries/delivery.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
 import DeliverySummary from "./DeliverySummary.js";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
-import { useDelivery } from "../../hooks/useDeliveries.js";
+import { useDelivery } from "../../hooks/deliveries/useDeliveries.js";
 import DeliveryDetail from "./DeliveryDetail.js";
 
 export default function DeliveryDetailScreen({ route }) {

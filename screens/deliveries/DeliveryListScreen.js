@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
 import ChipGroup from "../../components/ChipGroup.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { useBranchDeliveries } from "../../hooks/useDeliveries.js";
+import { useBranchDeliveries } from "../../hooks/deliveries/useDeliveries.js";
 import { useDevice } from "../../hooks/useDevice.js";
 import { useSession } from "../../hooks/useSession.js";
 import DispatchList from "./DispatchList.js";

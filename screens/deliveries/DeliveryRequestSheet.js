@@ -8,7 +8,7 @@ import FormField from "../../components/FormField.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import Sheet from "../../components/Sheet.js";
 import TextButton from "../../components/TextButton.js";
-import { DELIVERY_KINDS, destinationSchema } from "../../domain/delivery.js";
+import { DELIVERY_KINDS, destinationSchema } from "../../domain/deliveries/delivery.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import DestinationFields from "./DestinationFields.js";
 

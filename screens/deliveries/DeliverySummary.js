@@ -5,7 +5,7 @@ import IconTile from "../../components/IconTile.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { isDeliveryOpen } from "../../domain/delivery.js";
+import { isDeliveryOpen } from "../../domain/deliveries/delivery.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 import { KIND_STYLES } from "./deliveryDisplay.js";

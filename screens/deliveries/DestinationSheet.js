@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import FormSheet from "../../components/FormSheet.js";
-import { setDeliveryDestination } from "../../data/deliveries.js";
+import { setDeliveryDestination } from "../../data/deliveries/deliveries.js";
 import { getCoordinates } from "../../domain/coordinates.js";
-import { destinationSchema } from "../../domain/delivery.js";
+import { destinationSchema } from "../../domain/deliveries/delivery.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import DestinationFields from "./DestinationFields.js";

@@ -5,8 +5,11 @@ import ListCard from "../../components/ListCard.js";
 import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { sortDriverDeliveries } from "../../domain/delivery.js";
-import { useOwnDeliveriesFinishedToday, useOwnOpenDeliveries } from "../../hooks/useDeliveries.js";
+import { sortDriverDeliveries } from "../../domain/deliveries/delivery.js";
+import {
+  useOwnDeliveriesFinishedToday,
+  useOwnOpenDeliveries,
+} from "../../hooks/deliveries/useDeliveries.js";
 import DriverDeliveryCard from "./DriverDeliveryCard.js";
 import DutyCard from "./DutyCard.js";
 import FinishedDeliveryRow from "./FinishedDeliveryRow.js";

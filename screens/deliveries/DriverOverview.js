@@ -1,5 +1,5 @@
 import QueryView from "../../components/QueryView.js";
-import { useDrivers } from "../../hooks/useDrivers.js";
+import { useDrivers } from "../../hooks/deliveries/useDrivers.js";
 import { combineResults } from "../../hooks/useLiveData.js";
 import { useSession } from "../../hooks/useSession.js";
 import DriverMap from "./DriverMap.js";

@@ -7,7 +7,12 @@ import LocationError from "../../components/map/LocationError.js";
 import Row from "../../components/Row.js";
 import SwitchField from "../../components/SwitchField.js";
 import Text from "../../components/Text.js";
-import { endDuty, startDuty, useDutyStore, useIsOnDuty } from "../../hooks/useDutyStore.js";
+import {
+  endDuty,
+  startDuty,
+  useDutyStore,
+  useIsOnDuty,
+} from "../../hooks/deliveries/useDutyStore.js";
 import { useSession } from "../../hooks/useSession.js";
 
 function Figure({ label, count = "–" }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { isPositionStale } from "../../domain/driverPosition.js";
+import { isPositionStale } from "../../domain/deliveries/driverPosition.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
 import { useNow } from "../../hooks/useNow.js";
 

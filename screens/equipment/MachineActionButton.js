@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import SaveButton from "../../components/SaveButton.js";
+import { useRecordMachineEvent } from "../../hooks/equipment/useMachines.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useRecordMachineEvent } from "../../hooks/useMachines.js";
 import StartMachineSheet from "./StartMachineSheet.js";
 
 const NEXT_EVENTS = { ok: "started", in_use: "ended", broken: "repaired" };

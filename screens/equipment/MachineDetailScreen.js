@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
+import { useEquipmentRecord } from "../../hooks/equipment/useEquipment.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
-import { useEquipmentRecord } from "../../hooks/useEquipment.js";
 import EquipmentDetail from "./EquipmentDetail.js";
 import MachineActionButton from "./MachineActionButton.js";
 import MachineOverview from "./MachineOverview.js";

@@ -4,7 +4,7 @@ import EmptyState from "../../components/EmptyState.js";
 import IconTile from "../../components/IconTile.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import StatusBadge from "../../components/StatusBadge.js";
-import { useMachines } from "../../hooks/useMachines.js";
+import { useMachines } from "../../hooks/equipment/useMachines.js";
 import { useSession } from "../../hooks/useSession.js";
 import EquipmentCard from "./EquipmentCard.js";
 import { MACHINE_ICONS, MACHINE_STATUS_STYLES } from "./equipmentDisplay.js";

@@ -9,7 +9,7 @@ import ReasonSheet from "../../components/ReasonSheet.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { useRecordMachineEvent } from "../../hooks/useMachines.js";
+import { useRecordMachineEvent } from "../../hooks/equipment/useMachines.js";
 import { useSession } from "../../hooks/useSession.js";
 import { MACHINE_STATUS_STYLES } from "./equipmentDisplay.js";
 import MachineActivity from "./MachineActivity.js";

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
 import Text from "../../components/Text.js";
 import { formatQuantity } from "../../domain/quantity.js";
-import { useEquipmentRecord } from "../../hooks/useEquipment.js";
+import { useEquipmentRecord } from "../../hooks/equipment/useEquipment.js";
 import EquipmentDetail from "./EquipmentDetail.js";
 import { STOCK_CHANGE_STYLES } from "./equipmentDisplay.js";
 import StockItemOverview from "./StockItemOverview.js";

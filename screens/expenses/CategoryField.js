@@ -5,7 +5,7 @@ import Icon from "../../components/Icon.js";
 import Row from "../../components/Row.js";
 import SelectableTile from "../../components/SelectableTile.js";
 import Text from "../../components/Text.js";
-import { EXPENSE_CATEGORIES } from "../../domain/expense.js";
+import { EXPENSE_CATEGORIES } from "../../domain/expenses/expense.js";
 import { CATEGORY_ICONS } from "./expenseDisplay.js";
 
 export default function CategoryField({ label, error, value, onChange }) {

@@ -8,7 +8,7 @@ import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { useExpense } from "../../hooks/useExpenses.js";
+import { useExpense } from "../../hooks/expenses/useExpenses.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
 import { CATEGORY_ICONS, getExpenseSource } from "./expenseDisplay.js";

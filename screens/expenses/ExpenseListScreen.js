@@ -9,7 +9,7 @@ import ScreenContainer from "../../components/ScreenContainer.js";
 import { getBusinessDate, getBusinessMonth, getPeriodUnit } from "../../domain/businessDate.js";
 import { sumBy } from "../../domain/collections.js";
 import { formatRupiah } from "../../domain/money.js";
-import { useExpenses } from "../../hooks/useExpenses.js";
+import { useExpenses } from "../../hooks/expenses/useExpenses.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";

@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
-import { calculateExpectedCash } from "../../domain/cashSession.js";
+import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { useSession } from "../../hooks/useSession.js";
 import BranchSelectField from "../staff/BranchSelectField.js";
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import AmountHero from "../../components/AmountHero.js";
 import BranchPicker from "../../components/BranchPicker.js";
+import { useExpenseTotals } from "../../hooks/reports/useSummaries.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useExpenseTotals } from "../../hooks/useSummaries.js";
 
 const TOP_CATEGORY_COUNT = 3;
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
-import { voidExpense } from "../../data/money/expenses.js";
+import { voidExpense } from "../../data/expenses/commands.js";
 import { useCashSession } from "../../hooks/useMoneyRecords.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
 import IconButton from "../../components/IconButton.js";
-import { deleteReward } from "../../data/rewards.js";
+import { deleteReward } from "../../data/loyalty/rewards.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function DeleteRewardButton({ reward: { id, name }, onDeleted }) {

@@ -3,7 +3,7 @@ import Column from "../../components/Column.js";
 import HeroCard from "../../components/HeroCard.js";
 import ProgressBar from "../../components/ProgressBar.js";
 import Text from "../../components/Text.js";
-import { useRewards } from "../../hooks/useRewards.js";
+import { useRewards } from "../../hooks/loyalty/useRewards.js";
 
 export default function PointsBalanceHero({ customer: { name, points } }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
-import { calculateEarnedPoints } from "../../domain/points.js";
+import { calculateEarnedPoints } from "../../domain/loyalty/points.js";
 
 const EXAMPLE_TOTAL_IDR = 100000;
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import HeroCard from "../../components/HeroCard.js";
 import Text from "../../components/Text.js";
-import { toIdrPerPoint } from "../../domain/pointsRate.js";
+import { toIdrPerPoint } from "../../domain/loyalty/pointsRate.js";
 import { useSession } from "../../hooks/useSession.js";
 import PointsExample from "./PointsExample.js";
 import PointsRateSheet from "./PointsRateSheet.js";

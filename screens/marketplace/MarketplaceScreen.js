@@ -8,7 +8,7 @@ import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SearchField from "../../components/SearchField.js";
 import { splitIntoChunks } from "../../domain/collections.js";
-import { useProductSearch } from "../../hooks/useProducts.js";
+import { useProductSearch } from "../../hooks/marketplace/useProducts.js";
 import CartButton from "./cart/CartButton.js";
 import MarketplaceShortcuts from "./MarketplaceShortcuts.js";
 import ProductCard from "./ProductCard.js";

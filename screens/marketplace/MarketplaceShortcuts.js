@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import Banner from "../../components/Banner.js";
 import ShortcutGrid from "../../components/ShortcutGrid.js";
 import TextButton from "../../components/TextButton.js";
-import { useLatestCheckout } from "../../hooks/useCheckouts.js";
+import { useLatestCheckout } from "../../hooks/marketplace/useCheckouts.js";
 
 export default function MarketplaceShortcuts() {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import ScreenContainer from "../../components/ScreenContainer.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
-import { useProduct } from "../../hooks/useProducts.js";
+import { useProduct } from "../../hooks/marketplace/useProducts.js";
 import { useSession } from "../../hooks/useSession.js";
 import AddToCartBar from "./cart/AddToCartBar.js";
 import CartButton from "./cart/CartButton.js";

@@ -7,7 +7,7 @@ import IconTile from "../../components/IconTile.js";
 import Row from "../../components/Row.js";
 import SaveButton from "../../components/SaveButton.js";
 import Text from "../../components/Text.js";
-import { syncChatTemplates } from "../../data/messages.js";
+import { syncChatTemplates } from "../../data/messages/messages.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { spacing } from "../../theme/index.js";

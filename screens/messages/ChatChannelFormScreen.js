@@ -5,8 +5,8 @@ import FormScreen from "../../components/FormScreen.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
-import { connectChatChannel } from "../../data/messages.js";
-import { chatChannelSchema } from "../../domain/chatChannel.js";
+import { connectChatChannel } from "../../data/messages/messages.js";
+import { chatChannelSchema } from "../../domain/messages/chatChannel.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { disconnectChatChannel } from "../../data/messages.js";
+import { disconnectChatChannel } from "../../data/messages/messages.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function DisconnectChannelButton({ channel }) {

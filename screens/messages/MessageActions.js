@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
-import { sendChatNotification } from "../../data/messages.js";
+import { sendChatNotification } from "../../data/messages/messages.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
 import { useMutation } from "../../hooks/useMutation.js";

@@ -5,12 +5,12 @@ import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { saveMessageTemplate } from "../../data/messages.js";
+import { saveMessageTemplate } from "../../data/messages/messages.js";
 import {
   DEFAULT_TEMPLATES,
   messageTemplateSchema,
   PLACEHOLDER_NAMES,
-} from "../../domain/message.js";
+} from "../../domain/messages/message.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";

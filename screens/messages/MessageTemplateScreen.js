@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
-import { useMessageTemplates } from "../../hooks/useMessages.js";
+import { useMessageTemplates } from "../../hooks/messages/useMessages.js";
 import MessageTemplateForm from "./MessageTemplateForm.js";
 
 export default function MessageTemplateScreen({ route }) {

@@ -1,5 +1,5 @@
-import { EXAMPLE_VALUES, normalizeTemplate } from "../../domain/message.js";
-import { formatOrderCode } from "../../domain/orderCode.js";
+import { EXAMPLE_VALUES, normalizeTemplate } from "../../domain/messages/message.js";
+import { formatOrderCode } from "../../domain/orders/orderCode.js";
 import { fillTemplate } from "../../domain/text.js";
 import { useSession } from "../../hooks/useSession.js";
 

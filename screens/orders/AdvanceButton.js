@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import { getNextStatus } from "../../domain/orderStatus.js";
+import { getNextStatus } from "../../domain/orders/orderStatus.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 
 export default function AdvanceButton({ order, onAdvance, ...buttonProps }) {

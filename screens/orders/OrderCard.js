@@ -11,7 +11,7 @@ import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { formatRupiah } from "../../domain/money.js";
-import { canAdvanceOrder } from "../../domain/orderActions.js";
+import { canAdvanceOrder } from "../../domain/orders/orderActions.js";
 import { useSession } from "../../hooks/useSession.js";
 import { colors, spacing, tones } from "../../theme/index.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";

@@ -4,7 +4,7 @@ import IconButton from "../../components/IconButton.js";
 import NoMatchState from "../../components/NoMatchState.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { useOrders, useOrderSearch } from "../../hooks/useOrders.js";
+import { useOrders, useOrderSearch } from "../../hooks/orders/useOrders.js";
 import OrderCard from "./OrderCard.js";
 import AdvanceResultSheet from "./OrderList/AdvanceResultSheet.js";
 import OrderEmptyState from "./OrderList/OrderEmptyState.js";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import QrCode from "../../components/QrCode.js";
-import { formatOrderLink } from "../../domain/orderCode.js";
+import { formatOrderLink } from "../../domain/orders/orderCode.js";
 
 export default function OrderQrCode({ orderId, code, size }) {
   const { t } = useTranslation();

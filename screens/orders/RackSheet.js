@@ -10,7 +10,7 @@ import ListRow from "../../components/ListRow.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import SaveButton from "../../components/SaveButton.js";
 import Sheet from "../../components/Sheet.js";
-import { setRackCode } from "../../data/money/orderUpdates.js";
+import { setRackCode } from "../../data/orders/orderUpdates.js";
 import { optionalNameSchema } from "../../domain/fieldSchemas.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";

@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { requiresPaymentPrompt } from "../../domain/orderActions.js";
-import { useConcurrentAdvance } from "../../hooks/useConcurrentAdvance.js";
+import { requiresPaymentPrompt } from "../../domain/orders/orderActions.js";
+import { useConcurrentAdvance } from "../../hooks/orders/useConcurrentAdvance.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Text from "../../components/Text.js";
-import { usePayOrders } from "../../hooks/usePayments.js";
+import { usePayOrders } from "../../hooks/payments/usePayments.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import BalanceBanner from "./BalanceBanner.js";
 import PaymentResultSheet from "./PaymentResultSheet.js";

@@ -4,7 +4,7 @@ import Icon from "../../components/Icon.js";
 import Row from "../../components/Row.js";
 import SelectableTile from "../../components/SelectableTile.js";
 import Text from "../../components/Text.js";
-import { PAYMENT_METHODS } from "../../domain/payment.js";
+import { PAYMENT_METHODS } from "../../domain/payments/payment.js";
 import { spacing } from "../../theme/index.js";
 
 const METHOD_ICONS = {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../components/ReasonSheet.js";
-import { voidPayment } from "../../data/money/payments.js";
+import { voidPayment } from "../../data/payments/commands.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function VoidPaymentSheet({ payment, onClose }) {

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import { usePrintReceipt } from "../../hooks/receipts/useReceiptOutput.js";
 import { useDevice } from "../../hooks/useDevice.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { usePrintReceipt } from "../../hooks/useReceiptOutput.js";
 
 const RAWBT_STORE_URL = "https://play.google.com/store/apps/details?id=ru.a402d.rawbtprinter";
 

@@ -5,7 +5,7 @@ import IconButton from "../../components/IconButton.js";
 import QueryView from "../../components/QueryView.js";
 import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { usePrintReceipt, useShareReceipt } from "../../hooks/useReceiptOutput.js";
+import { usePrintReceipt, useShareReceipt } from "../../hooks/receipts/useReceiptOutput.js";
 import ReceiptPreview from "./ReceiptPreview.js";
 
 /** Previews, prints and shares the receipt in `result.data`. */

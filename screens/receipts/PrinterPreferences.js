@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import ChipGroup from "../../components/ChipGroup.js";
 import RadioList from "../../components/RadioList.js";
-import { PAPER_WIDTHS_MM } from "../../domain/receipt/settings.js";
+import { PAPER_WIDTHS_MM } from "../../domain/receipts/settings.js";
 import {
   setPaperWidth,
   setPrintMethod,

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
-import { useOrderReceipt } from "../../hooks/useOrderReceipt.js";
+import { useOrderReceipt } from "../../hooks/receipts/useOrderReceipt.js";
 import PrintPreviewScreen from "./PrintPreviewScreen.js";
 
 export default function ReceiptScreen({ route }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
-import { useReceiptSettings } from "../../hooks/useReceiptSettings.js";
+import { useReceiptSettings } from "../../hooks/receipts/useReceiptSettings.js";
 import ReceiptTextForm from "./ReceiptTextForm.js";
 
 export default function ReceiptTextScreen() {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { createSessionReport } from "../../domain/receipt/sessionReport.js";
+import { createSessionReport } from "../../domain/receipts/sessionReport.js";
 import { useCashSession } from "../../hooks/useMoneyRecords.js";
 import { useSession } from "../../hooks/useSession.js";
 import PrintPreviewScreen from "./PrintPreviewScreen.js";

@@ -1,4 +1,4 @@
-import { createTestPage } from "../../domain/receipt/testPage.js";
+import { createTestPage } from "../../domain/receipts/testPage.js";
 import { usePreferenceStore } from "../../hooks/usePreferenceStore.js";
 import { useSession } from "../../hooks/useSession.js";
 

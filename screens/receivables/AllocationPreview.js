@@ -4,7 +4,7 @@ import Icon from "../../components/Icon.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import { formatRupiah } from "../../domain/money.js";
-import { allocatePayment } from "../../domain/payment.js";
+import { allocatePayment } from "../../domain/payments/payment.js";
 
 function AllocationRow({ order, allocationIdr }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import {
   MAX_UNPAID_ORDER_COUNT,
   selectSettlementOrders,
   sumBalances,
-} from "../../domain/receivables.js";
+} from "../../domain/receivables/receivables.js";
 import { useSession } from "../../hooks/useSession.js";
 import CustomerRow from "../customers/CustomerRow.js";
 import ReminderButton from "./ReminderButton.js";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import AmountHero from "../../components/AmountHero.js";
 import BranchPicker from "../../components/BranchPicker.js";
+import { useReceivableTotals } from "../../hooks/reports/useSummaries.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useReceivableTotals } from "../../hooks/useSummaries.js";
 
 export default function ReceivableTotalHero() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import GroupedList from "../../components/GroupedList.js";
 import { formatRupiah } from "../../domain/money.js";
-import { useCustomersWithBalance } from "../../hooks/useReceivables.js";
+import { useCustomersWithBalance } from "../../hooks/receivables/useReceivables.js";
 import { useSession } from "../../hooks/useSession.js";
 import CustomerRow from "../customers/CustomerRow.js";
 

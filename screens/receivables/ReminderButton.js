@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import { formatBalanceReminder } from "../../domain/receivables.js";
+import { formatBalanceReminder } from "../../domain/receivables/receivables.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";
 import MessageSheet from "../messages/MessageSheet.js";

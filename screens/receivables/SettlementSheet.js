@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { sumBalances } from "../../domain/receivables.js";
-import { usePayOrders } from "../../hooks/usePayments.js";
+import { sumBalances } from "../../domain/receivables/receivables.js";
+import { usePayOrders } from "../../hooks/payments/usePayments.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
 import PaymentResultSheet from "../payments/PaymentResultSheet.js";
 import PaymentSheet from "../payments/PaymentSheet.js";

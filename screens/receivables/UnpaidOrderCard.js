@@ -8,7 +8,7 @@ import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
-import { canChangeOrder } from "../../domain/orderAccess.js";
+import { canChangeOrder } from "../../domain/orders/orderAccess.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";

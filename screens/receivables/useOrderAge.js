@@ -1,4 +1,4 @@
-import { getReceivableAge } from "../../domain/receivables.js";
+import { getReceivableAge } from "../../domain/receivables/receivables.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
 

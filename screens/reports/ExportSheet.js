@@ -8,7 +8,7 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import Sheet from "../../components/Sheet.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { useCsvExport } from "../../hooks/useCsvExport.js";
+import { useCsvExport } from "../../hooks/reports/useCsvExport.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";

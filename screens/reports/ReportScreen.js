@@ -9,7 +9,7 @@ import QueryView from "../../components/QueryView.js";
 import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { PERIOD_FORMATS } from "../../domain/businessDate.js";
-import { useReport } from "../../hooks/useReports.js";
+import { useReport } from "../../hooks/reports/useReports.js";
 import ExportSheet from "./ExportSheet.js";
 import ReportSections from "./ReportSections.js";
 import { useReportPeriod } from "./useReportPeriod.js";

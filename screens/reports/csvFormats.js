@@ -3,7 +3,7 @@ import { toZonedMoment } from "../../domain/businessDate.js";
 import { sumBy } from "../../domain/collections.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { toHundredths } from "../../domain/quantity.js";
-import { isWellFormedLine } from "../../domain/summaries/orderLines.js";
+import { isWellFormedLine } from "../../domain/reports/orderLines.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
 
 function createOriginColumns(branchField, dateField) {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import ListCard from "../../components/ListCard.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import { useScanBatch } from "../../hooks/useScanBatch.js";
+import { useScanBatch } from "../../hooks/scanner/useScanBatch.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import AdvancePrompt from "../orders/AdvancePrompt.js";
 import OrderScanner from "./OrderScanner.js";

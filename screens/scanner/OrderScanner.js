@@ -7,9 +7,9 @@ import QrScanner from "../../components/camera/QrScanner.js";
 import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
 import TextField from "../../components/TextField.js";
+import { useOrderLookup } from "../../hooks/scanner/useOrderLookup.js";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
-import { useOrderLookup } from "../../hooks/useOrderLookup.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 

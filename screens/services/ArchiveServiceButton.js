@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import SaveButton from "../../components/SaveButton.js";
-import { setServiceArchived } from "../../data/services.js";
+import { setServiceArchived } from "../../data/services/services.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useServiceLimit } from "./useServiceLimit.js";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import SaveButton from "../../components/SaveButton.js";
-import { addStarterServices } from "../../data/services.js";
+import { addStarterServices } from "../../data/services/services.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
-import { useService } from "../../hooks/useServices.js";
+import { useService } from "../../hooks/services/useServices.js";
 import ServiceForm from "./ServiceForm.js";
 
 export default function ServiceFormScreen({ route }) {

@@ -6,7 +6,7 @@ import IconButton from "../../components/IconButton.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { useServices } from "../../hooks/useServices.js";
+import { useServices } from "../../hooks/services/useServices.js";
 import { useHasRole } from "../../hooks/useSession.js";
 import ServiceEmptyState from "./ServiceEmptyState.js";
 import ServiceRow from "./ServiceRow.js";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { MAX_SERVICE_COUNT } from "../../domain/service.js";
-import { useServices } from "../../hooks/useServices.js";
+import { MAX_SERVICE_COUNT } from "../../domain/services/service.js";
+import { useServices } from "../../hooks/services/useServices.js";
 import { showToast } from "../../hooks/useToastStore.js";
 
 /** Guards an action that activates a service. The lists would omit one above MAX_SERVICE_COUNT. */

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
-import { usePendingInvites } from "../../hooks/useStaff.js";
+import { usePendingInvites } from "../../hooks/staff/useStaff.js";
 import InviteRow from "./InviteRow.js";
 
 export default function InviteList() {

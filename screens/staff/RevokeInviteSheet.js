@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { revokeInvite } from "../../data/staff.js";
+import { revokeInvite } from "../../data/staff/staff.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function RevokeInviteSheet({ code, onRevoked, onClose }) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
-import { useStaffList } from "../../hooks/useStaff.js";
+import { useStaffList } from "../../hooks/staff/useStaff.js";
 import StaffAccessSheet from "./StaffAccessSheet.js";
 import StaffRow from "./StaffRow.js";
 

@@ -3,7 +3,7 @@ import Avatar from "../../components/Avatar.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import StatusBadge from "../../components/StatusBadge.js";
-import { isFormerStaff } from "../../domain/staff.js";
+import { isFormerStaff } from "../../domain/staff/staff.js";
 import { useSession } from "../../hooks/useSession.js";
 import { ROLE_STYLES } from "./roleStyles.js";
 

@@ -9,7 +9,7 @@ import ListRow from "../../components/ListRow.js";
 import QueryView from "../../components/QueryView.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { useCourseEnrollments } from "../../hooks/useEnrollments.js";
+import { useCourseEnrollments } from "../../hooks/training/useEnrollments.js";
 import { useHasRole } from "../../hooks/useSession.js";
 import EnrollmentStatusBadge from "./EnrollmentStatusBadge.js";
 import WithdrawStaffSheet from "./WithdrawStaffSheet.js";

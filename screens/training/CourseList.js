@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
-import { useCourses } from "../../hooks/useCourses.js";
+import { useCourses } from "../../hooks/training/useCourses.js";
 import CourseCard from "./CourseCard.js";
 
 /** `scope` is "upcoming", or "organized" for the organizer's own courses. */

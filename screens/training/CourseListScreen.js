@@ -4,7 +4,7 @@ import Button from "../../components/Button.js";
 import ChipGroup from "../../components/ChipGroup.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { useIsOrganizer } from "../../hooks/useCourses.js";
+import { useIsOrganizer } from "../../hooks/training/useCourses.js";
 import { useHasRole } from "../../hooks/useSession.js";
 import CourseList from "./CourseList.js";
 import EnrollmentList from "./EnrollmentList.js";

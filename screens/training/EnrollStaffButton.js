@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import { getFreeSeatCount } from "../../domain/course.js";
+import { getFreeSeatCount } from "../../domain/training/course.js";
 import EnrollStaffSheet from "./EnrollStaffSheet.js";
 
 export default function EnrollStaffButton({ course }) {

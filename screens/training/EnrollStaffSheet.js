@@ -5,9 +5,9 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import QueryView from "../../components/QueryView.js";
 import Sheet from "../../components/Sheet.js";
 import TextButton from "../../components/TextButton.js";
-import { useCourseEnrollments } from "../../hooks/useEnrollments.js";
+import { useStaffList } from "../../hooks/staff/useStaff.js";
+import { useCourseEnrollments } from "../../hooks/training/useEnrollments.js";
 import { combineResults } from "../../hooks/useLiveData.js";
-import { useStaffList } from "../../hooks/useStaff.js";
 import EnrollStaffRow from "./EnrollStaffRow.js";
 import SeatBadge from "./SeatBadge.js";
 

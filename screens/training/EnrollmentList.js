@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { useEnrollments } from "../../hooks/useEnrollments.js";
+import { useEnrollments } from "../../hooks/training/useEnrollments.js";
 import { useHasRole } from "../../hooks/useSession.js";
 import EnrollmentCard from "./EnrollmentCard.js";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import StatusBadge from "../../components/StatusBadge.js";
-import { getFreeSeatCount, hasCourseEnded } from "../../domain/course.js";
+import { getFreeSeatCount, hasCourseEnded } from "../../domain/training/course.js";
 import { useNow } from "../../hooks/useNow.js";
 
 const LOW_SEAT_COUNT = 3;

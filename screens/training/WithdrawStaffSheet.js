@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { withdrawStaff } from "../../data/enrollments.js";
+import { withdrawStaff } from "../../data/training/enrollments.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function WithdrawStaffSheet({ enrollment, onClose }) {

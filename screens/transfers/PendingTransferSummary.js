@@ -3,7 +3,7 @@ import Button from "../../components/Button.js";
 import HeroCard from "../../components/HeroCard.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
-import { MAX_PENDING_TRANSFER_COUNT } from "../../domain/transfer.js";
+import { MAX_PENDING_TRANSFER_COUNT } from "../../domain/transfers/transfer.js";
 import { useSession } from "../../hooks/useSession.js";
 
 export default function PendingTransferSummary({

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import { recallTransfer } from "../../data/money/transfers.js";
+import { recallTransfer } from "../../data/transfers/commands.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 

@@ -7,7 +7,7 @@ import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { addOrderToBatch } from "../../domain/transfer.js";
+import { addOrderToBatch } from "../../domain/transfers/transfer.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";

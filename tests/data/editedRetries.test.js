@@ -1,9 +1,9 @@
 // After a lost response, a form repeats its document id, possibly with edited values.
-import { createComplaint } from "../../data/complaints.js";
-import { recordCashMovement } from "../../data/money/cashSessions.js";
-import { recordExpense } from "../../data/money/expenses.js";
-import { correctOrderLines } from "../../data/money/orderCorrections.js";
-import { createOrderLine } from "../../domain/orderPricing.js";
+import { recordCashMovement } from "../../data/cash/commands.js";
+import { createComplaint } from "../../data/complaints/complaints.js";
+import { recordExpense } from "../../data/expenses/commands.js";
+import { correctOrderLines } from "../../data/orders/orderCorrections.js";
+import { createOrderLine } from "../../domain/orders/orderPricing.js";
 import { createTestBusiness, KILOAN } from "../support/business.js";
 import { createId } from "../support/clients.js";
 import { addCashSession, addCustomer, addOrder, addPayment } from "../support/trading.js";

@@ -1,5 +1,5 @@
-import { saveBusinessProfile } from "../../data/business.js";
-import { queryPendingInvites } from "../../data/staff.js";
+import { saveBusinessProfile } from "../../data/account/business.js";
+import { queryPendingInvites } from "../../data/staff/staff.js";
 import { seedDocuments } from "../support/database.js";
 import { listFieldValues } from "../support/queries.js";
 import {

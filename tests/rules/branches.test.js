@@ -1,5 +1,5 @@
 import { doc, serverTimestamp, writeBatch } from "firebase/firestore";
-import { saveBranch } from "../../data/branches.js";
+import { saveBranch } from "../../data/branches/branches.js";
 import { TEBET } from "../support/business.js";
 import {
   createActors,

@@ -1,6 +1,6 @@
 import { serverTimestamp } from "firebase/firestore";
-import { queryOwnOpenDeliveries } from "../../data/deliveries.js";
-import { createDeliveryFields, createStatusFields } from "../../domain/delivery.js";
+import { queryOwnOpenDeliveries } from "../../data/deliveries/deliveries.js";
+import { createDeliveryFields, createStatusFields } from "../../domain/deliveries/delivery.js";
 import { addDelivery, ADDRESS } from "../support/operations.js";
 import { listFieldValues } from "../support/queries.js";
 import {

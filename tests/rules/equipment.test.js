@@ -1,5 +1,5 @@
 import { serverTimestamp } from "firebase/firestore";
-import { saveLoggedChange } from "../../data/equipment.js";
+import { saveLoggedChange } from "../../data/equipment/equipment.js";
 import { createId } from "../support/clients.js";
 import { addMachine, addStockItem } from "../support/operations.js";
 import {

@@ -1,6 +1,6 @@
 import { getDocs, serverTimestamp } from "firebase/firestore";
-import { queryCheckoutPurchases, queryLatestCheckout } from "../../data/checkouts.js";
-import { queryProductsById } from "../../data/products.js";
+import { queryCheckoutPurchases, queryLatestCheckout } from "../../data/marketplace/checkouts.js";
+import { queryProductsById } from "../../data/marketplace/products.js";
 import { createTestBusiness } from "../support/business.js";
 import { createId } from "../support/clients.js";
 import { readDocument, seedDocuments } from "../support/database.js";

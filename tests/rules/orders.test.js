@@ -1,10 +1,10 @@
 import { serverTimestamp } from "firebase/firestore";
-import { sendTransfer } from "../../data/money/transfers.js";
 import { getBusinessDocument } from "../../data/references.js";
 import { createAuthorFields, createStamp } from "../../data/stamps.js";
-import { createOrderFields } from "../../domain/order.js";
-import { formatOrderCode } from "../../domain/orderCode.js";
-import { calculateOrderPricing, createOrderLine } from "../../domain/orderPricing.js";
+import { sendTransfer } from "../../data/transfers/commands.js";
+import { createOrderFields } from "../../domain/orders/order.js";
+import { formatOrderCode } from "../../domain/orders/orderCode.js";
+import { calculateOrderPricing, createOrderLine } from "../../domain/orders/orderPricing.js";
 import { KILOAN } from "../support/business.js";
 import { createId } from "../support/clients.js";
 import {

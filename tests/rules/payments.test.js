@@ -1,6 +1,6 @@
 import { increment } from "firebase/firestore";
-import { cancelOrder } from "../../data/money/orderCorrections.js";
-import { getVoidId } from "../../domain/payment.js";
+import { cancelOrder } from "../../data/orders/orderCorrections.js";
+import { getVoidId } from "../../domain/payments/payment.js";
 import { createId } from "../support/clients.js";
 import {
   commitWrites,

@@ -1,4 +1,4 @@
-import { saveService } from "../../data/services.js";
+import { saveService } from "../../data/services/services.js";
 import { KILOAN } from "../support/business.js";
 import {
   createActors,

@@ -1,5 +1,5 @@
-import { saveMessageTemplate } from "../../data/messages.js";
-import { saveReceiptSettings } from "../../data/receiptSettings.js";
+import { saveMessageTemplate } from "../../data/messages/messages.js";
+import { saveReceiptSettings } from "../../data/receipts/receiptSettings.js";
 import {
   ACTOR_NAMES,
   createActors,

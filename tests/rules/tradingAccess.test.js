@@ -1,7 +1,7 @@
-import { recordCashMovement } from "../../data/money/cashSessions.js";
-import { recordExpense } from "../../data/money/expenses.js";
-import { addOrderPhoto } from "../../data/money/orderUpdates.js";
-import { sendTransfer } from "../../data/money/transfers.js";
+import { recordCashMovement } from "../../data/cash/commands.js";
+import { recordExpense } from "../../data/expenses/commands.js";
+import { addOrderPhoto } from "../../data/orders/orderUpdates.js";
+import { sendTransfer } from "../../data/transfers/commands.js";
 import {
   ACTOR_NAMES,
   createActors,

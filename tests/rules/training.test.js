@@ -1,6 +1,6 @@
 import { getDocs } from "firebase/firestore";
-import { queryOrganizedCourses } from "../../data/courses.js";
-import { queryCourseEnrollments, queryEnrollments } from "../../data/enrollments.js";
+import { queryOrganizedCourses } from "../../data/training/courses.js";
+import { queryCourseEnrollments, queryEnrollments } from "../../data/training/enrollments.js";
 import { createId } from "../support/clients.js";
 import { seedDocuments } from "../support/database.js";
 import {

@@ -1,5 +1,5 @@
-import { signInUser } from "../../data/auth.js";
-import { createInvite } from "../../data/staff.js";
+import { signInUser } from "../../data/account/auth.js";
+import { createInvite } from "../../data/staff/staff.js";
 import { expectText, fill, findLabel, press, pressTab, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
 import {

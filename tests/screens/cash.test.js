@@ -1,6 +1,6 @@
 import { fireEvent } from "@testing-library/react-native";
-import { closeCashSession } from "../../data/money/cashSessions.js";
-import { voidPayment } from "../../data/money/payments.js";
+import { closeCashSession } from "../../data/cash/commands.js";
+import { voidPayment } from "../../data/payments/commands.js";
 import { PAGE_SIZE } from "../../data/subscriptions.js";
 import { getBusinessMonth, getPeriodRange } from "../../domain/businessDate.js";
 import {

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { signOutUser } from "../../data/auth.js";
+import { signOutUser } from "../../data/account/auth.js";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { expectText, pressTab, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { env } from "node:process";
 import { deleteApp } from "firebase/app";
 import { createUserWithEmailAndPassword } from "firebase/auth";
-import { signInUser } from "../../data/auth.js";
+import { signInUser } from "../../data/account/auth.js";
 import { createEmulatorFirebase } from "../../dev/createEmulatorFirebase.js";
 import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_ID } from "../../dev/emulatorConfig.js";
 

@@ -1,6 +1,6 @@
 // Builds the app's own commits as plain lists, so that a rules test can alter one write.
 import { writeBatch } from "firebase/firestore";
-import { writeOrderRevision } from "../../data/money/writes.js";
+import { writeOrderRevision } from "../../data/orders/writes.js";
 import { createId } from "./clients.js";
 
 /** Returns the writes that `write(transaction)` makes, without committing them. */

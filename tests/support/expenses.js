@@ -1,4 +1,4 @@
-import { recordExpense } from "../../data/money/expenses.js";
+import { recordExpense } from "../../data/expenses/commands.js";
 import { createId } from "./clients.js";
 
 /** Returns the id of a new expense, Rp5.000 for gas in the client's branch by default. */

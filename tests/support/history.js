@@ -1,4 +1,5 @@
 // Dated trading records in memory. The app's own transactions can record only the present.
+import { SERVICES } from "../../dev/demoData/catalog.js";
 import {
   addOrder,
   addPayment,
@@ -6,9 +7,8 @@ import {
   createTradingRecords,
   listDocuments,
 } from "../../dev/demoData/tradingRecords.js";
-import { createOrderLine } from "../../domain/orderPricing.js";
-import { calculateSummaries } from "../../domain/summaries/calculateSummaries.js";
-import { SERVICES } from "../../dev/demoData/catalog.js";
+import { createOrderLine } from "../../domain/orders/orderPricing.js";
+import { calculateSummaries } from "../../domain/reports/calculateSummaries.js";
 
 export const SARI = { id: "sari", name: "Sari" };
 

@@ -1,6 +1,10 @@
 import { getDocs } from "firebase/firestore";
-import { connectGateway, createCheckout, queryCheckoutPurchases } from "../../data/checkouts.js";
-import { saveProduct } from "../../data/products.js";
+import {
+  connectGateway,
+  createCheckout,
+  queryCheckoutPurchases,
+} from "../../data/marketplace/checkouts.js";
+import { saveProduct } from "../../data/marketplace/products.js";
 import { SAMPLE_PHOTO_BASE64 } from "../../dev/fakes/samplePhoto.js";
 import { toRecord } from "../../domain/record.js";
 import { createTestBusiness } from "./business.js";

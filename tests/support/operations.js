@@ -1,8 +1,12 @@
 // Fixtures that go through the app's own transactions.
-import { assignDelivery, createOrderDeliveries, setDeliveryStatus } from "../../data/deliveries.js";
-import { saveMachine } from "../../data/machines.js";
-import { saveStockItem } from "../../data/stock.js";
-import { getDeliveryId } from "../../domain/delivery.js";
+import {
+  assignDelivery,
+  createOrderDeliveries,
+  setDeliveryStatus,
+} from "../../data/deliveries/deliveries.js";
+import { saveMachine } from "../../data/equipment/machines.js";
+import { saveStockItem } from "../../data/equipment/stock.js";
+import { getDeliveryId } from "../../domain/deliveries/delivery.js";
 import { TEBET } from "./business.js";
 import { createId } from "./clients.js";
 import { addOrder, advanceToStatus } from "./trading.js";

@@ -1,8 +1,8 @@
 // In-memory records for tests of pure functions.
 import { BUSINESSES, SERVICES } from "../../dev/demoData/catalog.js";
-import { createOrderFields } from "../../domain/order.js";
-import { calculateBalanceFields } from "../../domain/orderBalance.js";
-import { calculateOrderPricing, createOrderLine } from "../../domain/orderPricing.js";
+import { createOrderFields } from "../../domain/orders/order.js";
+import { calculateBalanceFields } from "../../domain/orders/orderBalance.js";
+import { calculateOrderPricing, createOrderLine } from "../../domain/orders/orderPricing.js";
 
 /** Returns a line of Kiloan, Rp7.000 a kg with a minimum of 3 kg, unless `terms` differ. */
 export function createLine(qty, terms) {

@@ -1,14 +1,14 @@
 // A seeded trading day that goes through the app's own transactions.
-import { recordExpense, voidExpense } from "../../data/money/expenses.js";
-import { cancelOrder, correctOrderLines } from "../../data/money/orderCorrections.js";
-import { advanceOrder } from "../../data/money/orderUpdates.js";
-import { refundOrder, voidPayment } from "../../data/money/payments.js";
-import { receiveTransfer, sendTransfer } from "../../data/money/transfers.js";
+import { recordExpense, voidExpense } from "../../data/expenses/commands.js";
+import { cancelOrder, correctOrderLines } from "../../data/orders/orderCorrections.js";
+import { advanceOrder } from "../../data/orders/orderUpdates.js";
+import { refundOrder, voidPayment } from "../../data/payments/commands.js";
+import { receiveTransfer, sendTransfer } from "../../data/transfers/commands.js";
 import { SERVICES } from "../../dev/demoData/catalog.js";
-import { EXPENSE_CATEGORIES } from "../../domain/expense.js";
-import { createOrderLine } from "../../domain/orderPricing.js";
-import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "../../domain/orderStatus.js";
-import { PAYMENT_METHODS } from "../../domain/payment.js";
+import { EXPENSE_CATEGORIES } from "../../domain/expenses/expense.js";
+import { createOrderLine } from "../../domain/orders/orderPricing.js";
+import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
+import { PAYMENT_METHODS } from "../../domain/payments/payment.js";
 import { DEPOK, TEBET } from "./business.js";
 import { createId } from "./clients.js";
 import { addCashSession, addCustomer, addOrder, addPayment } from "./trading.js";

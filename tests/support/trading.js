@@ -1,10 +1,10 @@
 // Fixtures that go through the app's own transactions.
-import { openCashSession } from "../../data/money/cashSessions.js";
-import { createOrder } from "../../data/money/createOrder.js";
-import { createCustomer } from "../../data/money/customers.js";
-import { advanceOrder } from "../../data/money/orderUpdates.js";
-import { recordPayment } from "../../data/money/payments.js";
-import { createOrderLine } from "../../domain/orderPricing.js";
+import { openCashSession } from "../../data/cash/commands.js";
+import { createCustomer } from "../../data/customers/commands.js";
+import { createOrder } from "../../data/orders/createOrder.js";
+import { advanceOrder } from "../../data/orders/orderUpdates.js";
+import { recordPayment } from "../../data/payments/commands.js";
+import { createOrderLine } from "../../domain/orders/orderPricing.js";
 import { KILOAN, TEBET } from "./business.js";
 import { createId } from "./clients.js";
 

@@ -1,4 +1,4 @@
-import { saveCourse } from "../../data/courses.js";
+import { saveCourse } from "../../data/training/courses.js";
 import { createTestBusiness } from "./business.js";
 import { createId } from "./clients.js";
 import { seedDocuments } from "./database.js";

@@ -1,9 +1,9 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { newBusinessSchema } from "../../../domain/account.js";
-import { branchSchema, toBranchFields } from "../../../domain/branch.js";
+import { newBusinessSchema } from "../../../domain/account/account.js";
+import { branchSchema, toBranchFields } from "../../../domain/branches/branch.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore } from "../shared/firebase.js";
-import { readOwnStaff, requireEmail, writeNewStaff } from "./staffRecords.js";
+import { readOwnStaff, requireEmail, writeNewStaff } from "../staff/staffRecords.js";
 
 const DEFAULT_SETTINGS = { pointsPerIdr: 0.01, gateway: null, hasChatChannel: false };
 

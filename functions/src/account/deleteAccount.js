@@ -1,11 +1,11 @@
 import { getAuth } from "firebase-admin/auth";
 import { FieldValue } from "firebase-admin/firestore";
 import { z } from "zod";
-import { matchesConfirmation } from "../../../domain/account.js";
+import { matchesConfirmation } from "../../../domain/account/account.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { nameSchema } from "../../../domain/fieldSchemas.js";
 import { toRecord } from "../../../domain/record.js";
-import { isActiveOwner, isFormerStaff } from "../../../domain/staff.js";
+import { isActiveOwner, isFormerStaff } from "../../../domain/staff/staff.js";
 import { assertManagesNoCommunity } from "../community/businessDeletion.js";
 import { assertNoPendingCheckout } from "../marketplace/businessDeletion.js";
 import { defineCallable } from "../shared/defineCallable.js";
@@ -16,7 +16,7 @@ import {
   readOwnStaff,
   writeDeparture,
   writeOwnerRemoval,
-} from "./staffRecords.js";
+} from "../staff/staffRecords.js";
 
 const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
 

@@ -2,8 +2,8 @@ import { onDocumentCreated } from "firebase-functions/v2/firestore";
 import { detachBusinessFromCommunities } from "../community/businessDeletion.js";
 import { deleteBusinessProducts } from "../marketplace/businessDeletion.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { inviteCollection } from "../staff/invites.js";
 import { releaseBusinessSeats } from "../training/businessDeletion.js";
-import { inviteCollection } from "./invites.js";
 
 async function deleteInvites(businessId) {
   const invites = await inviteCollection.where("businessId", "==", businessId).get();

@@ -1,9 +1,9 @@
 export { createBusiness } from "./createBusiness.js";
-export { createInvite } from "./createInvite.js";
+export { createInvite } from "../staff/createInvite.js";
 export { deleteAccount } from "./deleteAccount.js";
 export { eraseBusiness } from "./eraseBusiness.js";
-export { leaveBusiness } from "./leaveBusiness.js";
-export { redeemInvite } from "./redeemInvite.js";
-export { revokeInvite } from "./revokeInvite.js";
-export { updateProfile } from "./updateProfile.js";
-export { updateStaff } from "./updateStaff.js";
+export { leaveBusiness } from "../staff/leaveBusiness.js";
+export { redeemInvite } from "../staff/redeemInvite.js";
+export { revokeInvite } from "../staff/revokeInvite.js";
+export { updateProfile } from "../staff/updateProfile.js";
+export { updateStaff } from "../staff/updateStaff.js";

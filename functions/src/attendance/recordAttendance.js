@@ -1,4 +1,4 @@
-import { attendanceSchema, validateAttendance } from "../../../domain/attendance.js";
+import { attendanceSchema, validateAttendance } from "../../../domain/attendance/attendance.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
 import { ALL_ROLES, assertBranchAccess } from "../../../domain/roles.js";

@@ -1,6 +1,6 @@
 import { onDocumentUpdated } from "firebase-functions/v2/firestore";
 import { splitIntoChunks } from "../../../domain/collections.js";
-import { createOrderCustomerFields } from "../../../domain/order.js";
+import { createOrderCustomerFields } from "../../../domain/orders/order.js";
 import { toRecord } from "../../../domain/record.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 

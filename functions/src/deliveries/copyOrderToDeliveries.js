@@ -7,7 +7,7 @@ import {
   DELIVERY_KINDS,
   getDeliveryId,
   isDeliveryObsolete,
-} from "../../../domain/delivery.js";
+} from "../../../domain/deliveries/delivery.js";
 import { toRecord } from "../../../domain/record.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 

@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { onDocumentUpdated } from "firebase-functions/v2/firestore";
-import { createUnassignedFields, DRIVER_STATUSES } from "../../../domain/delivery.js";
+import { createUnassignedFields, DRIVER_STATUSES } from "../../../domain/deliveries/delivery.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
 function isActiveDriver(staffSnapshot) {

@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { getCheckoutTransition, getStockFlag } from "../../../domain/checkoutStatus.js";
 import { DomainError } from "../../../domain/DomainError.js";
+import { getCheckoutTransition, getStockFlag } from "../../../domain/marketplace/checkoutStatus.js";
 import { toRecord } from "../../../domain/record.js";
 import { firestore } from "../shared/firebase.js";
 import { checkoutCollection, productCollection, purchaseCollection } from "./collections.js";

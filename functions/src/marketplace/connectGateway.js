@@ -1,5 +1,5 @@
 import { DomainError } from "../../../domain/DomainError.js";
-import { gatewayConnectionSchema } from "../../../domain/gateway.js";
+import { gatewayConnectionSchema } from "../../../domain/marketplace/gateway.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { credentialsKey, readCredential, writeCredential } from "../shared/credentials.js";
 import { defineCallable } from "../shared/defineCallable.js";

@@ -1,11 +1,11 @@
 import { randomBytes } from "node:crypto";
 import { warn } from "firebase-functions/logger";
+import { DomainError } from "../../../domain/DomainError.js";
 import {
   assertCanCheckOut,
   checkoutSchema,
   createCheckoutRecords,
-} from "../../../domain/checkout.js";
-import { DomainError } from "../../../domain/DomainError.js";
+} from "../../../domain/marketplace/checkout.js";
 import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { credentialsKey } from "../shared/credentials.js";

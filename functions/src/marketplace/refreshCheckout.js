@@ -1,4 +1,4 @@
-import { checkoutIdSchema } from "../../../domain/checkout.js";
+import { checkoutIdSchema } from "../../../domain/marketplace/checkout.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { credentialsKey } from "../shared/credentials.js";
 import { defineCallable } from "../shared/defineCallable.js";

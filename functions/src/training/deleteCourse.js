@@ -1,6 +1,6 @@
-import { courseIdSchema } from "../../../domain/course.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
+import { courseIdSchema } from "../../../domain/training/course.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";

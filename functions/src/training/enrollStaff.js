@@ -1,12 +1,12 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { DomainError } from "../../../domain/DomainError.js";
+import { toRecord } from "../../../domain/record.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
 import {
   assertCanEnroll,
   createEnrollmentFields,
   enrollmentKeySchema,
-} from "../../../domain/enrollment.js";
-import { toRecord } from "../../../domain/record.js";
-import { OWNER_ROLES } from "../../../domain/roles.js";
+} from "../../../domain/training/enrollment.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { assertHasOrganizer } from "./organizers.js";

@@ -1,5 +1,5 @@
-import { courseIdSchema } from "../../../domain/course.js";
 import { toRecord } from "../../../domain/record.js";
+import { courseIdSchema } from "../../../domain/training/course.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
 import { getCourseReference, queryCourseEnrollments } from "./references.js";

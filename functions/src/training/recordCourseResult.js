@@ -1,7 +1,10 @@
-import { canRecordResults } from "../../../domain/course.js";
 import { DomainError } from "../../../domain/DomainError.js";
-import { courseResultSchema, formatCertificateNumber } from "../../../domain/enrollment.js";
 import { toRecord } from "../../../domain/record.js";
+import { canRecordResults } from "../../../domain/training/course.js";
+import {
+  courseResultSchema,
+  formatCertificateNumber,
+} from "../../../domain/training/enrollment.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";

@@ -1,4 +1,4 @@
-import { getEnrollmentId } from "../../../domain/enrollment.js";
+import { getEnrollmentId } from "../../../domain/training/enrollment.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
 export function getCourseReference(courseId) {

@@ -1,8 +1,12 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { getBusinessDate } from "../../../domain/businessDate.js";
-import { assertValidCourseChange, courseIdSchema, courseSchema } from "../../../domain/course.js";
-import { createEnrollmentCourseFields } from "../../../domain/enrollment.js";
 import { toRecord } from "../../../domain/record.js";
+import {
+  assertValidCourseChange,
+  courseIdSchema,
+  courseSchema,
+} from "../../../domain/training/course.js";
+import { createEnrollmentCourseFields } from "../../../domain/training/enrollment.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";

@@ -1,6 +1,6 @@
 import { DomainError } from "../../../domain/DomainError.js";
-import { enrollmentKeySchema } from "../../../domain/enrollment.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
+import { enrollmentKeySchema } from "../../../domain/training/enrollment.js";
 import { defineCallable } from "../shared/defineCallable.js";
 import { firestore } from "../shared/firebase.js";
 import { getEnrollmentReference } from "./references.js";

@@ -7,7 +7,7 @@ import ReasonSheet from "../../../components/ReasonSheet.js";
 import Sheet from "../../../components/Sheet.js";
 import { reverseCashBookEntry } from "../../../data/community/commands.js";
 import { isReversal } from "../../../domain/community/cashBook.js";
-import { getVoidId } from "../../../domain/payment.js";
+import { getVoidId } from "../../../domain/payments/payment.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
-import { useCart } from "../../../hooks/useCart.js";
+import { useCart } from "../../../hooks/marketplace/useCart.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import { spacing } from "../../../theme/index.js";
 import CartQuantityInput from "./CartQuantityInput.js";

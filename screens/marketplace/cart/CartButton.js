@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import IconButton from "../../../components/IconButton.js";
 import Text from "../../../components/Text.js";
-import { useCart } from "../../../hooks/useCart.js";
+import { useCart } from "../../../hooks/marketplace/useCart.js";
 import { colors, radii } from "../../../theme/index.js";
 
 export default function CartButton() {

@@ -5,7 +5,7 @@ import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import { formatRupiah } from "../../../domain/money.js";
-import { useCart } from "../../../hooks/useCart.js";
+import { useCart } from "../../../hooks/marketplace/useCart.js";
 import ProductThumbnail from "../ProductThumbnail.js";
 import CartQuantityInput from "./CartQuantityInput.js";
 

@@ -4,7 +4,7 @@ import EmptyState from "../../../components/EmptyState.js";
 import QueryView from "../../../components/QueryView.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import TextButton from "../../../components/TextButton.js";
-import { useCart, useCartSummary } from "../../../hooks/useCart.js";
+import { useCart, useCartSummary } from "../../../hooks/marketplace/useCart.js";
 import CartSellerCard from "./CartSellerCard.js";
 
 export default function CartScreen({ navigation }) {

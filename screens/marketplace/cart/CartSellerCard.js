@@ -10,7 +10,7 @@ import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import TextButton from "../../../components/TextButton.js";
 import { formatRupiah } from "../../../domain/money.js";
-import { useCart } from "../../../hooks/useCart.js";
+import { useCart } from "../../../hooks/marketplace/useCart.js";
 import { spacing } from "../../../theme/index.js";
 import CartLine from "./CartLine.js";
 

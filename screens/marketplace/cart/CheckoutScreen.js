@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../../components/RecordScreen.js";
-import { useCart, useCartSummary } from "../../../hooks/useCart.js";
-import { useLatestCheckout } from "../../../hooks/useCheckouts.js";
+import { useCart, useCartSummary } from "../../../hooks/marketplace/useCart.js";
+import { useLatestCheckout } from "../../../hooks/marketplace/useCheckouts.js";
 import { combineResults } from "../../../hooks/useLiveData.js";
 import CheckoutForm from "./CheckoutForm.js";
 

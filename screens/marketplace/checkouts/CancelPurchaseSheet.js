@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { cancelPurchase } from "../../../data/checkouts.js";
+import { cancelPurchase } from "../../../data/marketplace/checkouts.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function CancelPurchaseSheet({ checkout: { id, sellerName, totalIdr }, onClose }) {

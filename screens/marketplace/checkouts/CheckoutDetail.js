@@ -4,7 +4,7 @@ import ListCard from "../../../components/ListCard.js";
 import QueryView from "../../../components/QueryView.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import StatusBadge from "../../../components/StatusBadge.js";
-import { useCheckoutPurchases } from "../../../hooks/useCheckouts.js";
+import { useCheckoutPurchases } from "../../../hooks/marketplace/useCheckouts.js";
 import { useSession } from "../../../hooks/useSession.js";
 import PurchaseRow from "../PurchaseRow.js";
 import CheckoutHero from "./CheckoutHero.js";

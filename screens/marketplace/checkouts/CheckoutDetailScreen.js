@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../../components/RecordScreen.js";
-import { useCheckout } from "../../../hooks/useCheckouts.js";
+import { useCheckout } from "../../../hooks/marketplace/useCheckouts.js";
 import CheckoutDetail from "./CheckoutDetail.js";
 
 export default function CheckoutDetailScreen({ route }) {

@@ -5,7 +5,7 @@ import EmptyState from "../../../components/EmptyState.js";
 import NoMatchState from "../../../components/NoMatchState.js";
 import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
-import { useCheckouts } from "../../../hooks/useCheckouts.js";
+import { useCheckouts } from "../../../hooks/marketplace/useCheckouts.js";
 import CheckoutCard from "./CheckoutCard.js";
 
 const PARTY_FILTERS = { buyer: ["all", "pending", "paid"], seller: ["all", "paid", "flagged"] };

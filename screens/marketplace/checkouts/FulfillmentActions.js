@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import SaveButton from "../../../components/SaveButton.js";
-import { resolveCheckoutFlag } from "../../../data/checkouts.js";
+import { resolveCheckoutFlag } from "../../../data/marketplace/checkouts.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSharing } from "../../../hooks/useSharing.js";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { deleteProduct } from "../../../data/products.js";
+import { deleteProduct } from "../../../data/marketplace/products.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function DeleteListingSheet({ product: { id, title }, onDeleted, onClose }) {

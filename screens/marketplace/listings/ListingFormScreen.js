@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../../components/RecordScreen.js";
-import { useProduct } from "../../../hooks/useProducts.js";
+import { useProduct } from "../../../hooks/marketplace/useProducts.js";
 import ListingForm from "./ListingForm.js";
 
 export default function ListingFormScreen({ route }) {

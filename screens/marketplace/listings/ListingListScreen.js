@@ -6,7 +6,7 @@ import ListRow from "../../../components/ListRow.js";
 import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { formatRupiah } from "../../../domain/money.js";
-import { useOwnProducts } from "../../../hooks/useProducts.js";
+import { useOwnProducts } from "../../../hooks/marketplace/useProducts.js";
 import { useSession } from "../../../hooks/useSession.js";
 import ProductThumbnail from "../ProductThumbnail.js";
 import StockBadge from "../StockBadge.js";

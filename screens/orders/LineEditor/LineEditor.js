@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import SectionHeader from "../../../components/SectionHeader.js";
-import { createLineDraft, toLineDraft } from "../../../domain/lineDraft.js";
+import { createLineDraft, toLineDraft } from "../../../domain/orders/lineDraft.js";
 import LineCard from "./LineCard.js";
 import LineCountNotice from "./LineCountNotice.js";
 import ServiceSheet from "./ServiceSheet.js";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import ListCard from "../../../components/ListCard.js";
-import { isUnusualWeight } from "../../../domain/orderPricing.js";
+import { isUnusualWeight } from "../../../domain/orders/orderPricing.js";
 import OrderLineRow from "../OrderLineRow.js";
 
 /**

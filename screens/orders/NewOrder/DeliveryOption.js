@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/IconTile.js";
 import ListRow from "../../../components/ListRow.js";
-import { DELIVERY_KINDS } from "../../../domain/delivery.js";
+import { DELIVERY_KINDS } from "../../../domain/deliveries/delivery.js";
 import DeliveryRequestSheet from "../../deliveries/DeliveryRequestSheet.js";
 
 export default function DeliveryOption({ customer, request, onChange }) {

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/IconTile.js";
 import ListRow from "../../../components/ListRow.js";
-import { calculateDueAt } from "../../../domain/orderPricing.js";
+import { calculateDueAt } from "../../../domain/orders/orderPricing.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useNow } from "../../../hooks/useNow.js";
 import DueDateSheet from "./DueDateSheet.js";

@@ -2,7 +2,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import DateTimeField from "../../../components/DateTimeField.js";
-import { orderDueDateSchema } from "../../../domain/orderFormSchemas.js";
+import { orderDueDateSchema } from "../../../domain/orders/orderFormSchemas.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DraftSheet from "./DraftSheet.js";
 

@@ -6,7 +6,7 @@ import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import QueryView from "../../../components/QueryView.js";
 import StatusBadge from "../../../components/StatusBadge.js";
-import { useRewards } from "../../../hooks/useRewards.js";
+import { useRewards } from "../../../hooks/loyalty/useRewards.js";
 
 /** Toggles one reward that `points` can pay for. `value` is a reward or null. */
 export default function RewardPicker({ points, value, onChange }) {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
-import { usePrintOrderReceipt } from "../../../hooks/useOrderReceipt.js";
+import { usePrintOrderReceipt } from "../../../hooks/receipts/useOrderReceipt.js";
 import MessageSheet from "../../messages/MessageSheet.js";
 
 function HalfWidthButton(props) {

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { createOrderDeliveries } from "../../../data/deliveries.js";
-import { addOrderPhotos } from "../../../data/orderWorkflows.js";
+import { createOrderDeliveries } from "../../../data/deliveries/deliveries.js";
+import { addOrderPhotos } from "../../../data/orders/orderWorkflows.js";
+import { useCreateOrder } from "../../../hooks/orders/useOrderMutations.js";
 import { useMutation } from "../../../hooks/useMutation.js";
-import { useCreateOrder } from "../../../hooks/useOrderMutations.js";
 
 /** Saves the order first, so that a failure of its photos or deliveries never loses it. */
 export function useOrderSubmission() {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../../components/ReasonSheet.js";
-import { cancelOrder } from "../../../data/money/orderCorrections.js";
+import { cancelOrder } from "../../../data/orders/orderCorrections.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
 

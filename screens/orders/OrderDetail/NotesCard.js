@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
-import { canAdvanceOrder } from "../../../domain/orderActions.js";
+import { canAdvanceOrder } from "../../../domain/orders/orderActions.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
 import RackSheet from "../RackSheet.js";

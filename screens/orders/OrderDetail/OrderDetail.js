@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import CachedNotice from "../../../components/CachedNotice.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
-import { canAdvanceOrder, getMoneyAction } from "../../../domain/orderActions.js";
+import { canAdvanceOrder, getMoneyAction } from "../../../domain/orders/orderActions.js";
 import { canActInBranch } from "../../../domain/roles.js";
 import { useSession } from "../../../hooks/useSession.js";
 import OrderComplaintSection from "../../complaints/OrderComplaintSection.js";

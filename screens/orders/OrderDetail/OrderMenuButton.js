@@ -7,7 +7,7 @@ import {
   canCancelOrder,
   canCorrectOrder,
   listVoidablePayments,
-} from "../../../domain/orderActions.js";
+} from "../../../domain/orders/orderActions.js";
 import { useOwnCashSession } from "../../../hooks/useMoneyRecords.js";
 import { useSession } from "../../../hooks/useSession.js";
 import VoidPaymentSheet from "../../payments/VoidPaymentSheet.js";

@@ -8,7 +8,7 @@ import Row from "../../../components/Row.js";
 import Sheet from "../../../components/Sheet.js";
 import Text from "../../../components/Text.js";
 import Touchable from "../../../components/Touchable.js";
-import { getStatusSequence } from "../../../domain/orderStatus.js";
+import { getStatusSequence } from "../../../domain/orders/orderStatus.js";
 import { colors, radii, spacing } from "../../../theme/index.js";
 import OrderQrCode from "../OrderQrCode.js";
 import OrderTiming from "../OrderTiming.js";

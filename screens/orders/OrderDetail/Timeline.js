@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Column from "../../../components/Column.js";
 import { formatRupiah } from "../../../domain/money.js";
-import { getNextStatus } from "../../../domain/orderStatus.js";
-import { listOrderEvents } from "../../../domain/orderTimeline.js";
+import { getNextStatus } from "../../../domain/orders/orderStatus.js";
+import { listOrderEvents } from "../../../domain/orders/orderTimeline.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { spacing } from "../../../theme/index.js";

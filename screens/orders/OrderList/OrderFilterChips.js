@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import ChipGroup from "../../../components/ChipGroup.js";
 import { sumBy } from "../../../domain/collections.js";
-import { FILTER_STATUSES } from "../../../domain/orderFilter.js";
-import { OPEN_STATUSES, ORDER_STATUSES } from "../../../domain/orderStatus.js";
+import { FILTER_STATUSES } from "../../../domain/orders/orderFilter.js";
+import { OPEN_STATUSES, ORDER_STATUSES } from "../../../domain/orders/orderStatus.js";
+import { useStatusCounts } from "../../../hooks/reports/useSummaries.js";
 import { useSession } from "../../../hooks/useSession.js";
-import { useStatusCounts } from "../../../hooks/useSummaries.js";
 
 const COUNTED_FILTERS = ["active", ...OPEN_STATUSES, "inProgress"];
 const FILTERS = [

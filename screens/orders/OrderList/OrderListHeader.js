@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import TextButton from "../../../components/TextButton.js";
-import { canAdvanceOrder } from "../../../domain/orderActions.js";
+import { canAdvanceOrder } from "../../../domain/orders/orderActions.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { sizes, spacing } from "../../../theme/index.js";

@@ -4,7 +4,7 @@ import ChipGroup from "../../../components/ChipGroup.js";
 import Column from "../../../components/Column.js";
 import Row from "../../../components/Row.js";
 import SearchField from "../../../components/SearchField.js";
-import { UNCOLLECTED_DAY_COUNTS } from "../../../domain/orderFilter.js";
+import { UNCOLLECTED_DAY_COUNTS } from "../../../domain/orders/orderFilter.js";
 import { spacing } from "../../../theme/index.js";
 import DateFilterButton from "./DateFilterButton.js";
 import OrderFilterChips from "./OrderFilterChips.js";

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import Column from "../../../components/Column.js";
+import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
 import Text from "../../../components/Text.js";
-import IconButton from "../../../components/IconButton.js";
-import { getNextStatus } from "../../../domain/orderStatus.js";
+import { getNextStatus } from "../../../domain/orders/orderStatus.js";
 
 export default function SelectionFooter({ selection: { orders, advanceOrders, toggleActive } }) {
   const { t } = useTranslation();

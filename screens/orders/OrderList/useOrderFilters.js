@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
-import { canFilterByDate, UNCOLLECTED_DAY_COUNTS } from "../../../domain/orderFilter.js";
+import { canFilterByDate, UNCOLLECTED_DAY_COUNTS } from "../../../domain/orders/orderFilter.js";
 
 /** Keeps the filters in the route's params, so that a link to the list replaces all of them. */
 export function useOrderFilters() {

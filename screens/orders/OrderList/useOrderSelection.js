@@ -2,7 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
-import { advanceOrders } from "../../../data/orderWorkflows.js";
+import { advanceOrders } from "../../../data/orders/orderWorkflows.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useStableCallback } from "../../../hooks/useStableCallback.js";
 import { showToast } from "../../../hooks/useToastStore.js";

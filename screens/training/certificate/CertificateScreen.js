@@ -3,7 +3,7 @@ import Button from "../../../components/Button.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import Row from "../../../components/Row.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
-import { useEnrollment } from "../../../hooks/useEnrollments.js";
+import { useEnrollment } from "../../../hooks/training/useEnrollments.js";
 import { useSharing } from "../../../hooks/useSharing.js";
 import { createCertificateDocument, createCertificateText } from "../../../utils/certificate.js";
 import CertificatePreview from "./CertificatePreview.js";

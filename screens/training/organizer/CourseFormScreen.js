@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../../components/RecordScreen.js";
-import { useCourse } from "../../../hooks/useCourses.js";
+import { useCourse } from "../../../hooks/training/useCourses.js";
 import CourseForm from "./CourseForm.js";
 
 export default function CourseFormScreen({ route }) {

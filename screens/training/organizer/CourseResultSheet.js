@@ -4,8 +4,8 @@ import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
 import ListRow from "../../../components/ListRow.js";
 import RadioList from "../../../components/RadioList.js";
-import { recordCourseResult } from "../../../data/enrollments.js";
-import { courseResultSchema } from "../../../domain/enrollment.js";
+import { recordCourseResult } from "../../../data/training/enrollments.js";
+import { courseResultSchema } from "../../../domain/training/enrollment.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import IconButton from "../../../components/IconButton.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
-import { useCourse } from "../../../hooks/useCourses.js";
+import { useCourse } from "../../../hooks/training/useCourses.js";
 import CourseRoster from "./CourseRoster.js";
 
 export default function CourseRosterScreen({ navigation, route }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import { deleteCourse } from "../../../data/courses.js";
+import { deleteCourse } from "../../../data/training/courses.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function DeleteCourseSheet({ course: { id, title }, onDeleted, onClose }) {

@@ -1,4 +1,4 @@
-import { formatOrderLink } from "../../../domain/orderCode.js";
+import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { getBusinessReference } from "../../../functions/src/shared/firebase.js";
 
 async function scanCode({ page, runInApp }, text) {

@@ -1,4 +1,4 @@
-import { formatOrderLink } from "../../../domain/orderCode.js";
+import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 
 /** Returns orders that no other scenario opens. The Admin SDK loads once the emulators run. */
 async function listOpenBekasiOrderIds() {

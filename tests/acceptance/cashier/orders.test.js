@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { advanceOrder } from "../../../data/money/orderUpdates.js";
+import { advanceOrder } from "../../../data/orders/orderUpdates.js";
 import {
   expectNoText,
   expectText,

@@ -1,13 +1,13 @@
-import { deleteProduct } from "../../../data/products.js";
+import { deleteProduct } from "../../../data/marketplace/products.js";
 import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
-import { useCartStore } from "../../../hooks/useCartStore.js";
+import { useCartStore } from "../../../hooks/marketplace/useCartStore.js";
 import { expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
 import { readCollection, readDocument } from "../../support/database.js";
 import { addProduct, createSeller, startCheckout } from "../../support/marketplace.js";
-import { reloadStore } from "../../support/reloadStore.js";
 import { setGatewayFault, submitPaymentPage } from "../../support/paymentGateway.js";
+import { reloadStore } from "../../support/reloadStore.js";
 
 let seller;
 let buyer;

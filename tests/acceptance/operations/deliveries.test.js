@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, Text } from "react-native";
-import { signOutUser } from "../../../data/auth.js";
-import { createPositionPublisher, queryDriverPositions } from "../../../data/drivers.js";
+import { signOutUser } from "../../../data/account/auth.js";
+import { createPositionPublisher, queryDriverPositions } from "../../../data/deliveries/drivers.js";
 import { map } from "../../../device/map.js";
 import { getBoundingRegion } from "../../../utils/mapRegion.js";
 import { expectText, fill, findLabel, press, renderApp } from "../../support/app.js";

@@ -1,4 +1,4 @@
-import { sendTransfer } from "../../../data/money/transfers.js";
+import { sendTransfer } from "../../../data/transfers/commands.js";
 import { expectText, fill, press, pressTab, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { createId } from "../../support/clients.js";

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { sendTransfer } from "../../../data/money/transfers.js";
+import { sendTransfer } from "../../../data/transfers/commands.js";
 import { writeCacheEntry } from "../../../utils/offlineCache.js";
 import { expectNoText, expectText, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";

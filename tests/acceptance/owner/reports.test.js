@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { readExportRows } from "../../../data/exports.js";
-import { recordExpense, voidExpense } from "../../../data/money/expenses.js";
-import { correctOrderLines } from "../../../data/money/orderCorrections.js";
+import { recordExpense, voidExpense } from "../../../data/expenses/commands.js";
+import { correctOrderLines } from "../../../data/orders/orderCorrections.js";
+import { readExportRows } from "../../../data/reports/exports.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
 import { addExpense, createStamp } from "../../../dev/demoData/tradingRecords.js";
 import { getBusinessMonth, toZonedMoment } from "../../../domain/businessDate.js";
 import { formatCsv } from "../../../domain/csv.js";
-import { createOrderLine } from "../../../domain/orderPricing.js";
+import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { i18n } from "../../../locales/index.js";
 import { createCsvFormat } from "../../../screens/reports/csvFormats.js";
 import { expectText, findText, press, renderApp } from "../../support/app.js";

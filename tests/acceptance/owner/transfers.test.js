@@ -1,6 +1,6 @@
-import { advanceOrder } from "../../../data/money/orderUpdates.js";
-import { receiveTransfer, sendTransfer } from "../../../data/money/transfers.js";
-import { formatOrderLink } from "../../../domain/orderCode.js";
+import { advanceOrder } from "../../../data/orders/orderUpdates.js";
+import { receiveTransfer, sendTransfer } from "../../../data/transfers/commands.js";
+import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { expectNoText, expectText, fill, press, pressTab } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { createId } from "../../support/clients.js";

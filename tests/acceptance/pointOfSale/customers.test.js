@@ -1,4 +1,4 @@
-import { saveReward } from "../../../data/rewards.js";
+import { saveReward } from "../../../data/loyalty/rewards.js";
 import { expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { addCashSession, addCustomer, addOrder } from "../../support/trading.js";

@@ -1,5 +1,5 @@
 import { fireEvent } from "@testing-library/react-native";
-import { connectChatChannel } from "../../../data/messages.js";
+import { connectChatChannel } from "../../../data/messages/messages.js";
 import { expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createChannelCredential, listSentMessages } from "../../support/chatChannel.js";

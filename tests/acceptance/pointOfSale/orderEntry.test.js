@@ -1,5 +1,5 @@
 import Text from "../../../components/Text.js";
-import * as orderUpdates from "../../../data/money/orderUpdates.js";
+import * as orderUpdates from "../../../data/orders/orderUpdates.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
 import {
   expectNoText,

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { advanceOrder } from "../../../data/money/orderUpdates.js";
+import { advanceOrder } from "../../../data/orders/orderUpdates.js";
 import { useInterruptionStore } from "../../../hooks/useInterruptionStore.js";
 import * as orderDisplay from "../../../utils/orderDisplay.js";
 import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { interruptNextSave } from "../../support/interruptions.js";
 import { openOrderDetail, openOrderList } from "../../support/orderScreens.js";
-import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 import { reloadStore } from "../../support/reloadStore.js";
+import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 const DAY_MS = 86_400_000;

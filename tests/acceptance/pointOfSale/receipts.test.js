@@ -1,5 +1,5 @@
 import { printAsync } from "expo-print";
-import { closeCashSession } from "../../../data/money/cashSessions.js";
+import { closeCashSession } from "../../../data/cash/commands.js";
 import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
 import { printer } from "../../../device/printer.js";
 import { setPrintMethod } from "../../../hooks/usePreferenceStore.js";

@@ -1,6 +1,6 @@
-import * as orderUpdates from "../../../data/money/orderUpdates.js";
+import * as orderUpdates from "../../../data/orders/orderUpdates.js";
 import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
-import { formatOrderLink } from "../../../domain/orderCode.js";
+import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { decodeHtmlQrCode } from "../../support/receipts.js";

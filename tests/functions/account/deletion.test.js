@@ -1,16 +1,16 @@
 import { getAuth } from "firebase-admin/auth";
-import { enrollStaff } from "../../../data/enrollments.js";
+import { enrollStaff } from "../../../data/training/enrollments.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { callAs, createInvite, NEW_BUSINESS } from "../../support/accountFunctions.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createId, createUserClient } from "../../support/clients.js";
 import { createTestCommunity } from "../../support/community.js";
 import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
+import { expectRefusal } from "../../support/errors.js";
 import { addProduct, createTestPhoto } from "../../support/marketplace.js";
 import { addOrder } from "../../support/trading.js";
 import { createOrganizer, publishCourse } from "../../support/training.js";
 import { waitUntil } from "../../support/waitUntil.js";
-import { expectRefusal } from "../../support/errors.js";
 
 const KEEP_BUSINESS = { businessName: null };
 const ERASE_BUSINESS = { businessName: "melati laundry" };

@@ -1,4 +1,8 @@
-import { cancelPurchase, connectGateway, resumeCheckout } from "../../../data/checkouts.js";
+import {
+  cancelPurchase,
+  connectGateway,
+  resumeCheckout,
+} from "../../../data/marketplace/checkouts.js";
 import { createTestBusiness } from "../../support/business.js";
 import { readDocument } from "../../support/database.js";
 import {

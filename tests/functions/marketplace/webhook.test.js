@@ -1,5 +1,9 @@
-import { cancelPurchase, refreshCheckout, resolveCheckoutFlag } from "../../../data/checkouts.js";
-import { deleteProduct, saveProduct } from "../../../data/products.js";
+import {
+  cancelPurchase,
+  refreshCheckout,
+  resolveCheckoutFlag,
+} from "../../../data/marketplace/checkouts.js";
+import { deleteProduct, saveProduct } from "../../../data/marketplace/products.js";
 import { createTestBusiness } from "../../support/business.js";
 import { readDocument } from "../../support/database.js";
 import {

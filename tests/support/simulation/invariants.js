@@ -1,10 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { sumBy } from "../../../domain/collections.js";
-import { PAYMENT_METHODS } from "../../../domain/payment.js";
-import {
-  calculateSummaries,
-  mergeSummaries,
-} from "../../../domain/summaries/calculateSummaries.js";
+import { PAYMENT_METHODS } from "../../../domain/payments/payment.js";
+import { calculateSummaries, mergeSummaries } from "../../../domain/reports/calculateSummaries.js";
 
 const COLLECTIONS = [
   "branches",

@@ -1,15 +1,15 @@
 // Each function prepares one user action on `device`, and returns the save as a function. Calling
 // that function again is a double tap or a retry, because it repeats the same ids.
-import { closeCashSession, recordCashMovement } from "../../../data/money/cashSessions.js";
-import { recordExpense, voidExpense } from "../../../data/money/expenses.js";
-import { cancelOrder, correctOrderLines } from "../../../data/money/orderCorrections.js";
-import { advanceOrder } from "../../../data/money/orderUpdates.js";
-import { refundOrder, settleReceivables, voidPayment } from "../../../data/money/payments.js";
-import { recallTransfer, receiveTransfer, sendTransfer } from "../../../data/money/transfers.js";
+import { closeCashSession, recordCashMovement } from "../../../data/cash/commands.js";
+import { recordExpense, voidExpense } from "../../../data/expenses/commands.js";
+import { cancelOrder, correctOrderLines } from "../../../data/orders/orderCorrections.js";
+import { advanceOrder } from "../../../data/orders/orderUpdates.js";
+import { refundOrder, settleReceivables, voidPayment } from "../../../data/payments/commands.js";
+import { recallTransfer, receiveTransfer, sendTransfer } from "../../../data/transfers/commands.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
-import { createOrderLine } from "../../../domain/orderPricing.js";
-import { OPEN_STATUSES } from "../../../domain/orderStatus.js";
-import { PAYMENT_METHODS } from "../../../domain/payment.js";
+import { createOrderLine } from "../../../domain/orders/orderPricing.js";
+import { OPEN_STATUSES } from "../../../domain/orders/orderStatus.js";
+import { PAYMENT_METHODS } from "../../../domain/payments/payment.js";
 import { createId } from "../clients.js";
 import { addCashSession, addOrder, addPayment } from "../trading.js";
 

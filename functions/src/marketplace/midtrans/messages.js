@@ -1,8 +1,8 @@
 // Converts between Midtrans's JSON and the app's records.
 import { createHash, timingSafeEqual } from "node:crypto";
 import { toZonedMoment } from "../../../../domain/businessDate.js";
-import { PAYMENT_WINDOW_HOURS } from "../../../../domain/checkout.js";
-import { PAYMENT_RETURN_URL } from "../../../../domain/gateway.js";
+import { PAYMENT_WINDOW_HOURS } from "../../../../domain/marketplace/checkout.js";
+import { PAYMENT_RETURN_URL } from "../../../../domain/marketplace/gateway.js";
 
 const MAX_ITEM_FIELD_LENGTH = 50;
 const UNPAID_STATES = {

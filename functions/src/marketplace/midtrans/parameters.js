@@ -1,6 +1,6 @@
 import { defineInt, defineString, select } from "firebase-functions/params";
 import { DomainError } from "../../../../domain/DomainError.js";
-import { GATEWAY_MODES } from "../../../../domain/gateway.js";
+import { GATEWAY_MODES } from "../../../../domain/marketplace/gateway.js";
 
 const acceptedMode = defineString("MIDTRANS_MODE", { input: select(GATEWAY_MODES) });
 export const snapBaseUrl = defineString("MIDTRANS_SNAP_BASE_URL", {

@@ -1,0 +1,65 @@
+import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+  updatePassword,
+} from "firebase/auth";
+import { DomainError } from "../../domain/DomainError.js";
+import { callFunction } from "../callFunction.js";
+
+// Which one Firebase sends depends on the project's email enumeration protection.
+const CREDENTIAL_ERROR_CODES = [
+  "auth/invalid-credential",
+  "auth/user-not-found",
+  "auth/wrong-password",
+];
+
+function rethrowCredentialError(error, code) {
+  throw CREDENTIAL_ERROR_CODES.includes(error.code) ? new DomainError(code, error.message) : error;
+}
+
+function verifyPassword({ auth: { currentUser } }, password) {
+  const credential = EmailAuthProvider.credential(currentUser.email, password);
+  return reauthenticateWithCredential(currentUser, credential).catch((error) =>
+    rethrowCredentialError(error, "account/wrong-password"),
+  );
+}
+
+export function signInUser(client, { email, password }) {
+  return signInWithEmailAndPassword(client.auth, email, password).catch((error) =>
+    rethrowCredentialError(error, "account/wrong-credentials"),
+  );
+}
+
+export function signOutUser(client) {
+  return signOut(client.auth);
+}
+
+export function registerUser(client, { email, password }) {
+  return createUserWithEmailAndPassword(client.auth, email, password);
+}
+
+/** Succeeds for an unknown `email` too, so that the form does not reveal who has an account. */
+export async function sendPasswordReset(client, { email, language }) {
+  client.auth.languageCode = language;
+  try {
+    await sendPasswordResetEmail(client.auth, email);
+  } catch (error) {
+    if (error.code !== "auth/user-not-found") throw error;
+  }
+}
+
+export async function changePassword(client, { password, newPassword }) {
+  await verifyPassword(client, password);
+  await updatePassword(client.auth.currentUser, newPassword);
+}
+
+/** `businessName` is the only owner's typed consent to erase the business, and otherwise null. */
+export async function deleteAccount(client, { password, businessName }) {
+  await verifyPassword(client, password);
+  await callFunction(client, "deleteAccount", { businessName });
+  await signOutUser(client);
+}

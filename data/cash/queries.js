@@ -1,0 +1,57 @@
+import { limit, orderBy, query, where } from "firebase/firestore";
+import { whereEqualUnlessNull, whereInPeriod } from "../queryConstraints.js";
+import { getBusinessCollection } from "../references.js";
+
+// Each staff member has at most one open session.
+const MAX_OPEN_SESSION_COUNT = 500;
+
+export function queryOpenCashSessions(client, { branchId }) {
+  return query(
+    getBusinessCollection(client, "cashSessions"),
+    ...whereEqualUnlessNull("branchId", branchId),
+    where("status", "==", "open"),
+    limit(MAX_OPEN_SESSION_COUNT),
+  );
+}
+
+export function queryCashSessionHistory(client, { branchId, period, timeZone }) {
+  return query(
+    getBusinessCollection(client, "cashSessions"),
+    ...whereEqualUnlessNull("branchId", branchId),
+    ...whereInPeriod("openedAt", period, timeZone),
+    orderBy("openedAt", "desc"),
+  );
+}
+
+export function querySessionPayments(client, { sessionId }) {
+  return query(
+    getBusinessCollection(client, "payments"),
+    where("sessionId", "==", sessionId),
+    orderBy("createdAt", "desc"),
+  );
+}
+
+// The read rule needs `branchId` for the branch's cashiers, and `staffId` for a reassigned author.
+function whereInSession({ sessionId, branchId, staffId }) {
+  return [
+    where("sessionId", "==", sessionId),
+    where("branchId", "==", branchId),
+    where("staffId", "==", staffId),
+  ];
+}
+
+export function querySessionExpenses(client, sessionKeys) {
+  return query(
+    getBusinessCollection(client, "expenses"),
+    ...whereInSession(sessionKeys),
+    orderBy("date", "desc"),
+  );
+}
+
+export function querySessionMovements(client, sessionKeys) {
+  return query(
+    getBusinessCollection(client, "cashMovements"),
+    ...whereInSession(sessionKeys),
+    orderBy("createdAt", "desc"),
+  );
+}

@@ -1,0 +1,90 @@
+import { limit, orderBy, query, serverTimestamp, where } from "firebase/firestore";
+import { complaintSchema, resolutionSchema } from "../../domain/complaints/complaint.js";
+import { DomainError } from "../../domain/DomainError.js";
+import { parseInput } from "../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../domain/idempotency.js";
+import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
+import { getOrderReference } from "../money/references.js";
+import { whereEqualUnlessNull } from "../queryConstraints.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
+import { runSave } from "../runSave.js";
+import { createStamp } from "../stamps.js";
+
+const MAX_ORDER_COMPLAINT_COUNT = 20;
+
+export function getComplaintReference(client, complaintId) {
+  return getBusinessDocument(client, "complaints", complaintId);
+}
+
+/** A null `branchId` or `status` matches all. */
+export function queryComplaints(client, { branchId, status }) {
+  return query(
+    getBusinessCollection(client, "complaints"),
+    ...whereEqualUnlessNull("branchId", branchId),
+    ...whereEqualUnlessNull("status", status),
+    orderBy("createdAt", "desc"),
+  );
+}
+
+export function queryOrderComplaints(client, orderId) {
+  return query(
+    getBusinessCollection(client, "complaints"),
+    where("orderId", "==", orderId),
+    orderBy("createdAt", "desc"),
+    limit(MAX_ORDER_COMPLAINT_COUNT),
+  );
+}
+
+/** Repeating a call with the same `complaintId` changes nothing. */
+export function createComplaint(client, { complaintId, orderId, ...input }) {
+  const references = {
+    savedComplaint: getComplaintReference(client, complaintId),
+    order: getOrderReference(client, orderId),
+  };
+  return runSave(client, references, (transaction, { savedComplaint, order }) => {
+    const fields = parseInput(complaintSchema, input);
+    if (savedComplaint) {
+      assertSameInput(savedComplaint, fields);
+      return;
+    }
+    if (!order) throw new DomainError("order/not-found", `orderId ${orderId} does not exist`);
+    assertBranchAccess(client.staff, CASHIER_ROLES, order.branchId);
+    transaction.set(references.savedComplaint, {
+      ...fields,
+      orderId,
+      orderCode: order.code,
+      customerName: order.customerName,
+      branchId: order.branchId,
+      status: "open",
+      timeline: { open: createStamp(client) },
+      outcome: null,
+      outcomeNote: "",
+      createdAt: serverTimestamp(),
+    });
+  });
+}
+
+function advanceComplaint(client, complaintId, changes) {
+  const reference = getComplaintReference(client, complaintId);
+  return runSave(client, { complaint: reference }, (transaction, { complaint }) => {
+    assertBranchAccess(client.staff, CASHIER_ROLES, complaint.branchId);
+    const isRetry = Object.entries(changes).every(([field, value]) => complaint[field] === value);
+    if (isRetry) return;
+    if (complaint.status === "resolved") {
+      throw new DomainError("complaint/already-resolved", `complaint ${complaintId} is resolved`);
+    }
+    transaction.update(reference, {
+      ...changes,
+      [`timeline.${changes.status}`]: createStamp(client),
+    });
+  });
+}
+
+export function startComplaint(client, { complaintId }) {
+  return advanceComplaint(client, complaintId, { status: "in_progress" });
+}
+
+export function resolveComplaint(client, { complaintId, ...input }) {
+  const resolution = parseInput(resolutionSchema, input);
+  return advanceComplaint(client, complaintId, { status: "resolved", ...resolution });
+}

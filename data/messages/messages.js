@@ -1,0 +1,37 @@
+import { parseInput } from "../../domain/fieldSchemas.js";
+import { messageTemplateSchema } from "../../domain/messages/message.js";
+import { callFunction } from "../callFunction.js";
+import { getBusinessDocument } from "../references.js";
+import { runSave } from "../runSave.js";
+
+export function getMessageSettingsReference(client) {
+  return getBusinessDocument(client, "settings", "messages");
+}
+
+export function getChatChannelReference(client) {
+  return getBusinessDocument(client, "settings", "chatChannel");
+}
+
+export function saveMessageTemplate(client, { kind, ...input }) {
+  const reference = getMessageSettingsReference(client);
+  return runSave(client, { settings: reference }, (transaction) => {
+    const { template } = parseInput(messageTemplateSchema, input);
+    transaction.set(reference, { [kind]: template }, { merge: true });
+  });
+}
+
+export function connectChatChannel(client, credential) {
+  return callFunction(client, "connectChatChannel", credential);
+}
+
+export function disconnectChatChannel(client) {
+  return callFunction(client, "disconnectChatChannel");
+}
+
+export function syncChatTemplates(client) {
+  return callFunction(client, "syncChatTemplates");
+}
+
+export function sendChatNotification(client, { messageId, orderId, kind }) {
+  return callFunction(client, "sendChatNotification", { messageId, orderId, kind });
+}

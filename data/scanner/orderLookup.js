@@ -1,0 +1,31 @@
+import { getDocFromServer, getDocsFromServer, limit, query, where } from "firebase/firestore";
+import { DomainError } from "../../domain/DomainError.js";
+import { parseOrderLink } from "../../domain/orders/orderCode.js";
+import { toRecord } from "../../domain/record.js";
+import { parseTypedOrderCode } from "../../domain/scanner/typedOrderCode.js";
+import { getOrderReference } from "../money/references.js";
+import { getBusinessCollection } from "../references.js";
+
+export async function findScannedOrder(client, text) {
+  const orderId = parseOrderLink(text);
+  if (!orderId) throw new DomainError("scan/foreign-code", `text "${text}" is not an order link`);
+  const order = toRecord(await getDocFromServer(getOrderReference(client, orderId)));
+  if (!order) {
+    throw new DomainError(
+      "scan/other-business",
+      `orderId ${orderId} is not in business ${client.businessId}`,
+    );
+  }
+  return order;
+}
+
+export async function findTypedOrder(client, text, defaultPrefix) {
+  const code = parseTypedOrderCode(text, defaultPrefix);
+  const { docs } = await getDocsFromServer(
+    query(getBusinessCollection(client, "orders"), where("code", "==", code), limit(1)),
+  );
+  if (docs.length === 0) {
+    throw new DomainError("scan/unknown-code", `no order has code ${code}`, { code });
+  }
+  return toRecord(docs[0]);
+}

@@ -1,0 +1,53 @@
+import { limit, orderBy, query, where } from "firebase/firestore";
+import { callFunction } from "../callFunction.js";
+import { getBusinessCollection } from "../references.js";
+
+export function queryStaff(client, { active }) {
+  return query(
+    getBusinessCollection(client, "staff"),
+    where("active", "==", active),
+    orderBy("name"),
+  );
+}
+
+/** Two results are enough to tell whether an owner is the only one. */
+export function queryTwoActiveOwners(client) {
+  return query(
+    getBusinessCollection(client, "staff"),
+    where("role", "==", "owner"),
+    where("active", "==", true),
+    limit(2),
+  );
+}
+
+export function queryPendingInvites(client) {
+  return query(
+    getBusinessCollection(client, "pendingInvites"),
+    where("expiresAt", ">", new Date()),
+    orderBy("expiresAt", "desc"),
+  );
+}
+
+export function createInvite(client, input) {
+  return callFunction(client, "createInvite", input);
+}
+
+export function revokeInvite(client, code) {
+  return callFunction(client, "revokeInvite", { code });
+}
+
+export function redeemInvite(client, input) {
+  return callFunction(client, "redeemInvite", input);
+}
+
+export function updateStaff(client, input) {
+  return callFunction(client, "updateStaff", input);
+}
+
+export function updateProfile(client, input) {
+  return callFunction(client, "updateProfile", input);
+}
+
+export function leaveBusiness(client) {
+  return callFunction(client, "leaveBusiness");
+}

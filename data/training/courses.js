@@ -1,0 +1,38 @@
+import { collection, doc, orderBy, query, where } from "firebase/firestore";
+import { callFunction } from "../callFunction.js";
+
+export function getCourseReference(client, courseId) {
+  return doc(client.firestore, "courses", courseId);
+}
+
+export function getOwnOrganizerReference(client) {
+  return doc(client.firestore, "organizers", client.userId);
+}
+
+export function queryUpcomingCourses(client, { today }) {
+  return query(
+    collection(client.firestore, "courses"),
+    where("date", ">=", today),
+    orderBy("date"),
+  );
+}
+
+export function queryOrganizedCourses(client) {
+  return query(
+    collection(client.firestore, "courses"),
+    where("organizerId", "==", client.userId),
+    orderBy("date", "desc"),
+  );
+}
+
+export function saveCourse(client, { startsAt, ...input }) {
+  return callFunction(client, "saveCourse", { ...input, startsAt: startsAt.toISOString() });
+}
+
+export function deleteCourse(client, courseId) {
+  return callFunction(client, "deleteCourse", { courseId });
+}
+
+export function getCourseRoster(client, courseId) {
+  return callFunction(client, "getCourseRoster", { courseId });
+}

@@ -1,0 +1,38 @@
+import { limit, orderBy, query, where } from "firebase/firestore";
+import { MAX_SEAT_COUNT } from "../../domain/training/course.js";
+import { callFunction } from "../callFunction.js";
+import { whereEqualUnlessNull } from "../queryConstraints.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
+
+/** An owner reads the business's enrollments; other staff read their own. */
+function queryReadableEnrollments(client, ...constraints) {
+  return query(
+    getBusinessCollection(client, "enrollments"),
+    ...whereEqualUnlessNull("staffId", client.staff.role === "owner" ? null : client.userId),
+    ...constraints,
+  );
+}
+
+export function getEnrollmentReference(client, enrollmentId) {
+  return getBusinessDocument(client, "enrollments", enrollmentId);
+}
+
+export function queryEnrollments(client) {
+  return queryReadableEnrollments(client, orderBy("courseDate", "desc"));
+}
+
+export function queryCourseEnrollments(client, courseId) {
+  return queryReadableEnrollments(client, where("courseId", "==", courseId), limit(MAX_SEAT_COUNT));
+}
+
+export function enrollStaff(client, { courseId, staffId }) {
+  return callFunction(client, "enrollStaff", { courseId, staffId });
+}
+
+export function withdrawStaff(client, { courseId, staffId }) {
+  return callFunction(client, "withdrawStaff", { courseId, staffId });
+}
+
+export function recordCourseResult(client, { courseId, businessId, staffId, status }) {
+  return callFunction(client, "recordCourseResult", { courseId, businessId, staffId, status });
+}

@@ -1,0 +1,93 @@
+import { serverTimestamp } from "firebase/firestore";
+import { DomainError } from "../../domain/DomainError.js";
+import { assertOrderChangeable } from "../../domain/orders/orderAccess.js";
+import { assertOrderStatus, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
+import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
+import { getOrderReference } from "../money/references.js";
+import { writeOrderRevision } from "../orders/writes.js";
+import { getBusinessDocument } from "../references.js";
+import { runSave } from "../runSave.js";
+import { createAuthorFields } from "../stamps.js";
+
+function getReferences(client, { transferId, orderId }) {
+  return {
+    transfer: getBusinessDocument(client, "transfers", transferId),
+    order: getOrderReference(client, orderId),
+  };
+}
+
+function assertInTransit(transfer) {
+  if (transfer.status !== "sent") {
+    throw new DomainError(
+      "transfer/not-in-transit",
+      `transfer ${transfer.id} has status ${transfer.status}`,
+    );
+  }
+}
+
+export function sendTransfer(client, { transferId, orderId, toBranchId }) {
+  const references = getReferences(client, { transferId, orderId });
+
+  return runSave(client, references, (transaction, { transfer, order }) => {
+    if (transfer) return;
+    assertOrderChangeable(client.staff, OPERATOR_ROLES, order);
+    assertOrderStatus(order, OPEN_STATUSES, "transfer/order-delivered");
+    if (toBranchId === order.branchId) {
+      throw new DomainError(
+        "transfer/same-branch",
+        `order ${order.code} is already in toBranchId ${toBranchId}`,
+      );
+    }
+    transaction.set(references.transfer, {
+      orderId,
+      orderCode: order.code,
+      customerName: order.customerName,
+      fromBranchId: order.branchId,
+      toBranchId,
+      status: "sent",
+      sentBy: createAuthorFields(client),
+      closedBy: null,
+      sentAt: serverTimestamp(),
+      receivedAt: null,
+      recalledAt: null,
+    });
+    transaction.update(references.order, { transferId });
+  });
+}
+
+/** Moves the order, with its receivable, to the destination branch. */
+export function receiveTransfer(client, { transferId, orderId }) {
+  const references = {
+    ...getReferences(client, { transferId, orderId }),
+    business: getBusinessDocument(client),
+  };
+
+  return runSave(client, references, (transaction, { transfer, order, business }) => {
+    assertBranchAccess(client.staff, OPERATOR_ROLES, transfer.toBranchId);
+    if (transfer.status === "received") return;
+    assertInTransit(transfer);
+    transaction.update(references.transfer, {
+      status: "received",
+      closedBy: createAuthorFields(client),
+      receivedAt: serverTimestamp(),
+    });
+    const changes = { branchId: transfer.toBranchId, transferId: null, rackCode: "" };
+    writeOrderRevision(client, transaction, { orderId, previousOrder: order, business, changes });
+  });
+}
+
+export function recallTransfer(client, { transferId, orderId }) {
+  const references = getReferences(client, { transferId, orderId });
+
+  return runSave(client, references, (transaction, { transfer }) => {
+    assertBranchAccess(client.staff, OPERATOR_ROLES, transfer.fromBranchId);
+    if (transfer.status === "recalled") return;
+    assertInTransit(transfer);
+    transaction.update(references.transfer, {
+      status: "recalled",
+      closedBy: createAuthorFields(client),
+      recalledAt: serverTimestamp(),
+    });
+    transaction.update(references.order, { transferId: null });
+  });
+}

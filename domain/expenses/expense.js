@@ -1,0 +1,21 @@
+import { z } from "zod";
+import { noteSchema, photoSchema, positiveRupiahSchema } from "../fieldSchemas.js";
+
+export const EXPENSE_CATEGORIES = [
+  "supplies",
+  "utilities",
+  "gas",
+  "transport",
+  "meals",
+  "salary",
+  "rent",
+  "maintenance",
+  "other",
+];
+
+export const expenseSchema = z.object({
+  category: z.enum(EXPENSE_CATEGORIES, "field/required"),
+  amountIdr: positiveRupiahSchema,
+  note: noteSchema.default(""),
+  photo: photoSchema.nullable().default(null),
+});

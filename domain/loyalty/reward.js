@@ -1,0 +1,14 @@
+import { z } from "zod";
+import { createCountSchema } from "../count.js";
+import { nameSchema, optionalRupiahSchema } from "../fieldSchemas.js";
+
+export const MAX_REWARD_COUNT = 50;
+
+const MAX_COST_POINTS = 10_000_000;
+
+/** A reward with a `discountIdr` of 0 is a gift. */
+export const rewardSchema = z.object({
+  name: nameSchema,
+  costPoints: createCountSchema({ min: 1, max: MAX_COST_POINTS, errorCode: "reward/invalid-cost" }),
+  discountIdr: optionalRupiahSchema,
+});

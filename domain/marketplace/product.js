@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { createCountSchema } from "../count.js";
+import { nameSchema, noteSchema, photoSchema, positiveRupiahSchema } from "../fieldSchemas.js";
+import { createTextSearchTokens } from "../search.js";
+
+export const MAX_STOCK = 99_999;
+
+export const productSchema = z.object({
+  title: nameSchema,
+  description: noteSchema,
+  priceIdr: positiveRupiahSchema,
+  stock: createCountSchema({ min: 0, max: MAX_STOCK, errorCode: "product/invalid-stock" }),
+  photo: z.union([z.object({ path: z.string() }), photoSchema]).nullable(),
+});
+
+/** Copies the seller's public details, because no other business can read its document. */
+export function createProductFields(business, { title, description, priceIdr, stock, photoPath }) {
+  return {
+    sellerBusinessId: business.id,
+    sellerName: business.name,
+    sellerCity: business.city,
+    gateway: business.gateway,
+    title,
+    description,
+    priceIdr,
+    stock,
+    photoPath,
+    searchTokens: createTextSearchTokens(title),
+  };
+}

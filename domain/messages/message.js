@@ -1,0 +1,104 @@
+// Messages to customers. Owners type the placeholder names, so those are Indonesian.
+import { z } from "zod";
+import { formatDate } from "../dateFormat.js";
+import { reasonSchema } from "../fieldSchemas.js";
+import { formatRupiah } from "../money.js";
+import { countUncollectedDays, UNCOLLECTED_DAY_COUNTS } from "../orders/orderFilter.js";
+import { formatQuantity } from "../quantity.js";
+
+export const MESSAGE_KINDS = ["received", "ready", "reminder", "uncollected"];
+
+const MAX_LISTED_LINE_COUNT = 5;
+
+// The Cloud API rejects a template that starts or ends with a placeholder.
+export const DEFAULT_TEMPLATES = {
+  received:
+    "Halo {nama}, cucian Anda sudah diterima di {usaha}.\n\nNota: {kode}\nLayanan: {layanan}\nTotal: {total}\nPembayaran: {pembayaran}\nEstimasi siap: {estimasi}\n\nTerima kasih!",
+  ready:
+    "Halo {nama}, cucian Anda sudah siap diambil di {usaha} cabang {cabang}.\n\nNota: {kode}\nPembayaran: {pembayaran}\n\nKami tunggu kedatangannya!",
+  reminder:
+    "Halo {nama}, kami dari {usaha} ingin mengingatkan bahwa nota {kode} masih memiliki sisa tagihan {sisa}.\n\nAbaikan pesan ini jika sudah membayar. Terima kasih!",
+  uncollected:
+    "Halo {nama}, cucian Anda masih kami simpan di {usaha} cabang {cabang}.\n\nNota: {kode}\nPembayaran: {pembayaran}\n\nMohon segera diambil, ya. Terima kasih!",
+};
+
+/** For the template editor's preview, and for the examples that a Cloud API review requires. */
+export const EXAMPLE_VALUES = {
+  nama: "Rina",
+  kode: "ABC-0412",
+  layanan: "Kiloan 3,5 kg",
+  total: "Rp24.500",
+  sisa: "Rp14.500",
+  pembayaran: "Sisa tagihan Rp14.500",
+  estimasi: "Min, 10 Jan · 14.00",
+  usaha: "Laundry Bersih",
+  cabang: "Pusat",
+};
+export const PLACEHOLDER_NAMES = Object.keys(EXAMPLE_VALUES);
+
+/** Returns the distinct names in braces, known or not. */
+export function listPlaceholderNames(template) {
+  return [...new Set(Array.from(template.matchAll(/\{(\w+)\}/g), ([, name]) => name))];
+}
+
+function hasOnlyKnownPlaceholders(template) {
+  const knownPlaceholders = new RegExp(`\\{(${PLACEHOLDER_NAMES.join("|")})\\}`, "g");
+  return !/[{}]/.test(template.replace(knownPlaceholders, ""));
+}
+
+/** Keyboards capitalize and add spaces: `{ Nama }` becomes `{nama}`. */
+export function normalizeTemplate(template) {
+  return template.replace(/\{+ *(\w+) *\}+/g, (_, name) => `{${name.toLowerCase()}}`);
+}
+
+export const messageTemplateSchema = z.object({
+  template: reasonSchema
+    .overwrite(normalizeTemplate)
+    .refine(hasOnlyKnownPlaceholders, "message/unknown-placeholder"),
+});
+
+/** Returns the template of each kind. `settings` is the stored document, or null. */
+export function resolveTemplates(settings) {
+  return Object.fromEntries(
+    MESSAGE_KINDS.map((kind) => [kind, settings?.[kind] ?? DEFAULT_TEMPLATES[kind]]),
+  );
+}
+
+function describeLines(lines) {
+  const listedText = lines
+    .slice(0, MAX_LISTED_LINE_COUNT)
+    .map(({ name, qty, unit }) => `${name} ${formatQuantity(qty, unit)}`)
+    .join(", ");
+  const omittedCount = lines.length - MAX_LISTED_LINE_COUNT;
+  return omittedCount > 0 ? `${listedText}, dan ${omittedCount} lainnya` : listedText;
+}
+
+/** Returns the value of each placeholder. `branch` is the one that holds `order`. */
+export function createMessageValues({ business, branch, order }) {
+  const balanceText = formatRupiah(order.balanceIdr);
+  return {
+    nama: order.customerName,
+    kode: order.code,
+    layanan: describeLines(order.lines),
+    total: formatRupiah(order.totalIdr),
+    sisa: balanceText,
+    pembayaran: order.balanceIdr > 0 ? `Sisa tagihan ${balanceText}` : "Lunas",
+    estimasi: formatDate(order.dueAt, "weekdayDateTime", {
+      timeZone: branch.timeZone,
+      language: "id",
+    }),
+    usaha: business.name,
+    cabang: branch.name,
+  };
+}
+
+/** Returns the kinds that apply to `order`, the most relevant first. */
+export function listMessageKinds(order, now) {
+  if (order.status === "cancelled") return [];
+  const reminderKinds = order.balanceIdr > 0 ? ["reminder"] : [];
+  if (order.status === "delivered") return [...reminderKinds, "received"];
+  if (order.status !== "ready") return ["received", ...reminderKinds];
+  const isUncollected = countUncollectedDays(order, now) >= UNCOLLECTED_DAY_COUNTS[0];
+  const readyKinds = isUncollected ? ["uncollected", "ready"] : ["ready", "uncollected"];
+  return [...readyKinds, ...reminderKinds, "received"];
+}

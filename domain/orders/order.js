@@ -1,0 +1,67 @@
+import { z } from "zod";
+import { DomainError } from "../DomainError.js";
+import { createParserSchema, noteSchema, optionalNameSchema } from "../fieldSchemas.js";
+import { parseQuantity } from "../quantity.js";
+import { createOrderSearchTokens } from "../search.js";
+import { assertNotCancelled } from "./orderStatus.js";
+
+export const MAX_ORDER_PHOTO_COUNT = 10;
+
+export const orderDetailsSchema = z.object({
+  pieceCount: createParserSchema((input) => parseQuantity(input, "pcs"), null),
+  fragrance: optionalNameSchema.default(""),
+  note: noteSchema.default(""),
+});
+
+/** Returns the copy of `customer` that an order holds, for staff who cannot read customers. */
+export function createOrderCustomerFields(code, customer) {
+  return {
+    customerId: customer.id,
+    customerName: customer.name,
+    customerPhone: customer.phone,
+    searchTokens: createOrderSearchTokens(code, customer),
+  };
+}
+
+/** Returns a new, unpaid order without its balance fields. `stamp` is `{ staffId, staffName, at }`. */
+export function createOrderFields({
+  code,
+  branchId,
+  customer,
+  pricing,
+  details,
+  dueAt,
+  delivery,
+  stamp,
+}) {
+  return {
+    code,
+    branchId,
+    originBranchId: branchId,
+    cashierId: stamp.staffId,
+    ...createOrderCustomerFields(code, customer),
+    ...pricing,
+    ...details,
+    status: "received",
+    timeline: { received: stamp },
+    corrections: {},
+    lastCorrectionId: null,
+    cancelReason: null,
+    paidIdr: 0,
+    hasRefund: false,
+    lastPaymentId: null,
+    transferId: null,
+    rackCode: "",
+    photoPaths: [],
+    delivery,
+    dueAt,
+    createdAt: stamp.at,
+  };
+}
+
+export function assertVoidable(order) {
+  assertNotCancelled(order);
+  if (order.hasRefund) {
+    throw new DomainError("payment/order-refunded", `order ${order.code} has a refund`);
+  }
+}

@@ -1,0 +1,115 @@
+import { sumBy } from "../collections.js";
+import { formatInteger, formatRupiah } from "../money.js";
+import { formatOrderLink } from "../orders/orderCode.js";
+import { getChange } from "../payments/payment.js";
+import { formatQuantity } from "../quantity.js";
+import {
+  createAmountRow,
+  createDateRow,
+  createFooterBlocks,
+  createHeaderBlocks,
+  createQrCode,
+  createReceipt,
+  createRow,
+  createText,
+  DIVIDER,
+} from "./blocks.js";
+import { formatPaymentLabel } from "./paymentLabels.js";
+
+function createCodeBlocks(order) {
+  return [
+    createQrCode(formatOrderLink(order.id)),
+    createText(order.code, { variant: "title" }),
+    order.status === "cancelled" && createText("DIBATALKAN", { variant: "title" }),
+  ];
+}
+
+function createDetailBlocks({ dueAt, pieceCount, fragrance, rackCode, note }, timeZone) {
+  return [
+    createDateRow("Estimasi", dueAt, timeZone),
+    pieceCount && createRow("Jumlah potong", formatInteger(pieceCount)),
+    fragrance && createRow("Parfum", fragrance),
+    rackCode && createRow("Rak", rackCode),
+    note && createText(`Catatan: ${note}`, { align: "left" }),
+  ];
+}
+
+function createLineBlocks({ name, unit, qty, measuredQty, unitPriceIdr, subtotalIdr }) {
+  return [
+    createText(name, { variant: "strong", align: "left" }),
+    createAmountRow(`${formatQuantity(qty, unit)} × ${formatRupiah(unitPriceIdr)}`, subtotalIdr),
+    measuredQty < qty &&
+      createText(`(${formatQuantity(measuredQty, unit)}, minimal ${formatQuantity(qty, unit)})`, {
+        align: "left",
+      }),
+  ];
+}
+
+function createTotalBlocks(order) {
+  const { subtotalIdr, discountIdr, pointsRedeemed, redeemedValueIdr, rewardName } = order;
+  const pointsText = `${formatInteger(pointsRedeemed)} poin`;
+  const redemptionLabel = rewardName ? `${rewardName} (${pointsText})` : `Tukar ${pointsText}`;
+  return [
+    (discountIdr > 0 || pointsRedeemed > 0) && createAmountRow("Subtotal", subtotalIdr),
+    discountIdr > 0 && createAmountRow("Diskon", -discountIdr),
+    pointsRedeemed > 0 && createAmountRow(redemptionLabel, -redeemedValueIdr),
+    createAmountRow("Total", order.totalIdr, { isTotal: true }),
+  ];
+}
+
+function createPaymentBlocks({ paidIdr }, payments) {
+  // Operators cannot read payments, and a cached list can be older than the order.
+  if (sumBy(payments, (payment) => payment.amountIdr) !== paidIdr) {
+    return [createAmountRow("Dibayar", paidIdr)];
+  }
+  return payments.flatMap((payment) => [
+    createAmountRow(formatPaymentLabel(payment), payment.tenderedIdr ?? payment.amountIdr),
+    getChange(payment) > 0 && createAmountRow("Kembalian", getChange(payment)),
+  ]);
+}
+
+function createBalanceRow({ status, balanceIdr, refundDueIdr }) {
+  if (refundDueIdr > 0) {
+    return createAmountRow("Perlu dikembalikan", refundDueIdr, { isTotal: true, tone: "danger" });
+  }
+  if (balanceIdr > 0) {
+    return createAmountRow("Sisa tagihan", balanceIdr, { isTotal: true, tone: "warning" });
+  }
+  if (status === "cancelled") return null;
+  return createRow("Pembayaran", "LUNAS", { isTotal: true, tone: "success" });
+}
+
+/** `payments` and `customer` are undefined for a role that cannot read them. */
+export function createOrderReceipt({ business, branch, settings, order, payments = [], customer }) {
+  return createReceipt(`Nota ${order.code}`, [
+    ...createHeaderBlocks({ business, branch, settings }),
+    ...createCodeBlocks(order),
+    DIVIDER,
+    createRow("Pelanggan", order.customerName),
+    createRow("Kasir", order.timeline.received.staffName),
+    createDateRow("Diterima", order.createdAt, branch.timeZone),
+    ...createDetailBlocks(order, branch.timeZone),
+    DIVIDER,
+    ...order.lines.flatMap(createLineBlocks),
+    DIVIDER,
+    ...createTotalBlocks(order),
+    ...createPaymentBlocks(order, payments),
+    createBalanceRow(order),
+    order.pointsEarned > 0 && createRow("Poin didapat", `+${formatInteger(order.pointsEarned)}`),
+    customer?.points && createRow("Saldo poin", formatInteger(customer.points)),
+    ...createFooterBlocks(settings),
+  ]);
+}
+
+/** Holds no amounts, because it stays on the bag while payments change. */
+export function createBagLabel({ business, branch, order }) {
+  return createReceipt(`Label ${order.code}`, [
+    createText(`${business.name} · ${branch.name}`),
+    ...createCodeBlocks(order),
+    createText(order.customerName, { variant: "title" }),
+    order.delivery && createText("ANTAR JEMPUT", { variant: "strong" }),
+    DIVIDER,
+    ...order.lines.map((line) => createRow(line.name, formatQuantity(line.measuredQty, line.unit))),
+    ...createDetailBlocks(order, branch.timeZone),
+  ]);
+}

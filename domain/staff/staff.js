@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { ACCESS_CODE_LENGTH } from "../accessCode.js";
+import { codeSchema, idSchema, nameSchema } from "../fieldSchemas.js";
+import { ALL_ROLES } from "../roles.js";
+
+export const assignmentSchema = z.object({
+  role: z.enum(ALL_ROLES, "field/required"),
+  branchId: idSchema,
+});
+
+export const staffAccessSchema = assignmentSchema.extend({ active: z.boolean() });
+
+// WhatsApp copies only whole messages. In an invite's message, the code follows every name.
+function extractInviteCode(text) {
+  return text.match(/\b[A-Z\d]{4}-[A-Z\d]{4}\b/g)?.at(-1) ?? text;
+}
+
+export const inviteRedemptionSchema = z.object({
+  code: z
+    .string()
+    .overwrite(extractInviteCode)
+    .pipe(codeSchema.length(ACCESS_CODE_LENGTH, "invite/invalid-length")),
+  name: nameSchema,
+});
+
+export function isActiveOwner(staff) {
+  return staff?.active === true && staff.role === "owner";
+}
+
+/** Former staff left the business or deleted their account, so only a new invite restores them. */
+export function isFormerStaff(staff) {
+  return Boolean(staff.leftAt);
+}

@@ -1,0 +1,23 @@
+import { DomainError } from "../../../domain/DomainError.js";
+import { resolveTemplates } from "../../../domain/messages/message.js";
+import { readCredential } from "../shared/credentials.js";
+import { getBusinessReference } from "../shared/firebase.js";
+
+export const CREDENTIAL_NAME = "whatsApp";
+
+export function getChannelReference(businessId) {
+  return getBusinessReference(businessId).collection("settings").doc("chatChannel");
+}
+
+export async function requireChannelCredential(businessId) {
+  const credential = await readCredential(businessId, CREDENTIAL_NAME);
+  if (!credential) {
+    throw new DomainError("chat/not-connected", `business ${businessId} has no chat channel`);
+  }
+  return credential;
+}
+
+export async function readTemplates(businessId) {
+  const reference = getBusinessReference(businessId).collection("settings").doc("messages");
+  return resolveTemplates((await reference.get()).data());
+}

@@ -1,0 +1,11 @@
+import { profileSchema } from "../../../domain/account/account.js";
+import { ALL_ROLES } from "../../../domain/roles.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import { getStaffCollection } from "./staffRecords.js";
+
+export const updateProfile = defineCallable(
+  { schema: profileSchema, roles: ALL_ROLES },
+  async ({ name }, { staff }) => {
+    await getStaffCollection(staff.businessId).doc(staff.id).update({ name });
+  },
+);

@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { recordCashMovement } from "../../data/cash/commands.js";
+import {
+  queryCashSessionHistory,
+  queryOpenCashSessions,
+  querySessionExpenses,
+  querySessionMovements,
+  querySessionPayments,
+} from "../../data/cash/queries.js";
+import { getCashMovementReference } from "../../data/money/references.js";
+import { mergeLedgerPages } from "../../domain/cash/cashLedger.js";
+import { combineResults, useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
+import { useRecoverableMutation } from "../useRecoverableMutation.js";
+
+/** A null `branchId` is all branches. */
+export function useOpenCashSessions(branchId) {
+  return useLiveQuery("openCashSessions", queryOpenCashSessions, { branchId });
+}
+
+export function useCashSessionHistory({ branchId, period, timeZone }) {
+  const params = { branchId, period, timeZone };
+  return usePaginatedQuery("cashSessionHistory", queryCashSessionHistory, params);
+}
+
+/** Paginates a session's payments, expenses and movements as one list, newest first. */
+export function useCashLedger({ id: sessionId, branchId, staffId }) {
+  const params = { sessionId, branchId, staffId };
+  const resultsByType = {
+    payment: usePaginatedQuery("ledgerPayments", querySessionPayments, params, { pageSize: 18 }),
+    expense: usePaginatedQuery("ledgerExpenses", querySessionExpenses, params, { pageSize: 5 }),
+    movement: usePaginatedQuery("ledgerMovements", querySessionMovements, params, { pageSize: 5 }),
+  };
+  const combinedResult = combineResults(resultsByType);
+  const partialResults = Object.values(resultsByType).filter(({ hasMore }) => hasMore);
+
+  return {
+    ...combinedResult,
+    data: combinedResult.data && mergeLedgerPages(resultsByType),
+    hasMore: partialResults.length > 0,
+    loadMore: () => partialResults.forEach(({ loadMore }) => loadMore()),
+  };
+}
+
+/** `direction` is "in" or "out". */
+export function useRecordCashMovement(direction, options) {
+  const { t } = useTranslation();
+  return useRecoverableMutation(recordCashMovement, {
+    ...options,
+    scope: `cashMovements/${direction}`,
+    getReference: (client, { movementId }) => getCashMovementReference(client, movementId),
+    describeInput: ({ reason, amountIdr }) => ({
+      title: t(`cashMovements.${direction}.title`),
+      subtitle: reason,
+      amountIdr,
+    }),
+  });
+}

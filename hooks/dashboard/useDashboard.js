@@ -1,0 +1,83 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import {
+  countOverdueOrders,
+  countStockItems,
+  queryAnyRecords,
+  queryDashboardLowStock,
+  queryDashboardSessions,
+  queryDashboardTransfers,
+} from "../../data/dashboard/dashboard.js";
+import { getDashboardSessionLimit } from "../../domain/dashboard/dashboard.js";
+import { CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
+import { useReceivableTotals, useStatusCounts } from "../reports/useSummaries.js";
+import { useClient } from "../useClient.js";
+import { useIsOnline } from "../useIsOnline.js";
+import { combineResults, PINNED, useLiveQuery } from "../useLiveData.js";
+import { useNow } from "../useNow.js";
+import { useSelectedBranches } from "../useSelectedBranches.js";
+import { useHasRole, useSession } from "../useSession.js";
+
+/** Returns `{ count, error }`. A count has no listener, so a new `refreshKey` repeats it. */
+function useRecordCount(countRecords, refreshKey) {
+  const client = useClient();
+  const branchId = useSession().selectedBranchId;
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const [state, setState] = useState({});
+
+  useEffect(() => {
+    if (!isOnline || !isFocused) return undefined;
+    let isCurrent = true;
+    countRecords(client, branchId).then(
+      (count) => isCurrent && setState({ branchId, count }),
+      (error) => isCurrent && setState({ branchId, error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [countRecords, client, branchId, isOnline, isFocused, refreshKey]);
+
+  return state.branchId === branchId ? state : {};
+}
+
+export function useOverdueCount(statusCounts) {
+  return useRecordCount(countOverdueOrders, JSON.stringify([useNow(), statusCounts]));
+}
+
+export function useStockItemCount(lowStockCount) {
+  return useRecordCount(countStockItems, lowStockCount);
+}
+
+/** `data` is whether `collection` holds at least `minCount` records. Enabled only for an owner. */
+function useHasRecords(collection, minCount = 1) {
+  const params = useHasRole(OWNER_ROLES) ? { collection, maxCount: minCount } : null;
+  const result = useLiveQuery("anyRecords", queryAnyRecords, params, PINNED);
+  return { ...result, data: result.data && result.data.length === minCount };
+}
+
+export function useSetupProgress() {
+  return combineResults({
+    services: useHasRecords("services"),
+    // The owner is the first staff record.
+    staff: useHasRecords("staff", 2),
+    cashSession: useHasRecords("cashSessions"),
+    order: useHasRecords("orders"),
+  });
+}
+
+/** A field of `data` is undefined when the user's role cannot read it. */
+export function useDashboard() {
+  const branchId = useSession().selectedBranchId;
+  const maxCount = getDashboardSessionLimit(useSelectedBranches().length);
+  const sessionParams = useHasRole(CASHIER_ROLES) ? { branchId, maxCount } : null;
+
+  return combineResults({
+    hasOrders: useHasRecords("orders"),
+    statusCounts: useStatusCounts(branchId),
+    receivables: useReceivableTotals(branchId),
+    lowStockItems: useLiveQuery("dashboardLowStock", queryDashboardLowStock, { branchId }, PINNED),
+    transfers: useLiveQuery("dashboardTransfers", queryDashboardTransfers, { branchId }, PINNED),
+    cashSessions: useLiveQuery("dashboardSessions", queryDashboardSessions, sessionParams, PINNED),
+  });
+}

@@ -1,0 +1,51 @@
+import { useEffect, useRef } from "react";
+import { createBagLabel, createOrderReceipt } from "../../domain/receipts/orderReceipt.js";
+import { useErrorToast } from "../useErrorMessage.js";
+import { combineResults } from "../useLiveData.js";
+import { useCustomer, useOrder, useOrderPayments } from "../useMoneyRecords.js";
+import { useSession } from "../useSession.js";
+import { usePrintReceipt } from "./useReceiptOutput.js";
+import { useReceiptSettings } from "./useReceiptSettings.js";
+
+/** A receipt's amounts come from the order, so offline it prints without an uncached `result`. */
+function allowCacheMiss(result) {
+  return result.error?.code === "network/no-data" ? { ...result, error: null } : result;
+}
+
+/** `data` is `{ receipt, bagLabel }`, or null for a missing order. */
+export function useOrderReceipt(orderId) {
+  const { business, getBranch } = useSession();
+  const order = useOrder(orderId);
+  const result = combineResults({
+    order,
+    settings: useReceiptSettings(),
+    payments: allowCacheMiss(useOrderPayments(orderId)),
+    customer: allowCacheMiss(useCustomer(order.data?.customerId ?? null)),
+  });
+  if (!result.data) return result;
+  if (!order.data) return { ...result, data: null };
+
+  const records = { ...result.data, business, branch: getBranch(order.data.originBranchId) };
+  const data = { receipt: createOrderReceipt(records), bagLabel: createBagLabel(records) };
+  return { ...result, data };
+}
+
+/** Returns `{ print, isPending }`. A call made while the receipt loads prints once it has loaded. */
+export function usePrintOrderReceipt(orderId) {
+  const { data, error, isLoading } = useOrderReceipt(orderId);
+  const printReceipt = usePrintReceipt();
+  const showErrorToast = useErrorToast();
+  const isQueuedRef = useRef(false);
+
+  function print() {
+    isQueuedRef.current = isLoading;
+    if (data) printReceipt.run(data.receipt);
+    else if (!isLoading) showErrorToast(error ?? { code: "order/not-found" });
+  }
+
+  useEffect(() => {
+    if (isQueuedRef.current) print();
+  });
+
+  return { print, isPending: printReceipt.isPending };
+}

@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { findScannedOrder, findTypedOrder } from "../../data/scanner/orderLookup.js";
+import { useClient } from "../useClient.js";
+import { useDevice } from "../useDevice.js";
+import { useSession } from "../useSession.js";
+
+/** Calls `onOrder(order)` for each lookup. Lookups overlap, so a quick second scan is not lost. */
+export function useOrderLookup(onOrder) {
+  const client = useClient();
+  const { haptics } = useDevice();
+  const { activeBranch } = useSession();
+  const [pendingCount, setPendingCount] = useState(0);
+  const [error, setError] = useState(null);
+
+  function handleError(lookupError) {
+    haptics.notifyError();
+    setError(lookupError);
+  }
+
+  function trackLookup(lookup) {
+    setError(null);
+    setPendingCount((count) => count + 1);
+    lookup.finally(() => setPendingCount((count) => count - 1)).then(onOrder, handleError);
+  }
+
+  return {
+    error,
+    isPending: pendingCount > 0,
+    lookUpScannedText: (text) => trackLookup(findScannedOrder(client, text)),
+    lookUpTypedCode: (text) => trackLookup(findTypedOrder(client, text, activeBranch.codePrefix)),
+  };
+}

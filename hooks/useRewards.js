@@ -1,7 +1,0 @@
-import { queryRewards } from "../data/rewards.js";
-import { useLiveQuery } from "./useLiveData.js";
-
-/** `data` holds the rewards in ascending order of `costPoints`. */
-export function useRewards() {
-  return useLiveQuery("rewards", queryRewards);
-}

@@ -1,6 +1,0 @@
-import { queryStockItems } from "../data/stock.js";
-import { usePaginatedQuery } from "./useLiveData.js";
-
-export function useStockItems(branchId) {
-  return usePaginatedQuery("stockItems", queryStockItems, { branchId });
-}

@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import Column from "../../../components/Column.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import BrandHeader from "./BrandHeader.js";
+import PromptLink from "./PromptLink.js";
+import SignInForm from "./SignInForm.js";
+
+export default function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+
+  return (
+    <ScreenContainer isForm>
+      <BrandHeader title={t("auth.tagline")} message={t("auth.description")} />
+      <SignInForm />
+      <Column>
+        <Button
+          variant="outline"
+          label={t("auth.registerBusiness")}
+          onPress={() => navigation.navigate("Register", { nextRouteName: "CreateBusiness" })}
+        />
+        <PromptLink
+          prompt={t("auth.staffPrompt")}
+          label={t("auth.useInviteCode")}
+          onPress={() => navigation.navigate("Register", { nextRouteName: "JoinBusiness" })}
+        />
+      </Column>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,47 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import IconTile from "../../../components/IconTile.js";
+import ListCard from "../../../components/ListCard.js";
+import ListRow from "../../../components/ListRow.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import {
+  setNextOnboardingRoute,
+  useOnboardingStore,
+} from "../../../hooks/account/useOnboardingStore.js";
+import AccountLinks from "../AccountLinks.js";
+import BrandHeader from "./BrandHeader.js";
+
+/** The first screen of a signed-in user who has no business. */
+export default function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const nextRouteName = useOnboardingStore((state) => state.nextRouteName);
+
+  useEffect(() => {
+    if (!nextRouteName) return;
+    navigation.navigate(nextRouteName);
+    setNextOnboardingRoute(null);
+  }, [navigation, nextRouteName]);
+
+  return (
+    <ScreenContainer>
+      <BrandHeader title={t("onboarding.welcomeTitle")} message={t("onboarding.welcomeHint")} />
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="storefront-outline" size={56} />}
+          title={t("auth.registerBusiness")}
+          subtitle={t("onboarding.ownerHint")}
+          onPress={() => navigation.navigate("CreateBusiness")}
+        />
+      </ListCard>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="ticket-outline" tone="violet" size={56} />}
+          title={t("auth.useInviteCode")}
+          subtitle={t("onboarding.staffHint")}
+          onPress={() => navigation.navigate("JoinBusiness")}
+        />
+      </ListCard>
+      <AccountLinks />
+    </ScreenContainer>
+  );
+}

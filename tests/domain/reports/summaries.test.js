@@ -1,0 +1,178 @@
+import {
+  addExpense,
+  addPayment,
+  addRecord,
+  createStamp,
+  reviseOrder,
+} from "../../../dev/demoData/tradingRecords.js";
+import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
+import { sumBy } from "../../../domain/collections.js";
+import { getStatusSequence } from "../../../domain/orders/orderStatus.js";
+import { calculateSummaryDeltas } from "../../../domain/reports/calculateSummaries.js";
+import { createHistory, SARI } from "../../support/history.js";
+
+const TEBET = { id: "tebet", codePrefix: "TBT", timeZone: "WIB", cashier: SARI };
+const DEPOK = { ...TEBET, id: "depok", codePrefix: "DPK" };
+const LOOKUPS = { getTimeZone: () => "WIB", getHoldingBranchId: () => "tebet" };
+const MONDAY = new Date("2026-12-07T03:00Z");
+const TUESDAY = new Date("2026-12-08T03:00Z");
+const STAMP = createStamp({ id: "joko", name: "Joko" }, TUESDAY);
+
+let history;
+
+beforeEach(() => {
+  history = createHistory([TEBET, DEPOK]);
+});
+
+function getTotals(summaryId) {
+  return history.listSummaries().find(({ id }) => id === summaryId)?.totals;
+}
+
+function setStatus(order, status) {
+  return { ...order, status, timeline: { ...order.timeline, [status]: STAMP } };
+}
+
+test.each([
+  ["WIB", "2026-12-31T23:30:00.000Z", ["2027-01", "2027-01-01"]],
+  ["WIB", "2026-12-31T16:59:59.999Z", ["2026-12", "2026-12-31"]],
+  ["WIB", "2026-12-31T17:00:00.000Z", ["2027-01", "2027-01-01"]],
+  ["WITA", "2026-12-31T15:59:59.999Z", ["2026-12", "2026-12-31"]],
+  ["WITA", "2026-12-31T16:00:00.000Z", ["2027-01", "2027-01-01"]],
+  ["WIT", "2026-12-31T14:59:59.999Z", ["2026-12", "2026-12-31"]],
+  ["WIT", "2026-12-31T15:00:00.000Z", ["2027-01", "2027-01-01"]],
+])("in %s, a sale at %s counts in %j", (timeZone, timeText, expectedPeriods) => {
+  history = createHistory([{ ...TEBET, timeZone }]);
+
+  history.addSale(timeText);
+
+  expect(history.listSummaries().filter(({ period }) => period)).toMatchObject(
+    expectedPeriods.map((period) => ({ period, totals: { salesIdr: 24500, revenueIdr: 24500 } })),
+  );
+});
+
+test("a cancellation removes the sale, and its refund counts on the day of the refund", () => {
+  const order = history.addSale(MONDAY);
+
+  reviseOrder(history.records, order, setStatus(order, "cancelled"), TUESDAY);
+  addPayment(history.records, {
+    order,
+    branch: TEBET,
+    method: "cash",
+    amountIdr: -24500,
+    at: TUESDAY,
+  });
+
+  expect(getTotals("tebet_2026-12-07").salesIdr).toBeUndefined();
+  expect(getTotals("tebet_2026-12-07").revenueIdr).toBe(24500);
+  expect(getTotals("tebet_2026-12-08").revenueIdr).toBe(-24500);
+});
+
+test("a voided expense counts nowhere", () => {
+  addExpense(history.records, {
+    branch: TEBET,
+    staff: SARI,
+    category: "gas",
+    amountIdr: 22000,
+    at: MONDAY,
+  });
+
+  history.records.expenses.get("expense-1").voided = STAMP;
+
+  expect(history.listSummaries()).toEqual([]);
+});
+
+describe("a transferred order", () => {
+  beforeEach(() => {
+    const order = history.addSale(MONDAY, { method: null });
+    const transfer = { orderId: order.id, toBranchId: "depok", status: "received" };
+    addRecord(history.records.transfers, { ...transfer, id: "transfer", receivedAt: MONDAY });
+    Object.assign(order, setStatus(order, "washing"), { branchId: "depok" });
+  });
+
+  test("leaves its sale with the origin", () => {
+    expect(getTotals("tebet_2026-12").salesIdr).toBe(24500);
+  });
+
+  test("moves its receivable and its status count to the destination", () => {
+    expect(history.listSummaries().filter(({ period }) => !period)).toMatchObject([
+      { id: "depok_receivables", totals: { balanceIdr: 24500, orderCount: 1 } },
+      { id: "depok_statusCounts", totals: { washing: 1 } },
+    ]);
+  });
+
+  test("counts a later step in the destination", () => {
+    expect(getTotals("depok_2026-12")).toEqual({
+      staff: { '{"id":"joko","name":"Joko"}': { stepCount: 1 } },
+    });
+  });
+});
+
+test("an order with malformed lines still counts as a sale", () => {
+  history.addSale(MONDAY).lines = [null, { qty: "many" }];
+
+  expect(getTotals("tebet_2026-12").salesIdr).toBe(24500);
+});
+
+test("a paid order costs 28 server writes through every status", () => {
+  let order = history.addSale(MONDAY);
+  const payments = [...history.records.payments.values()];
+  const eventDeltas = [calculateSummaryDeltas({}, { orders: [order], payments }, LOOKUPS)];
+
+  for (const status of getStatusSequence(order).slice(1)) {
+    const previousRecords = { orders: [order] };
+    order = setStatus(order, status);
+    eventDeltas.push(calculateSummaryDeltas(previousRecords, { orders: [order] }, LOOKUPS));
+  }
+
+  // Each event also writes its processedEvents document.
+  expect(sumBy(eventDeltas, (deltas) => deltas.length + 1)).toBe(28);
+});
+
+describe("audit events", () => {
+  function listOrderEvents(previousOrder, order) {
+    return listAuditEvents(
+      { orders: previousOrder ? [previousOrder] : [] },
+      { orders: [order] },
+      LOOKUPS,
+    );
+  }
+
+  test("a plain order has none", () => {
+    expect(listOrderEvents(null, history.addSale(MONDAY))).toEqual([]);
+  });
+
+  test("a discount is recorded only when the order is created", () => {
+    const order = history.addSale(MONDAY, { discountIdr: 2000 });
+
+    expect(listOrderEvents(null, order)).toMatchObject([
+      { kind: "discount", amountIdr: 2000, staffName: "Sari", businessDate: "2026-12-07" },
+    ]);
+    expect(listOrderEvents(order, setStatus(order, "washing"))).toEqual([]);
+  });
+
+  test("a handover with a balance names who handed over", () => {
+    const order = history.addSale(MONDAY, { method: null });
+
+    expect(listOrderEvents(order, setStatus(order, "delivered"))).toMatchObject([
+      { kind: "unpaidHandover", amountIdr: 24500, staffName: "Joko", at: TUESDAY },
+    ]);
+  });
+
+  test("a balance that rises after the handover is not an unpaid handover", () => {
+    const order = setStatus(history.addSale(MONDAY), "delivered");
+
+    expect(listOrderEvents(order, { ...order, balanceIdr: 24500 })).toEqual([]);
+  });
+
+  test.each([
+    ["a quantity that does not match the line's subtotal", { qty: 10 }],
+    ["lines that do not sum to the order's subtotal", { qty: 4, subtotalIdr: 28000 }],
+    ["a malformed line", { unitPriceIdr: "7000" }],
+  ])("%s is a line mismatch", (_, lineChanges) => {
+    const order = history.addSale(MONDAY);
+
+    Object.assign(order.lines[0], lineChanges);
+
+    expect(listOrderEvents(null, order)).toMatchObject([{ kind: "lineMismatch" }]);
+  });
+});

@@ -1,0 +1,201 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { deleteCourse, getCourseRoster } from "../../../data/training/courses.js";
+import {
+  enrollStaff,
+  recordCourseResult,
+  withdrawStaff,
+} from "../../../data/training/enrollments.js";
+import { revokeOrganizerRole } from "../../../functions/src/training/organizers.js";
+import { createTestBusiness } from "../../support/business.js";
+import { createUserClient } from "../../support/clients.js";
+import { readDocument } from "../../support/database.js";
+import { createOrganizer, moveCourseToPast, publishCourse } from "../../support/training.js";
+
+let organizer;
+let otherOrganizer;
+let business;
+let operator;
+let courseId;
+
+beforeAll(async () => {
+  [organizer, otherOrganizer, business] = await Promise.all([
+    createOrganizer(),
+    createOrganizer(),
+    createTestBusiness(),
+  ]);
+  operator = await business.addStaff("operator");
+});
+
+beforeEach(async () => {
+  courseId = await publishCourse(organizer);
+});
+
+function enrollUser({ userId }) {
+  return enrollStaff(business.owner, { courseId, staffId: userId });
+}
+
+function recordResult({ userId }, status, caller = organizer) {
+  return recordCourseResult(caller, { courseId, businessId: business.id, staffId: userId, status });
+}
+
+function readEnrollment({ userId }) {
+  return business.read(`enrollments/${courseId}_${userId}`);
+}
+
+async function readEnrolledCount() {
+  return (await readDocument(`courses/${courseId}`)).enrolledCount;
+}
+
+function expectRefusal(request, code) {
+  return expect(request).rejects.toMatchObject({ code });
+}
+
+describe("the organizer role", () => {
+  test("the script grants it by email", async () => {
+    const { email, userId } = await createUserClient();
+
+    await promisify(execFile)(
+      process.execPath,
+      ["scripts/grantOrganizer.js", email.toUpperCase(), "Sekolah Cuci"],
+      { env: process.env },
+    );
+
+    expect(await readDocument(`organizers/${userId}`)).toMatchObject({ name: "Sekolah Cuci" });
+  });
+
+  test("a user without it cannot publish", async () => {
+    const formerOrganizer = await createOrganizer();
+    await revokeOrganizerRole(formerOrganizer.email);
+
+    await expectRefusal(publishCourse(formerOrganizer), "access/role");
+  });
+
+  test("it gives no access to another organizer's course", async () => {
+    await expectRefusal(publishCourse(otherOrganizer, { courseId }), "access/denied");
+    await expectRefusal(deleteCourse(otherOrganizer, courseId), "access/denied");
+    await expectRefusal(getCourseRoster(otherOrganizer, courseId), "access/denied");
+    await expectRefusal(recordResult(operator, "passed", otherOrganizer), "access/denied");
+  });
+});
+
+describe("courses", () => {
+  test("an edit reaches existing enrollments, dated in the course's time zone", async () => {
+    await enrollUser(operator);
+
+    await publishCourse(organizer, { courseId, startsAt: new Date("2099-04-01T17:00:00Z") });
+
+    expect((await readEnrollment(operator)).courseDate).toBe("2099-04-02");
+  });
+
+  test("a course with an enrollment cannot be deleted", async () => {
+    await enrollUser(operator);
+
+    await expectRefusal(deleteCourse(organizer, courseId), "course/has-enrollments");
+  });
+
+  test("a deleted course accepts no enrollment", async () => {
+    await deleteCourse(organizer, courseId);
+
+    await expectRefusal(enrollUser(operator), "course/missing");
+  });
+});
+
+describe("enrollment", () => {
+  test("two enrollments for the last seat give one", async () => {
+    courseId = await publishCourse(organizer, { seats: 1 });
+
+    const results = await Promise.allSettled([
+      enrollUser(operator),
+      enrollStaff(otherOrganizer, { courseId, staffId: otherOrganizer.userId }),
+    ]);
+
+    expect(results.map(({ reason }) => reason?.code).sort()).toEqual([
+      "enrollment/full",
+      undefined,
+    ]);
+    expect(await getCourseRoster(organizer, courseId)).toHaveLength(1);
+  });
+
+  test("a repeated enrollment takes one seat", async () => {
+    await enrollUser(operator);
+    await enrollUser(operator);
+
+    expect(await readEnrolledCount()).toBe(1);
+  });
+
+  test("a repeated withdrawal frees one seat", async () => {
+    await enrollUser(operator);
+    await enrollUser(business.owner);
+
+    await withdrawStaff(business.owner, { courseId, staffId: operator.userId });
+    await withdrawStaff(business.owner, { courseId, staffId: operator.userId });
+
+    expect(await readEnrolledCount()).toBe(1);
+  });
+
+  test("staff cannot enroll themselves", async () => {
+    await expectRefusal(
+      enrollStaff(operator, { courseId, staffId: operator.userId }),
+      "access/role",
+    );
+  });
+
+  test("an owner cannot enroll another business's staff", async () => {
+    await expectRefusal(enrollUser(otherOrganizer), "enrollment/inactive-staff");
+  });
+
+  test("a course whose organizer lost the role accepts no enrollment", async () => {
+    const formerOrganizer = await createOrganizer();
+    courseId = await publishCourse(formerOrganizer);
+
+    await revokeOrganizerRole(formerOrganizer.email);
+
+    await expectRefusal(enrollUser(operator), "course/no-organizer");
+  });
+
+  test("a result is refused before the day of the course", async () => {
+    await enrollUser(operator);
+
+    await expectRefusal(recordResult(operator, "passed"), "course/not-started");
+  });
+});
+
+describe("results", () => {
+  beforeEach(async () => {
+    await enrollUser(operator);
+    await enrollUser(business.owner);
+    await moveCourseToPast(courseId);
+  });
+
+  test("concurrent passes receive different certificate numbers", async () => {
+    await Promise.all([recordResult(operator, "passed"), recordResult(business.owner, "passed")]);
+
+    const [first, second] = await getCourseRoster(organizer, courseId);
+    expect(first.certificateNo).toMatch(/^LPT-2020-\d{5}$/);
+    expect(second.certificateNo).toMatch(/^LPT-2020-\d{5}$/);
+    expect(second.certificateNo).not.toBe(first.certificateNo);
+  });
+
+  test("a certificate never changes", async () => {
+    await recordResult(operator, "passed");
+    const certified = await readEnrollment(operator);
+
+    await recordResult(operator, "passed");
+    await expectRefusal(recordResult(operator, "failed"), "enrollment/certified");
+    await expectRefusal(withdrawStaff(business.owner, certified), "enrollment/has-result");
+    await expectRefusal(publishCourse(organizer, { courseId, title: "X" }), "course/has-results");
+
+    expect(await readEnrollment(operator)).toEqual(certified);
+  });
+
+  test("a fail issues no certificate", async () => {
+    await recordResult(operator, "failed");
+
+    expect(await readEnrollment(operator)).toMatchObject({ status: "failed", certificateNo: null });
+  });
+
+  test("the participant's owner cannot record a result", async () => {
+    await expectRefusal(recordResult(operator, "passed", business.owner), "access/role");
+  });
+});

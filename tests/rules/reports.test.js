@@ -1,0 +1,91 @@
+import { getDocsFromServer } from "firebase/firestore";
+import { queryAuditEvents } from "../../data/audit/auditEvents.js";
+import {
+  queryPeriodSummaries,
+  queryReceivableTotals,
+  queryStatusCounts,
+} from "../../data/reports/summaries.js";
+import { listFieldValues } from "../support/queries.js";
+import {
+  ACTOR_NAMES,
+  createActors,
+  deleteAs,
+  expectAllowed,
+  expectDenied,
+  getAs,
+  listActorsExcept,
+  listAs,
+  setAs,
+} from "../support/rules.js";
+
+const PERIODS = { firstPeriod: "2027-01", lastPeriod: "2027-01" };
+const SUMMARY_KINDS = [
+  {
+    kind: "statusCounts",
+    buildQuery: queryStatusCounts,
+    readers: ["owner", "cashier", "operator"],
+  },
+  { kind: "receivables", buildQuery: queryReceivableTotals, readers: ["owner", "cashier"] },
+  { kind: "day", buildQuery: queryPeriodSummaries, readers: ["owner", "cashier"] },
+  { kind: "month", buildQuery: queryPeriodSummaries, readers: ["owner"] },
+];
+
+let business;
+let actors;
+
+beforeAll(async () => {
+  ({ business, actors } = await createActors());
+  for (const { kind } of SUMMARY_KINDS) {
+    await business.seed(`summaries/${kind}`, { kind, branchId: "tebet" });
+  }
+});
+
+describe.each(SUMMARY_KINDS)("$kind summaries", ({ kind, buildQuery, readers }) => {
+  function listSummaries(name, branchId) {
+    return getDocsFromServer(buildQuery(actors[name], { kind, branchId, ...PERIODS }));
+  }
+
+  test.each(readers)("%s lists them for the branch", async (name) => {
+    await expectAllowed(listSummaries(name, "tebet"));
+  });
+
+  test.each(listActorsExcept(...readers))("%s cannot read them", async (name) => {
+    await expectDenied(listSummaries(name, "tebet"));
+    await expectDenied(getAs(actors[name], `${business.path}/summaries/${kind}`));
+  });
+
+  test("only the owner lists them for all branches", async () => {
+    await expectAllowed(listSummaries("owner", null));
+    await expectDenied(listSummaries("cashier", null));
+  });
+});
+
+test.each([
+  [null, ["discount"]],
+  ["depok", []],
+])("the owner lists the audit events of branchId %s", async (branchId, expectedKinds) => {
+  const auditEvent = { kind: "discount", branchId: "tebet", businessDate: "2027-01-08" };
+  await business.seed("auditEvents/discount", { ...auditEvent, at: new Date() });
+
+  const eventQuery = queryAuditEvents(actors.owner, { branchId, period: "2027-01" });
+
+  expect(await listFieldValues(eventQuery, "kind")).toEqual(expectedKinds);
+});
+
+test.each(listActorsExcept("owner"))("%s cannot list audit events", async (name) => {
+  await expectDenied(listAs(actors[name], `${business.path}/auditEvents`));
+});
+
+test.each(ACTOR_NAMES)("%s cannot list processed events", async (name) => {
+  await expectDenied(listAs(actors[name], `${business.path}/processedEvents`));
+});
+
+describe.each(["summaries/day", "auditEvents/event", "processedEvents/event"])("%s", (path) => {
+  test.each(ACTOR_NAMES)("%s cannot write it", async (name) => {
+    await expectDenied(setAs(actors[name], `${business.path}/${path}`, { branchId: "tebet" }));
+  });
+
+  test("the owner cannot delete it", async () => {
+    await expectDenied(deleteAs(actors.owner, `${business.path}/${path}`));
+  });
+});
