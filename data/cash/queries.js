@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
 import { whereEqualUnlessNull, whereInPeriod } from "../queryConstraints.js";
-import { getBusinessCollection } from "../references.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 // Each staff member has at most one open session.
 const MAX_OPEN_SESSION_COUNT = 500;
@@ -54,4 +54,13 @@ export function querySessionMovements(client, sessionKeys) {
     ...whereInSession(sessionKeys),
     orderBy("createdAt", "desc"),
   );
+}
+
+export function getCashMovementReference(client, movementId) {
+  return getBusinessDocument(client, "cashMovements", movementId);
+}
+
+/** Returns null without `sessionId`, which `runSave` reads as a missing record. */
+export function getCashSessionReference(client, sessionId) {
+  return sessionId ? getBusinessDocument(client, "cashSessions", sessionId) : null;
 }

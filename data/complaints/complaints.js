@@ -4,7 +4,7 @@ import { DomainError } from "../../domain/DomainError.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../domain/idempotency.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
-import { getOrderReference } from "../money/references.js";
+import { getOrderReference } from "../orders/queries.js";
 import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";

@@ -6,9 +6,9 @@ import {
 } from "../../domain/customers/customer.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
-import { getCustomerReference } from "../money/references.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
+import { getCustomerReference } from "./queries.js";
 
 /** The lookup document that makes `phone` unique in the business. */
 function getPhoneReference(client, phone) {

@@ -1,5 +1,5 @@
 import { orderBy, query, where } from "firebase/firestore";
-import { getBusinessCollection } from "../references.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 const SORT_CONSTRAINTS = { recent: orderBy("lastActiveAt", "desc"), name: orderBy("sortName") };
 
@@ -26,4 +26,8 @@ export function queryCustomerOrders(client, customerId) {
 
 export function queryPointsLedger(client, customerId) {
   return queryCustomerHistory(client, "pointsLedger", customerId);
+}
+
+export function getCustomerReference(client, customerId) {
+  return getBusinessDocument(client, "customers", customerId);
 }

@@ -18,7 +18,7 @@ import { assertSameInput } from "../../domain/idempotency.js";
 import { assertOrderChangeable, canChangeOrder } from "../../domain/orders/orderAccess.js";
 import { assertOrderStatus, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
-import { getOrderReference } from "../money/references.js";
+import { getOrderReference } from "../orders/queries.js";
 import { whereEqualUnlessNull, whereInPeriod } from "../queryConstraints.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";

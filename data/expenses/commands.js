@@ -4,7 +4,7 @@ import { expenseSchema } from "../../domain/expenses/expense.js";
 import { parseInput, reasonSchema } from "../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../domain/idempotency.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
-import { getCashSessionReference } from "../money/references.js";
+import { getCashSessionReference } from "../cash/queries.js";
 import { writeCashSessionTotals } from "../orders/writes.js";
 import { writePhoto } from "../photos.js";
 import { runSave } from "../runSave.js";

@@ -7,15 +7,13 @@ import { formatOrderCode } from "../../domain/orders/orderCode.js";
 import { calculateDueAt, calculateOrderPricing } from "../../domain/orders/orderPricing.js";
 import { calculatePayment, getChange } from "../../domain/payments/payment.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
-import {
-  getCashSessionReference,
-  getCustomerReference,
-  getOrderReference,
-  getPaymentReference,
-} from "../money/references.js";
+import { getCashSessionReference } from "../cash/queries.js";
+import { getCustomerReference } from "../customers/queries.js";
+import { getPaymentReference } from "../payments/queries.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { createStamp } from "../stamps.js";
+import { getOrderReference } from "./queries.js";
 import { writeOrderRevision } from "./writes.js";
 
 function createFirstPayment(paymentId, totalIdr, { method, tenderedIdr }) {

@@ -5,10 +5,10 @@ import { assertOrderChangeable } from "../../domain/orders/orderAccess.js";
 import { calculateCorrectedPricing } from "../../domain/orders/orderPricing.js";
 import { assertOrderStatus, IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
 import { CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
-import { getOrderReference } from "../money/references.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { createStamp } from "../stamps.js";
+import { getOrderReference } from "./queries.js";
 import { writeOrderRevision } from "./writes.js";
 
 function getReferences(client, orderId) {

@@ -5,10 +5,10 @@ import { assertOrderChangeable } from "../../domain/orders/orderAccess.js";
 import { assertNotCancelled, getNextStatus } from "../../domain/orders/orderStatus.js";
 import { getPhotoPath } from "../../domain/photo.js";
 import { OPERATOR_ROLES } from "../../domain/roles.js";
-import { getOrderReference } from "../money/references.js";
 import { writePhoto } from "../photos.js";
 import { runSave } from "../runSave.js";
 import { createStamp } from "../stamps.js";
+import { getOrderReference } from "./queries.js";
 
 /**
  * Moves an order one step on from `expectedStatus`, and returns `{ status, didAdvance }`. An order

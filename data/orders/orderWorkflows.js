@@ -2,8 +2,8 @@
 import { DomainError } from "../../domain/DomainError.js";
 import { requiresPaymentPrompt } from "../../domain/orders/orderActions.js";
 import { getAllocationId } from "../../domain/payments/payment.js";
-import { getPaymentReference } from "../money/references.js";
 import { recordPayment, settleReceivables } from "../payments/commands.js";
+import { getPaymentReference } from "../payments/queries.js";
 import { addOrderPhoto, advanceOrder } from "./orderUpdates.js";
 
 async function advanceSelectedOrder(client, order) {

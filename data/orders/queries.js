@@ -2,7 +2,7 @@ import { orderBy, query, where } from "firebase/firestore";
 import { FILTER_STATUSES } from "../../domain/orders/orderFilter.js";
 import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
 import { whereEqualUnlessNull, whereInPeriod } from "../queryConstraints.js";
-import { getBusinessCollection } from "../references.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 function createFilterConstraints({ filter, date, timeZone }) {
   switch (filter) {
@@ -39,4 +39,8 @@ export function queryOrdersBySearchToken(client, searchToken) {
     where("searchTokens", "array-contains", searchToken),
     orderBy("createdAt", "desc"),
   );
+}
+
+export function getOrderReference(client, orderId) {
+  return getBusinessDocument(client, "orders", orderId);
 }

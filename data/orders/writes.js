@@ -8,14 +8,12 @@ import {
 import { sumBy } from "../../domain/collections.js";
 import { calculatePointsEntries } from "../../domain/loyalty/points.js";
 import { calculateBalanceFields } from "../../domain/orders/orderBalance.js";
-import {
-  getCashSessionReference,
-  getCustomerReference,
-  getOrderReference,
-  getPaymentReference,
-} from "../money/references.js";
+import { getCashSessionReference } from "../cash/queries.js";
+import { getCustomerReference } from "../customers/queries.js";
+import { getPaymentReference } from "../payments/queries.js";
 import { getBusinessDocument } from "../references.js";
 import { createAuthorFields } from "../stamps.js";
+import { getOrderReference } from "./queries.js";
 
 /** Updates a session's running totals, with a pointer to the ledger entry that changed them. */
 export function writeCashSessionTotals(

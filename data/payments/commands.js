@@ -13,14 +13,12 @@ import {
 } from "../../domain/payments/payment.js";
 import { sumBalances } from "../../domain/receivables/receivables.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
-import {
-  getCashSessionReference,
-  getOrderReference,
-  getPaymentReference,
-} from "../money/references.js";
+import { getCashSessionReference } from "../cash/queries.js";
+import { getOrderReference } from "../orders/queries.js";
 import { writeOrderRevision } from "../orders/writes.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
+import { getPaymentReference } from "./queries.js";
 
 /**
  * Appends the payment that `createFields(order, cashSession)` describes, and returns

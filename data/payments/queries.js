@@ -1,5 +1,5 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
-import { getBusinessCollection } from "../references.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 const MAX_ORDER_PAYMENT_COUNT = 200;
 
@@ -19,4 +19,8 @@ export function queryOwnOpenCashSession(client) {
     where("status", "==", "open"),
     limit(1),
   );
+}
+
+export function getPaymentReference(client, paymentId) {
+  return getBusinessDocument(client, "payments", paymentId);
 }

@@ -3,7 +3,7 @@ import { DomainError } from "../../domain/DomainError.js";
 import { parseOrderLink } from "../../domain/orders/orderCode.js";
 import { toRecord } from "../../domain/record.js";
 import { parseTypedOrderCode } from "../../domain/scanner/typedOrderCode.js";
-import { getOrderReference } from "../money/references.js";
+import { getOrderReference } from "../orders/queries.js";
 import { getBusinessCollection } from "../references.js";
 
 export async function findScannedOrder(client, text) {

@@ -3,7 +3,7 @@ import { DomainError } from "../../domain/DomainError.js";
 import { assertOrderChangeable } from "../../domain/orders/orderAccess.js";
 import { assertOrderStatus, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
-import { getOrderReference } from "../money/references.js";
+import { getOrderReference } from "../orders/queries.js";
 import { writeOrderRevision } from "../orders/writes.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
@@ -90,4 +90,36 @@ export function recallTransfer(client, { transferId, orderId }) {
     });
     transaction.update(references.order, { transferId: null });
   });
+}
+
+/** Saves each of `inputs` in its own transaction, so that one refusal does not block the others. */
+async function saveBatch(client, save, inputs) {
+  const outcomes = await Promise.allSettled(inputs.map((input) => save(client, input)));
+  const firstError = outcomes.find(({ status }) => status === "rejected")?.reason;
+  if (!firstError) return;
+  if (inputs.length === 1) throw firstError;
+
+  const failedInputs = inputs.filter((_, index) => outcomes[index].status === "rejected");
+  const orderCodes = failedInputs.map(({ orderCode }) => orderCode).join(", ");
+  throw new DomainError("transfer/incomplete", `orders ${orderCodes} failed: ${firstError}`, {
+    orderIds: failedInputs.map(({ orderId }) => orderId),
+    orderCodes,
+    firstError,
+  });
+}
+
+/** Transfer ids derive from `batchId`, so a retry sends only the remaining orders. */
+export function sendTransfers(client, { batchId, orders, toBranchId }) {
+  const inputs = orders.map(({ id: orderId, code: orderCode }) => ({
+    transferId: `${batchId}-${toBranchId}-${orderId}`,
+    orderId,
+    orderCode,
+    toBranchId,
+  }));
+  return saveBatch(client, sendTransfer, inputs);
+}
+
+export function receiveTransfers(client, transfers) {
+  const inputs = transfers.map((transfer) => ({ ...transfer, transferId: transfer.id }));
+  return saveBatch(client, receiveTransfer, inputs);
 }

@@ -1,16 +1,25 @@
 import { useTranslation } from "react-i18next";
 import { recordCashMovement } from "../../data/cash/commands.js";
 import {
+  getCashMovementReference,
+  getCashSessionReference,
   queryCashSessionHistory,
   queryOpenCashSessions,
   querySessionExpenses,
   querySessionMovements,
   querySessionPayments,
 } from "../../data/cash/queries.js";
-import { getCashMovementReference } from "../../data/money/references.js";
+import { queryOwnOpenCashSession } from "../../data/payments/queries.js";
 import { mergeLedgerPages } from "../../domain/cash/cashLedger.js";
-import { combineResults, useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
+import { CASHIER_ROLES } from "../../domain/roles.js";
+import {
+  combineResults,
+  useLiveDocument,
+  useLiveQuery,
+  usePaginatedQuery,
+} from "../useLiveData.js";
 import { useRecoverableMutation } from "../useRecoverableMutation.js";
+import { useHasRole } from "../useSession.js";
 
 /** A null `branchId` is all branches. */
 export function useOpenCashSessions(branchId) {
@@ -54,4 +63,18 @@ export function useRecordCashMovement(direction, options) {
       amountIdr,
     }),
   });
+}
+
+export function useCashSession(sessionId) {
+  return useLiveDocument("cashSession", getCashSessionReference, sessionId);
+}
+
+/** `data` is the user's open session in any branch, or null when they have none. */
+export function useOwnCashSession() {
+  const result = useLiveQuery(
+    "ownCashSession",
+    queryOwnOpenCashSession,
+    useHasRole(CASHIER_ROLES) ? {} : null,
+  );
+  return { ...result, data: result.data && (result.data[0] ?? null) };
 }

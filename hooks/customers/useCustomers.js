@@ -1,11 +1,14 @@
 import {
+  getCustomerReference,
   queryCustomerOrders,
   queryCustomers,
   queryPointsLedger,
 } from "../../data/customers/queries.js";
+import { CASHIER_ROLES } from "../../domain/roles.js";
 import { toSearchToken } from "../../domain/search.js";
 import { useDebouncedValue } from "../useDebouncedValue.js";
-import { usePaginatedQuery } from "../useLiveData.js";
+import { useLiveDocument, usePaginatedQuery } from "../useLiveData.js";
+import { useHasRole } from "../useSession.js";
 
 /** Debounces `text`, a name or phone fragment. Blank text matches every customer. */
 export function useCustomerSearch(text, sortOrder = "recent") {
@@ -19,4 +22,13 @@ export function useCustomerOrders(customerId) {
 
 export function usePointsLedger(customerId) {
   return usePaginatedQuery("pointsLedger", queryPointsLedger, customerId);
+}
+
+/** Disabled for roles that cannot read customers. */
+export function useCustomer(customerId) {
+  return useLiveDocument(
+    "customer",
+    getCustomerReference,
+    useHasRole(CASHIER_ROLES) ? customerId : null,
+  );
 }

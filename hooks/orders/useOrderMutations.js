@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { getOrderReference } from "../../data/money/references.js";
 import { createOrder } from "../../data/orders/createOrder.js";
+import { getOrderReference } from "../../data/orders/queries.js";
 import { calculateOrderPricing } from "../../domain/orders/orderPricing.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
 import { useRecoverableMutation } from "../useRecoverableMutation.js";

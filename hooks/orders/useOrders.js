@@ -1,8 +1,12 @@
-import { queryOrders, queryOrdersBySearchToken } from "../../data/orders/queries.js";
+import {
+  getOrderReference,
+  queryOrders,
+  queryOrdersBySearchToken,
+} from "../../data/orders/queries.js";
 import { meetsAgeThreshold } from "../../domain/orders/orderFilter.js";
 import { toSearchToken } from "../../domain/search.js";
 import { useDebouncedValue } from "../useDebouncedValue.js";
-import { usePaginatedQuery } from "../useLiveData.js";
+import { useLiveDocument, usePaginatedQuery } from "../useLiveData.js";
 import { useNow } from "../useNow.js";
 import { useSession } from "../useSession.js";
 
@@ -27,4 +31,8 @@ export function useOrderSearch(text) {
   const searchToken = useDebouncedValue(toSearchToken(text)) || null;
   const result = usePaginatedQuery("orderSearch", queryOrdersBySearchToken, searchToken);
   return searchToken && result;
+}
+
+export function useOrder(orderId) {
+  return useLiveDocument("order", getOrderReference, orderId);
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { getPaymentReference } from "../../data/money/references.js";
 import { getFirstPaymentReference, payOrders } from "../../data/orders/orderWorkflows.js";
 import { refundOrder } from "../../data/payments/commands.js";
+import { getPaymentReference } from "../../data/payments/queries.js";
 import { useRecoverableMutation } from "../useRecoverableMutation.js";
 
 /** The scope is the customer, because the order screens and Receivables pay the same orders. */

@@ -1,8 +1,10 @@
 import { useEffect, useRef } from "react";
 import { createBagLabel, createOrderReceipt } from "../../domain/receipts/orderReceipt.js";
+import { useCustomer } from "../customers/useCustomers.js";
+import { useOrder } from "../orders/useOrders.js";
+import { useOrderPayments } from "../payments/useOrderPayments.js";
 import { useErrorToast } from "../useErrorMessage.js";
 import { combineResults } from "../useLiveData.js";
-import { useCustomer, useOrder, useOrderPayments } from "../useMoneyRecords.js";
 import { useSession } from "../useSession.js";
 import { usePrintReceipt } from "./useReceiptOutput.js";
 import { useReceiptSettings } from "./useReceiptSettings.js";

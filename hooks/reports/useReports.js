@@ -1,12 +1,11 @@
 // These hooks follow the session's branch filter.
-import { queryAuditEvents } from "../../data/audit/auditEvents.js";
 import { queryDaySummaries, queryReportSummaries } from "../../data/reports/summaries.js";
 import {
   calculateReport,
   calculateTodayFigures,
   listCurrentDates,
 } from "../../domain/reports/report.js";
-import { useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
+import { useLiveQuery } from "../useLiveData.js";
 import { useSelectedBranches } from "../useSelectedBranches.js";
 import { useSession } from "../useSession.js";
 
@@ -26,9 +25,4 @@ export function useReport(period, now) {
   const result = useLiveQuery("reportSummaries", queryReportSummaries, { branchId, period });
   const summaries = result.data;
   return { ...result, data: summaries && calculateReport({ period, summaries, branches, now }) };
-}
-
-export function useAuditEvents(period) {
-  const branchId = useSession().selectedBranchId;
-  return usePaginatedQuery("auditEvents", queryAuditEvents, { branchId, period });
 }

@@ -1,41 +1,61 @@
 import account from "./account.json";
 import attendance from "./attendance.json";
+import audit from "./audit.json";
+import branches from "./branches.json";
 import cash from "./cash.json";
 import common from "./common.json";
 import community from "./community.json";
 import communityErrors from "./communityErrors.json";
 import complaints from "./complaints.json";
 import customers from "./customers.json";
+import dashboard from "./dashboard.json";
 import deliveries from "./deliveries.json";
 import equipment from "./equipment.json";
+import expenses from "./expenses.json";
+import loyalty from "./loyalty.json";
 import marketplace from "./marketplace.json";
+import menu from "./menu.json";
 import messages from "./messages.json";
-import money from "./money.json";
 import orders from "./orders.json";
+import payments from "./payments.json";
 import receipts from "./receipts.json";
+import receivables from "./receivables.json";
 import reports from "./reports.json";
+import saves from "./saves.json";
+import scanner from "./scanner.json";
 import services from "./services.json";
+import staff from "./staff.json";
 import training from "./training.json";
 import transfers from "./transfers.json";
 
 export const catalogs = [
   account,
   attendance,
+  audit,
+  branches,
   cash,
   common,
   community,
   communityErrors,
   complaints,
   customers,
+  dashboard,
   deliveries,
   equipment,
+  expenses,
+  loyalty,
   marketplace,
+  menu,
   messages,
-  money,
   orders,
+  payments,
   receipts,
+  receivables,
   reports,
+  saves,
+  scanner,
   services,
+  staff,
   training,
   transfers,
 ];

@@ -2,18 +2,26 @@ import { ALL_ROLES } from "../../domain/roles.js";
 import MenuScreen from "../../screens/menu/MenuScreen.js";
 import { accountRoutes } from "./account.js";
 import { attendanceRoutes } from "./attendance.js";
+import { auditRoutes } from "./audit.js";
+import { branchRoutes } from "./branches.js";
 import { cashRoutes } from "./cash.js";
 import { communityRoutes } from "./community.js";
 import { complaintRoutes } from "./complaints.js";
 import { customerRoutes } from "./customers.js";
+import { dashboardRoutes } from "./dashboard.js";
 import { deliveryRoutes } from "./deliveries.js";
 import { equipmentRoutes } from "./equipment.js";
+import { expenseRoutes } from "./expenses.js";
+import { loyaltyRoutes } from "./loyalty.js";
 import { marketplaceRoutes } from "./marketplace.js";
 import { messageRoutes } from "./messages.js";
 import { orderRoutes } from "./orders.js";
 import { receiptRoutes } from "./receipts.js";
+import { receivableRoutes } from "./receivables.js";
 import { reportRoutes } from "./reports.js";
+import { scannerRoutes } from "./scanner.js";
 import { serviceRoutes } from "./services.js";
+import { staffRoutes } from "./staff.js";
 import { trainingRoutes } from "./training.js";
 import { transferRoutes } from "./transfers.js";
 
@@ -22,18 +30,26 @@ const routes = [
   { name: "Menu", component: MenuScreen, roles: ALL_ROLES },
   ...accountRoutes,
   ...attendanceRoutes,
+  ...auditRoutes,
+  ...branchRoutes,
   ...cashRoutes,
   ...communityRoutes,
   ...complaintRoutes,
   ...customerRoutes,
+  ...dashboardRoutes,
   ...deliveryRoutes,
   ...equipmentRoutes,
+  ...expenseRoutes,
+  ...loyaltyRoutes,
   ...marketplaceRoutes,
   ...messageRoutes,
   ...orderRoutes,
   ...receiptRoutes,
+  ...receivableRoutes,
   ...reportRoutes,
+  ...scannerRoutes,
   ...serviceRoutes,
+  ...staffRoutes,
   ...trainingRoutes,
   ...transferRoutes,
 ];

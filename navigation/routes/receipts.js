@@ -4,7 +4,6 @@ import ReceiptScreen from "../../screens/receipts/ReceiptScreen.js";
 import ReceiptSettingsScreen from "../../screens/receipts/ReceiptSettingsScreen.js";
 import ReceiptTextScreen from "../../screens/receipts/ReceiptTextScreen.js";
 import SessionReportScreen from "../../screens/receipts/SessionReportScreen.js";
-import ScannerScreen from "../../screens/scanner/ScannerScreen.js";
 
 export const receiptRoutes = [
   { name: "Receipt", component: ReceiptScreen, roles: OPERATOR_ROLES },
@@ -12,5 +11,4 @@ export const receiptRoutes = [
   { name: "ReceiptSettings", component: ReceiptSettingsScreen, roles: OPERATOR_ROLES },
   { name: "ReceiptText", component: ReceiptTextScreen, roles: OWNER_ROLES },
   { name: "MissingPrinterApp", component: MissingPrinterAppScreen, roles: OPERATOR_ROLES },
-  { name: "Scanner", component: ScannerScreen, roles: OPERATOR_ROLES },
 ];

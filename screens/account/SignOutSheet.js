@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
 import { signOutUser } from "../../data/account/auth.js";
+import { useOwnCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function SignOutSheet({ onClose }) {

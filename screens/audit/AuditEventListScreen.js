@@ -4,7 +4,7 @@ import EmptyState from "../../components/EmptyState.js";
 import GroupedList from "../../components/GroupedList.js";
 import PeriodStepper from "../../components/PeriodStepper.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { useAuditEvents } from "../../hooks/reports/useReports.js";
+import { useAuditEvents } from "../../hooks/audit/useAuditEvents.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useReportPeriod } from "../reports/useReportPeriod.js";
 import AuditEventRow from "./AuditEventRow.js";

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { useCashSession } from "../../hooks/useMoneyRecords.js";
+import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useSession } from "../../hooks/useSession.js";
 import CashLedger from "./CashLedger.js";
 import ClosingDetailsCard from "./ClosingDetailsCard.js";

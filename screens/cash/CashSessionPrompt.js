@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
+import { useOwnCashSession } from "../../hooks/cash/useCashSessions.js";
 import CloseCashSessionSheet from "./CloseCashSessionSheet.js";
 import OpenCashSessionSheet from "./OpenCashSessionSheet.js";
 

@@ -7,7 +7,7 @@ import IconButton from "../../components/IconButton.js";
 import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
+import { useOwnCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useHasRole, useSession } from "../../hooks/useSession.js";
 import OpenCashSessionSheet from "./OpenCashSessionSheet.js";
 import OpenSessionOverview from "./OpenSessionOverview.js";

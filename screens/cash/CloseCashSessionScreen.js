@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import FormScreen from "../../components/FormScreen.js";
 import RecordScreen from "../../components/RecordScreen.js";
-import { useCashSession } from "../../hooks/useMoneyRecords.js";
+import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import ClosingFields from "./ClosingFields.js";
 import ClosingResult from "./ClosingResult.js";
 import ExpectedCashCard from "./ExpectedCashCard.js";

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { canActInBranch } from "../../domain/roles.js";
-import { useOrder } from "../../hooks/useMoneyRecords.js";
+import { useOrder } from "../../hooks/orders/useOrders.js";
 import { useSession } from "../../hooks/useSession.js";
 import ComplaintForm from "./ComplaintForm.js";
 import OrderSummaryCard from "./OrderSummaryCard.js";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { createOrderDeliveries } from "../../data/deliveries/deliveries.js";
 import { getCoordinates } from "../../domain/coordinates.js";
-import { useCustomer } from "../../hooks/useMoneyRecords.js";
+import { useCustomer } from "../../hooks/customers/useCustomers.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import DeliveryRequestSheet from "./DeliveryRequestSheet.js";
 

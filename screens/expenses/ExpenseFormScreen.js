@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
+import { useOwnCashSession } from "../../hooks/cash/useCashSessions.js";
 import { combineResults } from "../../hooks/useLiveData.js";
-import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
 import { useSession } from "../../hooks/useSession.js";
 import ExpenseForm from "./ExpenseForm.js";
 

@@ -4,7 +4,7 @@ import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import { voidExpense } from "../../data/expenses/commands.js";
-import { useCashSession } from "../../hooks/useMoneyRecords.js";
+import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 import { getExpenseSource } from "./expenseDisplay.js";

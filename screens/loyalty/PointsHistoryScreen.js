@@ -3,9 +3,8 @@ import EmptyState from "../../components/EmptyState.js";
 import GroupedList from "../../components/GroupedList.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { usePointsLedger } from "../../hooks/customers/useCustomers.js";
+import { useCustomer, usePointsLedger } from "../../hooks/customers/useCustomers.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
-import { useCustomer } from "../../hooks/useMoneyRecords.js";
 import PointsBalanceHero from "./PointsBalanceHero.js";
 import PointsEntryRow from "./PointsEntryRow.js";
 

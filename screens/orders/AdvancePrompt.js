@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useOrder } from "../../hooks/useMoneyRecords.js";
+import { useOrder } from "../../hooks/orders/useOrders.js";
 import OrderPaymentSheet from "../payments/OrderPaymentSheet.js";
 import RackSheet from "./RackSheet.js";
 

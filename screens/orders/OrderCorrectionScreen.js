@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
+import { useOrder } from "../../hooks/orders/useOrders.js";
 import { useServices } from "../../hooks/services/useServices.js";
 import { combineResults } from "../../hooks/useLiveData.js";
-import { useOrder } from "../../hooks/useMoneyRecords.js";
 import CorrectionForm from "./OrderCorrection/CorrectionForm.js";
 
 export default function OrderCorrectionScreen({ route }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
-import { useOrder, useOrderPayments } from "../../hooks/useMoneyRecords.js";
+import { useOrder } from "../../hooks/orders/useOrders.js";
+import { useOrderPayments } from "../../hooks/payments/useOrderPayments.js";
 import OrderDetail from "./OrderDetail/OrderDetail.js";
 
 export default function OrderDetailScreen({ route }) {

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useOwnCashSession } from "../../hooks/useMoneyRecords.js";
+import { useOwnCashSession } from "../../hooks/cash/useCashSessions.js";
 import CashSessionPrompt from "../cash/CashSessionPrompt.js";
 
 /**

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { createSessionReport } from "../../domain/receipts/sessionReport.js";
-import { useCashSession } from "../../hooks/useMoneyRecords.js";
+import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useSession } from "../../hooks/useSession.js";
 import PrintPreviewScreen from "./PrintPreviewScreen.js";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
+import { useCustomer } from "../../hooks/customers/useCustomers.js";
 import { useCustomerUnpaidOrders } from "../../hooks/receivables/useReceivables.js";
-import { useCustomer } from "../../hooks/useMoneyRecords.js";
 import CustomerBalance from "./CustomerBalance.js";
 
 export default function CustomerBalanceScreen({ route }) {

@@ -4,8 +4,8 @@ import IconButton from "../../components/IconButton.js";
 import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
 import StatusBadge from "../../components/StatusBadge.js";
+import { useOrder } from "../../hooks/orders/useOrders.js";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
-import { useOrder } from "../../hooks/useMoneyRecords.js";
 
 const OUTCOME_TILES = {
   pending: { icon: "hourglass-outline", tone: "neutral" },

@@ -4,7 +4,7 @@ import ErrorText from "../../components/ErrorText.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
-import { receiveTransfers } from "../../data/transfers/queries.js";
+import { receiveTransfers } from "../../data/transfers/commands.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
 export default function ReceiveAllSheet({ transfers, onClose }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import SaveButton from "../../components/SaveButton.js";
-import { receiveTransfers } from "../../data/transfers/queries.js";
+import { receiveTransfers } from "../../data/transfers/commands.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useMutation } from "../../hooks/useMutation.js";
 

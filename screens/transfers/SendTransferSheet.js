@@ -7,7 +7,7 @@ import RadioList from "../../components/RadioList.js";
 import SaveButton from "../../components/SaveButton.js";
 import Sheet from "../../components/Sheet.js";
 import StatusBadge from "../../components/StatusBadge.js";
-import { sendTransfers } from "../../data/transfers/queries.js";
+import { sendTransfers } from "../../data/transfers/commands.js";
 import { getReturnBranchId } from "../../domain/transfers/transfer.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useMutation } from "../../hooks/useMutation.js";

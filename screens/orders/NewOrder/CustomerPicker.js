@@ -9,8 +9,7 @@ import QueryView from "../../../components/QueryView.js";
 import SearchField from "../../../components/SearchField.js";
 import SectionHeader from "../../../components/SectionHeader.js";
 import TextButton from "../../../components/TextButton.js";
-import { useCustomerSearch } from "../../../hooks/customers/useCustomers.js";
-import { useCustomer } from "../../../hooks/useMoneyRecords.js";
+import { useCustomer, useCustomerSearch } from "../../../hooks/customers/useCustomers.js";
 import CustomerFormSheet from "../../customers/CustomerFormSheet.js";
 import OrderCustomerRow from "./OrderCustomerRow.js";
 

@@ -5,7 +5,7 @@ import DiscardGuard from "../../../components/DiscardGuard.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { createLineDraft } from "../../../domain/orders/lineDraft.js";
 import { orderLinesSchema } from "../../../domain/orders/orderFormSchemas.js";
-import { useOwnCashSession } from "../../../hooks/useMoneyRecords.js";
+import { useOwnCashSession } from "../../../hooks/cash/useCashSessions.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import InterruptedSaveScreen from "../../payments/InterruptedSaveScreen.js";

@@ -8,7 +8,7 @@ import {
   canCorrectOrder,
   listVoidablePayments,
 } from "../../../domain/orders/orderActions.js";
-import { useOwnCashSession } from "../../../hooks/useMoneyRecords.js";
+import { useOwnCashSession } from "../../../hooks/cash/useCashSessions.js";
 import { useSession } from "../../../hooks/useSession.js";
 import VoidPaymentSheet from "../../payments/VoidPaymentSheet.js";
 import CancelOrderSheet from "./CancelOrderSheet.js";

@@ -1,9 +1,5 @@
-import {
-  queryClosedTransfers,
-  queryPendingTransfers,
-  receiveTransfers,
-  sendTransfers,
-} from "../../../data/transfers/queries.js";
+import { receiveTransfers, sendTransfers } from "../../../data/transfers/commands.js";
+import { queryClosedTransfers, queryPendingTransfers } from "../../../data/transfers/queries.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { listFieldValues } from "../../support/queries.js";
 import { addOrder, advanceToStatus } from "../../support/trading.js";
