@@ -8,7 +8,7 @@ import {
   updatePassword,
 } from "firebase/auth";
 import { DomainError } from "../../domain/DomainError.js";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 
 // Which one Firebase sends depends on the project's email enumeration protection.
 const CREDENTIAL_ERROR_CODES = [
@@ -60,6 +60,6 @@ export async function changePassword(client, { password, newPassword }) {
 /** `businessName` is the only owner's typed consent to erase the business, and otherwise null. */
 export async function deleteAccount(client, { password, businessName }) {
   await verifyPassword(client, password);
-  await callFunction(client, "deleteAccount", { businessName });
+  await callOperation(client, "account", "deleteAccount", { businessName });
   await signOutUser(client);
 }

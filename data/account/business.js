@@ -1,11 +1,11 @@
 import { businessProfileSchema } from "../../domain/account/account.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 import { runSave } from "../runSave.js";
 import { getBusinessReference } from "./session.js";
 
 export function createBusiness(client, input) {
-  return callFunction(client, "createBusiness", input);
+  return callOperation(client, "account", "createBusiness", input);
 }
 
 export function saveBusinessProfile(client, input) {

@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
 import { MAX_LOG_SHIFT_COUNT } from "../../domain/attendance/attendance.js";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 import { whereInPeriod } from "../queryConstraints.js";
 import { getBusinessCollection } from "../references.js";
 
@@ -29,5 +29,5 @@ export function queryBranchShifts(client, { branchId, period, timeZone }) {
 
 /** `input` matches `attendanceSchema`. Returns `{ distanceM }`. */
 export function recordAttendance(client, input) {
-  return callFunction(client, "recordAttendance", input);
+  return callOperation(client, "attendance", "recordAttendance", input);
 }

@@ -1,8 +1,8 @@
 // The server makes every community write. Each command is `(client, input)`.
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 
-function defineCommand(functionName) {
-  return (client, input) => callFunction(client, functionName, input);
+function defineCommand(operation) {
+  return (client, input) => callOperation(client, "community", operation, input);
 }
 
 export const saveCommunity = defineCommand("saveCommunity");

@@ -1,7 +1,7 @@
 // A `party` is "buyer" or "seller": the side that the client's business takes in a checkout.
 import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
 import { MAX_CART_LINE_COUNT } from "../../domain/marketplace/cart.js";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 
 function whereParty(client, party) {
   return where(`${party}BusinessId`, "==", client.businessId);
@@ -40,28 +40,28 @@ export function queryCheckoutPurchases(client, { party, checkoutId }) {
 }
 
 export function connectGateway(client, connection) {
-  return callFunction(client, "connectGateway", connection);
+  return callOperation(client, "marketplace", "connectGateway", connection);
 }
 
 export function createCheckout(client, { lines, ...input }) {
-  return callFunction(client, "createCheckout", {
+  return callOperation(client, "marketplace", "createCheckout", {
     ...input,
     lines: lines.map(({ productId, qty }) => ({ productId, qty })),
   });
 }
 
 export function resumeCheckout(client, checkoutId) {
-  return callFunction(client, "resumeCheckout", { checkoutId });
+  return callOperation(client, "marketplace", "resumeCheckout", { checkoutId });
 }
 
 export function refreshCheckout(client, checkoutId) {
-  return callFunction(client, "refreshCheckout", { checkoutId });
+  return callOperation(client, "marketplace", "refreshCheckout", { checkoutId });
 }
 
 export function cancelPurchase(client, checkoutId) {
-  return callFunction(client, "cancelPurchase", { checkoutId });
+  return callOperation(client, "marketplace", "cancelPurchase", { checkoutId });
 }
 
 export function resolveCheckoutFlag(client, checkoutId) {
-  return callFunction(client, "resolveCheckoutFlag", { checkoutId });
+  return callOperation(client, "marketplace", "resolveCheckoutFlag", { checkoutId });
 }

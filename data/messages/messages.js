@@ -1,6 +1,6 @@
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { messageTemplateSchema } from "../../domain/messages/message.js";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 
@@ -21,17 +21,17 @@ export function saveMessageTemplate(client, { kind, ...input }) {
 }
 
 export function connectChatChannel(client, credential) {
-  return callFunction(client, "connectChatChannel", credential);
+  return callOperation(client, "messages", "connectChatChannel", credential);
 }
 
 export function disconnectChatChannel(client) {
-  return callFunction(client, "disconnectChatChannel");
+  return callOperation(client, "messages", "disconnectChatChannel");
 }
 
 export function syncChatTemplates(client) {
-  return callFunction(client, "syncChatTemplates");
+  return callOperation(client, "messages", "syncChatTemplates");
 }
 
 export function sendChatNotification(client, { messageId, orderId, kind }) {
-  return callFunction(client, "sendChatNotification", { messageId, orderId, kind });
+  return callOperation(client, "messages", "sendChatNotification", { messageId, orderId, kind });
 }

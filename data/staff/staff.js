@@ -1,5 +1,5 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 import { getBusinessCollection } from "../references.js";
 
 export function queryStaff(client, { active }) {
@@ -29,25 +29,25 @@ export function queryPendingInvites(client) {
 }
 
 export function createInvite(client, input) {
-  return callFunction(client, "createInvite", input);
+  return callOperation(client, "staff", "createInvite", input);
 }
 
 export function revokeInvite(client, code) {
-  return callFunction(client, "revokeInvite", { code });
+  return callOperation(client, "staff", "revokeInvite", { code });
 }
 
 export function redeemInvite(client, input) {
-  return callFunction(client, "redeemInvite", input);
+  return callOperation(client, "staff", "redeemInvite", input);
 }
 
 export function updateStaff(client, input) {
-  return callFunction(client, "updateStaff", input);
+  return callOperation(client, "staff", "updateStaff", input);
 }
 
 export function updateProfile(client, input) {
-  return callFunction(client, "updateProfile", input);
+  return callOperation(client, "staff", "updateProfile", input);
 }
 
 export function leaveBusiness(client) {
-  return callFunction(client, "leaveBusiness");
+  return callOperation(client, "staff", "leaveBusiness");
 }

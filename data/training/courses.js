@@ -1,5 +1,5 @@
 import { collection, doc, orderBy, query, where } from "firebase/firestore";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 
 export function getCourseReference(client, courseId) {
   return doc(client.firestore, "courses", courseId);
@@ -26,13 +26,16 @@ export function queryOrganizedCourses(client) {
 }
 
 export function saveCourse(client, { startsAt, ...input }) {
-  return callFunction(client, "saveCourse", { ...input, startsAt: startsAt.toISOString() });
+  return callOperation(client, "training", "saveCourse", {
+    ...input,
+    startsAt: startsAt.toISOString(),
+  });
 }
 
 export function deleteCourse(client, courseId) {
-  return callFunction(client, "deleteCourse", { courseId });
+  return callOperation(client, "training", "deleteCourse", { courseId });
 }
 
 export function getCourseRoster(client, courseId) {
-  return callFunction(client, "getCourseRoster", { courseId });
+  return callOperation(client, "training", "getCourseRoster", { courseId });
 }

@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
 import { MAX_SEAT_COUNT } from "../../domain/training/course.js";
-import { callFunction } from "../callFunction.js";
+import { callOperation } from "../callOperation.js";
 import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
@@ -26,13 +26,18 @@ export function queryCourseEnrollments(client, courseId) {
 }
 
 export function enrollStaff(client, { courseId, staffId }) {
-  return callFunction(client, "enrollStaff", { courseId, staffId });
+  return callOperation(client, "training", "enrollStaff", { courseId, staffId });
 }
 
 export function withdrawStaff(client, { courseId, staffId }) {
-  return callFunction(client, "withdrawStaff", { courseId, staffId });
+  return callOperation(client, "training", "withdrawStaff", { courseId, staffId });
 }
 
 export function recordCourseResult(client, { courseId, businessId, staffId, status }) {
-  return callFunction(client, "recordCourseResult", { courseId, businessId, staffId, status });
+  return callOperation(client, "training", "recordCourseResult", {
+    courseId,
+    businessId,
+    staffId,
+    status,
+  });
 }

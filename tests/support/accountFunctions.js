@@ -1,5 +1,8 @@
-import * as accountFunctions from "../../functions/src/account/index.js";
+import * as accountOperations from "../../functions/src/account/operations.js";
+import * as staffOperations from "../../functions/src/staff/operations.js";
 import { createId } from "./clients.js";
+
+const OPERATIONS = { ...accountOperations, ...staffOperations };
 
 export const NEW_BUSINESS = {
   name: " Mawar  Laundry ",
@@ -8,10 +11,10 @@ export const NEW_BUSINESS = {
   branch: { name: "Renon", codePrefix: "rnn", timeZone: "WITA" },
 };
 
-/** Runs the account callable `name` in this process, as `client`'s user. */
+/** Runs the account or staff operation `name` in this process, as `client`'s user. */
 export function callAs(client, name, data = {}, { signInAgeSeconds = 0 } = {}) {
   const token = { auth_time: Date.now() / 1000 - signInAgeSeconds };
-  return accountFunctions[name].run({ auth: { uid: client.userId, token }, data });
+  return OPERATIONS[name]({ uid: client.userId, token }, data);
 }
 
 export function createInvite(client, fields) {

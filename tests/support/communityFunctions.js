@@ -1,10 +1,10 @@
-import * as communityFunctions from "../../functions/src/community/index.js";
+import * as operations from "../../functions/src/community/operations.js";
 import { createId } from "./clients.js";
 import { createTestCommunity } from "./community.js";
 
-/** Runs the community callable `name` in this process, as `client`'s user. */
+/** Runs the community operation `name` in this process, as `client`'s user. */
 export function runFunction(client, name, data) {
-  return communityFunctions[name].run({ auth: { uid: client.userId, token: {} }, data });
+  return operations[name]({ uid: client.userId, token: {} }, data);
 }
 
 /** Like createTestCommunity, and adds shortcuts that run callables on the community. */

@@ -8,7 +8,7 @@ export function getErrorCode(action) {
   }
 }
 
-/** Expects an in-process callable to reject with the DomainError `code`. */
-export async function expectRefusal(request, code) {
-  await expect(request).rejects.toMatchObject({ details: { code } });
+/** Expects `request` to reject with the DomainError `code`. */
+export async function expectRejection(request, code) {
+  await expect(request).rejects.toMatchObject({ code });
 }

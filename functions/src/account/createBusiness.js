@@ -1,14 +1,14 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { newBusinessSchema } from "../../../domain/account/account.js";
 import { branchSchema, toBranchFields } from "../../../domain/branches/branch.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { readOwnStaff, requireEmail, writeNewStaff } from "../staff/staffRecords.js";
 
 const DEFAULT_SETTINGS = { pointsPerIdr: 0.01, gateway: null, hasChatChannel: false };
 
 /** A user belongs to one business, so a repeated call returns the existing `businessId`. */
-export const createBusiness = defineCallable(
+export const createBusiness = defineOperation(
   { schema: newBusinessSchema },
   async ({ name, city, ownerName, branch }, { userId }) => {
     const email = await requireEmail(userId);

@@ -8,7 +8,7 @@ import { toRecord } from "../../../domain/record.js";
 import { isActiveOwner, isFormerStaff } from "../../../domain/staff/staff.js";
 import { assertManagesNoCommunity } from "../community/businessDeletion.js";
 import { assertNoPendingCheckout } from "../marketplace/businessDeletion.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { app, firestore, getBusinessReference } from "../shared/firebase.js";
 import {
   findRemainingOwnerId,
@@ -77,7 +77,7 @@ async function writeDeletion(transaction, userId, { staff, nextOwnerId, erasesBu
 }
 
 /** `businessName` is the only owner's typed consent to erase the business, and otherwise null. */
-export const deleteAccount = defineCallable(
+export const deleteAccount = defineOperation(
   { schema: z.object({ businessName: nameSchema.nullable() }) },
   async ({ businessName }, { userId, token }) => {
     assertRecentSignIn(token);

@@ -1,9 +1,6 @@
-export { createBusiness } from "./createBusiness.js";
-export { createInvite } from "../staff/createInvite.js";
-export { deleteAccount } from "./deleteAccount.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import * as operations from "./operations.js";
+
+export const account = defineCallable(operations);
+
 export { eraseBusiness } from "./eraseBusiness.js";
-export { leaveBusiness } from "../staff/leaveBusiness.js";
-export { redeemInvite } from "../staff/redeemInvite.js";
-export { revokeInvite } from "../staff/revokeInvite.js";
-export { updateProfile } from "../staff/updateProfile.js";
-export { updateStaff } from "../staff/updateStaff.js";

@@ -1,1 +1,4 @@
-export { recordAttendance } from "./recordAttendance.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import * as operations from "./operations.js";
+
+export const attendance = defineCallable(operations);

@@ -2,7 +2,7 @@ import { attendanceSchema, validateAttendance } from "../../../domain/attendance
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
 import { ALL_ROLES, assertBranchAccess } from "../../../domain/roles.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
 async function readLastShift(transaction, collection, staffId) {
@@ -23,7 +23,7 @@ async function readBranch(transaction, business, branchId) {
 }
 
 /** Clocks the caller in or out at the server's time. A repeated `attendanceId` changes nothing. */
-export const recordAttendance = defineCallable(
+export const recordAttendance = defineOperation(
   { schema: attendanceSchema, roles: ALL_ROLES },
   ({ attendanceId, kind, branchId, ...position }, { staff }) => {
     assertBranchAccess(staff, ALL_ROLES, branchId);

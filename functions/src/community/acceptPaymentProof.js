@@ -1,11 +1,11 @@
 import { assertProofPending, removePendingProof } from "../../../domain/community/paymentProof.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
-import { defineManagerCallable } from "./support/callables.js";
 import { addNumberedPayment, updateLedger } from "./support/ledgers.js";
+import { defineManagerOperation } from "./support/operations.js";
 
 /** Records the proof's payment, once, and returns `{ paymentId }`. */
-export const acceptPaymentProof = defineManagerCallable(
+export const acceptPaymentProof = defineManagerOperation(
   communityRequestSchema.extend({ proofId: idSchema }),
   async (transaction, { proofId }, staff) => {
     const proof = await transaction.requireRecord("paymentProofs", proofId);

@@ -8,9 +8,9 @@ import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../../domain/idempotency.js";
 import { writePhoto } from "../shared/photos.js";
-import { defineManagerCallable } from "./support/callables.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const addCashBookEntry = defineManagerCallable(
+export const addCashBookEntry = defineManagerOperation(
   communityRequestSchema.extend({ ...cashEntrySchema.shape, entryId: idSchema }),
   async (transaction, { entryId, photo, ...input }) => {
     const savedEntry = await transaction.readRecord("cashEntries", entryId);

@@ -2,10 +2,10 @@ import { canManagerActivate } from "../../../domain/community/memberAccount.js";
 import { memberRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { admitAccount, saveMember } from "./support/accounts.js";
-import { defineManagerCallable } from "./support/callables.js";
+import { defineManagerOperation } from "./support/operations.js";
 
 /** Approves an application, or reinstates a removed member. */
-export const admitCommunityMember = defineManagerCallable(
+export const admitCommunityMember = defineManagerOperation(
   memberRequestSchema,
   async (transaction, { memberId }) => {
     const account = await transaction.requireRecord("memberAccounts", memberId);

@@ -1,30 +1,6 @@
-export { acceptPaymentProof } from "./acceptPaymentProof.js";
-export { addCashBookEntry } from "./addCashBookEntry.js";
-export { admitCommunityMember } from "./admitCommunityMember.js";
-export { endDuesPlan } from "./endDuesPlan.js";
-export { issueDues } from "./issueDues.js";
-export { issueMemberDues } from "./issueMemberDues.js";
-export { issueOneOffBill } from "./issueOneOffBill.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import * as operations from "./operations.js";
+
+export const community = defineCallable(operations);
+
 export { issueScheduledDues } from "./issueScheduledDues.js";
-export { joinCommunity } from "./joinCommunity.js";
-export { leaveCommunity } from "./leaveCommunity.js";
-export { previewCommunity } from "./previewCommunity.js";
-export { recordDuesPayment } from "./recordDuesPayment.js";
-export { recordDuesReminder } from "./recordDuesReminder.js";
-export { refundMemberCredit } from "./refundMemberCredit.js";
-export { reissueCommunityBill } from "./reissueCommunityBill.js";
-export { rejectPaymentProof } from "./rejectPaymentProof.js";
-export { removeCommunityMember } from "./removeCommunityMember.js";
-export { replaceJoinCode } from "./replaceJoinCode.js";
-export { rescheduleDuesPlan } from "./rescheduleDuesPlan.js";
-export { resumeCommunityBilling } from "./resumeCommunityBilling.js";
-export { reverseCashBookEntry } from "./reverseCashBookEntry.js";
-export { saveCommunity } from "./saveCommunity.js";
-export { saveCommunityMember } from "./saveCommunityMember.js";
-export { saveDuesPlan } from "./saveDuesPlan.js";
-export { saveDuesReminderTemplate } from "./saveDuesReminderTemplate.js";
-export { submitPaymentProof } from "./submitPaymentProof.js";
-export { transferManagerRole } from "./transferManagerRole.js";
-export { voidBillingRun } from "./voidBillingRun.js";
-export { voidCommunityBill } from "./voidCommunityBill.js";
-export { voidDuesPayment } from "./voidDuesPayment.js";

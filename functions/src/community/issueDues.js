@@ -1,7 +1,7 @@
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { startDuesRuns } from "./support/billing.js";
-import { defineBillingCallable } from "./support/callables.js";
+import { defineBillingOperation } from "./support/operations.js";
 
-export const issueDues = defineBillingCallable(communityRequestSchema, (transaction) =>
+export const issueDues = defineBillingOperation(communityRequestSchema, (transaction) =>
   startDuesRuns(transaction, transaction.now),
 );

@@ -3,10 +3,10 @@ import { isBillable } from "../../../domain/community/memberAccount.js";
 import { getDuesBill } from "../../../domain/community/memberStanding.js";
 import { memberRequestSchema, monthSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
-import { defineBillingCallable } from "./support/callables.js";
+import { defineBillingOperation } from "./support/operations.js";
 
 /** Adds a later joiner to an issued period, on that period's terms. */
-export const issueMemberDues = defineBillingCallable(
+export const issueMemberDues = defineBillingOperation(
   memberRequestSchema.extend({ period: monthSchema }),
   async (transaction, { memberId, period }) => {
     const [account, run] = await Promise.all([

@@ -4,10 +4,10 @@ import { communityRequestSchema, oneOffBillSchema } from "../../../domain/commun
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../../domain/idempotency.js";
 import { readActiveAccounts } from "./support/billing.js";
-import { defineBillingCallable } from "./support/callables.js";
 import { listIds } from "./support/ledgers.js";
+import { defineBillingOperation } from "./support/operations.js";
 
-export const issueOneOffBill = defineBillingCallable(
+export const issueOneOffBill = defineBillingOperation(
   communityRequestSchema.extend({ ...oneOffBillSchema.shape, requestId: idSchema }),
   async (transaction, { requestId, memberIds, ...input }) => {
     const terms = createOneOffTerms({ ...input, requestId }, transaction.currentPeriod);

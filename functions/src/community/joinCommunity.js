@@ -11,9 +11,9 @@ import {
   unlinkAccount,
   updateBills,
 } from "./support/accounts.js";
-import { defineOwnerCallable } from "./support/callables.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
 import { requireJoinCode, requireLinkableAccount } from "./support/joinCodes.js";
+import { defineOwnerOperation } from "./support/operations.js";
 
 async function redeemSharedCode(transaction, { ownAccount, staff, phone }) {
   if (ownAccount?.status === "active") return;
@@ -51,7 +51,7 @@ async function redeemPersonalCode(transaction, { ownAccount, staff, phone, joinC
   updateBills(transaction, bills, { businessId });
 }
 
-export const joinCommunity = defineOwnerCallable(
+export const joinCommunity = defineOwnerOperation(
   joinCodeSchema.extend(memberContactSchema.shape),
   async ({ code, phone }, { userId, staff }) => {
     const joinCode = await requireJoinCode(userId, code);

@@ -2,11 +2,11 @@ import { assertNotManager } from "../../../domain/community/community.js";
 import { wasAdmitted } from "../../../domain/community/memberAccount.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { readBusinessAccount, saveMember, unlinkAccount } from "./support/accounts.js";
-import { defineOwnerCallable } from "./support/callables.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
+import { defineOwnerOperation } from "./support/operations.js";
 
 /** Ends a membership and keeps its history, or withdraws an application. */
-export const leaveCommunity = defineOwnerCallable(
+export const leaveCommunity = defineOwnerOperation(
   communityRequestSchema,
   ({ communityId }, { staff }) =>
     runCommunityTransaction(communityId, async (transaction) => {

@@ -1,12 +1,12 @@
 import { assertCommunityOpen } from "../../../domain/community/community.js";
 import { joinCodeSchema } from "../../../domain/community/schemas.js";
 import { readBusinessAccount } from "./support/accounts.js";
-import { defineOwnerCallable } from "./support/callables.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
 import { requireJoinCode, requireLinkableAccount } from "./support/joinCodes.js";
+import { defineOwnerOperation } from "./support/operations.js";
 
 /** Returns what the holder of a join code sees before joining. */
-export const previewCommunity = defineOwnerCallable(
+export const previewCommunity = defineOwnerOperation(
   joinCodeSchema,
   async ({ code }, { userId, staff }) => {
     const joinCode = await requireJoinCode(userId, code);

@@ -3,8 +3,8 @@ import { duesPaymentSchema, memberRequestSchema } from "../../../domain/communit
 import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../../domain/idempotency.js";
-import { defineManagerCallable } from "./support/callables.js";
 import { addNumberedPayment, listIds, updateLedger } from "./support/ledgers.js";
+import { defineManagerOperation } from "./support/operations.js";
 
 // Two devices that mark one bill paid send different ids; the second must not become credit.
 function assertBillsOpen(account, billIds) {
@@ -17,7 +17,7 @@ function assertBillsOpen(account, billIds) {
   }
 }
 
-export const recordDuesPayment = defineManagerCallable(
+export const recordDuesPayment = defineManagerOperation(
   memberRequestSchema.extend({ ...duesPaymentSchema.shape, paymentId: idSchema }),
   async (transaction, { memberId, paymentId, billIds, ...input }, staff) => {
     const savedPayment = await transaction.readRecord("payments", paymentId);

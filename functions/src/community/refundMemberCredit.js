@@ -2,10 +2,10 @@ import { refundLedgerCredit } from "../../../domain/community/ledger.js";
 import { creditRefundSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../../domain/idempotency.js";
-import { defineManagerCallable } from "./support/callables.js";
 import { createPaymentStamp, updateLedger } from "./support/ledgers.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const refundMemberCredit = defineManagerCallable(
+export const refundMemberCredit = defineManagerOperation(
   memberRequestSchema.extend({ ...creditRefundSchema.shape, paymentId: idSchema }),
   async (transaction, { memberId, paymentId, ...input }, staff) => {
     const savedRefund = await transaction.readRecord("payments", paymentId);

@@ -1,10 +1,10 @@
 import { reissueLedgerBill } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
-import { defineManagerCallable } from "./support/callables.js";
 import { updateLedger } from "./support/ledgers.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const reissueCommunityBill = defineManagerCallable(
+export const reissueCommunityBill = defineManagerOperation(
   communityRequestSchema.extend({ billId: idSchema }),
   async (transaction, { billId }) => {
     const { memberId } = await transaction.requireRecord("bills", billId);

@@ -2,9 +2,9 @@ import { assertProofPending, removePendingProof } from "../../../domain/communit
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
 import { saveAccount } from "./support/accounts.js";
-import { defineManagerCallable } from "./support/callables.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const rejectPaymentProof = defineManagerCallable(
+export const rejectPaymentProof = defineManagerOperation(
   communityRequestSchema.extend({ proofId: idSchema, reason: reasonSchema }),
   async (transaction, { proofId, reason }) => {
     const proof = await transaction.requireRecord("paymentProofs", proofId);

@@ -1,10 +1,10 @@
 import { assertNotManager } from "../../../domain/community/community.js";
 import { memberRequestSchema } from "../../../domain/community/schemas.js";
 import { saveMember } from "./support/accounts.js";
-import { defineManagerCallable } from "./support/callables.js";
+import { defineManagerOperation } from "./support/operations.js";
 
 /** Removes a member, or rejects an application. Either needs approval to join again. */
-export const removeCommunityMember = defineManagerCallable(
+export const removeCommunityMember = defineManagerOperation(
   memberRequestSchema,
   async (transaction, { memberId }) => {
     const account = await transaction.requireRecord("memberAccounts", memberId);

@@ -2,11 +2,11 @@ import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { saveAccount } from "./support/accounts.js";
-import { defineManagerCallable } from "./support/callables.js";
 import { createJoinCode, deleteJoinCode } from "./support/joinCodes.js";
+import { defineManagerOperation } from "./support/operations.js";
 
 /** Replaces the personal code of `memberId`, or the shared code when `memberId` is null. */
-export const replaceJoinCode = defineManagerCallable(
+export const replaceJoinCode = defineManagerOperation(
   communityRequestSchema.extend({ memberId: idSchema.nullable() }),
   async (transaction, { memberId }) => {
     if (memberId === null) {

@@ -1,5 +1,5 @@
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
-import { defineBillingCallable } from "./support/callables.js";
+import { defineBillingOperation } from "./support/operations.js";
 
 /** Completes interrupted billing runs before the schedule does, and starts no new run. */
-export const resumeCommunityBilling = defineBillingCallable(communityRequestSchema, () => {});
+export const resumeCommunityBilling = defineBillingOperation(communityRequestSchema, () => {});

@@ -1,9 +1,9 @@
 import { CASH_BOOK_ID, createReversal, postCashEntry } from "../../../domain/community/cashBook.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
-import { defineManagerCallable } from "./support/callables.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const reverseCashBookEntry = defineManagerCallable(
+export const reverseCashBookEntry = defineManagerOperation(
   communityRequestSchema.extend({ entryId: idSchema, reason: reasonSchema }),
   async (transaction, { entryId, reason }) => {
     const entry = await transaction.requireRecord("cashEntries", entryId);

@@ -5,9 +5,9 @@ import { communitySchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { firestore } from "../shared/firebase.js";
 import { admitAccount, prepareBusinessAccount, saveMember } from "./support/accounts.js";
-import { defineOwnerCallable } from "./support/callables.js";
 import { CommunityTransaction } from "./support/CommunityTransaction.js";
 import { createJoinCode } from "./support/joinCodes.js";
+import { defineOwnerOperation } from "./support/operations.js";
 
 async function writeNewCommunity(transaction, profile, staff) {
   const account = await prepareBusinessAccount(transaction, staff, null);
@@ -26,7 +26,7 @@ async function writeNewCommunity(transaction, profile, staff) {
 }
 
 /** Creates the community with the caller as its manager, or updates its profile when it exists. */
-export const saveCommunity = defineOwnerCallable(
+export const saveCommunity = defineOwnerOperation(
   communitySchema.safeExtend({ communityId: idSchema }),
   ({ communityId, ...profile }, { staff }) =>
     firestore.runTransaction(async (firestoreTransaction) => {

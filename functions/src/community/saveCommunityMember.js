@@ -1,11 +1,11 @@
 import { createMemberAccount, setMemberProfile } from "../../../domain/community/memberAccount.js";
 import { memberRequestSchema, memberSchema } from "../../../domain/community/schemas.js";
 import { admitAccount, readMemberBills, saveMember, updateBills } from "./support/accounts.js";
-import { defineManagerCallable } from "./support/callables.js";
 import { createJoinCode } from "./support/joinCodes.js";
+import { defineManagerOperation } from "./support/operations.js";
 
 /** Updates the member `memberId`, or adds them as a member who does not use the app. */
-export const saveCommunityMember = defineManagerCallable(
+export const saveCommunityMember = defineManagerOperation(
   memberRequestSchema.extend(memberSchema.shape),
   async (transaction, { memberId, ...profile }) => {
     const savedAccount = await transaction.readRecord("memberAccounts", memberId);

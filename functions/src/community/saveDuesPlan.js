@@ -5,10 +5,10 @@ import {
 } from "../../../domain/community/duesPlan.js";
 import { communityRequestSchema, duesPlanSchema } from "../../../domain/community/schemas.js";
 import { startDuesRuns } from "./support/billing.js";
-import { defineBillingCallable } from "./support/callables.js";
+import { defineBillingOperation } from "./support/operations.js";
 
 /** Saves the plan. Its `firstPeriod` is fixed once a period has been issued. */
-export const saveDuesPlan = defineBillingCallable(
+export const saveDuesPlan = defineBillingOperation(
   communityRequestSchema.extend(duesPlanSchema.shape),
   async (transaction, { amountIdr, dueDay, firstPeriod }) => {
     const { community } = transaction;

@@ -2,9 +2,9 @@ import {
   communityRequestSchema,
   reminderTemplateSchema,
 } from "../../../domain/community/schemas.js";
-import { defineManagerCallable } from "./support/callables.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const saveDuesReminderTemplate = defineManagerCallable(
+export const saveDuesReminderTemplate = defineManagerOperation(
   communityRequestSchema.extend(reminderTemplateSchema.shape),
   (transaction, { reminderTemplate }) => transaction.updateCommunity({ reminderTemplate }),
 );

@@ -7,11 +7,11 @@ import { idSchema } from "../../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../../domain/idempotency.js";
 import { writePhoto } from "../shared/photos.js";
 import { readBusinessAccount, saveAccount } from "./support/accounts.js";
-import { defineOwnerCallable } from "./support/callables.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
+import { defineOwnerOperation } from "./support/operations.js";
 
 /** Queues a transfer proof of the caller's business for review. A former member may send one. */
-export const submitPaymentProof = defineOwnerCallable(
+export const submitPaymentProof = defineOwnerOperation(
   communityRequestSchema.extend({ ...paymentProofSchema.shape, proofId: idSchema }),
   ({ communityId, proofId, photo, ...input }, { staff }) =>
     runCommunityTransaction(communityId, async (transaction) => {

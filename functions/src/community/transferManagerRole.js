@@ -1,9 +1,9 @@
 import { canBecomeManager } from "../../../domain/community/memberAccount.js";
 import { memberRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
-import { defineManagerCallable } from "./support/callables.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const transferManagerRole = defineManagerCallable(
+export const transferManagerRole = defineManagerOperation(
   memberRequestSchema,
   async (transaction, { memberId }) => {
     const account = await transaction.requireRecord("memberAccounts", memberId);

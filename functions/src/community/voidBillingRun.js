@@ -2,9 +2,9 @@ import { setPendingMembers } from "../../../domain/community/billingRun.js";
 import { voidLedgerBill } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
-import { defineOwnerCallable } from "./support/callables.js";
 import { runManagerTransaction } from "./support/CommunityTransaction.js";
 import { getBillScope, readLedger, saveLedger, updateRunTotals } from "./support/ledgers.js";
+import { defineOwnerOperation } from "./support/operations.js";
 
 const CHUNK_SIZE = 50;
 
@@ -38,7 +38,7 @@ async function voidNextChunk(transaction, { runId, reason }) {
 }
 
 /** Voids every bill of a billing run. A repeated call resumes an interrupted one. */
-export const voidBillingRun = defineOwnerCallable(
+export const voidBillingRun = defineOwnerOperation(
   communityRequestSchema.extend({ runId: idSchema, reason: reasonSchema }),
   async ({ communityId, ...input }, { staff }) => {
     let hasMore = true;

@@ -5,10 +5,10 @@ import {
 import { voidLedgerPayment } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
-import { defineManagerCallable } from "./support/callables.js";
 import { updateLedger } from "./support/ledgers.js";
+import { defineManagerOperation } from "./support/operations.js";
 
-export const voidDuesPayment = defineManagerCallable(
+export const voidDuesPayment = defineManagerOperation(
   communityRequestSchema.extend({ paymentId: idSchema, reason: reasonSchema }),
   async (transaction, { paymentId, reason }) => {
     const payment = await transaction.requireRecord("payments", paymentId);

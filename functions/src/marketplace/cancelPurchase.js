@@ -1,14 +1,13 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { checkoutIdSchema } from "../../../domain/marketplace/checkout.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { credentialsKey } from "../shared/credentials.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { readOwnCheckout } from "./checkouts.js";
 import { closeCheckout } from "./closeCheckout.js";
 
 /** Sets every purchase of a pending checkout to failed. */
-export const cancelPurchase = defineCallable(
-  { schema: checkoutIdSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+export const cancelPurchase = defineOperation(
+  { schema: checkoutIdSchema, roles: OWNER_ROLES },
   async ({ checkoutId }, { staff }) => {
     const checkout = await readOwnCheckout(checkoutId, "buyerBusinessId", staff);
     const status =

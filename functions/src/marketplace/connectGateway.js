@@ -1,8 +1,8 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { gatewayConnectionSchema } from "../../../domain/marketplace/gateway.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { credentialsKey, readCredential, writeCredential } from "../shared/credentials.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { readCredential, writeCredential } from "../shared/credentials.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { queryPendingCheckout } from "./collections.js";
 import { createGatewayClient, isUnusableKeyError } from "./gateways.js";
@@ -30,8 +30,8 @@ async function assertCanReplaceKey(businessId, gateway, serverKey) {
 }
 
 /** Verifies the seller's server key with the gateway, and stores it encrypted. */
-export const connectGateway = defineCallable(
-  { schema: gatewayConnectionSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+export const connectGateway = defineOperation(
+  { schema: gatewayConnectionSchema, roles: OWNER_ROLES },
   async ({ gateway, mode, serverKey, sellerPhone }, { staff: { businessId } }) => {
     const credential = { serverKey, mode };
     await createGatewayClient(gateway, credential)

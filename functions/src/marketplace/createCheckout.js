@@ -8,8 +8,7 @@ import {
 } from "../../../domain/marketplace/checkout.js";
 import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { credentialsKey } from "../shared/credentials.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { obtainPaymentUrl, readOwnCheckout } from "./checkouts.js";
 import { checkoutCollection, productCollection, purchaseCollection } from "./collections.js";
@@ -74,8 +73,8 @@ function writeCheckout({ checkoutId, expectedTotalIdr, shipping, ...input }, buy
 }
 
 /** Writes pending purchases, and returns `{ paymentUrl }`, which is null when the gateway fails. */
-export const createCheckout = defineCallable(
-  { schema: checkoutSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+export const createCheckout = defineOperation(
+  { schema: checkoutSchema, roles: OWNER_ROLES },
   async (input, { staff }) => {
     await writeCheckout(input, staff.businessId);
     const checkout = await readOwnCheckout(input.checkoutId, "buyerBusinessId", staff);

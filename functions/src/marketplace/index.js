@@ -1,8 +1,8 @@
-export { cancelPurchase } from "./cancelPurchase.js";
-export { connectGateway } from "./connectGateway.js";
-export { createCheckout } from "./createCheckout.js";
+import { credentialsKey } from "../shared/credentials.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import * as operations from "./operations.js";
+
+export const marketplace = defineCallable(operations, { secrets: [credentialsKey] });
+
 export { expirePurchases } from "./expirePurchases.js";
 export { handleGatewayWebhook } from "./handleGatewayWebhook.js";
-export { refreshCheckout } from "./refreshCheckout.js";
-export { resolveCheckoutFlag } from "./resolveCheckoutFlag.js";
-export { resumeCheckout } from "./resumeCheckout.js";

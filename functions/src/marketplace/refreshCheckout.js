@@ -1,13 +1,12 @@
 import { checkoutIdSchema } from "../../../domain/marketplace/checkout.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { credentialsKey } from "../shared/credentials.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { applyReport, readOwnCheckout } from "./checkouts.js";
 import { loadGatewayClient } from "./gateways.js";
 
 /** Asks the gateway for the status, which recovers from a lost or delayed webhook. */
-export const refreshCheckout = defineCallable(
-  { schema: checkoutIdSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+export const refreshCheckout = defineOperation(
+  { schema: checkoutIdSchema, roles: OWNER_ROLES },
   async ({ checkoutId }, { staff }) => {
     const checkout = await readOwnCheckout(checkoutId, "buyerBusinessId", staff);
     const gatewayClient = await loadGatewayClient(checkout);

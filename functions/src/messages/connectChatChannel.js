@@ -1,8 +1,8 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { chatChannelSchema } from "../../../domain/messages/chatChannel.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { credentialsKey, writeCredential } from "../shared/credentials.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { writeCredential } from "../shared/credentials.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { CREDENTIAL_NAME, getChannelReference, readTemplates } from "./channel.js";
 import { isInvalidParameterError, requestCloudApi } from "./cloudApi.js";
@@ -26,8 +26,8 @@ async function fetchPhoneNumber(credential) {
   return phoneNumber;
 }
 
-export const connectChatChannel = defineCallable(
-  { schema: chatChannelSchema, roles: OWNER_ROLES, secrets: [credentialsKey] },
+export const connectChatChannel = defineOperation(
+  { schema: chatChannelSchema, roles: OWNER_ROLES },
   async (credential, { staff: { businessId } }) => {
     const phoneNumber = await fetchPhoneNumber(credential);
     const reviews = await registerTemplates(credential, await readTemplates(businessId));

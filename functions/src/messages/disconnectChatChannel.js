@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { getCredentialReference } from "../shared/credentials.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { CREDENTIAL_NAME, getChannelReference } from "./channel.js";
 
-export const disconnectChatChannel = defineCallable(
+export const disconnectChatChannel = defineOperation(
   { schema: z.object({}), roles: OWNER_ROLES },
   async (_, { staff: { businessId } }) => {
     const batch = firestore.batch();

@@ -1,4 +1,5 @@
-export { connectChatChannel } from "./connectChatChannel.js";
-export { disconnectChatChannel } from "./disconnectChatChannel.js";
-export { sendChatNotification } from "./sendChatNotification.js";
-export { syncChatTemplates } from "./syncChatTemplates.js";
+import { credentialsKey } from "../shared/credentials.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import * as operations from "./operations.js";
+
+export const messages = defineCallable(operations, { secrets: [credentialsKey] });

@@ -5,8 +5,7 @@ import { createMessageValues } from "../../../domain/messages/message.js";
 import { assertNotCancelled } from "../../../domain/orders/orderStatus.js";
 import { toRecord } from "../../../domain/record.js";
 import { OPERATOR_ROLES } from "../../../domain/roles.js";
-import { credentialsKey } from "../shared/credentials.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { readTemplates, requireChannelCredential } from "./channel.js";
 import { sendTemplateMessage } from "./cloudTemplates.js";
@@ -51,8 +50,8 @@ function createUnconfirmedError(messageId) {
 }
 
 /** Sends at most once for each `messageId`, because the Cloud API has no idempotency key. */
-export const sendChatNotification = defineCallable(
-  { schema: chatNotificationSchema, roles: OPERATOR_ROLES, secrets: [credentialsKey] },
+export const sendChatNotification = defineOperation(
+  { schema: chatNotificationSchema, roles: OPERATOR_ROLES },
   async ({ messageId, orderId, kind }, { staff: { id: staffId, businessId } }) => {
     const credential = await requireChannelCredential(businessId);
     const message = await composeMessage(businessId, { orderId, kind });

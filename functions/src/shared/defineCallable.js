@@ -1,41 +1,27 @@
 import { HttpsError, onCall } from "firebase-functions/v2/https";
 import { DomainError } from "../../../domain/DomainError.js";
-import { parseInput } from "../../../domain/fieldSchemas.js";
-import { toRecord } from "../../../domain/record.js";
-import { assertRole } from "../../../domain/roles.js";
-import { firestore, getBusinessReference } from "./firebase.js";
+import "./firebase.js";
 
-async function requireStaff(userId, roles) {
-  const user = toRecord(await firestore.doc(`users/${userId}`).get());
-  const staff =
-    user?.businessId &&
-    toRecord(await getBusinessReference(user.businessId).collection("staff").doc(userId).get());
-  if (!staff?.active) {
-    throw new DomainError("access/denied", `userId ${userId} has no active Staff record`);
-  }
-  assertRole(staff, roles);
-  return staff;
+function toHttpsError({ code, message, details }) {
+  const status = code.startsWith("access/") ? "permission-denied" : "failed-precondition";
+  return new HttpsError(status, message, { code, details });
 }
 
 /**
- * Defines a callable for signed-in users. `handler(input, { userId, token, staff })` receives the
- * output of `schema`. With `roles`, the caller must be active staff in one of them; without,
- * `staff` is null. Other options go to `onCall`. A DomainError reaches the client with its code.
+ * Defines an area's callable for signed-in users. A request is `{ operation, input }`, and names
+ * one of `operations`. `options` go to `onCall`. A DomainError reaches the client with its code.
  */
-export function defineCallable({ schema, roles, ...options }, handler) {
+export function defineCallable(operations, options = {}) {
   return onCall(options, async ({ auth, data }) => {
     if (!auth) throw new HttpsError("unauthenticated", "request.auth is missing");
+    const { operation, input } = data ?? {};
+    if (!Object.keys(operations).includes(operation)) {
+      throw new HttpsError("invalid-argument", "data.operation is not an operation of this area");
+    }
     try {
-      const staff = roles ? await requireStaff(auth.uid, roles) : null;
-      return await handler(parseInput(schema, data), {
-        userId: auth.uid,
-        token: auth.token,
-        staff,
-      });
+      return await operations[operation](auth, input);
     } catch (error) {
-      if (!(error instanceof DomainError)) throw error;
-      const status = error.code.startsWith("access/") ? "permission-denied" : "failed-precondition";
-      throw new HttpsError(status, error.message, { code: error.code, details: error.details });
+      throw error instanceof DomainError ? toHttpsError(error) : error;
     }
   });
 }

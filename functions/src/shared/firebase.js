@@ -4,7 +4,7 @@ import { setGlobalOptions } from "firebase-functions/v2/options";
 import { FUNCTIONS_REGION } from "../../../domain/region.js";
 
 // Options apply only to functions defined afterwards, so every function imports this module.
-setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: 20 });
+setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: 10 });
 
 export const app = initializeApp();
 export const firestore = getFirestore(app);

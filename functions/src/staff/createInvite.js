@@ -4,7 +4,7 @@ import { idSchema } from "../../../domain/fieldSchemas.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { assignmentSchema } from "../../../domain/staff/staff.js";
 import { generateAccessCode } from "../shared/accessCodes.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { getPendingInviteCollection, inviteCollection } from "./invites.js";
 import { assertActiveOwner, assertBranchExists } from "./staffRecords.js";
@@ -12,7 +12,7 @@ import { assertActiveOwner, assertBranchExists } from "./staffRecords.js";
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
 /** Returns `{ code, expiresAtMs }`. Repeating the same input returns the same invite. */
-export const createInvite = defineCallable(
+export const createInvite = defineOperation(
   { schema: assignmentSchema.extend({ requestId: idSchema }), roles: OWNER_ROLES },
   ({ requestId, role, branchId }, { staff: { id: createdById, businessId } }) =>
     firestore.runTransaction(async (transaction) => {

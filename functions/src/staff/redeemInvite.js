@@ -2,7 +2,7 @@ import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
 import { inviteRedemptionSchema } from "../../../domain/staff/staff.js";
 import { lookUpAccessCode } from "../shared/accessCodes.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { getPendingInviteCollection, inviteCollection } from "./invites.js";
 import { readOwnStaff, requireEmail, writeNewStaff } from "./staffRecords.js";
@@ -16,7 +16,7 @@ function assertRedeemable(invite, isPending) {
   }
 }
 
-export const redeemInvite = defineCallable(
+export const redeemInvite = defineOperation(
   { schema: inviteRedemptionSchema },
   async ({ code, name }, { userId }) => {
     const email = await requireEmail(userId);

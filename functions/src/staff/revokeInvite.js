@@ -3,13 +3,13 @@ import { DomainError } from "../../../domain/DomainError.js";
 import { codeSchema } from "../../../domain/fieldSchemas.js";
 import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { getPendingInviteCollection, inviteCollection } from "./invites.js";
 import { getStaffCollection } from "./staffRecords.js";
 
 /** Succeeds for another business's `code` as for an unknown one, and so reveals no invite. */
-export const revokeInvite = defineCallable(
+export const revokeInvite = defineOperation(
   { schema: z.object({ code: codeSchema }), roles: OWNER_ROLES },
   ({ code }, { staff: { businessId } }) =>
     firestore.runTransaction(async (transaction) => {

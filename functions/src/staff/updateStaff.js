@@ -3,7 +3,7 @@ import { idSchema } from "../../../domain/fieldSchemas.js";
 import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { isActiveOwner, isFormerStaff, staffAccessSchema } from "../../../domain/staff/staff.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import {
   assertActiveOwner,
@@ -14,7 +14,7 @@ import {
   writeOwnerRemoval,
 } from "./staffRecords.js";
 
-export const updateStaff = defineCallable(
+export const updateStaff = defineOperation(
   { schema: staffAccessSchema.extend({ staffId: idSchema }), roles: OWNER_ROLES },
   ({ staffId, ...access }, { userId, staff: { businessId } }) =>
     firestore.runTransaction(async (transaction) => {

@@ -1,12 +1,12 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
 import { courseIdSchema } from "../../../domain/training/course.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
 import { getCourseReference } from "./references.js";
 
-export const deleteCourse = defineCallable(
+export const deleteCourse = defineOperation(
   { schema: courseIdSchema },
   async ({ courseId }, { userId }) => {
     const organizer = await requireOrganizer(userId);

@@ -7,12 +7,12 @@ import {
   createEnrollmentFields,
   enrollmentKeySchema,
 } from "../../../domain/training/enrollment.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { assertHasOrganizer } from "./organizers.js";
 import { getCourseReference, getEnrollmentReference } from "./references.js";
 
-export const enrollStaff = defineCallable(
+export const enrollStaff = defineOperation(
   { schema: enrollmentKeySchema, roles: OWNER_ROLES },
   ({ courseId, staffId }, { staff: { businessId } }) => {
     const courseReference = getCourseReference(courseId);

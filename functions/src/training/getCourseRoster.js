@@ -1,11 +1,11 @@
 import { toRecord } from "../../../domain/record.js";
 import { courseIdSchema } from "../../../domain/training/course.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
 import { getCourseReference, queryCourseEnrollments } from "./references.js";
 
 /** Returns a course's enrollments, from every business, to its organizer. */
-export const getCourseRoster = defineCallable(
+export const getCourseRoster = defineOperation(
   { schema: courseIdSchema },
   async ({ courseId }, { userId }) => {
     const organizer = await requireOrganizer(userId);

@@ -1,6 +1,4 @@
-export { deleteCourse } from "./deleteCourse.js";
-export { enrollStaff } from "./enrollStaff.js";
-export { getCourseRoster } from "./getCourseRoster.js";
-export { recordCourseResult } from "./recordCourseResult.js";
-export { saveCourse } from "./saveCourse.js";
-export { withdrawStaff } from "./withdrawStaff.js";
+import { defineCallable } from "../shared/defineCallable.js";
+import * as operations from "./operations.js";
+
+export const training = defineCallable(operations);

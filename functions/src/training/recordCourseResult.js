@@ -5,7 +5,7 @@ import {
   courseResultSchema,
   formatCertificateNumber,
 } from "../../../domain/training/enrollment.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
 import { getCourseReference, getEnrollmentReference } from "./references.js";
@@ -34,7 +34,7 @@ function assertCanRecordResult(course, enrollment) {
 }
 
 /** A pass issues a certificate and is final. A fail can later become a pass. */
-export const recordCourseResult = defineCallable(
+export const recordCourseResult = defineOperation(
   { schema: courseResultSchema },
   async ({ status, ...enrollmentKey }, { userId }) => {
     const organizer = await requireOrganizer(userId);

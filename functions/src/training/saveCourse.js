@@ -7,13 +7,13 @@ import {
   courseSchema,
 } from "../../../domain/training/course.js";
 import { createEnrollmentCourseFields } from "../../../domain/training/enrollment.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
 import { getCourseReference, queryCourseEnrollments } from "./references.js";
 
 /** Publishes the course `courseId`, or updates it and its enrollments when it exists. */
-export const saveCourse = defineCallable(
+export const saveCourse = defineOperation(
   { schema: courseSchema.extend(courseIdSchema.shape) },
   async ({ courseId, ...input }, { userId }) => {
     const organizer = await requireOrganizer(userId);

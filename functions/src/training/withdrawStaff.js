@@ -1,12 +1,12 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { enrollmentKeySchema } from "../../../domain/training/enrollment.js";
-import { defineCallable } from "../shared/defineCallable.js";
+import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { getEnrollmentReference } from "./references.js";
 import { releaseSeat } from "./seats.js";
 
-export const withdrawStaff = defineCallable(
+export const withdrawStaff = defineOperation(
   { schema: enrollmentKeySchema, roles: OWNER_ROLES },
   (enrollmentKey, { staff: { businessId } }) => {
     const reference = getEnrollmentReference({ ...enrollmentKey, businessId });

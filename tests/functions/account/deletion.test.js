@@ -6,7 +6,7 @@ import { createTestBusiness } from "../../support/business.js";
 import { createId, createUserClient } from "../../support/clients.js";
 import { createTestCommunity } from "../../support/community.js";
 import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
-import { expectRefusal } from "../../support/errors.js";
+import { expectRejection } from "../../support/errors.js";
 import { addProduct, createTestPhoto } from "../../support/marketplace.js";
 import { addOrder } from "../../support/trading.js";
 import { createOrganizer, publishCourse } from "../../support/training.js";
@@ -31,7 +31,7 @@ describe("deleteAccount", () => {
   test("refuses a sign-in older than 5 minutes", async () => {
     const request = callAs(owner, "deleteAccount", ERASE_BUSINESS, { signInAgeSeconds: 301 });
 
-    await expectRefusal(request, "auth/requires-recent-login");
+    await expectRejection(request, "auth/requires-recent-login");
   });
 
   test("deletes a cashier's account and keeps the business's records", async () => {
@@ -56,13 +56,13 @@ describe("deleteAccount", () => {
     [KEEP_BUSINESS, "account/owners-changed"],
     [{ businessName: "Melati" }, "account/confirmation-mismatch"],
   ])("refuses %j from the only owner", async (input, code) => {
-    await expectRefusal(callAs(owner, "deleteAccount", input), code);
+    await expectRejection(callAs(owner, "deleteAccount", input), code);
   });
 
   test("one of two owners cannot erase the business", async () => {
     await business.addStaff("owner");
 
-    await expectRefusal(callAs(owner, "deleteAccount", ERASE_BUSINESS), "account/owners-changed");
+    await expectRejection(callAs(owner, "deleteAccount", ERASE_BUSINESS), "account/owners-changed");
   });
 
   test("moves ownerId to the remaining owner", async () => {
@@ -88,7 +88,7 @@ describe("deleteAccount", () => {
       [`${communityPath}/members/other`]: { status: "active", businessId: "other" },
     });
 
-    await expectRefusal(
+    await expectRejection(
       callAs(owner, "deleteAccount", ERASE_BUSINESS),
       "community/handover-required",
     );
@@ -101,7 +101,10 @@ describe("deleteAccount", () => {
         [`checkouts/${createId()}`]: { [partyField]: business.id, status: "pending" },
       });
 
-      await expectRefusal(callAs(owner, "deleteAccount", ERASE_BUSINESS), "checkout/still-pending");
+      await expectRejection(
+        callAs(owner, "deleteAccount", ERASE_BUSINESS),
+        "checkout/still-pending",
+      );
     },
   );
 

@@ -5,7 +5,7 @@ import { issueScheduledDues } from "../../../functions/src/community/index.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { CURRENT_PERIOD } from "../../support/community.js";
 import { createCallableCommunity } from "../../support/communityFunctions.js";
-import { expectRefusal } from "../../support/errors.js";
+import { expectRejection } from "../../support/errors.js";
 
 // The schedule bills every community that is due, so these tests use years that no other test does.
 function runSchedule(scheduleTime) {
@@ -114,7 +114,7 @@ describe("issuing dues", () => {
     });
     await addLaterJoiner(community);
 
-    await expectRefusal(
+    await expectRejection(
       community.runAsManager("issueMemberDues", { memberId: "lili", period: "2026-01" }),
       "community/not-billable",
     );
@@ -177,7 +177,7 @@ describe("a dues plan", () => {
 
     await community.runAsManager("endDuesPlan");
 
-    await expectRefusal(
+    await expectRejection(
       community.runAsManager("saveDuesPlan", PLAN),
       "community/period-unavailable",
     );

@@ -11,7 +11,7 @@ import {
 } from "../../support/community.js";
 import { createCallableCommunity, runFunction } from "../../support/communityFunctions.js";
 import { readDocument } from "../../support/database.js";
-import { expectRefusal } from "../../support/errors.js";
+import { expectRejection } from "../../support/errors.js";
 
 async function createCommunityAndOutsider(options) {
   const [community, outsider] = await Promise.all([
@@ -84,17 +84,17 @@ describe("joining", () => {
 
     await community.runAsManager("replaceJoinCode", { memberId: null });
 
-    await expectRefusal(joinWithCode(), "community/code-unknown");
+    await expectRejection(joinWithCode(), "community/code-unknown");
   });
 
   test("five wrong codes block the right one", async () => {
     const { joinWithCode } = await createCommunityAndOutsider();
 
     for (const digit of [2, 3, 4, 5, 6]) {
-      await expectRefusal(joinWithCode(`ZZZZ999${digit}`), "community/code-unknown");
+      await expectRejection(joinWithCode(`ZZZZ999${digit}`), "community/code-unknown");
     }
 
-    await expectRefusal(joinWithCode(), "code/rate-limited");
+    await expectRejection(joinWithCode(), "code/rate-limited");
   });
 });
 
@@ -115,14 +115,14 @@ describe("a personal code", () => {
     const code = await createPersonalCode(community);
     await joinWithCode(code);
 
-    await expectRefusal(community.runAsMember("joinCommunity", { code }), "community/code-used");
+    await expectRejection(community.runAsMember("joinCommunity", { code }), "community/code-used");
   });
 
   test("is refused for a business that is an active member", async () => {
     const community = await createCallableCommunity();
     const code = await createPersonalCode(community);
 
-    await expectRefusal(
+    await expectRejection(
       community.runAsMember("joinCommunity", { code }),
       "community/already-member",
     );
@@ -219,17 +219,17 @@ describe("the manager role", () => {
     ["rescheduleDuesPlan", { nextDuesPeriod: CURRENT_PERIOD }],
     ["endDuesPlan", {}],
   ])("is required for %s", async (name, input) => {
-    await expectRefusal(community.runAsMember(name, input), "access/not-manager");
+    await expectRejection(community.runAsMember(name, input), "access/not-manager");
   });
 
   test("does not extend to the manager's cashier", async () => {
     const cashier = await community.managerBusiness.addStaff("cashier");
 
-    await expectRefusal(community.runAs(cashier, "issueDues"), "access/role");
+    await expectRejection(community.runAs(cashier, "issueDues"), "access/role");
   });
 
   test("must be handed over before leaving", async () => {
-    await expectRefusal(community.runAsManager("leaveCommunity"), "community/handover-required");
+    await expectRejection(community.runAsManager("leaveCommunity"), "community/handover-required");
   });
 
   test("must be handed over before the business is deleted", async () => {
@@ -240,7 +240,7 @@ describe("the manager role", () => {
   });
 
   test("cannot go to a member without the app", async () => {
-    await expectRefusal(
+    await expectRejection(
       community.runAsManager("transferManagerRole", { memberId: "cemara" }),
       "community/invalid-successor",
     );
@@ -252,7 +252,7 @@ test("a former manager loses the role at once", async () => {
 
   await community.runAsManager("transferManagerRole", { memberId: "kenanga" });
 
-  await expectRefusal(community.runAsManager("issueDues"), "access/not-manager");
+  await expectRejection(community.runAsManager("issueDues"), "access/not-manager");
 });
 
 describe("deleting a business", () => {

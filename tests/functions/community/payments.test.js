@@ -1,7 +1,7 @@
 import { SAMPLE_PHOTO_BASE64 } from "../../../dev/fakes/samplePhoto.js";
 import { CURRENT_PERIOD, TWO_OVERDUE_MONTHS } from "../../support/community.js";
 import { createCallableCommunity } from "../../support/communityFunctions.js";
-import { expectRefusal } from "../../support/errors.js";
+import { expectRejection } from "../../support/errors.js";
 
 const JANUARY_BILL_ID = "dues-2026-01_kenanga";
 const FEBRUARY_BILL_ID = "dues-2026-02_kenanga";
@@ -44,7 +44,7 @@ test.each([
 ])("a retry of %s with another amount is refused", async (name, input) => {
   await community.runAsManager(name, { ...input, amountIdr: 5000 });
 
-  await expectRefusal(
+  await expectRejection(
     community.runAsManager(name, { ...input, amountIdr: 50000 }),
     "save/input-changed",
   );
@@ -91,7 +91,7 @@ describe("a payment", () => {
   });
 
   test("cannot choose another member's bill", async () => {
-    await expectRefusal(
+    await expectRejection(
       community.recordPayment({ amountIdr: 50000, billIds: ["dues-2026-01_cemara"] }),
       "community/bill-not-open",
     );
@@ -218,7 +218,7 @@ describe("a proof", () => {
 
     await community.runAsManager("rejectPaymentProof", { proofId: "proof", reason: "Buram" });
 
-    await expectRefusal(
+    await expectRejection(
       community.runAsManager("acceptPaymentProof", { proofId: "proof" }),
       "community/proof-reviewed",
     );
@@ -256,7 +256,7 @@ describe("a cash book entry", () => {
   });
 
   test("cannot be dated in the future", async () => {
-    await expectRefusal(
+    await expectRejection(
       community.runAsManager("addCashBookEntry", { ...EXPENSE, date: "2999-01-01" }),
       "community/future-date",
     );

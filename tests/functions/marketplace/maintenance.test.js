@@ -88,10 +88,10 @@ test("a gateway timeout leaves a new purchase pending", async () => {
   const checkoutId = createId();
   const lines = [{ productId: sale.productId, qty: 1 }];
 
-  const result = await createCheckout.run({
-    auth: { uid: buyer.userId },
-    data: { checkoutId, lines, expectedTotalIdr: 85000, shipping: SHIPPING },
-  });
+  const result = await createCheckout(
+    { uid: buyer.userId },
+    { checkoutId, lines, expectedTotalIdr: 85000, shipping: SHIPPING },
+  );
 
   expect(result).toEqual({ paymentUrl: null });
   expect(await readOutcome({ ...sale, checkoutId })).toMatchObject({ status: "pending" });

@@ -7,22 +7,22 @@ import {
   disconnectChatChannel,
   sendChatNotification,
   syncChatTemplates,
-} from "../../../functions/src/messages/index.js";
+} from "../../../functions/src/messages/operations.js";
 import { getCredentialReference } from "../../../functions/src/shared/credentials.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createChannelCredential, listSentMessages } from "../../support/chatChannel.js";
 import { createId } from "../../support/clients.js";
 import { readDocument } from "../../support/database.js";
-import { expectRefusal } from "../../support/errors.js";
+import { expectRejection } from "../../support/errors.js";
 import { addCustomer, addOrder } from "../../support/trading.js";
 
 const PHONE = "+6281200000142";
 
 afterAll(() => firestore.terminate());
 
-function runAs(client, callable, data = {}) {
-  return callable.run({ auth: { uid: client.userId }, data });
+function runAs(client, operation, input = {}) {
+  return operation({ uid: client.userId }, input);
 }
 
 /** The fake leaves templates in review until the first sync. */
@@ -72,7 +72,7 @@ describe("connecting a channel", () => {
   ])("refuses %j with %s", async (fields, expectedCode) => {
     const credential = { ...createChannelCredential(), ...fields };
 
-    await expectRefusal(runAs(business.owner, connectChatChannel, credential), expectedCode);
+    await expectRejection(runAs(business.owner, connectChatChannel, credential), expectedCode);
   });
 
   test.each(Object.entries({ connectChatChannel, disconnectChatChannel, syncChatTemplates }))(
@@ -80,7 +80,7 @@ describe("connecting a channel", () => {
     async (_, callable) => {
       const cashier = await business.addStaff("cashier");
 
-      await expectRefusal(runAs(cashier, callable, createChannelCredential()), "access/role");
+      await expectRejection(runAs(cashier, callable, createChannelCredential()), "access/role");
     },
   );
 });
@@ -140,8 +140,8 @@ describe("sendChatNotification", () => {
     const { owner, credential } = await createConnectedBusiness();
     const reminder = await createReminder(owner, { phone: LOST_RESPONSE_PHONE });
 
-    await expectRefusal(runAs(owner, sendChatNotification, reminder), "chat/unconfirmed");
-    await expectRefusal(runAs(owner, sendChatNotification, reminder), "chat/unconfirmed");
+    await expectRejection(runAs(owner, sendChatNotification, reminder), "chat/unconfirmed");
+    await expectRejection(runAs(owner, sendChatNotification, reminder), "chat/unconfirmed");
 
     expect(await listSentMessages(credential)).toHaveLength(1);
   });
@@ -149,7 +149,10 @@ describe("sendChatNotification", () => {
   test("sends a refused message on a retry after its template is approved", async () => {
     const { owner, credential } = await createConnectedBusiness({ isApproved: false });
     const reminder = await createReminder(owner);
-    await expectRefusal(runAs(owner, sendChatNotification, reminder), "chat/template-not-approved");
+    await expectRejection(
+      runAs(owner, sendChatNotification, reminder),
+      "chat/template-not-approved",
+    );
 
     await runAs(owner, syncChatTemplates);
     await runAs(owner, sendChatNotification, reminder);
@@ -173,32 +176,32 @@ describe("sendChatNotification refuses", () => {
   test("a customer without a phone", async () => {
     const reminder = await createReminder(owner, {});
 
-    await expectRefusal(runAs(owner, sendChatNotification, reminder), "chat/no-phone");
+    await expectRejection(runAs(owner, sendChatNotification, reminder), "chat/no-phone");
   });
 
   test("a cancelled order", async () => {
     const reminder = await createReminder(owner);
     await cancelOrder(owner, { orderId: reminder.orderId, reason: "Salah input" });
 
-    await expectRefusal(runAs(owner, sendChatNotification, reminder), "order/cancelled");
+    await expectRejection(runAs(owner, sendChatNotification, reminder), "order/cancelled");
   });
 
   test("another business's order", async () => {
     const request = runAs(owner, sendChatNotification, otherBusinessReminder);
 
-    await expectRefusal(request, "order/not-found");
+    await expectRejection(request, "order/not-found");
   });
 
   test("a business without a channel", async () => {
     const request = runAs(otherOwner, sendChatNotification, otherBusinessReminder);
 
-    await expectRefusal(request, "chat/not-connected");
+    await expectRejection(request, "chat/not-connected");
   });
 
   test("a driver", async () => {
     const driver = await business.addStaff("driver");
 
-    await expectRefusal(
+    await expectRejection(
       runAs(driver, sendChatNotification, await createReminder(owner, {})),
       "access/role",
     );

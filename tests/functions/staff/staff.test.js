@@ -8,7 +8,7 @@ import {
 import { createTestBusiness } from "../../support/business.js";
 import { createUserClient } from "../../support/clients.js";
 import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
-import { expectRefusal } from "../../support/errors.js";
+import { expectRejection } from "../../support/errors.js";
 
 let business;
 let owner;
@@ -67,17 +67,17 @@ describe("createBusiness", () => {
     const user = await createUserClient();
     await callAs(user, "deleteAccount", { businessName: null });
 
-    await expectRefusal(callAs(user, "createBusiness", NEW_BUSINESS), "auth/user-token-expired");
+    await expectRejection(callAs(user, "createBusiness", NEW_BUSINESS), "auth/user-token-expired");
   });
 });
 
 describe("createInvite", () => {
   test("a cashier cannot invite", async () => {
-    await expectRefusal(createInvite(await business.addStaff("cashier")), "access/role");
+    await expectRejection(createInvite(await business.addStaff("cashier")), "access/role");
   });
 
   test("refuses an unknown branch", async () => {
-    await expectRefusal(createInvite(owner, { branchId: "bogor" }), "branch/not-found");
+    await expectRejection(createInvite(owner, { branchId: "bogor" }), "branch/not-found");
   });
 
   test("an invite lasts 7 days", async () => {
@@ -117,7 +117,7 @@ describe("redeemInvite", () => {
 
     const outcomes = await Promise.allSettled(users.map((client) => redeemInvite(client, code)));
 
-    expect(outcomes.map(({ status, reason }) => reason?.details.code ?? status).sort()).toEqual([
+    expect(outcomes.map(({ status, reason }) => reason?.code ?? status).sort()).toEqual([
       "fulfilled",
       "invite/used",
     ]);
@@ -135,13 +135,13 @@ describe("redeemInvite", () => {
   test("refuses an expired code", async () => {
     await seedDocuments({ [`invites/${code}`]: { expiresAt: new Date(Date.now() - 1000) } });
 
-    await expectRefusal(redeemInvite(user, code), "invite/expired");
+    await expectRejection(redeemInvite(user, code), "invite/expired");
   });
 
   test("refuses a code that a removed owner could read", async () => {
     await updateStaff(owner, await business.addStaff("owner"), { role: "driver" });
 
-    await expectRefusal(redeemInvite(user, code), "invite/expired");
+    await expectRejection(redeemInvite(user, code), "invite/expired");
   });
 
   test("removes the invite from the pending list", async () => {
@@ -151,15 +151,15 @@ describe("redeemInvite", () => {
   });
 
   test("refuses a user who has a business", async () => {
-    await expectRefusal(redeemInvite(owner, code), "account/has-business");
+    await expectRejection(redeemInvite(owner, code), "account/has-business");
   });
 
   test("five unknown codes block a valid one", async () => {
     for (const digit of "12345") {
-      await expectRefusal(redeemInvite(user, `0000000${digit}`), "invite/unknown");
+      await expectRejection(redeemInvite(user, `0000000${digit}`), "invite/unknown");
     }
 
-    await expectRefusal(redeemInvite(user, code), "code/rate-limited");
+    await expectRejection(redeemInvite(user, code), "code/rate-limited");
   });
 });
 
@@ -173,21 +173,22 @@ describe("revokeInvite", () => {
   test("a revoked code admits no one", async () => {
     await callAs(owner, "revokeInvite", { code });
 
-    await expectRefusal(redeemInvite(await createUserClient(), code), "invite/expired");
+    await expectRejection(redeemInvite(await createUserClient(), code), "invite/expired");
   });
 
   test("names the user who has already joined", async () => {
     await redeemInvite(await createUserClient(), code);
 
     await expect(callAs(owner, "revokeInvite", { code })).rejects.toMatchObject({
-      details: { code: "invite/already-joined", details: { name: "Budi" } },
+      code: "invite/already-joined",
+      details: { name: "Budi" },
     });
   });
 
   test("refuses a cashier", async () => {
     const cashier = await business.addStaff("cashier");
 
-    await expectRefusal(callAs(cashier, "revokeInvite", { code }), "access/role");
+    await expectRejection(callAs(cashier, "revokeInvite", { code }), "access/role");
   });
 
   test("another business's owner changes nothing", async () => {
@@ -201,13 +202,13 @@ describe("updateStaff", () => {
   test("a cashier cannot promote themselves", async () => {
     const cashier = await business.addStaff("cashier");
 
-    await expectRefusal(updateStaff(cashier, cashier, { role: "owner" }), "access/role");
+    await expectRejection(updateStaff(cashier, cashier, { role: "owner" }), "access/role");
   });
 
   test("an owner cannot change another business's staff", async () => {
     const otherBusiness = await createTestBusiness();
 
-    await expectRefusal(
+    await expectRejection(
       updateStaff(otherBusiness.owner, owner, { active: false }),
       "staff/not-found",
     );
@@ -218,7 +219,7 @@ describe("updateStaff", () => {
     async (changes) => {
       await business.addStaff("owner", { active: false });
 
-      await expectRefusal(updateStaff(owner, owner, changes), "staff/last-owner");
+      await expectRejection(updateStaff(owner, owner, changes), "staff/last-owner");
     },
   );
 
@@ -260,7 +261,7 @@ test("updateProfile changes only the name", async () => {
 
 describe("leaveBusiness", () => {
   test("refuses active staff", async () => {
-    await expectRefusal(callAs(owner, "leaveBusiness"), "staff/still-active");
+    await expectRejection(callAs(owner, "leaveBusiness"), "staff/still-active");
   });
 
   test("frees deactivated staff to join another business", async () => {
@@ -278,6 +279,6 @@ describe("leaveBusiness", () => {
 
     await callAs(cashier, "leaveBusiness");
 
-    await expectRefusal(updateStaff(owner, cashier, { active: true }), "staff/not-found");
+    await expectRejection(updateStaff(owner, cashier, { active: true }), "staff/not-found");
   });
 });

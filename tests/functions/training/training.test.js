@@ -47,7 +47,7 @@ async function readEnrolledCount() {
   return (await readDocument(`courses/${courseId}`)).enrolledCount;
 }
 
-function expectRefusal(request, code) {
+function expectRejection(request, code) {
   return expect(request).rejects.toMatchObject({ code });
 }
 
@@ -68,14 +68,14 @@ describe("the organizer role", () => {
     const formerOrganizer = await createOrganizer();
     await revokeOrganizerRole(formerOrganizer.email);
 
-    await expectRefusal(publishCourse(formerOrganizer), "access/role");
+    await expectRejection(publishCourse(formerOrganizer), "access/role");
   });
 
   test("it gives no access to another organizer's course", async () => {
-    await expectRefusal(publishCourse(otherOrganizer, { courseId }), "access/denied");
-    await expectRefusal(deleteCourse(otherOrganizer, courseId), "access/denied");
-    await expectRefusal(getCourseRoster(otherOrganizer, courseId), "access/denied");
-    await expectRefusal(recordResult(operator, "passed", otherOrganizer), "access/denied");
+    await expectRejection(publishCourse(otherOrganizer, { courseId }), "access/denied");
+    await expectRejection(deleteCourse(otherOrganizer, courseId), "access/denied");
+    await expectRejection(getCourseRoster(otherOrganizer, courseId), "access/denied");
+    await expectRejection(recordResult(operator, "passed", otherOrganizer), "access/denied");
   });
 });
 
@@ -91,13 +91,13 @@ describe("courses", () => {
   test("a course with an enrollment cannot be deleted", async () => {
     await enrollUser(operator);
 
-    await expectRefusal(deleteCourse(organizer, courseId), "course/has-enrollments");
+    await expectRejection(deleteCourse(organizer, courseId), "course/has-enrollments");
   });
 
   test("a deleted course accepts no enrollment", async () => {
     await deleteCourse(organizer, courseId);
 
-    await expectRefusal(enrollUser(operator), "course/missing");
+    await expectRejection(enrollUser(operator), "course/missing");
   });
 });
 
@@ -135,14 +135,14 @@ describe("enrollment", () => {
   });
 
   test("staff cannot enroll themselves", async () => {
-    await expectRefusal(
+    await expectRejection(
       enrollStaff(operator, { courseId, staffId: operator.userId }),
       "access/role",
     );
   });
 
   test("an owner cannot enroll another business's staff", async () => {
-    await expectRefusal(enrollUser(otherOrganizer), "enrollment/inactive-staff");
+    await expectRejection(enrollUser(otherOrganizer), "enrollment/inactive-staff");
   });
 
   test("a course whose organizer lost the role accepts no enrollment", async () => {
@@ -151,13 +151,13 @@ describe("enrollment", () => {
 
     await revokeOrganizerRole(formerOrganizer.email);
 
-    await expectRefusal(enrollUser(operator), "course/no-organizer");
+    await expectRejection(enrollUser(operator), "course/no-organizer");
   });
 
   test("a result is refused before the day of the course", async () => {
     await enrollUser(operator);
 
-    await expectRefusal(recordResult(operator, "passed"), "course/not-started");
+    await expectRejection(recordResult(operator, "passed"), "course/not-started");
   });
 });
 
@@ -182,9 +182,9 @@ describe("results", () => {
     const certified = await readEnrollment(operator);
 
     await recordResult(operator, "passed");
-    await expectRefusal(recordResult(operator, "failed"), "enrollment/certified");
-    await expectRefusal(withdrawStaff(business.owner, certified), "enrollment/has-result");
-    await expectRefusal(publishCourse(organizer, { courseId, title: "X" }), "course/has-results");
+    await expectRejection(recordResult(operator, "failed"), "enrollment/certified");
+    await expectRejection(withdrawStaff(business.owner, certified), "enrollment/has-result");
+    await expectRejection(publishCourse(organizer, { courseId, title: "X" }), "course/has-results");
 
     expect(await readEnrollment(operator)).toEqual(certified);
   });
@@ -196,6 +196,6 @@ describe("results", () => {
   });
 
   test("the participant's owner cannot record a result", async () => {
-    await expectRefusal(recordResult(operator, "passed", business.owner), "access/role");
+    await expectRejection(recordResult(operator, "passed", business.owner), "access/role");
   });
 });

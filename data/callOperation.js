@@ -1,10 +1,10 @@
 import { httpsCallable } from "firebase/functions";
 import { DomainError } from "../domain/DomainError.js";
 
-/** Calls the callable `name`, and rethrows the server's DomainError as a DomainError. */
-export async function callFunction(client, name, input = {}) {
+/** Runs `operation` through the callable of `area`, and rethrows the server's DomainError as one. */
+export async function callOperation(client, area, operation, input = {}) {
   try {
-    const response = await httpsCallable(client.functions, name)(input);
+    const response = await httpsCallable(client.functions, area)({ operation, input });
     return response.data;
   } catch (error) {
     if (!error.details?.code) throw error;

@@ -1,0 +1,2 @@
+export { createBusiness } from "./createBusiness.js";
+export { deleteAccount } from "./deleteAccount.js";
