@@ -1,0 +1,52 @@
+import { serverTimestamp } from "firebase/firestore";
+import {
+  createDiscardedSaveFields,
+  createSaveFields,
+  getStoredResult,
+} from "../../domain/saves/saveRecord.js";
+import { getBusinessDocument } from "../references.js";
+import { runSave } from "../runSave.js";
+
+export function getSaveReference(client, saveId) {
+  return getBusinessDocument(client, "saves", saveId);
+}
+
+/**
+ * A `runSave` whose commit also creates the save record of `input.saveId`. Returns `write`'s
+ * result, which is small JSON; a repeat returns it without calling `write`.
+ */
+export function runRecoverableSave(client, { operation, input }, references, write) {
+  const request = { userId: client.userId, operation, input };
+  const saveReference = getSaveReference(client, input.saveId);
+
+  return runSave(client, { ...references, save: saveReference }, (transaction, records) => {
+    const { save, ...otherRecords } = records;
+    if (save) return getStoredResult(save, request);
+
+    const result = write(transaction, otherRecords) ?? null;
+    const createdAt = serverTimestamp();
+    transaction.set(saveReference, createSaveFields({ ...request, result, createdAt }));
+    return result;
+  });
+}
+
+/** Reads in a transaction, because `getDocFromServer` fails until the listeners have reconnected. */
+export function readSave(client, saveId) {
+  return runSave(client, { save: getSaveReference(client, saveId) }, (_, { save }) => save);
+}
+
+/**
+ * Claims `input.saveId`, so that a delayed request cannot commit. Returns the save record, whose
+ * `status` is "stored" if the request committed first.
+ */
+export function discardSave(client, { operation, input }) {
+  const reference = getSaveReference(client, input.saveId);
+
+  return runSave(client, { save: reference }, (transaction, { save }) => {
+    if (save) return save;
+    const request = { userId: client.userId, operation, input };
+    const fields = createDiscardedSaveFields({ ...request, createdAt: serverTimestamp() });
+    transaction.set(reference, fields);
+    return fields;
+  });
+}
