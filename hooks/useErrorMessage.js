@@ -12,10 +12,9 @@ const CODE_ALIASES = {
   "failed-precondition": "save/conflict",
   unavailable: "network/unreachable",
   "deadline-exceeded": "network/unreachable",
-  "functions/internal": "network/unreachable",
-  "functions/unavailable": "network/unreachable",
-  "functions/deadline-exceeded": "network/unreachable",
   "auth/network-request-failed": "network/unreachable",
+  internal: "server/fault",
+  "resource-exhausted": "server/fault",
 };
 
 /** Returns `getErrorMessage(error)`, which translates `error.code` with `error.details`. */
