@@ -49,7 +49,7 @@ test("a write that the rules refuse fails after two attempts", async () => {
 test("a commit whose response is lost fails with mayHaveCommitted", async () => {
   const { owner } = await createTestBusiness();
   const { client, proxy } = await createProxiedClient(owner);
-  proxy.failNextCommit("lostResponse");
+  proxy.failNextSave("lostResponse");
 
   const save = addCustomer(client).finally(proxy.stop);
 

@@ -1,67 +1,98 @@
+// Stands between one device and the emulators. A save request is a Firestore commit or a callable.
 import { once } from "node:events";
-import { connect, createServer } from "node:net";
 import { env } from "node:process";
 import { createSecondClient } from "./clients.js";
+import { createGrpcProxy, createHttpProxy, LOOPBACK_HOST } from "./proxyServers.js";
 
-const HOST = "127.0.0.1";
-// A read request holds only document paths, so these field names identify a commit.
-const COMMIT_PATTERN = /staffName|revision|closedByName|sortName/;
-const RESPONSE_LOSS_DELAY_MS = 200;
+const ANY_BODY_PATTERN = /(?:)/;
+const FAULT_HANDLERS = {
+  droppedRequest: (request) => request.fail(),
+  lostResponse: (request) => request.deliver().then(request.fail, request.fail),
+};
 
-/** Starts a TCP proxy to `targetPort` on this machine that adds `roundTripMs` of latency. */
-async function startProxy(targetPort, roundTripMs) {
+/**
+ * Starts a proxy that adds `roundTripMs` to each request to Firestore, a callable or Auth. Opening
+ * a connection costs nothing. Pass its `address` to createTestFirebase or createSecondClient.
+ */
+export async function startNetworkProxy({ roundTripMs = 0 } = {}) {
+  const { ports } = JSON.parse(env.EXPO_PUBLIC_EMULATORS);
+  const servers = [];
   const sockets = new Set();
-  let commitFault = null;
+  let interceptor = null;
+  let isOnline = true;
 
-  function forwardChunk(target, chunk) {
-    setTimeout(() => target.destroyed || target.write(chunk), roundTripMs / 2);
+  function forwardRequest(request) {
+    if (isOnline) request.release();
+    else request.fail();
   }
 
-  const server = createServer({ noDelay: true }, (downstream) => {
-    const upstream = connect({ host: HOST, port: targetPort, noDelay: true });
-    let isDiscardingResponses = false;
-
-    function closeConnection() {
-      for (const socket of [downstream, upstream]) {
-        socket.destroy();
-        sockets.delete(socket);
-      }
+  function interceptRequest(request) {
+    if (!isOnline || !request.body || !interceptor?.pattern.test(request.body.toString("latin1"))) {
+      forwardRequest(request);
+      return;
     }
+    const { handleRequest } = interceptor;
+    interceptor = null;
+    handleRequest(request);
+  }
 
-    for (const socket of [downstream, upstream]) {
-      sockets.add(socket.on("error", closeConnection).on("close", closeConnection));
-    }
-    upstream.on("data", (chunk) => isDiscardingResponses || forwardChunk(downstream, chunk));
-    downstream.on("data", (chunk) => {
-      const fault = commitFault && COMMIT_PATTERN.test(chunk.toString("latin1")) && commitFault;
-      if (fault) commitFault = null;
-      if (fault === "droppedConnection") return closeConnection();
-      if (fault === "lostResponse") {
-        isDiscardingResponses = true;
-        setTimeout(closeConnection, RESPONSE_LOSS_DELAY_MS);
-      }
-      return forwardChunk(upstream, chunk);
+  async function startServer(createProxy, targetPort, routeRequest) {
+    const server = createProxy({ targetPort, delayMs: roundTripMs / 2, routeRequest });
+    server.on("connection", (socket) => {
+      sockets.add(socket.on("close", () => sockets.delete(socket)));
     });
-  });
-  await once(server.listen(0, HOST), "listening");
+    servers.push(server);
+    await once(server.listen(0, LOOPBACK_HOST), "listening");
+    return server.address().port;
+  }
+
+  const proxyPorts = {
+    auth: await startServer(createHttpProxy, ports.auth, forwardRequest),
+    functions: await startServer(createHttpProxy, ports.functions, interceptRequest),
+    firestore: await startServer(createGrpcProxy, ports.firestore, interceptRequest),
+  };
 
   return {
-    port: server.address().port,
-    /** `fault` is "droppedConnection" (the commit never arrives), "lostResponse" or null. */
-    failNextCommit(fault) {
-      commitFault = fault;
+    address: { host: LOOPBACK_HOST, ports: { ...ports, ...proxyPorts } },
+
+    /**
+     * Fails the next save request whose body matches `pattern` with a network error. `fault` is
+     * "droppedRequest" (the server never sees it) or "lostResponse" (the server has handled it).
+     */
+    failNextSave(fault, pattern = ANY_BODY_PATTERN) {
+      interceptor = { pattern, handleRequest: FAULT_HANDLERS[fault] };
     },
+
+    /**
+     * Holds the next save request whose body matches `pattern`, and resolves with its controls.
+     * `fail()` gives the device a network error. `deliver()` sends the request, also after `fail()`,
+     * withholds the response, and resolves once the server has answered. `release()` forwards both.
+     */
+    holdNextSave(pattern = ANY_BODY_PATTERN) {
+      return new Promise((resolve) => {
+        interceptor = { pattern, handleRequest: resolve };
+      });
+    },
+
+    /** Cancels a failNextSave or holdNextSave that no request has matched. */
+    clearFault() {
+      interceptor = null;
+    },
+
+    /** While `value` is false, each new request fails. Open listeners keep running. */
+    setOnline(value) {
+      isOnline = value;
+    },
+
     stop() {
-      server.close();
+      servers.forEach((server) => server.close());
       sockets.forEach((socket) => socket.destroy());
     },
   };
 }
 
-/** Returns `{ client, proxy }`: another device of `client`'s user, whose Firestore uses a proxy. */
-export async function createProxiedClient(client, { roundTripMs = 0 } = {}) {
-  const { ports } = JSON.parse(env.EXPO_PUBLIC_EMULATORS);
-  const proxy = await startProxy(ports.firestore, roundTripMs);
-  const address = { host: HOST, ports: { ...ports, firestore: proxy.port } };
-  return { client: await createSecondClient(client, { address }), proxy };
+/** Returns `{ client, proxy }`: another device of `client`'s user, behind its own proxy. */
+export async function createProxiedClient(client, options) {
+  const proxy = await startNetworkProxy(options);
+  return { client: await createSecondClient(client, { address: proxy.address }), proxy };
 }

@@ -24,8 +24,8 @@ const TIME_FIELDS = {
 const FAULTS = [
   ...Array(40).fill(null),
   ...Array(6).fill("doubleTap"),
-  "droppedConnection",
-  "droppedConnection",
+  "droppedRequest",
+  "droppedRequest",
   "lostResponse",
   "lostResponse",
 ];
@@ -70,7 +70,8 @@ async function saveWithRetry(save, counts) {
 async function runOperation(device, { counts, confirmedIds }) {
   const save = prepareOperation(device);
   const fault = device.random.pickItem(FAULTS);
-  device.proxy.failNextCommit(fault === "doubleTap" ? null : fault);
+  device.proxy.clearFault();
+  if (fault && fault !== "doubleTap") device.proxy.failNextSave(fault);
   const taps = fault === "doubleTap" ? [save, save] : [save];
   const outcomes = (await Promise.all(taps.map((tap) => saveWithRetry(tap, counts)))).filter(
     Boolean,
@@ -139,7 +140,7 @@ export async function runSimulation({ seed, operationCount }) {
     saved: 0,
     refused: 0,
     doubleTap: 0,
-    droppedConnection: 0,
+    droppedRequest: 0,
     lostResponse: 0,
     networkRetry: 0,
   };
