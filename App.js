@@ -13,6 +13,7 @@ import { DeviceContext } from "./hooks/useDevice.js";
 import { OnlineContext } from "./hooks/useIsOnline.js";
 import { usePreferenceStore } from "./hooks/usePreferenceStore.js";
 import { i18n, resolveLanguage } from "./locales/index.js";
+import PendingSaveProvider from "./navigation/PendingSaveProvider.js";
 import RootNavigator from "./navigation/RootNavigator.js";
 import { fontAssets } from "./theme/index.js";
 
@@ -42,7 +43,9 @@ export default function App({ firebase, device, navigationProps }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ErrorBoundary>
-                <RootNavigator firebase={firebase} navigationProps={navigationProps} />
+                <PendingSaveProvider>
+                  <RootNavigator firebase={firebase} navigationProps={navigationProps} />
+                </PendingSaveProvider>
               </ErrorBoundary>
               <ToastHost />
               <NotificationHost />

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
 import ErrorText from "./ErrorText.js";
 import SaveButton from "./SaveButton.js";
+import PendingSaveSheet from "./saves/PendingSaveSheet.js";
 import ScreenContainer from "./ScreenContainer.js";
 
 /** A screen that submits `form` to `onSubmit`, or else to `mutation.run`. */
@@ -11,14 +13,16 @@ export default function FormScreen({
   submitLabel,
   submitIcon,
   submitVariant,
+  children,
   ...screenProps
 }) {
+  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
 
   return (
     <ScreenContainer
       isForm
-      hasUnsavedChanges={isDirty && !mutation.isSuccess}
+      hasUnsavedChanges={isDirty && !mutation.isSuccess && !mutation.pendingSave}
       footer={
         <>
           <ErrorText error={mutation.error} />
@@ -32,6 +36,11 @@ export default function FormScreen({
         </>
       }
       {...screenProps}
-    />
+    >
+      {children}
+      {mutation.pendingSave && (
+        <PendingSaveSheet save={mutation.pendingSave} onClose={navigation.goBack} />
+      )}
+    </ScreenContainer>
   );
 }

@@ -2,6 +2,7 @@ import { useFormState } from "react-hook-form";
 import ErrorText from "./ErrorText.js";
 import OfflineBanner from "./OfflineBanner.js";
 import SaveButton from "./SaveButton.js";
+import PendingSaveSheet from "./saves/PendingSaveSheet.js";
 import Sheet from "./Sheet.js";
 
 /** A sheet that submits `form` to `onSubmit`, or else to `mutation.run`. */
@@ -35,6 +36,9 @@ export default function FormSheet({
     >
       <OfflineBanner isForm />
       {children}
+      {mutation.pendingSave && (
+        <PendingSaveSheet save={mutation.pendingSave} onClose={sheetProps.onClose} />
+      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { camera } from "./camera.js";
 import { connectivity } from "./connectivity.js";
 import { createPushService } from "./createPushService.js";
 import DateTimePicker from "./DateTimePicker.js";
+import { files } from "./files.js";
 import { images } from "./images.js";
 import { location } from "./location.js";
 import { map } from "./map.js";
@@ -16,6 +17,7 @@ export const device = {
   clipboard,
   connectivity,
   DateTimePicker,
+  files,
   haptics,
   images,
   linking,

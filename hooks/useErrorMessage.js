@@ -21,7 +21,7 @@ const CODE_ALIASES = {
 export function useErrorMessage() {
   const { t } = useTranslation();
   return (error, fallbackCode = "app/unexpected") => {
-    if (error.mayHaveCommitted) return t("interruptedSave.unconfirmed.message");
+    if (error.mayHaveCommitted) return t("errors.save/unconfirmed");
     const code = CODE_ALIASES[error.code] ?? error.code;
     return t([`errors.${code}`, `errors.${fallbackCode}`], { replace: error.details ?? {} });
   };

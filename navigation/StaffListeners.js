@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useOwnOpenDeliveries } from "../hooks/deliveries/useDeliveries.js";
 import { usePositionSharing } from "../hooks/deliveries/usePositionSharing.js";
+import { useRecoveredCheckouts } from "../hooks/marketplace/useCart.js";
+import { usePendingSaveChecks } from "../hooks/saves/usePendingSaves.js";
 import { useIncomingTransfers } from "../hooks/transfers/useTransfers.js";
 import { useNewRecordNotification } from "../hooks/useNewRecordNotification.js";
 import { useSession } from "../hooks/useSession.js";
@@ -39,5 +41,7 @@ function TransferListener() {
 /** The subscriptions that run on every screen. */
 export default function StaffListeners() {
   const { role } = useSession().staff;
+  usePendingSaveChecks();
+  useRecoveredCheckouts();
   return role === "driver" ? <DriverListener /> : <TransferListener />;
 }

@@ -8,6 +8,7 @@ import { assertBranchAccess, assertRole, CASHIER_ROLES, OWNER_ROLES } from "../.
 import { writeCashSessionTotals } from "../orders/writes.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
+import { runRecoverableSave } from "../saves/saveRecords.js";
 import { createAuthorFields } from "../stamps.js";
 import { getCashMovementReference, getCashSessionReference } from "./queries.js";
 
@@ -16,6 +17,7 @@ function getLockReference(client, staffId) {
   return getBusinessDocument(client, "openCashSessions", staffId);
 }
 
+/** Needs no save record: the lock refuses a second opening, and a closed session is final. */
 export function openCashSession(client, { sessionId, branchId, openingIdr }) {
   const { staff } = client;
   const references = {
@@ -75,31 +77,26 @@ export function closeCashSession(client, { sessionId, closingCountIdr, closingNo
 }
 
 /** `amountIdr` is positive for cash in and negative for cash out. */
-export function recordCashMovement(client, { movementId, sessionId, amountIdr, reason }) {
-  const references = {
-    savedMovement: getCashMovementReference(client, movementId),
-    cashSession: getCashSessionReference(client, sessionId),
-  };
+export function recordCashMovement(client, input) {
+  const { saveId, sessionId, amountIdr, reason } = input;
+  const request = { operation: "recordCashMovement", input };
+  const references = { cashSession: getCashSessionReference(client, sessionId) };
 
-  return runSave(client, references, (transaction, { savedMovement, cashSession }) => {
-    const fields = { amountIdr, reason: parseInput(reasonSchema, reason) };
-    if (savedMovement) {
-      assertSameInput(savedMovement, fields);
-      return;
-    }
+  return runRecoverableSave(client, request, references, (transaction, { cashSession }) => {
     assertPositiveRupiah(Math.abs(amountIdr));
     const branchId = cashSession?.branchId;
     writeCashSessionTotals(client, transaction, {
       cashSession,
       branchId,
-      entryId: movementId,
+      entryId: saveId,
       calculateTotals: ({ movementsIdr }) => ({ movementsIdr: movementsIdr + amountIdr }),
     });
-    transaction.set(references.savedMovement, {
+    transaction.set(getCashMovementReference(client, saveId), {
       ...createAuthorFields(client),
       branchId,
       sessionId,
-      ...fields,
+      amountIdr,
+      reason: parseInput(reasonSchema, reason),
       createdAt: serverTimestamp(),
     });
   });

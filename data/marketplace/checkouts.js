@@ -43,11 +43,8 @@ export function connectGateway(client, connection) {
   return callOperation(client, "marketplace", "connectGateway", connection);
 }
 
-export function createCheckout(client, { lines, ...input }) {
-  return callOperation(client, "marketplace", "createCheckout", {
-    ...input,
-    lines: lines.map(({ productId, qty }) => ({ productId, qty })),
-  });
+export function createCheckout(client, input) {
+  return callOperation(client, "marketplace", "createCheckout", input);
 }
 
 export function resumeCheckout(client, checkoutId) {

@@ -1,4 +1,5 @@
 import { createFakeCamera } from "./createFakeCamera.js";
+import { createFakeFiles } from "./createFakeFiles.js";
 import { createFakeLocation } from "./createFakeLocation.js";
 import { createFakePushService } from "./createFakePushService.js";
 import FakeDateTimePicker from "./FakeDateTimePicker.js";
@@ -39,6 +40,7 @@ export function createFakeDevice() {
     clipboard: { copyText: createRecorder() },
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,
+    files: createFakeFiles(),
     haptics: { notifySuccess: createRecorder(), notifyError: createRecorder() },
     images: {
       pickImage: async () => SAMPLE_IMAGE,

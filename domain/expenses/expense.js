@@ -19,3 +19,8 @@ export const expenseSchema = z.object({
   note: noteSchema.default(""),
   photo: photoSchema.nullable().default(null),
 });
+
+/** `cashSession` is null for an expense that was not paid from one. */
+export function isExpenseVoidable(expense, cashSession, staff) {
+  return expense.staffId === staff.id && cashSession?.status !== "closed";
+}

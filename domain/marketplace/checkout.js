@@ -17,7 +17,8 @@ export const shippingSchema = z.object({
 
 export const checkoutIdSchema = z.object({ checkoutId: idSchema });
 
-export const checkoutSchema = checkoutIdSchema.extend({
+export const checkoutSchema = z.object({
+  saveId: idSchema,
   lines: z
     .array(z.object({ productId: idSchema, qty: z.int().min(1).max(MAX_STOCK) }))
     .min(1)

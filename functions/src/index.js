@@ -3,6 +3,7 @@ export * from "./attendance/index.js";
 export * from "./community/index.js";
 export * from "./customers/index.js";
 export * from "./deliveries/index.js";
+export * from "./expenses/index.js";
 export * from "./marketplace/index.js";
 export * from "./messages/index.js";
 export * from "./reports/index.js";

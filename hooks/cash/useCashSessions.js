@@ -1,7 +1,4 @@
-import { useTranslation } from "react-i18next";
-import { recordCashMovement } from "../../data/cash/commands.js";
 import {
-  getCashMovementReference,
   getCashSessionReference,
   queryCashSessionHistory,
   queryOpenCashSessions,
@@ -18,7 +15,6 @@ import {
   useLiveQuery,
   usePaginatedQuery,
 } from "../useLiveData.js";
-import { useRecoverableMutation } from "../useRecoverableMutation.js";
 import { useHasRole } from "../useSession.js";
 
 /** A null `branchId` is all branches. */
@@ -48,21 +44,6 @@ export function useCashLedger({ id: sessionId, branchId, staffId }) {
     hasMore: partialResults.length > 0,
     loadMore: () => partialResults.forEach(({ loadMore }) => loadMore()),
   };
-}
-
-/** `direction` is "in" or "out". */
-export function useRecordCashMovement(direction, options) {
-  const { t } = useTranslation();
-  return useRecoverableMutation(recordCashMovement, {
-    ...options,
-    scope: `cashMovements/${direction}`,
-    getReference: (client, { movementId }) => getCashMovementReference(client, movementId),
-    describeInput: ({ reason, amountIdr }) => ({
-      title: t(`cashMovements.${direction}.title`),
-      subtitle: reason,
-      amountIdr,
-    }),
-  });
 }
 
 export function useCashSession(sessionId) {

@@ -1,9 +1,6 @@
-import { useTranslation } from "react-i18next";
-import { recordExpense } from "../../data/expenses/commands.js";
 import { getExpenseReference, queryExpenses } from "../../data/expenses/queries.js";
 import { getBusinessDate } from "../../domain/businessDate.js";
 import { useLiveDocument, usePaginatedQuery } from "../useLiveData.js";
-import { useRecoverableMutation } from "../useRecoverableMutation.js";
 import { useSelectedBranches } from "../useSelectedBranches.js";
 import { useSession } from "../useSession.js";
 
@@ -23,18 +20,4 @@ export function useExpenses(period) {
 
 export function useExpense(expenseId) {
   return useLiveDocument("expense", getExpenseReference, expenseId);
-}
-
-export function useRecordExpense(options) {
-  const { t } = useTranslation();
-  return useRecoverableMutation(recordExpense, {
-    ...options,
-    scope: "expenses",
-    getReference: (client, { expenseId }) => getExpenseReference(client, expenseId),
-    describeInput: ({ category, note, amountIdr }) => ({
-      title: t(`expenseCategories.${category}`),
-      subtitle: note || t("expenses.singular"),
-      amountIdr,
-    }),
-  });
 }

@@ -4,11 +4,11 @@ import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import Text from "../../components/Text.js";
+import { recordCashMovement } from "../../data/cash/commands.js";
 import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { cashMovementSchema } from "../../domain/cash/cashSessionSchemas.js";
-import { useRecordCashMovement } from "../../hooks/cash/useCashSessions.js";
+import { useRecoverableMutation } from "../../hooks/saves/useRecoverableMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import InterruptedSaveSheet from "../payments/InterruptedSaveSheet.js";
 
 const SIGNS = { in: 1, out: -1 };
 const SUGGESTED_REASONS = { in: ["capital", "change"], out: ["owner", "bank"] };
@@ -17,7 +17,8 @@ const SUGGESTED_REASONS = { in: ["capital", "change"], out: ["owner", "bank"] };
 export default function CashMovementSheet({ cashSession, direction, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(cashMovementSchema, { amountIdr: "", reason: "" });
-  const recordMovement = useRecordCashMovement(direction, {
+  const recordMovement = useRecoverableMutation(recordCashMovement, {
+    describeInput: ({ reason, amountIdr }) => ({ subject: reason, amountIdr }),
     successMessage: t(`cashMovements.${direction}.saved`),
     onSuccess: onClose,
   });
@@ -26,13 +27,8 @@ export default function CashMovementSheet({ cashSession, direction, onClose }) {
     .map((label) => ({ value: label, label }));
 
   function saveMovement({ amountIdr, reason }) {
-    const movementId = recordMovement.documentId;
     const sessionId = cashSession.id;
-    recordMovement.run({ movementId, sessionId, amountIdr: SIGNS[direction] * amountIdr, reason });
-  }
-
-  if (recordMovement.interruption) {
-    return <InterruptedSaveSheet mutation={recordMovement} onClose={onClose} />;
+    recordMovement.run({ sessionId, amountIdr: SIGNS[direction] * amountIdr, reason });
   }
 
   return (

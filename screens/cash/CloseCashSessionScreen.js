@@ -3,6 +3,7 @@ import FormScreen from "../../components/FormScreen.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import ClosingFields from "./ClosingFields.js";
+import ClosingPendingSaves from "./ClosingPendingSaves.js";
 import ClosingResult from "./ClosingResult.js";
 import ExpectedCashCard from "./ExpectedCashCard.js";
 import NonCashCard from "./NonCashCard.js";
@@ -11,10 +12,11 @@ import { useClosingForm } from "./useClosingForm.js";
 
 function ClosingForm({ cashSession }) {
   const { t } = useTranslation();
-  const { varianceIdr, formProps } = useClosingForm(cashSession);
+  const { varianceIdr, isBlocked, formProps } = useClosingForm(cashSession);
 
   return (
     <FormScreen title={t("cashSession.close")} submitIcon="lock-closed-outline" {...formProps}>
+      <ClosingPendingSaves isBlocked={isBlocked} />
       <SessionStaffCard cashSession={cashSession} />
       <ExpectedCashCard cashSession={cashSession} />
       <ClosingFields form={formProps.form} varianceIdr={varianceIdr} />

@@ -6,13 +6,14 @@ import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useSession } from "../../hooks/useSession.js";
 import ClosingFields from "./ClosingFields.js";
+import ClosingPendingSaves from "./ClosingPendingSaves.js";
 import { useClosingForm } from "./useClosingForm.js";
 
 /** Closes `cashSession`, so that the user can open one in `nextBranchId`. */
 export default function CloseCashSessionSheet({ cashSession, nextBranchId, onClose }) {
   const { t } = useTranslation();
   const { getBranch } = useSession();
-  const { varianceIdr, formProps } = useClosingForm(cashSession);
+  const { varianceIdr, isBlocked, formProps } = useClosingForm(cashSession);
 
   return (
     <FormSheet title={t("cashSession.closeFirstTitle")} onClose={onClose} {...formProps}>
@@ -22,6 +23,7 @@ export default function CloseCashSessionSheet({ cashSession, nextBranchId, onClo
         title={t("cashSession.stillOpenIn", { branch: getBranch(cashSession.branchId).name })}
         message={t("cashSession.closeFirstHint", { branch: getBranch(nextBranchId).name })}
       />
+      <ClosingPendingSaves isBlocked={isBlocked} />
       <DetailRow
         isTotal
         label={t("cashSession.expected")}

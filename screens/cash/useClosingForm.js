@@ -5,14 +5,21 @@ import { calculateVariance } from "../../domain/cash/cashSession.js";
 import { sessionClosingSchema } from "../../domain/cash/cashSessionSchemas.js";
 import { rupiahSchema } from "../../domain/fieldSchemas.js";
 import { formatSignedRupiah } from "../../domain/money.js";
+import { hasUnresolvedSessionSave } from "../../domain/saves/pendingSave.js";
+import { usePendingSaves } from "../../hooks/saves/usePendingSaves.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 
-/** Returns the `formProps` of a FormScreen or FormSheet, and `varianceIdr`, null without a count. */
+/**
+ * Returns the `formProps` of a FormScreen or FormSheet, `varianceIdr`, null without a count, and
+ * `isBlocked`, true while the expected cash may lack a pending save.
+ */
 export function useClosingForm(cashSession) {
   const { t } = useTranslation();
   const form = useSchemaForm(sessionClosingSchema, { closingCountIdr: "", closingNote: "" });
-  const mutation = useMutation(closeCashSession);
+  const closeSession = useMutation(closeCashSession);
+  const isBlocked = hasUnresolvedSessionSave(usePendingSaves(), cashSession.id);
+  const mutation = { ...closeSession, isDisabled: closeSession.isDisabled || isBlocked };
   const count = rupiahSchema.safeParse(
     useWatch({ control: form.control, name: "closingCountIdr" }),
   );
@@ -23,5 +30,5 @@ export function useClosingForm(cashSession) {
     : t("cashSession.close");
   const onSubmit = (values) => mutation.run({ sessionId: cashSession.id, ...values });
 
-  return { varianceIdr, formProps: { form, mutation, submitLabel, onSubmit } };
+  return { varianceIdr, isBlocked, formProps: { form, mutation, submitLabel, onSubmit } };
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Column from "../../components/Column.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import QueryView from "../../components/QueryView.js";
+import PendingSaveList from "../../components/saves/PendingSaveList.js";
 import { useDashboard } from "../../hooks/dashboard/useDashboard.js";
 import { colors, spacing } from "../../theme/index.js";
 import DashboardHero from "./DashboardHero.js";
@@ -36,6 +37,7 @@ export default function DashboardScreen() {
         <DashboardHero statusCounts={dashboard.data?.statusCounts} />
         <Column gap={spacing.md} style={styles.content}>
           <OfflineBanner />
+          <PendingSaveList />
           <QueryView result={dashboard} skeletonHeights={SKELETON_HEIGHTS}>
             {({ hasOrders, statusCounts, receivables, lowStockItems, transfers, cashSessions }) => (
               <>

@@ -6,11 +6,11 @@ import AmountInput from "../../components/AmountInput.js";
 import PhotoField from "../../components/camera/PhotoField.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
+import { recordExpense } from "../../data/expenses/commands.js";
 import { expenseSchema } from "../../domain/expenses/expense.js";
 import { idSchema } from "../../domain/fieldSchemas.js";
-import { useRecordExpense } from "../../hooks/expenses/useExpenses.js";
+import { useRecoverableMutation } from "../../hooks/saves/useRecoverableMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import InterruptedSaveScreen from "../payments/InterruptedSaveScreen.js";
 import { useRequiredCashSession } from "../payments/useRequiredCashSession.js";
 import CategoryField from "./CategoryField.js";
 import ExpenseSourceFields from "./ExpenseSourceFields.js";
@@ -32,25 +32,26 @@ export default function ExpenseForm({ ownSession, initialBranchId }) {
     isFromCashSession: ownSession?.branchId === initialBranchId,
   });
   const cashSession = useRequiredCashSession(useWatch({ control: form.control, name: "branchId" }));
-  const recordExpense = useRecordExpense({
+  const mutation = useRecoverableMutation(recordExpense, {
+    describeInput: ({ category, note, amountIdr }) => ({
+      subject: note || t(`expenseCategories.${category}`),
+      amountIdr,
+    }),
     successMessage: t("expenses.saved"),
     onSuccess: () => navigation.goBack(),
   });
 
   function saveExpense({ isFromCashSession, ...expense }) {
-    const expenseId = recordExpense.documentId;
-    const saveInSession = (sessionId) => recordExpense.run({ ...expense, expenseId, sessionId });
+    const saveInSession = (sessionId) => mutation.run({ ...expense, sessionId });
     if (isFromCashSession) cashSession.runInSession(saveInSession);
     else saveInSession(null);
   }
-
-  if (recordExpense.interruption) return <InterruptedSaveScreen mutation={recordExpense} />;
 
   return (
     <FormScreen
       title={t("expenses.add")}
       form={form}
-      mutation={recordExpense}
+      mutation={mutation}
       submitLabel={t("expenses.save")}
       onSubmit={saveExpense}
     >

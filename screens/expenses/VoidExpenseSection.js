@@ -4,6 +4,7 @@ import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import { voidExpense } from "../../data/expenses/commands.js";
+import { isExpenseVoidable } from "../../domain/expenses/expense.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -20,7 +21,7 @@ export default function VoidExpenseSection({ expense }) {
   });
 
   if (cashSession.isLoading) return null;
-  if (expense.staffId !== staff.id || cashSession.data?.status === "closed") {
+  if (!isExpenseVoidable(expense, cashSession.data, staff)) {
     return (
       <Banner
         tone="neutral"
@@ -47,7 +48,7 @@ export default function VoidExpenseSection({ expense }) {
           })}
           confirmLabel={t("expenses.void")}
           mutation={mutation}
-          onConfirm={(reason) => mutation.run({ expense, reason })}
+          onConfirm={(reason) => mutation.run({ expenseId: expense.id, reason })}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -44,11 +44,11 @@ test.each([
 
 test.each([
   ["payment", addPayment, { paymentId: "payment", tenderedIdr: 10000 }, { method: "qris" }],
-  ["movement", recordCashMovement, { movementId: "movement", amountIdr: 5000 }, { amountIdr: 500 }],
+  ["movement", recordCashMovement, { saveId: "movement", amountIdr: 5000 }, { amountIdr: 500 }],
   [
     "expense",
     recordExpense,
-    { expenseId: "expense", branchId: "tebet", category: "gas", amountIdr: 5000 },
+    { saveId: "expense", branchId: "tebet", category: "gas", amountIdr: 5000 },
     { sessionId: null },
   ],
   [

@@ -49,7 +49,7 @@ function recordOpening(client) {
 async function addExpense(client, fields) {
   const expenseId = createId();
   await recordExpense(claimOwnerRole(client), {
-    expenseId,
+    saveId: expenseId,
     branchId: "tebet",
     category: "gas",
     amountIdr: 5000,

@@ -50,13 +50,13 @@ beforeAll(async () => {
   await addOrderPhoto(cashier, { orderId: "paid", photo });
   await sendTransfer(cashier, { transferId: "sent", orderId: "moving", toBranchId: "depok" });
   await recordCashMovement(cashier, {
-    movementId: "float",
+    saveId: "float",
     sessionId,
     amountIdr: 5000,
     reason: "Receh",
   });
   await recordExpense(cashier, {
-    expenseId: "gas",
+    saveId: "gas",
     branchId: "tebet",
     sessionId,
     category: "gas",

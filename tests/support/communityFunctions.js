@@ -21,7 +21,7 @@ export async function createCallableCommunity(options) {
     runAsMember: (name, input) => runAs(community.member, name, input),
     recordPayment: (input) =>
       runAsManager("recordDuesPayment", {
-        paymentId: createId(),
+        saveId: createId(),
         memberId: "kenanga",
         method: "cash",
         billIds: [],

@@ -5,6 +5,6 @@ import { createId } from "./clients.js";
 export async function addExpense(client, fields) {
   const expenseId = createId();
   const defaults = { branchId: client.staff.branchId, category: "gas", amountIdr: 5000 };
-  await recordExpense(client, { ...defaults, ...fields, expenseId });
+  await recordExpense(client, { ...defaults, ...fields, saveId: expenseId });
   return expenseId;
 }

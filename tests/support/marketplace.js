@@ -56,14 +56,14 @@ export async function addProduct(seller, overrides) {
 /** Checks out `qty` of a product at DETERGENT's price. `overrides` go to createCheckout. */
 export async function startCheckout(buyer, productId, { qty = 2, ...overrides } = {}) {
   const input = {
-    checkoutId: createId(),
+    saveId: createId(),
     lines: [{ productId, qty }],
     expectedTotalIdr: DETERGENT.priceIdr * qty,
     shipping: SHIPPING,
     ...overrides,
   };
   const { paymentUrl } = await createCheckout(buyer, input);
-  return { buyer, productId, checkoutId: input.checkoutId, paymentUrl };
+  return { buyer, productId, checkoutId: input.saveId, paymentUrl };
 }
 
 export async function listPurchases({ buyer, checkoutId }) {

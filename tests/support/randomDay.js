@@ -67,7 +67,7 @@ async function playExpenses({ random, shifts }, onWrite) {
   for (const [index, { branch, cashier, sessionId }] of [...shifts, shifts[0]].entries()) {
     const expenseId = createId();
     await recordExpense(cashier, {
-      expenseId,
+      saveId: expenseId,
       sessionId,
       branchId: branch.id,
       category: random.pickItem(EXPENSE_CATEGORIES),
@@ -75,7 +75,7 @@ async function playExpenses({ random, shifts }, onWrite) {
     });
     await onWrite(`expenses/${expenseId}`);
     if (index > 0) continue;
-    await voidExpense(cashier, { expense: { id: expenseId, sessionId }, reason });
+    await voidExpense(cashier, { expenseId, reason });
     await onWrite(`expenses/${expenseId}`);
   }
 }

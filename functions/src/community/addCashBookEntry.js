@@ -5,19 +5,13 @@ import {
 } from "../../../domain/community/cashBook.js";
 import { cashEntrySchema, communityRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
-import { idSchema } from "../../../domain/fieldSchemas.js";
-import { assertSameInput } from "../../../domain/idempotency.js";
 import { writePhoto } from "../shared/photos.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineManagerSave } from "./support/operations.js";
 
-export const addCashBookEntry = defineManagerOperation(
-  communityRequestSchema.extend({ ...cashEntrySchema.shape, entryId: idSchema }),
-  async (transaction, { entryId, photo, ...input }) => {
-    const savedEntry = await transaction.readRecord("cashEntries", entryId);
-    if (savedEntry) {
-      assertSameInput(savedEntry, createCashEntry(input));
-      return;
-    }
+export const addCashBookEntry = defineManagerSave(
+  "addCashBookEntry",
+  communityRequestSchema.extend(cashEntrySchema.shape),
+  async (transaction, { saveId, photo, ...input }) => {
     if (input.date > transaction.today) {
       throw new DomainError(
         "community/future-date",
@@ -26,10 +20,10 @@ export const addCashBookEntry = defineManagerOperation(
     }
 
     const cashBook = await transaction.requireRecord("cashBook", CASH_BOOK_ID);
-    const reference = transaction.getReference("cashEntries", entryId);
+    const reference = transaction.getReference("cashEntries", saveId);
     const entry = createCashEntry({
       ...input,
-      id: entryId,
+      id: saveId,
       photoPath: photo && writePhoto(transaction.firestoreTransaction, reference, photo),
       createdAt: transaction.now,
     });

@@ -2,25 +2,26 @@ import { createBillingRun, createOneOffTerms } from "../../../domain/community/b
 import { assertActiveMember } from "../../../domain/community/memberAccount.js";
 import { communityRequestSchema, oneOffBillSchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
-import { assertSameInput } from "../../../domain/idempotency.js";
-import { readActiveAccounts } from "./support/billing.js";
+import { completeBillingRuns, readActiveAccounts } from "./support/billing.js";
 import { listIds } from "./support/ledgers.js";
-import { defineBillingOperation } from "./support/operations.js";
+import { defineOwnerOperation, runManagerSave } from "./support/operations.js";
 
-export const issueOneOffBill = defineBillingOperation(
-  communityRequestSchema.extend({ ...oneOffBillSchema.shape, requestId: idSchema }),
-  async (transaction, { requestId, memberIds, ...input }) => {
-    const terms = createOneOffTerms({ ...input, requestId }, transaction.currentPeriod);
-    const savedRun = await transaction.readRecord("billingRuns", terms.id);
-    if (savedRun) {
-      assertSameInput(savedRun, { ...input, chosenMemberIds: memberIds });
-      return;
-    }
-    const accounts = memberIds
-      ? await transaction.requireRecords("memberAccounts", memberIds)
-      : await readActiveAccounts(transaction);
-    accounts.forEach(assertActiveMember);
-    const run = createBillingRun(terms, listIds(accounts), transaction.now);
-    transaction.createRecord("billingRuns", { ...run, chosenMemberIds: memberIds });
+async function writeBillingRun(transaction, { saveId, memberIds, ...input }) {
+  const terms = createOneOffTerms({ ...input, requestId: saveId }, transaction.currentPeriod);
+  const accounts = memberIds
+    ? await transaction.requireRecords("memberAccounts", memberIds)
+    : await readActiveAccounts(transaction);
+  accounts.forEach(assertActiveMember);
+  transaction.createRecord(
+    "billingRuns",
+    createBillingRun(terms, listIds(accounts), transaction.now),
+  );
+}
+
+export const issueOneOffBill = defineOwnerOperation(
+  communityRequestSchema.extend({ ...oneOffBillSchema.shape, saveId: idSchema }),
+  async (input, { staff }) => {
+    await runManagerSave({ staff, operation: "issueOneOffBill", input }, writeBillingRun);
+    await completeBillingRuns(input.communityId);
   },
 );

@@ -1,10 +1,8 @@
 import { assertAdmitted } from "../../../domain/community/memberAccount.js";
 import { duesPaymentSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
-import { idSchema } from "../../../domain/fieldSchemas.js";
-import { assertSameInput } from "../../../domain/idempotency.js";
 import { addNumberedPayment, listIds, updateLedger } from "./support/ledgers.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineManagerSave } from "./support/operations.js";
 
 // Two devices that mark one bill paid send different ids; the second must not become credit.
 function assertBillsOpen(account, billIds) {
@@ -17,19 +15,14 @@ function assertBillsOpen(account, billIds) {
   }
 }
 
-export const recordDuesPayment = defineManagerOperation(
-  memberRequestSchema.extend({ ...duesPaymentSchema.shape, paymentId: idSchema }),
-  async (transaction, { memberId, paymentId, billIds, ...input }, staff) => {
-    const savedPayment = await transaction.readRecord("payments", paymentId);
-    if (savedPayment) {
-      assertSameInput(savedPayment, input);
-      return { receiptNumber: savedPayment.receiptNumber };
-    }
-
+export const recordDuesPayment = defineManagerSave(
+  "recordDuesPayment",
+  memberRequestSchema.extend(duesPaymentSchema.shape),
+  async (transaction, { memberId, saveId, billIds, ...input }, staff) => {
     await updateLedger(transaction, { memberId }, (ledger) => {
       assertAdmitted(ledger.account);
       assertBillsOpen(ledger.account, billIds);
-      return addNumberedPayment(transaction, ledger, { ...input, id: paymentId, billIds, staff });
+      return addNumberedPayment(transaction, ledger, { ...input, id: saveId, billIds, staff });
     });
     return { receiptNumber: transaction.overview.lastReceiptNumber };
   },

@@ -10,6 +10,7 @@ import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { writeSaveOnce } from "../shared/saves.js";
 import { obtainPaymentUrl, readOwnCheckout } from "./checkouts.js";
 import { checkoutCollection, productCollection, purchaseCollection } from "./collections.js";
 import { canAcceptPayments } from "./gateways.js";
@@ -19,56 +20,48 @@ function generateGatewayOrderId() {
   return `LP-${randomBytes(8).toString("hex").toUpperCase()}`;
 }
 
-function writeCheckout({ checkoutId, expectedTotalIdr, shipping, ...input }, buyerBusinessId) {
-  return firestore.runTransaction(async (transaction) => {
-    const [savedCheckout, ...products] = await transaction.getAll(
-      checkoutCollection.doc(checkoutId),
-      ...input.lines.map(({ productId }) => productCollection.doc(productId)),
-    );
-    if (savedCheckout.exists) {
-      // After a lost response the form is still open, and the buyer may have corrected the address.
-      if (
-        savedCheckout.get("buyerBusinessId") === buyerBusinessId &&
-        savedCheckout.get("status") === "pending"
-      ) {
-        transaction.update(savedCheckout.ref, { shipping });
-      }
-      return;
-    }
+async function writeCheckout(transaction, input, buyerBusinessId) {
+  const { saveId: checkoutId, expectedTotalIdr, shipping } = input;
+  const [checkoutSnapshot, ...products] = await transaction.getAll(
+    checkoutCollection.doc(checkoutId),
+    ...input.lines.map(({ productId }) => productCollection.doc(productId)),
+  );
+  if (checkoutSnapshot.exists) {
+    throw new DomainError("access/denied", `checkout ${checkoutId} belongs to another save`);
+  }
 
-    const lines = input.lines.map((line, index) => ({
-      ...line,
-      product: toRecord(products[index]),
-    }));
-    assertCanCheckOut({ lines, buyerBusinessId, expectedTotalIdr });
-    const { sellerBusinessId, gateway } = lines[0].product;
-    const businesses = await transaction.getAll(
-      getBusinessReference(buyerBusinessId),
-      getBusinessReference(sellerBusinessId),
+  const lines = input.lines.map((line, index) => ({
+    ...line,
+    product: toRecord(products[index]),
+  }));
+  assertCanCheckOut({ lines, buyerBusinessId, expectedTotalIdr });
+  const { sellerBusinessId, gateway } = lines[0].product;
+  const businesses = await transaction.getAll(
+    getBusinessReference(buyerBusinessId),
+    getBusinessReference(sellerBusinessId),
+  );
+  const [buyer, seller] = businesses.map(toRecord);
+  if (!canAcceptPayments(seller, gateway)) {
+    throw new DomainError(
+      "checkout/seller-unavailable",
+      `sellerBusinessId ${sellerBusinessId} has no usable account at gateway "${gateway}"`,
     );
-    const [buyer, seller] = businesses.map(toRecord);
-    if (!canAcceptPayments(seller, gateway)) {
-      throw new DomainError(
-        "checkout/seller-unavailable",
-        `sellerBusinessId ${sellerBusinessId} has no usable account at gateway "${gateway}"`,
-      );
-    }
+  }
 
-    const { checkout, purchases } = createCheckoutRecords({
-      checkoutId,
-      gatewayOrderId: generateGatewayOrderId(),
-      buyer,
-      seller,
-      lines,
-      shipping,
-      createdAt: new Date(),
-    });
-    transaction.create(savedCheckout.ref, checkout);
-    purchases.forEach((purchase, index) => {
-      // Queries return documents by id, so the padded index keeps the cart's order.
-      const purchaseId = `${checkout.gatewayOrderId}-${String(index).padStart(2, "0")}`;
-      transaction.create(purchaseCollection.doc(purchaseId), purchase);
-    });
+  const { checkout, purchases } = createCheckoutRecords({
+    checkoutId,
+    gatewayOrderId: generateGatewayOrderId(),
+    buyer,
+    seller,
+    lines,
+    shipping,
+    createdAt: new Date(),
+  });
+  transaction.create(checkoutSnapshot.ref, checkout);
+  purchases.forEach((purchase, index) => {
+    // Queries return documents by id, so the padded index keeps the cart's order.
+    const purchaseId = `${checkout.gatewayOrderId}-${String(index).padStart(2, "0")}`;
+    transaction.create(purchaseCollection.doc(purchaseId), purchase);
   });
 }
 
@@ -76,8 +69,12 @@ function writeCheckout({ checkoutId, expectedTotalIdr, shipping, ...input }, buy
 export const createCheckout = defineOperation(
   { schema: checkoutSchema, roles: OWNER_ROLES },
   async (input, { staff }) => {
-    await writeCheckout(input, staff.businessId);
-    const checkout = await readOwnCheckout(input.checkoutId, "buyerBusinessId", staff);
+    await firestore.runTransaction((transaction) =>
+      writeSaveOnce(transaction, { staff, operation: "createCheckout", input }, () =>
+        writeCheckout(transaction, input, staff.businessId),
+      ),
+    );
+    const checkout = await readOwnCheckout(input.saveId, "buyerBusinessId", staff);
     try {
       return { paymentUrl: await obtainPaymentUrl(checkout) };
     } catch (error) {

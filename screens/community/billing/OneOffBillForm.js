@@ -10,8 +10,7 @@ import { shiftPeriod } from "../../../domain/businessDate.js";
 import { oneOffBillSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
-import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useRecoverableCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DayField from "../shared/DayField.js";
 import BillingTotal from "./BillingTotal.js";
@@ -24,7 +23,6 @@ export default function OneOffBillForm({ activeMemberCount }) {
   const navigation = useNavigation();
   const { today } = useCommunity();
   const { formatPeriod } = useCommunityFormatters();
-  const requestId = useDocumentId();
   const [draft, setDraft] = useState(null);
   const form = useSchemaForm(oneOffBillSchema, {
     title: "",
@@ -32,7 +30,8 @@ export default function OneOffBillForm({ activeMemberCount }) {
     dueDate: shiftPeriod(today, DEFAULT_TERM_DAYS),
     memberIds: null,
   });
-  const issueBill = useCommunityMutation(issueOneOffBill, {
+  const issueBill = useRecoverableCommunityMutation(issueOneOffBill, {
+    describeInput: ({ title, amountIdr }) => ({ subject: title, amountIdr }),
     successMessage: t("community.billing.issued"),
     onSuccess() {
       setDraft(null);
@@ -67,7 +66,7 @@ export default function OneOffBillForm({ activeMemberCount }) {
         as={RecipientField}
         activeMemberCount={activeMemberCount}
       />
-      {draft && (
+      {draft && !issueBill.pendingSave && (
         <ConfirmSheet
           title={t("community.oneOff.confirmTitle")}
           message={t("community.oneOff.confirmMessage", {
@@ -75,7 +74,7 @@ export default function OneOffBillForm({ activeMemberCount }) {
           })}
           confirmLabel={t("community.billing.issue")}
           mutation={issueBill}
-          onConfirm={() => issueBill.run({ ...draft, requestId })}
+          onConfirm={() => issueBill.run(draft)}
           onClose={() => setDraft(null)}
         >
           <BillingTotal

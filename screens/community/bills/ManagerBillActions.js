@@ -23,7 +23,7 @@ export default function ManagerBillActions({ bill, account, onOpenRoute, onClose
           onPress={() => onOpenRoute("CommunityProof", { proofId: proof.id })}
         />
       )}
-      {isOpen && !proof && <MarkPaidAction bill={bill} onPaid={onClose} />}
+      {isOpen && !proof && <MarkPaidAction bill={bill} onClose={onClose} />}
       <Row>
         {bill.isVoided ? (
           <Button

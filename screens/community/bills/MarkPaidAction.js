@@ -2,20 +2,21 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ErrorText from "../../../components/ErrorText.js";
 import SaveButton from "../../../components/SaveButton.js";
+import PendingSaveSheet from "../../../components/saves/PendingSaveSheet.js";
 import { recordDuesPayment } from "../../../data/community/commands.js";
 import { getBillBalance } from "../../../domain/community/bill.js";
 import { formatReceiptNumber } from "../../../domain/community/duesReceipt.js";
-import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useMemberPaymentMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { showToast } from "../../../hooks/useToastStore.js";
 import PaymentMethodPicker from "../../payments/PaymentMethodPicker.js";
 
 /** Records a payment of `bill`'s whole balance. */
-export default function MarkPaidAction({ bill, onPaid }) {
+export default function MarkPaidAction({ bill, onClose }) {
   const { t } = useTranslation();
-  const paymentId = useDocumentId();
   const [method, setMethod] = useState("cash");
-  const recordPayment = useCommunityMutation(recordDuesPayment, {
+  const recordPayment = useMemberPaymentMutation(recordDuesPayment, {
+    memberId: bill.memberId,
+    memberName: bill.memberName,
     onSuccess({ receiptNumber }) {
       showToast(
         t("community.bills.markedPaid", {
@@ -23,14 +24,13 @@ export default function MarkPaidAction({ bill, onPaid }) {
           number: formatReceiptNumber(receiptNumber),
         }),
       );
-      onPaid();
+      onClose();
     },
   });
 
   function markPaid() {
     const amountIdr = getBillBalance(bill);
     recordPayment.run({
-      paymentId,
       memberId: bill.memberId,
       billIds: [bill.id],
       amountIdr,
@@ -49,6 +49,9 @@ export default function MarkPaidAction({ bill, onPaid }) {
         label={t("community.bills.markPaid")}
         onPress={markPaid}
       />
+      {recordPayment.pendingSave && (
+        <PendingSaveSheet save={recordPayment.pendingSave} onClose={onClose} />
+      )}
     </>
   );
 }

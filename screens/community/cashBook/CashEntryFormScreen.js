@@ -10,9 +10,8 @@ import { addCashBookEntry } from "../../../data/community/commands.js";
 import { CASH_ENTRY_KINDS, hasOpeningBalance } from "../../../domain/community/cashBook.js";
 import { cashEntrySchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
+import { useRecoverableCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useCashBook } from "../../../hooks/community/useCommunityRecords.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useNow } from "../../../hooks/useNow.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DayField from "../shared/DayField.js";
@@ -22,7 +21,6 @@ export default function CashEntryFormScreen({ navigation }) {
   const { today, currentPeriod } = useCommunity();
   const now = useNow();
   const { data: cashBook } = useCashBook();
-  const entryId = useDocumentId();
   const form = useSchemaForm(cashEntrySchema, {
     kind: "expense",
     amountIdr: "",
@@ -31,7 +29,8 @@ export default function CashEntryFormScreen({ navigation }) {
     photo: null,
   });
   const date = useWatch({ control: form.control, name: "date" });
-  const addEntry = useCommunityMutation(addCashBookEntry, {
+  const addEntry = useRecoverableCommunityMutation(addCashBookEntry, {
+    describeInput: ({ description, amountIdr }) => ({ subject: description, amountIdr }),
     successMessage: t("community.cashEntry.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -46,7 +45,6 @@ export default function CashEntryFormScreen({ navigation }) {
       form={form}
       mutation={addEntry}
       submitLabel={t("community.cashEntry.save")}
-      onSubmit={(entry) => addEntry.run({ ...entry, entryId })}
     >
       <FormField form={form} name="kind" as={ChipGroup} layout="fill" options={kindOptions} />
       <FormField

@@ -5,8 +5,7 @@ import FormScreen from "../../../components/FormScreen.js";
 import ListCard from "../../../components/ListCard.js";
 import { recordDuesPayment } from "../../../data/community/commands.js";
 import { duesPaymentSchema } from "../../../domain/community/schemas.js";
-import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useMemberPaymentMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import PaymentMethodPicker from "../../payments/PaymentMethodPicker.js";
 import MemberRow from "../members/MemberRow.js";
@@ -16,21 +15,22 @@ import { useReceiptRedirect } from "./useReceiptRedirect.js";
 export default function DuesPaymentForm({ account, billId }) {
   const { t } = useTranslation();
   const redirectToReceipt = useReceiptRedirect();
-  const paymentId = useDocumentId();
   const { id: memberId, openBills, pendingProofs } = account;
   const form = useSchemaForm(duesPaymentSchema, {
     ...getAllocationDefaults(openBills, billId),
     method: "cash",
     note: "",
   });
-  const recordPayment = useCommunityMutation(recordDuesPayment, {
-    onSuccess: () => redirectToReceipt(paymentId),
+  const recordPayment = useMemberPaymentMutation(recordDuesPayment, {
+    memberId,
+    memberName: account.name,
+    onSuccess: (_, { saveId }) => redirectToReceipt(saveId),
   });
 
   function submitPayment(payment) {
     // A chosen bill that another device settled has left the preview.
     const billIds = payment.billIds.filter((id) => openBills.some((bill) => bill.id === id));
-    recordPayment.run({ ...payment, billIds, paymentId, memberId });
+    recordPayment.run({ ...payment, billIds, memberId });
   }
 
   return (

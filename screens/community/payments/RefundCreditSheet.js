@@ -5,16 +5,16 @@ import FormSheet from "../../../components/FormSheet.js";
 import Text from "../../../components/Text.js";
 import { refundMemberCredit } from "../../../data/community/commands.js";
 import { creditRefundSchema } from "../../../domain/community/schemas.js";
-import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useMemberPaymentMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import PaymentMethodPicker from "../../payments/PaymentMethodPicker.js";
 
 export default function RefundCreditSheet({ account: { id: memberId, name, creditIdr }, onClose }) {
   const { t } = useTranslation();
-  const paymentId = useDocumentId();
   const form = useSchemaForm(creditRefundSchema, { amountIdr: creditIdr, method: "cash" });
-  const refund = useCommunityMutation(refundMemberCredit, {
+  const refund = useMemberPaymentMutation(refundMemberCredit, {
+    memberId,
+    memberName: name,
     successMessage: t("community.refund.done"),
     onSuccess: onClose,
   });
@@ -25,7 +25,7 @@ export default function RefundCreditSheet({ account: { id: memberId, name, credi
       form={form}
       mutation={refund}
       submitLabel={t("community.refund.save")}
-      onSubmit={(values) => refund.run({ ...values, paymentId, memberId })}
+      onSubmit={(values) => refund.run({ ...values, memberId })}
       onClose={onClose}
     >
       <Text tone="secondary">{t("community.refund.message", { name, creditIdr })}</Text>

@@ -5,8 +5,8 @@ import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import { submitPaymentProof } from "../../../data/community/commands.js";
 import { paymentProofSchema } from "../../../domain/community/schemas.js";
-import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import { useRecoverableCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import AllocationFields, { getAllocationDefaults } from "../payments/AllocationFields.js";
 import BankAccountCard from "../setup/BankAccountCard.js";
@@ -14,13 +14,14 @@ import BankAccountCard from "../setup/BankAccountCard.js";
 export default function ProofForm({ openBills, billId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const proofId = useDocumentId();
+  const { community } = useCommunity();
   const form = useSchemaForm(paymentProofSchema, {
     ...getAllocationDefaults(openBills, billId),
     photo: null,
     note: "",
   });
-  const submitProof = useCommunityMutation(submitPaymentProof, {
+  const submitProof = useRecoverableCommunityMutation(submitPaymentProof, {
+    describeInput: ({ amountIdr }) => ({ subject: community.name, amountIdr }),
     successMessage: t("community.proofs.sent"),
     onSuccess: () => navigation.goBack(),
   });
@@ -31,7 +32,6 @@ export default function ProofForm({ openBills, billId }) {
       form={form}
       mutation={submitProof}
       submitLabel={t("community.proofs.send")}
-      onSubmit={(proof) => submitProof.run({ ...proof, proofId })}
     >
       <BankAccountCard />
       <AllocationFields

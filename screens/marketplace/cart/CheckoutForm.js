@@ -11,8 +11,7 @@ import { formatRupiah } from "../../../domain/money.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 import { useCart } from "../../../hooks/marketplace/useCart.js";
 import { useOpenPaymentPage } from "../../../hooks/marketplace/useCheckouts.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
-import { useMutation } from "../../../hooks/useMutation.js";
+import { useRecoverableMutation } from "../../../hooks/saves/useRecoverableMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { showToast } from "../../../hooks/useToastStore.js";
@@ -30,18 +29,27 @@ export default function CheckoutForm({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkoutId = useDocumentId();
   const { removeLines } = useCart();
   const openPaymentPage = useOpenPaymentPage();
   const form = useSchemaForm(shippingSchema, toFormValues(lastShipping, useSession()));
-  const mutation = useMutation(createCheckout, { onSuccess: startPayment });
+  const mutation = useRecoverableMutation(createCheckout, {
+    describeInput: () => ({ subject: sellerName, amountIdr: totalIdr }),
+    onSuccess: startPayment,
+  });
 
-  function startPayment({ paymentUrl }) {
+  function submitCheckout(shipping) {
+    const quantities = lines.map(({ productId, qty }) => ({ productId, qty }));
+    mutation.run({ lines: quantities, expectedTotalIdr: totalIdr, shipping });
+  }
+
+  function startPayment(result, { saveId: checkoutId }) {
     removeLines(lines);
     // A buyer who left during the request finds the checkout in their purchase history.
     if (!navigation.isFocused()) return;
     navigation.replace("CheckoutDetail", { checkoutId });
-    if (paymentUrl) openPaymentPage(checkoutId, paymentUrl);
+    // A recovered checkout has no result. Its detail screen opens the payment page.
+    if (!result) return;
+    if (result.paymentUrl) openPaymentPage(checkoutId, result.paymentUrl);
     else showToast(t("checkouts.pageUnavailable"), "danger");
   }
 
@@ -52,9 +60,7 @@ export default function CheckoutForm({
       mutation={mutation}
       submitIcon="lock-closed-outline"
       submitLabel={t("checkouts.pay", { totalIdr })}
-      onSubmit={(shipping) =>
-        mutation.run({ checkoutId, lines, expectedTotalIdr: totalIdr, shipping })
-      }
+      onSubmit={submitCheckout}
     >
       <FormField
         form={form}

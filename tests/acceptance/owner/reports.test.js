@@ -131,15 +131,15 @@ describe("today's trading", () => {
       lines,
       reason: "Salah timbang",
     });
-    const expense = { id: createId(), sessionId: null };
+    const expenseId = createId();
     await recordExpense(cashier, {
-      expenseId: expense.id,
+      saveId: expenseId,
       branchId: "tebet",
       category: "gas",
       amountIdr: 22000,
       note: "=1+1",
     });
-    await voidExpense(cashier, { expense, reason: "Dobel" });
+    await voidExpense(cashier, { expenseId, reason: "Dobel" });
   });
 
   test("exceptions show what happened, who did it, when and why", async () => {

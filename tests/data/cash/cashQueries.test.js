@@ -29,7 +29,7 @@ async function addLedgerEntries(client, sessionId) {
     await addPayment(client, { orderId, sessionId, tenderedIdr: amountIdr });
     await addExpense(client, { sessionId, amountIdr });
     await recordCashMovement(client, {
-      movementId: createId(),
+      saveId: createId(),
       sessionId,
       amountIdr,
       reason: "Modal",

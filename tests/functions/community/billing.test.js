@@ -270,7 +270,7 @@ test("voiding a billing run continues past its first chunk", async () => {
 
 describe("a one-off bill", () => {
   const MEETUP = {
-    requestId: "meetup",
+    saveId: "meetup",
     title: "Kopdar",
     amountIdr: 75000,
     dueDate: "2026-12-20",

@@ -204,7 +204,7 @@ describe("the manager role", () => {
       "recordDuesPayment",
       {
         memberId: "kenanga",
-        paymentId: "payment",
+        saveId: "payment",
         amountIdr: 1,
         method: "cash",
         billIds: [],

@@ -6,9 +6,9 @@ import { expectRejection } from "../../support/errors.js";
 const JANUARY_BILL_ID = "dues-2026-01_kenanga";
 const FEBRUARY_BILL_ID = "dues-2026-02_kenanga";
 const PHOTO = { id: "photo", base64: SAMPLE_PHOTO_BASE64, thumbnailBase64: SAMPLE_PHOTO_BASE64 };
-const PROOF = { proofId: "proof", amountIdr: 50000, billIds: [], note: "", photo: PHOTO };
+const PROOF = { saveId: "proof", amountIdr: 50000, billIds: [], note: "", photo: PHOTO };
 const EXPENSE = {
-  entryId: "banner",
+  saveId: "banner",
   kind: "expense",
   amountIdr: 40000,
   description: "Spanduk",
@@ -33,13 +33,13 @@ beforeEach(async () => {
 test.each([
   [
     "recordDuesPayment",
-    { memberId: "kenanga", paymentId: "payment", method: "cash", billIds: [], note: "" },
+    { memberId: "kenanga", saveId: "payment", method: "cash", billIds: [], note: "" },
   ],
   ["submitPaymentProof", PROOF],
   ["addCashBookEntry", EXPENSE],
   [
     "issueOneOffBill",
-    { requestId: "meetup", title: "Kopdar", dueDate: "2026-12-20", memberIds: null },
+    { saveId: "meetup", title: "Kopdar", dueDate: "2026-12-20", memberIds: null },
   ],
 ])("a retry of %s with another amount is refused", async (name, input) => {
   await community.runAsManager(name, { ...input, amountIdr: 5000 });
@@ -63,7 +63,7 @@ describe("a payment", () => {
   });
 
   test("is recorded once when its request races a retry", async () => {
-    const input = { paymentId: "payment", amountIdr: 50000 };
+    const input = { saveId: "payment", amountIdr: 50000 };
 
     const results = await Promise.all([
       community.recordPayment(input),
@@ -98,7 +98,7 @@ describe("a payment", () => {
   });
 
   test("is reversed in every total when it is voided, once", async () => {
-    await community.recordPayment({ paymentId: "payment", amountIdr: 120000 });
+    await community.recordPayment({ saveId: "payment", amountIdr: 120000 });
     const input = { paymentId: "payment", reason: "Salah anggota" };
 
     await community.runAsManager("voidDuesPayment", input);
@@ -171,7 +171,7 @@ test("voiding an earlier month's payment appends one correction to the current m
 });
 
 describe("a credit refund", () => {
-  const REFUND = { memberId: "kenanga", paymentId: "refund", amountIdr: 20000, method: "cash" };
+  const REFUND = { memberId: "kenanga", saveId: "refund", amountIdr: 20000, method: "cash" };
 
   beforeEach(async () => {
     await community.recordPayment({ amountIdr: 130000 });

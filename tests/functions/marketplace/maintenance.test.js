@@ -90,7 +90,7 @@ test("a gateway timeout leaves a new purchase pending", async () => {
 
   const result = await createCheckout(
     { uid: buyer.userId },
-    { checkoutId, lines, expectedTotalIdr: 85000, shipping: SHIPPING },
+    { saveId: checkoutId, lines, expectedTotalIdr: 85000, shipping: SHIPPING },
   );
 
   expect(result).toEqual({ paymentUrl: null });

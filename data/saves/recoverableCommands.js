@@ -1,0 +1,34 @@
+// A pending save is persisted with its command's name, so renaming a command needs a migration.
+import { recordCashMovement } from "../cash/commands.js";
+import {
+  addCashBookEntry,
+  issueOneOffBill,
+  recordDuesPayment,
+  refundMemberCredit,
+  submitPaymentProof,
+} from "../community/commands.js";
+import { createOrderDeliveries } from "../deliveries/deliveries.js";
+import { recordExpense } from "../expenses/commands.js";
+import { createCheckout } from "../marketplace/checkouts.js";
+import { addOrderPhotos } from "../orders/orderWorkflows.js";
+
+/** Commands that create a save record. Each has a title in `pendingSaves.operations`. */
+export const RECOVERABLE_COMMANDS = {
+  addCashBookEntry,
+  createCheckout,
+  issueOneOffBill,
+  recordCashMovement,
+  recordDuesPayment,
+  recordExpense,
+  refundMemberCredit,
+  submitPaymentProof,
+};
+
+/** Idempotent commands that run after a save is stored. Each has its text in `followUps`. */
+export const FOLLOW_UP_COMMANDS = { addOrderPhotos, createOrderDeliveries };
+
+export function getOperationName(commands, command) {
+  const operation = Object.keys(commands).find((name) => commands[name] === command);
+  if (!operation) throw new Error(`command ${command.name} is not in recoverableCommands.js`);
+  return operation;
+}

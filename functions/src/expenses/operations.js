@@ -1,0 +1,1 @@
+export { voidExpense } from "./voidExpense.js";

@@ -1,0 +1,72 @@
+import { useEffect, useState } from "react";
+import { createDocumentId } from "../../data/references.js";
+import { getOperationName, RECOVERABLE_COMMANDS } from "../../data/saves/recoverableCommands.js";
+import { findSaveInScopes } from "../../domain/saves/pendingSave.js";
+import { useClient } from "../useClient.js";
+import { useMutation } from "../useMutation.js";
+import { useStableCallback } from "../useStableCallback.js";
+import { usePendingSaves, usePendingSaveStore } from "./usePendingSaves.js";
+
+/**
+ * A useMutation for a `command` of RECOVERABLE_COMMANDS. `run(input)` adds `saveId`, and persists
+ * the save before sending it. `onSuccess` also runs when the answer is recovered later, provided
+ * that the form is still mounted.
+ *
+ * - `describeInput(input)` returns `{ subject, amountIdr }`, by which the user recognizes the save.
+ * - `scopes` name what a second entry would duplicate. The default is the whole operation.
+ * - `getFollowUps(input)` returns the `{ command, input }` to run once the save is stored.
+ *
+ * Adds `pendingSave`, an unresolved save in `scopes`, which FormSheet and FormScreen show.
+ */
+export function useRecoverableMutation(
+  command,
+  {
+    describeInput,
+    scopes = [getOperationName(RECOVERABLE_COMMANDS, command)],
+    getFollowUps,
+    successMessage,
+    onSuccess,
+  },
+) {
+  const client = useClient();
+  const store = usePendingSaveStore();
+  const [ownSaveId, setOwnSaveId] = useState(null);
+  const pendingSave = findSaveInScopes(usePendingSaves(), scopes);
+  const ownStatus = pendingSave?.saveId === ownSaveId ? pendingSave.status : null;
+  const mutation = useMutation((_, getOutcome) => getOutcome(), {
+    successMessage,
+    onSuccess: ({ result, input }) => onSuccess?.(result, input),
+  });
+
+  async function submitSave(formInput) {
+    const saveId = createDocumentId(client);
+    const input = { ...formInput, saveId };
+    setOwnSaveId(saveId);
+    const options = {
+      saveId,
+      scopes,
+      summary: describeInput(input),
+      followUps: getFollowUps?.(input),
+    };
+    return { input, result: await store.submit(client, command, input, options) };
+  }
+
+  async function acknowledgeOwnSave() {
+    await store.acknowledge(client, ownSaveId);
+    return pendingSave;
+  }
+
+  const isRecovered = ownStatus === "stored" && !mutation.isPending;
+  const reportSuccess = useStableCallback(() => mutation.run(acknowledgeOwnSave));
+  useEffect(() => {
+    if (isRecovered) reportSuccess();
+  }, [isRecovered, reportSuccess]);
+
+  return {
+    ...mutation,
+    run: (input) => mutation.run(() => submitSave(input)),
+    // `pendingSave` reports an unknown outcome.
+    error: mutation.error?.mayHaveCommitted ? null : mutation.error,
+    pendingSave: ["sending", "stored"].includes(ownStatus) ? undefined : pendingSave,
+  };
+}
