@@ -1,8 +1,3 @@
-function hasCoordinates(data) {
-  return data.lat is number && data.lat >= -90 && data.lat <= 90
-    && data.lng is number && data.lng >= -180 && data.lng <= 180;
-}
-
 match /deliveries/{deliveryId} {
   function hasValidDestination(delivery) {
     return isReason(delivery.address)

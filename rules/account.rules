@@ -1,0 +1,3 @@
+match /users/{userId} {
+  allow get: if isUser(userId);
+}
