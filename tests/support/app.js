@@ -80,11 +80,11 @@ export async function fill(label, text) {
  */
 export async function renderApp(
   client,
-  { device = createFakeDevice(), language = "id", isOnline = true } = {},
+  { device = createFakeDevice(), language = "id", isOnline = true, address } = {},
 ) {
   cleanup();
   const { auth, firestore, functions } = client
-    ? await createSecondClient(client)
+    ? await createSecondClient(client, { address })
     : createTestFirebase();
   const firebase = { auth, firestore, functions };
   const navigationRef = createNavigationContainerRef();
