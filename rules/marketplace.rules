@@ -13,27 +13,26 @@ match /products/{productId} {
     return /databases/$(database)/documents/products/$(productId);
   }
 
-  function isOwnPhotoPath(photoPath) {
-    let segments = photoPath.split('/');
-    return isText(photoPath, 300) && segments.size() == 4 && segments[3] != ''
-      && segments[0:3] == ['products', productId, 'photos'];
+  function copiesSeller(product) {
+    let seller = get(/databases/$(database)/documents/businesses/$(product.sellerBusinessId)).data;
+    return product.sellerName == seller.name
+      && product.sellerCity == seller.city
+      && product.gateway is string
+      && product.gateway == seller.gateway;
   }
 
   function isValidProduct(product) {
-    let seller = get(/databases/$(database)/documents/businesses/$(product.sellerBusinessId)).data;
     return hasExactly(product, ['sellerBusinessId', 'sellerName', 'sellerCity', 'gateway', 'title',
         'description', 'priceIdr', 'stock', 'photoPath', 'searchTokens', 'createdAt'])
-      && product.sellerName == seller.name
-      && product.sellerCity == seller.city
-      && product.gateway is string && product.gateway == seller.gateway
+      && isId(productId)
+      && copiesSeller(product)
       && isName(product.title)
       && isText(product.description, 500)
       && isRupiah(product.priceIdr) && product.priceIdr > 0
-      && product.stock is int && product.stock >= 0 && product.stock <= 99999
-      && (product.photoPath == null || isOwnPhotoPath(product.photoPath))
-      && product.searchTokens is list && product.searchTokens.size() <= 128
-      && product.searchTokens.join('').size() <= 1100
-      && product.createdAt == (resource == null ? request.time : resource.data.createdAt);
+      && isIntegerBetween(product.stock, 0, 99999)
+      && (product.photoPath == null || isPhotoPathOf(product.photoPath, 'products/' + productId))
+      && isTextList(product.searchTokens, 128, 1100)
+      && hasValidCreatedAt(product);
   }
 
   allow read: if isStaffOfAnyBusiness();

@@ -1,8 +1,10 @@
+function isValidBusinessProfile(business) {
+  return isName(business.name)
+    && isName(business.city)
+    && isNumberBetween(business.pointsPerIdr, 0, 1);
+}
+
 allow get: if isStaff();
 allow update: if isOwner()
   && changesOnly(['name', 'city', 'pointsPerIdr'])
-  && isName(request.resource.data.name)
-  && isName(request.resource.data.city)
-  && request.resource.data.pointsPerIdr is number
-  && request.resource.data.pointsPerIdr >= 0
-  && request.resource.data.pointsPerIdr <= 1;
+  && isValidBusinessProfile(request.resource.data);

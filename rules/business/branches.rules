@@ -1,15 +1,9 @@
 match /branches/{branchId} {
-  function hasValidLocation(branch) {
-    return (branch.lat == null && branch.lng == null)
-      || (branch.lat is number && math.abs(branch.lat) <= 90
-        && branch.lng is number && math.abs(branch.lng) <= 180);
-  }
-
   function hasValidBranchSettings(branch) {
     return isName(branch.name)
       && isText(branch.address, 500)
-      && hasValidLocation(branch)
-      && branch.geofenceM is int && branch.geofenceM >= 20 && branch.geofenceM <= 5000;
+      && hasOptionalCoordinates(branch)
+      && isIntegerBetween(branch.geofenceM, 20, 5000);
   }
 
   function isValidNewBranch(branch) {

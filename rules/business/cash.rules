@@ -17,30 +17,51 @@ match /cashSessions/{sessionId} {
       + cashSession.movementsIdr;
   }
 
-  function isOpening(cashSession) {
+  function hasNoEntries(cashSession) {
     let zeroByMethod = {'cash': 0, 'qris': 0, 'transfer': 0, 'ewallet': 0};
+    return cashSession.paymentTotalsIdr == zeroByMethod
+      && cashSession.paymentCounts == zeroByMethod
+      && cashSession.expensesIdr == 0
+      && cashSession.expenseCount == 0
+      && cashSession.movementsIdr == 0
+      && cashSession.lastEntryId == null;
+  }
+
+  function hasNoClosingValues(cashSession) {
+    return cashSession.closingCountIdr == null
+      && cashSession.varianceIdr == null
+      && cashSession.closingNote == ''
+      && cashSession.closedById == null
+      && cashSession.closedByName == null
+      && cashSession.closedAt == null;
+  }
+
+  function isOpening(cashSession) {
     return isCashierOf(cashSession.branchId)
+      && hasExactly(cashSession, ['branchId', 'staffId', 'staffName', 'status', 'openingIdr', 'openedAt',
+        'paymentTotalsIdr', 'paymentCounts', 'expensesIdr', 'expenseCount', 'movementsIdr', 'lastEntryId',
+        'closingCountIdr', 'varianceIdr', 'closingNote', 'closedById', 'closedByName', 'closedAt'])
+      && isId(sessionId)
       && exists(getPath('branches', cashSession.branchId))
+      && isAuthor(cashSession)
+      && cashSession.status == 'open'
       && isRupiah(cashSession.openingIdr)
-      && cashSession == {
-        'branchId': cashSession.branchId, 'staffId': request.auth.uid, 'staffName': getStaff().name,
-        'status': 'open', 'openingIdr': cashSession.openingIdr, 'openedAt': request.time,
-        'paymentTotalsIdr': zeroByMethod, 'paymentCounts': zeroByMethod,
-        'expensesIdr': 0, 'expenseCount': 0, 'movementsIdr': 0, 'lastEntryId': null,
-        'closingCountIdr': null, 'varianceIdr': null, 'closingNote': '',
-        'closedById': null, 'closedByName': null, 'closedAt': null
-      }
+      && cashSession.openedAt == request.time
+      && hasNoEntries(cashSession)
+      && hasNoClosingValues(cashSession)
       && getCommitted('openCashSessions', request.auth.uid).sessionId == sessionId;
   }
 
   function isClosing(before, cashSession) {
-    return (isOwner() || (isCashier() && before.staffId == request.auth.uid))
+    return cashSession.status == 'closed'
+      && (isOwner() || (isCashier() && isUser(before.staffId)))
       && changesOnly(['status', 'closingCountIdr', 'varianceIdr', 'closingNote', 'closedById', 'closedByName', 'closedAt'])
       && isRupiah(cashSession.closingCountIdr)
       && cashSession.varianceIdr == cashSession.closingCountIdr - getExpectedCash(before)
       && isText(cashSession.closingNote, 500)
-      && [cashSession.closedById, cashSession.closedByName, cashSession.closedAt]
-        == [request.auth.uid, getStaff().name, request.time]
+      && cashSession.closedById == request.auth.uid
+      && cashSession.closedByName == getStaff().name
+      && cashSession.closedAt == request.time
       && !existsAfter(getPath('openCashSessions', before.staffId));
   }
 
@@ -51,8 +72,7 @@ match /cashSessions/{sessionId} {
 
   function addsPayment(before, cashSession) {
     let payment = getCommitted('payments', cashSession.lastEntryId);
-    return changesOnly(['paymentTotalsIdr', 'paymentCounts', 'lastEntryId'])
-      && isNew('payments', cashSession.lastEntryId)
+    return isNew('payments', cashSession.lastEntryId)
       && payment.sessionId == sessionId
       && addsToMethod(before.paymentTotalsIdr, cashSession.paymentTotalsIdr, payment.method, payment.amountIdr)
       && addsToMethod(before.paymentCounts, cashSession.paymentCounts, payment.method,
@@ -61,39 +81,39 @@ match /cashSessions/{sessionId} {
 
   function addsMovement(before, cashSession) {
     let movement = getCommitted('cashMovements', cashSession.lastEntryId);
-    return changesOnly(['movementsIdr', 'lastEntryId'])
-      && isNew('cashMovements', cashSession.lastEntryId)
+    return isNew('cashMovements', cashSession.lastEntryId)
       && movement.sessionId == sessionId
       && cashSession.movementsIdr == before.movementsIdr + movement.amountIdr;
   }
 
-  function addsOrVoidsExpense(before, cashSession) {
+  function addsExpense(before, cashSession) {
     let expense = getCommitted('expenses', cashSession.lastEntryId);
-    let sign = expense.voided == null ? 1 : -1;
-    return changesOnly(['expensesIdr', 'expenseCount', 'lastEntryId'])
-      && (sign == 1
-        ? isNew('expenses', cashSession.lastEntryId)
-        : getBefore('expenses', cashSession.lastEntryId).voided == null)
+    return isNew('expenses', cashSession.lastEntryId)
       && expense.sessionId == sessionId
-      && cashSession.expensesIdr == before.expensesIdr + sign * expense.amountIdr
-      && cashSession.expenseCount == before.expenseCount + sign;
+      && cashSession.expensesIdr == before.expensesIdr + expense.amountIdr
+      && cashSession.expenseCount == before.expenseCount + 1;
   }
 
-  function addsEntry(before, cashSession) {
-    return before.staffId == request.auth.uid
+  // The changed totals select the one collection in which `lastEntryId` is looked up.
+  function addsLastEntry(before, cashSession) {
+    return (changesOnly(['paymentTotalsIdr', 'paymentCounts', 'lastEntryId']) && addsPayment(before, cashSession))
+      || (changesOnly(['movementsIdr', 'lastEntryId']) && addsMovement(before, cashSession))
+      || (changesOnly(['expensesIdr', 'expenseCount', 'lastEntryId']) && addsExpense(before, cashSession));
+  }
+
+  function isLedgerChange(before, cashSession) {
+    return isUser(before.staffId)
       && isCashierOf(before.branchId)
       && getExpectedCash(cashSession) >= 0
-      && (cashSession.movementsIdr != before.movementsIdr ? addsMovement(before, cashSession)
-        : cashSession.expensesIdr != before.expensesIdr ? addsOrVoidsExpense(before, cashSession)
-        : addsPayment(before, cashSession));
+      && isId(cashSession.lastEntryId)
+      && addsLastEntry(before, cashSession);
   }
 
   allow get: if isMissingDocument();
   allow read: if isOwner() || canReadCashRecord(resource.data);
   allow create: if isOpening(request.resource.data);
-  allow update: if resource.data.status == 'open' && (request.resource.data.status == 'closed'
-    ? isClosing(resource.data, request.resource.data)
-    : addsEntry(resource.data, request.resource.data));
+  allow update: if resource.data.status == 'open'
+    && (isClosing(resource.data, request.resource.data) || isLedgerChange(resource.data, request.resource.data));
 }
 
 // A lock has no update rule, so a staff member has at most one open session.

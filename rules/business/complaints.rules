@@ -1,15 +1,27 @@
 match /complaints/{complaintId} {
-  function isValidNewComplaint(complaint) {
+  function copiesComplaintOrder(complaint) {
     let order = getBefore('orders', complaint.orderId);
+    return complaint.orderCode == order.code
+      && complaint.customerName == order.customerName
+      && complaint.branchId == order.branchId;
+  }
+
+  function isNewlyOpened(complaint) {
+    return complaint.status == 'open'
+      && complaint.outcome == null
+      && complaint.outcomeNote == ''
+      && hasExactly(complaint.timeline, ['open'])
+      && isStamp(complaint.timeline.open)
+      && complaint.createdAt == request.time;
+  }
+
+  function isValidNewComplaint(complaint) {
     return hasExactly(complaint, ['orderId', 'orderCode', 'customerName', 'branchId', 'text',
         'status', 'timeline', 'outcome', 'outcomeNote', 'createdAt'])
-      && [complaint.orderCode, complaint.customerName, complaint.branchId]
-        == [order.code, order.customerName, order.branchId]
-      && [complaint.status, complaint.outcome, complaint.outcomeNote, complaint.createdAt]
-        == ['open', null, '', request.time]
+      && isId(complaintId)
       && isReason(complaint.text)
-      && hasExactly(complaint.timeline, ['open'])
-      && isStamp(complaint.timeline.open);
+      && copiesComplaintOrder(complaint)
+      && isNewlyOpened(complaint);
   }
 
   function isStart(before, complaint) {
@@ -26,10 +38,14 @@ match /complaints/{complaintId} {
       && isText(complaint.outcomeNote, 500);
   }
 
+  function addsStatusStamp(before, complaint) {
+    return complaint.timeline.diff(before.timeline).affectedKeys().hasOnly([complaint.status])
+      && isStamp(complaint.timeline[complaint.status]);
+  }
+
   function isValidUpdate(before, complaint) {
     return (isStart(before, complaint) || isResolution(before, complaint))
-      && complaint.timeline.diff(before.timeline).affectedKeys().hasOnly([complaint.status])
-      && isStamp(complaint.timeline[complaint.status]);
+      && addsStatusStamp(before, complaint);
   }
 
   allow read: if isCashier();

@@ -2,12 +2,32 @@ match /deliveries/{deliveryId} {
   function hasValidDestination(delivery) {
     return isReason(delivery.address)
       && isText(delivery.note, 500)
-      && ([delivery.lat, delivery.lng] == [null, null] || hasCoordinates(delivery));
+      && hasOptionalCoordinates(delivery);
   }
 
   function hasStatusFields(delivery) {
     return delivery.statusChangedAt == request.time
       && delivery.needsDriver == (delivery.status in ['unassigned', 'failed']);
+  }
+
+  function acceptsDeliveries(order) {
+    return order.delivery && order.transferId == null && !(order.status in ['delivered', 'cancelled']);
+  }
+
+  function copiesDeliveryOrder(delivery, order) {
+    return delivery.orderCode == order.code
+      && delivery.orderState == (order.status == 'ready' ? 'ready' : 'in_progress')
+      && delivery.branchId == order.branchId
+      && delivery.customerName == order.customerName
+      && delivery.customerPhone == order.customerPhone
+      && delivery.balanceIdr == order.balanceIdr;
+  }
+
+  function isUnassigned(delivery) {
+    return delivery.status == 'unassigned'
+      && delivery.driverId == null
+      && delivery.driverName == null
+      && delivery.failureReason == null;
   }
 
   function isValidRequest(delivery) {
@@ -18,56 +38,68 @@ match /deliveries/{deliveryId} {
         'statusChangedAt', 'needsDriver', 'driverId', 'driverName', 'failureReason', 'createdAt'])
       && delivery.kind in ['pickup', 'dropoff']
       && deliveryId == delivery.orderId + '-' + delivery.kind
-      && order.delivery && order.transferId == null && !(order.status in ['delivered', 'cancelled'])
-      && [delivery.orderCode, delivery.branchId, delivery.customerName, delivery.customerPhone, delivery.balanceIdr]
-        == [order.code, order.branchId, order.customerName, order.customerPhone, order.balanceIdr]
-      && delivery.orderState == (order.status == 'ready' ? 'ready' : 'in_progress')
-      && [delivery.status, delivery.driverId, delivery.driverName, delivery.failureReason, delivery.createdAt]
-        == ['unassigned', null, null, null, request.time]
+      && delivery.createdAt == request.time
+      && acceptsDeliveries(order)
+      && copiesDeliveryOrder(delivery, order)
+      && isUnassigned(delivery)
       && hasStatusFields(delivery)
       && hasValidDestination(delivery);
   }
 
-  function changesStatusAnd(fields) {
-    return changesOnly(fields.concat(['status', 'statusChangedAt', 'needsDriver']))
+  function setsStatus(status, otherFields) {
+    return request.resource.data.status == status
+      && changesOnly(otherFields.concat(['status', 'statusChangedAt', 'needsDriver']))
       && hasStatusFields(request.resource.data);
   }
 
-  function isAssignment(delivery) {
+  function isDestinationChange(delivery) {
+    return changesOnly(['address', 'note', 'lat', 'lng']) && hasValidDestination(delivery);
+  }
+
+  function namesActiveDriver(delivery) {
     let driver = getBefore('staff', delivery.driverId);
-    return changesStatusAnd(['driverId', 'driverName', 'failureReason'])
-      && [delivery.status, delivery.driverName, delivery.failureReason] == ['assigned', driver.name, null]
-      && driver.active && driver.role == 'driver';
+    return driver.active && driver.role == 'driver' && delivery.driverName == driver.name;
+  }
+
+  function isAssignment(delivery) {
+    return setsStatus('assigned', ['driverId', 'driverName', 'failureReason'])
+      && delivery.failureReason == null
+      && namesActiveDriver(delivery);
   }
 
   function isCashierChange(before, delivery) {
     return isCashierOf(before.branchId)
       && !(before.status in ['done', 'cancelled'])
-      && ((changesOnly(['address', 'note', 'lat', 'lng']) && hasValidDestination(delivery))
-        || (delivery.status == 'cancelled' ? changesStatusAnd([]) : isAssignment(delivery)));
+      && (isDestinationChange(delivery) || isAssignment(delivery) || setsStatus('cancelled', []));
   }
 
   function isAssignee(delivery) {
     return isUser(delivery.driverId) && hasRoleIn(businessId, ['driver']);
   }
 
+  function isFailure(delivery) {
+    return setsStatus('failed', ['failureReason']) && isReason(delivery.failureReason);
+  }
+
+  function isDeliveryAdvance(before, delivery) {
+    let nextStatuses = {'assigned': 'en_route', 'en_route': 'done'};
+    return setsStatus(nextStatuses[before.status], ['failureReason'])
+      && delivery.failureReason == null
+      && (before.kind == 'pickup' || before.orderState in ['ready', 'delivered']);
+  }
+
   function isDriverChange(before, delivery) {
     return isAssignee(before)
       && before.status in ['assigned', 'en_route']
-      && changesStatusAnd(['failureReason'])
-      && (delivery.status == 'failed'
-        ? isReason(delivery.failureReason)
-        : delivery.failureReason == null
-          && delivery.status == (before.status == 'assigned' ? 'en_route' : 'done')
-          && (before.kind == 'pickup' || before.orderState in ['ready', 'delivered']));
+      && (isFailure(delivery) || isDeliveryAdvance(before, delivery));
   }
 
   allow read: if isCashier() || isAssignee(resource.data);
   allow create: if isValidRequest(request.resource.data);
-  allow update: if resource.data.status == 'cancelled'
-    ? isValidRequest(request.resource.data)
-    : isDriverChange(resource.data, request.resource.data)
-      || isCashierChange(resource.data, request.resource.data);
+  // A new request has the id of the cancelled one, and so replaces it.
+  allow update: if resource.data.status == 'cancelled' && isValidRequest(request.resource.data);
+  allow update: if isDriverChange(resource.data, request.resource.data);
+  allow update: if isCashierChange(resource.data, request.resource.data);
 }
 
 match /driverPositions/{driverId} {

@@ -10,15 +10,19 @@ function addsLog(collection, id) {
   return !exists(logPath) && existsAfter(logPath);
 }
 
-function isNewEquipment(record) {
+function isNewEquipment(record, id) {
   return isOperatorOf(record.branchId)
+    && isId(id)
     && exists(getPath('branches', record.branchId))
-    && [record.archived, record.lastLogId, record.createdAt] == [false, null, request.time];
+    && record.archived == false
+    && record.lastLogId == null
+    && record.createdAt == request.time;
 }
 
 function isLogOf(record, logId) {
   let log = request.resource.data;
   return isOperatorOf(record.branchId)
+    && isId(logId)
     && record.lastLogId == logId
     && isAuthor(log)
     && isText(log.note, 500)
@@ -34,44 +38,72 @@ match /machines/{machineId} {
       && machine.archived is bool;
   }
 
+  function hasValidFaultNote(machine) {
+    return machine.status == 'broken' ? isReason(machine.note) : machine.note == '';
+  }
+
+  function hasNoOrder(machine) {
+    return machine.orderId == null && machine.orderCode == null;
+  }
+
+  function isRunningOrder(machine) {
+    return machine.status == 'in_use' && machine.orderCode == getBefore('orders', machine.orderId).code;
+  }
+
   function hasValidMachineStatus(machine) {
     return machine.statusChangedAt == request.time
-      && (machine.status == 'broken' ? isReason(machine.note) : machine.note == '')
-      && (machine.orderId == null
-        ? machine.orderCode == null
-        : machine.status == 'in_use' && machine.orderCode == getBefore('orders', machine.orderId).code);
+      && hasValidFaultNote(machine)
+      && (hasNoOrder(machine) || isRunningOrder(machine));
+  }
+
+  function isLoggedStatusChange(machine) {
+    return changesOnly(['status', 'statusChangedAt', 'orderId', 'orderCode', 'note', 'lastLogId'])
+      && hasValidMachineStatus(machine)
+      && addsLog('machines', machineId);
   }
 
   allow get: if isMissingDocument();
   allow read: if isOwner() || isOperatorOf(resource.data.branchId);
-  allow create: if isNewEquipment(request.resource.data)
+  allow create: if isNewEquipment(request.resource.data, machineId)
     && isValidMachine(request.resource.data)
     && hasValidMachineStatus(request.resource.data)
     && request.resource.data.status == 'ok';
   allow update: if isOperatorOf(resource.data.branchId)
     && isValidMachine(request.resource.data)
-    && (changesOnly(['name', 'kind', 'archived'])
-      || (changesOnly(['status', 'statusChangedAt', 'orderId', 'orderCode', 'note', 'lastLogId'])
-        && hasValidMachineStatus(request.resource.data)
-        && addsLog('machines', machineId)));
+    && (changesOnly(['name', 'kind', 'archived']) || isLoggedStatusChange(request.resource.data));
 
   match /logs/{logId} {
-    function isValidMachineLog(log, before, machine) {
+    function isTransition(event, before, machine) {
       let transitions = {
-        'started': [['ok', 'in_use']],
-        'ended': [['in_use', 'ok']],
-        'broken': [['ok', 'broken'], ['in_use', 'broken']],
-        'repaired': [['broken', 'ok']]
+        'started': {'fromStatuses': ['ok'], 'toStatus': 'in_use'},
+        'ended': {'fromStatuses': ['in_use'], 'toStatus': 'ok'},
+        'broken': {'fromStatuses': ['ok', 'in_use'], 'toStatus': 'broken'},
+        'repaired': {'fromStatuses': ['broken'], 'toStatus': 'ok'}
       };
-      let orderSource = log.event == 'started' ? machine : before;
+      return before.status in transitions[event].fromStatuses
+        && machine.status == transitions[event].toStatus;
+    }
+
+    // Only a start names the machine's new order. Any other event names the order that it ends.
+    function copiesMachineOrder(log, before, machine) {
+      let source = log.event == 'started' ? machine : before;
+      return log.orderId == source.orderId && log.orderCode == source.orderCode;
+    }
+
+    // The client's Date has millisecond precision.
+    function hasValidStartedAt(log, before) {
+      return before.status == 'in_use'
+        ? math.abs(log.startedAt.toMillis() - before.statusChangedAt.toMillis()) <= 1
+        : log.startedAt == null;
+    }
+
+    function isValidMachineLog(log, before, machine) {
       return isLogOf(machine, logId)
         && hasExactly(log, ['event', 'orderId', 'orderCode', 'note', 'startedAt', 'staffId', 'staffName', 'at'])
-        && [before.status, machine.status] in transitions[log.event]
-        && [log.orderId, log.orderCode, log.note] == [orderSource.orderId, orderSource.orderCode, machine.note]
-        // The client's Date has millisecond precision.
-        && (before.status == 'in_use'
-          ? math.abs(log.startedAt.toMillis() - before.statusChangedAt.toMillis()) <= 1
-          : log.startedAt == null);
+        && isTransition(log.event, before, machine)
+        && copiesMachineOrder(log, before, machine)
+        && log.note == machine.note
+        && hasValidStartedAt(log, before);
     }
 
     allow read: if isOperatorOf(getBefore('machines', machineId).branchId);
@@ -81,36 +113,46 @@ match /machines/{machineId} {
 }
 
 match /stockItems/{itemId} {
-  function isStockQuantity(value) {
-    return value is number && value >= 0 && value < 10000;
-  }
-
   function isValidStockItem(item) {
     return hasExactly(item, ['branchId', 'name', 'unit', 'qty', 'lowAt', 'isLow', 'archived',
         'lastLogId', 'createdAt'])
       && isName(item.name)
       && isText(item.unit, 12) && item.unit != ''
-      && isStockQuantity(item.qty)
-      && isStockQuantity(item.lowAt)
+      && isQuantity(item.qty)
+      && isQuantity(item.lowAt)
       && item.isLow == (item.qty <= item.lowAt)
       && item.archived is bool;
   }
 
+  function isLoggedQuantityChange() {
+    return changesOnly(['qty', 'isLow', 'lastLogId']) && addsLog('stockItems', itemId);
+  }
+
   allow get: if isMissingDocument();
   allow read: if isOwner() || isOperatorOf(resource.data.branchId);
-  allow create: if isNewEquipment(request.resource.data) && isValidStockItem(request.resource.data);
+  allow create: if isNewEquipment(request.resource.data, itemId) && isValidStockItem(request.resource.data);
   allow update: if isOperatorOf(resource.data.branchId)
     && isValidStockItem(request.resource.data)
-    && (changesOnly(['name', 'unit', 'lowAt', 'isLow', 'archived'])
-      || (changesOnly(['qty', 'isLow', 'lastLogId']) && addsLog('stockItems', itemId)));
+    && (changesOnly(['name', 'unit', 'lowAt', 'isLow', 'archived']) || isLoggedQuantityChange());
 
   match /logs/{logId} {
+    // A quantity has two decimals, which a difference of floats does not keep exactly.
+    function recordsQuantityChange(log, before, item) {
+      return log.qty == item.qty
+        && math.round(log.deltaQty * 100.0) == math.round((item.qty - before.qty) * 100.0);
+    }
+
+    function hasValidStockLogKind(log) {
+      return (log.kind == 'receive' && log.deltaQty > 0)
+        || (log.kind == 'use' && log.deltaQty < 0)
+        || (log.kind == 'correct' && log.note != '');
+    }
+
     function isValidStockLog(log, before, item) {
       return isLogOf(item, logId)
         && hasExactly(log, ['kind', 'qty', 'deltaQty', 'note', 'staffId', 'staffName', 'at'])
-        && log.qty == item.qty
-        && math.round(log.deltaQty * 100.0) == math.round((item.qty - before.qty) * 100.0)
-        && {'receive': log.deltaQty > 0, 'use': log.deltaQty < 0, 'correct': log.note != ''}[log.kind];
+        && recordsQuantityChange(log, before, item)
+        && hasValidStockLogKind(log);
     }
 
     allow read: if isOperatorOf(getBefore('stockItems', itemId).branchId);

@@ -1,11 +1,12 @@
 match /rewards/{rewardId} {
   function isValidReward(reward) {
     return hasExactly(reward, ['businessId', 'name', 'costPoints', 'discountIdr', 'createdAt'])
+      && isId(rewardId)
       && reward.businessId == businessId
       && isName(reward.name)
-      && reward.costPoints is int && reward.costPoints >= 1 && reward.costPoints <= 10000000
+      && isIntegerBetween(reward.costPoints, 1, 10000000)
       && isRupiah(reward.discountIdr)
-      && reward.createdAt == (resource == null ? request.time : resource.data.createdAt);
+      && hasValidCreatedAt(reward);
   }
 
   allow read: if isStaff();

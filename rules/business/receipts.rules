@@ -1,7 +1,10 @@
 match /settings/receipt {
+  function isValidReceiptSettings(settings) {
+    return hasExactly(settings, ['header', 'footer'])
+      && isText(settings.header, 500)
+      && isText(settings.footer, 500);
+  }
+
   allow get: if isOperator();
-  allow create, update: if isOwner()
-    && hasExactly(request.resource.data, ['header', 'footer'])
-    && isText(request.resource.data.header, 500)
-    && isText(request.resource.data.footer, 500);
+  allow create, update: if isOwner() && isValidReceiptSettings(request.resource.data);
 }

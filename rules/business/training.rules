@@ -1,3 +1,3 @@
 match /enrollments/{enrollmentId} {
-  allow read: if isOwner() || (isStaff() && resource.data.staffId == request.auth.uid);
+  allow read: if isOwner() || (isStaff() && isUser(resource.data.staffId));
 }

@@ -1,8 +1,7 @@
 import { saveBusinessProfile } from "../../data/account/business.js";
-import { queryPendingInvites } from "../../data/staff/staff.js";
 import { seedDocuments } from "../support/database.js";
-import { listFieldValues } from "../support/queries.js";
 import {
+  ACTIVE_STAFF,
   ACTOR_NAMES,
   createActors,
   deleteAs,
@@ -10,12 +9,9 @@ import {
   expectDenied,
   getAs,
   listActorsExcept,
-  listAs,
   setAs,
   updateAs,
 } from "../support/rules.js";
-
-const ACTIVE_STAFF = ["owner", "cashier", "operator", "driver", "otherBranchCashier"];
 
 let business;
 let actors;
@@ -67,6 +63,10 @@ describe("businesses", () => {
     await expectDenied(updateAs(actors.owner, business.path, fields));
   });
 
+  test.each(["name", "city"])("the owner cannot write a %s of 81 characters", async (field) => {
+    await expectDenied(updateAs(actors.owner, business.path, { [field]: "x".repeat(81) }));
+  });
+
   test("a client cannot create a business", async () => {
     await expectDenied(setAs(actors.owner, `${business.path}2`, { ownerId: actors.owner.userId }));
   });
@@ -76,68 +76,18 @@ describe("businesses", () => {
   });
 });
 
-describe("staff", () => {
-  const getStaffPath = (name) => `${business.path}/staff/${actors[name].userId}`;
-
-  test.each(ACTIVE_STAFF)("%s lists the staff", async (name) => {
-    await expectAllowed(listAs(actors[name], `${business.path}/staff`));
-  });
-
-  test.each(listActorsExcept(...ACTIVE_STAFF))("%s cannot list the staff", async (name) => {
-    await expectDenied(listAs(actors[name], `${business.path}/staff`));
-  });
-
-  test("inactive staff read their own record", async () => {
-    await expectAllowed(getAs(actors.inactiveCashier, getStaffPath("inactiveCashier")));
-  });
-
-  test.each(listActorsExcept("owner"))("%s cannot become an active owner", async (name) => {
-    const fields = { ...actors[name].staff, role: "owner", active: true };
-
-    await expectDenied(setAs(actors[name], getStaffPath(name), fields));
-  });
-
-  test("the owner cannot change a role directly", async () => {
-    await expectDenied(updateAs(actors.owner, getStaffPath("cashier"), { role: "driver" }));
-  });
-
-  test("the owner cannot delete a record", async () => {
-    await expectDenied(deleteAs(actors.owner, getStaffPath("cashier")));
-  });
-});
-
-describe("pendingInvites", () => {
-  beforeAll(async () => {
-    await business.seed("pendingInvites/ABCD2345", {
-      role: "driver",
-      expiresAt: new Date("2099-01-01"),
-    });
-    await business.seed("pendingInvites/EFGH6789", { role: "cashier", expiresAt: new Date(0) });
-  });
-
-  test("the owner lists the unexpired ones", async () => {
-    expect(await listFieldValues(queryPendingInvites(actors.owner), "role")).toEqual(["driver"]);
-  });
-
-  test.each(listActorsExcept("owner"))("%s cannot list them", async (name) => {
-    await expectDenied(listAs(actors[name], `${business.path}/pendingInvites`));
-  });
-
-  test.each(ACTOR_NAMES)("%s cannot restore a revoked one", async (name) => {
-    await expectDenied(setAs(actors[name], `${business.path}/pendingInvites/JKMN2345`, {}));
-  });
-});
-
 describe.each([
-  ["invites", () => `invites/${business.id}`],
   ["rateLimits", () => `rateLimits/${actors.owner.userId}`],
   ["credentials", () => `${business.path}/credentials/gateway`],
   ["businessDeletions", () => `businessDeletions/${business.id}`],
 ])("%s", (_, getPath) => {
   beforeAll(() => seedDocuments({ [getPath()]: { businessId: business.id } }));
 
-  test.each(ACTOR_NAMES)("%s has no access", async (name) => {
+  test.each(ACTOR_NAMES)("%s cannot read one", async (name) => {
     await expectDenied(getAs(actors[name], getPath()));
+  });
+
+  test.each(ACTOR_NAMES)("%s cannot write one", async (name) => {
     await expectDenied(setAs(actors[name], getPath(), { businessId: business.id }));
   });
 });

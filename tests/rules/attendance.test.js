@@ -37,7 +37,10 @@ test.each(ACTOR_NAMES)("%s cannot write an attendance record", async (name) => {
   await expectDenied(setAs(actors[name], `${business.path}/attendance/second`, fields));
 });
 
-test.each(["owner", "operator"])("%s cannot backdate or delete a record", async (name) => {
+test.each(["owner", "operator"])("%s cannot backdate a record", async (name) => {
   await expectDenied(updateAs(actors[name], path, { at: new Date(0) }));
+});
+
+test.each(["owner", "operator"])("%s cannot delete a record", async (name) => {
   await expectDenied(deleteAs(actors[name], path));
 });

@@ -2,6 +2,7 @@ import { doc, serverTimestamp, writeBatch } from "firebase/firestore";
 import { saveBranch } from "../../data/branches/branches.js";
 import { TEBET } from "../support/business.js";
 import {
+  ACTIVE_STAFF,
   createActors,
   deleteAs,
   expectAllowed,
@@ -13,7 +14,6 @@ import {
   updateAs,
 } from "../support/rules.js";
 
-const READERS = ["owner", "cashier", "operator", "driver", "otherBranchCashier"];
 const BOGOR = { branchId: "bogor", name: "Bogor", codePrefix: "BGR", timeZone: "WIB" };
 
 let business;
@@ -43,11 +43,11 @@ function createBranchDirectly(client, { branchId = "ubud", hasLookup = true, ...
   return batch.commit();
 }
 
-test.each(READERS)("%s lists branches", async (name) => {
+test.each(ACTIVE_STAFF)("%s lists branches", async (name) => {
   await expectAllowed(listAs(actors[name], `${business.path}/branches`));
 });
 
-test.each(listActorsExcept(...READERS))("%s cannot list branches", async (name) => {
+test.each(listActorsExcept(...ACTIVE_STAFF))("%s cannot list branches", async (name) => {
   await expectDenied(listAs(actors[name], `${business.path}/branches`));
 });
 
@@ -122,4 +122,13 @@ test("the owner cannot reserve a prefix that no branch has", async () => {
 
 test.each(listActorsExcept("owner"))("%s cannot read a prefix lookup", async (name) => {
   await expectDenied(getAs(actors[name], `${business.path}/codePrefixes/BGR`));
+});
+
+test.each([
+  ["name", 81],
+  ["address", 501],
+])("a branch's %s cannot have %i characters", async (field, length) => {
+  await expectDenied(
+    updateAs(actors.owner, `${business.path}/branches/tebet`, { [field]: "x".repeat(length) }),
+  );
 });

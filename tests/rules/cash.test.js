@@ -1,37 +1,38 @@
-import { serverTimestamp } from "firebase/firestore";
+import { increment, serverTimestamp } from "firebase/firestore";
 import { closeCashSession } from "../../data/cash/commands.js";
-import { recordExpense } from "../../data/expenses/commands.js";
 import { getBusinessDocument } from "../../data/references.js";
-import { createAuthorFields, createStamp } from "../../data/stamps.js";
+import { createAuthorFields } from "../../data/stamps.js";
 import { createCashSessionFields } from "../../domain/cash/cashSession.js";
 import { createId } from "../support/clients.js";
-import { commitWrites, omitCollection, recordWrites } from "../support/commits.js";
+import { commitWrites, omitCollection, overrideFields, recordWrites } from "../support/commits.js";
 import {
   claimOwnerRole,
   createActors,
   deleteAs,
+  describeDocumentAccess,
   expectAllowed,
   expectDenied,
   getAs,
   listActorsExcept,
-  setAs,
+  OVERSIZED_ID,
   updateAs,
 } from "../support/rules.js";
 import { addCashSession } from "../support/trading.js";
 
-const OTHER_ACTORS = listActorsExcept("owner", "cashier");
+const BRANCH_CASHIERS = ["owner", "cashier"];
+const OTHER_ACTORS = listActorsExcept(...BRANCH_CASHIERS);
+const sessionId = "morning";
 
 let business;
 let actors;
-let sessionId;
 
 beforeAll(async () => {
   ({ business, actors } = await createActors());
-  sessionId = await addCashSession(actors.cashier);
+  await addCashSession(actors.cashier, { sessionId });
+  await commitWrites(recordMovement(actors.cashier, "deposit"));
 });
 
-function recordOpening(client) {
-  const newSessionId = createId();
+function recordOpening(client, newSessionId = createId()) {
   const fields = createCashSessionFields({
     branchId: "tebet",
     staff: client.staff,
@@ -46,17 +47,25 @@ function recordOpening(client) {
   });
 }
 
-async function addExpense(client, fields) {
-  const expenseId = createId();
-  await recordExpense(claimOwnerRole(client), {
-    saveId: expenseId,
-    branchId: "tebet",
-    category: "gas",
-    amountIdr: 5000,
-    ...fields,
+function recordMovement(client, movementId = createId()) {
+  return recordWrites((transaction) => {
+    transaction.set(getBusinessDocument(client, "cashMovements", movementId), {
+      ...createAuthorFields(client),
+      branchId: "tebet",
+      sessionId,
+      amountIdr: -5000,
+      reason: "Setor",
+      createdAt: serverTimestamp(),
+    });
+    transaction.update(getBusinessDocument(client, "cashSessions", sessionId), {
+      movementsIdr: increment(-5000),
+      lastEntryId: movementId,
+    });
   });
-  return `${business.path}/expenses/${expenseId}`;
 }
+
+describeDocumentAccess("cashSessions/morning", BRANCH_CASHIERS, () => ({ business, actors }));
+describeDocumentAccess("cashMovements/deposit", BRANCH_CASHIERS, () => ({ business, actors }));
 
 test("a cashier of the branch opens a session", async () => {
   await expectAllowed(commitWrites(recordOpening(await business.addStaff("cashier"))));
@@ -64,6 +73,33 @@ test("a cashier of the branch opens a session", async () => {
 
 test.each(OTHER_ACTORS)("%s cannot open a session in the branch", async (name) => {
   await expectDenied(commitWrites(recordOpening(actors[name])));
+});
+
+describe("a new session", () => {
+  let cashier;
+
+  beforeAll(async () => {
+    cashier = await business.addStaff("cashier");
+  });
+
+  test.each([
+    { status: "closed" },
+    { staffName: "Orang Lain" },
+    { openingIdr: -1 },
+    { movementsIdr: 5000 },
+    { paymentTotalsIdr: { cash: 0, qris: 0, transfer: 0, ewallet: 0, extra: 0 } },
+    { closingNote: "Pas" },
+    { openedAt: new Date(0) },
+    { extra: true },
+  ])("cannot hold %j", async (fields) => {
+    await expectDenied(
+      commitWrites(overrideFields(recordOpening(cashier), { cashSessions: fields })),
+    );
+  });
+
+  test("cannot have an oversized id", async () => {
+    await expectDenied(commitWrites(recordOpening(cashier, OVERSIZED_ID)));
+  });
 });
 
 test("a second session cannot replace the lock", async () => {
@@ -106,37 +142,44 @@ test.each([
   );
 });
 
-test("a movement cannot skip the session's totals", async () => {
-  const movement = {
-    ...createAuthorFields(actors.cashier),
-    branchId: "tebet",
-    sessionId,
-    amountIdr: -5000,
-    reason: "Setor",
-    createdAt: serverTimestamp(),
-  };
+test.each(listActorsExcept("cashier"))(
+  "%s cannot add a movement to the cashier's session",
+  async (name) => {
+    await expectDenied(commitWrites(recordMovement(actors[name])));
+  },
+);
 
+test.each(["cashSessions", "cashMovements"])(
+  "a movement's commit cannot omit %s",
+  async (collectionId) => {
+    await expectDenied(commitWrites(omitCollection(recordMovement(actors.cashier), collectionId)));
+  },
+);
+
+test.each([
+  ["differ from the session's change", { cashMovements: { amountIdr: -1000 } }],
+  ["change another total too", { cashSessions: { expensesIdr: 1000 } }],
+  [
+    "exceed the expected cash",
+    { cashMovements: { amountIdr: -900000 }, cashSessions: { movementsIdr: increment(-900000) } },
+  ],
+  ["have an oversized reason", { cashMovements: { reason: "x".repeat(501) } }],
+])("a movement cannot %s", async (_, fieldsByCollection) => {
   await expectDenied(
-    setAs(actors.cashier, `${business.path}/cashMovements/${createId()}`, movement),
+    commitWrites(overrideFields(recordMovement(actors.cashier), fieldsByCollection)),
   );
 });
 
-test.each(OTHER_ACTORS)("%s cannot record an expense in the branch", async (name) => {
-  await expectDenied(addExpense(actors[name]));
+test("a movement cannot have an oversized id", async () => {
+  await expectDenied(commitWrites(recordMovement(actors.cashier, OVERSIZED_ID)));
 });
 
-test("a void expense cannot skip the session's totals", async () => {
-  const path = await addExpense(actors.cashier, { sessionId });
-
-  await expectDenied(
-    updateAs(actors.cashier, path, { voided: createStamp(actors.cashier), voidReason: "Salah" }),
-  );
-});
-
-test("a cashier cannot void another staff member's expense", async () => {
-  const path = await addExpense(actors.owner);
-
-  await expectDenied(
-    updateAs(actors.cashier, path, { voided: createStamp(actors.cashier), voidReason: "Salah" }),
-  );
+test.each([
+  ["cashSessions/morning", { openingIdr: 0 }],
+  ["cashSessions/morning", { "paymentTotalsIdr.cash": 5000 }],
+  ["cashSessions/morning", { expensesIdr: 10000, expenseCount: 1 }],
+  ["cashSessions/morning", { movementsIdr: -10000, lastEntryId: "deposit" }],
+  ["cashMovements/deposit", { amountIdr: 1 }],
+])("the cashier who wrote %s cannot set %j", async (path, fields) => {
+  await expectDenied(updateAs(actors.cashier, `${business.path}/${path}`, fields));
 });

@@ -152,13 +152,26 @@ describe("reading", () => {
   test("not even the manager reads a join code's document", async () => {
     await expectDenied(getAs(community.manager, `joinCodes/${community.joinCode}`));
   });
+});
 
-  test("a former manager loses access to other members' bills at once", async () => {
-    const { path, manager, member } = await createTestCommunity();
+describe("after a change of manager", () => {
+  let transferredCommunity;
 
+  beforeAll(async () => {
+    transferredCommunity = await createTestCommunity();
+    const { path, member } = transferredCommunity;
     await seedDocuments({ [path]: { managerBusinessId: member.businessId } });
+  });
+
+  test("the former manager cannot list other members' bills", async () => {
+    const { path, manager } = transferredCommunity;
 
     await expectDenied(listAs(manager, `${path}/bills`));
+  });
+
+  test("the new manager lists all bills", async () => {
+    const { path, member } = transferredCommunity;
+
     await expectAllowed(listAs(member, `${path}/bills`));
   });
 });
@@ -194,10 +207,10 @@ describe("writing", () => {
     );
   });
 
-  test("the manager cannot update or delete any record directly", async () => {
-    expect(
-      await listAllowedPaths((path) => updateAs(community.manager, path, { note: "" })),
-    ).toEqual([]);
-    expect(await listAllowedPaths((path) => deleteAs(community.manager, path))).toEqual([]);
+  test.each([
+    ["update", (path) => updateAs(community.manager, path, { note: "" })],
+    ["delete", (path) => deleteAs(community.manager, path)],
+  ])("the manager cannot %s any record directly", async (_, sendRequest) => {
+    expect(await listAllowedPaths(sendRequest)).toEqual([]);
   });
 });

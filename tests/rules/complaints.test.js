@@ -8,6 +8,7 @@ import {
   expectDenied,
   listActorsExcept,
   listAs,
+  OVERSIZED_ID,
   setAs,
   updateAs,
 } from "../support/rules.js";
@@ -27,8 +28,8 @@ beforeAll(async () => {
 });
 
 /** Returns the path of the new complaint. */
-async function createAs(client, overrides) {
-  const path = `${business.path}/complaints/${createId()}`;
+async function createAs(client, { complaintId = createId(), ...overrides } = {}) {
+  const path = `${business.path}/complaints/${complaintId}`;
   await setAs(client, path, {
     orderId: order.orderId,
     orderCode: order.code,
@@ -109,4 +110,19 @@ test.each([{ status: "in_progress" }, { ...RESOLUTION, outcome: "explained" }])(
 
 test("the owner cannot delete a complaint", async () => {
   await expectDenied(deleteAs(actors.owner, await createAs(actors.owner)));
+});
+
+test.each([
+  ["id", { complaintId: OVERSIZED_ID }],
+  ["text", { text: "x".repeat(501) }],
+])("a new complaint cannot have an oversized %s", async (_, overrides) => {
+  await expectDenied(createAs(actors.cashier, overrides));
+});
+
+test("a resolution cannot have an oversized note", async () => {
+  const path = await createAs(actors.cashier);
+
+  await expectDenied(
+    advanceAs(actors.cashier, path, { ...RESOLUTION, outcomeNote: "x".repeat(501) }),
+  );
 });

@@ -103,11 +103,19 @@ describe("deliveries", () => {
   test.each([
     { balanceIdr: 0 },
     { orderState: "ready" },
+    { orderCode: "TBT-9999" },
+    { customerName: "Joko" },
+    { branchId: "depok" },
+    { driverName: "Rudi" },
     { address: "" },
     { lat: 91 },
     { extra: 1 },
   ])("a request cannot hold %j", async (overrides) => {
     await expectDenied(requestPickup("cashier", overrides));
+  });
+
+  test.each(["address", "note"])("a request cannot have an oversized %s", async (field) => {
+    await expectDenied(requestPickup("cashier", { [field]: "x".repeat(501) }));
   });
 
   test("the branch's cashier requests a delivery", async () => {
@@ -137,6 +145,7 @@ describe("deliveries", () => {
   test.each([
     ["depart with an order that is not ready", "en_route", {}],
     ["fail without a reason", "failed", { failureReason: "" }],
+    ["fail with an oversized reason", "failed", { failureReason: "x".repeat(501) }],
     ["change the balance", "failed", { failureReason: "Rumah kosong", balanceIdr: 0 }],
   ])("the driver cannot %s", async (name, status, fields) => {
     await expectDenied(changeStatus("driver", status, fields));
@@ -152,8 +161,11 @@ describe("driver positions", () => {
     await expectAllowed(writePosition("driver"));
   });
 
-  test.each(listOthers("driver"))("%s cannot write or delete the position", async (name) => {
+  test.each(listOthers("driver"))("%s cannot write the position", async (name) => {
     await expectDenied(writePosition(name));
+  });
+
+  test.each(listOthers("driver"))("%s cannot delete the position", async (name) => {
     await expectDenied(deleteAs(actors[name], positionPath));
   });
 

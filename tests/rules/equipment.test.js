@@ -10,6 +10,7 @@ import {
   getAs,
   listActorsExcept,
   listAs,
+  OVERSIZED_ID,
   setAs,
   updateAs,
 } from "../support/rules.js";
@@ -33,9 +34,9 @@ describe.each([
     path = `${business.path}/${collection}/${await addRecord(actors.operator)}`;
   });
 
-  async function createCopy(name) {
+  async function createCopy(name, id = createId()) {
     const fields = (await getAs(actors.owner, path)).data();
-    return setAs(actors[name], `${path}-${name}`, {
+    return setAs(actors[name], `${business.path}/${collection}/${id}`, {
       ...fields,
       ...(fields.statusChangedAt && { statusChangedAt: serverTimestamp() }),
       createdAt: serverTimestamp(),
@@ -66,22 +67,26 @@ describe.each([
     await expectDenied(updateAs(actors.owner, path, { ...loggedFields, lastLogId: "missing" }));
   });
 
+  test("cannot have an oversized id", async () => {
+    await expectDenied(createCopy("owner", OVERSIZED_ID));
+  });
+
   test("cannot be deleted", async () => {
     await expectDenied(deleteAs(actors.owner, path));
   });
 });
 
 describe("stock log", () => {
-  async function commitUse({ qty, deltaQty }) {
+  async function commitUse({ qty, deltaQty, logId = createId(), note = "" }) {
     const target = {
       collection: "stockItems",
       id: await addStockItem(actors.operator),
-      logId: createId(),
+      logId,
     };
     await saveLoggedChange(actors.operator, target, {
       createChange: () => ({
         changes: { qty, isLow: qty <= 3 },
-        logFields: { kind: "use", qty, deltaQty, note: "" },
+        logFields: { kind: "use", qty, deltaQty, note },
       }),
     });
     return `${business.path}/stockItems/${target.id}/logs/${target.logId}`;
@@ -91,14 +96,53 @@ describe("stock log", () => {
     ["takes stock below 0", { qty: -1, deltaQty: -11 }],
     ["understates the change", { qty: 5, deltaQty: -1 }],
     ["adds stock", { qty: 11, deltaQty: 1 }],
+    ["has an oversized id", { qty: 9, deltaQty: -1, logId: OVERSIZED_ID }],
+    ["has an oversized note", { qty: 9, deltaQty: -1, note: "x".repeat(501) }],
   ])("refuses a use that %s", async (name, change) => {
     await expectDenied(commitUse(change));
   });
 
-  test("is append-only", async () => {
+  test("refuses an edit of an entry", async () => {
     const logPath = await commitUse({ qty: 9, deltaQty: -1 });
 
     await expectDenied(updateAs(actors.owner, logPath, { note: "Diubah" }));
+  });
+
+  test("refuses the deletion of an entry", async () => {
+    const logPath = await commitUse({ qty: 9, deltaQty: -1 });
+
     await expectDenied(deleteAs(actors.owner, logPath));
+  });
+});
+
+describe("machine log", () => {
+  async function commitStart({ logId = createId(), ...overrides } = {}) {
+    const target = { collection: "machines", id: await addMachine(actors.operator), logId };
+    const logFields = {
+      event: "started",
+      orderId: null,
+      orderCode: null,
+      note: "",
+      startedAt: null,
+    };
+    await saveLoggedChange(actors.operator, target, {
+      createChange: () => ({
+        changes: { status: "in_use", statusChangedAt: serverTimestamp() },
+        logFields: { ...logFields, ...overrides },
+      }),
+    });
+  }
+
+  test("accepts the start of an idle machine", async () => {
+    await expectAllowed(commitStart());
+  });
+
+  test.each([
+    ["names another event", { event: "repaired" }],
+    ["names an order that the machine lacks", { orderCode: "TBT-0001" }],
+    ["has the start time of an earlier run", { startedAt: new Date(0) }],
+    ["has an oversized id", { logId: OVERSIZED_ID }],
+  ])("refuses a start that %s", async (_, overrides) => {
+    await expectDenied(commitStart(overrides));
   });
 });

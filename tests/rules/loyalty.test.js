@@ -1,17 +1,18 @@
 import { serverTimestamp } from "firebase/firestore";
 import { deleteReward, saveReward } from "../../data/loyalty/rewards.js";
 import {
+  ACTIVE_STAFF,
   createActors,
   deleteAs,
   expectAllowed,
   expectDenied,
   listActorsExcept,
   listAs,
+  OVERSIZED_ID,
   setAs,
   updateAs,
 } from "../support/rules.js";
 
-const READERS = ["owner", "cashier", "operator", "driver", "otherBranchCashier"];
 const REWARD = { name: "Tas laundry", costPoints: 3500, discountIdr: 0 };
 
 let business;
@@ -24,11 +25,11 @@ beforeAll(async () => {
   await saveReward(actors.owner, { ...REWARD, rewardId: "bag" });
 });
 
-test.each(READERS)("%s lists rewards", async (name) => {
+test.each(ACTIVE_STAFF)("%s lists rewards", async (name) => {
   await expectAllowed(listAs(actors[name], rewardsPath));
 });
 
-test.each(listActorsExcept(...READERS))("%s cannot list rewards", async (name) => {
+test.each(listActorsExcept(...ACTIVE_STAFF))("%s cannot list rewards", async (name) => {
   await expectDenied(listAs(actors[name], rewardsPath));
 });
 
@@ -73,4 +74,10 @@ test.each([
   { extra: true },
 ])("the owner cannot write %j", async (fields) => {
   await expectDenied(updateAs(actors.owner, `${rewardsPath}/bag`, fields));
+});
+
+test("a reward cannot have an oversized id", async () => {
+  const fields = { ...REWARD, businessId: business.id, createdAt: serverTimestamp() };
+
+  await expectDenied(setAs(actors.owner, `${rewardsPath}/${OVERSIZED_ID}`, fields));
 });

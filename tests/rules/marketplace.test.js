@@ -14,6 +14,7 @@ import {
   getAs,
   listActorsExcept,
   listAs,
+  OVERSIZED_ID,
   setAs,
   updateAs,
 } from "../support/rules.js";
@@ -49,44 +50,80 @@ beforeAll(async () => {
   ({ id: productId, ...product } = await readDocument(productPath));
 });
 
-function createProductAs(client, overrides) {
+function createProductAs(client, { id = createId(), ...overrides } = {}) {
   const fields = { ...product, photoPath: null, createdAt: serverTimestamp(), ...overrides };
-  return setAs(client, `products/${createId()}`, fields);
+  return setAs(client, `products/${id}`, fields);
 }
 
 describe("products", () => {
-  test.each(listActorsExcept(...NON_READERS))("%s reads a product and its photo", async (name) => {
-    await expectAllowed(getDocs(queryProductsById(actors[name], [productId, "deleted"])));
-    await expectAllowed(getAs(actors[name], product.photoPath));
-  });
+  describe.each([
+    ["reading a product", (client) => getAs(client, productPath)],
+    [
+      "listing products by id",
+      (client) => getDocs(queryProductsById(client, [productId, "deleted"])),
+    ],
+    ["reading a photo", (client) => getAs(client, product.photoPath)],
+  ])("%s", (_, sendRequest) => {
+    test.each(listActorsExcept(...NON_READERS))("is allowed for %s", async (name) => {
+      await expectAllowed(sendRequest(actors[name]));
+    });
 
-  test.each(NON_READERS)("%s cannot read a product or its photo", async (name) => {
-    await expectDenied(getAs(actors[name], productPath));
-    await expectDenied(getAs(actors[name], product.photoPath));
+    test.each(NON_READERS)("is denied for %s", async (name) => {
+      await expectDenied(sendRequest(actors[name]));
+    });
   });
 
   test("the seller's owner creates a product", async () => {
     await expectAllowed(createProductAs(actors.owner));
   });
 
-  test.each(listActorsExcept("owner"))("%s cannot write the seller's products", async (name) => {
-    await expectDenied(createProductAs(actors[name]));
-    await expectDenied(updateAs(actors[name], productPath, { priceIdr: 1 }));
-    await expectDenied(deleteAs(actors[name], productPath));
-    await expectDenied(deleteAs(actors[name], product.photoPath));
+  describe.each([
+    ["creating a product", (client) => createProductAs(client)],
+    ["changing a price", (client) => updateAs(client, productPath, { priceIdr: 1 })],
+    ["deleting a product", (client) => deleteAs(client, productPath)],
+    ["deleting a photo", (client) => deleteAs(client, product.photoPath)],
+  ])("%s", (_, sendRequest) => {
+    test.each(listActorsExcept("owner"))("is denied for %s", async (name) => {
+      await expectDenied(sendRequest(actors[name]));
+    });
   });
 
-  test("neither seller can move a product to the other", async () => {
+  test("another seller cannot take a product", async () => {
     await expectDenied(updateAs(buyer.owner, productPath, { sellerBusinessId: buyer.id }));
+  });
+
+  test("the seller cannot give a product to another seller", async () => {
     await expectDenied(updateAs(actors.owner, productPath, { sellerBusinessId: buyer.id }));
   });
 
-  test("a business cannot list a product or set its gateway without the server", async () => {
-    const { id, path, owner } = await createTestBusiness();
+  test.each(["midtrans", null])(
+    "a business without a gateway cannot create a product with gateway %s",
+    async (gateway) => {
+      const { id, owner } = await createTestBusiness();
 
-    await expectDenied(updateAs(owner, path, { gateway: "midtrans" }));
-    await expectDenied(createProductAs(owner, { sellerBusinessId: id }));
-    await expectDenied(createProductAs(owner, { sellerBusinessId: id, gateway: null }));
+      await expectDenied(createProductAs(owner, { sellerBusinessId: id, gateway }));
+    },
+  );
+
+  test("a product cannot have an oversized id", async () => {
+    await expectDenied(createProductAs(actors.owner, { id: OVERSIZED_ID }));
+  });
+
+  test.each([
+    ["no search tokens", []],
+    ["128 search tokens", Array(128).fill("x")],
+    ["1,100 characters of search tokens", ["x".repeat(550), "y".repeat(550)]],
+  ])("a product can have %s", async (_, searchTokens) => {
+    await expectAllowed(createProductAs(actors.owner, { searchTokens }));
+  });
+
+  test.each([
+    ["129 search tokens", Array(129).fill("x")],
+    ["1,101 characters of search tokens", ["x".repeat(550), "y".repeat(551)]],
+    ["a number as a search token", ["x", 1]],
+    ["a map as a search token", ["x", { text: "y" }]],
+  ])("a product cannot have %s", async (_, searchTokens) => {
+    await expectDenied(createProductAs(actors.owner, { searchTokens }));
   });
 
   test.each([
@@ -96,7 +133,7 @@ describe("products", () => {
     { title: "" },
     { sellerName: "Toko Lain" },
     { photoPath: "products/other/photos/1" },
-    { searchTokens: ["x".repeat(1101)] },
+    { description: "x".repeat(501) },
     { createdAt: new Date("2099-01-01") },
     { extra: true },
   ])("the owner cannot write invalid fields (%#)", async (fields) => {
@@ -111,8 +148,11 @@ describe("products", () => {
 });
 
 describe.each(["checkouts", "purchases"])("%s", (collection) => {
-  test("the buyer's and the seller's owner read one", async () => {
+  test("the buyer's owner reads one", async () => {
     await expectAllowed(getAs(buyer.owner, `${collection}/${checkoutId}`));
+  });
+
+  test("the seller's owner reads one", async () => {
     await expectAllowed(getAs(actors.owner, `${collection}/${checkoutId}`));
   });
 
@@ -128,11 +168,17 @@ describe.each(["checkouts", "purchases"])("%s", (collection) => {
     await expectDenied(updateAs(actors[name], `${collection}/${checkoutId}`, { status: "paid" }));
   });
 
-  test("the buyer cannot write one", async () => {
+  test("the buyer cannot create one", async () => {
     const fields = { buyerBusinessId: buyer.id, status: "paid" };
 
     await expectDenied(setAs(buyer.owner, `${collection}/${createId()}`, fields));
-    await expectDenied(updateAs(buyer.owner, `${collection}/${checkoutId}`, fields));
+  });
+
+  test("the buyer cannot mark one paid", async () => {
+    await expectDenied(updateAs(buyer.owner, `${collection}/${checkoutId}`, { status: "paid" }));
+  });
+
+  test("the buyer cannot delete one", async () => {
     await expectDenied(deleteAs(buyer.owner, `${collection}/${checkoutId}`));
   });
 });

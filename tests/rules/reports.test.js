@@ -1,11 +1,9 @@
 import { getDocsFromServer } from "firebase/firestore";
-import { queryAuditEvents } from "../../data/audit/auditEvents.js";
 import {
   queryPeriodSummaries,
   queryReceivableTotals,
   queryStatusCounts,
 } from "../../data/reports/summaries.js";
-import { listFieldValues } from "../support/queries.js";
 import {
   ACTOR_NAMES,
   createActors,
@@ -49,38 +47,28 @@ describe.each(SUMMARY_KINDS)("$kind summaries", ({ kind, buildQuery, readers }) 
     await expectAllowed(listSummaries(name, "tebet"));
   });
 
-  test.each(listActorsExcept(...readers))("%s cannot read them", async (name) => {
+  test.each(listActorsExcept(...readers))("%s cannot list them", async (name) => {
     await expectDenied(listSummaries(name, "tebet"));
+  });
+
+  test.each(listActorsExcept(...readers))("%s cannot read one", async (name) => {
     await expectDenied(getAs(actors[name], `${business.path}/summaries/${kind}`));
   });
 
-  test("only the owner lists them for all branches", async () => {
+  test("the owner lists them for all branches", async () => {
     await expectAllowed(listSummaries("owner", null));
+  });
+
+  test("a cashier cannot list them for all branches", async () => {
     await expectDenied(listSummaries("cashier", null));
   });
-});
-
-test.each([
-  [null, ["discount"]],
-  ["depok", []],
-])("the owner lists the audit events of branchId %s", async (branchId, expectedKinds) => {
-  const auditEvent = { kind: "discount", branchId: "tebet", businessDate: "2027-01-08" };
-  await business.seed("auditEvents/discount", { ...auditEvent, at: new Date() });
-
-  const eventQuery = queryAuditEvents(actors.owner, { branchId, period: "2027-01" });
-
-  expect(await listFieldValues(eventQuery, "kind")).toEqual(expectedKinds);
-});
-
-test.each(listActorsExcept("owner"))("%s cannot list audit events", async (name) => {
-  await expectDenied(listAs(actors[name], `${business.path}/auditEvents`));
 });
 
 test.each(ACTOR_NAMES)("%s cannot list processed events", async (name) => {
   await expectDenied(listAs(actors[name], `${business.path}/processedEvents`));
 });
 
-describe.each(["summaries/day", "auditEvents/event", "processedEvents/event"])("%s", (path) => {
+describe.each(["summaries/day", "processedEvents/event"])("%s", (path) => {
   test.each(ACTOR_NAMES)("%s cannot write it", async (name) => {
     await expectDenied(setAs(actors[name], `${business.path}/${path}`, { branchId: "tebet" }));
   });

@@ -1,16 +1,18 @@
+import { serverTimestamp } from "firebase/firestore";
 import { saveService } from "../../data/services/services.js";
 import { KILOAN } from "../support/business.js";
 import {
+  ACTIVE_STAFF,
   createActors,
   deleteAs,
   expectAllowed,
   expectDenied,
   listActorsExcept,
   listAs,
+  OVERSIZED_ID,
+  setAs,
   updateAs,
 } from "../support/rules.js";
-
-const READERS = ["owner", "cashier", "operator", "driver", "otherBranchCashier"];
 
 let business;
 let actors;
@@ -19,11 +21,11 @@ beforeAll(async () => {
   ({ business, actors } = await createActors());
 });
 
-test.each(READERS)("%s lists services", async (name) => {
+test.each(ACTIVE_STAFF)("%s lists services", async (name) => {
   await expectAllowed(listAs(actors[name], `${business.path}/services`));
 });
 
-test.each(listActorsExcept(...READERS))("%s cannot list services", async (name) => {
+test.each(listActorsExcept(...ACTIVE_STAFF))("%s cannot list services", async (name) => {
   await expectDenied(listAs(actors[name], `${business.path}/services`));
 });
 
@@ -44,4 +46,11 @@ test.each([{ priceIdr: -1 }, { priceIdr: 0.5 }, { unit: "litre" }, { name: "" },
 
 test("the owner cannot delete a service", async () => {
   await expectDenied(deleteAs(actors.owner, `${business.path}/services/kiloan`));
+});
+
+test("a service cannot have an oversized id", async () => {
+  const { id, ...fields } = await business.read("services/kiloan");
+  const path = `${business.path}/services/${OVERSIZED_ID}`;
+
+  await expectDenied(setAs(actors.owner, path, { ...fields, createdAt: serverTimestamp() }));
 });

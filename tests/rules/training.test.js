@@ -40,13 +40,17 @@ test.each(NON_READERS)("%s cannot read a course", async (name) => {
   await expectDenied(getAs(actors[name], `courses/${courseId}`));
 });
 
-test.each([
-  ["owner", 1],
-  ["operator", 1],
-  ["cashier", 0],
-])("%s lists %i of the operator's enrollments", async (name, expectedCount) => {
-  expect((await getDocs(queryEnrollments(actors[name]))).size).toBe(expectedCount);
-  expect((await getDocs(queryCourseEnrollments(actors[name], courseId))).size).toBe(expectedCount);
+describe.each([
+  ["all courses", (client) => queryEnrollments(client)],
+  ["one course", (client) => queryCourseEnrollments(client, courseId)],
+])("the enrollments of %s", (_, buildQuery) => {
+  test.each([
+    ["owner", 1],
+    ["operator", 1],
+    ["cashier", 0],
+  ])("%s lists %i of the operator's", async (name, expectedCount) => {
+    expect((await getDocs(buildQuery(actors[name]))).size).toBe(expectedCount);
+  });
 });
 
 test.each(listActorsExcept("owner", "operator"))(
@@ -60,14 +64,22 @@ test("inactive staff cannot list their own enrollments", async () => {
   await expectDenied(getDocs(queryEnrollments(actors.inactiveCashier)));
 });
 
-test.each(ACTOR_NAMES)("%s cannot write a course, a result or the organizer role", async (name) => {
-  const client = actors[name];
-
-  await expectDenied(updateAs(client, `courses/${courseId}`, { seats: 99 }));
-  await expectDenied(updateAs(client, enrollmentPath, { status: "passed" }));
-  await expectDenied(setAs(client, `${enrollmentPath}2`, { staffId: client.userId }));
-  await expectDenied(deleteAs(client, enrollmentPath));
-  await expectDenied(setAs(client, `organizers/${client.userId}`, { name: "Palsu" }));
+describe.each([
+  ["editing a course", (client) => updateAs(client, `courses/${courseId}`, { seats: 99 })],
+  ["recording a result", (client) => updateAs(client, enrollmentPath, { status: "passed" })],
+  [
+    "creating an enrollment",
+    (client) => setAs(client, `${enrollmentPath}2`, { staffId: client.userId }),
+  ],
+  ["deleting an enrollment", (client) => deleteAs(client, enrollmentPath)],
+  [
+    "becoming an organizer",
+    (client) => setAs(client, `organizers/${client.userId}`, { name: "Palsu" }),
+  ],
+])("%s directly", (_, sendRequest) => {
+  test.each(ACTOR_NAMES)("is denied for %s", async (name) => {
+    await expectDenied(sendRequest(actors[name]));
+  });
 });
 
 test.each(ACTOR_NAMES)("%s cannot read a certificate counter", async (name) => {

@@ -11,16 +11,10 @@ import {
 import { createTestBusiness, DEPOK } from "./business.js";
 import { createTestFirebase } from "./clients.js";
 
-export const ACTOR_NAMES = [
-  "owner",
-  "cashier",
-  "operator",
-  "driver",
-  "otherBranchCashier",
-  "inactiveCashier",
-  "otherBusinessOwner",
-  "signedOut",
-];
+export const ACTIVE_STAFF = ["owner", "cashier", "operator", "driver", "otherBranchCashier"];
+export const ACTOR_NAMES = [...ACTIVE_STAFF, "inactiveCashier", "otherBusinessOwner", "signedOut"];
+
+export const OVERSIZED_ID = "x".repeat(129);
 
 /** Returns ACTOR_NAMES without `excludedNames`, for `test.each`. */
 export function listActorsExcept(...excludedNames) {
@@ -76,4 +70,31 @@ export function deleteAs(client, path) {
 /** Returns `client` with a false role, so that the app's own checks pass and only the rules decide. */
 export function claimOwnerRole(client) {
   return { ...client, staff: { ...client.staff, role: "owner" } };
+}
+
+/**
+ * Tests that only `readers` read the stored document at `path`, relative to the business, and that
+ * nobody extends or deletes it. `getContext()` returns the result of `createActors`.
+ */
+export function describeDocumentAccess(path, readers, getContext) {
+  const getActor = (name) => getContext().actors[name];
+  const getPath = () => `${getContext().business.path}/${path}`;
+
+  describe(path, () => {
+    test.each(readers)("%s reads it", async (name) => {
+      expect((await getAs(getActor(name), getPath())).exists()).toBe(true);
+    });
+
+    test.each(listActorsExcept(...readers))("%s cannot read it", async (name) => {
+      await expectDenied(getAs(getActor(name), getPath()));
+    });
+
+    test.each(ACTOR_NAMES)("%s cannot add a field to it", async (name) => {
+      await expectDenied(updateAs(getActor(name), getPath(), { extra: true }));
+    });
+
+    test.each(["owner", "cashier"])("%s cannot delete it", async (name) => {
+      await expectDenied(deleteAs(getActor(name), getPath()));
+    });
+  });
 }

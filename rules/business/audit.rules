@@ -1,0 +1,3 @@
+match /auditEvents/{auditEventId} {
+  allow read: if isOwner();
+}
