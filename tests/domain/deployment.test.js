@@ -3,7 +3,7 @@ import path from "node:path";
 import * as deployedFunctions from "../../functions/src/index.js";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
-const CALL_PATTERN = /callOperation\(\s*client,\s*"(?<area>\w+)",\s*"(?<operation>\w+)"/g;
+const CALL_PATTERN = /callOperation\(\s*\w+,\s*"(?<area>\w+)",\s*"(?<operation>\w+)"/g;
 const DEFINITION_PATTERN = /defineCommand\("(?<operation>\w+)"\)/g;
 
 /** Returns the absolute paths of the files whose path under `directory` matches `pattern`. */
