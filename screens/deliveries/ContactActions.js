@@ -5,7 +5,7 @@ import Row from "../../components/Row.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";
 import { DEFAULT_LANGUAGE } from "../../locales/index.js";
-import { createNavigationUrl } from "../../utils/mapLinks.js";
+import { createNavigationUrl } from "./mapLinks.js";
 import { useOpenUrl } from "./useOpenUrl.js";
 
 export default function ContactActions({ delivery }) {

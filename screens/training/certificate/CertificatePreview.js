@@ -7,7 +7,7 @@ import Divider from "../../../components/Divider.js";
 import HeroCard from "../../../components/HeroCard.js";
 import Text from "../../../components/Text.js";
 import { radii, spacing } from "../../../theme/index.js";
-import { SEAL_SVG } from "../../../utils/certificateSeal.js";
+import { SEAL_SVG } from "./certificateSeal.js";
 
 const SEAL_SIZE = 96;
 

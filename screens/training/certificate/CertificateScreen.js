@@ -5,7 +5,7 @@ import Row from "../../../components/Row.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { useEnrollment } from "../../../hooks/training/useEnrollments.js";
 import { useSharing } from "../../../hooks/useSharing.js";
-import { createCertificateDocument, createCertificateText } from "../../../utils/certificate.js";
+import { createCertificateDocument, createCertificateText } from "./certificateDocument.js";
 import CertificatePreview from "./CertificatePreview.js";
 
 function CertificateActions({ text }) {

@@ -5,7 +5,10 @@ import {
 } from "../../../domain/training/course.js";
 import { assertCanEnroll } from "../../../domain/training/enrollment.js";
 import { i18n } from "../../../locales/index.js";
-import { createCertificateDocument, createCertificateText } from "../../../utils/certificate.js";
+import {
+  createCertificateDocument,
+  createCertificateText,
+} from "../../../screens/training/certificate/certificateDocument.js";
 import { getErrorCode } from "../../support/errors.js";
 
 const COURSE = { date: "2027-03-14", timeZone: "WIT", seats: 5, enrolledCount: 3 };

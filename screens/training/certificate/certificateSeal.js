@@ -1,4 +1,4 @@
-import { colors } from "../theme/colors.js";
+import { colors } from "../../../theme/colors.js";
 
 const SCALLOP_COUNT = 18;
 

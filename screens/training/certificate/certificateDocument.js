@@ -1,6 +1,6 @@
-import { formatPeriod } from "../domain/dateFormat.js";
-import { html, trustMarkup } from "../domain/html.js";
-import { colors } from "../theme/colors.js";
+import { formatPeriod } from "../../../domain/dateFormat.js";
+import { html, trustMarkup } from "../../../domain/html.js";
+import { colors } from "../../../theme/colors.js";
 import { SEAL_SVG } from "./certificateSeal.js";
 
 // Portrait, because Android's print dialog ignores the requested page size.
