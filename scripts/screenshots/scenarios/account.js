@@ -1,9 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DEMO_PASSWORD } from "../../../dev/demoLogins.js";
 
-const INVITE_CODE_PATTERN = /^[A-Z2-9]{4}-[A-Z2-9]{4}$/;
-
-async function registerAccount({ press, fill, waitForText }) {
+export async function registerAccount({ press, fill, waitForText }) {
   const login = `budi-${randomUUID().slice(0, 4)}`;
   await waitForText("Langkah 1");
   await fill("Email", `${login}@lipat.test`);
@@ -68,57 +66,6 @@ export const scenarios = [
     },
   },
   {
-    name: "invite",
-    login: "owner",
-    async run(preview) {
-      const { page, openRoute, press, fill, capture, waitForText, runInApp, signIn } = preview;
-      await openRoute("StaffList");
-      await capture("staff");
-      await press("Undang karyawan");
-      await capture("invite");
-      await press("Buat kode undangan");
-      const code = await page.getByText(INVITE_CODE_PATTERN).textContent();
-      await capture("invite-code");
-      await press("Cabut undangan");
-      await capture("invite-revoke");
-      await press("Batal");
-      await press("Selesai");
-      await press("Undangan");
-      await capture("invites");
-
-      await runInApp((controls) => controls.firebase.auth.signOut());
-      await press("Pakai kode undangan");
-      const login = await registerAccount(preview);
-      await fill("Kode undangan", "ABCD-2345");
-      await fill("Nama Anda", "Budi Hartono");
-      await press("Gabung");
-      await waitForText("Kode tidak dikenal");
-      await capture("join-refused");
-      await fill("Kode undangan", code);
-      await press("Gabung");
-      await openRoute("Settings");
-      await capture("settings-cashier");
-
-      await signIn("owner");
-      await preview.pressTab("Menu");
-      await press("Karyawan");
-      await press("Budi Hartono");
-      await capture("staff-access");
-      await page.getByRole("switch").last().click();
-      await press("Simpan akses");
-      await waitForText("Akses Budi Hartono tersimpan");
-
-      await signIn(login);
-      await waitForText("Akun Anda dinonaktifkan");
-      await capture("deactivated");
-      await press("Pindah ke usaha lain");
-      await capture("leave-business");
-      await press("Batal");
-      await press("Hapus akun");
-      await capture("delete-staff");
-    },
-  },
-  {
     name: "settings",
     login: "owner",
     async run({ openRoute, press, fill, capture, waitForText }) {
@@ -164,22 +111,13 @@ export const scenarios = [
     },
   },
   {
-    name: "branches",
-    login: "owner",
-    async run({ openRoute, press, fill, capture, waitForText }) {
-      await openRoute("BranchList");
-      await capture("branches");
-      await press("Depok");
-      await capture("branch-edit");
-      await press("Kembali");
-      await press("Tambah cabang");
-      await fill("Nama cabang", "Tebet Barat");
-      await press("WIB");
-      await capture("branch-new");
-      await fill("Awalan kode pesanan", "TBT");
-      await press("Simpan cabang");
-      await waitForText("sudah dipakai cabang lain");
-      await capture("branch-refused");
+    name: "startup",
+    async run({ pauseFirestore, signIn, capture, setOnline }) {
+      await pauseFirestore();
+      await signIn("owner");
+      await capture("startup-loading", { isLoading: true });
+      await setOnline(false);
+      await capture("startup-error");
     },
   },
 ];

@@ -1,6 +1,5 @@
 import { matchesConfirmation, registrationSchema } from "../../../domain/account/account.js";
 import { parseInput } from "../../../domain/fieldSchemas.js";
-import { inviteRedemptionSchema } from "../../../domain/staff/staff.js";
 import { getErrorCode } from "../../support/errors.js";
 
 test("registration normalizes the email and keeps the password as typed", () => {
@@ -18,22 +17,6 @@ test("registration refuses a 7-character password", () => {
       parseInput(registrationSchema, { email: "sari@example.com", password: "1234567" }),
     ),
   ).toBe("auth/weak-password");
-});
-
-test.each(["ABCD-2345", " abcd2345 ", "abcd 2345"])("accepts the invite code %j", (code) => {
-  expect(parseInput(inviteRedemptionSchema, { code, name: "Sari" }).code).toBe("ABCD2345");
-});
-
-test("takes the invite code from a pasted message", () => {
-  const code = "Anda diundang ke CUCI-KUAT. Masukkan kode ini:\nABCD-2345\n\nBerlaku sekali.";
-
-  expect(parseInput(inviteRedemptionSchema, { code, name: "Sari" }).code).toBe("ABCD2345");
-});
-
-test("refuses an invite code with a missing character", () => {
-  expect(
-    getErrorCode(() => parseInput(inviteRedemptionSchema, { code: "ABCD-234", name: "Sari" })),
-  ).toBe("invite/invalid-length");
 });
 
 test.each([

@@ -1,0 +1,21 @@
+export const scenarios = [
+  {
+    name: "edit",
+    login: "owner",
+    async run({ openRoute, press, fill, capture, waitForText }) {
+      await openRoute("BranchList");
+      await capture("branches");
+      await press("Depok");
+      await capture("branch-edit");
+      await press("Kembali");
+      await press("Tambah cabang");
+      await fill("Nama cabang", "Tebet Barat");
+      await press("WIB");
+      await capture("branch-new");
+      await fill("Awalan kode pesanan", "TBT");
+      await press("Simpan cabang");
+      await waitForText("sudah dipakai cabang lain");
+      await capture("branch-refused");
+    },
+  },
+];
