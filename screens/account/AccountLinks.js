@@ -16,7 +16,7 @@ import DeleteAccountSheet from "./DeleteAccountSheet.js";
 export default function AccountLinks() {
   const { t } = useTranslation();
   const email = useSessionStore((state) => state.user?.email);
-  const signOut = useMutation(signOutUser, { onError: useErrorToast() });
+  const mutation = useMutation(signOutUser, { onError: useErrorToast() });
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (
@@ -25,7 +25,7 @@ export default function AccountLinks() {
         {t("account.signedInAs", { email })}
       </Text>
       <Row gap={spacing.lg}>
-        <TextButton label={t("common.signOut")} onPress={signOut.run} />
+        <TextButton label={t("common.signOut")} onPress={mutation.run} />
         <TextButton tone="danger" label={t("account.delete")} onPress={() => setIsDeleting(true)} />
       </Row>
       {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}

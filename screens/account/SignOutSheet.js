@@ -10,14 +10,14 @@ export default function SignOutSheet({ onClose }) {
   const { t } = useTranslation();
   const cashSession = useOwnCashSession().data;
   // Not passed as the sheet's `mutation`, which would disable it offline.
-  const signOut = useMutation(signOutUser, { onError: useErrorToast() });
+  const signOutUserMutation = useMutation(signOutUser, { onError: useErrorToast() });
 
   return (
     <ConfirmSheet
       title={t("account.signOutTitle")}
       message={t("account.signOutMessage")}
       confirmLabel={t("common.signOut")}
-      onConfirm={signOut.run}
+      onConfirm={signOutUserMutation.run}
       onClose={onClose}
     >
       {cashSession && (

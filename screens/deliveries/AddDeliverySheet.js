@@ -9,7 +9,7 @@ import DeliveryRequestSheet from "./DeliveryRequestSheet.js";
 export default function AddDeliverySheet({ order, kinds, previousDelivery, onClose }) {
   const { t } = useTranslation();
   const customer = useCustomer(order.customerId);
-  const createDeliveries = useMutation(createOrderDeliveries, {
+  const mutation = useMutation(createOrderDeliveries, {
     successMessage: t("deliveries.saved"),
     onSuccess: onClose,
   });
@@ -21,8 +21,8 @@ export default function AddDeliverySheet({ order, kinds, previousDelivery, onClo
       defaultAddress={previousDelivery?.address ?? customer.data?.address}
       defaultCoordinates={previousDelivery && getCoordinates(previousDelivery)}
       kinds={kinds}
-      mutation={createDeliveries}
-      onChange={(request) => createDeliveries.run({ orderId: order.id, request })}
+      mutation={mutation}
+      onChange={(request) => mutation.run({ orderId: order.id, request })}
       onClose={onClose}
     />
   );

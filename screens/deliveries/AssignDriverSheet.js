@@ -24,18 +24,18 @@ function sortBranchFirst(drivers, branchId) {
 export default function AssignDriverSheet({ delivery, onClose }) {
   const { t } = useTranslation();
   const drivers = useDrivers();
-  const assign = useMutation(assignDelivery, {
+  const mutation = useMutation(assignDelivery, {
     successMessage: t("deliveries.assigned"),
     onSuccess: onClose,
   });
   // One tap assigns, and a row can appear where the button that opened the sheet was.
-  const isDisabled = useDoubleTapGuard() || assign.isDisabled || assign.isPending;
+  const isDisabled = useDoubleTapGuard() || mutation.isDisabled || mutation.isPending;
 
   return (
     <Sheet
       title={t("deliveries.chooseDriver")}
-      headerRight={assign.isPending && <ActivityIndicator color={colors.primary} />}
-      isBusy={assign.isPending}
+      headerRight={mutation.isPending && <ActivityIndicator color={colors.primary} />}
+      isBusy={mutation.isPending}
       onClose={onClose}
     >
       <OfflineBanner />
@@ -43,7 +43,7 @@ export default function AssignDriverSheet({ delivery, onClose }) {
         tone="secondary"
         numberOfLines={2}
       >{`${delivery.customerName} · ${delivery.address}`}</Text>
-      <ErrorText error={assign.error} />
+      <ErrorText error={mutation.error} />
       <QueryView
         result={drivers}
         skeletonHeights={[72, 72]}
@@ -56,7 +56,7 @@ export default function AssignDriverSheet({ delivery, onClose }) {
                 key={driver.id}
                 driver={driver}
                 disabled={isDisabled}
-                onPress={() => assign.run({ deliveryId: delivery.id, driver })}
+                onPress={() => mutation.run({ deliveryId: delivery.id, driver })}
               />
             ))}
           </ListCard>

@@ -26,7 +26,7 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
   const canChange = canChangeDelivery(useSession().staff, delivery);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const cancel = useMutation(cancelDelivery, {
+  const mutation = useMutation(cancelDelivery, {
     successMessage: t("deliveries.cancelled"),
     onSuccess: closeSheet,
   });
@@ -82,8 +82,8 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
           message={t("deliveries.cancelMessage", { customerName, orderCode })}
           confirmLabel={t("deliveries.cancel")}
           cancelLabel={t("deliveries.keep")}
-          mutation={cancel}
-          onConfirm={() => cancel.run({ orderId, kind })}
+          mutation={mutation}
+          onConfirm={() => mutation.run({ orderId, kind })}
           onClose={closeSheet}
         />
       )}

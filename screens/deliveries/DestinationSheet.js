@@ -15,7 +15,7 @@ export default function DestinationSheet({ delivery, onClose }) {
     note,
     coordinates: getCoordinates(delivery),
   });
-  const save = useMutation(setDeliveryDestination, {
+  const mutation = useMutation(setDeliveryDestination, {
     successMessage: t("deliveries.saved"),
     onSuccess: onClose,
   });
@@ -24,9 +24,9 @@ export default function DestinationSheet({ delivery, onClose }) {
     <FormSheet
       title={t("deliveries.editAddress")}
       form={form}
-      mutation={save}
+      mutation={mutation}
       submitLabel={t("deliveries.saveAddress")}
-      onSubmit={(destination) => save.run({ deliveryId, ...destination })}
+      onSubmit={(destination) => mutation.run({ deliveryId, ...destination })}
       onClose={onClose}
     >
       <DestinationFields form={form} />

@@ -21,7 +21,7 @@ export default function DriverDeliveryCard({ delivery }) {
   const { id: deliveryId, kind, customerName, balanceIdr } = delivery;
   const [statusToConfirm, setStatusToConfirm] = useState(null);
   const closeSheet = () => setStatusToConfirm(null);
-  const setStatus = useMutation(setDeliveryStatus, {
+  const mutation = useMutation(setDeliveryStatus, {
     onSuccess(result, { status }) {
       closeSheet();
       showToast(t(`drivers.statusToasts.${status}`));
@@ -32,7 +32,7 @@ export default function DriverDeliveryCard({ delivery }) {
       ? {
           icon: "bicycle",
           label: t("drivers.depart"),
-          onPress: () => setStatus.run({ deliveryId, status: "en_route" }),
+          onPress: () => mutation.run({ deliveryId, status: "en_route" }),
         }
       : {
           icon: "checkmark-circle",
@@ -46,7 +46,7 @@ export default function DriverDeliveryCard({ delivery }) {
       <BalanceBanner balanceIdr={balanceIdr} />
       <ContactActions delivery={delivery} />
       <Divider />
-      <ErrorText error={setStatus.error} />
+      <ErrorText error={mutation.error} />
       <Row>
         <Button
           variant="dangerTonal"
@@ -55,7 +55,7 @@ export default function DriverDeliveryCard({ delivery }) {
         />
         <SaveButton
           fill
-          mutation={setStatus}
+          mutation={mutation}
           disabled={isBlockedByOrder(delivery)}
           {...nextAction}
         />
@@ -63,8 +63,8 @@ export default function DriverDeliveryCard({ delivery }) {
       {statusToConfirm === "done" && (
         <CompleteDeliverySheet
           delivery={delivery}
-          mutation={setStatus}
-          onConfirm={() => setStatus.run({ deliveryId, status: "done" })}
+          mutation={mutation}
+          onConfirm={() => mutation.run({ deliveryId, status: "done" })}
           onClose={closeSheet}
         />
       )}
@@ -73,8 +73,8 @@ export default function DriverDeliveryCard({ delivery }) {
           title={t("drivers.failTitle")}
           message={t("drivers.failMessage", { customerName })}
           confirmLabel={t("drivers.confirmFailure")}
-          mutation={setStatus}
-          onConfirm={(reason) => setStatus.run({ deliveryId, status: "failed", reason })}
+          mutation={mutation}
+          onConfirm={(reason) => mutation.run({ deliveryId, status: "failed", reason })}
           onClose={closeSheet}
         />
       )}

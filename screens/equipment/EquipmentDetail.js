@@ -31,7 +31,7 @@ export default function EquipmentDetail({
   const { timeZone, formatRelativeDay } = useFormatters(useSession().getBranch(branchId).timeZone);
   const logs = useEquipmentLogs(target);
   const [isArchiving, setIsArchiving] = useState(false);
-  const archive = useMutation(archiveEquipment, {
+  const mutation = useMutation(archiveEquipment, {
     successMessage: t("equipment.archived", { name }),
     onSuccess() {
       setIsArchiving(false);
@@ -76,8 +76,8 @@ export default function EquipmentDetail({
           title={t("equipment.archiveTitle", { name })}
           message={t("equipment.archiveMessage")}
           confirmLabel={t("common.delete")}
-          mutation={archive}
-          onConfirm={() => archive.run(target)}
+          mutation={mutation}
+          onConfirm={() => mutation.run(target)}
           onClose={() => setIsArchiving(false)}
         />
       )}

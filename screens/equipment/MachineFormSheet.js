@@ -22,7 +22,7 @@ export default function MachineFormSheet({ machine, onClose }) {
     kind = "washer",
   } = machine ?? {};
   const form = useSchemaForm(machineSchema, { branchId, name, kind });
-  const save = useMutation(saveMachine, {
+  const mutation = useMutation(saveMachine, {
     successMessage: t("machines.saved"),
     onSuccess: onClose,
   });
@@ -36,9 +36,9 @@ export default function MachineFormSheet({ machine, onClose }) {
     <FormSheet
       title={machine ? t("machines.edit") : t("machines.add")}
       form={form}
-      mutation={save}
+      mutation={mutation}
       submitLabel={t("machines.save")}
-      onSubmit={(values) => save.run({ machineId: id, ...values })}
+      onSubmit={(values) => mutation.run({ machineId: id, ...values })}
       onClose={onClose}
     >
       <FormField

@@ -29,7 +29,10 @@ export default function StockItemFormSheet({ item, onClose }) {
   } = item ?? {};
   const lowAt = item ? formatDecimal(item.lowAt) : "";
   const form = useSchemaForm(stockItemSchema, { branchId, name, unit, qty: "", lowAt });
-  const save = useMutation(saveStockItem, { successMessage: t("stock.saved"), onSuccess: onClose });
+  const mutation = useMutation(saveStockItem, {
+    successMessage: t("stock.saved"),
+    onSuccess: onClose,
+  });
   const quantityProps = {
     form,
     placeholder: "0",
@@ -41,9 +44,9 @@ export default function StockItemFormSheet({ item, onClose }) {
     <FormSheet
       title={item ? t("stock.edit") : t("stock.add")}
       form={form}
-      mutation={save}
+      mutation={mutation}
       submitLabel={t("stock.save")}
-      onSubmit={(values) => save.run({ itemId: id, ...values })}
+      onSubmit={(values) => mutation.run({ itemId: id, ...values })}
       onClose={onClose}
     >
       <FormField

@@ -20,7 +20,7 @@ export default function PointsRateSheet({ pointsPerIdr, onClose }) {
   });
   const values = useWatch({ control: form.control });
   const draftRate = pointsRateSchema.safeParse(values).data?.pointsPerIdr;
-  const saveRate = useMutation(savePointsRate, {
+  const mutation = useMutation(savePointsRate, {
     successMessage: t("loyalty.rateSaved"),
     onSuccess: onClose,
   });
@@ -29,7 +29,7 @@ export default function PointsRateSheet({ pointsPerIdr, onClose }) {
     <FormSheet
       title={t("loyalty.rateTitle")}
       form={form}
-      mutation={saveRate}
+      mutation={mutation}
       submitLabel={t("loyalty.saveRate")}
       onClose={onClose}
     >

@@ -16,7 +16,7 @@ import { spacing } from "../../theme/index.js";
 export default function ChannelHero({ channel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const syncTemplates = useMutation(syncChatTemplates, {
+  const mutation = useMutation(syncChatTemplates, {
     successMessage: t("messages.channel.synced"),
     onError: useErrorToast(),
   });
@@ -39,12 +39,12 @@ export default function ChannelHero({ channel }) {
       </Text>
       {channel ? (
         <SaveButton
-          mutation={syncTemplates}
+          mutation={mutation}
           variant="inverse"
           size="small"
           icon="sync"
           label={t("messages.channel.sync")}
-          onPress={syncTemplates.run}
+          onPress={mutation.run}
         />
       ) : (
         <Button

@@ -15,7 +15,7 @@ const BLANK_CREDENTIAL = { accountId: "", phoneNumberId: "", accessToken: "" };
 export default function ChatChannelFormScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useSchemaForm(chatChannelSchema, BLANK_CREDENTIAL);
-  const connectChannel = useMutation(connectChatChannel, {
+  const mutation = useMutation(connectChatChannel, {
     successMessage: t("messages.channel.connected"),
     onSuccess: () => navigation.goBack(),
   });
@@ -24,7 +24,7 @@ export default function ChatChannelFormScreen({ navigation }) {
     <FormScreen
       title={t("messages.channel.formTitle")}
       form={form}
-      mutation={connectChannel}
+      mutation={mutation}
       submitLabel={t("messages.channel.submit")}
     >
       <ListCard>

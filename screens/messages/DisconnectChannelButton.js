@@ -8,7 +8,7 @@ import { useMutation } from "../../hooks/useMutation.js";
 export default function DisconnectChannelButton({ channel }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const disconnectChannel = useMutation(disconnectChatChannel, {
+  const mutation = useMutation(disconnectChatChannel, {
     successMessage: t("messages.channel.disconnected"),
     onSuccess: () => setIsConfirming(false),
   });
@@ -27,8 +27,8 @@ export default function DisconnectChannelButton({ channel }) {
           title={t("messages.channel.disconnectTitle")}
           message={t("messages.channel.disconnectMessage", { phone: channel.displayPhone })}
           confirmLabel={t("messages.channel.disconnect")}
-          mutation={disconnectChannel}
-          onConfirm={disconnectChannel.run}
+          mutation={mutation}
+          onConfirm={mutation.run}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -16,7 +16,7 @@ export default function MessageActions({ order, kind, text, onDone }) {
   const { copyText, openWhatsApp } = useSharing();
   const getErrorMessage = useErrorMessage();
   const messageId = useDocumentId();
-  const sendNotification = useMutation(sendChatNotification, {
+  const mutation = useMutation(sendChatNotification, {
     successMessage: t("messages.sent"),
     onSuccess: () => onDone(),
     onError(error) {
@@ -24,8 +24,7 @@ export default function MessageActions({ order, kind, text, onDone }) {
       openDraft();
     },
   });
-  const canUseChannel =
-    business.hasChatChannel && order.customerPhone && !sendNotification.isDisabled;
+  const canUseChannel = business.hasChatChannel && order.customerPhone && !mutation.isDisabled;
 
   function openDraft() {
     onDone();
@@ -45,8 +44,8 @@ export default function MessageActions({ order, kind, text, onDone }) {
           fill
           icon="send"
           label={t("messages.send")}
-          isLoading={sendNotification.isPending}
-          onPress={() => sendNotification.run({ messageId, orderId: order.id, kind })}
+          isLoading={mutation.isPending}
+          onPress={() => mutation.run({ messageId, orderId: order.id, kind })}
         />
       ) : (
         <Button fill icon="logo-whatsapp" label={t("messages.openWhatsApp")} onPress={openDraft} />

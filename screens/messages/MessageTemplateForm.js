@@ -25,7 +25,7 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
   const form = useSchemaForm(messageTemplateSchema, { template: savedTemplate });
   const template = useWatch({ control: form.control, name: "template" });
   const exampleMessage = useExampleMessage(template);
-  const saveTemplate = useMutation(saveMessageTemplate, {
+  const mutation = useMutation(saveMessageTemplate, {
     successMessage: t("messages.templates.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -44,9 +44,9 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
     <FormScreen
       title={title}
       form={form}
-      mutation={saveTemplate}
+      mutation={mutation}
       submitLabel={t("messages.templates.save")}
-      onSubmit={(values) => saveTemplate.run({ kind, ...values })}
+      onSubmit={(values) => mutation.run({ kind, ...values })}
     >
       <FormField
         form={form}

@@ -15,7 +15,7 @@ export default function ReceiptTextForm({ settings: { header, footer } }) {
   const navigation = useNavigation();
   const form = useSchemaForm(receiptSettingsSchema, { header, footer });
   const testPage = useTestPage(useWatch({ control: form.control }));
-  const saveSettings = useMutation(saveReceiptSettings, {
+  const mutation = useMutation(saveReceiptSettings, {
     successMessage: t("receipts.text.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -24,7 +24,7 @@ export default function ReceiptTextForm({ settings: { header, footer } }) {
     <FormScreen
       title={t("receipts.text.title")}
       form={form}
-      mutation={saveSettings}
+      mutation={mutation}
       submitLabel={t("receipts.text.save")}
     >
       <FormField

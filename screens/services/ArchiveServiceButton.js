@@ -8,7 +8,7 @@ import { useServiceLimit } from "./useServiceLimit.js";
 export default function ArchiveServiceButton({ service: { id, name, archived } }) {
   const { t } = useTranslation();
   const { runWithinLimit, isLoading } = useServiceLimit();
-  const setArchived = useMutation(setServiceArchived, {
+  const mutation = useMutation(setServiceArchived, {
     successMessage: archived
       ? t("services.restoredToast", { name })
       : t("services.archivedToast", { name }),
@@ -16,13 +16,13 @@ export default function ArchiveServiceButton({ service: { id, name, archived } }
   });
 
   function toggleArchived() {
-    if (archived) runWithinLimit(() => setArchived.run({ serviceId: id, archived: false }));
-    else setArchived.run({ serviceId: id, archived: true });
+    if (archived) runWithinLimit(() => mutation.run({ serviceId: id, archived: false }));
+    else mutation.run({ serviceId: id, archived: true });
   }
 
   return (
     <SaveButton
-      mutation={setArchived}
+      mutation={mutation}
       disabled={isLoading}
       variant="tonal"
       icon={archived ? "arrow-undo-outline" : "archive-outline"}

@@ -16,7 +16,7 @@ export default function PasswordResetSheet({ initialEmail, onClose }) {
   const { t, i18n } = useTranslation();
   const [recipientEmail, setRecipientEmail] = useState(null);
   const form = useSchemaForm(passwordResetSchema, { email: initialEmail });
-  const sendReset = useMutation(sendPasswordReset, {
+  const mutation = useMutation(sendPasswordReset, {
     onSuccess: (_, { email }) => setRecipientEmail(email),
   });
 
@@ -41,9 +41,9 @@ export default function PasswordResetSheet({ initialEmail, onClose }) {
     <FormSheet
       title={t("auth.resetTitle")}
       form={form}
-      mutation={sendReset}
+      mutation={mutation}
       submitLabel={t("auth.sendResetLink")}
-      onSubmit={({ email }) => sendReset.run({ email, language: i18n.language })}
+      onSubmit={({ email }) => mutation.run({ email, language: i18n.language })}
       onClose={onClose}
     >
       <Text tone="secondary">{t("auth.resetHint")}</Text>

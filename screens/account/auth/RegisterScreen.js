@@ -15,18 +15,18 @@ export default function RegisterScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { nextRouteName } = route.params;
   const form = useSchemaForm(registrationSchema, { email: "", password: "" });
-  const register = useMutation(registerUser, { onError: () => setNextOnboardingRoute(null) });
+  const mutation = useMutation(registerUser, { onError: () => setNextOnboardingRoute(null) });
 
   function createAccount(credentials) {
     setNextOnboardingRoute(nextRouteName);
-    register.run(credentials);
+    mutation.run(credentials);
   }
 
   return (
     <FormScreen
       title={t("auth.registerTitle")}
       form={form}
-      mutation={register}
+      mutation={mutation}
       submitLabel={t("auth.createAccount")}
       onSubmit={createAccount}
     >

@@ -24,12 +24,12 @@ export default function SignInForm() {
   const { t } = useTranslation();
   const [isResettingPassword, setIsResettingPassword] = useState(false);
   const form = useSchemaForm(signInSchema, { email: "", password: "" });
-  const signIn = useMutation(signInUser, {
+  const mutation = useMutation(signInUser, {
     onError(error) {
       if (isCredentialError(error)) form.setError("password", { message: error.code });
     },
   });
-  const submitForm = form.handleSubmit(signIn.run);
+  const submitForm = form.handleSubmit(mutation.run);
 
   return (
     <Card style={styles.card}>
@@ -48,9 +48,9 @@ export default function SignInForm() {
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
-      {!isCredentialError(signIn.error) && <ErrorText error={signIn.error} />}
+      {!isCredentialError(mutation.error) && <ErrorText error={mutation.error} />}
       <Column gap={spacing.xs}>
-        <SaveButton mutation={signIn} label={t("auth.signIn")} onPress={submitForm} />
+        <SaveButton mutation={mutation} label={t("auth.signIn")} onPress={submitForm} />
         <TextButton label={t("auth.forgotPassword")} onPress={() => setIsResettingPassword(true)} />
       </Column>
       {isResettingPassword && (

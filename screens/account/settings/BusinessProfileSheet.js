@@ -11,7 +11,7 @@ export default function BusinessProfileSheet({ onClose }) {
   const { t } = useTranslation();
   const { name, city } = useSession().business;
   const form = useSchemaForm(businessProfileSchema, { name, city });
-  const saveProfile = useMutation(saveBusinessProfile, {
+  const mutation = useMutation(saveBusinessProfile, {
     successMessage: t("settings.profileSaved"),
     onSuccess: onClose,
   });
@@ -20,7 +20,7 @@ export default function BusinessProfileSheet({ onClose }) {
     <FormSheet
       title={t("settings.editProfile")}
       form={form}
-      mutation={saveProfile}
+      mutation={mutation}
       submitLabel={t("settings.saveProfile")}
       onClose={onClose}
     >

@@ -11,13 +11,13 @@ import { colors, spacing } from "../../../theme/index.js";
 /** Shown while the session loads, and when its `result` has failed. */
 export default function StartupScreen({ result }) {
   const { t } = useTranslation();
-  const signOut = useMutation(signOutUser);
+  const mutation = useMutation(signOutUser);
 
   if (result?.error) {
     return (
       <PageBackground>
         <ErrorState error={result.error} onRetry={result.retry}>
-          <TextButton label={t("common.signOut")} onPress={signOut.run} />
+          <TextButton label={t("common.signOut")} onPress={mutation.run} />
         </ErrorState>
       </PageBackground>
     );

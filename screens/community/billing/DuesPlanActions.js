@@ -18,7 +18,7 @@ export default function DuesPlanActions({ onEnded }) {
   const { formatPeriod } = useCommunityFormatters();
   const [isPausing, setIsPausing] = useState(false);
   const [isEnding, setIsEnding] = useState(false);
-  const endPlan = useCommunityMutation(endDuesPlan, {
+  const mutation = useCommunityMutation(endDuesPlan, {
     successMessage: t("community.endPlan.done"),
     onSuccess() {
       setIsEnding(false);
@@ -55,8 +55,8 @@ export default function DuesPlanActions({ onEnded }) {
           title={t("community.endPlan.title")}
           message={t("community.endPlan.message", { month })}
           confirmLabel={t("community.endPlan.confirm")}
-          mutation={endPlan}
-          onConfirm={endPlan.run}
+          mutation={mutation}
+          onConfirm={mutation.run}
           onClose={() => setIsEnding(false)}
         />
       )}

@@ -31,7 +31,7 @@ export default function DuesPlanScreen({ navigation }) {
       firstPeriod: getResumePeriodRange(community, currentPeriod).min,
     },
   );
-  const savePlan = useCommunityMutation(saveDuesPlan, {
+  const mutation = useCommunityMutation(saveDuesPlan, {
     successMessage: t("community.plan.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -45,7 +45,7 @@ export default function DuesPlanScreen({ navigation }) {
     <FormScreen
       title={t("community.plan.title")}
       form={form}
-      mutation={savePlan}
+      mutation={mutation}
       submitLabel={t("community.plan.save")}
     >
       <FormField

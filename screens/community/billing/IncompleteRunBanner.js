@@ -7,7 +7,7 @@ import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 
 export default function IncompleteRunBanner({ run }) {
   const { t } = useTranslation();
-  const resumeBilling = useCommunityMutation(resumeCommunityBilling, {
+  const mutation = useCommunityMutation(resumeCommunityBilling, {
     successMessage: t("community.billing.issued"),
     onError: useErrorToast(),
   });
@@ -20,11 +20,11 @@ export default function IncompleteRunBanner({ run }) {
       message={t("community.billing.pendingCount", { count: run.pendingMemberIds.length })}
       action={
         <SaveButton
-          mutation={resumeBilling}
+          mutation={mutation}
           size="small"
           variant="inverse"
           label={t("community.billing.resume")}
-          onPress={resumeBilling.run}
+          onPress={mutation.run}
         />
       }
     />

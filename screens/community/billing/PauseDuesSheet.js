@@ -19,7 +19,7 @@ export default function PauseDuesSheet({ onClose }) {
   const [nextDuesPeriod, setNextDuesPeriod] = useState(
     isDuesPlanPaused(community, currentPeriod) ? community.nextDuesPeriod : shiftPeriod(min, 1),
   );
-  const reschedulePlan = useCommunityMutation(rescheduleDuesPlan, {
+  const mutation = useCommunityMutation(rescheduleDuesPlan, {
     successMessage: t("community.pausePlan.saved"),
     onSuccess: onClose,
   });
@@ -38,8 +38,8 @@ export default function PauseDuesSheet({ onClose }) {
       title={t("community.pausePlan.open")}
       message={t("community.pausePlan.message")}
       confirmLabel={t("community.pausePlan.save")}
-      mutation={reschedulePlan}
-      onConfirm={() => reschedulePlan.run({ nextDuesPeriod })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ nextDuesPeriod })}
       onClose={onClose}
     >
       <Field label={t("community.pausePlan.resumePeriod")}>

@@ -11,7 +11,7 @@ export default function VoidRunButton({ run }) {
   const { t } = useTranslation();
   const { formatBillTitle } = useCommunityFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  const voidRun = useCommunityMutation(voidBillingRun, {
+  const mutation = useCommunityMutation(voidBillingRun, {
     successMessage: t("community.voidRun.done"),
     onSuccess: () => setIsOpen(false),
   });
@@ -27,8 +27,8 @@ export default function VoidRunButton({ run }) {
           title={t("community.voidRun.title")}
           message={t("community.voidRun.message", { title: formatBillTitle(run) })}
           confirmLabel={label}
-          mutation={voidRun}
-          onConfirm={(reason) => voidRun.run({ runId: run.id, reason })}
+          mutation={mutation}
+          onConfirm={(reason) => mutation.run({ runId: run.id, reason })}
           onClose={() => setIsOpen(false)}
         >
           {run.collectedIdr > 0 && (

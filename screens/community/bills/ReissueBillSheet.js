@@ -8,7 +8,7 @@ import { useCommunityMutation } from "../../../hooks/community/useCommunityMutat
 export default function ReissueBillSheet({ bill, account: { name, creditIdr }, onClose }) {
   const { t } = useTranslation();
   const { formatBillTitle, formatPeriod } = useCommunityFormatters();
-  const reissueBill = useCommunityMutation(reissueCommunityBill, { onSuccess: onClose });
+  const mutation = useCommunityMutation(reissueCommunityBill, { onSuccess: onClose });
   const { id: billId, amountIdr, dueDate } = bill;
 
   return (
@@ -21,8 +21,8 @@ export default function ReissueBillSheet({ bill, account: { name, creditIdr }, o
         date: formatPeriod(dueDate, "longDate"),
       })}
       confirmLabel={t("community.reissue.confirm")}
-      mutation={reissueBill}
-      onConfirm={() => reissueBill.run({ billId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ billId })}
       onClose={onClose}
     >
       {creditIdr > 0 && (

@@ -8,7 +8,7 @@ import { useCommunityMutation } from "../../../hooks/community/useCommunityMutat
 export default function VoidBillSheet({ bill, onClose }) {
   const { t } = useTranslation();
   const { formatBillTitle } = useCommunityFormatters();
-  const voidBill = useCommunityMutation(voidCommunityBill, { onSuccess: onClose });
+  const mutation = useCommunityMutation(voidCommunityBill, { onSuccess: onClose });
 
   return (
     <ReasonSheet
@@ -18,8 +18,8 @@ export default function VoidBillSheet({ bill, onClose }) {
         name: bill.memberName,
       })}
       confirmLabel={t("community.voidBill.confirm")}
-      mutation={voidBill}
-      onConfirm={(reason) => voidBill.run({ billId: bill.id, reason })}
+      mutation={mutation}
+      onConfirm={(reason) => mutation.run({ billId: bill.id, reason })}
       onClose={onClose}
     >
       {bill.paidIdr > 0 && (

@@ -25,7 +25,7 @@ export default function CashEntrySheet({ entry, onClose }) {
   const { formatDate, formatPeriod } = useCommunityFormatters();
   const [isReversing, setIsReversing] = useState(false);
   const { data: reversal } = useCashEntry(isReversal(entry) ? entry.id : getVoidId(entry.id));
-  const reverseEntry = useCommunityMutation(reverseCashBookEntry, {
+  const mutation = useCommunityMutation(reverseCashBookEntry, {
     onSuccess: () => setIsReversing(false),
   });
   const label = joinDetails([
@@ -73,8 +73,8 @@ export default function CashEntrySheet({ entry, onClose }) {
           title={t("community.cashEntry.reverseTitle")}
           message={t("community.cashEntry.reverseMessage", { description: entry.description })}
           confirmLabel={t("community.cashEntry.reverse")}
-          mutation={reverseEntry}
-          onConfirm={(reason) => reverseEntry.run({ entryId: entry.id, reason })}
+          mutation={mutation}
+          onConfirm={(reason) => mutation.run({ entryId: entry.id, reason })}
           onClose={() => setIsReversing(false)}
         >
           <CorrectionNotice period={entry.period} />

@@ -17,7 +17,7 @@ const APPLICATION_STYLES = {
 export default function ApplicantHome({ membership }) {
   const { t } = useTranslation();
   const [isSwitching, setIsSwitching] = useState(false);
-  const withdraw = useMutation(leaveCommunity, { onError: useErrorToast() });
+  const mutation = useMutation(leaveCommunity, { onError: useErrorToast() });
   const { id: communityId, status, communityName } = membership;
 
   return (
@@ -37,10 +37,10 @@ export default function ApplicantHome({ membership }) {
         hint={t(`community.application.${status}.hint`, { name: communityName })}
       >
         <SaveButton
-          mutation={withdraw}
+          mutation={mutation}
           variant="tonal"
           label={t(`community.application.${status}.withdraw`)}
-          onPress={() => withdraw.run({ communityId })}
+          onPress={() => mutation.run({ communityId })}
         />
       </EmptyState>
       {isSwitching && (

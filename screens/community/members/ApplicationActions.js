@@ -11,7 +11,7 @@ import RemoveMemberSheet from "./RemoveMemberSheet.js";
 export default function ApplicationActions({ account, size }) {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
-  const admitMember = useCommunityMutation(admitCommunityMember, {
+  const mutation = useCommunityMutation(admitCommunityMember, {
     successMessage: t("community.members.admitted", { name: account.name }),
     onError: useErrorToast(),
   });
@@ -28,9 +28,9 @@ export default function ApplicationActions({ account, size }) {
       <SaveButton
         fill
         size={size}
-        mutation={admitMember}
+        mutation={mutation}
         label={t("community.members.approve")}
-        onPress={() => admitMember.run({ memberId: account.id })}
+        onPress={() => mutation.run({ memberId: account.id })}
       />
       {isRejecting && <RemoveMemberSheet account={account} onClose={() => setIsRejecting(false)} />}
     </Row>

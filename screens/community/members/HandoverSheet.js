@@ -7,7 +7,7 @@ import { useCommunityMutation } from "../../../hooks/community/useCommunityMutat
 export default function HandoverSheet({ account: { id: memberId, name }, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const transferRole = useCommunityMutation(transferManagerRole, {
+  const mutation = useCommunityMutation(transferManagerRole, {
     successMessage: t("community.handover.done", { name }),
     onSuccess() {
       onClose();
@@ -21,8 +21,8 @@ export default function HandoverSheet({ account: { id: memberId, name }, onClose
       title={t("community.handover.title", { name })}
       message={t("community.handover.message")}
       confirmLabel={t("community.handover.confirm")}
-      mutation={transferRole}
-      onConfirm={() => transferRole.run({ memberId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ memberId })}
       onClose={onClose}
     />
   );

@@ -11,7 +11,7 @@ export default function MemberDuesSheet({ account, period, onClose }) {
   const { t } = useTranslation();
   const { formatBillTitle } = useCommunityFormatters();
   const result = useDuesRun(period);
-  const issueDues = useCommunityMutation(issueMemberDues, {
+  const mutation = useCommunityMutation(issueMemberDues, {
     successMessage: t("community.billing.issued"),
     onSuccess: onClose,
   });
@@ -21,8 +21,8 @@ export default function MemberDuesSheet({ account, period, onClose }) {
       title={t("community.lateDues.title", { name: account.name })}
       message={t("community.lateDues.message")}
       confirmLabel={t("community.billing.issue")}
-      mutation={issueDues}
-      onConfirm={() => issueDues.run({ memberId: account.id, period })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ memberId: account.id, period })}
       onClose={onClose}
     >
       <QueryView result={result} skeletonHeights={[72]}>

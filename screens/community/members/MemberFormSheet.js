@@ -21,7 +21,7 @@ export default function MemberFormSheet({ account, onClose }) {
   const { t } = useTranslation();
   const newMemberId = useDocumentId();
   const form = useSchemaForm(memberSchema, toFormValues(account ?? BLANK_MEMBER));
-  const saveMember = useCommunityMutation(saveCommunityMember, {
+  const mutation = useCommunityMutation(saveCommunityMember, {
     successMessage: t("community.members.saved"),
     onSuccess: onClose,
   });
@@ -30,9 +30,9 @@ export default function MemberFormSheet({ account, onClose }) {
     <FormSheet
       title={account ? t("community.members.edit") : t("community.members.add")}
       form={form}
-      mutation={saveMember}
+      mutation={mutation}
       submitLabel={t("community.members.save")}
-      onSubmit={(profile) => saveMember.run({ ...profile, memberId: account?.id ?? newMemberId })}
+      onSubmit={(profile) => mutation.run({ ...profile, memberId: account?.id ?? newMemberId })}
       onClose={onClose}
     >
       {!account && <Text tone="secondary">{t("community.members.addHint")}</Text>}

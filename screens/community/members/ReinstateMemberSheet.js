@@ -5,7 +5,7 @@ import { useCommunityMutation } from "../../../hooks/community/useCommunityMutat
 
 export default function ReinstateMemberSheet({ account: { id: memberId, name }, onClose }) {
   const { t } = useTranslation();
-  const admitMember = useCommunityMutation(admitCommunityMember, {
+  const mutation = useCommunityMutation(admitCommunityMember, {
     successMessage: t("community.members.admitted", { name }),
     onSuccess: onClose,
   });
@@ -15,8 +15,8 @@ export default function ReinstateMemberSheet({ account: { id: memberId, name }, 
       title={t("community.reinstatement.title", { name })}
       message={t("community.reinstatement.message")}
       confirmLabel={t("community.reinstatement.confirm")}
-      mutation={admitMember}
-      onConfirm={() => admitMember.run({ memberId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ memberId })}
       onClose={onClose}
     />
   );

@@ -7,7 +7,7 @@ import { useCommunityMutation } from "../../../hooks/community/useCommunityMutat
 export default function RemoveMemberSheet({ account: { id: memberId, name, status }, onClose }) {
   const { t } = useTranslation();
   const action = status === "pending" ? "rejection" : "removal";
-  const removeMember = useCommunityMutation(removeCommunityMember, {
+  const mutation = useCommunityMutation(removeCommunityMember, {
     successMessage: t(`community.${action}.done`, { name }),
     onSuccess: onClose,
   });
@@ -18,8 +18,8 @@ export default function RemoveMemberSheet({ account: { id: memberId, name, statu
       title={t(`community.${action}.title`, { name })}
       message={t(`community.${action}.message`)}
       confirmLabel={t(`community.${action}.confirm`)}
-      mutation={removeMember}
-      onConfirm={() => removeMember.run({ memberId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ memberId })}
       onClose={onClose}
     />
   );

@@ -11,7 +11,7 @@ export default function VoidPaymentButton({
 }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const voidPayment = useCommunityMutation(voidDuesPayment, { onSuccess: () => setIsOpen(false) });
+  const mutation = useCommunityMutation(voidDuesPayment, { onSuccess: () => setIsOpen(false) });
   const label = t(`community.voidPayment.${kind}.confirm`);
 
   return (
@@ -25,8 +25,8 @@ export default function VoidPaymentButton({
             amountIdr: Math.abs(amountIdr),
           })}
           confirmLabel={label}
-          mutation={voidPayment}
-          onConfirm={(reason) => voidPayment.run({ paymentId, reason })}
+          mutation={mutation}
+          onConfirm={(reason) => mutation.run({ paymentId, reason })}
           onClose={() => setIsOpen(false)}
         >
           <CorrectionNotice period={period} />

@@ -13,28 +13,28 @@ export default function ProofReviewActions({ proof: { id: proofId, memberName } 
   const { t } = useTranslation();
   const redirectToReceipt = useReceiptRedirect();
   const [isRejecting, setIsRejecting] = useState(false);
-  const acceptProof = useCommunityMutation(acceptPaymentProof, {
+  const acceptPaymentProofMutation = useCommunityMutation(acceptPaymentProof, {
     onSuccess: ({ paymentId }) => redirectToReceipt(paymentId),
   });
-  const rejectProof = useCommunityMutation(rejectPaymentProof, {
+  const rejectPaymentProofMutation = useCommunityMutation(rejectPaymentProof, {
     onSuccess: () => setIsRejecting(false),
   });
 
   return (
     <>
-      <ErrorText error={acceptProof.error} />
+      <ErrorText error={acceptPaymentProofMutation.error} />
       <Row>
         <Button
           variant="outline"
           label={t("community.members.reject")}
-          disabled={acceptProof.isPending}
+          disabled={acceptPaymentProofMutation.isPending}
           onPress={() => setIsRejecting(true)}
         />
         <SaveButton
           fill
-          mutation={acceptProof}
+          mutation={acceptPaymentProofMutation}
           label={t("community.proofs.accept")}
-          onPress={() => acceptProof.run({ proofId })}
+          onPress={() => acceptPaymentProofMutation.run({ proofId })}
         />
       </Row>
       {isRejecting && (
@@ -42,8 +42,8 @@ export default function ProofReviewActions({ proof: { id: proofId, memberName } 
           title={t("community.proofs.rejectTitle")}
           message={t("community.proofs.rejectMessage", { name: memberName })}
           confirmLabel={t("community.proofs.rejectConfirm")}
-          mutation={rejectProof}
-          onConfirm={(reason) => rejectProof.run({ proofId, reason })}
+          mutation={rejectPaymentProofMutation}
+          onConfirm={(reason) => rejectPaymentProofMutation.run({ proofId, reason })}
           onClose={() => setIsRejecting(false)}
         />
       )}

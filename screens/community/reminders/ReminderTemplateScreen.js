@@ -32,7 +32,7 @@ export default function ReminderTemplateScreen({ navigation }) {
     reminderTemplate: community.reminderTemplate,
   });
   const reminderTemplate = useWatch({ control: form.control, name: "reminderTemplate" });
-  const saveTemplate = useCommunityMutation(saveDuesReminderTemplate, {
+  const mutation = useCommunityMutation(saveDuesReminderTemplate, {
     successMessage: t("community.template.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -53,7 +53,7 @@ export default function ReminderTemplateScreen({ navigation }) {
     <FormScreen
       title={t("community.template.title")}
       form={form}
-      mutation={saveTemplate}
+      mutation={mutation}
       submitLabel={t("community.template.save")}
     >
       <FormField

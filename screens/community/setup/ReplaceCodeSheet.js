@@ -5,7 +5,7 @@ import { useCommunityMutation } from "../../../hooks/community/useCommunityMutat
 
 export default function ReplaceCodeSheet({ memberId, onClose }) {
   const { t } = useTranslation();
-  const replaceCode = useCommunityMutation(replaceJoinCode, {
+  const mutation = useCommunityMutation(replaceJoinCode, {
     successMessage: t("community.invite.replaced"),
     onSuccess: onClose,
   });
@@ -15,8 +15,8 @@ export default function ReplaceCodeSheet({ memberId, onClose }) {
       title={t("community.invite.replaceTitle")}
       message={t("community.invite.replaceMessage")}
       confirmLabel={t("community.invite.create")}
-      mutation={replaceCode}
-      onConfirm={() => replaceCode.run({ memberId })}
+      mutation={mutation}
+      onConfirm={() => mutation.run({ memberId })}
       onClose={onClose}
     />
   );

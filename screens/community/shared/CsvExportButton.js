@@ -11,7 +11,7 @@ export default function CsvExportButton({ table, title }) {
   const { t } = useTranslation();
   const { today } = useCommunity();
   const { shareCsv } = useSharing();
-  const readRows = useCommunityMutation(readCommunityExportRows, {
+  const mutation = useCommunityMutation(readCommunityExportRows, {
     onSuccess: (rows) => shareCsv({ title: `${title} ${today}`, rows }),
     onError: useErrorToast(),
   });
@@ -20,8 +20,8 @@ export default function CsvExportButton({ table, title }) {
     <IconButton
       icon="share-outline"
       label={t("community.exportCsv")}
-      disabled={readRows.isPending || readRows.isDisabled}
-      onPress={() => readRows.run({ table, today })}
+      disabled={mutation.isPending || mutation.isDisabled}
+      onPress={() => mutation.run({ table, today })}
     />
   );
 }

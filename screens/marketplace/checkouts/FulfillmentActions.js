@@ -9,7 +9,7 @@ import { useSharing } from "../../../hooks/useSharing.js";
 export default function FulfillmentActions({ checkout, party }) {
   const { t } = useTranslation();
   const { openWhatsApp } = useSharing();
-  const resolveFlag = useMutation(resolveCheckoutFlag, { onError: useErrorToast() });
+  const mutation = useMutation(resolveCheckoutFlag, { onError: useErrorToast() });
   const { id, title, gatewayOrderId, sellerPhone, shipping } = checkout;
   const canResolveFlag = party === "seller" && checkout.hasOpenFlag;
 
@@ -29,12 +29,12 @@ export default function FulfillmentActions({ checkout, party }) {
       />
       {canResolveFlag && (
         <SaveButton
-          mutation={resolveFlag}
+          mutation={mutation}
           variant="tonal"
           size="small"
           icon="checkmark"
           label={t("checkouts.resolveFlag")}
-          onPress={() => resolveFlag.run(id)}
+          onPress={() => mutation.run(id)}
         />
       )}
     </>

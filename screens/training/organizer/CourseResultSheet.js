@@ -13,7 +13,7 @@ export default function CourseResultSheet({ courseId, enrollment, onSaved, onClo
   const { t } = useTranslation();
   const { businessId, businessName, staffId, staffName } = enrollment;
   const form = useSchemaForm(courseResultSchema, { courseId, businessId, staffId, status: null });
-  const recordResult = useMutation(recordCourseResult, {
+  const mutation = useMutation(recordCourseResult, {
     successMessage: t("organizer.resultSaved", { staffName }),
     onSuccess() {
       onClose();
@@ -41,7 +41,7 @@ export default function CourseResultSheet({ courseId, enrollment, onSaved, onClo
     <FormSheet
       title={t("organizer.resultTitle")}
       form={form}
-      mutation={recordResult}
+      mutation={mutation}
       submitLabel={t("organizer.saveResult")}
       onClose={onClose}
     >
