@@ -6,7 +6,7 @@ import SaveButton from "../../../components/SaveButton.js";
 import Text from "../../../components/Text.js";
 import { getNextStatus } from "../../../domain/orders/orderStatus.js";
 
-export default function SelectionFooter({ selection: { orders, advanceOrders, toggleActive } }) {
+export default function SelectionFooter({ selection: { orders, mutation, toggleActive } }) {
   const { t } = useTranslation();
   const nextStatuses = [...new Set(orders.map(getNextStatus))];
 
@@ -17,14 +17,14 @@ export default function SelectionFooter({ selection: { orders, advanceOrders, to
         <Text variant="bodyStrong">{t("orders.selection.count", { count: orders.length })}</Text>
       </Column>
       <SaveButton
-        mutation={advanceOrders}
+        mutation={mutation}
         label={
           nextStatuses.length === 1
             ? t(`orders.advanceTo.${nextStatuses[0]}`)
             : t("orders.selection.advance")
         }
         disabled={orders.length === 0}
-        onPress={() => advanceOrders.run(orders)}
+        onPress={() => mutation.run(orders)}
       />
     </Row>
   );
