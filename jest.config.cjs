@@ -50,7 +50,7 @@ module.exports = {
       ...NODE_PROJECT,
       displayName: "firestore",
       testMatch: matchTests("rules", "data"),
-      setupFilesAfterEnv: EMULATOR_SETUP,
+      setupFilesAfterEnv: [...EMULATOR_SETUP, "<rootDir>/tests/support/runOperationsInProcess.js"],
       globals: { IS_TRIGGERLESS: true },
     },
     {

@@ -1,4 +1,5 @@
 import { serverTimestamp } from "firebase/firestore";
+import { createStaffStamp } from "../domain/stamp.js";
 
 export function createAuthorFields(client) {
   return { staffId: client.staff.id, staffName: client.staff.name };
@@ -6,5 +7,5 @@ export function createAuthorFields(client) {
 
 /** Returns who acts and when, for a timeline entry. */
 export function createStamp(client) {
-  return { ...createAuthorFields(client), at: serverTimestamp() };
+  return createStaffStamp(client.staff, serverTimestamp());
 }

@@ -18,3 +18,7 @@ export function splitIntoChunks(items, chunkSize) {
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function hasDuplicates(values) {
+  return new Set(values).size < values.length;
+}

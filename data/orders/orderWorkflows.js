@@ -1,9 +1,8 @@
 // Sequences of idempotent transactions. Repeating a call after a failure resumes it.
 import { DomainError } from "../../domain/DomainError.js";
 import { requiresPaymentPrompt } from "../../domain/orders/orderActions.js";
-import { getAllocationId } from "../../domain/payments/payment.js";
-import { recordPayment, settleReceivables } from "../payments/commands.js";
-import { getPaymentReference } from "../payments/queries.js";
+import { sumBalances } from "../../domain/receivables/receivables.js";
+import { recordPayment, settleOrders } from "../payments/commands.js";
 import { addOrderPhoto, advanceOrder } from "./orderUpdates.js";
 
 async function advanceSelectedOrder(client, order) {
@@ -41,26 +40,25 @@ export async function advanceOrders(client, orders) {
  * Pays `orders` with one `tender`, and returns `{ amountIdr, changeIdr }`. With `isHandover`, also
  * delivers the single ready order, and adds `deliveredCode` or `handoverError`.
  */
-export async function payOrders(client, { paymentId, orders, tender, isHandover }) {
+export async function payOrders(client, { saveId, orders, tender, isHandover }) {
   if (orders.length > 1) {
-    return settleReceivables(client, { settlementId: paymentId, orders, ...tender });
+    const { sessionId, method, tenderedIdr } = tender;
+    return settleOrders(client, {
+      saveId,
+      orderIds: orders.map(({ id }) => id),
+      sessionId,
+      tenders: [{ method, tenderedIdr }],
+      expectedBalanceIdr: sumBalances(orders),
+    });
   }
 
-  // Unlike a settlement, a single payment keeps `tenderedIdr` for the order's receipt.
   const [{ id: orderId, code }] = orders;
-  const payment = await recordPayment(client, { paymentId, orderId, ...tender });
+  const payment = await recordPayment(client, { saveId, orderId, ...tender });
   if (!isHandover) return payment;
   return advanceOrder(client, { orderId, expectedStatus: "ready" }).then(
     () => ({ ...payment, deliveredCode: code }),
     (handoverError) => ({ ...payment, handoverError }),
   );
-}
-
-/** Returns the first document that `payOrders` creates for the same input. */
-export function getFirstPaymentReference(client, { paymentId, orders }) {
-  if (orders.length === 1) return getPaymentReference(client, paymentId);
-  const firstOrder = orders.find(({ balanceIdr }) => balanceIdr > 0);
-  return getPaymentReference(client, getAllocationId(paymentId, firstOrder.id));
 }
 
 export async function addOrderPhotos(client, { orderId, photos }) {

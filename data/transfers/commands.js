@@ -2,9 +2,10 @@ import { serverTimestamp } from "firebase/firestore";
 import { DomainError } from "../../domain/DomainError.js";
 import { assertOrderChangeable } from "../../domain/orders/orderAccess.js";
 import { assertOrderStatus, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
+import { planOrderRevision } from "../../domain/orders/planOrderRevision.js";
 import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
+import { applyWrites } from "../applyWrites.js";
 import { getOrderReference } from "../orders/queries.js";
-import { writeOrderRevision } from "../orders/writes.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { createAuthorFields } from "../stamps.js";
@@ -71,8 +72,10 @@ export function receiveTransfer(client, { transferId, orderId }) {
       closedBy: createAuthorFields(client),
       receivedAt: serverTimestamp(),
     });
-    const changes = { branchId: transfer.toBranchId, transferId: null, rackCode: "" };
-    writeOrderRevision(client, transaction, { orderId, previousOrder: order, business, changes });
+    const fields = { branchId: transfer.toBranchId, transferId: null, rackCode: "" };
+    const change = { orderId, fields, at: serverTimestamp() };
+    const { writes } = planOrderRevision({ business, staff: client.staff, order }, change);
+    applyWrites(client, transaction, writes);
   });
 }
 

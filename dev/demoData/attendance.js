@@ -1,17 +1,17 @@
 import { getBusinessDate, getPeriodRange, shiftPeriod } from "../../domain/businessDate.js";
 import { calculateDistance } from "../../domain/coordinates.js";
 import { HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
+import { createStaffStamp } from "../../domain/stamp.js";
 import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { addTime } from "./support.js";
-import { createStamp } from "./tradingRecords.js";
 
 const HISTORY_DAY_COUNT = 35;
 
 function createAttendance(random, { login, branch, kind, at }) {
   const position = { lat: branch.lat + random.nextInteger(4, 35) / 100_000, lng: branch.lng };
   return {
-    ...createStamp(login, at),
+    ...createStaffStamp(login, at),
     ...position,
     branchId: branch.id,
     kind,

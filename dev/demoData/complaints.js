@@ -1,7 +1,7 @@
 import { HOUR_MS } from "../../domain/duration.js";
+import { createStaffStamp } from "../../domain/stamp.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { addTime, writeDocuments } from "./support.js";
-import { createStamp } from "./tradingRecords.js";
 
 const BUSINESS_PATH = "businesses/melati";
 
@@ -54,7 +54,7 @@ function createComplaintEntry({ id, statuses, ...fields }, order, now) {
   const timeline = Object.fromEntries(
     statuses.map((status, index) => [
       status,
-      createStamp(cashier, addTime(deliveredAt, (index + 1) * stepDurationMs)),
+      createStaffStamp(cashier, addTime(deliveredAt, (index + 1) * stepDurationMs)),
     ]),
   );
   const complaint = {

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
 import { createMachineChange, createMachineFields } from "../../domain/equipment/machine.js";
 import { createStockChange } from "../../domain/equipment/stock.js";
+import { createStaffStamp } from "../../domain/stamp.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { addTime } from "./support.js";
-import { createStamp } from "./tradingRecords.js";
 
 const LOGIN_IDS = { tebet: "operator", depok: "cashier-depok", bekasi: "cashier-bekasi" };
 const FAULT_NOTE = "Pemanas tidak menyala, teknisi sudah dihubungi";
@@ -50,7 +50,7 @@ function listLoggedDocuments({ path, fields, steps, intervalMs, now, createChang
     const at = addTime(now, (index - steps.length) * intervalMs);
     const { changes, logFields } = createChange(record, step, at);
     Object.assign(record, changes, { lastLogId: `log-${index}` });
-    return [`${path}/logs/${record.lastLogId}`, { ...logFields, ...createStamp(login, at) }];
+    return [`${path}/logs/${record.lastLogId}`, { ...logFields, ...createStaffStamp(login, at) }];
   });
   return [[path, record], ...logEntries];
 }

@@ -1,8 +1,8 @@
 import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
 import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { DAY_MS, HOUR_MS } from "../../domain/duration.js";
-import { calculateDueAt } from "../../domain/orders/orderPricing.js";
 import { getStatusSequence } from "../../domain/orders/orderStatus.js";
+import { createStaffStamp } from "../../domain/stamp.js";
 import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
@@ -15,14 +15,14 @@ import {
 } from "./orderPlans.js";
 import { addTime } from "./support.js";
 import {
+  addCancellation,
   addExpense,
   addOrder,
   addPayment,
   addRecord,
-  createStamp,
+  addRefund,
   createTradingRecords,
   getCashSession,
-  reviseOrder,
 } from "./tradingRecords.js";
 
 const [BUSINESS] = BUSINESSES;
@@ -61,7 +61,7 @@ function advanceToStatus(random, { order, branch, status, now }) {
   const stepDurationMs = (Math.min(order.dueAt, now) - order.createdAt) / (steps.length + 1);
   steps.forEach((step, index) => {
     const staff = step === "delivered" ? branch.cashier : branch.operator;
-    order.timeline[step] = createStamp(
+    order.timeline[step] = createStaffStamp(
       staff,
       addTime(order.createdAt, (index + 1) * stepDurationMs),
     );
@@ -78,12 +78,8 @@ function playOrderPlan(records, random, plan, now) {
     fragrance: random.pickItem(FRAGRANCES),
     note: "",
   };
-  const order = addOrder(records, {
-    delivery: false,
-    ...plan,
-    details,
-    dueAt: calculateDueAt(lines, createdAt),
-  });
+  const order = addOrder(records, { ...plan, details });
+  if (plan.delivery) order.delivery = true;
   const status = plan.status ?? pickStatus(random, order, now);
   const isPaid = status === "delivered" || random.nextBoolean(0.7);
   const amountIdr = Math.min(plan.paidIdr ?? (isPaid ? Infinity : 0), order.totalIdr);
@@ -100,11 +96,10 @@ function playOrderPlan(records, random, plan, now) {
     return;
   }
   const at = addTime(createdAt, Math.min(HOUR_MS / 4, now - createdAt));
-  const timeline = { ...order.timeline, cancelled: createStamp(findStaff("owner", "tebet"), at) };
-  reviseOrder(records, order, { status, timeline, cancelReason: CANCEL_REASON }, at);
+  const reason = CANCEL_REASON;
+  addCancellation(records, { order, owner: findStaff("owner", "tebet"), reason, at });
   // The order with a fixed id keeps its refund due.
-  if (amountIdr > 0 && !plan.id)
-    addPayment(records, { ...payment, amountIdr: -amountIdr, reason: CANCEL_REASON, at });
+  if (amountIdr > 0 && !plan.id) addRefund(records, { ...payment, reason, at });
 }
 
 function addExpenses(records, random, branch, now) {

@@ -1,13 +1,16 @@
-// Builds consistent trading records in memory, with the domain rules that the app's transactions use.
+// Builds consistent trading records in memory, by applying the plans that the app commits.
 import { getBusinessDate } from "../../domain/businessDate.js";
-import { calculatePaymentTotals, createCashSessionFields } from "../../domain/cash/cashSession.js";
-import { calculatePointsEntries } from "../../domain/loyalty/points.js";
-import { createOrderFields } from "../../domain/orders/order.js";
-import { calculateBalanceFields } from "../../domain/orders/orderBalance.js";
+import { createCashSessionFields } from "../../domain/cash/cashSession.js";
 import { formatOrderCode } from "../../domain/orders/orderCode.js";
 import { calculateOrderPricing } from "../../domain/orders/orderPricing.js";
+import { planOrderCancellation } from "../../domain/orders/planOrderCancellation.js";
+import { planOrderCreation } from "../../domain/orders/planOrderCreation.js";
+import { planPayment } from "../../domain/payments/planPayment.js";
+import { planRefund } from "../../domain/payments/planRefund.js";
+import { applyWrites } from "./applyWrites.js";
 
-const POINTS_PER_IDR = 0.01;
+const BUSINESS = { pointsPerIdr: 0.01 };
+const DEFAULT_DETAILS = { pieceCount: null, fragrance: "", note: "" };
 const OPENING_IDR = 150_000;
 const COLLECTIONS = [
   "customers",
@@ -19,10 +22,6 @@ const COLLECTIONS = [
   "orderCounters",
   "transfers",
 ];
-
-export function createStamp(staff, at) {
-  return { staffId: staff.id, staffName: staff.name, at };
-}
 
 /** Returns a Map of records, by id, for each collection. */
 export function createTradingRecords() {
@@ -49,95 +48,54 @@ export function getCashSession(records, branch, at) {
   return cashSession;
 }
 
-export function reviseOrder(records, order, changes, at) {
-  const previousOrder = order.revision ? { ...order } : null;
-  Object.assign(order, changes);
-  Object.assign(order, calculateBalanceFields(previousOrder, order, POINTS_PER_IDR));
-
-  const customer = records.customers.get(order.customerId);
-  const balanceDeltaIdr = order.balanceIdr - (previousOrder?.balanceIdr ?? 0);
-  customer.balanceIdr += balanceDeltaIdr;
-  customer.branchBalancesIdr[order.branchId] =
-    (customer.branchBalancesIdr[order.branchId] ?? 0) + balanceDeltaIdr;
-  Object.assign(customer, { lastOrderId: order.id, lastOrderRevision: order.revision });
-
-  for (const { kind, delta, reason } of calculatePointsEntries(previousOrder, order)) {
-    customer.points += delta;
-    addRecord(records.pointsLedger, {
-      id: `${order.id}-${order.revision}-${kind}`,
-      customerId: customer.id,
-      orderId: order.id,
-      orderCode: order.code,
-      delta,
-      reason,
-      createdAt: at,
-    });
-  }
+function getCashier(branch) {
+  return { ...branch.cashier, role: "cashier", branchId: branch.id };
 }
 
 /** Call in chronological order, so that codes follow `createdAt`. */
 export function addOrder(
   records,
-  { id, branch, customer, lines, discountIdr, details, dueAt, delivery, createdAt },
+  { id, branch, customer, lines, discountIdr, details, dueAt, createdAt },
 ) {
-  const lastNumber = (records.orderCounters.get(branch.id)?.lastNumber ?? 0) + 1;
-  const code = formatOrderCode(branch.codePrefix, lastNumber);
-  const order = addRecord(records.orders, { id: id ?? code.toLowerCase() });
-  addRecord(records.orderCounters, { id: branch.id, lastNumber, lastOrderId: order.id });
-  Object.assign(customer, { lastServiceId: lines[0].serviceId, lastActiveAt: createdAt });
-
-  const pricing = calculateOrderPricing({ lines, discountIdr });
-  const stamp = createStamp(branch.cashier, createdAt);
-  reviseOrder(
-    records,
-    order,
-    createOrderFields({
-      code,
-      branchId: branch.id,
-      customer,
-      pricing,
-      details,
-      dueAt,
-      delivery,
-      stamp,
-    }),
-    createdAt,
-  );
-  return order;
+  const counter = records.orderCounters.get(branch.id);
+  const code = formatOrderCode(branch.codePrefix, (counter?.lastNumber ?? 0) + 1);
+  const input = {
+    ...DEFAULT_DETAILS,
+    ...details,
+    saveId: id ?? code.toLowerCase(),
+    branchId: branch.id,
+    customerId: customer.id,
+    pricing: calculateOrderPricing({ lines, discountIdr }),
+    tenders: [],
+    dueAt,
+  };
+  const orderRecords = { business: BUSINESS, staff: getCashier(branch), branch, counter, customer };
+  applyWrites(records, planOrderCreation(orderRecords, input, createdAt).writes);
+  return records.orders.get(input.saveId);
 }
 
-/** A negative `amountIdr` is a refund, which takes a `reason`. */
-export function addPayment(records, { order, branch, method, amountIdr, reason = null, at }) {
-  const id = `${order.id}-payment-${order.revision}`;
-  const isRefund = amountIdr < 0;
+function applyPaymentPlan(records, planChange, { order, branch, at, ...fields }) {
   const cashSession = getCashSession(records, branch, at);
-  reviseOrder(
-    records,
-    order,
-    { paidIdr: order.paidIdr + amountIdr, lastPaymentId: id, hasRefund: isRefund },
-    at,
-  );
-  const payment = addRecord(records.payments, {
-    id,
-    kind: isRefund ? "refund" : "payment",
-    method,
-    amountIdr,
-    tenderedIdr: isRefund ? null : amountIdr,
-    reason,
-    voidedPaymentId: null,
-    settlementId: null,
-    orderId: order.id,
-    orderCode: order.code,
-    orderRevision: order.revision,
-    customerId: order.customerId,
-    customerName: order.customerName,
-    branchId: branch.id,
-    sessionId: cashSession.id,
-    staffId: branch.cashier.id,
-    staffName: branch.cashier.name,
-    createdAt: at,
-  });
-  Object.assign(cashSession, calculatePaymentTotals(cashSession, payment), { lastEntryId: id });
+  const orderRecords = { business: BUSINESS, staff: getCashier(branch), order, cashSession };
+  const input = { ...fields, saveId: `${order.id}-payment-${order.revision}`, orderId: order.id };
+  applyWrites(records, planChange(orderRecords, input, at).writes);
+}
+
+/** Takes `{ order, branch, method, amountIdr, at }`. */
+export function addPayment(records, { amountIdr, ...payment }) {
+  applyPaymentPlan(records, planPayment, { ...payment, tenderedIdr: amountIdr });
+}
+
+/** Takes `{ order, branch, method, reason, at }`. */
+export function addRefund(records, refund) {
+  const expectedRefundDueIdr = refund.order.refundDueIdr;
+  applyPaymentPlan(records, planRefund, { ...refund, expectedRefundDueIdr });
+}
+
+export function addCancellation(records, { order, owner, reason, at }) {
+  const orderRecords = { business: BUSINESS, staff: { ...owner, role: "owner" }, order };
+  const plan = planOrderCancellation(orderRecords, { orderId: order.id, reason }, at);
+  applyWrites(records, plan.writes);
 }
 
 /** The branch's cashier pays from the cash session; any other `staff` pays from elsewhere. */

@@ -24,16 +24,7 @@ export function createOrderCustomerFields(code, customer) {
 }
 
 /** Returns a new, unpaid order without its balance fields. `stamp` is `{ staffId, staffName, at }`. */
-export function createOrderFields({
-  code,
-  branchId,
-  customer,
-  pricing,
-  details,
-  dueAt,
-  delivery,
-  stamp,
-}) {
+export function createOrderFields({ code, branchId, customer, pricing, details, dueAt, stamp }) {
   return {
     code,
     branchId,
@@ -49,11 +40,10 @@ export function createOrderFields({
     cancelReason: null,
     paidIdr: 0,
     hasRefund: false,
-    lastPaymentId: null,
     transferId: null,
     rackCode: "",
     photoPaths: [],
-    delivery,
+    delivery: false,
     dueAt,
     createdAt: stamp.at,
   };

@@ -27,6 +27,18 @@ export function calculatePayment({ balanceIdr, method, tenderedIdr }) {
   return { amountIdr, changeIdr: tenderedIdr - amountIdr };
 }
 
+/** Returns a payment for each of `tenders`. Cash is applied last, because only it gives change. */
+export function calculateTenderPayments(balanceIdr, tenders) {
+  const cashTenders = tenders.filter(({ method }) => method === "cash");
+  const otherTenders = tenders.filter(({ method }) => method !== "cash");
+  let remainingIdr = balanceIdr;
+  return [...otherTenders, ...cashTenders].map(({ method, tenderedIdr }) => {
+    const { amountIdr } = calculatePayment({ balanceIdr: remainingIdr, method, tenderedIdr });
+    remainingIdr -= amountIdr;
+    return { kind: "payment", method, amountIdr, tenderedIdr };
+  });
+}
+
 /** Spreads `amountIdr` over `balancesIdr` in order, with one allocation for each balance. */
 export function allocatePayment(amountIdr, balancesIdr) {
   [amountIdr, ...balancesIdr].forEach(assertRupiah);
@@ -54,10 +66,23 @@ export function getChange(payment) {
   return payment?.kind === "payment" ? payment.tenderedIdr - payment.amountIdr : 0;
 }
 
+export function sumPayments(payments) {
+  return {
+    amountIdr: sumBy(payments, ({ amountIdr }) => amountIdr),
+    changeIdr: sumBy(payments, getChange),
+  };
+}
+
+/** Returns the result of a save that commits the plan of one order's revision. */
+export function toPaymentResult({ order, payments }) {
+  return { code: order.code, ...sumPayments(payments), balanceIdr: order.balanceIdr };
+}
+
 export function getVoidId(paymentId) {
   return `${paymentId}-void`;
 }
 
-export function getAllocationId(settlementId, orderId) {
-  return `${settlementId}-${orderId}`;
+/** Returns the id of the payment at `index` among those that the server creates for one save. */
+export function getPaymentId(saveId, index) {
+  return `${saveId}-${index + 1}`;
 }

@@ -1,9 +1,42 @@
 import { z } from "zod";
-import { positiveRupiahSchema, reasonSchema } from "../fieldSchemas.js";
+import { hasDuplicates } from "../collections.js";
+import { idSchema, positiveRupiahSchema, reasonSchema, rupiahSchema } from "../fieldSchemas.js";
+import { MAX_UNPAID_ORDER_COUNT } from "../receivables/receivables.js";
+import { saveIdSchema } from "../saves/saveIdSchema.js";
 import { PAYMENT_METHODS } from "./payment.js";
 
 const methodSchema = z.enum(PAYMENT_METHODS);
 
 export const tenderSchema = z.object({ method: methodSchema, tenderedIdr: positiveRupiahSchema });
 
+/** At most one tender for each method. */
+export const tendersSchema = z
+  .array(tenderSchema)
+  .refine((tenders) => !hasDuplicates(tenders.map(({ method }) => method)), "method is repeated");
+
 export const refundSchema = z.object({ method: methodSchema, reason: reasonSchema });
+
+export const voidPaymentSchema = z.object({
+  saveId: saveIdSchema,
+  paymentId: idSchema,
+  reason: reasonSchema,
+});
+
+export const refundOrderSchema = refundSchema.extend({
+  saveId: saveIdSchema,
+  orderId: idSchema,
+  sessionId: idSchema,
+  expectedRefundDueIdr: rupiahSchema,
+});
+
+export const settleOrdersSchema = z.object({
+  saveId: saveIdSchema,
+  orderIds: z
+    .array(idSchema)
+    .min(1)
+    .max(MAX_UNPAID_ORDER_COUNT)
+    .refine((orderIds) => !hasDuplicates(orderIds), "order id is repeated"),
+  sessionId: idSchema,
+  tenders: tendersSchema.min(1),
+  expectedBalanceIdr: rupiahSchema,
+});

@@ -6,6 +6,7 @@ export * from "./deliveries/index.js";
 export * from "./expenses/index.js";
 export * from "./marketplace/index.js";
 export * from "./messages/index.js";
+export * from "./orders/index.js";
 export * from "./reports/index.js";
 export * from "./staff/index.js";
 export * from "./training/index.js";

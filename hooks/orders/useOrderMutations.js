@@ -1,27 +1,26 @@
 import { useTranslation } from "react-i18next";
-import { createOrder } from "../../data/orders/createOrder.js";
-import { getOrderReference } from "../../data/orders/queries.js";
-import { calculateOrderPricing } from "../../domain/orders/orderPricing.js";
+import { createOrder } from "../../data/orders/commands.js";
+import { getSaveReference } from "../../data/saves/saveRecords.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
 import { useRecoverableMutation } from "../useRecoverableMutation.js";
 
 export function useCreateOrder(options) {
   const { t } = useTranslation();
 
-  function describeInput(input) {
-    const { customerName, lines, tender } = input;
+  function describeInput({ input, customerName, lines }) {
+    const [tender] = input.tenders;
     const paymentText = tender ? t(`paymentMethods.${tender.method}`) : t("orders.form.payLater");
     return {
       title: customerName,
       subtitle: `${formatLineSummary(lines)} · ${paymentText}`,
-      amountIdr: calculateOrderPricing(input).totalIdr,
+      amountIdr: input.expectedTotalIdr,
     };
   }
 
-  return useRecoverableMutation(createOrder, {
+  return useRecoverableMutation((client, { input }) => createOrder(client, input), {
     ...options,
     scope: "orders",
-    getReference: (client, { orderId }) => getOrderReference(client, orderId),
+    getReference: (client, { input }) => getSaveReference(client, input.saveId),
     describeInput,
   });
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { getFirstPaymentReference, payOrders } from "../../data/orders/orderWorkflows.js";
+import { payOrders } from "../../data/orders/orderWorkflows.js";
 import { refundOrder } from "../../data/payments/commands.js";
-import { getPaymentReference } from "../../data/payments/queries.js";
+import { getSaveReference } from "../../data/saves/saveRecords.js";
 import { useRecoverableMutation } from "../useRecoverableMutation.js";
 
 /** The scope is the customer, because the order screens and Receivables pay the same orders. */
@@ -21,7 +21,7 @@ export function usePayOrders(customerId, options) {
   return useRecoverableMutation(payOrders, {
     ...options,
     scope: `payments/${customerId}`,
-    getReference: getFirstPaymentReference,
+    getReference: (client, { saveId }) => getSaveReference(client, saveId),
     describeInput,
   });
 }
@@ -31,11 +31,11 @@ export function useRefundOrder({ id, code, customerName }, options) {
   return useRecoverableMutation(refundOrder, {
     ...options,
     scope: `refunds/${id}`,
-    getReference: (client, { paymentId }) => getPaymentReference(client, paymentId),
-    describeInput: ({ method, refundDueIdr }) => ({
+    getReference: (client, { saveId }) => getSaveReference(client, saveId),
+    describeInput: ({ method, expectedRefundDueIdr }) => ({
       title: customerName,
       subtitle: [t("payments.refund.title"), t(`paymentMethods.${method}`), code].join(" · "),
-      amountIdr: refundDueIdr,
+      amountIdr: expectedRefundDueIdr,
     }),
   });
 }

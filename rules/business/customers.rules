@@ -1,20 +1,40 @@
 match /customers/{customerId} {
+  function ownsPhoneLookup(customer) {
+    return getCommitted('customerPhones', customer.phone).customerId == customerId;
+  }
+
   function hasValidProfile(customer) {
     return isName(customer.name)
       && isText(customer.sortName, 160)
       && isText(customer.address, 500)
-      && customer.searchTokens is list && customer.searchTokens.size() <= 250
-      && (customer.phone == null || getCommitted('customerPhones', customer.phone).customerId == customerId);
+      && isTextList(customer.searchTokens, 250, 4000)
+      && (customer.phone == null || (isText(customer.phone, 16) && ownsPhoneLookup(customer)));
+  }
+
+  function hasNoOrders(customer) {
+    return customer.points == 0
+      && customer.balanceIdr == 0
+      && customer.branchBalancesIdr == {}
+      && customer.lastOrderId == null
+      && customer.lastOrderRevision == 0
+      && customer.lastServiceId == null;
   }
 
   function isValidNewCustomer(customer) {
-    return hasValidProfile(customer) && customer == {
-      'businessId': businessId, 'name': customer.name, 'phone': customer.phone, 'address': customer.address,
-      'sortName': customer.sortName, 'searchTokens': customer.searchTokens,
-      'points': 0, 'balanceIdr': 0, 'branchBalancesIdr': {}, 'deleted': false,
-      'lastOrderId': null, 'lastOrderRevision': 0, 'lastServiceId': null,
-      'lastActiveAt': request.time, 'createdAt': request.time
-    };
+    return hasExactly(customer, ['businessId', 'name', 'phone', 'address', 'sortName', 'searchTokens',
+        'points', 'balanceIdr', 'branchBalancesIdr', 'lastOrderId', 'lastOrderRevision', 'lastServiceId',
+        'lastActiveAt', 'deleted', 'createdAt'])
+      && isId(customerId)
+      && customer.businessId == businessId
+      && hasValidProfile(customer)
+      && hasNoOrders(customer)
+      && customer.deleted == false
+      && customer.lastActiveAt == request.time
+      && customer.createdAt == request.time;
+  }
+
+  function releasesPreviousPhone(before, customer) {
+    return before.phone in [null, customer.phone] || !existsAfter(getPath('customerPhones', before.phone));
   }
 
   function isProfileChange(before, customer) {
@@ -23,40 +43,36 @@ match /customers/{customerId} {
       && changesOnly(['name', 'phone', 'address', 'sortName', 'searchTokens', 'deleted'])
       && hasValidProfile(customer)
       && (customer.deleted == false || (customer.deleted == true && before.balanceIdr == 0))
-      && (before.phone in [null, customer.phone] || !existsAfter(getPath('customerPhones', before.phone)));
+      && releasesPreviousPhone(before, customer);
   }
 
   function getBalanceIn(order, branchId) {
     return order.branchId == branchId ? order.balanceIdr : 0;
   }
 
-  function movesBranchBalance(previousBalances, balances, previousOrder, order, branchId) {
+  function followsBranchBalance(previousBalances, balances, previousOrder, order, branchId) {
     return balances[branchId] - previousBalances.get(branchId, 0)
       == getBalanceIn(order, branchId) - getBalanceIn(previousOrder, branchId);
   }
 
+  function followsBranchBalances(previousBalances, balances, previousOrder, order) {
+    return balances.diff(previousBalances).affectedKeys().hasOnly([order.branchId, previousOrder.branchId])
+      && followsBranchBalance(previousBalances, balances, previousOrder, order, order.branchId)
+      && (order.branchId == previousOrder.branchId
+        || followsBranchBalance(previousBalances, balances, previousOrder, order, previousOrder.branchId));
+  }
+
   // The order's own rule checks who may make the revision.
   function followsOrderRevision(before, customer) {
+    let previousOrder = getBefore('orders', customer.lastOrderId);
     let order = getCommitted('orders', customer.lastOrderId);
-    let previousOrder = getPreviousOrder(customer.lastOrderId, order);
-    let totalFields = ['balanceIdr', 'branchBalancesIdr', 'points', 'lastOrderId', 'lastOrderRevision'];
-    return [order.customerId, order.revision, order.revision]
-        == [customerId, customer.lastOrderRevision, previousOrder.revision + 1]
+    return changesOnly(['balanceIdr', 'branchBalancesIdr', 'points', 'lastOrderId', 'lastOrderRevision'])
+      && isNextRevision(previousOrder, order)
+      && order.customerId == customerId
+      && order.revision == customer.lastOrderRevision
       && customer.balanceIdr - before.balanceIdr == order.balanceIdr - previousOrder.balanceIdr
-      && customer.points - before.points
-        == order.pointsEarned - previousOrder.pointsEarned - getSpentPoints(order) + getSpentPoints(previousOrder)
-      && customer.branchBalancesIdr.diff(before.branchBalancesIdr).affectedKeys()
-        .hasOnly([order.branchId, previousOrder.branchId])
-      && movesBranchBalance(before.branchBalancesIdr, customer.branchBalancesIdr, previousOrder, order, order.branchId)
-      && (order.branchId == previousOrder.branchId
-        || movesBranchBalance(before.branchBalancesIdr, customer.branchBalancesIdr, previousOrder, order, previousOrder.branchId))
-      && (order.revision == 1
-        ? changesOnly(totalFields.concat(['lastServiceId', 'lastActiveAt']))
-          && !before.deleted
-          && isText(customer.lastServiceId, 128)
-          && customer.lastActiveAt == request.time
-          && (order.pointsRedeemed == 0 || order.pointsRedeemed <= before.points)
-        : changesOnly(totalFields));
+      && customer.points - before.points == order.pointsEarned - previousOrder.pointsEarned
+      && followsBranchBalances(before.branchBalancesIdr, customer.branchBalancesIdr, previousOrder, order);
   }
 
   function isValidUpdate(before, customer) {
@@ -80,19 +96,25 @@ match /customerPhones/{phone} {
   allow delete: if isCashier() && getCommitted('customers', resource.data.customerId).phone != phone;
 }
 
+// A client writes only the points that its payment earns. The server writes every other entry.
 match /pointsLedger/{entryId} {
-  function isValidEntry(entry) {
+  function isEarningOfRevision(entry) {
+    let previousOrder = getBefore('orders', entry.orderId);
     let order = getCommitted('orders', entry.orderId);
-    let previousOrder = getPreviousOrder(entry.orderId, order);
-    let idPrefix = entry.orderId + '-' + string(previousOrder.revision + 1);
-    return entry.size() == 6
-      && entry.delta != 0
-      && [entry.customerId, entry.orderCode, entry.createdAt, order.revision]
-        == [order.customerId, order.code, request.time, previousOrder.revision + 1]
-      && [entryId, entry.delta, entry.reason] in [
-        [idPrefix + '-earning', order.pointsEarned - previousOrder.pointsEarned, entry.delta > 0 ? 'earned' : 'reversed'],
-        [idPrefix + '-redemption', getSpentPoints(previousOrder) - getSpentPoints(order), entry.delta > 0 ? 'returned' : 'redeemed']
-      ];
+    return isNextRevision(previousOrder, order)
+      && entryId == getEarningEntryId(entry.orderId, order)
+      && entry.customerId == order.customerId
+      && entry.orderCode == order.code
+      && entry.delta == order.pointsEarned - previousOrder.pointsEarned;
+  }
+
+  function isValidEntry(entry) {
+    return hasExactly(entry, ['customerId', 'orderId', 'orderCode', 'delta', 'reason', 'createdAt'])
+      && entry.reason == 'earned'
+      && entry.delta is int
+      && entry.delta > 0
+      && entry.createdAt == request.time
+      && isEarningOfRevision(entry);
   }
 
   allow read: if isCashier();

@@ -1,60 +1,63 @@
+// A client records one tender on a stored order. The server writes every other payment.
 match /payments/{paymentId} {
-  function isTender(payment, order) {
-    return payment.amountIdr > 0
-      && order.status != 'cancelled'
-      && order.paidIdr <= order.totalIdr
-      && isRupiah(payment.tenderedIdr)
-      && (payment.tenderedIdr == payment.amountIdr
-        || (payment.method == 'cash' && payment.tenderedIdr > payment.amountIdr))
-      && payment.reason == null
-      && payment.voidedPaymentId == null;
+  function hasPaymentFields(payment) {
+    return hasExactly(payment, ['kind', 'method', 'amountIdr', 'tenderedIdr', 'reason', 'voidedPaymentId',
+      'settlementId', 'orderId', 'orderCode', 'orderRevision', 'customerId', 'customerName', 'branchId',
+      'sessionId', 'staffId', 'staffName', 'createdAt']);
   }
 
-  // The derived id makes a second void an update, which no rule allows.
-  function isVoid(payment, order) {
-    let original = getBefore('payments', payment.voidedPaymentId);
-    return paymentId == payment.voidedPaymentId + '-void'
-      && [original.kind, original.orderId, original.sessionId, original.method, -original.amountIdr]
-        == ['payment', payment.orderId, payment.sessionId, payment.method, payment.amountIdr]
-      && order.status != 'cancelled'
-      && !order.hasRefund;
+  // A payment stored under the id of another's void would prevent that void.
+  function hasUnreservedId() {
+    return isId(paymentId) && !paymentId.matches('.*-void');
   }
 
-  function isRefund(payment, before) {
-    return payment.kind == 'refund'
-      && payment.amountIdr == -before.refundDueIdr
-      && payment.voidedPaymentId == null;
-  }
-
-  function isReversal(payment, before, order) {
-    return payment.amountIdr < 0
-      && payment.tenderedIdr == null
-      && isReason(payment.reason)
-      && (payment.kind == 'void' ? isVoid(payment, order) : isRefund(payment, before));
-  }
-
-  function updatesOrder(payment) {
-    let order = getCommitted('orders', payment.orderId);
-    let before = getPreviousOrder(payment.orderId, order);
-    return [order.lastPaymentId, order.revision, order.revision, order.paidIdr, order.hasRefund,
-            order.branchId, order.code, order.customerId, order.customerName]
-        == [paymentId, payment.orderRevision, before.revision + 1, before.paidIdr + payment.amountIdr,
-            before.hasRefund || payment.kind == 'refund',
-            payment.branchId, payment.orderCode, payment.customerId, payment.customerName]
-      && (payment.kind == 'payment' ? isTender(payment, order) : isReversal(payment, before, order));
-  }
-
-  // Each of the 17 fields is read by this rule, so the count excludes any other field.
-  function isValidPayment(payment) {
-    return payment.size() == 17
-      && isCashierOf(payment.branchId)
-      && isAuthor(payment)
+  function isOrdinaryTender(payment) {
+    return payment.kind == 'payment'
       && payment.method in ['cash', 'qris', 'transfer', 'ewallet']
-      && payment.amountIdr is int
-      && (payment.settlementId == null || isText(payment.settlementId, 128))
+      && payment.reason == null
+      && payment.voidedPaymentId == null
+      && payment.settlementId == null;
+  }
+
+  function givesChange(payment) {
+    return payment.method == 'cash' && payment.tenderedIdr > payment.amountIdr;
+  }
+
+  function hasValidAmounts(payment) {
+    return isRupiah(payment.amountIdr)
+      && payment.amountIdr > 0
+      && isRupiah(payment.tenderedIdr)
+      && (payment.tenderedIdr == payment.amountIdr || givesChange(payment));
+  }
+
+  function copiesOrderFields(payment, order) {
+    return payment.orderCode == order.code
+      && payment.orderRevision == order.revision
+      && payment.branchId == order.branchId
+      && payment.customerId == order.customerId
+      && payment.customerName == order.customerName;
+  }
+
+  // The order's rule keeps its balance from going below 0.
+  function paysOrder(payment) {
+    let previousOrder = getBefore('orders', payment.orderId);
+    let order = getCommitted('orders', payment.orderId);
+    return isNextRevision(previousOrder, order)
+      && order.revisionPaymentIds == [paymentId]
+      && order.paidIdr == previousOrder.paidIdr + payment.amountIdr
+      && copiesOrderFields(payment, order);
+  }
+
+  function isValidPayment(payment) {
+    return isCashierOf(payment.branchId)
+      && isAuthor(payment)
+      && hasPaymentFields(payment)
+      && hasUnreservedId()
+      && isOrdinaryTender(payment)
+      && hasValidAmounts(payment)
       && payment.createdAt == request.time
       && updatesCashSession(payment, paymentId, 'paymentTotalsIdr')
-      && updatesOrder(payment);
+      && paysOrder(payment);
   }
 
   allow read: if isCashier();

@@ -3,32 +3,62 @@ match /transfers/{transferId} {
     return {'staffId': request.auth.uid, 'staffName': getStaff().name};
   }
 
-  function isSending(transfer) {
+  function sendsOpenOrder(transfer) {
     let order = getCommitted('orders', transfer.orderId);
-    return isOperatorOf(order.branchId)
-      && order.transferId == transferId
+    return order.transferId == transferId
       && !(order.status in ['delivered', 'cancelled'])
-      && transfer.toBranchId != order.branchId
-      && exists(getPath('branches', transfer.toBranchId))
-      && transfer == {
-        'orderId': transfer.orderId, 'orderCode': order.code, 'customerName': order.customerName,
-        'fromBranchId': order.branchId, 'toBranchId': transfer.toBranchId, 'status': 'sent',
-        'sentBy': getAuthor(), 'closedBy': null, 'sentAt': request.time, 'receivedAt': null, 'recalledAt': null
-      };
+      && transfer.fromBranchId == order.branchId
+      && transfer.orderCode == order.code
+      && transfer.customerName == order.customerName;
   }
 
-  function isClosing(transfer, status, branchId, timeField) {
-    return transfer.status == status
-      && isOperatorOf(branchId)
-      && changesOnly(['status', 'closedBy', timeField])
+  function hasValidDestination(transfer) {
+    return isId(transfer.toBranchId)
+      && transfer.toBranchId != transfer.fromBranchId
+      && exists(getPath('branches', transfer.toBranchId));
+  }
+
+  function isInTransit(transfer) {
+    return transfer.status == 'sent'
+      && transfer.closedBy == null
+      && transfer.receivedAt == null
+      && transfer.recalledAt == null;
+  }
+
+  function isSending(transfer) {
+    return isOperatorOf(transfer.fromBranchId)
+      && hasExactly(transfer, ['orderId', 'orderCode', 'customerName', 'fromBranchId', 'toBranchId',
+        'status', 'sentBy', 'closedBy', 'sentAt', 'receivedAt', 'recalledAt'])
+      && isId(transferId)
+      && transfer.sentBy == getAuthor()
+      && transfer.sentAt == request.time
+      && isInTransit(transfer)
+      && hasValidDestination(transfer)
+      && sendsOpenOrder(transfer);
+  }
+
+  function isReceipt(transfer) {
+    return transfer.status == 'received'
+      && isOperatorOf(transfer.toBranchId)
+      && changesOnly(['status', 'closedBy', 'receivedAt'])
+      && transfer.receivedAt == request.time;
+  }
+
+  function isRecall(transfer) {
+    return transfer.status == 'recalled'
+      && isOperatorOf(transfer.fromBranchId)
+      && changesOnly(['status', 'closedBy', 'recalledAt'])
+      && transfer.recalledAt == request.time;
+  }
+
+  function isClosing(before, transfer) {
+    return before.status == 'sent'
+      && (isReceipt(transfer) || isRecall(transfer))
       && transfer.closedBy == getAuthor()
-      && transfer[timeField] == request.time
       && getCommitted('orders', transfer.orderId).transferId == null;
   }
 
   allow read: if isOperator();
   allow create: if isSending(request.resource.data);
-  allow update: if resource.data.status == 'sent'
-    && (isClosing(request.resource.data, 'received', resource.data.toBranchId, 'receivedAt')
-      || isClosing(request.resource.data, 'recalled', resource.data.fromBranchId, 'recalledAt'));
+  allow update: if isClosing(resource.data, request.resource.data);
 }

@@ -9,10 +9,8 @@ import PaymentSheet from "./PaymentSheet.js";
 
 /** Change, a failed step and a handover that leaves a balance stay on screen, unlike a toast. */
 function requiresAcknowledgement(result) {
-  const { changeIdr, balanceIdr, deliveredCode, settlementError, handoverError } = result;
-  return Boolean(
-    changeIdr > 0 || settlementError || handoverError || (deliveredCode && balanceIdr > 0),
-  );
+  const { changeIdr, balanceIdr, deliveredCode, handoverError } = result;
+  return Boolean(changeIdr > 0 || handoverError || (deliveredCode && balanceIdr > 0));
 }
 
 export default function OrderPaymentSheet({ order, isHandover = false, secondaryAction, onClose }) {
@@ -58,7 +56,7 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
       submitLabel={isHandover ? t("payments.handover.pay") : t("payments.save")}
       secondaryAction={secondaryAction}
       onSubmit={(tender) =>
-        payOrders.run({ paymentId: payOrders.documentId, orders: [order], tender, isHandover })
+        payOrders.run({ saveId: payOrders.documentId, orders: [order], tender, isHandover })
       }
       onClose={onClose}
     />

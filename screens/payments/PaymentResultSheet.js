@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
-import ErrorText from "../../components/ErrorText.js";
 import Sheet from "../../components/Sheet.js";
 import SuccessHeader from "../../components/SuccessHeader.js";
 import { formatRupiah } from "../../domain/money.js";
@@ -10,7 +9,7 @@ import ChangeBanner from "./ChangeBanner.js";
 /** Shows a `result` of payOrders: what was recorded, the change, and any step that failed. */
 export default function PaymentResultSheet({ result, message, onClose, children }) {
   const { t } = useTranslation();
-  const { amountIdr, changeIdr, unrecordedIdr, settlementError, handoverError } = result;
+  const { amountIdr, changeIdr, handoverError } = result;
 
   return (
     <Sheet
@@ -20,14 +19,6 @@ export default function PaymentResultSheet({ result, message, onClose, children 
     >
       <SuccessHeader title={formatRupiah(amountIdr)} message={message} />
       <ChangeBanner changeIdr={changeIdr} />
-      {settlementError && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          title={t("payments.unrecorded")}
-          value={formatRupiah(unrecordedIdr)}
-        />
-      )}
       {handoverError && (
         <Banner
           tone="warning"
@@ -36,7 +27,6 @@ export default function PaymentResultSheet({ result, message, onClose, children 
           message={t("payments.handover.failedMessage")}
         />
       )}
-      <ErrorText error={settlementError} />
       {children}
     </Sheet>
   );

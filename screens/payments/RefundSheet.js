@@ -24,7 +24,12 @@ export default function RefundSheet({ order, onClose }) {
   });
 
   function submitRefund(refund) {
-    const input = { paymentId: refundOrder.documentId, orderId: order.id, refundDueIdr, ...refund };
+    const input = {
+      saveId: refundOrder.documentId,
+      orderId: order.id,
+      expectedRefundDueIdr: refundDueIdr,
+      ...refund,
+    };
     cashSession.runInSession((sessionId) => refundOrder.run({ ...input, sessionId }));
   }
 

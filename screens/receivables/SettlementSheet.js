@@ -9,7 +9,7 @@ import AllocationPreview from "./AllocationPreview.js";
 
 /**
  * Takes one tender for `selectedOrders`, which keep their balances from when the sheet opened, so
- * that the preview is stable while they are paid in turn. `unpaidOrders` are the live records.
+ * that the preview is stable during the save. `unpaidOrders` are the live records.
  */
 export default function SettlementSheet({ customer, selectedOrders, unpaidOrders, onClose }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export default function SettlementSheet({ customer, selectedOrders, unpaidOrders
     const orders = selectedOrders.map(
       (order) => unpaidOrders.find(({ id }) => id === order.id) ?? { ...order, balanceIdr: 0 },
     );
-    payOrders.run({ paymentId: payOrders.documentId, orders, tender });
+    payOrders.run({ saveId: payOrders.documentId, orders, tender });
   }
 
   if (result) {

@@ -112,6 +112,8 @@ async function startEmulators({
   const functionsEnvironment = Object.assign(
     {
       FUNCTIONS_BASE_URL: `http://${LOOPBACK_HOST}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`,
+      // The CLI prompts for a parameter without a value, even one that has a default.
+      ORDERS_MIN_INSTANCES: "0",
     },
     ...fakeServers.map((server) => server.environment),
   );

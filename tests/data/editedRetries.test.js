@@ -2,14 +2,20 @@
 import { recordCashMovement } from "../../data/cash/commands.js";
 import { createComplaint } from "../../data/complaints/complaints.js";
 import { recordExpense } from "../../data/expenses/commands.js";
-import { correctOrderLines } from "../../data/orders/orderCorrections.js";
+import { createOrder, editOrder } from "../../data/orders/commands.js";
 import { createOrderLine } from "../../domain/orders/orderPricing.js";
 import { createTestBusiness, KILOAN } from "../support/business.js";
-import { createId } from "../support/clients.js";
-import { addCashSession, addCustomer, addOrder, addPayment } from "../support/trading.js";
+import {
+  addCashSession,
+  addCustomer,
+  addOrder,
+  addPayment,
+  createEditInput,
+  createOrderInput,
+} from "../support/trading.js";
 
 const INPUT_CHANGED = { code: "save/input-changed" };
-const HEAVIER_LINES = [createOrderLine(KILOAN, 5)];
+const HEAVIER_LINES = [{ serviceId: KILOAN.id, measuredQty: 5 }];
 
 let business;
 let owner;
@@ -30,14 +36,14 @@ async function retryWithChanges(save, input, changes) {
 }
 
 test.each([
-  ["a payment", () => ({ tender: { sessionId, method: "cash", tenderedIdr: 24500 } })],
+  ["a payment", () => ({ sessionId, tenders: [{ method: "cash", tenderedIdr: 24500 }] })],
   ["another weight", () => ({ lines: HEAVIER_LINES })],
   ["a discount", () => ({ discountIdr: 2000 })],
   ["another customer", async () => ({ customerId: await addCustomer(owner) })],
 ])("an unpaid order that is retried with %s is refused", async (_, createChanges) => {
-  const input = { orderId: createId(), customerId };
+  const input = createOrderInput({ customerId });
 
-  const retry = retryWithChanges(addOrder, input, await createChanges());
+  const retry = retryWithChanges(createOrder, input, await createChanges());
 
   await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
 });
@@ -51,12 +57,6 @@ test.each([
     { saveId: "expense", branchId: "tebet", category: "gas", amountIdr: 5000 },
     { sessionId: null },
   ],
-  [
-    "correction",
-    correctOrderLines,
-    { correctionId: "correction", lines: [createOrderLine(KILOAN, 4)] },
-    { lines: HEAVIER_LINES },
-  ],
   ["complaint", createComplaint, { complaintId: "complaint", text: "Noda" }, { text: "Sobek" }],
 ])("a %s that is retried with other values is refused", async (_, save, input, changes) => {
   const retry = retryWithChanges(
@@ -64,6 +64,15 @@ test.each([
     { orderId, sessionId, reason: "Koreksi", ...input },
     changes,
   );
+
+  await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
+});
+
+test("an edit that is retried with other lines is refused", async () => {
+  const order = await business.read(`orders/${orderId}`);
+  const input = createEditInput(order, [createOrderLine(KILOAN, 4)]);
+
+  const retry = retryWithChanges(editOrder, input, { lines: HEAVIER_LINES });
 
   await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
 });

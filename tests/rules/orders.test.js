@@ -2,17 +2,14 @@ import { serverTimestamp } from "firebase/firestore";
 import { getBusinessDocument } from "../../data/references.js";
 import { createAuthorFields, createStamp } from "../../data/stamps.js";
 import { sendTransfer } from "../../data/transfers/commands.js";
-import { createOrderFields } from "../../domain/orders/order.js";
-import { formatOrderCode } from "../../domain/orders/orderCode.js";
+import { parseInput } from "../../domain/fieldSchemas.js";
+import { createOrderSchema } from "../../domain/orders/orderInputSchemas.js";
 import { calculateOrderPricing, createOrderLine } from "../../domain/orders/orderPricing.js";
-import { KILOAN } from "../support/business.js";
+import { planOrderCreation } from "../../domain/orders/planOrderCreation.js";
+import { KILOAN, TEBET } from "../support/business.js";
 import { createId } from "../support/clients.js";
-import {
-  commitWrites,
-  omitCollection,
-  overrideFields,
-  recordRevision,
-} from "../support/commits.js";
+import { commitWrites, omitCollection, recordPlan, recordRevision } from "../support/commits.js";
+import { seedDocuments } from "../support/database.js";
 import {
   claimOwnerRole,
   createActors,
@@ -21,7 +18,13 @@ import {
   listActorsExcept,
   updateAs,
 } from "../support/rules.js";
-import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../support/trading.js";
+import {
+  addCashSession,
+  addCustomer,
+  addOrder,
+  advanceToStatus,
+  createOrderInput,
+} from "../support/trading.js";
 
 let business;
 let actors;
@@ -39,62 +42,86 @@ async function addPaidOrder() {
   return (await addOrder(actors.cashier, { customerId, tender })).orderId;
 }
 
-describe("creation", () => {
-  async function recordNewOrder(client, pricingInput) {
-    const orderId = createId();
-    const lastNumber = ((await business.read("orderCounters/tebet"))?.lastNumber ?? 0) + 1;
-    const changes = createOrderFields({
-      code: formatOrderCode("TBT", lastNumber),
-      branchId: "tebet",
-      customer: { id: customerId, name: "Rina", phone: null },
-      pricing: calculateOrderPricing({ lines: [createOrderLine(KILOAN, 3.5)], ...pricingInput }),
-      details: { pieceCount: null, fragrance: "", note: "" },
-      dueAt: new Date(),
-      delivery: false,
-      stamp: createStamp(client),
-    });
-    const reference = getBusinessDocument(client, "orderCounters", "tebet");
-    return [
-      ...(await recordRevision(business, client, { orderId, changes })),
-      { method: "set", reference, fields: { lastNumber, lastOrderId: orderId } },
-    ];
-  }
-
-  test.each(["owner", "cashier"])("%s creates an order", async (name) => {
-    await expectAllowed(commitWrites(await recordNewOrder(actors[name])));
-  });
-
-  test.each(listActorsExcept("owner", "cashier"))("%s cannot create an order", async (name) => {
-    await expectDenied(commitWrites(await recordNewOrder(actors[name])));
-  });
-
-  test.each(["orderCounters", "customers", "orders"])(
-    "the commit cannot omit %s",
-    async (collectionId) => {
-      await expectDenied(
-        commitWrites(omitCollection(await recordNewOrder(actors.cashier), collectionId)),
-      );
-    },
-  );
+describe.each(["owner", "cashier"])("a direct write by the %s", (name) => {
+  const line = createOrderLine(KILOAN, 10);
 
   test.each([
-    { code: "TBT-9999" },
-    { status: "ready" },
-    { subtotalIdr: 1 },
-    { createdAt: new Date(0) },
-    { originBranchId: "depok" },
-    { extra: true },
-  ])("an order cannot start with %j", async (orders) => {
+    ["catalog prices", [line]],
+    ["a forged price", [createOrderLine({ ...KILOAN, priceIdr: 100 }, 10)]],
+    ["an unknown service", [{ ...line, serviceId: "unknown" }]],
+    ["a 900 KB line", [{ ...line, name: "x".repeat(900_000) }]],
+    ["a null line", [line, null]],
+  ])("cannot create an order with %s", async (_, lines) => {
+    const client = actors[name];
+    const records = {
+      business: { pointsPerIdr: 0.01 },
+      staff: client.staff,
+      branch: TEBET,
+      counter: await business.read("orderCounters/tebet"),
+      customer: await business.read(`customers/${customerId}`),
+    };
+    const input = {
+      ...parseInput(createOrderSchema, createOrderInput({ customerId })),
+      dueAt: new Date(),
+      pricing: { ...calculateOrderPricing({ lines: [lines[0]] }), lines },
+    };
+    const writes = recordPlan(client, planOrderCreation(records, input, new Date()));
+
+    await expectDenied(commitWrites(writes));
     await expectDenied(
-      commitWrites(overrideFields(await recordNewOrder(actors.cashier), { orders })),
+      commitWrites(writes.filter(({ reference }) => reference.parent.id === "orders")),
     );
   });
 
-  test("an order cannot redeem points that the customer lacks", async () => {
-    await expectDenied(
-      commitWrites(await recordNewOrder(actors.cashier, { pointsRedeemed: 24000 })),
-    );
+  test.each([
+    ["edit", calculateOrderPricing({ lines: [line] })],
+    ["cancel", { status: "cancelled", cancelReason: "Batal" }],
+  ])("cannot %s an order", async (_, fields) => {
+    const revision = { orderId: await addPaidOrder(), fields };
+
+    await expectDenied(commitWrites(await recordRevision(business, actors[name], revision)));
   });
+});
+
+describe("photoPaths", () => {
+  let orderPath;
+
+  beforeEach(async () => {
+    orderPath = `${business.path}/orders/${await addPaidOrder()}`;
+  });
+
+  function listPhotoPaths(photoCount) {
+    return Array.from({ length: photoCount }, (_, index) => `${orderPath}/photos/${index}`);
+  }
+
+  function setPhotoPaths(photoPaths) {
+    return updateAs(actors.operator, orderPath, { photoPaths });
+  }
+
+  test("take a 10th photo, and no 11th", async () => {
+    await seedDocuments({ [orderPath]: { photoPaths: listPhotoPaths(9) } });
+
+    await expectAllowed(setPhotoPaths(listPhotoPaths(10)));
+    await expectDenied(setPhotoPaths(listPhotoPaths(11)));
+  });
+
+  test.each([
+    ["a long id", () => `${orderPath}/photos/${"x".repeat(1000)}`],
+    ["another order's photo", () => `${business.path}/orders/other/photos/front`],
+    ["null", () => null],
+  ])("cannot hold %s", async (_, getPhotoPath) => {
+    await expectDenied(setPhotoPaths([getPhotoPath()]));
+  });
+});
+
+test.each([
+  ["a long token", ["x".repeat(100_000)]],
+  ["1,000 tokens", Array(1000).fill("x")],
+  ["a map", [{ text: "x".repeat(100_000) }]],
+])("a customer's searchTokens cannot hold %s", async (_, searchTokens) => {
+  const customerPath = `${business.path}/customers/${customerId}`;
+
+  await expectDenied(updateAs(actors.cashier, customerPath, { searchTokens }));
 });
 
 describe("status", () => {
@@ -109,15 +136,6 @@ describe("status", () => {
       status,
       [`timeline.${status}`]: stamp,
     });
-  }
-
-  async function commitCancellation(client) {
-    const changes = {
-      status: "cancelled",
-      cancelReason: "Batal",
-      "timeline.cancelled": createStamp(client),
-    };
-    return commitWrites(await recordRevision(business, client, { orderId, changes }));
   }
 
   test.each(["owner", "cashier", "operator"])("%s advances an order", async (name) => {
@@ -150,46 +168,6 @@ describe("status", () => {
 
     await expectDenied(setStatus(actors.owner, "washing"));
   });
-
-  test("the owner cancels an order", async () => {
-    await expectAllowed(commitCancellation(actors.owner));
-  });
-
-  test("a cashier cannot cancel an order", async () => {
-    await expectDenied(commitCancellation(actors.cashier));
-  });
-
-  test("the owner cannot cancel a ready order", async () => {
-    await advanceToStatus(actors.owner, orderId, "ready");
-
-    await expectDenied(commitCancellation(actors.owner));
-  });
-});
-
-describe("correction below the paid amount", () => {
-  async function commitCorrection(client) {
-    const changes = {
-      ...calculateOrderPricing({ lines: [createOrderLine(KILOAN, 3)] }),
-      lastCorrectionId: "first",
-      "corrections.first": {
-        ...createStamp(client),
-        reason: "Salah timbang",
-        previousTotalIdr: 24500,
-        totalIdr: 21000,
-      },
-    };
-    return commitWrites(
-      await recordRevision(business, client, { orderId: await addPaidOrder(), changes }),
-    );
-  }
-
-  test("is allowed for the owner", async () => {
-    await expectAllowed(commitCorrection(actors.owner));
-  });
-
-  test("is denied for a cashier", async () => {
-    await expectDenied(commitCorrection(actors.cashier));
-  });
 });
 
 describe("transfer", () => {
@@ -209,7 +187,7 @@ describe("transfer", () => {
     return [
       ...(await recordRevision(business, client, {
         orderId,
-        changes: { branchId: "depok", transferId: null },
+        fields: { branchId: "depok", transferId: null },
       })),
       { method: "update", reference: getBusinessDocument(client, "transfers", transferId), fields },
     ];

@@ -39,8 +39,7 @@ test("the ledger shows a payment and its void from another device", async () => 
   const { orderId } = await addOrder(cashier);
 
   const { paymentId } = await addPayment(cashier, { orderId, sessionId });
-  const payment = await business.read(`payments/${paymentId}`);
-  await voidPayment(cashier, { payment, reason: "Salah metode" });
+  await voidPayment(cashier, { saveId: "void", paymentId, reason: "Salah metode" });
 
   await expectText("−Rp24.500");
   await expectText("+Rp24.500");

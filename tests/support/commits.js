@@ -1,6 +1,7 @@
 // Builds the app's own commits as plain lists, so that a rules test can alter one write.
-import { writeBatch } from "firebase/firestore";
-import { writeOrderRevision } from "../../data/orders/writes.js";
+import { serverTimestamp, writeBatch } from "firebase/firestore";
+import { applyWrites } from "../../data/applyWrites.js";
+import { planOrderRevision } from "../../domain/orders/planOrderRevision.js";
 import { createId } from "./clients.js";
 
 /** Returns the writes that `write(transaction)` makes, without committing them. */
@@ -11,17 +12,21 @@ export function recordWrites(write) {
   return writes;
 }
 
-/** Returns the writes of an order's next revision, without the checks of the app's transactions. */
-export async function recordRevision(business, client, { orderId, sessionId, changes, payment }) {
-  const revision = {
-    orderId,
-    changes,
+export function recordPlan(client, plan) {
+  return recordWrites((transaction) => applyWrites(client, transaction, plan.writes));
+}
+
+/** Returns the writes of an order's next revision, without the checks of the app's operations. */
+export async function recordRevision(business, client, { orderId, sessionId, fields, payment }) {
+  const records = {
     business: { pointsPerIdr: 0.01 },
-    previousOrder: await business.read(`orders/${orderId}`),
+    staff: client.staff,
+    order: await business.read(`orders/${orderId}`),
     cashSession: payment && (await business.read(`cashSessions/${sessionId}`)),
-    payment: payment && { id: createId(), kind: "payment", method: "cash", ...payment },
   };
-  return recordWrites((transaction) => writeOrderRevision(client, transaction, revision));
+  const payments = payment ? [{ id: createId(), kind: "payment", method: "cash", ...payment }] : [];
+  const change = { orderId, fields, payments, at: serverTimestamp() };
+  return recordPlan(client, planOrderRevision(records, change));
 }
 
 export function omitCollection(writes, collectionId) {

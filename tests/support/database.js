@@ -11,7 +11,7 @@ import { createTestFirebase } from "./clients.js";
 
 let adminFirestore;
 
-function getAdminFirestore() {
+export function getAdminFirestore() {
   adminFirestore ??= createTestFirebase({ mockUserToken: "owner" }).firestore;
   return adminFirestore;
 }

@@ -26,7 +26,6 @@ export function createOrderRecords({
     pricing: calculateOrderPricing({ lines, discountIdr, pointsRedeemed, reward }),
     details: { pieceCount: null, fragrance: "", note: "" },
     dueAt: new Date("2027-01-10T07:00:00Z"),
-    delivery: false,
     stamp: { staffId: "sari", staffName: "Sari", at: new Date("2027-01-08T07:00:00Z") },
   });
   const order = { id: "Zx81kQ0aPLm3Tt7YcV2b", ...fields, ...overrides };

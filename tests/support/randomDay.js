@@ -1,6 +1,6 @@
 // A seeded trading day that goes through the app's own transactions.
 import { recordExpense, voidExpense } from "../../data/expenses/commands.js";
-import { cancelOrder, correctOrderLines } from "../../data/orders/orderCorrections.js";
+import { cancelOrder, editOrder } from "../../data/orders/commands.js";
 import { advanceOrder } from "../../data/orders/orderUpdates.js";
 import { refundOrder, voidPayment } from "../../data/payments/commands.js";
 import { receiveTransfer, sendTransfer } from "../../data/transfers/commands.js";
@@ -11,7 +11,7 @@ import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "../../domain/orders/orderSt
 import { PAYMENT_METHODS } from "../../domain/payments/payment.js";
 import { DEPOK, TEBET } from "./business.js";
 import { createId } from "./clients.js";
-import { addCashSession, addCustomer, addOrder, addPayment } from "./trading.js";
+import { addCashSession, addCustomer, addOrder, addPayment, createEditInput } from "./trading.js";
 
 const BRANCHES = [TEBET, DEPOK];
 const reason = "Salah catat";
@@ -35,7 +35,8 @@ function listOrderActions({ business, random, shifts }, order, payment) {
   }
 
   const tender = { orderId, sessionId, method: random.pickItem(PAYMENT_METHODS) };
-  const correction = { correctionId: createId(), orderId, lines: pickLines(random), reason };
+  const edit = createEditInput(order, pickLines(random));
+  const reversal = { saveId: createId(), reason };
   const transfer = { transferId: createId(), orderId, toBranchId: otherShift.branch.id };
   const isVoidable = payment?.kind === "payment" && payment.sessionId === sessionId;
   const actions = {
@@ -49,15 +50,16 @@ function listOrderActions({ business, random, shifts }, order, payment) {
       isVoidable &&
       status !== "cancelled" &&
       !order.hasRefund &&
-      (() => voidPayment(cashier, { payment, reason })),
+      (() => voidPayment(cashier, { ...reversal, paymentId: payment.id })),
     refund:
       order.refundDueIdr > 0 &&
-      (() => refundOrder(cashier, { ...tender, paymentId: createId(), reason })),
-    correct: status === "received" && (() => correctOrderLines(business.owner, correction)),
+      (() =>
+        refundOrder(cashier, { ...tender, ...reversal, expectedRefundDueIdr: order.refundDueIdr })),
+    correct: status === "received" && (() => editOrder(business.owner, edit)),
     cancel:
       IN_PROGRESS_STATUSES.includes(status) &&
       order.paidIdr > 0 &&
-      (() => cancelOrder(business.owner, { orderId, reason })),
+      (() => cancelOrder(business.owner, { ...reversal, orderId })),
     send: OPEN_STATUSES.includes(status) && (() => sendTransfer(cashier, transfer)),
   };
   return Object.entries(actions).filter(([, action]) => action);
@@ -92,10 +94,11 @@ export async function playRandomDay(business, { random, orderCount, actionCount,
     const { orderId } = await addOrder(cashier, { branch, customerId, lines: pickLines(random) });
     await onWrite(`orders/${orderId}`);
 
+    let paymentId = null;
     for (let actionIndex = 0; actionIndex < actionCount; actionIndex += 1) {
       const order = await business.read(`orders/${orderId}`);
-      const payment =
-        order.lastPaymentId && (await business.read(`payments/${order.lastPaymentId}`));
+      paymentId = order.revisionPaymentIds.at(-1) ?? paymentId;
+      const payment = paymentId && (await business.read(`payments/${paymentId}`));
       const actions = listOrderActions(context, order, payment);
       if (actions.length === 0) break;
       const [name, runAction] = random.pickItem(actions);

@@ -1,12 +1,23 @@
-// Fixtures that go through the app's own transactions.
+// Fixtures that write what the app writes, without the functions emulator.
+import { applyWrites } from "../../data/applyWrites.js";
 import { openCashSession } from "../../data/cash/commands.js";
 import { createCustomer } from "../../data/customers/commands.js";
-import { createOrder } from "../../data/orders/createOrder.js";
 import { advanceOrder } from "../../data/orders/orderUpdates.js";
 import { recordPayment } from "../../data/payments/commands.js";
-import { createOrderLine } from "../../domain/orders/orderPricing.js";
+import { getBusinessDocument } from "../../data/references.js";
+import { runSave } from "../../data/runSave.js";
+import { parseInput } from "../../domain/fieldSchemas.js";
+import { orderDetailsSchema } from "../../domain/orders/order.js";
+import { toLineInput } from "../../domain/orders/orderInputSchemas.js";
+import {
+  calculateCorrectedPricing,
+  calculateOrderPricing,
+  createOrderLine,
+} from "../../domain/orders/orderPricing.js";
+import { planOrderCreation } from "../../domain/orders/planOrderCreation.js";
 import { KILOAN, TEBET } from "./business.js";
 import { createId } from "./clients.js";
+import { getAdminFirestore } from "./database.js";
 
 /** Returns the id of a new customer, Rina Wulandari without a phone by default. */
 export async function addCustomer(client, fields) {
@@ -29,23 +40,63 @@ export async function addCashSession(client, fields) {
   return sessionId;
 }
 
-/** Saves an unpaid Rp24.500 order in Tebet by default. Returns `{ orderId, code, customerId }`. */
-export async function addOrder(client, fields = {}) {
-  const customerId = fields.customerId ?? (await addCustomer(client));
-  const input = {
-    orderId: createId(),
-    branch: TEBET,
-    lines: [createOrderLine(KILOAN, 3.5)],
-    ...fields,
-    customerId,
+/** Returns createOrder's input for an unpaid Rp24.500 order in Tebet. `fields` need `customerId`. */
+export function createOrderInput(fields) {
+  const lines = [{ serviceId: KILOAN.id, measuredQty: 3.5 }];
+  return { saveId: createId(), branchId: TEBET.id, lines, expectedTotalIdr: 24500, ...fields };
+}
+
+/** Returns editOrder's input that gives the stored `order` the priced `lines`. */
+export function createEditInput(order, lines) {
+  return {
+    saveId: createId(),
+    orderId: order.id,
+    expectedRevision: order.revision,
+    expectedTotalIdr: calculateCorrectedPricing(order, lines).totalIdr,
+    lines: lines.map(toLineInput),
+    reason: "Salah timbang",
   };
-  return { ...(await createOrder(client, input)), customerId };
+}
+
+/**
+ * Commits createOrder's plan, by default for an unpaid Rp24.500 order in Tebet. `lines` keep their
+ * own prices, and `tender` is `{ sessionId, method, tenderedIdr }`. Returns
+ * `{ orderId, code, customerId }`.
+ */
+export async function addOrder(client, fields = {}) {
+  const { orderId = createId(), branch = TEBET, rewardId, tender, dueAt } = fields;
+  const { lines = [createOrderLine(KILOAN, 3.5)] } = fields;
+  const customerId = fields.customerId ?? (await addCustomer(client));
+  const admin = { ...client, firestore: getAdminFirestore() };
+  const getReference = (collection, id) => (id ? getBusinessDocument(admin, collection, id) : null);
+  const references = {
+    business: getBusinessDocument(admin),
+    counter: getReference("orderCounters", branch.id),
+    customer: getReference("customers", customerId),
+    reward: getReference("rewards", rewardId),
+    cashSession: getReference("cashSessions", tender?.sessionId),
+  };
+
+  return runSave(admin, references, (transaction, records) => {
+    const input = {
+      ...parseInput(orderDetailsSchema, fields),
+      saveId: orderId,
+      branchId: branch.id,
+      customerId,
+      pricing: calculateOrderPricing({ ...fields, lines, reward: records.reward }),
+      tenders: tender ? [tender] : [],
+      dueAt,
+    };
+    const plan = planOrderCreation({ ...records, staff: client.staff, branch }, input, new Date());
+    applyWrites(admin, transaction, plan.writes);
+    return { orderId, code: plan.order.code, customerId };
+  });
 }
 
 /** Pays Rp24.500 in cash by default. Returns the result with its `paymentId`. */
-export async function addPayment(client, fields) {
-  const input = { paymentId: createId(), method: "cash", tenderedIdr: 24500, ...fields };
-  return { ...(await recordPayment(client, input)), paymentId: input.paymentId };
+export async function addPayment(client, { paymentId = createId(), ...fields }) {
+  const input = { saveId: paymentId, method: "cash", tenderedIdr: 24500, ...fields };
+  return { ...(await recordPayment(client, input)), paymentId };
 }
 
 export async function advanceToStatus(client, orderId, targetStatus) {

@@ -3,12 +3,14 @@ import { toRecord } from "../../../domain/record.js";
 import { getBusinessReference } from "../shared/firebase.js";
 import { applyRecordChange } from "./applyRecordChange.js";
 
-// The rules commit each payment with the order revision that names it, so it needs no trigger.
-async function readNewPayments(businessId, previousOrder, { lastPaymentId }) {
-  if (!lastPaymentId || lastPaymentId === previousOrder?.lastPaymentId) return [];
-  const reference = getBusinessReference(businessId).collection("payments").doc(lastPaymentId);
-  const payment = toRecord(await reference.get());
-  return payment ? [payment] : [];
+// Each payment commits with the order revision that lists it, so it needs no trigger.
+async function readNewPayments(businessId, previousOrder, order) {
+  if (order.revision === previousOrder?.revision) return [];
+  const collection = getBusinessReference(businessId).collection("payments");
+  const snapshots = await Promise.all(
+    order.revisionPaymentIds.map((id) => collection.doc(id).get()),
+  );
+  return snapshots.map(toRecord).filter(Boolean);
 }
 
 export const summarizeOrder = onDocumentWritten(

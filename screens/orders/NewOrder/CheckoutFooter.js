@@ -11,7 +11,7 @@ import PaymentSheet from "../../payments/PaymentSheet.js";
 import FooterAmount from "../FooterAmount.js";
 import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
 
-/** The running total and the payment step. Calls `onSave({ lines, tender })`. */
+/** The running total and the payment step. Calls `onSave({ lines, expectedTotalIdr, sessionId, tenders })`. */
 export default function CheckoutFooter({ form, options, branchId, mutation, onSave }) {
   const { t } = useTranslation();
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
@@ -22,7 +22,8 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
     calculateOrderPricing({ ...options, lines }),
   );
   const isFree = isComplete && pricing?.totalIdr === 0;
-  const saveUnpaidOrder = () => onSave({ lines, tender: null });
+  const saveOrder = (payment) => onSave({ lines, expectedTotalIdr: pricing.totalIdr, ...payment });
+  const saveUnpaidOrder = () => saveOrder({ sessionId: null, tenders: [] });
   const weightConfirmation = useWeightConfirmation(
     isFree ? saveUnpaidOrder : () => setIsPaymentOpen(true),
   );
@@ -48,7 +49,7 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
           mutation={mutation}
           submitLabel={t("orders.form.payAndSave")}
           secondaryAction={{ label: t("orders.form.payLater"), onPress: saveUnpaidOrder }}
-          onSubmit={(tender) => onSave({ lines, tender })}
+          onSubmit={({ sessionId, ...tender }) => saveOrder({ sessionId, tenders: [tender] })}
           onClose={() => setIsPaymentOpen(false)}
         />
       )}

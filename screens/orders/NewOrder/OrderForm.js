@@ -5,11 +5,13 @@ import DiscardGuard from "../../../components/DiscardGuard.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { createLineDraft } from "../../../domain/orders/lineDraft.js";
 import { orderLinesSchema } from "../../../domain/orders/orderFormSchemas.js";
+import { toLineInput } from "../../../domain/orders/orderInputSchemas.js";
 import { useOwnCashSession } from "../../../hooks/cash/useCashSessions.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import InterruptedSaveScreen from "../../payments/InterruptedSaveScreen.js";
 import LineEditor from "../LineEditor/LineEditor.js";
+import { useRepricing } from "../LineEditor/useRepricing.js";
 import CheckoutFooter from "./CheckoutFooter.js";
 import CustomerCard from "./CustomerCard.js";
 import OrderOptions from "./OrderOptions.js";
@@ -48,23 +50,29 @@ export default function OrderForm({ customer, services, createOrder, onChangeCus
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
   }
 
+  useRepricing(form, createOrder.error, ({ reward }) => updateOptions({ reward }));
+
   function changeCustomer(newCustomer) {
     // The points and the address belonged to the previous customer.
     updateOptions({ pointsRedeemed: 0, reward: null, deliveryRequest: null });
     onChangeCustomer(newCustomer);
   }
 
-  function saveOrder({ lines, tender }) {
-    createOrder.run({
-      ...options,
-      orderId: createOrder.documentId,
-      branch,
+  function saveOrder({ lines, expectedTotalIdr, sessionId, tenders }) {
+    const { photos, deliveryRequest, reward, dueAt, ...details } = options;
+    const input = {
+      ...details,
+      saveId: createOrder.documentId,
+      branchId: branch.id,
       customerId: customer.id,
-      customerName: customer.name,
-      rewardId: options.reward?.id,
-      lines,
-      tender,
-    });
+      lines: lines.map(toLineInput),
+      rewardId: reward?.id ?? null,
+      dueAt: dueAt?.toISOString() ?? null,
+      expectedTotalIdr,
+      sessionId,
+      tenders,
+    };
+    createOrder.run({ input, customerName: customer.name, lines, photos, deliveryRequest });
   }
 
   if (createOrder.interruption) return <InterruptedSaveScreen mutation={createOrder} />;

@@ -10,7 +10,8 @@ export function useOrderSubmission() {
   const addPhotos = useMutation(addOrderPhotos);
   const createDeliveries = useMutation(createOrderDeliveries);
   const createOrder = useCreateOrder({
-    onSuccess(result, { orderId, photos, deliveryRequest }) {
+    onSuccess(result, { photos, deliveryRequest }) {
+      const { orderId } = result;
       setSavedOrder({ ...result, photos, deliveryRequest });
       if (photos.length > 0) addPhotos.run({ orderId, photos });
       if (deliveryRequest) createDeliveries.run({ orderId, request: deliveryRequest });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Card from "../../../components/Card.js";
 import DetailRow from "../../../components/DetailRow.js";
 import Divider from "../../../components/Divider.js";
+import ErrorText from "../../../components/ErrorText.js";
 import { captureDomainError } from "../../../domain/captureDomainError.js";
 import { formatInteger, formatRupiah } from "../../../domain/money.js";
 import { listValidLines } from "../../../domain/orders/lineDraft.js";
@@ -15,8 +16,11 @@ import DeductionRows from "../DeductionRows.js";
 export default function CorrectionSummary({ control, order }) {
   const { t } = useTranslation();
   const lines = listValidLines(useWatch({ control, name: "lines" }));
-  const pricing = captureDomainError(() => calculateCorrectedPricing(order, lines)).value;
-  if (!pricing) return null;
+  if (lines.length === 0) return null;
+  const { value: pricing, error } = captureDomainError(() =>
+    calculateCorrectedPricing(order, lines),
+  );
+  if (error) return <ErrorText error={error} />;
 
   const { balanceIdr, refundDueIdr } = calculateBalanceFields(
     order,

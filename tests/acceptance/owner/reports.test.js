@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { recordExpense, voidExpense } from "../../../data/expenses/commands.js";
-import { correctOrderLines } from "../../../data/orders/orderCorrections.js";
+import { editOrder } from "../../../data/orders/commands.js";
 import { readExportRows } from "../../../data/reports/exports.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
-import { addExpense, createStamp } from "../../../dev/demoData/tradingRecords.js";
+import { addExpense } from "../../../dev/demoData/tradingRecords.js";
 import { getBusinessMonth, toZonedMoment } from "../../../domain/businessDate.js";
 import { formatCsv } from "../../../domain/csv.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
+import { createStaffStamp } from "../../../domain/stamp.js";
 import { i18n } from "../../../locales/index.js";
 import { createCsvFormat } from "../../../screens/reports/csvFormats.js";
 import { expectText, findText, press, renderApp } from "../../support/app.js";
@@ -14,7 +15,7 @@ import { createTestBusiness, DEPOK, KILOAN, TEBET } from "../../support/business
 import { createId } from "../../support/clients.js";
 import { seedDocuments } from "../../support/database.js";
 import { createHistory, SARI } from "../../support/history.js";
-import { addCashSession, addCustomer, addOrder } from "../../support/trading.js";
+import { addCashSession, addCustomer, addOrder, createEditInput } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 /** Waits for the first of `texts`, and expects the others to follow it on the screen. */
@@ -38,7 +39,7 @@ describe("last year's trading", () => {
     const at = new Date(`${year}-03-10T09:15+07:00`);
     addSale(`${year - 1}-12-31T23:59+07:00`, { qty: 10 });
     addSale(`${year}-02-28T12:00+07:00`, { qty: 5 });
-    addSale(at).timeline.washing = createStamp({ id: "joko", name: "Joko" }, at);
+    addSale(at).timeline.washing = createStaffStamp({ id: "joko", name: "Joko" }, at);
     addSale(at, { qty: 4, discountIdr: 3000, method: null });
     addSale(`${year}-03-11T16:00+07:00`, {
       branch: depok,
@@ -124,13 +125,8 @@ describe("today's trading", () => {
       discountIdr: 2000,
       tender: { sessionId: await addCashSession(cashier), method: "qris", tenderedIdr: 10000 },
     });
-    const lines = [createOrderLine(KILOAN, 4.5)];
-    await correctOrderLines(cashier, {
-      correctionId: createId(),
-      orderId,
-      lines,
-      reason: "Salah timbang",
-    });
+    const order = await business.read(`orders/${orderId}`);
+    await editOrder(cashier, createEditInput(order, [createOrderLine(KILOAN, 4.5)]));
     const expenseId = createId();
     await recordExpense(cashier, {
       saveId: expenseId,

@@ -1,11 +1,18 @@
 import { closeCashSession } from "../../../data/cash/commands.js";
-import { cancelOrder, correctOrderLines } from "../../../data/orders/orderCorrections.js";
+import { cancelOrder, editOrder } from "../../../data/orders/commands.js";
 import { refundOrder, voidPayment } from "../../../data/payments/commands.js";
 import { calculateExpectedCash } from "../../../domain/cash/cashSession.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { createTestBusiness, KILOAN } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
+import { expectRejection } from "../../support/errors.js";
+import {
+  addCashSession,
+  addCustomer,
+  addOrder,
+  advanceToStatus,
+  createEditInput,
+} from "../../support/trading.js";
 
 const reason = "Salah timbang";
 
@@ -27,26 +34,65 @@ async function addPaidOrder(fields) {
   return (await addOrder(cashier, { customerId, tender, ...fields })).orderId;
 }
 
-function correctWeight(client, orderId, qty) {
-  return correctOrderLines(client, {
-    correctionId: createId(),
-    orderId,
-    lines: [createOrderLine(KILOAN, qty)],
-    reason,
-  });
+async function correctWeight(client, orderId, qty, overrides) {
+  const order = await business.read(`orders/${orderId}`);
+  const input = createEditInput(order, [createOrderLine(KILOAN, qty)]);
+  return editOrder(client, { ...input, ...overrides });
 }
 
-function refundInCash(orderId, refundSessionId = sessionId) {
-  return refundOrder(cashier, {
-    paymentId: createId(),
-    orderId,
-    sessionId: refundSessionId,
-    method: "cash",
-    reason,
-  });
+function cancelAs(client, orderId) {
+  return cancelOrder(client, { saveId: createId(), orderId, reason });
 }
 
-describe("correctOrderLines", () => {
+function refundInCash(orderId, overrides) {
+  const input = { orderId, sessionId, method: "cash", expectedRefundDueIdr: 24500, reason };
+  return refundOrder(cashier, { saveId: createId(), ...input, ...overrides });
+}
+
+describe("editOrder", () => {
+  test("keeps the price of an existing line, also of an archived service", async () => {
+    const orderId = await addPaidOrder();
+    await business.seed("services/kiloan", { priceIdr: 9000, archived: true });
+
+    expect(await correctWeight(cashier, orderId, 5)).toEqual({ code: "TBT-0001", totalIdr: 35000 });
+  });
+
+  test("prices an added line from the catalog", async () => {
+    const orderId = await addPaidOrder();
+    await business.seed("services/ekspres", { ...KILOAN, priceIdr: 12000 });
+    const lines = [{ serviceId: "ekspres", measuredQty: 5 }];
+
+    await expect(correctWeight(cashier, orderId, 5, { lines })).rejects.toMatchObject({
+      code: "order/total-changed",
+      details: { totalIdr: 60000 },
+    });
+  });
+
+  test("refuses an edit of an earlier revision, and returns the current lines", async () => {
+    const orderId = await addPaidOrder();
+    await correctWeight(business.owner, orderId, 4);
+
+    await expect(correctWeight(cashier, orderId, 5, { expectedRevision: 1 })).rejects.toMatchObject(
+      {
+        code: "order/revision-changed",
+        details: { revision: 2, totalIdr: 28000, lines: [{ measuredQty: 4 }] },
+      },
+    );
+  });
+
+  test("refuses a cashier of another branch", async () => {
+    const otherCashier = await business.addStaff("cashier", { branchId: "depok" });
+
+    await expectRejection(correctWeight(otherCashier, await addPaidOrder(), 5), "access/branch");
+  });
+
+  test("refuses a 51st correction", async () => {
+    const orderId = await addPaidOrder();
+    await business.seed(`orders/${orderId}`, { corrections: { ...Array(50).fill({ reason }) } });
+
+    await expectRejection(correctWeight(cashier, orderId, 5), "order/too-many-corrections");
+  });
+
   test("reopens the balance and reverses the points of a paid order that grows", async () => {
     await correctWeight(cashier, await addPaidOrder(), 5);
 
@@ -114,10 +160,7 @@ describe("correctOrderLines", () => {
 
 describe("cancelOrder", () => {
   test("returns redeemed points and reverses earned points", async () => {
-    await cancelOrder(business.owner, {
-      orderId: await addPaidOrder({ pointsRedeemed: 500 }),
-      reason,
-    });
+    await cancelAs(business.owner, await addPaidOrder({ pointsRedeemed: 500 }));
 
     expect((await business.read(`customers/${customerId}`)).points).toBe(1000);
   });
@@ -125,16 +168,20 @@ describe("cancelOrder", () => {
   test("clears the receivable", async () => {
     const { orderId } = await addOrder(cashier, { customerId });
 
-    await cancelOrder(business.owner, { orderId, reason });
+    await cancelAs(business.owner, orderId);
 
     expect((await business.read(`customers/${customerId}`)).balanceIdr).toBe(0);
+  });
+
+  test("refuses a cashier", async () => {
+    await expectRejection(cancelAs(cashier, await addPaidOrder()), "access/role");
   });
 
   test("refuses a ready order", async () => {
     const orderId = await addPaidOrder();
     await advanceToStatus(cashier, orderId, "ready");
 
-    await expect(cancelOrder(business.owner, { orderId, reason })).rejects.toMatchObject({
+    await expect(cancelAs(business.owner, orderId)).rejects.toMatchObject({
       code: "order/not-cancellable",
     });
   });
@@ -145,9 +192,9 @@ describe("refundOrder", () => {
     const orderId = await addPaidOrder();
     await closeCashSession(cashier, { sessionId, closingCountIdr: 124500 });
     const nextSessionId = await addCashSession(cashier);
-    await cancelOrder(business.owner, { orderId, reason });
+    await cancelAs(business.owner, orderId);
 
-    await refundInCash(orderId, nextSessionId);
+    await refundInCash(orderId, { sessionId: nextSessionId });
 
     expect(calculateExpectedCash(await business.read(`cashSessions/${nextSessionId}`))).toBe(75500);
     expect(calculateExpectedCash(await business.read(`cashSessions/${sessionId}`))).toBe(124500);
@@ -155,7 +202,7 @@ describe("refundOrder", () => {
 
   test("refuses a second refund", async () => {
     const orderId = await addPaidOrder();
-    await cancelOrder(business.owner, { orderId, reason });
+    await cancelAs(business.owner, orderId);
     await refundInCash(orderId);
 
     await expect(refundInCash(orderId)).rejects.toMatchObject({ code: "payment/no-refund-due" });
@@ -163,21 +210,29 @@ describe("refundOrder", () => {
 
   test("refuses an amount other than the one that was shown", async () => {
     const orderId = await addPaidOrder();
-    await cancelOrder(business.owner, { orderId, reason });
-    const input = { paymentId: createId(), orderId, sessionId, method: "cash", reason };
+    await cancelAs(business.owner, orderId);
 
-    await expect(refundOrder(cashier, { ...input, refundDueIdr: 3500 })).rejects.toMatchObject({
+    await expect(refundInCash(orderId, { expectedRefundDueIdr: 3500 })).rejects.toMatchObject({
       code: "payment/refund-changed",
+      details: { refundDueIdr: 24500 },
     });
+  });
+
+  test("refuses to pay out more cash than the session holds", async () => {
+    const orderId = await addPaidOrder();
+    await cancelAs(business.owner, orderId);
+    await business.seed(`cashSessions/${sessionId}`, { movementsIdr: -100001 });
+
+    await expectRejection(refundInCash(orderId), "cash-session/insufficient-cash");
   });
 
   test("blocks a later void", async () => {
     const orderId = await addPaidOrder();
     await correctWeight(business.owner, orderId, 3);
-    await refundInCash(orderId);
-    const payment = await business.read(`payments/${orderId}-payment`);
+    await refundInCash(orderId, { expectedRefundDueIdr: 3500 });
+    const input = { saveId: createId(), paymentId: `${orderId}-1`, reason };
 
-    await expect(voidPayment(cashier, { payment, reason })).rejects.toMatchObject({
+    await expect(voidPayment(cashier, input)).rejects.toMatchObject({
       code: "payment/order-refunded",
     });
   });

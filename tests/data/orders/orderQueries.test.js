@@ -1,8 +1,9 @@
-import { cancelOrder } from "../../../data/orders/orderCorrections.js";
+import { cancelOrder } from "../../../data/orders/commands.js";
 import { queryOrders, queryOrdersBySearchToken } from "../../../data/orders/queries.js";
 import { subscribeToPages } from "../../../data/subscriptions.js";
 import { toSearchToken } from "../../../domain/search.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
+import { createId } from "../../support/clients.js";
 import { seedDocuments } from "../../support/database.js";
 import { listFieldValues } from "../../support/queries.js";
 import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
@@ -24,7 +25,11 @@ beforeAll(async () => {
   await addOrder(owner, { customerId });
   await addOrder(owner, { customerId, branch: DEPOK });
   await advanceToStatus(owner, ready.orderId, "ready");
-  await cancelOrder(owner, { orderId: cancelled.orderId, reason: "Tidak jadi" });
+  await cancelOrder(owner, {
+    saveId: createId(),
+    orderId: cancelled.orderId,
+    reason: "Tidak jadi",
+  });
   await business.seed(`orders/${ready.orderId}`, { createdAt: new Date("2025-12-31T23:30Z") });
 });
 

@@ -37,7 +37,7 @@ describe("a paid handover", () => {
   beforeEach(async () => {
     const sessionId = await addCashSession(business.owner);
     const tender = { sessionId, method: "cash", tenderedIdr: 10000 };
-    input = { paymentId: "payment", orders: [readyOrder], tender, isHandover: true };
+    input = { saveId: "payment", orders: [readyOrder], tender, isHandover: true };
   });
 
   test("resumes after its payment without paying twice", async () => {

@@ -1,14 +1,14 @@
 import {
+  addCancellation,
   addExpense,
-  addPayment,
   addRecord,
-  createStamp,
-  reviseOrder,
+  addRefund,
 } from "../../../dev/demoData/tradingRecords.js";
 import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
 import { sumBy } from "../../../domain/collections.js";
 import { getStatusSequence } from "../../../domain/orders/orderStatus.js";
 import { calculateSummaryDeltas } from "../../../domain/reports/calculateSummaries.js";
+import { createStaffStamp } from "../../../domain/stamp.js";
 import { createHistory, SARI } from "../../support/history.js";
 
 const TEBET = { id: "tebet", codePrefix: "TBT", timeZone: "WIB", cashier: SARI };
@@ -16,7 +16,7 @@ const DEPOK = { ...TEBET, id: "depok", codePrefix: "DPK" };
 const LOOKUPS = { getTimeZone: () => "WIB", getHoldingBranchId: () => "tebet" };
 const MONDAY = new Date("2026-12-07T03:00Z");
 const TUESDAY = new Date("2026-12-08T03:00Z");
-const STAMP = createStamp({ id: "joko", name: "Joko" }, TUESDAY);
+const STAMP = createStaffStamp({ id: "joko", name: "Joko" }, TUESDAY);
 
 let history;
 
@@ -53,14 +53,9 @@ test.each([
 test("a cancellation removes the sale, and its refund counts on the day of the refund", () => {
   const order = history.addSale(MONDAY);
 
-  reviseOrder(history.records, order, setStatus(order, "cancelled"), TUESDAY);
-  addPayment(history.records, {
-    order,
-    branch: TEBET,
-    method: "cash",
-    amountIdr: -24500,
-    at: TUESDAY,
-  });
+  const reversal = { order, reason: "Batal", at: TUESDAY };
+  addCancellation(history.records, { ...reversal, owner: SARI });
+  addRefund(history.records, { ...reversal, branch: TEBET, method: "cash" });
 
   expect(getTotals("tebet_2026-12-07").salesIdr).toBeUndefined();
   expect(getTotals("tebet_2026-12-07").revenueIdr).toBe(24500);

@@ -1,4 +1,4 @@
-import { cancelOrder } from "../../../data/orders/orderCorrections.js";
+import { cancelOrder } from "../../../data/orders/commands.js";
 import { receiveTransfer, sendTransfer } from "../../../data/transfers/commands.js";
 import { markOrderDelivered } from "../../../functions/src/deliveries/markOrderDelivered.js";
 import { releaseDriverDeliveries } from "../../../functions/src/deliveries/releaseDriverDeliveries.js";
@@ -51,7 +51,7 @@ describe("copyOrderToDeliveries", () => {
   test("cancels the delivery of a cancelled order", async () => {
     const { orderId, deliveryId } = await addDelivery(owner);
 
-    await cancelOrder(owner, { orderId, reason: "Salah input" });
+    await cancelOrder(owner, { saveId: createId(), orderId, reason: "Salah input" });
 
     await expectDelivery(deliveryId, { status: "cancelled", balanceIdr: 0 });
   });

@@ -1,6 +1,6 @@
 import { Buffer } from "node:buffer";
 import { saveMessageTemplate } from "../../../data/messages/messages.js";
-import { cancelOrder } from "../../../data/orders/orderCorrections.js";
+import { cancelOrder } from "../../../data/orders/commands.js";
 import { LOST_RESPONSE_PHONE } from "../../../dev/servers/whatsApp/account.js";
 import {
   connectChatChannel,
@@ -181,7 +181,11 @@ describe("sendChatNotification refuses", () => {
 
   test("a cancelled order", async () => {
     const reminder = await createReminder(owner);
-    await cancelOrder(owner, { orderId: reminder.orderId, reason: "Salah input" });
+    await cancelOrder(owner, {
+      saveId: createId(),
+      orderId: reminder.orderId,
+      reason: "Salah input",
+    });
 
     await expectRejection(runAs(owner, sendChatNotification, reminder), "order/cancelled");
   });

@@ -1,0 +1,17 @@
+// domain/orders/orderInputSchemas.js defines each `input`.
+import { callOperation } from "../callOperation.js";
+
+/** Returns `{ orderId, code, totalIdr, changeIdr }`. The order's id is `input.saveId`. */
+export function createOrder(client, input) {
+  return callOperation(client, "orders", "createOrder", input);
+}
+
+/** Returns `{ code, totalIdr }`. */
+export function editOrder(client, input) {
+  return callOperation(client, "orders", "editOrder", input);
+}
+
+/** Returns `{ code, refundDueIdr }`. */
+export function cancelOrder(client, input) {
+  return callOperation(client, "orders", "cancelOrder", input);
+}

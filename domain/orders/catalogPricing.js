@@ -1,0 +1,62 @@
+// Prices what a cashier entered from the stored catalog. `records.services[i]` is the service of
+// `input.lines[i]`, or null when it does not exist.
+import { DomainError } from "../DomainError.js";
+import {
+  calculateCorrectedPricing,
+  calculateOrderPricing,
+  createOrderLine,
+  measureOrderLine,
+} from "./orderPricing.js";
+
+function priceNewLine(service, { serviceId, measuredQty }) {
+  if (!service) {
+    throw new DomainError("order/service-not-found", `serviceId ${serviceId} does not exist`);
+  }
+  if (service.archived) {
+    throw new DomainError("order/service-unavailable", `service ${serviceId} is archived`, {
+      name: service.name,
+    });
+  }
+  return createOrderLine(service, measuredQty);
+}
+
+/** Returns the fields of `reward` that pricing uses, or null for a null `rewardId`. */
+function getRewardTerms(reward, rewardId) {
+  if (rewardId === null) return null;
+  if (!reward) {
+    throw new DomainError("points/reward-not-found", `rewardId ${rewardId} does not exist`);
+  }
+  const { id, name, costPoints, discountIdr } = reward;
+  return { id, name, costPoints, discountIdr };
+}
+
+function assertExpectedTotal({ totalIdr, lines }, expectedTotalIdr, otherDetails) {
+  if (totalIdr === expectedTotalIdr) return;
+  throw new DomainError(
+    "order/total-changed",
+    `totalIdr ${totalIdr} differs from expectedTotalIdr ${expectedTotalIdr}`,
+    { totalIdr, lines, ...otherDetails },
+  );
+}
+
+export function priceNewOrder(records, input) {
+  const { discountIdr, pointsRedeemed, rewardId, expectedTotalIdr } = input;
+  const lines = input.lines.map((line, index) => priceNewLine(records.services[index], line));
+  const reward = getRewardTerms(records.reward, rewardId);
+  const pricing = calculateOrderPricing({ lines, discountIdr, pointsRedeemed, reward });
+  assertExpectedTotal(pricing, expectedTotalIdr, { reward });
+  return pricing;
+}
+
+/** A service that `order` already has keeps its terms, even after it was archived. */
+export function priceEditedOrder({ order, services }, input) {
+  const lines = input.lines.map((line, index) => {
+    const savedLine = order.lines.find(({ serviceId }) => serviceId === line.serviceId);
+    return savedLine
+      ? measureOrderLine(savedLine, line.measuredQty)
+      : priceNewLine(services[index], line);
+  });
+  const pricing = calculateCorrectedPricing(order, lines);
+  assertExpectedTotal(pricing, input.expectedTotalIdr);
+  return pricing;
+}

@@ -1,0 +1,16 @@
+import { editOrderSchema } from "../../../domain/orders/orderInputSchemas.js";
+import { planOrderEdit } from "../../../domain/orders/planOrderEdit.js";
+import { CASHIER_ROLES } from "../../../domain/roles.js";
+import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
+import { readOrderRecords } from "./readOrderRecords.js";
+
+export const editOrder = defineOptimisticSave(
+  { operation: "editOrder", schema: editOrderSchema, roles: CASHIER_ROLES },
+  async (input, context) => {
+    const records = await readOrderRecords(context, input.orderId, {
+      services: input.lines.map(({ serviceId }) => `services/${serviceId}`),
+    });
+    const { order, writes } = planOrderEdit(records, input, new Date());
+    return { writes, result: { code: order.code, totalIdr: order.totalIdr } };
+  },
+);

@@ -1,0 +1,24 @@
+import { DomainError } from "../../../domain/DomainError.js";
+import { getVoidId, toPaymentResult } from "../../../domain/payments/payment.js";
+import { voidPaymentSchema } from "../../../domain/payments/paymentSchemas.js";
+import { planVoid } from "../../../domain/payments/planVoid.js";
+import { CASHIER_ROLES } from "../../../domain/roles.js";
+import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
+import { readOrderRecords } from "./readOrderRecords.js";
+
+export const voidPayment = defineOptimisticSave(
+  { operation: "voidPayment", schema: voidPaymentSchema, roles: CASHIER_ROLES },
+  async (input, context) => {
+    const { paymentId } = input;
+    const { payment } = await context.read({ payment: `payments/${paymentId}` });
+    if (!payment) {
+      throw new DomainError("payment/not-voidable", `paymentId ${paymentId} does not exist`);
+    }
+    const records = await readOrderRecords(context, payment.orderId, {
+      cashSession: `cashSessions/${payment.sessionId}`,
+      existingVoid: `payments/${getVoidId(paymentId)}`,
+    });
+    const plan = planVoid({ ...records, payment }, input, new Date());
+    return { writes: plan.writes, result: toPaymentResult(plan) };
+  },
+);

@@ -1,0 +1,52 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { createSaveFields, getStoredResult } from "../../../domain/saves/saveRecord.js";
+import { planCreate } from "../../../domain/writes.js";
+import { commitOptimistically } from "./commitOptimistically.js";
+import { defineOperation } from "./defineOperation.js";
+
+class ExistingSaveError extends Error {
+  constructor(save) {
+    super(`save ${save.id} exists`);
+    this.save = save;
+  }
+}
+
+async function commitSaveOnce(businessId, request, plan) {
+  const savePath = `saves/${request.input.saveId}`;
+
+  async function planWithSaveRecord(read) {
+    // Every read includes the save record. Otherwise `plan` could see the writes of a concurrent
+    // repeat, and refuse a save that is stored.
+    const { writes, result } = await plan(async (pathsByName) => {
+      const { save, ...records } = await read({ ...pathsByName, save: savePath });
+      if (save) throw new ExistingSaveError(save);
+      return records;
+    });
+    const createdAt = FieldValue.serverTimestamp();
+    const saveWrite = planCreate(savePath, createSaveFields({ ...request, result, createdAt }));
+    return { writes: [...writes, saveWrite], result };
+  }
+
+  try {
+    return await commitOptimistically(businessId, planWithSaveRecord);
+  } catch (error) {
+    if (error instanceof ExistingSaveError) return getStoredResult(error.save, request);
+    throw error;
+  }
+}
+
+/**
+ * Returns the staff operation named `operation`, which commits once for each `input.saveId`; a
+ * repeat returns the stored result. `plan(input, { staff, read })` receives the output of `schema`,
+ * and works as in `commitOptimistically`.
+ */
+export function defineOptimisticSave({ operation, schema, roles }, plan) {
+  return (auth, rawInput) => {
+    const runOperation = defineOperation({ schema, roles }, (input, { staff }) => {
+      // The phone compares the save record with the input that it sent, not the parsed one.
+      const request = { userId: staff.id, operation, input: rawInput };
+      return commitSaveOnce(staff.businessId, request, (read) => plan(input, { staff, read }));
+    });
+    return runOperation(auth, rawInput);
+  };
+}
