@@ -1,0 +1,44 @@
+import { addCustomer } from "../../trading.js";
+import { sumWhere } from "../sumWhere.js";
+
+const CUSTOMER_COUNT = 8;
+
+async function addCustomers({ owner }) {
+  const customerIds = await Promise.all(
+    Array.from({ length: CUSTOMER_COUNT }, () => addCustomer(owner)),
+  );
+  return { customerIds };
+}
+
+function compareCustomers({ customers, orders, pointsLedger, branches }) {
+  const activeOrders = orders.filter((order) => order.status !== "cancelled");
+  return customers.flatMap(({ id: customerId, points, balanceIdr, branchBalancesIdr }) => [
+    [
+      `customer ${customerId} points by ledger`,
+      points,
+      sumWhere(pointsLedger, "delta", { customerId }),
+    ],
+    [
+      `customer ${customerId} points by orders`,
+      points,
+      sumWhere(activeOrders, "pointsEarned", { customerId }) -
+        sumWhere(activeOrders, "pointsRedeemed", { customerId }),
+    ],
+    [
+      `customer ${customerId} balanceIdr`,
+      balanceIdr,
+      sumWhere(orders, "balanceIdr", { customerId }),
+    ],
+    ...branches.map(({ id: branchId }) => [
+      `customer ${customerId} balance in ${branchId}`,
+      branchBalancesIdr[branchId] ?? 0,
+      sumWhere(orders, "balanceIdr", { customerId, branchId }),
+    ]),
+  ]);
+}
+
+export const CUSTOMERS_AREA = {
+  collections: ["customers", "pointsLedger"],
+  setUp: addCustomers,
+  compareRecords: compareCustomers,
+};

@@ -1,0 +1,28 @@
+import { CASH_AREA } from "./cash.js";
+import { CUSTOMERS_AREA } from "./customers.js";
+import { EXPENSES_AREA } from "./expenses.js";
+import { ORDERS_AREA } from "./orders.js";
+import { PAYMENTS_AREA } from "./payments.js";
+import { TRANSFERS_AREA } from "./transfers.js";
+
+/**
+ * An area has any of these fields:
+ * - `collections`: the collections that are read into `records` after the run.
+ * - `visibleCollections`: those that devices see during the run, each with its time field.
+ * - `setUp(business)`: seeds the business, and returns fields to add to each `context`.
+ * - `operations`: a list of `{ command, weight, createInput, listEffects }`. `createInput(context)`
+ *   returns nothing when the device sees no record to act on. A command with a save record needs
+ *   `listEffects({ saveId, input, result })`: what one confirmed save stores, as `[key, amount]`.
+ * - `listStoredEffects(records)`: what is stored, in the same form. The sums of each key must agree.
+ * - `compareRecords(records)`: its invariants, as `[description, actual, expected]`.
+ *
+ * `context` is `{ client, random, branch, branches, sessionId, records }`.
+ */
+export const AREAS = [
+  CASH_AREA,
+  CUSTOMERS_AREA,
+  EXPENSES_AREA,
+  ORDERS_AREA,
+  PAYMENTS_AREA,
+  TRANSFERS_AREA,
+];

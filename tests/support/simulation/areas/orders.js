@@ -1,0 +1,149 @@
+import { cancelOrder, createOrder, editOrder } from "../../../../data/orders/commands.js";
+import { advanceOrder } from "../../../../data/orders/orderUpdates.js";
+import { SERVICES } from "../../../../dev/demoData/catalog.js";
+import { toLineInput } from "../../../../domain/orders/orderInputSchemas.js";
+import {
+  calculateCorrectedPricing,
+  calculateOrderPricing,
+  createOrderLine,
+} from "../../../../domain/orders/orderPricing.js";
+import { createTenders, pickOpenOrder, pickOrder, REASON } from "../choices.js";
+import { sumWhere } from "../sumWhere.js";
+import { createPaymentEffect } from "./payments.js";
+
+// With these prices, many subtotals need rounding.
+const CATALOG = SERVICES.map((service) => ({ ...service, priceIdr: service.priceIdr + 250 }));
+const REWARD = { id: "voucher", name: "Voucher", costPoints: 300, discountIdr: 20000 };
+
+async function seedCatalog(business) {
+  const seedRecord = (collection, { id, ...fields }) =>
+    business.seed(`${collection}/${id}`, fields);
+  await Promise.all([
+    seedRecord("rewards", REWARD),
+    ...CATALOG.map((service) => seedRecord("services", service)),
+  ]);
+}
+
+function createLines(random) {
+  return Array.from({ length: random.nextInteger(1, 3) }, () => {
+    const service = random.pickItem(CATALOG);
+    return createOrderLine(
+      service,
+      service.unit === "pcs" ? random.nextInteger(1, 3) : random.nextInteger(50, 900) / 100,
+    );
+  });
+}
+
+function createOrderInput({ random, branch, sessionId, customerIds }) {
+  const lines = createLines(random);
+  const reward = random.nextBoolean(0.05) ? REWARD : null;
+  const discountIdr = random.pickItem([0, 0, 0, 1000]);
+  const pointsRedeemed = random.pickItem([0, 0, 0, 200]);
+  const { totalIdr } = calculateOrderPricing({ lines, discountIdr, pointsRedeemed, reward });
+  return {
+    branchId: branch.id,
+    customerId: random.pickItem(customerIds),
+    lines: lines.map(toLineInput),
+    discountIdr,
+    pointsRedeemed,
+    rewardId: reward?.id ?? null,
+    expectedTotalIdr: totalIdr,
+    sessionId,
+    tenders: totalIdr > 0 && random.nextBoolean(0.5) ? createTenders(random, totalIdr) : [],
+  };
+}
+
+function createEditInput(context) {
+  const order = pickOrder(context, ({ status }) => status === "received");
+  if (!order) return null;
+  const lines = createLines(context.random);
+  return {
+    orderId: order.id,
+    lines: lines.map(toLineInput),
+    expectedRevision: order.revision,
+    expectedTotalIdr: calculateCorrectedPricing(order, lines).totalIdr,
+    reason: REASON,
+  };
+}
+
+function createCancellationInput(context) {
+  const order = pickOpenOrder(context);
+  return order && { orderId: order.id, reason: REASON };
+}
+
+function createAdvanceInput(context) {
+  const order = pickOpenOrder(context);
+  return order && { orderId: order.id, expectedStatus: order.status };
+}
+
+function listOrderEffects({ id, code, corrections, status }) {
+  return [
+    [`order ${id} with code ${code}`, 1],
+    ...Object.keys(corrections).map((saveId) => [`edit ${saveId} of order ${id}`, 1]),
+    [`cancellations of order ${id}`, status === "cancelled" ? 1 : 0],
+  ];
+}
+
+function compareOrders({ orders, payments }) {
+  return orders.flatMap((order) => {
+    const paidIdr = sumWhere(payments, "amountIdr", { orderId: order.id });
+    const totalIdr =
+      sumWhere(order.lines, "subtotalIdr", {}) - order.discountIdr - order.redeemedValueIdr;
+    const owedIdr = order.status === "cancelled" ? 0 : totalIdr;
+    return [
+      [`order ${order.code} paidIdr`, order.paidIdr, paidIdr],
+      [`order ${order.code} totalIdr`, order.totalIdr, totalIdr],
+      [`order ${order.code} balanceIdr`, order.balanceIdr, Math.max(owedIdr - paidIdr, 0)],
+      [`order ${order.code} refundDueIdr`, order.refundDueIdr, Math.max(paidIdr - owedIdr, 0)],
+      [
+        `order ${order.code} pointsEarned`,
+        order.pointsEarned,
+        paidIdr >= owedIdr ? Math.floor(owedIdr / 100) : 0,
+      ],
+    ];
+  });
+}
+
+function compareOrderCodes({ orders, branches }) {
+  return branches.map((branch) => {
+    const numbers = orders
+      .filter((order) => order.originBranchId === branch.id)
+      .map((order) => Number(order.code.split("-")[1]));
+    const missingNumbers = numbers
+      .map((_, index) => index + 1)
+      .filter((number) => !numbers.includes(number));
+    return [`branch ${branch.id} missing code numbers`, missingNumbers, []];
+  });
+}
+
+export const ORDERS_AREA = {
+  collections: ["branches", "orders"],
+  visibleCollections: { orders: "createdAt" },
+  setUp: seedCatalog,
+  operations: [
+    {
+      command: createOrder,
+      weight: 10,
+      createInput: createOrderInput,
+      listEffects: ({ saveId, input, result }) => [
+        [`order ${saveId} with code ${result.code}`, 1],
+        createPaymentEffect(saveId, input.tenders, result.changeIdr),
+      ],
+    },
+    {
+      command: editOrder,
+      weight: 3,
+      createInput: createEditInput,
+      listEffects: ({ saveId, input }) => [[`edit ${saveId} of order ${input.orderId}`, 1]],
+    },
+    {
+      command: cancelOrder,
+      weight: 2,
+      createInput: createCancellationInput,
+      listEffects: ({ input }) => [[`cancellations of order ${input.orderId}`, 1]],
+    },
+    { command: advanceOrder, weight: 14, createInput: createAdvanceInput },
+  ],
+  listStoredEffects: (records) => records.orders.flatMap(listOrderEffects),
+  compareRecords: (records) => [...compareOrders(records), ...compareOrderCodes(records)],
+};
