@@ -13,9 +13,10 @@ const FAULT_HANDLERS = {
 /**
  * Starts a proxy that adds `roundTripMs` to each request to Firestore, a callable or Auth. Opening
  * a connection costs nothing. Pass its `address` to createTestFirebase or createSecondClient.
+ * `targetPorts` replaces an emulator with another server on the loopback address.
  */
-export async function startNetworkProxy({ roundTripMs = 0 } = {}) {
-  const { ports } = JSON.parse(env.EXPO_PUBLIC_EMULATORS);
+export async function startNetworkProxy({ roundTripMs = 0, targetPorts } = {}) {
+  const ports = { ...JSON.parse(env.EXPO_PUBLIC_EMULATORS).ports, ...targetPorts };
   const servers = [];
   const sockets = new Set();
   let interceptor = null;
