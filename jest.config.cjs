@@ -16,8 +16,6 @@ const EMULATOR_SETUP = [
   "<rootDir>/tests/support/setUpEmulatorTests.js",
 ];
 
-const RETRY_SETUP = "<rootDir>/tests/support/enableRetry.js";
-
 function matchTests(...directories) {
   return directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js`);
 }
@@ -30,11 +28,7 @@ function createNativeProject(platform, testMatch) {
     testMatch,
     testEnvironment: "<rootDir>/tests/support/NativeEnvironment.cjs",
     setupFiles: [...preset.setupFiles, "<rootDir>/tests/support/restoreNetworkGlobals.js"],
-    setupFilesAfterEnv: [
-      ...EMULATOR_SETUP,
-      RETRY_SETUP,
-      "<rootDir>/tests/support/setUpNativeTests.js",
-    ],
+    setupFilesAfterEnv: [...EMULATOR_SETUP, "<rootDir>/tests/support/setUpNativeTests.js"],
     modulePathIgnorePatterns: NODE_PROJECT.modulePathIgnorePatterns,
   };
 }
@@ -57,7 +51,7 @@ module.exports = {
       ...NODE_PROJECT,
       displayName: "functions",
       testMatch: matchTests("functions"),
-      setupFilesAfterEnv: [...EMULATOR_SETUP, RETRY_SETUP],
+      setupFilesAfterEnv: EMULATOR_SETUP,
     },
     createNativeProject("android", matchTests("screens", "acceptance")),
     createNativeProject("ios", matchTests("acceptance/cashier")),

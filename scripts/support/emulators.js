@@ -33,7 +33,7 @@ async function writeProject(directory, { bindHost, ports, functionsEnvironment }
     emulators: { ...emulators, ui: { enabled: false }, singleProjectMode: false },
   };
 
-  await buildServer(directory);
+  await buildServer(directory, "dev/functions.js");
   await writeFile(path.join(directory, "firebase.json"), JSON.stringify(config));
   await writeFile(path.join(directory, "functions/.env.local"), formatDotenv(functionsEnvironment));
   await writeFile(path.join(directory, "functions/.secret.local"), formatDotenv(FUNCTIONS_SECRETS));

@@ -15,7 +15,7 @@ async function concatenateRules(directory) {
 }
 
 /** Writes firestore.rules and functions/dist/ into `outputDirectory`. */
-export async function buildServer(outputDirectory) {
+export async function buildServer(outputDirectory, entryPath = "functions/src/index.js") {
   const rules = `rules_version = '2';
 // Generated from rules/ by "npm run build:server".
 service cloud.firestore {
@@ -29,7 +29,7 @@ ${await concatenateRules("rules/business")}
 `;
   await writeFile(path.join(outputDirectory, "firestore.rules"), rules);
   await build({
-    entryPoints: [resolveFromRoot("functions/src/index.js")],
+    entryPoints: [resolveFromRoot(entryPath)],
     outfile: path.join(outputDirectory, "functions/dist/index.js"),
     bundle: true,
     platform: "node",
