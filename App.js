@@ -5,7 +5,7 @@ import { useEffect } from "react";
 import { I18nextProvider } from "react-i18next";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import ErrorBoundary from "./components/ErrorBoundary.js";
+import AppErrorBoundary from "./components/errorBoundaries/AppErrorBoundary.js";
 import NotificationHost from "./components/NotificationHost.js";
 import ToastHost from "./components/ToastHost.js";
 import { useConnection } from "./hooks/useConnection.js";
@@ -42,11 +42,11 @@ export default function App({ firebase, device, navigationProps }) {
         <OnlineContext value={isOnline}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ErrorBoundary>
+              <AppErrorBoundary>
                 <PendingSaveProvider>
                   <RootNavigator firebase={firebase} navigationProps={navigationProps} />
                 </PendingSaveProvider>
-              </ErrorBoundary>
+              </AppErrorBoundary>
               <ToastHost />
               <NotificationHost />
             </KeyboardProvider>

@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
 import { getReactNativePersistence } from "firebase/auth";
 import App from "./App.js";
+import { createErrorReporter } from "./data/account/createErrorReporter.js";
 import { createFirebase } from "./data/createFirebase.js";
 import { device } from "./device/index.js";
 import { deepLinks } from "./navigation/deepLinks.js";
@@ -27,8 +29,11 @@ const firebase = createFirebase({
   persistence: getReactNativePersistence(AsyncStorage),
 });
 
+const errorReporter = createErrorReporter(firebase, Constants.expoConfig.version);
+const adapters = { ...device, errorReporter };
+
 function ProductionApp() {
-  return <App firebase={firebase} device={device} navigationProps={{ linking: deepLinks }} />;
+  return <App firebase={firebase} device={adapters} navigationProps={{ linking: deepLinks }} />;
 }
 
 registerRootComponent(ProductionApp);

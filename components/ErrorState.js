@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useErrorMessage } from "../hooks/useErrorMessage.js";
 import EmptyState from "./EmptyState.js";
 
-export default function ErrorState({ title, error, onRetry, children }) {
+export default function ErrorState({ title, hint, error, onRetry, children }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
 
@@ -11,7 +11,8 @@ export default function ErrorState({ title, error, onRetry, children }) {
       icon="alert-circle-outline"
       tone="danger"
       title={title ?? t("states.errorTitle")}
-      hint={getErrorMessage(error)}
+      // A load saves nothing, so `mayHaveCommitted` does not apply.
+      hint={hint ?? getErrorMessage({ code: error.code, details: error.details })}
       action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}
     >
       {children}

@@ -2,12 +2,23 @@ import { StyleSheet, View } from "react-native";
 import { groupBy } from "../domain/collections.js";
 import { colors, radii, spacing } from "../theme/index.js";
 import Divider from "./Divider.js";
+import ErrorBoundary from "./errorBoundaries/ErrorBoundary.js";
+import RowErrorBoundary from "./errorBoundaries/RowErrorBoundary.js";
 import PaginatedList from "./PaginatedList.js";
 import Row from "./Row.js";
 import Text from "./Text.js";
 
+/** A malformed record joins the group without a title, so that the other groups still render. */
+function findGroupTitle(record, getGroupTitle) {
+  try {
+    return getGroupTitle(record);
+  } catch {
+    return null;
+  }
+}
+
 function listItems({ data, hasMore }, getGroupTitle) {
-  const groups = [...groupBy(data, getGroupTitle)];
+  const groups = [...groupBy(data, (record) => findGroupTitle(record, getGroupTitle))];
   return groups.flatMap(([title, records], groupIndex) => {
     // `hasMore` is undefined for a cached result, which may also end inside a group.
     const isComplete = groupIndex < groups.length - 1 || hasMore === false;
@@ -47,10 +58,18 @@ export default function GroupedList({
     const isLast = record === group.records.at(-1);
     return (
       <View style={isLast && styles.groupEnd}>
-        {isFirst && group.title && <GroupHeader group={group} getGroupTotal={getGroupTotal} />}
+        {isFirst && group.title && (
+          <ErrorBoundary
+            source="row"
+            resetKey={group}
+            renderFallback={() => <GroupHeader group={group} />}
+          >
+            <GroupHeader group={group} getGroupTotal={getGroupTotal} />
+          </ErrorBoundary>
+        )}
         <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
           {!isFirst && <Divider />}
-          {renderRow(record)}
+          <RowErrorBoundary item={record} renderRow={() => renderRow(record)} />
         </View>
       </View>
     );

@@ -2,6 +2,7 @@ import { Children, Fragment } from "react";
 import { StyleSheet } from "react-native";
 import Card from "./Card.js";
 import Divider from "./Divider.js";
+import RowErrorBoundary from "./errorBoundaries/RowErrorBoundary.js";
 
 /** A card of one or more ListRows, with dividers between them. */
 export default function ListCard({ children, style }) {
@@ -10,7 +11,7 @@ export default function ListCard({ children, style }) {
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <Divider />}
-          {child}
+          <RowErrorBoundary item={child} renderRow={() => child} />
         </Fragment>
       ))}
     </Card>

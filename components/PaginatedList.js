@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOnline } from "../hooks/useIsOnline.js";
 import { colors, spacing } from "../theme/index.js";
 import CachedNotice from "./CachedNotice.js";
+import RowErrorBoundary from "./errorBoundaries/RowErrorBoundary.js";
 import QueryView from "./QueryView.js";
 
 // New records arrive at the top, where the user must see them.
@@ -22,6 +23,7 @@ export default function PaginatedList({
   header,
   emptyState = null,
   skeletonHeights,
+  renderItem,
   ...listProps
 }) {
   const insets = useSafeAreaInsets();
@@ -53,6 +55,9 @@ export default function PaginatedList({
           <ActivityIndicator color={colors.primary} style={styles.spinner} />
         ) : null
       }
+      renderItem={(info) => (
+        <RowErrorBoundary isCard item={info.item} renderRow={() => renderItem(info)} />
+      )}
       onEndReached={result.loadMore}
       {...listProps}
     />

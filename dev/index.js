@@ -6,6 +6,7 @@ import { disableNetwork } from "firebase/firestore";
 import { Platform } from "react-native";
 import App from "../App.js";
 import { signInUser } from "../data/account/auth.js";
+import { createErrorReporter } from "../data/account/createErrorReporter.js";
 import { setLanguage } from "../hooks/usePreferenceStore.js";
 import { hideToast } from "../hooks/useToastStore.js";
 import { createDevDevice } from "./createDevDevice.js";
@@ -28,7 +29,8 @@ const firebase = createEmulatorFirebase(
   },
 );
 const fakeDevice = createFakeDevice();
-const device = automation ? fakeDevice : createDevDevice(fakeDevice);
+const errorReporter = createErrorReporter(firebase, fakeDevice.application.getVersion());
+const device = automation ? fakeDevice : { ...createDevDevice(fakeDevice), errorReporter };
 
 const controls = {
   device: fakeDevice,

@@ -21,8 +21,8 @@ const CODE_ALIASES = {
 export function useErrorMessage() {
   const { t } = useTranslation();
   return (error, fallbackCode = "app/unexpected") => {
-    if (error.mayHaveCommitted) return t("errors.save/unconfirmed");
     const code = CODE_ALIASES[error.code] ?? error.code;
+    if (error.mayHaveCommitted && code !== "server/fault") return t("errors.save/unconfirmed");
     return t([`errors.${code}`, `errors.${fallbackCode}`], { replace: error.details ?? {} });
   };
 }

@@ -1,6 +1,8 @@
 import { useRef, useState } from "react";
+import { isUnexpectedError } from "../domain/account/errorReport.js";
 import { useClient } from "./useClient.js";
 import { useDevice } from "./useDevice.js";
+import { useErrorReporter } from "./useErrorReporter.js";
 import { useIsOnline } from "./useIsOnline.js";
 import { showToast } from "./useToastStore.js";
 
@@ -10,11 +12,13 @@ const IDLE_STATE = { isPending: false, isSuccess: false, error: null };
  * Wraps `save(client, input)`. Returns `{ run, reset, isPending, isSuccess, isDisabled, error }`.
  * `run(input)` never rejects, and ignores a call made while another is pending. On success it shows
  * `successMessage` and calls `onSuccess(result, input)`; on failure, `onError(error, input)`.
+ * It reports an unexpected error.
  */
 export function useMutation(save, { successMessage, onSuccess, onError } = {}) {
   const client = useClient();
   const isOnline = useIsOnline();
   const { haptics } = useDevice();
+  const reportError = useErrorReporter();
   const [state, setState] = useState(IDLE_STATE);
   // A second tap can arrive before the pending state renders.
   const isRunningRef = useRef(false);
@@ -29,6 +33,9 @@ export function useMutation(save, { successMessage, onSuccess, onError } = {}) {
     } catch (error) {
       setState({ ...IDLE_STATE, error });
       haptics.notifyError();
+      if (isUnexpectedError(error)) {
+        reportError(error, { source: "mutation", sourceName: save.name });
+      }
       onError?.(error, input);
       return;
     } finally {

@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import ScreenErrorBoundary from "../components/errorBoundaries/ScreenErrorBoundary.js";
 import { navigationTheme } from "./navigationTheme.js";
 
 const Stack = createNativeStackNavigator();
@@ -8,7 +9,7 @@ const Stack = createNativeStackNavigator();
 export default function GuestNavigator({ routes }) {
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={ScreenErrorBoundary} screenOptions={{ headerShown: false }}>
         {routes.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import ErrorBoundary from "../components/errorBoundaries/ErrorBoundary.js";
 import { useOwnOpenDeliveries } from "../hooks/deliveries/useDeliveries.js";
 import { usePositionSharing } from "../hooks/deliveries/usePositionSharing.js";
 import { useRecoveredCheckouts } from "../hooks/marketplace/useCart.js";
@@ -43,5 +44,9 @@ export default function StaffListeners() {
   const { role } = useSession().staff;
   usePendingSaveChecks();
   useRecoveredCheckouts();
-  return role === "driver" ? <DriverListener /> : <TransferListener />;
+  return (
+    <ErrorBoundary source="app" sourceName="StaffListeners" renderFallback={() => null}>
+      {role === "driver" ? <DriverListener /> : <TransferListener />}
+    </ErrorBoundary>
+  );
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
+import ScreenErrorBoundary from "../components/errorBoundaries/ScreenErrorBoundary.js";
 import { RouteNamesContext } from "../hooks/useCanOpenRoute.js";
 import { useSession } from "../hooks/useSession.js";
 import { ignoreStaleActions } from "./ignoreStaleActions.js";
@@ -21,6 +22,7 @@ export default function StaffNavigator({ navigationProps }) {
       <NavigationContainer key={role} theme={navigationTheme} {...navigationProps}>
         <Stack.Navigator
           UNSTABLE_router={ignoreStaleActions}
+          screenLayout={ScreenErrorBoundary}
           screenOptions={{ headerShown: false }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import ScreenErrorBoundary from "../components/errorBoundaries/ScreenErrorBoundary.js";
 import { useSession } from "../hooks/useSession.js";
 import { getRoleRoutes } from "./routes/index.js";
 import StaffListeners from "./StaffListeners.js";
@@ -17,6 +18,7 @@ export default function TabNavigator() {
     <>
       <StaffListeners />
       <Tab.Navigator
+        screenLayout={ScreenErrorBoundary}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} routes={routes} centerAction={centerAction} />}
       >

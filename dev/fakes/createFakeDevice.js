@@ -9,16 +9,25 @@ import { SAMPLE_IMAGE, SAMPLE_PHOTO_BASE64 } from "./samplePhoto.js";
 function createFakeConnectivity() {
   const listeners = new Set();
   let isOnline = true;
+  let networkType = "wifi";
+
+  function notifyListeners() {
+    listeners.forEach((listener) => listener(isOnline, networkType));
+  }
 
   return {
     subscribe(listener) {
       listeners.add(listener);
-      listener(isOnline);
+      listener(isOnline, networkType);
       return () => listeners.delete(listener);
     },
     setOnline(value) {
       isOnline = value;
-      listeners.forEach((listener) => listener(value));
+      notifyListeners();
+    },
+    setNetworkType(value) {
+      networkType = value;
+      notifyListeners();
     },
   };
 }
@@ -35,11 +44,13 @@ function createRecorder() {
 /** Returns in-memory adapters with the interface of device/index.js. */
 export function createFakeDevice() {
   return {
+    application: { getVersion: () => "2.0.0", getStoreUrl: () => "https://store.lipat.test" },
     browser: { openPage: createRecorder() },
     camera: createFakeCamera(),
     clipboard: { copyText: createRecorder() },
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,
+    errorReporter: { sendReport: createRecorder() },
     files: createFakeFiles(),
     haptics: { notifySuccess: createRecorder(), notifyError: createRecorder() },
     images: {

@@ -6,6 +6,20 @@ import App from "../../App.js";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { createSecondClient, createTestFirebase } from "./clients.js";
 
+const RENDER_ERROR_SOURCES = ["row", "screen", "app"];
+const renderedDevices = [];
+
+/** Returns the error reports that `device` has received since the last call. */
+export function takeErrorReports(device) {
+  return device.errorReporter.sendReport.calls.splice(0);
+}
+
+// An error boundary would otherwise hide a row or screen that failed to render.
+afterEach(() => {
+  const reports = renderedDevices.splice(0).flatMap(takeErrorReports);
+  expect(reports.filter(({ source }) => RENDER_ERROR_SOURCES.includes(source))).toEqual([]);
+});
+
 function listVisibleText() {
   const texts = screen
     .queryAllByText(/\S/)
@@ -104,6 +118,7 @@ export async function renderApp(
     act(() => device.camera.emitScan(text));
   }
 
+  renderedDevices.push(device);
   device.locale.getLanguageCode = () => language;
   await setOnline(isOnline);
   render(<App firebase={firebase} device={device} navigationProps={{ ref: navigationRef }} />);

@@ -1,2 +1,3 @@
 export { createBusiness } from "./createBusiness.js";
 export { deleteAccount } from "./deleteAccount.js";
+export { reportError } from "./reportError.js";

@@ -1,3 +1,4 @@
+import * as logger from "firebase-functions/logger";
 import { HttpsError, onCall } from "firebase-functions/v2/https";
 import { DomainError } from "../../../domain/DomainError.js";
 import "./firebase.js";
@@ -10,6 +11,7 @@ function toHttpsError({ code, message, details }) {
 /**
  * Defines an area's callable for signed-in users. A request is `{ operation, input }`, and names
  * one of `operations`. `options` go to `onCall`. A DomainError reaches the client with its code.
+ * Any other error is logged, and reaches the client as HTTP 500 without its message.
  */
 export function defineCallable(operations, options = {}) {
   return onCall(options, async ({ auth, data }) => {
@@ -21,7 +23,9 @@ export function defineCallable(operations, options = {}) {
     try {
       return await operations[operation](auth, input);
     } catch (error) {
-      throw error instanceof DomainError ? toHttpsError(error) : error;
+      if (error instanceof DomainError) throw toHttpsError(error);
+      logger.error(`operation ${operation} failed for userId ${auth.uid}`, error);
+      throw new HttpsError("internal", `operation ${operation} failed`);
     }
   });
 }
