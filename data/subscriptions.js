@@ -1,11 +1,6 @@
-import {
-  disableNetwork,
-  enableNetwork,
-  limit,
-  onSnapshot,
-  query,
-  startAfter,
-} from "firebase/firestore";
+// A subscription emits only results that the server has confirmed. It calls
+// `options.onUnconfirmed(isUnconfirmed)` when it starts or stops waiting for that confirmation.
+import { limit, onSnapshot, query, startAfter } from "firebase/firestore";
 import { toRecord } from "../domain/record.js";
 
 export const PAGE_SIZE = 25;
@@ -13,8 +8,17 @@ export const PAGE_SIZE = 25;
 // Metadata changes report the moment that the server confirms a cached result.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
+function subscribeToSnapshots(target, handleSnapshot, onError, onUnconfirmed) {
+  function handleNext(snapshot) {
+    onUnconfirmed?.(snapshot.metadata.fromCache);
+    handleSnapshot(snapshot);
+  }
+  onUnconfirmed?.(true);
+  return onSnapshot(target, LISTEN_OPTIONS, handleNext, onError);
+}
+
 /** Emits `{ data }`: the record, or null once the server confirms that the document is missing. */
-export function subscribeToDocument(reference, onResult, onError) {
+export function subscribeToDocument(reference, onResult, onError, { onUnconfirmed } = {}) {
   let emittedJson;
   function handleSnapshot(snapshot) {
     if (snapshot.metadata.fromCache) return;
@@ -24,10 +28,10 @@ export function subscribeToDocument(reference, onResult, onError) {
     emittedJson = json;
     onResult({ data: record });
   }
-  return onSnapshot(reference, LISTEN_OPTIONS, handleSnapshot, onError);
+  return subscribeToSnapshots(reference, handleSnapshot, onError, onUnconfirmed);
 }
 
-function subscribeToRecords(recordQuery, onRecords, onError) {
+function subscribeToRecords(recordQuery, onRecords, onError, onUnconfirmed) {
   // An unchanged document keeps its record's identity, so that a memoized row skips rendering.
   const recordsByPath = new Map();
   let hasPendingChanges = true;
@@ -47,19 +51,20 @@ function subscribeToRecords(recordQuery, onRecords, onError) {
       documents.at(-1),
     );
   }
-  return onSnapshot(recordQuery, LISTEN_OPTIONS, handleSnapshot, onError);
+  return subscribeToSnapshots(recordQuery, handleSnapshot, onError, onUnconfirmed);
 }
 
 /** Emits `{ data }`: the records of `boundedQuery`, which must have its own limit. */
-export function subscribeToQuery(boundedQuery, onResult, onError) {
-  return subscribeToRecords(boundedQuery, (records) => onResult({ data: records }), onError);
+export function subscribeToQuery(boundedQuery, onResult, onError, { onUnconfirmed } = {}) {
+  return subscribeToRecords(boundedQuery, (data) => onResult({ data }), onError, onUnconfirmed);
 }
 
 /**
  * Emits `{ data, hasMore, loadMore }` for `orderedQuery`, with one listener for each page. When a
  * page's last document changes, the next page restarts after it, so no record is skipped.
  */
-export function subscribeToPages(orderedQuery, onResult, onError, pageSize = PAGE_SIZE) {
+export function subscribeToPages(orderedQuery, onResult, onError, options = {}) {
+  const { pageSize = PAGE_SIZE, onUnconfirmed } = options;
   const pages = [];
 
   function emitResult() {
@@ -67,6 +72,10 @@ export function subscribeToPages(orderedQuery, onResult, onError, pageSize = PAG
     const data = [...new Map(records.map((record) => [record.id, record])).values()];
     const lastPage = pages.at(-1);
     onResult({ data, hasMore: !lastPage.isLoaded || lastPage.cursor !== null, loadMore });
+  }
+
+  function emitUnconfirmed() {
+    onUnconfirmed?.(pages.some((page) => page.isUnconfirmed));
   }
 
   function closePagesFrom(pageIndex) {
@@ -85,12 +94,18 @@ export function subscribeToPages(orderedQuery, onResult, onError, pageSize = PAG
       page.isLoaded = true;
       if (!page.cursor) closePagesFrom(pageIndex + 1);
       else if (hasNewCursor && pages[pageIndex + 1]) openPage(pageIndex + 1);
+      emitUnconfirmed();
       emitResult();
+    }
+
+    function handleUnconfirmed(isUnconfirmed) {
+      page.isUnconfirmed = isUnconfirmed;
+      emitUnconfirmed();
     }
 
     const start = pageIndex === 0 ? [] : [startAfter(pages[pageIndex - 1].cursor)];
     const pageQuery = query(orderedQuery, ...start, limit(pageSize));
-    page.unsubscribe = subscribeToRecords(pageQuery, handleRecords, onError);
+    page.unsubscribe = subscribeToRecords(pageQuery, handleRecords, onError, handleUnconfirmed);
   }
 
   function loadMore() {
@@ -99,10 +114,4 @@ export function subscribeToPages(orderedQuery, onResult, onError, pageSize = PAG
 
   openPage(0);
   return () => closePagesFrom(0);
-}
-
-/** Restarts the listeners' connection, which can stall in the background or while offline. */
-export async function reconnectListeners(firestore) {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
 }

@@ -1,9 +1,12 @@
 import { useEffect, useState } from "react";
+import { reconnectListeners } from "../data/connection.js";
 import { subscribeToDocument, subscribeToPages, subscribeToQuery } from "../data/subscriptions.js";
 import { DomainError } from "../domain/DomainError.js";
 import { readCacheEntry, writeCacheEntry } from "../utils/offlineCache.js";
 import { useClient } from "./useClient.js";
+import { useErrorReporter } from "./useErrorReporter.js";
 import { useIsOnline } from "./useIsOnline.js";
+import { useStallRecovery } from "./useStallRecovery.js";
 
 const LOAD_TIMEOUT_MS = 15_000;
 // Start-up loads pinned records in sequence, so on a stalled connection their timeouts would add up.
@@ -36,6 +39,8 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
   const { cache = "evictable", pageSize } = options;
   const client = useClient();
   const isOnline = useIsOnline();
+  const reportError = useErrorReporter();
+  const { stalledSince, setIsUnconfirmed } = useStallRecovery();
   const [state, setState] = useState({});
   const [retryCount, setRetryCount] = useState(0);
   const paramsJson = JSON.stringify({ params });
@@ -57,16 +62,37 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
 
     function handleError(error) {
       clearTimeout(timeoutId);
+      setIsUnconfirmed(false);
       setState({ key, error });
+      // Every listener is denied when its user signs out or loses access.
+      if (error.code !== "permission-denied") {
+        reportError(error, { source: "subscription", sourceName: name });
+      }
     }
 
     const target = getTarget(client, JSON.parse(paramsJson).params);
-    const unsubscribe = subscribe(target, handleResult, handleError, pageSize);
+    const unsubscribe = subscribe(target, handleResult, handleError, {
+      pageSize,
+      onUnconfirmed: setIsUnconfirmed,
+    });
     return () => {
       clearTimeout(timeoutId);
+      setIsUnconfirmed(false);
       unsubscribe();
     };
-  }, [subscribe, getTarget, client, key, paramsJson, cache, pageSize, retryCount]);
+  }, [
+    subscribe,
+    name,
+    getTarget,
+    client,
+    key,
+    paramsJson,
+    cache,
+    pageSize,
+    retryCount,
+    reportError,
+    setIsUnconfirmed,
+  ]);
 
   const { result, error = null, hasTimedOut } = state.key === key ? state : {};
   const isWaiting = key !== null && !result && !error;
@@ -77,12 +103,14 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
   });
 
   function retry() {
+    if (isOnline) reconnectListeners(client.firestore);
     setState({});
     setRetryCount((count) => count + 1);
   }
 
   const defaults = { data: undefined, isLoading: false, error, cachedAt: null, retry };
-  if (!isWaiting) return { ...defaults, ...result };
+  if (result) return { ...defaults, ...result, cachedAt: stalledSince };
+  if (!isWaiting) return defaults;
   if (cacheEntry) return { ...defaults, ...cacheEntry };
   if (cacheEntry === null && isUnreachable) {
     return { ...defaults, error: new DomainError("network/no-data", `no result for key ${key}`) };
@@ -93,6 +121,7 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
 /**
  * Subscribes to `getReference(client, params)`, and returns
  * `{ data, isLoading, error, cachedAt, retry }`. `data` is null for a missing document.
+ * `cachedAt` is the time of data that is not live: the offline copy, or a stalled listener's result.
  *
  * `name` and the JSON-serializable `params` form the offline cache key; null `params` disables the
  * subscription. `getReference` must be a module-level function. `options.cache` is "evictable",

@@ -12,9 +12,10 @@ function isAbsentFrom(record, previousRecords) {
 export function useNewRecordNotification(result, describeRecord, isNew = isAbsentFrom) {
   const { pushService } = useDevice();
   const previousRecordsRef = useRef(null);
-  const records = result.cachedAt ? null : result.data;
+  const { data: records, cachedAt } = result;
 
   useEffect(() => {
+    if (cachedAt) return;
     const previousRecords = previousRecordsRef.current;
     previousRecordsRef.current = records;
     if (!records || !previousRecords) return;
@@ -22,5 +23,5 @@ export function useNewRecordNotification(result, describeRecord, isNew = isAbsen
       .filter((record) => isNew(record, previousRecords))
       .map(describeRecord)
       .forEach(({ title, body }) => pushService.show(title, body));
-  }, [records, describeRecord, isNew, pushService]);
+  }, [records, cachedAt, describeRecord, isNew, pushService]);
 }

@@ -7,6 +7,7 @@ const VIEWPORTS = [
 // Each capture ends in Indonesian at 390 × 844, where the scenario continues.
 const LANGUAGES = ["en", "id"];
 const ACTION_TIMEOUT_MS = 40_000;
+const LISTEN_URL_PATTERN = /Firestore\/Listen\/channel/;
 
 // Approximates a phone's font scale of 1.3. Unlike a phone, it ignores maxFontSizeMultiplier.
 const LARGE_TEXT_CSS = [11, 12, 13, 14, 15, 16, 20, 26, 32]
@@ -88,6 +89,18 @@ export async function openPreview({ browser, emulators, url, area }) {
     });
   }
 
+  async function setOnline(isOnline) {
+    if (isOnline) await page.unroute(LISTEN_URL_PATTERN);
+    await runInApp((controls, value) => controls.setOnline(value), isOnline);
+  }
+
+  /** Stops Firestore's responses: new screens show their skeleton, and an error after 15 s. */
+  async function pauseFirestore() {
+    // The app reconnects by itself, so new streams must fail too.
+    await page.route(LISTEN_URL_PATTERN, (route) => route.abort());
+    await runInApp((controls) => controls.pauseFirestore());
+  }
+
   return {
     page,
     capture,
@@ -100,9 +113,8 @@ export async function openPreview({ browser, emulators, url, area }) {
     waitForText: (text) => findLast(page.getByText(text)).waitFor(),
     scrollTo: (label) =>
       findControl(label).evaluate((element) => element.scrollIntoView({ block: "start" })),
-    setOnline: (isOnline) => runInApp((controls, value) => controls.setOnline(value), isOnline),
-    /** Stops Firestore's responses: new screens show their skeleton, and an error after 15 s. */
-    pauseFirestore: () => runInApp((controls) => controls.pauseFirestore()),
+    setOnline,
+    pauseFirestore,
     close: () => context.close(),
   };
 }

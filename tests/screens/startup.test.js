@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { disableNetwork } from "firebase/firestore";
 import { signOutUser } from "../../data/account/auth.js";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { expectText, pressTab, renderApp } from "../support/app.js";
@@ -81,4 +82,13 @@ test("locks the app and erases the offline cache when the staff member is deacti
 
   await expectText("Akun Anda dinonaktifkan");
   await waitUntil(async () => expect(await listCacheKeys()).toEqual([]));
+});
+
+test("recovers by itself when its listeners stall", async () => {
+  const { firebase } = await openMenu();
+  await disableNetwork(firebase.firestore);
+
+  await business.seed(`staff/${driver.userId}`, { name: "Agus Setiawan" });
+
+  await expectText("Agus Setiawan");
 });

@@ -1,0 +1,44 @@
+/** Returns the snapshot of Tebet's newest order. The Admin SDK loads once the emulators run. */
+async function readNewestOrder() {
+  const { getBusinessReference } = await import("../../../functions/src/shared/firebase.js");
+  const orders = await getBusinessReference("melati")
+    .collection("orders")
+    .where("branchId", "==", "tebet")
+    .orderBy("createdAt", "desc")
+    .limit(1)
+    .get();
+  return orders.docs[0];
+}
+
+export const scenarios = [
+  {
+    name: "malformed-order",
+    login: "cashier",
+    async run({ pressTab, openRoute, waitForText, capture }) {
+      const order = await readNewestOrder();
+      const lines = order.get("lines");
+      await order.ref.update({ lines: [...lines, null] });
+      try {
+        await pressTab("Pesanan");
+        await waitForText("Data ini tidak bisa ditampilkan");
+        await capture("row");
+        await openRoute("OrderDetail", { orderId: order.id });
+        await waitForText("Halaman ini tidak bisa ditampilkan");
+        await capture("screen");
+      } finally {
+        await order.ref.update({ lines });
+      }
+    },
+  },
+  {
+    name: "stalled-listener",
+    login: "cashier",
+    async run({ pressTab, pauseFirestore, waitForText, capture }) {
+      await pressTab("Pesanan");
+      await waitForText("Pilih beberapa");
+      await pauseFirestore();
+      await waitForText("Data per");
+      await capture("stalled");
+    },
+  },
+];
