@@ -44,6 +44,11 @@ module.exports = defineConfig([
   restrictPackages(["data/**"], ["react", "react-*", "expo-*"]),
   restrictPackages(["{screens,navigation,components,hooks}/**"], ["firebase/*"]),
   {
+    // Triggers use defineTrigger, which ignores a migration's writes.
+    ...restrictPackages(["functions/**"], ["firebase-functions/**/firestore"]),
+    ignores: ["functions/src/shared/defineTrigger.js", "functions/src/account/eraseBusiness.js"],
+  },
+  {
     files: ["{scripts,functions,dev,tests}/**", "**/*.cjs"],
     languageOptions: { globals: globals.node },
   },

@@ -1,5 +1,6 @@
 import { getAuth } from "firebase-admin/auth";
 import { DAY_MS, MINUTE_MS } from "../../domain/duration.js";
+import { CURRENT_FORMAT } from "../../domain/migration/storedFormat.js";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
 import { addTime, writeDocuments } from "./support.js";
@@ -22,6 +23,7 @@ function listBusinessDocuments(
     pointsPerIdr: 0.01,
     gateway: null,
     hasChatChannel: false,
+    format: CURRENT_FORMAT,
     createdAt,
   };
   const prefixEntries = branches.map(({ id, codePrefix }) => [

@@ -1,4 +1,5 @@
 import { BUSINESSES, SERVICES } from "../../dev/demoData/catalog.js";
+import { CURRENT_FORMAT } from "../../domain/migration/storedFormat.js";
 import { createId, createUserClient } from "./clients.js";
 import { readCollection, readDocument, seedDocuments } from "./database.js";
 
@@ -60,6 +61,7 @@ export async function createTestBusiness({
       pointsPerIdr: 0.01,
       gateway: null,
       hasChatChannel: false,
+      format: CURRENT_FORMAT,
       createdAt: new Date(),
       ...fields,
     },

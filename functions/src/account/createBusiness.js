@@ -1,6 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { newBusinessSchema } from "../../../domain/account/account.js";
 import { branchSchema, toBranchFields } from "../../../domain/branches/branch.js";
+import { CURRENT_FORMAT } from "../../../domain/migration/storedFormat.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { readOwnStaff, requireEmail, writeNewStaff } from "../staff/staffRecords.js";
@@ -28,6 +29,7 @@ export const createBusiness = defineOperation(
         city,
         ownerId: userId,
         ...DEFAULT_SETTINGS,
+        format: CURRENT_FORMAT,
         createdAt,
       });
       transaction.create(branchReference, {

@@ -18,7 +18,7 @@ export const eraseBusiness = onDocumentCreated(
     await detachBusinessFromCommunities(businessId);
     await releaseBusinessSeats(businessId);
     await deleteInvites(businessId);
-    // First, because the summary triggers skip the records of a missing business.
+    // First, because triggers skip the records of a missing business.
     await getBusinessReference(businessId).delete();
     await firestore.recursiveDelete(getBusinessReference(businessId));
     await deletion.ref.delete();

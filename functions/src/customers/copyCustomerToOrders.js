@@ -1,18 +1,19 @@
-import { onDocumentUpdated } from "firebase-functions/v2/firestore";
 import { splitIntoChunks } from "../../../domain/collections.js";
 import { createOrderCustomerFields } from "../../../domain/orders/order.js";
 import { toRecord } from "../../../domain/record.js";
+import { defineTrigger } from "../shared/defineTrigger.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
 const CHUNK_SIZE = 200;
 
-/** Keeps the name, phone and search tokens on a customer's orders equal to the customer's. */
-export const copyCustomerToOrders = onDocumentUpdated(
-  { document: "businesses/{businessId}/customers/{customerId}", retry: true },
-  async ({ data: { before, after }, params }) => {
-    if (before.get("name") === after.get("name") && before.get("phone") === after.get("phone"))
-      return;
+function changesContact({ before, after }) {
+  return ["name", "phone"].some((field) => before.get(field) !== after.get(field));
+}
 
+/** Keeps the name, phone and search tokens on a customer's orders equal to the customer's. */
+export const copyCustomerToOrders = defineTrigger(
+  { eventType: "updated", document: "customers/{customerId}", isRelevant: changesContact },
+  async ({ data: { after }, params }) => {
     const orders = await getBusinessReference(params.businessId)
       .collection("orders")
       .where("customerId", "==", params.customerId)

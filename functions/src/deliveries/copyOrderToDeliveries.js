@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
 import { FieldValue } from "firebase-admin/firestore";
-import { onDocumentUpdated } from "firebase-functions/v2/firestore";
 import {
   createDeliveryOrderFields,
   createStatusFields,
@@ -9,13 +8,17 @@ import {
   isDeliveryObsolete,
 } from "../../../domain/deliveries/delivery.js";
 import { toRecord } from "../../../domain/record.js";
+import { defineTrigger } from "../shared/defineTrigger.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
+function hasDelivery({ after }) {
+  return Boolean(after.get("delivery"));
+}
+
 /** Keeps each delivery's copy of its order current, and cancels a delivery that became obsolete. */
-export const copyOrderToDeliveries = onDocumentUpdated(
-  { document: "businesses/{businessId}/orders/{orderId}", retry: true },
+export const copyOrderToDeliveries = defineTrigger(
+  { eventType: "updated", document: "orders/{orderId}", isRelevant: hasDelivery },
   async ({ data: { before, after }, params: { businessId, orderId } }) => {
-    if (!after.get("delivery")) return;
     const copies = [before, after].map((snapshot) => createDeliveryOrderFields(snapshot.data()));
     if (isDeepStrictEqual(...copies)) return;
 

@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { onDocumentUpdated } from "firebase-functions/v2/firestore";
 import { createUnassignedFields, DRIVER_STATUSES } from "../../../domain/deliveries/delivery.js";
+import { defineTrigger } from "../shared/defineTrigger.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
 function isActiveDriver(staffSnapshot) {
@@ -8,8 +8,8 @@ function isActiveDriver(staffSnapshot) {
 }
 
 /** Unassigns the open deliveries of a driver who leaves, is deactivated or changes role. */
-export const releaseDriverDeliveries = onDocumentUpdated(
-  { document: "businesses/{businessId}/staff/{staffId}", retry: true },
+export const releaseDriverDeliveries = defineTrigger(
+  { eventType: "updated", document: "staff/{staffId}" },
   async ({ data: { before, after }, params: { businessId, staffId } }) => {
     if (!isActiveDriver(before) || isActiveDriver(after)) return;
 

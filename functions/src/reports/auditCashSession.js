@@ -1,11 +1,11 @@
-import { onDocumentDeleted } from "firebase-functions/v2/firestore";
 import { toRecord } from "../../../domain/record.js";
+import { defineTrigger } from "../shared/defineTrigger.js";
 import { getBusinessReference } from "../shared/firebase.js";
 import { applyRecordChange } from "./applyRecordChange.js";
 
 /** Closing a session deletes its lock. A trigger on the session would run for every payment. */
-export const auditCashSession = onDocumentDeleted(
-  { document: "businesses/{businessId}/openCashSessions/{staffId}", retry: true },
+export const auditCashSession = defineTrigger(
+  { eventType: "deleted", document: "openCashSessions/{staffId}" },
   async (event) => {
     const reference = getBusinessReference(event.params.businessId)
       .collection("cashSessions")

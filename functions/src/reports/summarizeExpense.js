@@ -1,9 +1,9 @@
-import { onDocumentWritten } from "firebase-functions/v2/firestore";
 import { toRecord } from "../../../domain/record.js";
+import { defineTrigger } from "../shared/defineTrigger.js";
 import { applyRecordChange } from "./applyRecordChange.js";
 
-export const summarizeExpense = onDocumentWritten(
-  { document: "businesses/{businessId}/expenses/{expenseId}", retry: true },
+export const summarizeExpense = defineTrigger(
+  { eventType: "written", document: "expenses/{expenseId}" },
   async (event) => {
     const previousExpense = toRecord(event.data.before);
     const expense = toRecord(event.data.after);

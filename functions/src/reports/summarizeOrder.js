@@ -1,5 +1,5 @@
-import { onDocumentWritten } from "firebase-functions/v2/firestore";
 import { toRecord } from "../../../domain/record.js";
+import { defineTrigger } from "../shared/defineTrigger.js";
 import { getBusinessReference } from "../shared/firebase.js";
 import { applyRecordChange } from "./applyRecordChange.js";
 
@@ -13,8 +13,8 @@ async function readNewPayments(businessId, previousOrder, order) {
   return snapshots.map(toRecord).filter(Boolean);
 }
 
-export const summarizeOrder = onDocumentWritten(
-  { document: "businesses/{businessId}/orders/{orderId}", retry: true },
+export const summarizeOrder = defineTrigger(
+  { eventType: "written", document: "orders/{orderId}" },
   async (event) => {
     const previousOrder = toRecord(event.data.before);
     const order = toRecord(event.data.after);

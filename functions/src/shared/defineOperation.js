@@ -1,14 +1,22 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { parseInput } from "../../../domain/fieldSchemas.js";
+import { assertCurrentFormat } from "../../../domain/migration/storedFormat.js";
 import { toRecord } from "../../../domain/record.js";
 import { assertRole } from "../../../domain/roles.js";
 import { firestore, getBusinessReference } from "./firebase.js";
 
-async function requireStaff(userId, roles) {
+/** Returns `{ business, staff }`, each of which is null when it does not exist. */
+async function readMembership(userId) {
   const user = toRecord(await firestore.doc(`users/${userId}`).get());
-  const staff =
-    user?.businessId &&
-    toRecord(await getBusinessReference(user.businessId).collection("staff").doc(userId).get());
+  if (!user?.businessId) return { business: null, staff: null };
+
+  const reference = getBusinessReference(user.businessId);
+  const snapshots = await firestore.getAll(reference, reference.collection("staff").doc(userId));
+  const [business, staff] = snapshots.map(toRecord);
+  return { business, staff };
+}
+
+function requireStaff(userId, staff, roles) {
   if (!staff?.active) {
     throw new DomainError("access/denied", `userId ${userId} has no active Staff record`);
   }
@@ -19,11 +27,14 @@ async function requireStaff(userId, roles) {
 /**
  * Returns an operation, `(auth, input) => result`, for its area's operations.js.
  * `handler(input, { userId, token, staff })` receives the output of `schema`. With `roles`, the
- * caller must be active staff in one of them; without, `staff` is null.
+ * caller must be active staff in one of them; without, `staff` is null. A caller whose business
+ * is not in the current format is rejected.
  */
 export function defineOperation({ schema, roles }, handler) {
   return async ({ uid: userId, token }, input) => {
-    const staff = roles ? await requireStaff(userId, roles) : null;
+    const membership = await readMembership(userId);
+    if (membership.business) assertCurrentFormat(membership.business);
+    const staff = roles ? requireStaff(userId, membership.staff, roles) : null;
     return handler(parseInput(schema, input), { userId, token, staff });
   };
 }

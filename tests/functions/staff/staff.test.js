@@ -41,6 +41,7 @@ describe("createBusiness", () => {
       pointsPerIdr: 0.01,
       gateway: null,
       hasChatChannel: false,
+      format: 2,
     });
     expect(branch).toMatchObject({
       codePrefix: "RNN",
