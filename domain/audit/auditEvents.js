@@ -1,5 +1,4 @@
 import { getBusinessDate } from "../businessDate.js";
-import { hasConsistentLines } from "../reports/orderLines.js";
 
 const EMPTY_DETAILS = {
   reason: "",
@@ -35,18 +34,6 @@ function findCorrection(previousOrder, { id, corrections, lastCorrectionId }) {
   };
 }
 
-function findLineMismatch(previousOrder, order) {
-  const { id, corrections, lastCorrectionId, timeline } = order;
-  if (lastCorrectionId === previousOrder?.lastCorrectionId || hasConsistentLines(order))
-    return null;
-  return {
-    kind: "lineMismatch",
-    sourceId: `${id}-${Object.keys(corrections).length}`,
-    stamp: lastCorrectionId === null ? timeline.received : corrections[lastCorrectionId],
-    amountIdr: order.subtotalIdr,
-  };
-}
-
 function hasEnteredStatus(previousOrder, order, status) {
   return order.status === status && previousOrder?.status !== status;
 }
@@ -67,7 +54,7 @@ function findUnpaidHandover(previousOrder, order) {
 }
 
 function describeOrderChange(previousOrder, order, lookups) {
-  return [findDiscount, findCorrection, findLineMismatch, findCancellation, findUnpaidHandover]
+  return [findDiscount, findCorrection, findCancellation, findUnpaidHandover]
     .map((findEvent) => findEvent(previousOrder, order))
     .filter(Boolean)
     .map((fields) => ({

@@ -2,13 +2,28 @@ import { groupBy } from "../collections.js";
 import { listContributions } from "./contributions.js";
 import { isZero, mapTotals, sumTotals } from "./totals.js";
 
+/** The result names only its nonzero entries, each with the last name that `group` gives it. */
+function sumSummaryGroup(group) {
+  const { id, kind, branchId, period } = group[0];
+  const totals = sumTotals(group.map((summary) => summary.totals));
+  const latestNames = new Map(group.flatMap(({ names = {} }) => Object.entries(names)));
+  const entryKeys = Object.keys({ ...totals.services, ...totals.staff });
+  const names = Object.fromEntries(entryKeys.map((key) => [key, latestNames.get(key)]));
+  // Merging an empty map into a stored summary would erase its names.
+  return { id, kind, branchId, period, totals, ...(entryKeys.length > 0 && { names }) };
+}
+
+export function negateSummary(summary) {
+  return { ...summary, totals: mapTotals(summary.totals, (value) => -value) };
+}
+
 /**
  * Sums the `summaries` that share an id, and returns the nonzero ones in id order. Increments leave
  * zeros behind, so stored summaries pass through this function before a comparison.
  */
 export function mergeSummaries(summaries) {
   return [...groupBy(summaries, ({ id }) => id).values()]
-    .map((group) => ({ ...group[0], totals: sumTotals(group.map(({ totals }) => totals)) }))
+    .map(sumSummaryGroup)
     .filter(({ totals }) => !isZero(totals))
     .sort((first, second) => (first.id < second.id ? -1 : 1));
 }
@@ -36,9 +51,6 @@ export function calculateSummaries(records) {
 
 /** Returns the amounts to add to each summary when `previousRecords` become `records`. */
 export function calculateSummaryDeltas(previousRecords, records, lookups) {
-  const reversals = listContributions(previousRecords, lookups).map((contribution) => ({
-    ...contribution,
-    totals: mapTotals(contribution.totals, (value) => -value),
-  }));
+  const reversals = listContributions(previousRecords, lookups).map(negateSummary);
   return mergeSummaries([...reversals, ...listContributions(records, lookups)]);
 }

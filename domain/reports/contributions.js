@@ -1,9 +1,11 @@
-// A contribution is the part of a summary, `{ id, kind, branchId, period, totals }`, that one record
-// accounts for. `lookups` is `{ getTimeZone(branchId), getHoldingBranchId(order, at) }`.
+// A contribution is the part of a summary, `{ id, kind, branchId, period, totals, names }`, that one
+// record accounts for. `names` maps the entry keys in `totals` to display names, so that a report
+// needs no lookup. An activity, `{ branchId, at, totals, names }`, counts in a day and its month.
+// `lookups` is `{ getTimeZone(branchId), getHoldingBranchId(order, at) }`.
 import { PERIOD_FORMATS, toZonedMoment } from "../businessDate.js";
 import { OPEN_STATUSES } from "../orders/orderStatus.js";
 import { toHundredths } from "../quantity.js";
-import { isWellFormedLine } from "./orderLines.js";
+import { getReportedServiceId, isWellFormedLine } from "./orderLines.js";
 import { formatEntryKey, sumTotals } from "./totals.js";
 
 const NON_STEP_STATUSES = ["received", "cancelled"];
@@ -13,7 +15,7 @@ function createContribution(kind, branchId, period, totals) {
 }
 
 /** Returns `totals` for the day and the month of the instant `at`, in the branch's zone. */
-function listPeriodContributions({ branchId, at, totals }, lookups) {
+function listPeriodContributions({ branchId, at, totals, names }, lookups) {
   const time = toZonedMoment(at, lookups.getTimeZone(branchId));
   const { revenueIdr } = totals;
   return [
@@ -25,24 +27,22 @@ function listPeriodContributions({ branchId, at, totals }, lookups) {
       ...totals,
       ...(revenueIdr && { dailyRevenueIdr: { [time.format("DD")]: revenueIdr } }),
     }),
-  ];
+  ].map((contribution) => ({ ...contribution, names }));
 }
 
-function createStaffTotals({ staffId, staffName }, totals) {
-  return { staff: { [formatEntryKey({ id: staffId, name: staffName })]: totals } };
+function createStaffActivity(branchId, { staffId, staffName, at }, totals) {
+  const key = formatEntryKey({ id: staffId });
+  return { branchId, at, totals: { staff: { [key]: totals } }, names: { [key]: staffName } };
 }
 
-function createSalesTotals(order) {
-  if (order.status === "cancelled") return {};
-  const lineTotals = order.lines
-    .filter(isWellFormedLine)
-    .map(({ serviceId, name, unit, qty, subtotalIdr }) => ({
-      [formatEntryKey({ id: serviceId, name, unit })]: {
-        qtyHundredths: toHundredths(qty),
-        subtotalIdr,
-      },
-    }));
-  return { salesIdr: order.totalIdr, orderCount: 1, services: sumTotals(lineTotals) };
+function listSalesActivities({ status, originBranchId: branchId, createdAt: at, lines, totalIdr }) {
+  if (status === "cancelled") return [];
+  const lineActivities = lines.filter(isWellFormedLine).map((line) => {
+    const key = formatEntryKey({ id: getReportedServiceId(line), unit: line.unit });
+    const totals = { qtyHundredths: toHundredths(line.qty), subtotalIdr: line.subtotalIdr };
+    return { branchId, at, totals: { services: { [key]: totals } }, names: { [key]: line.name } };
+  });
+  return [{ branchId, at, totals: { salesIdr: totalIdr, orderCount: 1 } }, ...lineActivities];
 }
 
 function listOpenWorkContributions({ branchId, status, balanceIdr }) {
@@ -54,48 +54,43 @@ function listOpenWorkContributions({ branchId, status, balanceIdr }) {
   ];
 }
 
-function listOrderContributions(order, lookups) {
-  const creation = {
-    branchId: order.originBranchId,
-    at: order.createdAt,
-    totals: {
-      ...createSalesTotals(order),
-      ...createStaffTotals(order.timeline.received, { orderCount: 1 }),
-    },
-  };
+function listOrderActivities(order, lookups) {
   const steps = Object.entries(order.timeline)
     .filter(([status]) => !NON_STEP_STATUSES.includes(status))
-    .map(([, stamp]) => ({
-      branchId: lookups.getHoldingBranchId(order, stamp.at),
-      at: stamp.at,
-      totals: createStaffTotals(stamp, { stepCount: 1 }),
-    }));
+    .map(([, stamp]) =>
+      createStaffActivity(lookups.getHoldingBranchId(order, stamp.at), stamp, { stepCount: 1 }),
+    );
   return [
-    ...[creation, ...steps].flatMap((activity) => listPeriodContributions(activity, lookups)),
-    ...listOpenWorkContributions(order),
+    ...listSalesActivities(order),
+    createStaffActivity(order.originBranchId, order.timeline.received, { orderCount: 1 }),
+    ...steps,
   ];
 }
 
-function listPaymentContributions(payment, lookups) {
-  const { branchId, method, amountIdr, createdAt } = payment;
-  const totals = {
-    revenueIdr: amountIdr,
-    methodsIdr: { [method]: amountIdr },
-    ...createStaffTotals(payment, { revenueIdr: amountIdr }),
-  };
-  return listPeriodContributions({ branchId, at: createdAt, totals }, lookups);
+function listPaymentActivities(payment) {
+  const { branchId, method, amountIdr, createdAt: at } = payment;
+  return [
+    { branchId, at, totals: { revenueIdr: amountIdr, methodsIdr: { [method]: amountIdr } } },
+    createStaffActivity(branchId, { ...payment, at }, { revenueIdr: amountIdr }),
+  ];
 }
 
-function listExpenseContributions({ branchId, category, amountIdr, date, voided }, lookups) {
+function listExpenseActivities({ branchId, category, amountIdr, date, voided }) {
   if (voided) return [];
   const totals = { expensesIdr: amountIdr, categoriesIdr: { [category]: amountIdr } };
-  return listPeriodContributions({ branchId, at: date, totals }, lookups);
+  return [{ branchId, at: date, totals }];
 }
 
 export function listContributions({ orders = [], payments = [], expenses = [] }, lookups) {
+  const activities = [
+    ...orders.flatMap((order) => listOrderActivities(order, lookups)),
+    ...payments.flatMap(listPaymentActivities),
+    ...expenses.flatMap(listExpenseActivities),
+  ];
+  // In time order, so that a renamed entry has its latest name.
+  activities.sort((first, second) => first.at - second.at);
   return [
-    ...orders.flatMap((order) => listOrderContributions(order, lookups)),
-    ...payments.flatMap((payment) => listPaymentContributions(payment, lookups)),
-    ...expenses.flatMap((expense) => listExpenseContributions(expense, lookups)),
+    ...activities.flatMap((activity) => listPeriodContributions(activity, lookups)),
+    ...orders.flatMap(listOpenWorkContributions),
   ];
 }

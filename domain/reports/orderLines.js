@@ -1,9 +1,10 @@
-// The rules check an order's totals and not its lines, so a stored line can hold any value.
+// Format 1 did not check an order's lines, so a migrated order can have lines of no service.
 import { z } from "zod";
-import { sumBy } from "../collections.js";
 import { MAX_AMOUNT_IDR } from "../money.js";
-import { calculateSubtotal } from "../orders/orderPricing.js";
 import { MAX_QUANTITY, SERVICE_UNITS, toHundredths } from "../quantity.js";
+
+/** The id under which reports sum those lines. Each line's own `serviceId` starts with it. */
+export const UNLISTED_SERVICE_ID = "unlisted";
 
 const storedLineSchema = z.object({
   serviceId: z.string().max(80),
@@ -22,13 +23,6 @@ export function isWellFormedLine(line) {
   return storedLineSchema.safeParse(line).success;
 }
 
-function isCorrectlyPriced(line) {
-  return line.subtotalIdr === calculateSubtotal(line.qty, line.unitPriceIdr);
-}
-
-export function hasConsistentLines({ lines, subtotalIdr }) {
-  return (
-    lines.every((line) => isWellFormedLine(line) && isCorrectlyPriced(line)) &&
-    sumBy(lines, (line) => line.subtotalIdr) === subtotalIdr
-  );
+export function getReportedServiceId({ serviceId }) {
+  return serviceId.startsWith(`${UNLISTED_SERVICE_ID}-`) ? UNLISTED_SERVICE_ID : serviceId;
 }

@@ -32,7 +32,7 @@ function listAmounts(amountsIdr = {}) {
 function listEntries(summaries, field, defaults) {
   const entries = summaries.flatMap((summary) =>
     Object.entries(summary.totals[field] ?? {}).map(([key, totals]) => ({
-      identity: parseEntryKey(key),
+      identity: { ...parseEntryKey(key), name: summary.names[key] },
       totals,
     })),
   );

@@ -36,11 +36,11 @@ export function mapTotals(totals, mapValue) {
 }
 
 /**
- * Returns the key of a service's or a staff member's entry. The name is part of the key, so a
- * report needs no lookup and a summary holds no value that depends on the order of events.
+ * Returns the key of a service's or a staff member's entry. It holds no name, because names are
+ * typed by users, and each new key enlarges a summary towards Firestore's limit of 1 MiB.
  */
-export function formatEntryKey({ id, name, unit }) {
-  return JSON.stringify({ id, name, unit });
+export function formatEntryKey({ id, unit }) {
+  return JSON.stringify({ id, unit });
 }
 
 export function parseEntryKey(key) {

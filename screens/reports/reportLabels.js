@@ -2,6 +2,7 @@
 import { getPeriodUnit } from "../../domain/businessDate.js";
 import { formatRupiah } from "../../domain/money.js";
 import { formatQuantity } from "../../domain/quantity.js";
+import { UNLISTED_SERVICE_ID } from "../../domain/reports/orderLines.js";
 
 const PERIOD_STYLES = { day: "date", month: "monthYear", year: "year" };
 
@@ -19,8 +20,8 @@ export function describeBreakdowns({ services, methods, categories }, t) {
   return {
     services: {
       title: t("reports.services"),
-      rows: services.map(({ name, qty, unit, subtotalIdr }) => ({
-        label: `${name} · ${formatQuantity(qty, unit)}`,
+      rows: services.map(({ id, name, qty, unit, subtotalIdr }) => ({
+        label: `${id === UNLISTED_SERVICE_ID ? t("reports.unlistedServices") : name} · ${formatQuantity(qty, unit)}`,
         amountIdr: subtotalIdr,
       })),
     },
