@@ -1,0 +1,7 @@
+function removeChosenMemberIds({ chosenMemberIds, ...billingRun }) {
+  return billingRun;
+}
+
+export const transforms = {
+  "communities/*/billingRuns": [removeChosenMemberIds],
+};

@@ -1,0 +1,2 @@
+export { transforms as community } from "./community.js";
+export { transforms as orders } from "./orders.js";
