@@ -1,3 +1,4 @@
+import { application } from "./application.js";
 import { camera } from "./camera.js";
 import { connectivity } from "./connectivity.js";
 import { createPushService } from "./createPushService.js";
@@ -12,6 +13,7 @@ import { browser, clipboard, haptics, linking, locale } from "./system.js";
 
 /** The adapters that App receives on a phone. */
 export const device = {
+  application,
   browser,
   camera,
   clipboard,

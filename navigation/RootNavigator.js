@@ -9,6 +9,7 @@ import GuestNavigator from "./GuestNavigator.js";
 import { onboardingRoutes, signedOutRoutes } from "./routes/account.js";
 import SessionProvider from "./SessionProvider.js";
 import StaffNavigator from "./StaffNavigator.js";
+import VersionGate from "./VersionGate.js";
 
 function BusinessGate({ children }) {
   const businessClient = useClient();
@@ -41,17 +42,19 @@ export default function RootNavigator({ firebase, navigationProps }) {
   return (
     <ClientContext value={client}>
       <StatusBar style="dark" />
-      {user === undefined && <StartupScreen />}
-      {user === null && <GuestNavigator routes={signedOutRoutes} />}
-      {user && (
-        <UserGate key={userId}>
-          <BusinessGate>
-            <SessionProvider user={user}>
-              <StaffNavigator navigationProps={navigationProps} />
-            </SessionProvider>
-          </BusinessGate>
-        </UserGate>
-      )}
+      <VersionGate>
+        {user === undefined && <StartupScreen />}
+        {user === null && <GuestNavigator routes={signedOutRoutes} />}
+        {user && (
+          <UserGate key={userId}>
+            <BusinessGate>
+              <SessionProvider user={user}>
+                <StaffNavigator navigationProps={navigationProps} />
+              </SessionProvider>
+            </BusinessGate>
+          </UserGate>
+        )}
+      </VersionGate>
     </ClientContext>
   );
 }

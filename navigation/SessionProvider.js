@@ -1,9 +1,12 @@
 import { useMemo } from "react";
+import { CURRENT_FORMAT, getStoredFormat } from "../domain/migration/storedFormat.js";
 import { useBusinessRecords } from "../hooks/account/useSessionRecords.js";
 import { useClient } from "../hooks/useClient.js";
 import { SessionContext } from "../hooks/useSession.js";
 import { useSessionStore } from "../hooks/useSessionStore.js";
 import StartupScreen from "../screens/account/startup/StartupScreen.js";
+import MigrationPendingScreen from "../screens/migration/MigrationPendingScreen.js";
+import UpdateRequiredScreen from "../screens/migration/UpdateRequiredScreen.js";
 
 function createSession({ user, staff, business, branches, pickedBranchId }) {
   const getBranch = (branchId) => branches.find((branch) => branch.id === branchId);
@@ -25,5 +28,7 @@ export default function SessionProvider({ user, children }) {
   );
 
   if (!session) return <StartupScreen result={records} />;
+  if (getStoredFormat(business) < CURRENT_FORMAT) return <MigrationPendingScreen />;
+  if (getStoredFormat(business) > CURRENT_FORMAT) return <UpdateRequiredScreen />;
   return <SessionContext value={session}>{children}</SessionContext>;
 }

@@ -1,8 +1,10 @@
 // The last result of each live query, kept in AsyncStorage for read-only use while offline.
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { CURRENT_FORMAT } from "../domain/migration/storedFormat.js";
 import { reviveDate, serializeDate } from "./dateJson.js";
 
-const KEY_PREFIX = "offline:v1:";
+const KEY_NAMESPACE = "offline:";
+const KEY_PREFIX = `${KEY_NAMESPACE}v${CURRENT_FORMAT}:`;
 const INDEX_KEY = `${KEY_PREFIX}index`;
 const MAX_ENTRY_COUNT = 200;
 // Android limits AsyncStorage to 6 MB in total and 2 MB for one value.
@@ -20,9 +22,12 @@ function enqueueOperation(operation) {
   return pendingOperation;
 }
 
+async function listStorageKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_NAMESPACE));
+}
+
 async function removeAllEntries() {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  await AsyncStorage.multiRemove(await listStorageKeys());
 }
 
 /** Returns the parsed value or null. Invalid JSON discards the whole cache. */
@@ -67,6 +72,14 @@ export function writeCacheEntry(userId, key, data, { isPinned = false } = {}) {
     ]);
     const evictedEntries = entries.slice(keptEntries.length);
     await Promise.all(evictedEntries.map((entry) => AsyncStorage.removeItem(entry.storageKey)));
+  });
+}
+
+/** Removes the entries that an earlier app version wrote in another stored format. */
+export function removeOutdatedCacheEntries() {
+  return enqueueOperation(async () => {
+    const keys = (await listStorageKeys()).filter((key) => !key.startsWith(KEY_PREFIX));
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   });
 }
 

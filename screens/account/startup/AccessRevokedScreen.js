@@ -1,24 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import EmptyState from "../../../components/EmptyState.js";
-import PageBackground from "../../../components/PageBackground.js";
+import NoticePage from "../../../components/NoticePage.js";
 import { leaveBusiness } from "../../../data/staff/staff.js";
 import { useMutation } from "../../../hooks/useMutation.js";
-import { spacing } from "../../../theme/index.js";
 import AccountLinks from "../AccountLinks.js";
 
 export default function AccessRevokedScreen() {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const [isLeaving, setIsLeaving] = useState(false);
   const mutation = useMutation(leaveBusiness);
 
   return (
-    <PageBackground style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <>
+      <NoticePage>
         <EmptyState
           icon="lock-closed-outline"
           tone="warning"
@@ -32,7 +28,7 @@ export default function AccessRevokedScreen() {
           }}
         />
         <AccountLinks />
-      </ScrollView>
+      </NoticePage>
       {isLeaving && (
         <ConfirmSheet
           isDestructive
@@ -44,10 +40,6 @@ export default function AccessRevokedScreen() {
           onClose={() => setIsLeaving(false)}
         />
       )}
-    </PageBackground>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: spacing.gutter },
-});
