@@ -11,9 +11,15 @@ function getStaffOf(businessId) {
   return get(/databases/$(database)/documents/businesses/$(businessId)/staff/$(request.auth.uid)).data;
 }
 
+// A business is read-only until "npm run migrate" has brought it to CURRENT_FORMAT.
+function isReadOrMigrated(businessId) {
+  return request.method in ['get', 'list']
+    || get(/databases/$(database)/documents/businesses/$(businessId)).data.format == 2;
+}
+
 function hasRoleIn(businessId, roles) {
   let staff = getStaffOf(businessId);
-  return staff.active && staff.role in roles;
+  return staff.active && staff.role in roles && isReadOrMigrated(businessId);
 }
 
 function getUserBusinessId() {

@@ -6,7 +6,7 @@ import { PERIOD_FORMATS, toZonedMoment } from "../businessDate.js";
 import { OPEN_STATUSES } from "../orders/orderStatus.js";
 import { toHundredths } from "../quantity.js";
 import { getReportedServiceId, isWellFormedLine } from "./orderLines.js";
-import { formatEntryKey, sumTotals } from "./totals.js";
+import { formatEntryKey } from "./totals.js";
 
 const NON_STEP_STATUSES = ["received", "cancelled"];
 

@@ -20,7 +20,7 @@ function getStaff() {
 }
 
 function isStaff() {
-  return getStaff().active;
+  return getStaff().active && isReadOrMigrated(businessId);
 }
 
 function isOwner() {
@@ -38,7 +38,9 @@ function isOperator() {
 
 function hasBranchRole(branchId, roles) {
   let staff = getStaffOf(businessId);
-  return staff.active && (staff.role == 'owner' || (staff.branchId == branchId && staff.role in roles));
+  return staff.active
+    && (staff.role == 'owner' || (staff.branchId == branchId && staff.role in roles))
+    && isReadOrMigrated(businessId);
 }
 
 function isCashierOf(branchId) {

@@ -1,12 +1,17 @@
+import { deleteField } from "firebase/firestore";
+import { createTestBusiness } from "../support/business.js";
 import { seedDocuments } from "../support/database.js";
 import {
   ACTOR_NAMES,
   createActors,
   deleteAs,
+  expectAllowed,
   expectDenied,
   getAs,
   setAs,
+  updateAs,
 } from "../support/rules.js";
+import { addOrder } from "../support/trading.js";
 
 describe("deployment/current", () => {
   const path = "deployment/current";
@@ -26,3 +31,41 @@ describe("deployment/current", () => {
     await expectDenied(deleteAs(actors[name], path));
   });
 });
+
+describe("a business in format 1", () => {
+  let business;
+  let orderPath;
+
+  beforeEach(async () => {
+    business = await createTestBusiness();
+    const { orderId } = await addOrder(business.owner);
+    orderPath = `${business.path}/orders/${orderId}`;
+    await seedDocuments({ [business.path]: { format: deleteField() } });
+  });
+
+  test("stays readable", async () => {
+    await expectAllowed(getAs(business.owner, business.path));
+    await expectAllowed(getAs(business.owner, orderPath));
+  });
+
+  test("rejects a change of its settings", async () => {
+    await expectDenied(updateAs(business.owner, business.path, { name: "Mawar Laundry" }));
+  });
+
+  test("accepts a change of an order only after its migration", async () => {
+    await expectDenied(updateAs(business.owner, orderPath, { rackCode: "B3" }));
+
+    await seedDocuments({ [business.path]: { format: 2 } });
+
+    await expectAllowed(updateAs(business.owner, orderPath, { rackCode: "B3" }));
+  });
+});
+
+test.each([{ format: 3 }, { migratedAt: new Date(0) }])(
+  "an owner cannot write %j",
+  async (fields) => {
+    const { owner, path } = await createTestBusiness();
+
+    await expectDenied(updateAs(owner, path, fields));
+  },
+);
