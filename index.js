@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
-import Constants from "expo-constants";
 import { getReactNativePersistence } from "firebase/auth";
 import App from "./App.js";
 import { createErrorReporter } from "./data/account/createErrorReporter.js";
@@ -29,7 +28,7 @@ const firebase = createFirebase({
   persistence: getReactNativePersistence(AsyncStorage),
 });
 
-const errorReporter = createErrorReporter(firebase, Constants.expoConfig.version);
+const errorReporter = createErrorReporter(firebase, device.application.getVersion());
 const adapters = { ...device, errorReporter };
 
 function ProductionApp() {

@@ -1,3 +1,4 @@
+import { MINIMUM_APP_VERSION } from "../../domain/migration/appVersion.js";
 import { createFakeCamera } from "./createFakeCamera.js";
 import { createFakeFiles } from "./createFakeFiles.js";
 import { createFakeLocation } from "./createFakeLocation.js";
@@ -44,7 +45,10 @@ function createRecorder() {
 /** Returns in-memory adapters with the interface of device/index.js. */
 export function createFakeDevice() {
   return {
-    application: { getVersion: () => "2.0.0", getStoreUrl: () => "https://store.lipat.test" },
+    application: {
+      getVersion: () => MINIMUM_APP_VERSION,
+      getStoreUrl: () => "https://store.lipat.test",
+    },
     browser: { openPage: createRecorder() },
     camera: createFakeCamera(),
     clipboard: { copyText: createRecorder() },
