@@ -1,4 +1,4 @@
-// A seeded trading day that goes through the app's own transactions.
+// A seeded trading day that goes through the app's own commands.
 import { recordExpense, voidExpense } from "../../data/expenses/commands.js";
 import { cancelOrder, editOrder } from "../../data/orders/commands.js";
 import { advanceOrder } from "../../data/orders/orderUpdates.js";
@@ -84,6 +84,7 @@ async function playExpenses({ random, shifts }, onWrite) {
 
 /** Awaits `onWrite(path)` after each write of an order or expense. Returns the action names. */
 export async function playRandomDay(business, { random, orderCount, actionCount, onWrite }) {
+  await Promise.all(SERVICES.map(({ id, ...fields }) => business.seed(`services/${id}`, fields)));
   const shifts = await Promise.all(BRANCHES.map((branch) => openBranch(business, branch)));
   const context = { business, random, shifts };
   const customerId = await addCustomer(business.owner);
