@@ -6,14 +6,23 @@ import { CASHIER_ROLES } from "../../../domain/roles.js";
 import { BUSINESS_PATH } from "../shared/commitOptimistically.js";
 import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
 
+function getCounterPath({ branchId }) {
+  return `orderCounters/${branchId}`;
+}
+
 export const createOrder = defineOptimisticSave(
-  { operation: "createOrder", schema: createOrderSchema, roles: CASHIER_ROLES },
+  {
+    operation: "createOrder",
+    schema: createOrderSchema,
+    roles: CASHIER_ROLES,
+    getQueueKey: getCounterPath,
+  },
   async (input, { staff, read }) => {
     const { branchId, customerId, lines, rewardId, sessionId } = input;
     const records = await read({
       business: BUSINESS_PATH,
       branch: `branches/${branchId}`,
-      counter: `orderCounters/${branchId}`,
+      counter: getCounterPath(input),
       customer: `customers/${customerId}`,
       services: lines.map(({ serviceId }) => `services/${serviceId}`),
       reward: rewardId && `rewards/${rewardId}`,

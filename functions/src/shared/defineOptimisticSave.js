@@ -3,6 +3,7 @@ import { createSaveFields, getStoredResult } from "../../../domain/saves/saveRec
 import { planCreate } from "../../../domain/writes.js";
 import { commitOptimistically } from "./commitOptimistically.js";
 import { defineOperation } from "./defineOperation.js";
+import { runQueued } from "./runQueued.js";
 
 class ExistingSaveError extends Error {
   constructor(save) {
@@ -38,14 +39,18 @@ async function commitSaveOnce(businessId, request, plan) {
 /**
  * Returns the staff operation named `operation`, which commits once for each `input.saveId`; a
  * repeat returns the stored result. `plan(input, { staff, read })` receives the output of `schema`,
- * and works as in `commitOptimistically`.
+ * and works as in `commitOptimistically`. Saves for which the optional `getQueueKey(input)` is equal
+ * would conflict, so an instance runs them in sequence.
  */
-export function defineOptimisticSave({ operation, schema, roles }, plan) {
+export function defineOptimisticSave({ operation, schema, roles, getQueueKey }, plan) {
   return (auth, rawInput) => {
     const runOperation = defineOperation({ schema, roles }, (input, { staff }) => {
       // The phone compares the save record with the input that it sent, not the parsed one.
       const request = { userId: staff.id, operation, input: rawInput };
-      return commitSaveOnce(staff.businessId, request, (read) => plan(input, { staff, read }));
+      const { businessId } = staff;
+      const commit = () =>
+        commitSaveOnce(businessId, request, (read) => plan(input, { staff, read }));
+      return getQueueKey ? runQueued(`${businessId}/${getQueueKey(input)}`, commit) : commit();
     });
     return runOperation(auth, rawInput);
   };
