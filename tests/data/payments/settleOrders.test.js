@@ -50,6 +50,13 @@ test("pays once when repeated", async () => {
   expect(await business.list("payments")).toHaveLength(2);
 });
 
+test("returns the stored result to a request that loses the race against its repeat", async () => {
+  const results = await Promise.all([sendSettlement(), sendSettlement()]);
+
+  expect(results).toMatchObject([{ balanceIdr: 19000 }, { balanceIdr: 19000 }]);
+  expect(await business.list("payments")).toHaveLength(2);
+});
+
 test("spreads several tenders, with one revision for each order", async () => {
   const tenders = [
     { method: "cash", tenderedIdr: 50000 },
