@@ -1,3 +1,5 @@
+import { migrateInterruptedSaves } from "./interruptedSaves.js";
+
 const EMPTY_STATE = { saves: [], followUps: [] };
 
 function getStorageKey({ businessId, userId }) {
@@ -52,7 +54,14 @@ export class PendingSaveStorage {
   }
 
   async readState(client) {
-    const state = JSON.parse(await this.storage.getItem(getStorageKey(client))) ?? EMPTY_STATE;
+    const key = getStorageKey(client);
+    let state = JSON.parse(await this.storage.getItem(key)) ?? EMPTY_STATE;
+    await migrateInterruptedSaves(this.storage, client.userId, (migratedSaves) => {
+      // An earlier launch can have ended between the migration's two writes.
+      const isNew = ({ saveId }) => !state.saves.some((save) => save.saveId === saveId);
+      state = { ...state, saves: [...state.saves, ...migratedSaves.filter(isNew)] };
+      return this.storage.setItem(key, JSON.stringify(state));
+    });
     this.setState(client, resetStatuses(state));
   }
 

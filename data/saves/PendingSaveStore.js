@@ -76,7 +76,7 @@ export class PendingSaveStore {
   /** Asks the server whether the save is stored. It never sends the save. */
   async check(client, saveId) {
     const save = this.getPendingSave(client, saveId);
-    await this.applySaveRecord(client, save, await readSave(client, saveId));
+    await this.applySaveRecord(client, save, await readSave(client, save));
   }
 
   /** Checks every unresolved save and sends every unsent follow-up. A failure changes nothing. */

@@ -30,23 +30,42 @@ export function runRecoverableSave(client, { operation, input }, references, wri
   });
 }
 
-/** Reads in a transaction, because `getDocFromServer` fails until the listeners have reconnected. */
-export function readSave(client, saveId) {
-  return runSave(client, { save: getSaveReference(client, saveId) }, (_, { save }) => save);
+function getOutcomeReferences(client, { input, recordPath }) {
+  return {
+    save: getSaveReference(client, input.saveId),
+    record: recordPath ? getBusinessDocument(client, recordPath) : null,
+  };
+}
+
+/** A save from interruptedSaves.js has no save record, and is stored if its `record` exists. */
+function getSaveRecord({ save, record }) {
+  return save ?? (record && { status: "stored", result: JSON.stringify({ code: record.code }) });
 }
 
 /**
- * Claims `input.saveId`, so that a delayed request cannot commit. Returns the save record, whose
- * `status` is "stored" if the request committed first.
+ * Returns the save record of `pendingSave`, or null. Reads in a transaction, because
+ * `getDocFromServer` fails until the listeners have reconnected.
  */
-export function discardSave(client, { operation, input }) {
-  const reference = getSaveReference(client, input.saveId);
+export function readSave(client, pendingSave) {
+  return runSave(client, getOutcomeReferences(client, pendingSave), (_, records) =>
+    getSaveRecord(records),
+  );
+}
 
-  return runSave(client, { save: reference }, (transaction, { save }) => {
+/**
+ * Claims the id of `pendingSave`, so that a delayed request cannot commit. Returns the save record,
+ * whose `status` is "stored" if the request committed first.
+ */
+export function discardSave(client, pendingSave) {
+  const references = getOutcomeReferences(client, pendingSave);
+  const { operation, input } = pendingSave;
+
+  return runSave(client, references, (transaction, records) => {
+    const save = getSaveRecord(records);
     if (save) return save;
     const request = { userId: client.userId, operation, input };
     const fields = createDiscardedSaveFields({ ...request, createdAt: serverTimestamp() });
-    transaction.set(reference, fields);
+    transaction.set(references.save, fields);
     return fields;
   });
 }

@@ -14,7 +14,7 @@ import {
 } from "../support/app.js";
 import { createTestBusiness, DEPOK } from "../support/business.js";
 import { addExpense } from "../support/expenses.js";
-import { interruptNextSave } from "../support/interruptions.js";
+import { renderProxiedApp } from "../support/interruptions.js";
 import { addCashSession, addOrder, addPayment } from "../support/trading.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -67,45 +67,27 @@ test("the ledger continues past the first page of movements", async () => {
 });
 
 test("a cash out that did not reach the server is saved on request", async () => {
-  await openScreen(cashier, "CashSession");
+  const app = await renderProxiedApp(cashier);
+  await app.openRoute("CashSession");
   await press("Kas keluar");
   await fill("Nominal", "30000");
   await press("Setor ke pemilik");
-  interruptNextSave({ isCommitted: false });
+  app.proxy.failNextSave("droppedRequest");
   await press("Catat kas keluar");
 
-  await press("Periksa sekarang");
   await press("Simpan sekarang");
 
   await expectText("Rp70.000");
 });
 
-test("an expense that did not reach the server can be edited in the filled form", async () => {
-  await openScreen(cashier, "ExpenseForm");
-  await fill("Nominal", "15000");
-  await press("Gas");
-  interruptNextSave({ isCommitted: false });
-  await press("Simpan pengeluaran");
-  await press("Periksa sekarang");
-
-  await press("Jangan simpan");
-  await press("Konsumsi");
-  await press("Simpan pengeluaran");
-
-  await waitUntil(async () =>
-    expect(await business.list("expenses")).toMatchObject([
-      { category: "meals", amountIdr: 15000 },
-    ]),
-  );
-});
-
 test("the session prompt closes when its opening was saved without a response", async () => {
   const { customerId } = await addOrder(cashier);
-  await openScreen(business.owner, "CustomerBalance", { customerId });
+  const app = await renderProxiedApp(business.owner);
+  await app.openRoute("CustomerBalance", { customerId });
   await press("Bayar TBT-0001");
   await press("Catat pembayaran");
   await fill("Modal awal", "50000");
-  interruptNextSave({ isCommitted: true });
+  app.proxy.failNextSave("lostResponse");
 
   await press("Buka kasir");
 

@@ -1,10 +1,40 @@
-import * as runSaveModule from "../../data/runSave.js";
+// Interrupts the saves of the rendered app, through a proxy between it and the emulators.
+import { cleanup } from "@testing-library/react-native";
+import { press, renderApp } from "./app.js";
+import { startNetworkProxy } from "./networkProxy.js";
 
-/** Makes the app's next save end without a response. `isCommitted` decides whether it is stored. */
-export function interruptNextSave({ isCommitted }) {
-  const runSaveSpy = jest.spyOn(runSaveModule, "runSave").mockImplementation(async (...args) => {
-    runSaveSpy.mockRestore();
-    if (isCommitted) await runSaveModule.runSave(...args);
-    throw Object.assign(new Error("no response"), { code: "unavailable", mayHaveCommitted: true });
-  });
+const proxies = [];
+
+afterEach(() => proxies.splice(0).forEach((proxy) => proxy.stop()));
+
+/** Like renderApp, and adds `proxy`. */
+export async function renderProxiedApp(client, options) {
+  const proxy = await startNetworkProxy();
+  proxies.push(proxy);
+  return { ...(await renderApp(client, { ...options, address: proxy.address })), proxy };
+}
+
+async function holdSave({ proxy }, label, { isCommitted }) {
+  const [request] = await Promise.all([proxy.holdNextSave(), press(label)]);
+  if (isCommitted) await request.deliver();
+  return request;
+}
+
+/** Presses `label`, and unmounts the app while its save is in flight. Returns the held request. */
+export async function killAppDuringSave(app, label, options) {
+  const request = await holdSave(app, label, options);
+  cleanup();
+  return request;
+}
+
+export function setNetworkOnline(app, isOnline) {
+  app.proxy.setOnline(isOnline);
+  return app.setOnline(isOnline);
+}
+
+/** Presses `label`, and goes offline while its save is in flight. */
+export async function disconnectDuringSave(app, label, options) {
+  const request = await holdSave(app, label, options);
+  await setNetworkOnline(app, false);
+  request.fail();
 }
