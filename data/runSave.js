@@ -1,5 +1,4 @@
 import { runTransaction } from "firebase/firestore";
-import { DomainError } from "../domain/DomainError.js";
 import { toRecord } from "../domain/record.js";
 
 const MAX_ATTEMPT_COUNT = 16;
@@ -82,11 +81,4 @@ export async function runSave(client, references, write) {
       await waitForBackoff(attemptNumber);
     }
   }
-}
-
-/** Reads in a transaction, because `getDocFromServer` fails until the listeners have reconnected. */
-export function assertDocumentStored(client, reference) {
-  return runSave(client, { record: reference }, (_, { record }) => {
-    if (!record) throw new DomainError("save/not-stored", `${reference.path} does not exist`);
-  });
 }

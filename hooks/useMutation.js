@@ -12,9 +12,12 @@ const IDLE_STATE = { isPending: false, isSuccess: false, error: null };
  * Wraps `save(client, input)`. Returns `{ run, reset, isPending, isSuccess, isDisabled, error }`.
  * `run(input)` never rejects, and ignores a call made while another is pending. On success it shows
  * `successMessage` and calls `onSuccess(result, input)`; on failure, `onError(error, input)`.
- * It reports an unexpected error.
+ * It reports an unexpected error under `sourceName`.
  */
-export function useMutation(save, { successMessage, onSuccess, onError } = {}) {
+export function useMutation(
+  save,
+  { sourceName = save.name, successMessage, onSuccess, onError } = {},
+) {
   const client = useClient();
   const isOnline = useIsOnline();
   const { haptics } = useDevice();
@@ -34,7 +37,7 @@ export function useMutation(save, { successMessage, onSuccess, onError } = {}) {
       setState({ ...IDLE_STATE, error });
       haptics.notifyError();
       if (isUnexpectedError(error)) {
-        reportError(error, { source: "mutation", sourceName: save.name });
+        reportError(error, { source: "mutation", sourceName });
       }
       onError?.(error, input);
       return;

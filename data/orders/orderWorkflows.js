@@ -1,8 +1,6 @@
 // Sequences of idempotent transactions. Repeating a call after a failure resumes it.
 import { DomainError } from "../../domain/DomainError.js";
 import { requiresPaymentPrompt } from "../../domain/orders/orderActions.js";
-import { sumBalances } from "../../domain/receivables/receivables.js";
-import { recordPayment, settleOrders } from "../payments/commands.js";
 import { addOrderPhoto, advanceOrder } from "./orderUpdates.js";
 
 async function advanceSelectedOrder(client, order) {
@@ -34,31 +32,6 @@ export async function advanceOrders(client, orders) {
     status: value,
     error: reason,
   }));
-}
-
-/**
- * Pays `orders` with one `tender`, and returns `{ amountIdr, changeIdr }`. With `isHandover`, also
- * delivers the single ready order, and adds `deliveredCode` or `handoverError`.
- */
-export async function payOrders(client, { saveId, orders, tender, isHandover }) {
-  if (orders.length > 1) {
-    const { sessionId, method, tenderedIdr } = tender;
-    return settleOrders(client, {
-      saveId,
-      orderIds: orders.map(({ id }) => id),
-      sessionId,
-      tenders: [{ method, tenderedIdr }],
-      expectedBalanceIdr: sumBalances(orders),
-    });
-  }
-
-  const [{ id: orderId, code }] = orders;
-  const payment = await recordPayment(client, { saveId, orderId, ...tender });
-  if (!isHandover) return payment;
-  return advanceOrder(client, { orderId, expectedStatus: "ready" }).then(
-    () => ({ ...payment, deliveredCode: code }),
-    (handoverError) => ({ ...payment, handoverError }),
-  );
 }
 
 export async function addOrderPhotos(client, { orderId, photos }) {

@@ -2,6 +2,7 @@
 // record, so each pending save has a `recordPath`, whose existence shows that it is stored.
 import { calculateOrderPricing } from "../../domain/orders/orderPricing.js";
 import { allocatePayment } from "../../domain/payments/payment.js";
+import { getOrderScope } from "../../domain/saves/pendingSave.js";
 
 const STORAGE_KEY = "interruptedSaves";
 
@@ -12,7 +13,7 @@ function createSave(saveId, operation, collectionName, { input, ...fields }) {
     input: { ...input, saveId },
     recordPath: `${collectionName}/${saveId}`,
     status: "unconfirmed",
-    scopes: input.orderId ? [`orders/${input.orderId}`] : [operation],
+    scopes: input.orderId ? [getOrderScope(input.orderId)] : [operation],
     followUps: [],
     ...fields,
   };

@@ -10,18 +10,27 @@ import {
 import { createOrderDeliveries } from "../deliveries/deliveries.js";
 import { recordExpense } from "../expenses/commands.js";
 import { createCheckout } from "../marketplace/checkouts.js";
+import { cancelOrder, createOrder, editOrder } from "../orders/commands.js";
 import { addOrderPhotos } from "../orders/orderWorkflows.js";
+import { recordPayment, refundOrder, settleOrders, voidPayment } from "../payments/commands.js";
 
 /** Commands that create a save record. Each has a title in `pendingSaves.operations`. */
 export const RECOVERABLE_COMMANDS = {
   addCashBookEntry,
+  cancelOrder,
   createCheckout,
+  createOrder,
+  editOrder,
   issueOneOffBill,
   recordCashMovement,
   recordDuesPayment,
   recordExpense,
+  recordPayment,
   refundMemberCredit,
+  refundOrder,
+  settleOrders,
   submitPaymentProof,
+  voidPayment,
 };
 
 /** Idempotent commands that run after a save is stored. Each has its text in `followUps`. */

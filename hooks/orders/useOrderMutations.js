@@ -1,26 +1,46 @@
 import { useTranslation } from "react-i18next";
+import { createOrderDeliveries } from "../../data/deliveries/deliveries.js";
 import { createOrder } from "../../data/orders/commands.js";
-import { getSaveReference } from "../../data/saves/saveRecords.js";
+import { addOrderPhotos } from "../../data/orders/orderWorkflows.js";
+import { getOrderScope } from "../../domain/saves/pendingSave.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
-import { useRecoverableMutation } from "../useRecoverableMutation.js";
+import { useRecoverableMutation } from "../saves/useRecoverableMutation.js";
 
+/** These follow the order's commit, so that their failure never loses the order. */
+function getOrderFollowUps({ saveId: orderId }, { photos, deliveryRequest }) {
+  return [
+    deliveryRequest && {
+      command: createOrderDeliveries,
+      input: { orderId, request: deliveryRequest },
+    },
+    photos.length > 0 && { command: addOrderPhotos, input: { orderId, photos } },
+  ].filter(Boolean);
+}
+
+/** The context of `run` is `{ customerName, lines, photos, deliveryRequest }`. */
 export function useCreateOrder(options) {
   const { t } = useTranslation();
 
-  function describeInput({ input, customerName, lines }) {
-    const [tender] = input.tenders;
+  function describeInput({ tenders: [tender], expectedTotalIdr }, { customerName, lines }) {
     const paymentText = tender ? t(`paymentMethods.${tender.method}`) : t("orders.form.payLater");
     return {
-      title: customerName,
-      subtitle: `${formatLineSummary(lines)} · ${paymentText}`,
-      amountIdr: input.expectedTotalIdr,
+      subject: [customerName, formatLineSummary(lines), paymentText].join(" · "),
+      amountIdr: expectedTotalIdr,
     };
   }
 
-  return useRecoverableMutation((client, { input }) => createOrder(client, input), {
+  return useRecoverableMutation(createOrder, {
     ...options,
-    scope: "orders",
-    getReference: (client, { input }) => getSaveReference(client, input.saveId),
     describeInput,
+    getFollowUps: getOrderFollowUps,
+  });
+}
+
+/** For a `command` that changes a stored order. `getAmount(input)` is the rupiah that describe it. */
+export function useOrderMutation(command, { id, code, customerName }, { getAmount, ...options }) {
+  return useRecoverableMutation(command, {
+    ...options,
+    scopes: [getOrderScope(id)],
+    describeInput: (input) => ({ code, subject: customerName, amountIdr: getAmount(input) }),
   });
 }

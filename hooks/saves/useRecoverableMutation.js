@@ -8,13 +8,13 @@ import { useStableCallback } from "../useStableCallback.js";
 import { usePendingSaves, usePendingSaveStore } from "./usePendingSaves.js";
 
 /**
- * A useMutation for a `command` of RECOVERABLE_COMMANDS. `run(input)` adds `saveId`, and persists
- * the save before sending it. `onSuccess` also runs when the answer is recovered later, provided
- * that the form is still mounted.
+ * A useMutation for a `command` of RECOVERABLE_COMMANDS. `run(input, context)` adds `saveId`, and
+ * persists the save before sending it. `onSuccess` also runs when the answer is recovered later,
+ * provided that the form is still mounted. The optional `context` is neither sent nor persisted.
  *
- * - `describeInput(input)` returns `{ subject, amountIdr }`, by which the user recognizes the save.
+ * - `describeInput(input, context)` returns the `{ subject, amountIdr, code? }` that the user sees.
  * - `scopes` name what a second entry would duplicate. The default is the whole operation.
- * - `getFollowUps(input)` returns the `{ command, input }` to run once the save is stored.
+ * - `getFollowUps(input, context)` lists the `{ command, input }` to run once the save is stored.
  *
  * Adds `pendingSave`, an unresolved save in `scopes`, which FormSheet and FormScreen show.
  */
@@ -26,6 +26,7 @@ export function useRecoverableMutation(
     getFollowUps,
     successMessage,
     onSuccess,
+    onError,
   },
 ) {
   const client = useClient();
@@ -34,19 +35,21 @@ export function useRecoverableMutation(
   const pendingSave = findSaveInScopes(usePendingSaves(), scopes);
   const ownStatus = pendingSave?.saveId === ownSaveId ? pendingSave.status : null;
   const mutation = useMutation((_, getOutcome) => getOutcome(), {
+    sourceName: getOperationName(RECOVERABLE_COMMANDS, command),
     successMessage,
     onSuccess: ({ result, input }) => onSuccess?.(result, input),
+    onError: (error) => onError?.(error),
   });
 
-  async function submitSave(formInput) {
+  async function submitSave(formInput, context) {
     const saveId = createDocumentId(client);
     const input = { ...formInput, saveId };
     setOwnSaveId(saveId);
     const options = {
       saveId,
       scopes,
-      summary: describeInput(input),
-      followUps: getFollowUps?.(input),
+      summary: describeInput(input, context),
+      followUps: getFollowUps?.(input, context),
     };
     return { input, result: await store.submit(client, command, input, options) };
   }
@@ -64,7 +67,7 @@ export function useRecoverableMutation(
 
   return {
     ...mutation,
-    run: (input) => mutation.run(() => submitSave(input)),
+    run: (input, context) => mutation.run(() => submitSave(input, context)),
     // `pendingSave` reports an unknown outcome.
     error: mutation.error?.mayHaveCommitted ? null : mutation.error,
     pendingSave: ["sending", "stored"].includes(ownStatus) ? undefined : pendingSave,

@@ -5,27 +5,26 @@ import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import Skeleton from "../../components/Skeleton.js";
 import { useCustomer } from "../../hooks/customers/useCustomers.js";
+import { useCreateOrder } from "../../hooks/orders/useOrderMutations.js";
 import { useServices } from "../../hooks/services/useServices.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
-import InterruptedSaveScreen from "../payments/InterruptedSaveScreen.js";
 import ServiceEmptyState from "../services/ServiceEmptyState.js";
 import CustomerPicker from "./NewOrder/CustomerPicker.js";
 import OrderForm from "./NewOrder/OrderForm.js";
 import OrderSaved from "./NewOrder/OrderSaved.js";
-import { useOrderSubmission } from "./NewOrder/useOrderSubmission.js";
 
 /** Three steps in one route: the customer, the form and the saved order. */
 export default function NewOrderScreen({ route }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const services = useServices();
-  const submission = useOrderSubmission();
-  const { createOrder } = submission;
+  const [savedOrder, setSavedOrder] = useState(null);
+  const createOrder = useCreateOrder({ onSuccess: (result) => setSavedOrder(result) });
   const [pickedCustomer, setPickedCustomer] = useState(null);
   const liveCustomer = useCustomer(pickedCustomer?.id ?? route.params?.customerId ?? null);
   const customer = liveCustomer.data ?? pickedCustomer;
 
-  if (submission.savedOrder) return <OrderSaved submission={submission} />;
+  if (savedOrder) return <OrderSaved savedOrder={savedOrder} />;
   if (customer && services.data?.length > 0) {
     return (
       <OrderForm
@@ -36,8 +35,6 @@ export default function NewOrderScreen({ route }) {
       />
     );
   }
-
-  if (createOrder.interruption) return <InterruptedSaveScreen mutation={createOrder} />;
 
   function renderContent() {
     if (services.error || services.data?.length === 0) {

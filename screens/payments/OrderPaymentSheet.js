@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Text from "../../components/Text.js";
-import { usePayOrders } from "../../hooks/payments/usePayments.js";
+import { advanceOrder } from "../../data/orders/orderUpdates.js";
+import { usePayOrders } from "../../hooks/payments/usePayOrders.js";
+import { useMutation } from "../../hooks/useMutation.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import BalanceBanner from "./BalanceBanner.js";
 import PaymentResultSheet from "./PaymentResultSheet.js";
@@ -21,15 +23,25 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
     return deliveredCode && t("payments.handover.done", { code: deliveredCode });
   }
 
-  const payOrders = usePayOrders(order.customerId, {
-    onSuccess(newResult) {
-      const { amountIdr } = newResult;
-      if (requiresAcknowledgement(newResult)) {
-        setResult(newResult);
-      } else {
-        showToast(describeHandover(newResult) ?? t("payments.received", { amountIdr }));
-        onClose();
-      }
+  function showResult(newResult) {
+    const { amountIdr } = newResult;
+    if (requiresAcknowledgement(newResult)) {
+      setResult(newResult);
+    } else {
+      showToast(describeHandover(newResult) ?? t("payments.received", { amountIdr }));
+      onClose();
+    }
+  }
+
+  // The payment is stored by now, so a failed handover is part of the result.
+  const handover = useMutation(advanceOrder, {
+    onSuccess: (_, { payment }) => showResult({ ...payment, deliveredCode: order.code }),
+    onError: (handoverError, { payment }) => showResult({ ...payment, handoverError }),
+  });
+  const payOrder = usePayOrders([order], {
+    onSuccess(payment) {
+      if (isHandover) handover.run({ orderId: order.id, expectedStatus: "ready", payment });
+      else showResult(payment);
     },
   });
 
@@ -52,12 +64,10 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
       }
       balanceIdr={order.balanceIdr}
       branchId={order.branchId}
-      mutation={payOrders}
+      mutation={{ ...payOrder, isPending: payOrder.isPending || handover.isPending }}
       submitLabel={isHandover ? t("payments.handover.pay") : t("payments.save")}
       secondaryAction={secondaryAction}
-      onSubmit={(tender) =>
-        payOrders.run({ saveId: payOrders.documentId, orders: [order], tender, isHandover })
-      }
+      onSubmit={payOrder.run}
       onClose={onClose}
     />
   );

@@ -6,7 +6,7 @@ import SuccessHeader from "../../components/SuccessHeader.js";
 import { formatRupiah } from "../../domain/money.js";
 import ChangeBanner from "./ChangeBanner.js";
 
-/** Shows a `result` of payOrders: what was recorded, the change, and any step that failed. */
+/** Shows a payment's `result`: what was recorded, the change, and a handover that failed. */
 export default function PaymentResultSheet({ result, message, onClose, children }) {
   const { t } = useTranslation();
   const { amountIdr, changeIdr, handoverError } = result;

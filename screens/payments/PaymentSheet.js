@@ -6,6 +6,7 @@ import Button from "../../components/Button.js";
 import ErrorText from "../../components/ErrorText.js";
 import FormField from "../../components/FormField.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
+import PendingSaveSheet from "../../components/saves/PendingSaveSheet.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import { captureDomainError } from "../../domain/captureDomainError.js";
@@ -16,7 +17,6 @@ import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import BalanceBanner from "./BalanceBanner.js";
 import ChangeBanner from "./ChangeBanner.js";
-import InterruptedSaveSheet from "./InterruptedSaveSheet.js";
 import PaymentMethodPicker from "./PaymentMethodPicker.js";
 import { useRequiredCashSession } from "./useRequiredCashSession.js";
 
@@ -79,8 +79,6 @@ export default function PaymentSheet({
     };
   }
 
-  if (mutation.interruption) return <InterruptedSaveSheet mutation={mutation} onClose={onClose} />;
-
   return (
     <Sheet
       title={title ?? t("payments.title")}
@@ -126,6 +124,7 @@ export default function PaymentSheet({
       )}
       {renderPreview?.(payment?.amountIdr ?? 0)}
       {cashSession.prompt}
+      {mutation.pendingSave && <PendingSaveSheet save={mutation.pendingSave} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import Text from "../../components/Text.js";
+import { refundOrder } from "../../data/payments/commands.js";
 import { refundSchema } from "../../domain/payments/paymentSchemas.js";
-import { useRefundOrder } from "../../hooks/payments/usePayments.js";
+import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { showToast } from "../../hooks/useToastStore.js";
-import InterruptedSaveSheet from "./InterruptedSaveSheet.js";
 import PaymentMethodPicker from "./PaymentMethodPicker.js";
 import RefundDueBanner from "./RefundDueBanner.js";
 import { useRequiredCashSession } from "./useRequiredCashSession.js";
@@ -16,7 +16,8 @@ export default function RefundSheet({ order, onClose }) {
   const { refundDueIdr } = order;
   const cashSession = useRequiredCashSession(order.branchId);
   const form = useSchemaForm(refundSchema, { method: "cash", reason: order.cancelReason ?? "" });
-  const refundOrder = useRefundOrder(order, {
+  const mutation = useOrderMutation(refundOrder, order, {
+    getAmount: () => refundDueIdr,
     onSuccess({ amountIdr }) {
       showToast(t("payments.refund.done", { refundDueIdr: -amountIdr }));
       onClose();
@@ -25,23 +26,18 @@ export default function RefundSheet({ order, onClose }) {
 
   function submitRefund(refund) {
     const input = {
-      saveId: refundOrder.documentId,
       orderId: order.id,
       expectedRefundDueIdr: refundDueIdr,
       ...refund,
     };
-    cashSession.runInSession((sessionId) => refundOrder.run({ ...input, sessionId }));
-  }
-
-  if (refundOrder.interruption) {
-    return <InterruptedSaveSheet mutation={refundOrder} onClose={onClose} />;
+    cashSession.runInSession((sessionId) => mutation.run({ ...input, sessionId }));
   }
 
   return (
     <FormSheet
       title={t("payments.refund.title")}
       form={form}
-      mutation={{ ...refundOrder, isDisabled: refundOrder.isDisabled || cashSession.isLoading }}
+      mutation={{ ...mutation, isDisabled: mutation.isDisabled || cashSession.isLoading }}
       submitLabel={t("payments.refund.confirm", { refundDueIdr })}
       onSubmit={submitRefund}
       onClose={onClose}

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import { voidPayment } from "../../data/payments/commands.js";
-import { useDocumentId } from "../../hooks/useDocumentId.js";
-import { useMutation } from "../../hooks/useMutation.js";
+import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 
 export default function VoidPaymentSheet({ payment, onClose }) {
   const { t } = useTranslation();
   const { amountIdr, method, orderCode } = payment;
-  const saveId = useDocumentId();
-  const mutation = useMutation(voidPayment, {
+  const order = { id: payment.orderId, code: orderCode, customerName: payment.customerName };
+  const mutation = useOrderMutation(voidPayment, order, {
+    getAmount: () => amountIdr,
     successMessage: t("payments.void.done", { amountIdr }),
     onSuccess: onClose,
   });
@@ -23,7 +23,7 @@ export default function VoidPaymentSheet({ payment, onClose }) {
       })}
       confirmLabel={t("payments.void.action")}
       mutation={mutation}
-      onConfirm={(reason) => mutation.run({ saveId, paymentId: payment.id, reason })}
+      onConfirm={(reason) => mutation.run({ paymentId: payment.id, reason })}
       onClose={onClose}
     />
   );

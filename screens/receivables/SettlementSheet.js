@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { sumBalances } from "../../domain/receivables/receivables.js";
-import { usePayOrders } from "../../hooks/payments/usePayments.js";
+import { usePayOrders } from "../../hooks/payments/usePayOrders.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
 import PaymentResultSheet from "../payments/PaymentResultSheet.js";
 import PaymentSheet from "../payments/PaymentSheet.js";
@@ -14,14 +14,10 @@ import AllocationPreview from "./AllocationPreview.js";
 export default function SettlementSheet({ customer, selectedOrders, unpaidOrders, onClose }) {
   const { t } = useTranslation();
   const [result, setResult] = useState(null);
-  const payOrders = usePayOrders(customer.id, { onSuccess: (newResult) => setResult(newResult) });
-
-  function submitTender(tender) {
-    const orders = selectedOrders.map(
-      (order) => unpaidOrders.find(({ id }) => id === order.id) ?? { ...order, balanceIdr: 0 },
-    );
-    payOrders.run({ saveId: payOrders.documentId, orders, tender });
-  }
+  const orders = selectedOrders.map(
+    (order) => unpaidOrders.find(({ id }) => id === order.id) ?? { ...order, balanceIdr: 0 },
+  );
+  const payOrders = usePayOrders(orders, { onSuccess: (newResult) => setResult(newResult) });
 
   if (result) {
     return (
@@ -40,7 +36,7 @@ export default function SettlementSheet({ customer, selectedOrders, unpaidOrders
       renderPreview={(amountIdr) => (
         <AllocationPreview orders={selectedOrders} amountIdr={amountIdr} />
       )}
-      onSubmit={submitTender}
+      onSubmit={payOrders.run}
       onClose={onClose}
     />
   );

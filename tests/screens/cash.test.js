@@ -16,7 +16,6 @@ import { createTestBusiness, DEPOK } from "../support/business.js";
 import { addExpense } from "../support/expenses.js";
 import { renderProxiedApp } from "../support/interruptions.js";
 import { addCashSession, addOrder, addPayment } from "../support/trading.js";
-import { waitUntil } from "../support/waitUntil.js";
 
 let business;
 let cashier;

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import ErrorText from "../../../components/ErrorText.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
+import PendingSaveSheet from "../../../components/saves/PendingSaveSheet.js";
 import { captureDomainError } from "../../../domain/captureDomainError.js";
 import { listValidLines } from "../../../domain/orders/lineDraft.js";
 import { calculateOrderPricing } from "../../../domain/orders/orderPricing.js";
@@ -14,6 +16,8 @@ import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
 /** The running total and the payment step. Calls `onSave({ lines, expectedTotalIdr, sessionId, tenders })`. */
 export default function CheckoutFooter({ form, options, branchId, mutation, onSave }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { pendingSave } = mutation;
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
   const lineDrafts = useWatch({ control: form.control, name: "lines" });
   const lines = listValidLines(lineDrafts);
@@ -42,6 +46,9 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
         />
       </Row>
       {weightConfirmation.sheet}
+      {pendingSave && !isPaymentOpen && (
+        <PendingSaveSheet save={pendingSave} onClose={navigation.goBack} />
+      )}
       {isPaymentOpen && pricing && (
         <PaymentSheet
           balanceIdr={pricing.totalIdr}
@@ -50,7 +57,7 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
           submitLabel={t("orders.form.payAndSave")}
           secondaryAction={{ label: t("orders.form.payLater"), onPress: saveUnpaidOrder }}
           onSubmit={({ sessionId, ...tender }) => saveOrder({ sessionId, tenders: [tender] })}
-          onClose={() => setIsPaymentOpen(false)}
+          onClose={pendingSave ? navigation.goBack : () => setIsPaymentOpen(false)}
         />
       )}
     </>

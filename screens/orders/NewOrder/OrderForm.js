@@ -9,7 +9,6 @@ import { toLineInput } from "../../../domain/orders/orderInputSchemas.js";
 import { useOwnCashSession } from "../../../hooks/cash/useCashSessions.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
-import InterruptedSaveScreen from "../../payments/InterruptedSaveScreen.js";
 import LineEditor from "../LineEditor/LineEditor.js";
 import { useRepricing } from "../LineEditor/useRepricing.js";
 import CheckoutFooter from "./CheckoutFooter.js";
@@ -29,9 +28,9 @@ const DEFAULT_OPTIONS = {
 };
 
 // A separate subscriber, so that the first keystroke does not re-render the whole form.
-function DraftGuard({ control, hasOptions }) {
+function DraftGuard({ control, hasOptions, isSubmitted }) {
   const { isDirty } = useFormState({ control });
-  return <DiscardGuard hasUnsavedChanges={isDirty || hasOptions} />;
+  return <DiscardGuard hasUnsavedChanges={(isDirty || hasOptions) && !isSubmitted} />;
 }
 
 export default function OrderForm({ customer, services, createOrder, onChangeCustomer }) {
@@ -62,7 +61,6 @@ export default function OrderForm({ customer, services, createOrder, onChangeCus
     const { photos, deliveryRequest, reward, dueAt, ...details } = options;
     const input = {
       ...details,
-      saveId: createOrder.documentId,
       branchId: branch.id,
       customerId: customer.id,
       lines: lines.map(toLineInput),
@@ -72,10 +70,8 @@ export default function OrderForm({ customer, services, createOrder, onChangeCus
       sessionId,
       tenders,
     };
-    createOrder.run({ input, customerName: customer.name, lines, photos, deliveryRequest });
+    createOrder.run(input, { customerName: customer.name, lines, photos, deliveryRequest });
   }
-
-  if (createOrder.interruption) return <InterruptedSaveScreen mutation={createOrder} />;
 
   return (
     <ScreenContainer
@@ -105,7 +101,11 @@ export default function OrderForm({ customer, services, createOrder, onChangeCus
         options={options}
         onChange={updateOptions}
       />
-      <DraftGuard control={form.control} hasOptions={options !== DEFAULT_OPTIONS} />
+      <DraftGuard
+        control={form.control}
+        hasOptions={options !== DEFAULT_OPTIONS}
+        isSubmitted={Boolean(createOrder.pendingSave)}
+      />
     </ScreenContainer>
   );
 }

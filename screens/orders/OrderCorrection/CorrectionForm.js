@@ -8,8 +8,7 @@ import { toLineDraft } from "../../../domain/orders/lineDraft.js";
 import { orderCorrectionSchema } from "../../../domain/orders/orderFormSchemas.js";
 import { toLineInput } from "../../../domain/orders/orderInputSchemas.js";
 import { calculateCorrectedPricing } from "../../../domain/orders/orderPricing.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
-import { useMutation } from "../../../hooks/useMutation.js";
+import { useOrderMutation } from "../../../hooks/orders/useOrderMutations.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import LineEditor from "../LineEditor/LineEditor.js";
 import { useRepricing } from "../LineEditor/useRepricing.js";
@@ -20,13 +19,13 @@ import { useExpectedRevision } from "./useExpectedRevision.js";
 export default function CorrectionForm({ order, services }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saveId = useDocumentId();
   const form = useSchemaForm(orderCorrectionSchema, {
     lines: order.lines.map(toLineDraft),
     reason: "",
   });
   const { expectedRevision, handleSaveError } = useExpectedRevision(order, form);
-  const mutation = useMutation(editOrder, {
+  const mutation = useOrderMutation(editOrder, order, {
+    getAmount: ({ expectedTotalIdr }) => expectedTotalIdr,
     successMessage: t("orders.correction.saved"),
     onSuccess: () => navigation.goBack(),
     onError: handleSaveError,
@@ -39,7 +38,6 @@ export default function CorrectionForm({ order, services }) {
     // CorrectionSummary shows the error of lines that cannot be priced.
     if (!pricing) return;
     mutation.run({
-      saveId,
       orderId: order.id,
       expectedRevision,
       expectedTotalIdr: pricing.totalIdr,

@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../../components/ReasonSheet.js";
 import { cancelOrder } from "../../../data/orders/commands.js";
-import { useDocumentId } from "../../../hooks/useDocumentId.js";
-import { useMutation } from "../../../hooks/useMutation.js";
+import { useOrderMutation } from "../../../hooks/orders/useOrderMutations.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
 
 export default function CancelOrderSheet({ order, onClose }) {
   const { t } = useTranslation();
-  const saveId = useDocumentId();
-  const mutation = useMutation(cancelOrder, {
+  const mutation = useOrderMutation(cancelOrder, order, {
+    getAmount: () => order.totalIdr,
     successMessage: t("orders.cancellation.done", { code: order.code }),
     onSuccess: onClose,
   });
@@ -19,7 +18,7 @@ export default function CancelOrderSheet({ order, onClose }) {
       message={t("orders.cancellation.message", { name: order.customerName })}
       confirmLabel={t("orders.cancellation.action")}
       mutation={mutation}
-      onConfirm={(reason) => mutation.run({ saveId, orderId: order.id, reason })}
+      onConfirm={(reason) => mutation.run({ orderId: order.id, reason })}
       onClose={onClose}
     >
       <RefundDueBanner refundDueIdr={order.paidIdr} />

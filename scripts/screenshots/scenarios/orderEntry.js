@@ -117,28 +117,6 @@ export const scenarios = [
     },
   },
   {
-    name: "interrupted",
-    login: "cashier",
-    async run({ page, openRoute, press, fill, capture, waitForText }) {
-      await abortCommits(page);
-      await openRoute("NewOrder", { customerId: "rina" });
-      await fill("Jumlah Kiloan", "3,5");
-      await press("Lanjut bayar");
-      await press("Terima dan simpan");
-      await waitForText("Belum pasti tersimpan");
-      await capture("interrupted-order");
-      await press("Periksa nanti");
-      await openRoute("CustomerBalance", { customerId: "budi" });
-      await press(/^Terima bayar Rp/);
-      await press("Catat pembayaran");
-      await waitForText("Belum pasti tersimpan");
-      await capture("interrupted-payment");
-      await press("Periksa sekarang");
-      await waitForText("Simpan sekarang");
-      await capture("unsaved-payment");
-    },
-  },
-  {
     name: "no-services",
     login: "organizer",
     async run({ press, capture, waitForText }) {

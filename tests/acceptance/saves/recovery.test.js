@@ -8,7 +8,7 @@ import {
   renderProxiedApp,
   setNetworkOnline,
 } from "../../support/interruptions.js";
-import { addCashSession, addCustomer, addOrder } from "../../support/trading.js";
+import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 let business;
@@ -169,4 +169,20 @@ test("an expense that did not reach the server can be discarded and edited in it
       { category: "meals", amountIdr: 15000 },
     ]),
   );
+});
+
+test("a handover that fails after its payment still reports the payment", async () => {
+  const { orderId } = await addOrder(cashier, { customerId });
+  await advanceToStatus(cashier, orderId, "ready");
+  const app = await openProxiedRoute(cashier, "OrderDetail", { orderId });
+  await press("Serahkan");
+  app.proxy.failNextSave("droppedRequest", /delivered/);
+
+  await press("Terima dan serahkan");
+
+  await expectText("Pembayaran tercatat");
+  expect(await business.read(`orders/${orderId}`)).toMatchObject({
+    status: "ready",
+    paidIdr: 24500,
+  });
 });
