@@ -75,8 +75,7 @@ match /cashSessions/{sessionId} {
     return isNew('payments', cashSession.lastEntryId)
       && payment.sessionId == sessionId
       && addsToMethod(before.paymentTotalsIdr, cashSession.paymentTotalsIdr, payment.method, payment.amountIdr)
-      && addsToMethod(before.paymentCounts, cashSession.paymentCounts, payment.method,
-        {'payment': 1, 'void': -1, 'refund': 0}[payment.kind]);
+      && addsToMethod(before.paymentCounts, cashSession.paymentCounts, payment.method, 1);
   }
 
   function addsMovement(before, cashSession) {
