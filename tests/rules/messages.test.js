@@ -8,11 +8,10 @@ import {
   getAs,
   listActorsExcept,
   listAs,
+  OPERATORS,
   setAs,
   updateAs,
 } from "../support/rules.js";
-
-const READERS = ["owner", "cashier", "operator", "otherBranchCashier"];
 
 let business;
 let actors;
@@ -28,7 +27,7 @@ function resolvePath(relativePath) {
   return `${business.path}/${relativePath}`;
 }
 
-describeDocumentAccess("settings/messages", READERS, () => ({ business, actors }));
+describeDocumentAccess("settings/messages", OPERATORS, () => ({ business, actors }));
 
 test.each(listActorsExcept("owner"))("%s cannot write a template", async (name) => {
   await expectDenied(setAs(actors[name], resolvePath("settings/messages"), { ready: "Siap." }));

@@ -5,10 +5,10 @@ import {
   expectAllowed,
   expectDenied,
   listActorsExcept,
+  OPERATORS,
   setAs,
 } from "../support/rules.js";
 
-const READERS = ["owner", "cashier", "operator", "otherBranchCashier"];
 const RECEIPT_SETTINGS = { header: "Buka 07.00", footer: "" };
 
 let business;
@@ -19,7 +19,7 @@ beforeAll(async () => {
   await business.seed("settings/receipt", RECEIPT_SETTINGS);
 });
 
-describeDocumentAccess("settings/receipt", READERS, () => ({ business, actors }));
+describeDocumentAccess("settings/receipt", OPERATORS, () => ({ business, actors }));
 
 test("the owner saves the receipt settings", async () => {
   await expectAllowed(saveReceiptSettings(actors.owner, RECEIPT_SETTINGS));

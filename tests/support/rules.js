@@ -11,7 +11,9 @@ import {
 import { createTestBusiness, DEPOK } from "./business.js";
 import { createTestFirebase } from "./clients.js";
 
-export const ACTIVE_STAFF = ["owner", "cashier", "operator", "driver", "otherBranchCashier"];
+export const CASHIERS = ["owner", "cashier", "otherBranchCashier"];
+export const OPERATORS = [...CASHIERS, "operator"];
+export const ACTIVE_STAFF = [...OPERATORS, "driver"];
 export const ACTOR_NAMES = [...ACTIVE_STAFF, "inactiveCashier", "otherBusinessOwner", "signedOut"];
 
 export const OVERSIZED_ID = "x".repeat(129);
