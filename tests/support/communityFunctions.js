@@ -1,17 +1,15 @@
 import * as operations from "../../functions/src/community/operations.js";
 import { createId } from "./clients.js";
 import { createTestCommunity } from "./community.js";
+import { createOperationRunner } from "./createOperationRunner.js";
 
-/** Runs the community operation `name` in this process, as `client`'s user. */
-export function runFunction(client, name, data) {
-  return operations[name]({ uid: client.userId, token: {} }, data);
-}
+export const runCommunityOperation = createOperationRunner(operations);
 
 /** Like createTestCommunity, and adds shortcuts that run callables on the community. */
 export async function createCallableCommunity(options) {
   const community = await createTestCommunity(options);
   const runAs = (client, name, input) =>
-    runFunction(client, name, { communityId: community.id, ...input });
+    runCommunityOperation(client, name, { communityId: community.id, ...input });
   const runAsManager = (name, input) => runAs(community.manager, name, input);
 
   return {

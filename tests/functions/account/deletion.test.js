@@ -1,13 +1,14 @@
 import { getAuth } from "firebase-admin/auth";
 import { enrollStaff } from "../../../data/training/enrollments.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
-import { callAs, createInvite, NEW_BUSINESS } from "../../support/accountFunctions.js";
+import { NEW_BUSINESS, runAccountOperation } from "../../support/account.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createId, createUserClient } from "../../support/clients.js";
 import { createTestCommunity } from "../../support/community.js";
 import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
 import { expectRejection } from "../../support/errors.js";
 import { addProduct, createTestPhoto } from "../../support/marketplace.js";
+import { createInvite, runStaffOperation } from "../../support/staff.js";
 import { addOrder } from "../../support/trading.js";
 import { createOrganizer, publishCourse } from "../../support/training.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -29,7 +30,9 @@ describe("deleteAccount", () => {
   });
 
   test("refuses a sign-in older than 5 minutes", async () => {
-    const request = callAs(owner, "deleteAccount", ERASE_BUSINESS, { signInAgeSeconds: 301 });
+    const request = runAccountOperation(owner, "deleteAccount", ERASE_BUSINESS, {
+      signInAgeSeconds: 301,
+    });
 
     await expectRejection(request, "auth/requires-recent-login");
   });
@@ -38,7 +41,7 @@ describe("deleteAccount", () => {
     const cashier = await business.addStaff("cashier");
     await addOrder(cashier);
 
-    await callAs(cashier, "deleteAccount", KEEP_BUSINESS);
+    await runAccountOperation(cashier, "deleteAccount", KEEP_BUSINESS);
 
     await expect(getAuth().getUser(cashier.userId)).rejects.toMatchObject({
       code: "auth/user-not-found",
@@ -56,19 +59,22 @@ describe("deleteAccount", () => {
     [KEEP_BUSINESS, "account/owners-changed"],
     [{ businessName: "Melati" }, "account/confirmation-mismatch"],
   ])("refuses %j from the only owner", async (input, code) => {
-    await expectRejection(callAs(owner, "deleteAccount", input), code);
+    await expectRejection(runAccountOperation(owner, "deleteAccount", input), code);
   });
 
   test("one of two owners cannot erase the business", async () => {
     await business.addStaff("owner");
 
-    await expectRejection(callAs(owner, "deleteAccount", ERASE_BUSINESS), "account/owners-changed");
+    await expectRejection(
+      runAccountOperation(owner, "deleteAccount", ERASE_BUSINESS),
+      "account/owners-changed",
+    );
   });
 
   test("moves ownerId to the remaining owner", async () => {
     const secondOwner = await business.addStaff("owner");
 
-    await callAs(owner, "deleteAccount", KEEP_BUSINESS);
+    await runAccountOperation(owner, "deleteAccount", KEEP_BUSINESS);
 
     expect((await readDocument(business.path)).ownerId).toBe(secondOwner.userId);
   });
@@ -76,7 +82,7 @@ describe("deleteAccount", () => {
   test("the deletion of one of two owners revokes the pending invites", async () => {
     await createInvite(await business.addStaff("owner"));
 
-    await callAs(owner, "deleteAccount", KEEP_BUSINESS);
+    await runAccountOperation(owner, "deleteAccount", KEEP_BUSINESS);
 
     expect(await business.list("pendingInvites")).toEqual([]);
   });
@@ -89,7 +95,7 @@ describe("deleteAccount", () => {
     });
 
     await expectRejection(
-      callAs(owner, "deleteAccount", ERASE_BUSINESS),
+      runAccountOperation(owner, "deleteAccount", ERASE_BUSINESS),
       "community/handover-required",
     );
   });
@@ -102,7 +108,7 @@ describe("deleteAccount", () => {
       });
 
       await expectRejection(
-        callAs(owner, "deleteAccount", ERASE_BUSINESS),
+        runAccountOperation(owner, "deleteAccount", ERASE_BUSINESS),
         "checkout/still-pending",
       );
     },
@@ -111,7 +117,7 @@ describe("deleteAccount", () => {
   test("a retry deletes the account of an owner whose business is already closed", async () => {
     const formerOwner = await createUserClient();
 
-    await callAs(formerOwner, "deleteAccount", ERASE_BUSINESS);
+    await runAccountOperation(formerOwner, "deleteAccount", ERASE_BUSINESS);
 
     await expect(getAuth().getUser(formerOwner.userId)).rejects.toMatchObject({
       code: "auth/user-not-found",
@@ -120,10 +126,10 @@ describe("deleteAccount", () => {
 
   test("an erasure leaves former staff in their new business", async () => {
     const cashier = await business.addStaff("cashier", { active: false });
-    await callAs(cashier, "leaveBusiness");
-    const { businessId } = await callAs(cashier, "createBusiness", NEW_BUSINESS);
+    await runStaffOperation(cashier, "leaveBusiness");
+    const { businessId } = await runAccountOperation(cashier, "createBusiness", NEW_BUSINESS);
 
-    await callAs(owner, "deleteAccount", ERASE_BUSINESS);
+    await runAccountOperation(owner, "deleteAccount", ERASE_BUSINESS);
 
     expect(await readDocument(`users/${cashier.userId}`)).toMatchObject({ businessId });
   });
@@ -150,7 +156,7 @@ describe("the only owner's deletion", () => {
     await enrollStaff(organizer, { courseId, staffId: organizer.userId });
     await enrollStaff(business.owner, { courseId, staffId: cashier.userId });
 
-    await callAs(business.owner, "deleteAccount", { businessName: "Kenanga Laundry" });
+    await runAccountOperation(business.owner, "deleteAccount", { businessName: "Kenanga Laundry" });
     await waitForErasure(business);
   });
 

@@ -1,7 +1,7 @@
 import * as logger from "firebase-functions/logger";
 import { callOperation } from "../../../data/callOperation.js";
 import { defineCallable } from "../../../functions/src/shared/defineCallable.js";
-import { callAs } from "../../support/accountFunctions.js";
+import { runAccountOperation } from "../../support/account.js";
 import { createId, createUserClient } from "../../support/clients.js";
 import { seedDocuments } from "../../support/database.js";
 import { expectRejection } from "../../support/errors.js";
@@ -38,7 +38,7 @@ test("the account callable accepts a report from a user without a business", asy
 });
 
 test("logs the listed fields of a report, and its user", async () => {
-  await callAs(client, "reportError", { ...REPORT, message: "Rina Wulandari" });
+  await runAccountOperation(client, "reportError", { ...REPORT, message: "Rina Wulandari" });
 
   expect(logger.write.mock.calls).toEqual([
     [{ severity: "ERROR", message: "App error", userId: client.userId, ...REPORT }],
@@ -48,14 +48,14 @@ test("logs the listed fields of a report, and its user", async () => {
 test("rejects free text in a frame", async () => {
   const report = { ...REPORT, stackFrames: ["Rina Wulandari"] };
 
-  await expectRejection(callAs(client, "reportError", report), "input/invalid");
+  await expectRejection(runAccountOperation(client, "reportError", report), "input/invalid");
 });
 
 test("drops the 21st report of a window", async () => {
   await seedRateLimit(19, new Date(Date.now() + 600_000));
 
-  await callAs(client, "reportError", REPORT);
-  await callAs(client, "reportError", REPORT);
+  await runAccountOperation(client, "reportError", REPORT);
+  await runAccountOperation(client, "reportError", REPORT);
 
   expect(logger.write).toHaveBeenCalledTimes(1);
 });
@@ -63,7 +63,7 @@ test("drops the 21st report of a window", async () => {
 test("logs again once the window has expired", async () => {
   await seedRateLimit(20, new Date(0));
 
-  expect(await callAs(client, "reportError", REPORT)).toEqual({ isLogged: true });
+  expect(await runAccountOperation(client, "reportError", REPORT)).toEqual({ isLogged: true });
 });
 
 describe("an operation's unexpected error", () => {

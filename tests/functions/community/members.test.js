@@ -9,7 +9,10 @@ import {
   CURRENT_PERIOD,
   TWO_OVERDUE_MONTHS,
 } from "../../support/community.js";
-import { createCallableCommunity, runFunction } from "../../support/communityFunctions.js";
+import {
+  createCallableCommunity,
+  runCommunityOperation,
+} from "../../support/communityFunctions.js";
 import { readDocument } from "../../support/database.js";
 import { expectRejection } from "../../support/errors.js";
 
@@ -22,7 +25,7 @@ async function createCommunityAndOutsider(options) {
     community,
     outsider,
     joinWithCode: (code = community.joinCode) =>
-      runFunction(outsider.owner, "joinCommunity", { code }),
+      runCommunityOperation(outsider.owner, "joinCommunity", { code }),
     readMembership: () => outsider.read(`memberships/${community.id}`),
   };
 }
@@ -36,8 +39,8 @@ test("a repeated creation makes the creator member 1 of one community", async ()
   const business = await createNamedBusiness("Melati Laundry");
   const input = { ...COMMUNITY_PROFILE, communityId: createId() };
 
-  await runFunction(business.owner, "saveCommunity", input);
-  await runFunction(business.owner, "saveCommunity", input);
+  await runCommunityOperation(business.owner, "saveCommunity", input);
+  await runCommunityOperation(business.owner, "saveCommunity", input);
 
   expect(await business.list("memberships")).toMatchObject([{ status: "active", memberNumber: 1 }]);
 });

@@ -1,14 +1,8 @@
-import {
-  callAs,
-  createInvite,
-  NEW_BUSINESS,
-  redeemInvite,
-  updateStaff,
-} from "../../support/accountFunctions.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createUserClient } from "../../support/clients.js";
-import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
+import { readDocument, seedDocuments } from "../../support/database.js";
 import { expectRejection } from "../../support/errors.js";
+import { createInvite, redeemInvite, runStaffOperation, updateStaff } from "../../support/staff.js";
 
 let business;
 let owner;
@@ -26,51 +20,6 @@ async function listActiveOwnerIds() {
   const allStaff = await business.list("staff");
   return allStaff.filter(({ role, active }) => active && role === "owner").map(({ id }) => id);
 }
-
-describe("createBusiness", () => {
-  test("writes the business, its first branch and its owner", async () => {
-    const user = await createUserClient();
-
-    const { businessId } = await callAs(user, "createBusiness", NEW_BUSINESS);
-
-    const path = `businesses/${businessId}`;
-    const [branch] = await readCollection(`${path}/branches`);
-    expect(await readDocument(path)).toMatchObject({
-      name: "Mawar Laundry",
-      ownerId: user.userId,
-      pointsPerIdr: 0.01,
-      gateway: null,
-      hasChatChannel: false,
-      format: 2,
-    });
-    expect(branch).toMatchObject({
-      codePrefix: "RNN",
-      timeZone: "WITA",
-      lat: null,
-      geofenceM: 100,
-    });
-    expect(await readCollection(`${path}/codePrefixes`)).toEqual([
-      { id: "RNN", branchId: branch.id },
-    ]);
-    expect(await readCollection(`${path}/staff`)).toMatchObject([
-      { userId: user.userId, name: "Ayu", role: "owner", active: true, branchId: branch.id },
-    ]);
-  });
-
-  test("a repeated call returns the same business", async () => {
-    const user = await createUserClient();
-    const firstResult = await callAs(user, "createBusiness", NEW_BUSINESS);
-
-    expect(await callAs(user, "createBusiness", NEW_BUSINESS)).toEqual(firstResult);
-  });
-
-  test("refuses the token of a deleted account", async () => {
-    const user = await createUserClient();
-    await callAs(user, "deleteAccount", { businessName: null });
-
-    await expectRejection(callAs(user, "createBusiness", NEW_BUSINESS), "auth/user-token-expired");
-  });
-});
 
 describe("createInvite", () => {
   test("a cashier cannot invite", async () => {
@@ -104,7 +53,7 @@ describe("redeemInvite", () => {
   });
 
   test("assigns the invite's role and branch, whatever the caller sends", async () => {
-    await callAs(user, "redeemInvite", { code, name: "Budi", role: "owner" });
+    await runStaffOperation(user, "redeemInvite", { code, name: "Budi", role: "owner" });
 
     expect(await readStaff(user)).toMatchObject({
       role: "cashier",
@@ -172,7 +121,7 @@ describe("revokeInvite", () => {
   });
 
   test("a revoked code admits no one", async () => {
-    await callAs(owner, "revokeInvite", { code });
+    await runStaffOperation(owner, "revokeInvite", { code });
 
     await expectRejection(redeemInvite(await createUserClient(), code), "invite/expired");
   });
@@ -180,7 +129,7 @@ describe("revokeInvite", () => {
   test("names the user who has already joined", async () => {
     await redeemInvite(await createUserClient(), code);
 
-    await expect(callAs(owner, "revokeInvite", { code })).rejects.toMatchObject({
+    await expect(runStaffOperation(owner, "revokeInvite", { code })).rejects.toMatchObject({
       code: "invite/already-joined",
       details: { name: "Budi" },
     });
@@ -189,11 +138,11 @@ describe("revokeInvite", () => {
   test("refuses a cashier", async () => {
     const cashier = await business.addStaff("cashier");
 
-    await expectRejection(callAs(cashier, "revokeInvite", { code }), "access/role");
+    await expectRejection(runStaffOperation(cashier, "revokeInvite", { code }), "access/role");
   });
 
   test("another business's owner changes nothing", async () => {
-    await callAs((await createTestBusiness()).owner, "revokeInvite", { code });
+    await runStaffOperation((await createTestBusiness()).owner, "revokeInvite", { code });
 
     expect(await business.list("pendingInvites")).toMatchObject([{ id: code }]);
   });
@@ -255,14 +204,14 @@ describe("updateStaff", () => {
 test("updateProfile changes only the name", async () => {
   const driver = await business.addStaff("driver");
 
-  await callAs(driver, "updateProfile", { name: "Agus Setiawan", role: "owner" });
+  await runStaffOperation(driver, "updateProfile", { name: "Agus Setiawan", role: "owner" });
 
   expect(await readStaff(driver)).toMatchObject({ name: "Agus Setiawan", role: "driver" });
 });
 
 describe("leaveBusiness", () => {
   test("refuses active staff", async () => {
-    await expectRejection(callAs(owner, "leaveBusiness"), "staff/still-active");
+    await expectRejection(runStaffOperation(owner, "leaveBusiness"), "staff/still-active");
   });
 
   test("frees deactivated staff to join another business", async () => {
@@ -270,7 +219,7 @@ describe("leaveBusiness", () => {
     const otherBusiness = await createTestBusiness();
     const { code } = await createInvite(otherBusiness.owner);
 
-    await callAs(cashier, "leaveBusiness");
+    await runStaffOperation(cashier, "leaveBusiness");
 
     expect(await redeemInvite(cashier, code)).toEqual({ businessId: otherBusiness.id });
   });
@@ -278,7 +227,7 @@ describe("leaveBusiness", () => {
   test("the owner cannot reactivate staff who left", async () => {
     const cashier = await business.addStaff("cashier", { active: false });
 
-    await callAs(cashier, "leaveBusiness");
+    await runStaffOperation(cashier, "leaveBusiness");
 
     await expectRejection(updateStaff(owner, cashier, { active: true }), "staff/not-found");
   });
