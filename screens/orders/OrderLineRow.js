@@ -4,7 +4,7 @@ import ListRow from "../../components/ListRow.js";
 import { formatRupiah } from "../../domain/money.js";
 import { formatQuantity } from "../../domain/quantity.js";
 import { formatLinePrice } from "../../utils/orderDisplay.js";
-import { UNIT_TILES } from "../../utils/serviceDisplay.js";
+import { UNIT_TILES } from "../services/serviceDisplay.js";
 
 export default function OrderLineRow({ line }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import { formatQuantity } from "../../domain/quantity.js";
-import { formatUnitPrice, UNIT_TILES } from "../../utils/serviceDisplay.js";
+import { formatUnitPrice, UNIT_TILES } from "./serviceDisplay.js";
 
 export default function ServiceRow({ service, onPress }) {
   const { t } = useTranslation();

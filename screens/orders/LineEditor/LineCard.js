@@ -13,7 +13,7 @@ import { lineDraftSchema, stepQuantityText } from "../../../domain/orders/lineDr
 import { formatQuantity, UNIT_SYMBOLS } from "../../../domain/quantity.js";
 import { useInputFocus } from "../../../hooks/useInputFocus.js";
 import { colors, sizes, spacing } from "../../../theme/index.js";
-import { formatUnitPrice } from "../../../utils/serviceDisplay.js";
+import { formatUnitPrice } from "../../services/serviceDisplay.js";
 
 export default function LineCard({ control, index, terms, autoFocus, onRemove }) {
   const { t } = useTranslation();

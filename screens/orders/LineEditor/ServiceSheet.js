@@ -8,7 +8,7 @@ import NoMatchState from "../../../components/NoMatchState.js";
 import SearchField from "../../../components/SearchField.js";
 import Sheet from "../../../components/Sheet.js";
 import { normalizeText } from "../../../domain/text.js";
-import { formatUnitPrice, UNIT_TILES } from "../../../utils/serviceDisplay.js";
+import { formatUnitPrice, UNIT_TILES } from "../../services/serviceDisplay.js";
 
 export default function ServiceSheet({ services, selectedIds, onSelect, onClose }) {
   const { t } = useTranslation();

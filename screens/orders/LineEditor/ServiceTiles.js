@@ -5,7 +5,7 @@ import SelectableTile from "../../../components/SelectableTile.js";
 import Text from "../../../components/Text.js";
 import { splitIntoChunks } from "../../../domain/collections.js";
 import { spacing, typography } from "../../../theme/index.js";
-import { formatUnitPrice } from "../../../utils/serviceDisplay.js";
+import { formatUnitPrice } from "../../services/serviceDisplay.js";
 
 export default function ServiceTiles({ services, selectedIds, onSelect }) {
   // With enlarged text, a price no longer fits a third of the width.

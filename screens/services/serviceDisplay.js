@@ -1,5 +1,5 @@
-import { formatRupiah } from "../domain/money.js";
-import { UNIT_SYMBOLS } from "../domain/quantity.js";
+import { formatRupiah } from "../../domain/money.js";
+import { UNIT_SYMBOLS } from "../../domain/quantity.js";
 
 /** IconTile props for each service unit. */
 export const UNIT_TILES = {
