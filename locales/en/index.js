@@ -5,7 +5,6 @@ import branches from "./branches.json";
 import cash from "./cash.json";
 import common from "./common.json";
 import community from "./community.json";
-import communityErrors from "./communityErrors.json";
 import complaints from "./complaints.json";
 import customers from "./customers.json";
 import dashboard from "./dashboard.json";
@@ -37,7 +36,6 @@ export const catalogs = [
   cash,
   common,
   community,
-  communityErrors,
   complaints,
   customers,
   dashboard,
