@@ -20,12 +20,15 @@ const ORDER = {
 
 let business;
 let client;
+// The SDK starts no transaction while a commit is in flight, so the killed app has its own client.
+let killedClient;
 let proxy;
 let deviceStorage;
 
 beforeEach(async () => {
   business = await createTestBusiness();
-  ({ client, proxy } = await createProxiedClient(business.owner));
+  client = business.owner;
+  ({ client: killedClient, proxy } = await createProxiedClient(business.owner));
   deviceStorage = createDeviceStorage();
   await addCustomer(business.owner, { customerId: "rina" });
 });
@@ -36,7 +39,7 @@ afterEach(() => proxy.stop());
 async function startSave(command, input, options) {
   const heldRequest = proxy.holdNextSave();
   const store = new PendingSaveStore(deviceStorage);
-  const submission = store.submit(client, command, input, { saveId: "first", ...options });
+  const submission = store.submit(killedClient, command, input, { saveId: "first", ...options });
   return Promise.race([heldRequest, submission]);
 }
 
