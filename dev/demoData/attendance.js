@@ -4,7 +4,8 @@ import { HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
 import { createStaffStamp } from "../../domain/stamp.js";
 import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
-import { addTime } from "./support.js";
+import { BUSINESSES } from "./catalog.js";
+import { addTime, writeBusinessDocuments } from "./support.js";
 
 const HISTORY_DAY_COUNT = 35;
 
@@ -43,17 +44,19 @@ function listShiftDocuments(random, { login, branch, ageDays, now }) {
 }
 
 /** Only cashiers with an open session have clocked in today; the operator forgot yesterday's clock-out. */
-export function listAttendanceDocuments({ business, now }) {
+export function seedAttendance({ now }) {
+  const [business] = BUSINESSES;
   const random = createRandom(8);
   const logins = DEMO_LOGINS.filter(
     ({ staff }) => staff.businessId === business.id && staff.role !== "owner",
   );
 
-  return logins.flatMap((login, loginIndex) => {
+  const entries = logins.flatMap((login, loginIndex) => {
     const branch = business.branches.find(({ id }) => id === login.staff.branchId);
     const firstAgeDays = ["cashier", "cashier-depok"].includes(login.id) ? 0 : 1;
     return Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => firstAgeDays + index)
       .filter((ageDays) => ageDays % 7 !== loginIndex + 2)
       .flatMap((ageDays) => listShiftDocuments(random, { login, branch, ageDays, now }));
   });
+  return writeBusinessDocuments(business.id, entries);
 }

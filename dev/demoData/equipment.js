@@ -3,7 +3,8 @@ import { createMachineChange, createMachineFields } from "../../domain/equipment
 import { createStockChange } from "../../domain/equipment/stock.js";
 import { createStaffStamp } from "../../domain/stamp.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
-import { addTime } from "./support.js";
+import { BUSINESSES } from "./catalog.js";
+import { addTime, writeBusinessDocuments } from "./support.js";
 
 const LOGIN_IDS = { tebet: "operator", depok: "cashier-depok", bekasi: "cashier-bekasi" };
 const FAULT_NOTE = "Pemanas tidak menyala, teknisi sudah dihubungi";
@@ -55,7 +56,8 @@ function listLoggedDocuments({ path, fields, steps, intervalMs, now, createChang
   return [[path, record], ...logEntries];
 }
 
-export function listEquipmentDocuments({ orders, now }) {
+export function seedEquipment({ orders, now }) {
+  const [business] = BUSINESSES;
   const order = orders.find(({ id }) => id === "order-washing");
   const createdAt = addTime(now, -60 * DAY_MS);
 
@@ -87,5 +89,5 @@ export function listEquipmentDocuments({ orders, now }) {
       createChange: createStockChange,
     }),
   );
-  return [...machineEntries, ...stockEntries];
+  return writeBusinessDocuments(business.id, [...machineEntries, ...stockEntries]);
 }

@@ -1,9 +1,10 @@
+import { seedAttendance } from "./attendance.js";
 import { seedBusinesses } from "./businesses.js";
 import { seedCommunity } from "./community.js";
 import { seedComplaints } from "./complaints.js";
 import { seedDeliveries } from "./deliveries.js";
+import { seedEquipment } from "./equipment.js";
 import { seedMarketplace } from "./marketplace.js";
-import { seedOperations } from "./operations.js";
 import { seedSummaries } from "./summaries.js";
 import { seedTrading } from "./trading.js";
 import { seedTraining } from "./training.js";
@@ -14,11 +15,12 @@ export async function seedDemoData() {
   await seedBusinesses({ now });
   const context = { now, ...(await seedTrading({ now })) };
   const seedFunctions = [
+    seedAttendance,
     seedCommunity,
     seedComplaints,
     seedDeliveries,
+    seedEquipment,
     seedMarketplace,
-    seedOperations,
     seedTraining,
     seedSummaries,
   ];

@@ -15,3 +15,10 @@ export async function writeDocuments(entries) {
     await batch.commit();
   }
 }
+
+/** Like writeDocuments, with each path relative to the business. */
+export function writeBusinessDocuments(businessId, entries) {
+  return writeDocuments(
+    entries.map(([path, fields]) => [`businesses/${businessId}/${path}`, fields]),
+  );
+}

@@ -1,7 +1,7 @@
 import { serverTimestamp } from "firebase/firestore";
 import { queryOwnOpenDeliveries } from "../../data/deliveries/deliveries.js";
 import { createDeliveryFields, createStatusFields } from "../../domain/deliveries/delivery.js";
-import { addDelivery, ADDRESS } from "../support/operations.js";
+import { addDelivery, ADDRESS } from "../support/deliveries.js";
 import { listFieldValues } from "../support/queries.js";
 import {
   createActors,

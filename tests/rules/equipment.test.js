@@ -1,7 +1,7 @@
 import { serverTimestamp } from "firebase/firestore";
 import { saveLoggedChange } from "../../data/equipment/equipment.js";
 import { createId } from "../support/clients.js";
-import { addMachine, addStockItem } from "../support/operations.js";
+import { addMachine, addStockItem } from "../support/equipment.js";
 import {
   createActors,
   deleteAs,

@@ -1,6 +1,6 @@
 import { expectNoText, expectText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
-import { DISTANT_COORDINATES } from "../../support/operations.js";
+import { DISTANT_COORDINATES } from "../../support/coordinates.js";
 
 async function openAttendance(options) {
   const business = await createTestBusiness(options);

@@ -8,7 +8,7 @@ import {
 } from "../../../data/deliveries/deliveries.js";
 import { createPositionPublisher } from "../../../data/deliveries/drivers.js";
 import { createTestBusiness } from "../../support/business.js";
-import { addDelivery, ADDRESS, completeDelivery } from "../../support/operations.js";
+import { addDelivery, ADDRESS, completeDelivery } from "../../support/deliveries.js";
 import { listFieldValues } from "../../support/queries.js";
 
 const PICKUP_REQUEST = { pickup: true, dropoff: false, address: ADDRESS };

@@ -3,7 +3,7 @@ import { queryMachines, recordMachineEvent } from "../../../data/equipment/machi
 import { changeStock, queryLowStockItems, queryStockItems } from "../../../data/equipment/stock.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { addMachine, addStockItem } from "../../support/operations.js";
+import { addMachine, addStockItem } from "../../support/equipment.js";
 import { listFieldValues } from "../../support/queries.js";
 import { addOrder } from "../../support/trading.js";
 

@@ -1,7 +1,7 @@
 import { recordAttendance } from "../../../data/attendance/attendance.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { DISTANT_COORDINATES } from "../../support/operations.js";
+import { DISTANT_COORDINATES } from "../../support/coordinates.js";
 
 let business;
 let operator;

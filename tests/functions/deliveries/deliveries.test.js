@@ -5,7 +5,7 @@ import { releaseDriverDeliveries } from "../../../functions/src/deliveries/relea
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { addDelivery, completeDelivery } from "../../support/operations.js";
+import { addDelivery, completeDelivery } from "../../support/deliveries.js";
 import { addCashSession, addPayment, advanceToStatus } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 

@@ -4,16 +4,10 @@ import {
   createOrderDeliveries,
   setDeliveryStatus,
 } from "../../data/deliveries/deliveries.js";
-import { saveMachine } from "../../data/equipment/machines.js";
-import { saveStockItem } from "../../data/equipment/stock.js";
 import { getDeliveryId } from "../../domain/deliveries/delivery.js";
-import { TEBET } from "./business.js";
-import { createId } from "./clients.js";
 import { addOrder, advanceToStatus } from "./trading.js";
 
 export const ADDRESS = "Jl. Tebet Barat No. 7";
-/** 500 m south of Tebet. */
-export const DISTANT_COORDINATES = { lat: -6.2307, lng: 106.8543 };
 
 /** Saves an order with one delivery, assigned to the client `driver` when given. */
 export async function addDelivery(
@@ -34,24 +28,4 @@ export async function addDelivery(
 export async function completeDelivery(driver, deliveryId) {
   await setDeliveryStatus(driver, { deliveryId, status: "en_route" });
   await setDeliveryStatus(driver, { deliveryId, status: "done" });
-}
-
-/** Returns the id of a new item: 10 litres of detergent in Tebet, low at 3, by default. */
-export async function addStockItem(client, fields) {
-  const itemId = createId();
-  const defaults = { branchId: TEBET.id, name: "Deterjen", unit: "liter", qty: 10, lowAt: 3 };
-  await saveStockItem(client, { itemId, ...defaults, ...fields });
-  return itemId;
-}
-
-export async function addMachine(client, fields) {
-  const machineId = createId();
-  await saveMachine(client, {
-    machineId,
-    branchId: TEBET.id,
-    name: "Mesin 1",
-    kind: "washer",
-    ...fields,
-  });
-  return machineId;
 }
