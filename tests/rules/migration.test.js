@@ -69,3 +69,10 @@ test.each([{ format: 3 }, { migratedAt: new Date(0) }])(
     await expectDenied(updateAs(owner, path, fields));
   },
 );
+
+test("an owner can neither read nor write summaryRebuilds", async () => {
+  const { owner, path } = await createTestBusiness();
+
+  await expectDenied(getAs(owner, `${path}/summaryRebuilds/latest`));
+  await expectDenied(setAs(owner, `${path}/summaryRebuilds/latest`, { rebuildId: "rebuild" }));
+});
