@@ -5,12 +5,12 @@ import { noteSchema, parseInput, reasonSchema } from "../../domain/fieldSchemas.
 import { assertSameInput } from "../../domain/idempotency.js";
 import { assertPositiveRupiah, assertRupiah } from "../../domain/money.js";
 import { assertBranchAccess, assertRole, CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
-import { writeCashSessionTotals } from "../orders/writes.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { runRecoverableSave } from "../saves/saveRecords.js";
 import { createAuthorFields } from "../stamps.js";
 import { getCashMovementReference, getCashSessionReference } from "./queries.js";
+import { writeCashSessionTotals } from "./sessionTotals.js";
 
 /** The lock document that limits a staff member to one open session. */
 function getLockReference(client, staffId) {

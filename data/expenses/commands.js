@@ -4,7 +4,7 @@ import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
 import { callOperation } from "../callOperation.js";
 import { getCashSessionReference } from "../cash/queries.js";
-import { writeCashSessionTotals } from "../orders/writes.js";
+import { writeCashSessionTotals } from "../cash/sessionTotals.js";
 import { writePhoto } from "../photos.js";
 import { runRecoverableSave } from "../saves/saveRecords.js";
 import { createAuthorFields } from "../stamps.js";

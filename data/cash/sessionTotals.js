@@ -1,5 +1,5 @@
 import { assertOpenCashSession, assertSufficientCash } from "../../domain/cash/cashSession.js";
-import { getCashSessionReference } from "../cash/queries.js";
+import { getCashSessionReference } from "./queries.js";
 
 /** Updates a session's running totals, with a pointer to the ledger entry that changed them. */
 export function writeCashSessionTotals(
