@@ -21,6 +21,8 @@ function listBusinessDocuments(
   const business = {
     ...fields,
     pointsPerIdr: 0.01,
+    rounding: null,
+    maxDiscountPercent: 20,
     gateway: null,
     hasChatChannel: false,
     format: CURRENT_FORMAT,

@@ -27,9 +27,15 @@ export function createCustomerFields({ businessId, profile, createdAt }) {
     branchBalancesIdr: {},
     lastOrderId: null,
     lastOrderRevision: 0,
+    orderCount: 0,
+    totalSpendIdr: 0,
     lastServiceId: null,
+    lastFragrance: "",
+    lastVisitAt: null,
     lastActiveAt: createdAt,
     deleted: false,
+    mergedIntoId: null,
+    mergingCustomerId: null,
     createdAt,
   };
 }

@@ -1,23 +1,21 @@
 // An owner states the rate as the rupiah that earn one point, the inverse of `pointsPerIdr`.
 import { z } from "zod";
+import { DomainError } from "../DomainError.js";
 import { positiveRupiahSchema } from "../fieldSchemas.js";
-import { RATE_SCALE } from "./points.js";
+import { assertPositiveRupiah } from "../money.js";
 
 const MAX_IDR_PER_POINT = 100_000;
-const ROUNDING_STEPS_IDR = [10000, 5000, 1000, 500, 100, 50, 10, 5];
 
-/** Rounds up to 6 decimals: at 0.000333, a payment of 3000 would earn 0 points instead of 1. */
 export function toPointsPerIdr(idrPerPoint) {
-  return Math.ceil(RATE_SCALE / idrPerPoint) / RATE_SCALE;
+  assertPositiveRupiah(idrPerPoint);
+  return 1 / idrPerPoint;
 }
 
-/** Several amounts share one positive `pointsPerIdr`; returns the one with the coarsest step. */
 export function toIdrPerPoint(pointsPerIdr) {
-  const minimumIdr = Math.ceil(RATE_SCALE / Math.round(pointsPerIdr * RATE_SCALE));
-  const roundedIdr = ROUNDING_STEPS_IDR.map(
-    (stepIdr) => Math.ceil(minimumIdr / stepIdr) * stepIdr,
-  ).find((amountIdr) => toPointsPerIdr(amountIdr) === pointsPerIdr);
-  return roundedIdr ?? minimumIdr;
+  if (!(pointsPerIdr > 0 && pointsPerIdr <= 1)) {
+    throw new DomainError("input/invalid", `pointsPerIdr ${pointsPerIdr} is not in (0, 1]`);
+  }
+  return Math.round(1 / pointsPerIdr);
 }
 
 export const pointsRateSchema = z

@@ -12,3 +12,8 @@ export const rewardSchema = z.object({
   costPoints: createCountSchema({ min: 1, max: MAX_COST_POINTS, errorCode: "reward/invalid-cost" }),
   discountIdr: optionalRupiahSchema,
 });
+
+/** Returns the fields of a reward that an order copies. */
+export function toRewardTerms({ id, name, costPoints, discountIdr }) {
+  return { id, name, costPoints, discountIdr };
+}

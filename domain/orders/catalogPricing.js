@@ -1,6 +1,8 @@
 // Prices what a cashier entered from the stored catalog. `records.services[i]` is the service of
 // `input.lines[i]`, or null when it does not exist.
 import { DomainError } from "../DomainError.js";
+import { toRewardTerms } from "../loyalty/reward.js";
+import { assertDiscountAllowed } from "./discount.js";
 import {
   calculateCorrectedPricing,
   calculateOrderPricing,
@@ -26,8 +28,7 @@ function getRewardTerms(reward, rewardId) {
   if (!reward) {
     throw new DomainError("points/reward-not-found", `rewardId ${rewardId} does not exist`);
   }
-  const { id, name, costPoints, discountIdr } = reward;
-  return { id, name, costPoints, discountIdr };
+  return toRewardTerms(reward);
 }
 
 function assertExpectedTotal({ totalIdr, lines }, expectedTotalIdr, otherDetails) {
@@ -40,11 +41,13 @@ function assertExpectedTotal({ totalIdr, lines }, expectedTotalIdr, otherDetails
 }
 
 export function priceNewOrder(records, input) {
-  const { discountIdr, pointsRedeemed, rewardId, expectedTotalIdr } = input;
+  const { rewardId, expectedTotalIdr } = input;
+  const { rounding } = records.business;
   const lines = input.lines.map((line, index) => priceNewLine(records.services[index], line));
   const reward = getRewardTerms(records.reward, rewardId);
-  const pricing = calculateOrderPricing({ lines, discountIdr, pointsRedeemed, reward });
+  const pricing = calculateOrderPricing({ ...input, lines, reward, rounding });
   assertExpectedTotal(pricing, expectedTotalIdr, { reward });
+  assertDiscountAllowed(records, pricing);
   return pricing;
 }
 

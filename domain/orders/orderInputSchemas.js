@@ -1,8 +1,15 @@
 // The inputs of the order operations. They carry the cashier's intent, and no price.
 import { z } from "zod";
-import { idSchema, optionalRupiahSchema, reasonSchema, rupiahSchema } from "../fieldSchemas.js";
+import {
+  createParserSchema,
+  idSchema,
+  optionalRupiahSchema,
+  reasonSchema,
+  rupiahSchema,
+} from "../fieldSchemas.js";
 import { tendersSchema } from "../payments/paymentSchemas.js";
 import { saveIdSchema } from "../saves/saveIdSchema.js";
+import { parsePercent } from "./discount.js";
 import { orderDetailsSchema } from "./order.js";
 import { MAX_LINE_COUNT } from "./orderPricing.js";
 
@@ -15,6 +22,9 @@ const lineInputsSchema = z
 // A past time is valid, because a pending save can be sent long after it was entered.
 const dueAtSchema = z.iso.datetime().pipe(z.coerce.date().min(new Date(0)));
 
+/** Blank input is null. */
+export const optionalPercentSchema = createParserSchema(parsePercent, null);
+
 export function toLineInput({ serviceId, measuredQty }) {
   return { serviceId, measuredQty };
 }
@@ -25,8 +35,10 @@ export const createOrderSchema = orderDetailsSchema.extend({
   customerId: idSchema,
   lines: lineInputsSchema,
   discountIdr: optionalRupiahSchema,
+  discountPercent: optionalPercentSchema,
   pointsRedeemed: optionalRupiahSchema,
   rewardId: idSchema.nullable().default(null),
+  deliveryFeeIdr: optionalRupiahSchema,
   expectedTotalIdr: rupiahSchema,
   tenders: tendersSchema.default([]),
   sessionId: idSchema.nullable().default(null),

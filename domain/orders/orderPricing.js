@@ -1,8 +1,11 @@
 import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
 import { HOUR_MS } from "../duration.js";
+import { toRewardTerms } from "../loyalty/reward.js";
 import { assertRupiah } from "../money.js";
 import { assertQuantity, toHundredths } from "../quantity.js";
+import { calculatePercentage } from "./discount.js";
+import { calculateRounding } from "./rounding.js";
 
 export const MAX_LINE_COUNT = 50;
 
@@ -61,69 +64,86 @@ function sumLines(lines) {
   return subtotalIdr;
 }
 
-/** Returns an order's price fields. A `reward` replaces `pointsRedeemed`. */
-export function calculateOrderPricing({
-  lines,
-  discountIdr = 0,
-  pointsRedeemed = 0,
-  reward = null,
-}) {
+function calculateDiscount(subtotalIdr, { discountIdr, discountPercent }) {
+  return discountPercent === null ? discountIdr : calculatePercentage(subtotalIdr, discountPercent);
+}
+
+/** Applies as much of `deductions` as `lines` cover: first the discount, then the redemption. */
+function applyTerms(lines, { deductions, deliveryFeeIdr, rounding }) {
+  const { discountPercent, pointsRedeemed, reward } = deductions;
   const subtotalIdr = sumLines(lines);
-  [discountIdr, pointsRedeemed].forEach(assertRupiah);
+  const discountIdr = Math.min(calculateDiscount(subtotalIdr, deductions), subtotalIdr);
   const payableIdr = subtotalIdr - discountIdr;
-  if (payableIdr < 0) {
-    throw new DomainError(
-      "order/discount-exceeds-subtotal",
-      `discountIdr ${discountIdr} exceeds subtotalIdr ${subtotalIdr}`,
-      { subtotalIdr },
-    );
-  }
-  if (!reward && pointsRedeemed > payableIdr) {
-    throw new DomainError(
-      "order/points-exceed-total",
-      `pointsRedeemed ${pointsRedeemed} exceeds payableIdr ${payableIdr}`,
-      { payableIdr },
-    );
-  }
-  const redeemedValueIdr = reward ? Math.min(reward.discountIdr, payableIdr) : pointsRedeemed;
+  const redeemedValueIdr = Math.min(reward ? reward.discountIdr : pointsRedeemed, payableIdr);
+  const unroundedIdr = payableIdr - redeemedValueIdr + deliveryFeeIdr;
+  const roundingIdr = calculateRounding(unroundedIdr, rounding);
 
   return {
     lines,
     requiresIroning: lines.some((line) => line.requiresIroning),
+    deductions,
+    rounding,
     subtotalIdr,
     discountIdr,
-    pointsRedeemed: reward ? reward.costPoints : pointsRedeemed,
+    discountPercent,
+    pointsRedeemed: reward ? reward.costPoints : redeemedValueIdr,
     redeemedValueIdr,
     rewardId: reward?.id ?? null,
     rewardName: reward?.name ?? null,
-    totalIdr: payableIdr - redeemedValueIdr,
+    deliveryFeeIdr,
+    roundingIdr,
+    totalIdr: unroundedIdr + roundingIdr,
   };
 }
 
 /**
- * Returns `order`'s price fields for corrected `lines`. When the subtotal no longer covers them,
- * redeemed points are returned first (a reward as a whole), and then the discount shrinks.
+ * Returns an order's `deductions`: the discount and the redemption as they were entered. A
+ * `discountPercent` replaces `discountIdr`, and a `reward` replaces `pointsRedeemed`.
+ */
+export function createDeductions({ discountIdr = 0, discountPercent, pointsRedeemed = 0, reward }) {
+  [discountIdr, pointsRedeemed].forEach(assertRupiah);
+  return {
+    discountIdr: discountPercent ? 0 : discountIdr,
+    discountPercent: discountPercent || null,
+    pointsRedeemed: reward ? 0 : pointsRedeemed,
+    reward: reward ? toRewardTerms(reward) : null,
+  };
+}
+
+function assertDeductionsCovered({ deductions, subtotalIdr, discountIdr }) {
+  if (deductions.discountIdr > subtotalIdr) {
+    throw new DomainError(
+      "order/discount-exceeds-subtotal",
+      `discountIdr ${deductions.discountIdr} exceeds subtotalIdr ${subtotalIdr}`,
+      { subtotalIdr },
+    );
+  }
+  const payableIdr = subtotalIdr - discountIdr;
+  if (deductions.pointsRedeemed > payableIdr) {
+    throw new DomainError(
+      "order/points-exceed-total",
+      `pointsRedeemed ${deductions.pointsRedeemed} exceeds payableIdr ${payableIdr}`,
+      { payableIdr },
+    );
+  }
+}
+
+/**
+ * Returns an order's price fields: subtotals − discount − redemption + delivery fee, then rounded.
+ * `rounding` is the business's, and the other fields are those of `createDeductions`.
+ */
+export function calculateOrderPricing({ lines, deliveryFeeIdr = 0, rounding = null, ...fields }) {
+  assertRupiah(deliveryFeeIdr);
+  const deductions = createDeductions(fields);
+  const pricing = applyTerms(lines, { deductions, deliveryFeeIdr, rounding });
+  assertDeductionsCovered(pricing);
+  return pricing;
+}
+
+/**
+ * Returns `order`'s price fields for corrected `lines`. The order keeps its `deductions` as they
+ * were entered, so what smaller lines cannot cover applies again after a later correction.
  */
 export function calculateCorrectedPricing(order, lines) {
-  const subtotalIdr = sumLines(lines);
-  const discountIdr = Math.min(order.discountIdr, subtotalIdr);
-  const payableIdr = subtotalIdr - discountIdr;
-  if (order.rewardId === null) {
-    return calculateOrderPricing({
-      lines,
-      discountIdr,
-      pointsRedeemed: Math.min(order.pointsRedeemed, payableIdr),
-    });
-  }
-  const reward = {
-    id: order.rewardId,
-    name: order.rewardName,
-    costPoints: order.pointsRedeemed,
-    discountIdr: order.redeemedValueIdr,
-  };
-  return calculateOrderPricing({
-    lines,
-    discountIdr,
-    reward: order.redeemedValueIdr <= payableIdr ? reward : null,
-  });
+  return applyTerms(lines, order);
 }

@@ -38,7 +38,7 @@ export function planOrderCreation(records, input, at) {
     branchId,
     customer,
     pricing,
-    details: { pieceCount, fragrance, note },
+    details: { pieceCount, fragrance, note, hasManualDueAt: Boolean(input.dueAt) },
     dueAt: input.dueAt ?? calculateDueAt(pricing.lines, at),
     stamp: createStaffStamp(staff, at),
   });
@@ -50,6 +50,8 @@ export function planOrderCreation(records, input, at) {
   const plan = planOrderRevision({ ...records, order: null }, change);
   const activityWrite = planUpdate(`customers/${customerId}`, {
     lastServiceId: pricing.lines[0].serviceId,
+    lastFragrance: fragrance,
+    lastVisitAt: at,
     lastActiveAt: at,
   });
   return { ...plan, writes: mergeWrites([counterWrite, ...plan.writes, activityWrite]) };

@@ -17,18 +17,25 @@ match /customers/{customerId} {
       && customer.branchBalancesIdr == {}
       && customer.lastOrderId == null
       && customer.lastOrderRevision == 0
-      && customer.lastServiceId == null;
+      && customer.orderCount == 0
+      && customer.totalSpendIdr == 0
+      && customer.lastServiceId == null
+      && customer.lastFragrance == ''
+      && customer.lastVisitAt == null;
   }
 
   function isValidNewCustomer(customer) {
     return hasExactly(customer, ['businessId', 'name', 'phone', 'address', 'sortName', 'searchTokens',
-        'points', 'balanceIdr', 'branchBalancesIdr', 'lastOrderId', 'lastOrderRevision', 'lastServiceId',
-        'lastActiveAt', 'deleted', 'createdAt'])
+        'points', 'balanceIdr', 'branchBalancesIdr', 'lastOrderId', 'lastOrderRevision', 'orderCount',
+        'totalSpendIdr', 'lastServiceId', 'lastFragrance', 'lastVisitAt', 'lastActiveAt', 'deleted',
+        'mergedIntoId', 'mergingCustomerId', 'createdAt'])
       && isId(customerId)
       && customer.businessId == businessId
       && hasValidProfile(customer)
       && hasNoOrders(customer)
       && customer.deleted == false
+      && customer.mergedIntoId == null
+      && customer.mergingCustomerId == null
       && customer.lastActiveAt == request.time
       && customer.createdAt == request.time;
   }

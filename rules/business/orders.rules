@@ -15,9 +15,9 @@ match /orders/{orderId} {
     return get(/databases/$(database)/documents/businesses/$(businessId)).data.pointsPerIdr;
   }
 
-  // Integer arithmetic, as in calculateEarnedPoints.
+  // As in calculateEarnedPoints, the last factor offsets the rounding error of the product.
   function getEarnedPoints(order) {
-    return order.hasBalance ? 0 : order.totalIdr * int(math.round(order.pointsPerIdr * 1000000.0)) / 1000000;
+    return order.hasBalance ? 0 : math.floor(float(order.paidIdr) * order.pointsPerIdr * 1.0000000000000004);
   }
 
   // The rate follows the business's until the balance reaches 0.

@@ -59,6 +59,8 @@ export async function createTestBusiness({
       city: "Jakarta Selatan",
       ownerId: owner.userId,
       pointsPerIdr: 0.01,
+      rounding: null,
+      maxDiscountPercent: null,
       gateway: null,
       hasChatChannel: false,
       format: CURRENT_FORMAT,

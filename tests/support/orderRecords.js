@@ -24,7 +24,7 @@ export function createOrderRecords({
     branchId: branch.id,
     customer: { id: "rina", name: "Rina Wulandari", phone: null },
     pricing: calculateOrderPricing({ lines, discountIdr, pointsRedeemed, reward }),
-    details: { pieceCount: null, fragrance: "", note: "" },
+    details: { pieceCount: null, fragrance: "", note: "", hasManualDueAt: false },
     dueAt: new Date("2027-01-10T07:00:00Z"),
     stamp: { staffId: "sari", staffName: "Sari", at: new Date("2027-01-08T07:00:00Z") },
   });

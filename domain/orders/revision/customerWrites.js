@@ -1,13 +1,20 @@
 import { planUpdate } from "../../writes.js";
 
-function planReceivableChange({ customerId, branchId }, deltaIdr) {
-  const increments = { balanceIdr: deltaIdr, [`branchBalancesIdr.${branchId}`]: deltaIdr };
-  return planUpdate(`customers/${customerId}`, {}, increments);
+/** Adds `order`'s share of its customer's totals, or subtracts it when `sign` is -1. */
+function planTotalsChange(order, sign) {
+  const saleSign = order.status === "cancelled" ? 0 : sign;
+  const increments = {
+    balanceIdr: sign * order.balanceIdr,
+    [`branchBalancesIdr.${order.branchId}`]: sign * order.balanceIdr,
+    orderCount: saleSign,
+    totalSpendIdr: saleSign * order.totalIdr,
+  };
+  return planUpdate(`customers/${order.customerId}`, {}, increments);
 }
 
 /**
- * Replaces the previous revision's receivable with the new one's. Increments need no read, so an
- * operator, who cannot read customers, can receive a transfer.
+ * Replaces the previous revision's share of the customer's totals with the new one's. Increments
+ * need no read, so an operator, who cannot read customers, can receive a transfer.
  */
 export function planCustomerWrites(_, { previousOrder, order }) {
   // The rules check a client's increments against the revision that these fields name.
@@ -15,7 +22,7 @@ export function planCustomerWrites(_, { previousOrder, order }) {
 
   return [
     planUpdate(`customers/${order.customerId}`, revisionFields),
-    ...(previousOrder ? [planReceivableChange(previousOrder, -previousOrder.balanceIdr)] : []),
-    planReceivableChange(order, order.balanceIdr),
+    ...(previousOrder ? [planTotalsChange(previousOrder, -1)] : []),
+    planTotalsChange(order, 1),
   ];
 }

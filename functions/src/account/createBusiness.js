@@ -6,7 +6,13 @@ import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { readOwnStaff, requireEmail, writeNewStaff } from "../staff/staffRecords.js";
 
-const DEFAULT_SETTINGS = { pointsPerIdr: 0.01, gateway: null, hasChatChannel: false };
+const DEFAULT_SETTINGS = {
+  pointsPerIdr: 0.01,
+  rounding: null,
+  maxDiscountPercent: 20,
+  gateway: null,
+  hasChatChannel: false,
+};
 
 /** A user belongs to one business, so a repeated call returns the existing `businessId`. */
 export const createBusiness = defineOperation(

@@ -28,7 +28,7 @@ export const createOrder = defineOptimisticSave(
       reward: rewardId && `rewards/${rewardId}`,
       cashSession: sessionId && `cashSessions/${sessionId}`,
     });
-    const pricing = priceNewOrder(records, input);
+    const pricing = priceNewOrder({ ...records, staff }, input);
     const plan = planOrderCreation({ ...records, staff }, { ...input, pricing }, new Date());
 
     const { id: orderId, code, totalIdr } = plan.order;

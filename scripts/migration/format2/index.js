@@ -1,2 +1,4 @@
 export { transforms as community } from "./community.js";
+export { transforms as customers } from "./customers.js";
 export { transforms as orders } from "./orders.js";
+export { transforms as pricing } from "./pricing.js";

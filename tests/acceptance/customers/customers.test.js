@@ -131,7 +131,7 @@ describe("loyalty", () => {
     await press("Simpan aturan");
 
     await expectText("Aturan poin tersimpan");
-    expect((await business.read("")).pointsPerIdr).toBe(0.000334);
+    expect((await business.read("")).pointsPerIdr).toBe(1 / 3000);
   });
 
   test("the owner adds a reward", async () => {

@@ -16,31 +16,32 @@ test("3000 per point earns 1 point for 3000", () => {
   expect(calculateEarnedPoints(3000, toPointsPerIdr(3000))).toBe(1);
 });
 
-test("no idrPerPoint earns fewer points than it states", () => {
-  const underpayingRates = EVERY_IDR_PER_POINT.filter(
-    (idrPerPoint) => calculateEarnedPoints(idrPerPoint * 7, toPointsPerIdr(idrPerPoint)) < 7,
-  );
-
-  expect(underpayingRates).toEqual([]);
+test("30000 per point earns nothing for 29500", () => {
+  expect(calculateEarnedPoints(29500, toPointsPerIdr(30000))).toBe(0);
 });
 
-test("saving a displayed rate leaves pointsPerIdr unchanged", () => {
-  const changedRates = EVERY_IDR_PER_POINT.map(toPointsPerIdr).filter(
-    (pointsPerIdr) => toPointsPerIdr(toIdrPerPoint(pointsPerIdr)) !== pointsPerIdr,
+test.each([1, 7, 9999])("every idrPerPoint earns %d points from exactly their price", (points) => {
+  const inexactRates = EVERY_IDR_PER_POINT.filter((idrPerPoint) => {
+    const pointsPerIdr = toPointsPerIdr(idrPerPoint);
+    return (
+      calculateEarnedPoints(idrPerPoint * points, pointsPerIdr) !== points ||
+      calculateEarnedPoints(idrPerPoint * points - 1, pointsPerIdr) !== points - 1
+    );
+  });
+
+  expect(inexactRates).toEqual([]);
+});
+
+test("every idrPerPoint reads back as it was entered", () => {
+  const changedRates = EVERY_IDR_PER_POINT.filter(
+    (idrPerPoint) => toIdrPerPoint(toPointsPerIdr(idrPerPoint)) !== idrPerPoint,
   );
 
   expect(changedRates).toEqual([]);
 });
 
-test.each([1, 3, 100, 750, 1500, 3000, 7000, 7500, 12000, 15000, 35000, 75000, 100000])(
-  "an idrPerPoint of %d is displayed as it was entered",
-  (idrPerPoint) => {
-    expect(toIdrPerPoint(toPointsPerIdr(idrPerPoint))).toBe(idrPerPoint);
-  },
-);
-
 test.each([
-  [{ isEnabled: true, idrPerPoint: "Rp 3.000" }, 0.000334],
+  [{ isEnabled: true, idrPerPoint: "Rp 3.000" }, 1 / 3000],
   [{ isEnabled: false, idrPerPoint: "" }, 0],
 ])("the rate form %j gives pointsPerIdr %d", (input, pointsPerIdr) => {
   expect(pointsRateSchema.parse(input)).toEqual({ pointsPerIdr });

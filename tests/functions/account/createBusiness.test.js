@@ -14,6 +14,8 @@ test("writes the business, its first branch and its owner", async () => {
     name: "Mawar Laundry",
     ownerId: user.userId,
     pointsPerIdr: 0.01,
+    rounding: null,
+    maxDiscountPercent: 20,
     gateway: null,
     hasChatChannel: false,
     format: 2,
