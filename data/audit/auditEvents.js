@@ -1,15 +1,12 @@
-import { orderBy, query, where } from "firebase/firestore";
-import { shiftPeriod } from "../../domain/businessDate.js";
-import { whereEqualUnlessNull } from "../queryConstraints.js";
+import { orderBy, query } from "firebase/firestore";
+import { whereEqualUnlessNull, whereInPeriod } from "../queryConstraints.js";
 import { getBusinessCollection } from "../references.js";
 
-export function queryAuditEvents(client, { branchId, period }) {
+export function queryAuditEvents(client, { branchId, period, timeZone }) {
   return query(
     getBusinessCollection(client, "auditEvents"),
     ...whereEqualUnlessNull("branchId", branchId),
-    where("businessDate", ">=", period),
-    where("businessDate", "<", shiftPeriod(period, 1)),
-    orderBy("businessDate", "desc"),
+    ...whereInPeriod("at", period, timeZone),
     orderBy("at", "desc"),
   );
 }

@@ -1,5 +1,5 @@
 import { groupBy } from "../collections.js";
-import { listContributions } from "./contributions.js";
+import { listContributions } from "./summarySources.js";
 import { isZero, mapTotals, sumTotals } from "./totals.js";
 
 /** The result names only its nonzero entries, each with the last name that `group` gives it. */
@@ -44,7 +44,7 @@ export function createHistoryLookups({ branches, transfers }) {
   };
 }
 
-/** Returns every summary of `records`: `{ branches, orders, payments, expenses, transfers }`. */
+/** Returns every summary of `records`, which has a list for each of SUMMARIZED_COLLECTIONS. */
 export function calculateSummaries(records) {
   return mergeSummaries(listContributions(records, createHistoryLookups(records)));
 }

@@ -8,5 +8,6 @@ export * from "./marketplace/index.js";
 export * from "./messages/index.js";
 export * from "./orders/index.js";
 export * from "./reports/index.js";
+export * from "./scheduler/index.js";
 export * from "./staff/index.js";
 export * from "./training/index.js";

@@ -3,6 +3,7 @@ import { usePaginatedQuery } from "../useLiveData.js";
 import { useSession } from "../useSession.js";
 
 export function useAuditEvents(period) {
-  const branchId = useSession().selectedBranchId;
-  return usePaginatedQuery("auditEvents", queryAuditEvents, { branchId, period });
+  const { selectedBranchId: branchId, activeBranch } = useSession();
+  const { timeZone } = activeBranch;
+  return usePaginatedQuery("auditEvents", queryAuditEvents, { branchId, period, timeZone });
 }

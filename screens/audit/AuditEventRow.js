@@ -9,18 +9,7 @@ import Touchable from "../../components/Touchable.js";
 import { formatRupiah, formatSignedRupiah } from "../../domain/money.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
-
-const KIND_STYLES = {
-  discount: { icon: "pricetag-outline", tone: "violet" },
-  correction: { icon: "create-outline", tone: "primary", isSigned: true },
-  lineMismatch: { icon: "warning-outline", tone: "danger" },
-  void: { icon: "arrow-undo-outline", tone: "danger" },
-  refund: { icon: "return-down-back-outline", tone: "danger" },
-  cancellation: { icon: "close-circle-outline", tone: "danger" },
-  unpaidHandover: { icon: "wallet-outline", tone: "warning" },
-  expenseVoid: { icon: "cash-outline", tone: "neutral" },
-  variance: { icon: "calculator-outline", tone: "warning", isSigned: true },
-};
+import { getRecordRoute, GROUP_STYLES } from "./auditDisplay.js";
 
 export default function AuditEventRow({ auditEvent }) {
   const { kind, branchId, at, staffName, amountIdr, reason } = auditEvent;
@@ -28,21 +17,11 @@ export default function AuditEventRow({ auditEvent }) {
   const navigation = useNavigation();
   const branch = useSession().getBranch(branchId);
   const { formatDate } = useFormatters(branch.timeZone);
-  const { icon, tone, isSigned } = KIND_STYLES[kind];
-
-  function formatSubject({ orderCode, customerName, category }) {
-    if (orderCode) return `${orderCode} · ${customerName}`;
-    return category ? t(`expenseCategories.${category}`) : t("auditEvents.sessionClosing");
-  }
-
-  function openRecord({ orderId, expenseId, sessionId }) {
-    if (orderId) navigation.navigate("OrderDetail", { orderId });
-    else if (expenseId) navigation.navigate("ExpenseDetail", { expenseId });
-    else navigation.navigate("CashSessionDetail", { sessionId });
-  }
+  const { icon, tone, isSigned } = GROUP_STYLES[auditEvent.group];
+  const route = getRecordRoute(auditEvent);
 
   return (
-    <Touchable onPress={() => openRecord(auditEvent)} style={styles.row}>
+    <Touchable onPress={() => navigation.navigate(route.name, route.params)} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <Column fill gap={2}>
         <Row align="flex-start">
@@ -53,7 +32,7 @@ export default function AuditEventRow({ auditEvent }) {
             {isSigned ? formatSignedRupiah(amountIdr) : formatRupiah(amountIdr)}
           </Text>
         </Row>
-        <Text variant="caption">{formatSubject(auditEvent)}</Text>
+        <Text variant="caption">{auditEvent.subject}</Text>
         {Boolean(reason) && <Text variant="captionStrong">{`“${reason}”`}</Text>}
         <Text variant="caption" tone="secondary">
           {`${formatDate(at, "time")} · ${staffName} · ${branch.name}`}

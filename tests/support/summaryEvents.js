@@ -1,4 +1,5 @@
 import { calculateSummaries, mergeSummaries } from "../../domain/reports/calculateSummaries.js";
+import { SUMMARIZED_COLLECTIONS } from "../../domain/reports/summarySources.js";
 import { summarizeExpense, summarizeOrder } from "../../functions/src/reports/index.js";
 import { firestore } from "../../functions/src/shared/firebase.js";
 import { createId } from "./clients.js";
@@ -25,10 +26,9 @@ export function deliverEvent(event) {
 }
 
 export async function expectSummariesToMatchRecords(business) {
-  const [branches, orders, payments, expenses, transfers, summaries] = await Promise.all(
-    ["branches", "orders", "payments", "expenses", "transfers", "summaries"].map(business.list),
-  );
-  const expected = calculateSummaries({ branches, orders, payments, expenses, transfers });
+  const entries = SUMMARIZED_COLLECTIONS.map(async (name) => [name, await business.list(name)]);
+  const expected = calculateSummaries(Object.fromEntries(await Promise.all(entries)));
+  const summaries = await business.list("summaries");
   expect(expected).not.toEqual([]);
   expect(mergeSummaries(summaries)).toEqual(expected);
 }

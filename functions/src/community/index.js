@@ -2,5 +2,3 @@ import { defineCallable } from "../shared/defineCallable.js";
 import * as operations from "./operations.js";
 
 export const community = defineCallable(operations);
-
-export { issueScheduledDues } from "./issueScheduledDues.js";

@@ -1,16 +1,8 @@
-import { onSchedule } from "firebase-functions/v2/scheduler";
 import { getBusinessMonth } from "../../../domain/businessDate.js";
 import { firestore } from "../shared/firebase.js";
+import { runEach } from "../shared/runEach.js";
 import { completeBillingRuns, queryIncompleteRuns, startDuesRuns } from "./support/billing.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
-
-// Midnight reaches WIB last, so one run serves every zone. Running daily catches up on a failure.
-const SCHEDULE_OPTIONS = {
-  schedule: "5 0 * * *",
-  timeZone: "Asia/Jakarta",
-  timeoutSeconds: 1800,
-  retryCount: 3,
-};
 
 async function listCommunityIdsToBill(date) {
   const [communities, runs] = await Promise.all([
@@ -27,18 +19,10 @@ async function listCommunityIdsToBill(date) {
   ]);
 }
 
-export const issueScheduledDues = onSchedule(SCHEDULE_OPTIONS, async ({ scheduleTime }) => {
-  const date = new Date(scheduleTime);
-  const errors = [];
-  for (const communityId of await listCommunityIdsToBill(date)) {
-    try {
-      await runCommunityTransaction(communityId, (transaction) => startDuesRuns(transaction, date));
-      await completeBillingRuns(communityId);
-    } catch (cause) {
-      errors.push(new Error(`billing failed for communityId ${communityId}`, { cause }));
-    }
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `billing failed for ${errors.length} communities`);
-  }
-});
+/** Runs daily, and so catches up on a failure. */
+export async function issueScheduledDues(date) {
+  await runEach(await listCommunityIdsToBill(date), async (communityId) => {
+    await runCommunityTransaction(communityId, (transaction) => startDuesRuns(transaction, date));
+    await completeBillingRuns(communityId);
+  });
+}

@@ -2,11 +2,16 @@ import { FieldValue } from "firebase-admin/firestore";
 import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
 import { calculateSummaryDeltas } from "../../../domain/reports/calculateSummaries.js";
 import { mapTotals } from "../../../domain/reports/totals.js";
+import { storeAuditEventOnce } from "../audit/writeAuditEvents.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { runSummaryTransaction } from "./summaryTransaction.js";
 
-async function readLookups(businessReference, { branchId, originBranchId = branchId }) {
-  const branchReferences = [...new Set([branchId, originBranchId])].map((id) =>
+async function readLookups(businessReference, records) {
+  const branchIds = records.flatMap(({ branchId, originBranchId = branchId }) => [
+    branchId,
+    originBranchId,
+  ]);
+  const branchReferences = [...new Set(branchIds)].map((id) =>
     businessReference.collection("branches").doc(id),
   );
   const branches = await firestore.getAll(...branchReferences);
@@ -14,13 +19,8 @@ async function readLookups(businessReference, { branchId, originBranchId = branc
   return {
     getTimeZone: (id) => branches.find((branch) => branch.id === id).get("timeZone"),
     // A new step occurs in the current branch. Earlier steps cancel out of the delta.
-    getHoldingBranchId: () => branchId,
+    getHoldingBranchId: (order) => records.find(({ id }) => id === order.id).branchId,
   };
-}
-
-function writeAuditEvents(businessReference, auditEvents) {
-  const collection = businessReference.collection("auditEvents");
-  return Promise.all(auditEvents.map(({ id, ...fields }) => collection.doc(id).set(fields)));
 }
 
 function addSummaryDeltas(businessReference, event, deltas) {
@@ -40,13 +40,16 @@ function addSummaryDeltas(businessReference, event, deltas) {
 
 /**
  * Writes the audit events and updates the summaries for `previousRecords` becoming `records`, once
- * for each `event.id`. `changedRecord` is the record whose write raised `event`.
+ * for each `event.id`. Both map collection names to lists of records.
  */
-export async function applyRecordChange(event, changedRecord, { previousRecords = {}, records }) {
-  const businessReference = getBusinessReference(event.params.businessId);
-  const lookups = await readLookups(businessReference, changedRecord);
+export async function applyRecordChange(event, { previousRecords = {}, records }) {
+  const { businessId } = event.params;
+  const businessReference = getBusinessReference(businessId);
+  const newestFirst = [records, previousRecords].flatMap(Object.values).flat();
+  const lookups = await readLookups(businessReference, newestFirst);
   // First and in their own commits, so that a failing summary cannot suppress them.
-  await writeAuditEvents(businessReference, listAuditEvents(previousRecords, records, lookups));
+  const auditEvents = listAuditEvents(previousRecords, records, lookups);
+  await Promise.all(auditEvents.map((auditEvent) => storeAuditEventOnce(businessId, auditEvent)));
 
   const deltas = calculateSummaryDeltas(previousRecords, records, lookups);
   if (deltas.length > 0) await addSummaryDeltas(businessReference, event, deltas);

@@ -13,6 +13,6 @@ export const auditCashSession = defineTrigger(
     const cashSession = toRecord(await reference.get());
     if (!cashSession) return;
 
-    await applyRecordChange(event, cashSession, { records: { cashSessions: [cashSession] } });
+    await applyRecordChange(event, { records: { cashSessions: [cashSession] } });
   },
 );

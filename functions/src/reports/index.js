@@ -1,3 +1,6 @@
+import { defineRecordTrigger } from "./defineRecordTrigger.js";
+
+export const summarizeExpense = defineRecordTrigger("expenses");
+
 export { auditCashSession } from "./auditCashSession.js";
-export { summarizeExpense } from "./summarizeExpense.js";
 export { summarizeOrder } from "./summarizeOrder.js";

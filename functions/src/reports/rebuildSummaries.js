@@ -6,10 +6,10 @@ import {
   mergeSummaries,
   negateSummary,
 } from "../../../domain/reports/calculateSummaries.js";
+import { SUMMARIZED_COLLECTIONS } from "../../../domain/reports/summarySources.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { getRebuildReference, runSummaryTransaction } from "./summaryTransaction.js";
 
-const SOURCE_COLLECTIONS = ["branches", "orders", "payments", "expenses", "transfers"];
 const PAGE_SIZE = 5000;
 const CHUNK_SIZE = 100;
 
@@ -28,7 +28,7 @@ async function readRecordsAt(collection, readTime) {
 }
 
 async function readCollectionsAt(businessReference, readTime) {
-  const entries = [...SOURCE_COLLECTIONS, "summaries"].map(async (name) => [
+  const entries = [...SUMMARIZED_COLLECTIONS, "summaries"].map(async (name) => [
     name,
     await readRecordsAt(businessReference.collection(name), readTime),
   ]);

@@ -22,7 +22,7 @@ export const summarizeOrder = defineTrigger(
     if (!order) return;
 
     const payments = await readNewPayments(event.params.businessId, previousOrder, order);
-    await applyRecordChange(event, order, {
+    await applyRecordChange(event, {
       previousRecords: { orders: previousOrder ? [previousOrder] : [] },
       records: { orders: [order], payments },
     });

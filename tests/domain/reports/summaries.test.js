@@ -163,7 +163,7 @@ describe("audit events", () => {
     const order = history.addSale(MONDAY, { discountIdr: 2000 });
 
     expect(listOrderEvents(null, order)).toMatchObject([
-      { kind: "discount", amountIdr: 2000, staffName: "Sari", businessDate: "2026-12-07" },
+      { kind: "discount", amountIdr: 2000, staffName: "Sari", group: "discount" },
     ]);
     expect(listOrderEvents(order, setStatus(order, "washing"))).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { shiftPeriod } from "../../../domain/businessDate.js";
 import { sumBy } from "../../../domain/collections.js";
 import { getBillBalance } from "../../../domain/community/bill.js";
-import { issueScheduledDues } from "../../../functions/src/community/index.js";
+import { issueScheduledDues } from "../../../functions/src/community/issueScheduledDues.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { CURRENT_PERIOD } from "../../support/community.js";
 import { createCallableCommunity } from "../../support/communityFunctions.js";
@@ -9,7 +9,7 @@ import { expectRejection } from "../../support/errors.js";
 
 // The schedule bills every community that is due, so these tests use years that no other test does.
 function runSchedule(scheduleTime) {
-  return issueScheduledDues.run({ scheduleTime });
+  return issueScheduledDues(new Date(scheduleTime));
 }
 
 async function listBillIds(community) {

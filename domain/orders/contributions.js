@@ -1,0 +1,51 @@
+import { toHundredths } from "../quantity.js";
+import {
+  createContribution,
+  createStaffActivity,
+  listPeriodContributions,
+} from "../reports/contributions.js";
+import { getReportedServiceId, isWellFormedLine } from "../reports/orderLines.js";
+import { formatEntryKey } from "../reports/totals.js";
+import { OPEN_STATUSES } from "./orderStatus.js";
+
+const NON_STEP_STATUSES = ["received", "cancelled"];
+
+function listSalesActivities(order) {
+  const { status, originBranchId: branchId, createdAt: at, lines, totalIdr } = order;
+  if (status === "cancelled") return [];
+  const lineActivities = lines.filter(isWellFormedLine).map((line) => {
+    const key = formatEntryKey({ id: getReportedServiceId(line), unit: line.unit });
+    const totals = { qtyHundredths: toHundredths(line.qty), subtotalIdr: line.subtotalIdr };
+    return { branchId, at, totals: { services: { [key]: totals } }, names: { [key]: line.name } };
+  });
+  return [
+    { branchId, at, totals: { salesIdr: totalIdr, orderCount: 1 } },
+    createStaffActivity(branchId, order.timeline.received, { orderCount: 1 }),
+    ...lineActivities,
+  ];
+}
+
+function listStageActivities(order, lookups) {
+  return Object.entries(order.timeline)
+    .filter(([status]) => !NON_STEP_STATUSES.includes(status))
+    .map(([, stamp]) =>
+      createStaffActivity(lookups.getHoldingBranchId(order, stamp.at), stamp, { stepCount: 1 }),
+    );
+}
+
+function listOpenWorkContributions({ branchId, status, balanceIdr }) {
+  const statusCounts = OPEN_STATUSES.includes(status) ? { [status]: 1 } : {};
+  const receivables = balanceIdr > 0 ? { balanceIdr, orderCount: 1 } : {};
+  return [
+    createContribution("statusCounts", { branchId, totals: statusCounts }),
+    createContribution("receivables", { branchId, totals: receivables }),
+  ];
+}
+
+export function listOrderContributions(order, lookups) {
+  const activities = [...listSalesActivities(order), ...listStageActivities(order, lookups)];
+  return [
+    ...activities.flatMap((activity) => listPeriodContributions(activity, lookups)),
+    ...listOpenWorkContributions(order),
+  ];
+}
