@@ -5,7 +5,7 @@ import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
 export default function Chip({ label, icon, count, isSelected = false, fill = false, onPress }) {
-  const tone = isSelected ? "inverse" : "default";
+  const tone = isSelected ? "primary" : "default";
 
   return (
     <Touchable
@@ -20,7 +20,7 @@ export default function Chip({ label, icon, count, isSelected = false, fill = fa
         {label}
       </Text>
       {count !== undefined && (
-        <View style={styles.count}>
+        <View style={[styles.count, isSelected && styles.selectedCount]}>
           <Text variant="captionStrong" tone="primary">
             {count}
           </Text>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
-  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  selected: { backgroundColor: tones.primary.tint, borderColor: colors.primary },
   fill: { flexGrow: 1, paddingHorizontal: 8 },
   label: { flexShrink: 1 },
   count: {
@@ -53,4 +53,5 @@ const styles = StyleSheet.create({
     backgroundColor: tones.primary.tint,
     borderRadius: radii.pill,
   },
+  selectedCount: { backgroundColor: colors.card },
 });

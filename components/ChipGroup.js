@@ -5,7 +5,7 @@ import Row from "./Row.js";
 
 /**
  * A single choice among `options`, `{ value, label, icon?, count? }`. `layout` is "wrap", "fill"
- * (segments) or "scroll" (a filter bar that extends to the screen's edges).
+ * (presets that share a row) or "scroll" (a filter bar that extends to the screen's edges).
  */
 export default function ChipGroup({
   options,

@@ -2,14 +2,30 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing, tones } from "../theme/index.js";
 import Button from "./Button.js";
 import Icon from "./Icon.js";
+import Illustration from "./Illustration.js";
 import Text from "./Text.js";
 
-/** `action` holds Button props, `{ label, icon?, onPress }`. */
-export default function EmptyState({ icon, tone = "primary", title, hint, action, children }) {
+/**
+ * An empty list names an `illustration`; an error or a notice names an `icon`. `action` holds Button
+ * props, `{ label, icon?, onPress }`.
+ */
+export default function EmptyState({
+  illustration,
+  icon,
+  tone = "primary",
+  title,
+  hint,
+  action,
+  children,
+}) {
   return (
     <View style={styles.container}>
       <View style={[styles.illustration, { backgroundColor: tones[tone].tint }]}>
-        <Icon name={icon} size={52} tone={tone} />
+        {illustration ? (
+          <Illustration name={illustration} size={76} />
+        ) : (
+          <Icon name={icon} size={52} tone={tone} />
+        )}
         <View style={[styles.bubble, styles.largeBubble]} />
         <View style={[styles.bubble, styles.smallBubble]} />
       </View>

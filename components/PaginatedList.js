@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsOnline } from "../hooks/useIsOnline.js";
-import { colors, spacing } from "../theme/index.js";
+import { spacing } from "../theme/index.js";
 import CachedNotice from "./CachedNotice.js";
 import RowErrorBoundary from "./errorBoundaries/RowErrorBoundary.js";
+import ListFooter from "./ListFooter.js";
 import QueryView from "./QueryView.js";
 
 // New records arrive at the top, where the user must see them.
@@ -27,7 +27,6 @@ export default function PaginatedList({
   ...listProps
 }) {
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const hasHeader = Boolean(header || result.cachedAt);
 
   return (
@@ -48,13 +47,13 @@ export default function PaginatedList({
         ) : null
       }
       ListEmptyComponent={
-        <QueryView result={result} emptyState={emptyState} skeletonHeights={skeletonHeights} />
+        <QueryView
+          result={result}
+          emptyState={result.continueSearch ? null : emptyState}
+          skeletonHeights={skeletonHeights}
+        />
       }
-      ListFooterComponent={
-        result.hasMore && isOnline ? (
-          <ActivityIndicator color={colors.primary} style={styles.spinner} />
-        ) : null
-      }
+      ListFooterComponent={<ListFooter result={result} />}
       renderItem={(info) => (
         <RowErrorBoundary isCard item={info.item} renderRow={() => renderItem(info)} />
       )}
@@ -68,5 +67,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   separator: { height: 10 },
-  spinner: { padding: spacing.gutter },
 });

@@ -11,3 +11,8 @@ export function whereInPeriod(field, period, timeZone) {
   const { start, end } = getPeriodRange(period, timeZone);
   return [where(field, ">=", start), where(field, "<", end)];
 }
+
+/** Returns no constraint for a blank `searchToken`. */
+export function whereSearchToken(searchToken) {
+  return searchToken ? [where("searchTokens", "array-contains", searchToken)] : [];
+}

@@ -8,6 +8,7 @@ export const colors = {
   card: "#FFFFFF",
   border: "#DFE7F5",
   inputBorder: "#C3CEE2",
+  track: "#E2E9F6",
   disabled: "#DCE2EE",
   text: "#13203B",
   textSecondary: "#56627A",

@@ -12,6 +12,7 @@ import { parseInput } from "../../domain/fieldSchemas.js";
 import { createProductFields, productSchema } from "../../domain/marketplace/product.js";
 import { getPhotoPath } from "../../domain/photo.js";
 import { deletePhoto, writePhoto } from "../photos.js";
+import { whereSearchToken } from "../queryConstraints.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 
@@ -29,9 +30,7 @@ export function getProductReference(client, productId) {
 
 /** A blank `searchToken` matches every product. */
 export function queryProducts(client, { searchToken }) {
-  return searchToken
-    ? queryNewestProducts(client, where("searchTokens", "array-contains", searchToken))
-    : queryNewestProducts(client);
+  return queryNewestProducts(client, ...whereSearchToken(searchToken));
 }
 
 export function queryOwnProducts(client) {

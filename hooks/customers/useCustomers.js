@@ -5,15 +5,16 @@ import {
   queryPointsLedger,
 } from "../../data/customers/queries.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
-import { toSearchToken } from "../../domain/search.js";
-import { useDebouncedValue } from "../useDebouncedValue.js";
 import { useLiveDocument, usePaginatedQuery } from "../useLiveData.js";
+import { useSearchQuery } from "../useSearchQuery.js";
 import { useHasRole } from "../useSession.js";
 
 /** Debounces `text`, a name or phone fragment. Blank text matches every customer. */
 export function useCustomerSearch(text, sortOrder = "recent") {
-  const searchToken = useDebouncedValue(toSearchToken(text));
-  return usePaginatedQuery("customers", queryCustomers, { searchToken, sortOrder });
+  return useSearchQuery("customers", queryCustomers, text, (searchToken) => ({
+    searchToken,
+    sortOrder,
+  }));
 }
 
 export function useCustomerOrders(customerId) {

@@ -3,14 +3,12 @@ import {
   queryOwnProducts,
   queryProducts,
 } from "../../data/marketplace/products.js";
-import { toSearchToken } from "../../domain/search.js";
-import { useDebouncedValue } from "../useDebouncedValue.js";
 import { useLiveDocument, usePaginatedQuery } from "../useLiveData.js";
+import { useSearchQuery } from "../useSearchQuery.js";
 
 /** Blank `text` gives the newest products. */
 export function useProductSearch(text) {
-  const searchToken = toSearchToken(useDebouncedValue(text));
-  return usePaginatedQuery("products", queryProducts, { searchToken });
+  return useSearchQuery("products", queryProducts, text, (searchToken) => ({ searchToken }));
 }
 
 export function useOwnProducts() {
