@@ -3,32 +3,33 @@ import { branchSchema, toBranchFields } from "../../domain/branches/branch.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../domain/idempotency.js";
-import { getBusinessDocument } from "../references.js";
-import { runSave } from "../runSave.js";
+import { assertUniqueName } from "../../domain/uniqueName.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
+import { runLockedSave } from "../runLockedSave.js";
 
 /** Creates the branch `branchId`, or updates all but its codePrefix and timeZone when it exists. */
 export async function saveBranch(client, { branchId, ...input }) {
   const { codePrefix, timeZone, ...settings } = toBranchFields(parseInput(branchSchema, input));
-  const references = {
-    branch: getBusinessDocument(client, "branches", branchId),
-    prefixLookup: getBusinessDocument(client, "codePrefixes", codePrefix),
-  };
+  const reference = getBusinessDocument(client, "branches", branchId);
+  const lock = { lockId: "branches", query: getBusinessCollection(client, "branches") };
 
-  await runSave(client, references, (transaction, { branch, prefixLookup }) => {
+  await runLockedSave(client, lock, (transaction, branches) => {
+    const branch = branches.find(({ id }) => id === branchId);
+    const otherBranches = branches.filter(({ id }) => id !== branchId);
+    const takenNames = otherBranches.map(({ name }) => name);
+    assertUniqueName(settings.name, takenNames, "branch/name-taken");
     if (branch) {
       assertSameInput(branch, { codePrefix, timeZone });
-      transaction.update(references.branch, settings);
+      transaction.update(reference, settings);
       return;
     }
-    if (prefixLookup) {
-      throw new DomainError(
-        "branch/prefix-taken",
-        `codePrefix ${codePrefix} belongs to branch ${prefixLookup.branchId}`,
-        { codePrefix },
-      );
+    if (otherBranches.some((otherBranch) => otherBranch.codePrefix === codePrefix)) {
+      throw new DomainError("branch/prefix-taken", `codePrefix ${codePrefix} is taken`, {
+        codePrefix,
+      });
     }
-    transaction.set(references.prefixLookup, { branchId });
-    transaction.set(references.branch, {
+    transaction.set(getBusinessDocument(client, "codePrefixes", codePrefix), { branchId });
+    transaction.set(reference, {
       ...settings,
       codePrefix,
       timeZone,

@@ -1,14 +1,11 @@
 import { limit, orderBy, query, serverTimestamp, where } from "firebase/firestore";
-import { parseInput } from "../../domain/fieldSchemas.js";
-import {
-  MAX_SERVICE_COUNT,
-  serviceSchema,
-  STARTER_SERVICES,
-} from "../../domain/services/service.js";
+import { planServiceGroup, planStarterGroups } from "../../domain/services/planServiceGroup.js";
+import { MAX_SERVICE_COUNT } from "../../domain/services/service.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
+import { runLockedSave } from "../runLockedSave.js";
 import { runSave } from "../runSave.js";
 
-export function getServiceReference(client, serviceId) {
+function getServiceReference(client, serviceId) {
   return getBusinessDocument(client, "services", serviceId);
 }
 
@@ -21,39 +18,53 @@ export function queryServices(client, { archived }) {
   );
 }
 
-function createServiceFields(client, terms) {
-  return { ...terms, businessId: client.businessId, archived: false, createdAt: serverTimestamp() };
-}
+function commitCatalogPlan(client, planServices) {
+  const lock = { lockId: "services", query: getBusinessCollection(client, "services") };
 
-/** Creates the service `serviceId`, or updates it when it exists. */
-export function saveService(client, { serviceId, ...input }) {
-  const reference = getServiceReference(client, serviceId);
-
-  return runSave(client, { service: reference }, (transaction, { service }) => {
-    const terms = parseInput(serviceSchema, input);
-    if (service) transaction.update(reference, terms);
-    else transaction.set(reference, createServiceFields(client, terms));
+  return runLockedSave(client, lock, (transaction, catalog) => {
+    for (const { id, ...fields } of planServices(catalog)) {
+      const reference = getServiceReference(client, id);
+      if (catalog.some((service) => service.id === id)) {
+        transaction.update(reference, fields);
+      } else {
+        const { businessId } = client;
+        transaction.set(reference, { ...fields, businessId, createdAt: serverTimestamp() });
+      }
+    }
   });
 }
 
-export function setServiceArchived(client, { serviceId, archived }) {
-  const reference = getServiceReference(client, serviceId);
-
-  return runSave(client, { service: reference }, (transaction) => {
-    transaction.update(reference, { archived });
+/** Each of `changes` is a service's `id` and its changed fields. */
+function updateServices(client, changes) {
+  return runSave(client, {}, (transaction) => {
+    for (const { id, ...fields } of changes) {
+      transaction.update(getServiceReference(client, id), fields);
+    }
   });
 }
 
-/** Fixed ids keep the list's order, and make a repeated call restore instead of duplicate. */
-export function addStarterServices(client) {
-  const references = STARTER_SERVICES.map((_, index) =>
-    getServiceReference(client, `starter-${index}`),
+/** Creates, updates or restores the group `input.groupId`. `serviceGroupSchema` parses the rest. */
+export function saveServiceGroup(client, input) {
+  return commitCatalogPlan(client, (catalog) => planServiceGroup(catalog, input));
+}
+
+export function addStarterGroups(client, input) {
+  return commitCatalogPlan(client, (catalog) => planStarterGroups(catalog, input));
+}
+
+export function archiveServiceGroup(client, { services }) {
+  return updateServices(
+    client,
+    services.map(({ id }) => ({ id, archived: true })),
   );
+}
 
-  return runSave(client, references, (transaction, savedServices) => {
-    references.forEach((reference, index) => {
-      if (savedServices[index]) transaction.update(reference, { archived: false });
-      else transaction.set(reference, createServiceFields(client, STARTER_SERVICES[index]));
-    });
-  });
+/** Stores the `favoriteRank` of each of `groups`. Null removes a group from the favourites. */
+export function saveFavoriteRanks(client, { groups }) {
+  return updateServices(
+    client,
+    groups.flatMap(({ services, favoriteRank }) =>
+      services.map(({ id }) => ({ id, favoriteRank })),
+    ),
+  );
 }

@@ -1,6 +1,7 @@
 import { getAuth } from "firebase-admin/auth";
 import { DAY_MS, MINUTE_MS } from "../../domain/duration.js";
 import { CURRENT_FORMAT } from "../../domain/migration/storedFormat.js";
+import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
 import { addTime, writeDocuments } from "./support.js";
@@ -21,6 +22,7 @@ function listBusinessDocuments(
   const business = {
     ...fields,
     pointsPerIdr: 0.01,
+    fragrances: DEFAULT_FRAGRANCES,
     rounding: null,
     maxDiscountPercent: 20,
     gateway: null,

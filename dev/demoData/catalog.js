@@ -1,34 +1,76 @@
-function createService(id, name, unit, priceIdr, turnaroundHours, overrides) {
+import { createServices } from "../../domain/services/service.js";
+import { STARTER_FAVORITE_IDS, STARTER_GROUPS } from "../../domain/services/starterServices.js";
+
+/** A static code of an invented merchant. */
+export const DEMO_QRIS =
+  "00020101021126560015COM.EXAMPLE.WWW01189360000000000000000204TEST0303UMI51440014ID.CO.QRIS.WWW0215ID00000000000000303UMI5204721053033605802ID5914LAUNDRY CONTOH6007BANDUNG61054011162070703A016304547A";
+
+const KILOAN_GROUP = { groupId: "kiloan", groupName: "Kiloan" };
+
+// How the demo differs from the starter list, by the starter service's id. These come first.
+const SERVICE_CHANGES = {
+  "cuci-setrika": {
+    ...KILOAN_GROUP,
+    id: "kiloan",
+    name: "Kiloan",
+    branchPricesIdr: { bekasi: 6500 },
+  },
+  "cuci-setrika-express": {
+    ...KILOAN_GROUP,
+    id: "ekspres",
+    name: "Kiloan Ekspres",
+    branchPricesIdr: { bekasi: 11000 },
+  },
+  "cuci-lipat": { branchPricesIdr: { bekasi: 4500 } },
+  "bed-cover": { branchPricesIdr: { bekasi: 30000 } },
+  jas: { branchPricesIdr: { bekasi: 28000 } },
+  karpet: { branchPricesIdr: { bekasi: 13000 } },
+  "cuci-setrika-rapid": {
+    ...KILOAN_GROUP,
+    id: "kilat",
+    name: "Kiloan Kilat",
+    branchPricesIdr: { bekasi: 16000 },
+  },
+  koper: { excludedBranchIds: ["bekasi"] },
+};
+
+function listDemoServices() {
+  const starterServices = STARTER_GROUPS.flatMap(({ groupId, ...group }) => {
+    const favoriteIndex = STARTER_FAVORITE_IDS.indexOf(groupId);
+    return createServices(group, {
+      groupId,
+      favoriteRank: favoriteIndex < 0 ? null : favoriteIndex,
+    });
+  });
+  return [
+    ...Object.entries(SERVICE_CHANGES).map(([serviceId, changes]) => ({
+      ...starterServices.find(({ id }) => id === serviceId),
+      ...changes,
+    })),
+    ...starterServices.filter(({ id }) => !SERVICE_CHANGES[id]),
+  ];
+}
+
+export const SERVICES = listDemoServices();
+
+function createBranch(id, name, codePrefix, fields) {
   return {
     id,
     name,
-    unit,
-    priceIdr,
-    turnaroundHours,
-    minimumQty: 0,
-    requiresIroning: false,
-    archived: false,
-    ...overrides,
+    codePrefix,
+    address: "",
+    lat: null,
+    lng: null,
+    geofenceM: 100,
+    timeZone: "WIB",
+    phone: null,
+    openingHours: null,
+    qris: null,
+    ...fields,
   };
 }
 
-function createBranch(id, name, codePrefix, address, lat, lng) {
-  return { id, name, codePrefix, address, lat, lng, geofenceM: 100, timeZone: "WIB" };
-}
-
-export const SERVICES = [
-  createService("kiloan", "Kiloan", "kg", 7000, 48, { minimumQty: 3, requiresIroning: true }),
-  createService("ekspres", "Ekspres", "kg", 12000, 24, { requiresIroning: true }),
-  createService("cuci-lipat", "Cuci lipat", "kg", 5000, 48),
-  createService("bed-cover", "Bed cover", "pcs", 35000, 72),
-  createService("jas", "Jas", "pcs", 30000, 72, { requiresIroning: true }),
-  createService("karpet", "Karpet", "m2", 15000, 120, { minimumQty: 4 }),
-  createService("kilat", "Kilat", "kg", 18000, 6, { requiresIroning: true }),
-  createService("selimut", "Selimut", "pcs", 15000, 48),
-  createService("kemeja", "Kemeja", "pcs", 10000, 48, { requiresIroning: true }),
-  createService("sepatu", "Sepatu", "pcs", 35000, 72),
-  createService("gorden", "Gorden", "m2", 10000, 96),
-];
+const DAILY_HOURS = { opensAt: "07:00", closesAt: "21:00", closedWeekdays: [] };
 
 const REWARDS = [
   { id: "voucher-5000", name: "Potongan Rp5.000", costPoints: 2000, discountIdr: 5000 },
@@ -45,16 +87,28 @@ export const BUSINESSES = [
     services: SERVICES,
     rewards: REWARDS,
     branches: [
-      createBranch(
-        "tebet",
-        "Tebet",
-        "TBT",
-        "Jl. Tebet Raya No. 45, Jakarta Selatan",
-        -6.2262,
-        106.8543,
-      ),
-      createBranch("depok", "Depok", "DPK", "Jl. Margonda Raya No. 212, Depok", -6.3728, 106.8342),
-      createBranch("bekasi", "Bekasi", "BKS", "Jl. Galaxy Raya No. 8, Bekasi", -6.2701, 106.9725),
+      createBranch("tebet", "Tebet", "TBT", {
+        address: "Jl. Tebet Raya No. 45, Jakarta Selatan",
+        lat: -6.2262,
+        lng: 106.8543,
+        phone: "+6281200000101",
+        openingHours: DAILY_HOURS,
+        qris: DEMO_QRIS,
+      }),
+      createBranch("depok", "Depok", "DPK", {
+        address: "Jl. Margonda Raya No. 212, Depok",
+        lat: -6.3728,
+        lng: 106.8342,
+        phone: "+6281200000102",
+        openingHours: DAILY_HOURS,
+      }),
+      createBranch("bekasi", "Bekasi", "BKS", {
+        address: "Jl. Galaxy Raya No. 8, Bekasi",
+        lat: -6.2701,
+        lng: 106.9725,
+        phone: "+6281200000103",
+        openingHours: DAILY_HOURS,
+      }),
     ],
   },
   {
@@ -62,17 +116,14 @@ export const BUSINESSES = [
     name: "Kenanga Laundry",
     city: "Jakarta Selatan",
     ownerId: "member",
-    services: SERVICES.slice(0, 4),
+    services: SERVICES.slice(0, 4).map((service) => ({ ...service, branchPricesIdr: {} })),
     rewards: [],
     branches: [
-      createBranch(
-        "kemang",
-        "Kemang",
-        "KMG",
-        "Jl. Kemang Utara No. 17, Jakarta Selatan",
-        -6.2567,
-        106.8197,
-      ),
+      createBranch("kemang", "Kemang", "KMG", {
+        address: "Jl. Kemang Utara No. 17, Jakarta Selatan",
+        lat: -6.2567,
+        lng: 106.8197,
+      }),
     ],
   },
   {
@@ -82,6 +133,6 @@ export const BUSINESSES = [
     ownerId: "organizer",
     services: [],
     rewards: [],
-    branches: [createBranch("pusat", "Pusat", "PST", "", null, null)],
+    branches: [createBranch("pusat", "Pusat", "PST")],
   },
 ];

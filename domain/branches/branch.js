@@ -1,8 +1,16 @@
 import { z } from "zod";
 import { coordinatesSchema } from "../coordinates.js";
 import { DomainError } from "../DomainError.js";
-import { createParserSchema, nameSchema, noteSchema, timeZoneSchema } from "../fieldSchemas.js";
+import {
+  createParserSchema,
+  nameSchema,
+  noteSchema,
+  optionalPhoneSchema,
+  timeZoneSchema,
+} from "../fieldSchemas.js";
 import { normalizeCode, normalizeText } from "../text.js";
+import { openingHoursSchema } from "./openingHours.js";
+import { qrisSchema } from "./qris.js";
 
 export const MAX_BRANCH_COUNT = 100;
 export const DEFAULT_GEOFENCE_M = 100;
@@ -56,6 +64,9 @@ export const branchIdentitySchema = z.object({
 
 export const branchSchema = branchIdentitySchema.extend({
   address: noteSchema.default(""),
+  phone: optionalPhoneSchema,
+  openingHours: openingHoursSchema.nullable().default(null),
+  qris: qrisSchema.nullable().default(null),
   location: coordinatesSchema.nullable().default(null),
   geofenceM: createParserSchema(parseGeofence, DEFAULT_GEOFENCE_M),
 });

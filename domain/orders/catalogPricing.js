@@ -2,6 +2,7 @@
 // `input.lines[i]`, or null when it does not exist.
 import { DomainError } from "../DomainError.js";
 import { toRewardTerms } from "../loyalty/reward.js";
+import { applyBranchPrice, isOfferedAt } from "../services/branchPrices.js";
 import { assertDiscountAllowed } from "./discount.js";
 import {
   calculateCorrectedPricing,
@@ -10,16 +11,20 @@ import {
   measureOrderLine,
 } from "./orderPricing.js";
 
-function priceNewLine(service, { serviceId, measuredQty }) {
+function priceNewLine(service, { serviceId, measuredQty }, branchId) {
   if (!service) {
     throw new DomainError("order/service-not-found", `serviceId ${serviceId} does not exist`);
   }
-  if (service.archived) {
-    throw new DomainError("order/service-unavailable", `service ${serviceId} is archived`, {
-      name: service.name,
-    });
+  if (!isOfferedAt(service, branchId)) {
+    throw new DomainError(
+      "order/service-unavailable",
+      `service ${serviceId} is not offered in branch ${branchId}`,
+      {
+        name: service.name,
+      },
+    );
   }
-  return createOrderLine(service, measuredQty);
+  return createOrderLine(applyBranchPrice(service, branchId), measuredQty);
 }
 
 /** Returns the fields of `reward` that pricing uses, or null for a null `rewardId`. */
@@ -43,7 +48,9 @@ function assertExpectedTotal({ totalIdr, lines }, expectedTotalIdr, otherDetails
 export function priceNewOrder(records, input) {
   const { rewardId, expectedTotalIdr } = input;
   const { rounding } = records.business;
-  const lines = input.lines.map((line, index) => priceNewLine(records.services[index], line));
+  const lines = input.lines.map((line, index) =>
+    priceNewLine(records.services[index], line, input.branchId),
+  );
   const reward = getRewardTerms(records.reward, rewardId);
   const pricing = calculateOrderPricing({ ...input, lines, reward, rounding });
   assertExpectedTotal(pricing, expectedTotalIdr, { reward });
@@ -57,7 +64,7 @@ export function priceEditedOrder({ order, services }, input) {
     const savedLine = order.lines.find(({ serviceId }) => serviceId === line.serviceId);
     return savedLine
       ? measureOrderLine(savedLine, line.measuredQty)
-      : priceNewLine(services[index], line);
+      : priceNewLine(services[index], line, order.originBranchId);
   });
   const pricing = calculateCorrectedPricing(order, lines);
   assertExpectedTotal(pricing, input.expectedTotalIdr);

@@ -1,3 +1,4 @@
+import { moveIntoOpeningHours } from "../branches/openingHours.js";
 import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
 import { HOUR_MS } from "../duration.js";
@@ -28,15 +29,16 @@ export function measureOrderLine(line, measuredQty) {
 
 /** Copies `service`'s terms into a line, so that a later price change leaves the order as it is. */
 export function createOrderLine(service, measuredQty) {
-  const { id, name, unit, priceIdr, minimumQty, turnaroundHours, requiresIroning } = service;
   const terms = {
-    serviceId: id,
-    name,
-    unit,
-    unitPriceIdr: priceIdr,
-    minimumQty,
-    turnaroundHours,
-    requiresIroning,
+    serviceId: service.id,
+    name: service.name,
+    illustration: service.illustration,
+    unit: service.unit,
+    unitPriceIdr: service.priceIdr,
+    minimumQty: service.minimumQty,
+    turnaroundHours: service.turnaroundHours,
+    requiresWashing: service.requiresWashing,
+    requiresIroning: service.requiresIroning,
   };
   return measureOrderLine(terms, measuredQty);
 }
@@ -46,9 +48,10 @@ export function isUnusualWeight(line) {
   return line.unit === "kg" && line.measuredQty > UNUSUAL_WEIGHT_KG;
 }
 
-export function calculateDueAt(lines, receivedAt) {
+/** Adds the longest turnaround of `lines`, and moves the result into `branch`'s opening hours. */
+export function calculateDueAt(lines, receivedAt, branch) {
   const turnaroundHours = Math.max(0, ...lines.map((line) => line.turnaroundHours));
-  return new Date(receivedAt.getTime() + turnaroundHours * HOUR_MS);
+  return moveIntoOpeningHours(new Date(receivedAt.getTime() + turnaroundHours * HOUR_MS), branch);
 }
 
 function sumLines(lines) {
@@ -80,6 +83,7 @@ function applyTerms(lines, { deductions, deliveryFeeIdr, rounding }) {
 
   return {
     lines,
+    requiresWashing: lines.some((line) => line.requiresWashing),
     requiresIroning: lines.some((line) => line.requiresIroning),
     deductions,
     rounding,

@@ -39,7 +39,7 @@ export function planOrderCreation(records, input, at) {
     customer,
     pricing,
     details: { pieceCount, fragrance, note, hasManualDueAt: Boolean(input.dueAt) },
-    dueAt: input.dueAt ?? calculateDueAt(pricing.lines, at),
+    dueAt: input.dueAt ?? calculateDueAt(pricing.lines, at, branch),
     stamp: createStaffStamp(staff, at),
   });
   const payments = calculateTenderPayments(pricing.totalIdr, tenders).map((payment, index) => ({

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import SaveButton from "../../components/SaveButton.js";
-import { addStarterServices } from "../../data/services/services.js";
+import { addStarterGroups } from "../../data/services/services.js";
+import { STARTER_FAVORITE_IDS } from "../../domain/services/starterServices.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -11,7 +12,7 @@ export default function ServiceEmptyState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { staff } = useSession();
-  const mutation = useMutation(addStarterServices, {
+  const mutation = useMutation(addStarterGroups, {
     successMessage: t("services.starterAdded"),
     onError: useErrorToast(),
   });
@@ -37,7 +38,7 @@ export default function ServiceEmptyState() {
         mutation={mutation}
         variant="tonal"
         label={t("services.addStarter")}
-        onPress={mutation.run}
+        onPress={() => mutation.run({ groupIds: STARTER_FAVORITE_IDS })}
       />
     </EmptyState>
   );

@@ -9,32 +9,30 @@ import FormScreen from "../../components/FormScreen.js";
 import ListCard from "../../components/ListCard.js";
 import Row from "../../components/Row.js";
 import SwitchField from "../../components/SwitchField.js";
-import { saveService } from "../../data/services/services.js";
+import { saveServiceGroup } from "../../data/services/services.js";
 import { formatDecimal, SERVICE_UNITS, UNIT_SYMBOLS } from "../../domain/quantity.js";
-import { serviceSchema } from "../../domain/services/service.js";
+import { serviceGroupSchema } from "../../domain/services/service.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { spacing } from "../../theme/index.js";
-import ArchiveServiceButton from "./ArchiveServiceButton.js";
 
 const BLANK_SERVICE = {
   name: "",
   unit: "kg",
-  priceIdr: "",
+  category: "weight",
+  illustration: "basket",
   minimumQty: 0,
-  turnaroundHours: 48,
+  requiresWashing: true,
   requiresIroning: true,
+  services: [{ speed: "regular", priceIdr: "", turnaroundHours: 48 }],
 };
 
-function toFormValues({ name, unit, priceIdr, minimumQty, turnaroundHours, requiresIroning }) {
+function toFormValues({ minimumQty, services, ...terms }) {
   return {
-    name,
-    unit,
-    priceIdr,
+    ...terms,
+    speeds: services,
     minimumQty: minimumQty > 0 ? formatDecimal(minimumQty) : "",
-    turnaroundHours,
-    requiresIroning,
   };
 }
 
@@ -42,9 +40,9 @@ export default function ServiceForm({ title, service }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const newServiceId = useDocumentId();
-  const form = useSchemaForm(serviceSchema, toFormValues(service ?? BLANK_SERVICE));
+  const form = useSchemaForm(serviceGroupSchema, toFormValues(service ?? BLANK_SERVICE));
   const unitSymbol = UNIT_SYMBOLS[useWatch({ control: form.control, name: "unit" })];
-  const mutation = useMutation(saveService, {
+  const mutation = useMutation(saveServiceGroup, {
     successMessage: t("services.saved"),
     onSuccess: () => navigation.goBack(),
   });
@@ -59,7 +57,7 @@ export default function ServiceForm({ title, service }) {
       form={form}
       mutation={mutation}
       submitLabel={t("services.save")}
-      onSubmit={(terms) => mutation.run({ serviceId: service?.id ?? newServiceId, ...terms })}
+      onSubmit={(terms) => mutation.run({ groupId: service?.id ?? newServiceId, ...terms })}
     >
       <FormField form={form} name="name" label={t("services.name")} autoCapitalize="sentences" />
       <FormField
@@ -72,7 +70,7 @@ export default function ServiceForm({ title, service }) {
       />
       <FormField
         form={form}
-        name="priceIdr"
+        name="speeds.0.priceIdr"
         as={AmountInput}
         label={t("services.price", { unit: unitSymbol })}
         hint={service && t("services.priceHint")}
@@ -89,7 +87,7 @@ export default function ServiceForm({ title, service }) {
         />
         <FormField
           form={form}
-          name="turnaroundHours"
+          name="speeds.0.turnaroundHours"
           label={t("services.turnaround")}
           suffix={t("services.hourUnit")}
           keyboardType="number-pad"
@@ -105,7 +103,6 @@ export default function ServiceForm({ title, service }) {
           hint={t("services.requiresIroningHint")}
         />
       </ListCard>
-      {service && <ArchiveServiceButton service={service} />}
     </FormScreen>
   );
 }

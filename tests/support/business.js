@@ -1,9 +1,14 @@
 import { BUSINESSES, SERVICES } from "../../dev/demoData/catalog.js";
 import { CURRENT_FORMAT } from "../../domain/migration/storedFormat.js";
+import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
 import { createId, createUserClient } from "./clients.js";
 import { readCollection, readDocument, seedDocuments } from "./database.js";
 
-export const [TEBET, DEPOK] = BUSINESSES[0].branches;
+// Without opening hours, a due time does not depend on when a test runs.
+export const [TEBET, DEPOK] = BUSINESSES[0].branches.map((branch) => ({
+  ...branch,
+  openingHours: null,
+}));
 /** Rp7.000 a kg, with a minimum of 3 kg and ironing. */
 export const KILOAN = SERVICES[0];
 
@@ -59,6 +64,7 @@ export async function createTestBusiness({
       city: "Jakarta Selatan",
       ownerId: owner.userId,
       pointsPerIdr: 0.01,
+      fragrances: DEFAULT_FRAGRANCES,
       rounding: null,
       maxDiscountPercent: null,
       gateway: null,

@@ -2,12 +2,14 @@ import { FieldValue } from "firebase-admin/firestore";
 import { newBusinessSchema } from "../../../domain/account/account.js";
 import { branchSchema, toBranchFields } from "../../../domain/branches/branch.js";
 import { CURRENT_FORMAT } from "../../../domain/migration/storedFormat.js";
+import { DEFAULT_FRAGRANCES } from "../../../domain/services/fragrances.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { readOwnStaff, requireEmail, writeNewStaff } from "../staff/staffRecords.js";
 
 const DEFAULT_SETTINGS = {
   pointsPerIdr: 0.01,
+  fragrances: DEFAULT_FRAGRANCES,
   rounding: null,
   maxDiscountPercent: 20,
   gateway: null,

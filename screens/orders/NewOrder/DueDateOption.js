@@ -19,7 +19,7 @@ export default function DueDateOption({ form, timeZone, dueAt, onChange }) {
     name: "lines",
     compute: (lineDrafts) => lineDrafts.map((draft) => draft.terms),
   });
-  const effectiveDueAt = dueAt ?? calculateDueAt(lineTerms, now);
+  const effectiveDueAt = dueAt ?? calculateDueAt(lineTerms, now, { timeZone });
   const summary = t("orders.due.summary", { time: formatDate(effectiveDueAt, "weekdayDateTime") });
 
   return (

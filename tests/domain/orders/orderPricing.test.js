@@ -38,9 +38,9 @@ test("a line below the minimum bills the minimum and keeps the measured quantity
 test("the due date follows the longest turnaround", () => {
   const expressLine = createOrderLine({ ...service, turnaroundHours: 6 }, 1);
 
-  expect(calculateDueAt([expressLine, ...lines], new Date("2027-01-08T07:00Z"))).toEqual(
-    new Date("2027-01-10T07:00Z"),
-  );
+  expect(
+    calculateDueAt([expressLine, ...lines], new Date("2027-01-08T07:00Z"), { openingHours: null }),
+  ).toEqual(new Date("2027-01-10T07:00Z"));
 });
 
 test("the total subtracts the discount and redeemed points", () => {
