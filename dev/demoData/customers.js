@@ -1,6 +1,6 @@
 import { createCustomerFields } from "../../domain/customers/customer.js";
 
-const CUSTOMER_COUNT = 90;
+const CUSTOMER_COUNT = 240;
 const NAMED_CUSTOMERS = { rina: "Rina Wulandari", budi: "Budi Santoso", ayu: "Ayu Lestari" };
 const FIRST_NAMES =
   "Andi Bayu Citra Dian Eka Fajar Gita Hadi Indah Kiki Lina Maya Nanda Oki Reza Siti Tono Umi Vina Wahyu Yuni Zaki Nur".split(

@@ -1,22 +1,28 @@
 // A plan describes an order to generate: who, what, when, and how far it has progressed.
-import { getBusinessDate, getPeriodRange, shiftPeriod } from "../../domain/businessDate.js";
+import { toZonedMoment } from "../../domain/businessDate.js";
 import { HOUR_MS } from "../../domain/duration.js";
 import { createOrderLine } from "../../domain/orders/orderPricing.js";
+import { listBranchServices } from "../../domain/services/branchPrices.js";
 import { SERVICES } from "./catalog.js";
 import { addTime } from "./support.js";
 
-export const HISTORY_DAY_COUNT = 400;
-
-const BRANCH_WEIGHTS = { tebet: 1.3, depok: 1, bekasi: 0.7 };
+const DAILY_ORDER_RATES = { tebet: 23, depok: 17, bekasi: 16 };
+// From Sunday.
+const WEEKDAY_FACTORS = [1.15, 1.1, 0.95, 0.95, 0.95, 1, 1.25];
+const OPENING_MS = 7 * HOUR_MS;
+const LAST_ORDER_MS = 20 * HOUR_MS;
+// Keeps a few orders on the dashboard when the demo starts before opening time.
+const MIN_DAY_FRACTION = 0.15;
+const MIN_HISTORY_DAY_COUNT = 36;
+const INACTIVE_CUSTOMER_DAY_COUNT = 31;
 const POPULAR_SERVICE_IDS = [
-  "kiloan",
-  "kiloan",
-  "kiloan",
-  "kiloan",
-  "ekspres",
-  "ekspres",
-  "cuci-lipat",
+  ...Array(9).fill("kiloan"),
+  ...Array(3).fill("ekspres"),
+  ...Array(3).fill("cuci-lipat"),
+  ...Array(2).fill("setrika-saja"),
+  "kilat",
   "bed-cover",
+  "sepatu",
 ];
 
 /** Tebet's orders with fixed ids, one for each state. `paidIdr` of Infinity is the whole total. */
@@ -108,7 +114,7 @@ const FIXED_ORDERS = [
     customerId: "budi",
     serviceId: "kiloan",
     qty: 7,
-    ageHours: 900,
+    ageHours: 768,
     status: "delivered",
     paidIdr: 20000,
   },
@@ -132,28 +138,56 @@ const FIXED_ORDERS = [
   },
 ];
 
-function findService(serviceId) {
-  return SERVICES.find((service) => service.id === serviceId);
+function findService(services, serviceId) {
+  return services.find((service) => service.id === serviceId);
 }
 
-function createRandomLine(random, service) {
-  const qty = service.unit === "pcs" ? random.nextInteger(1, 3) : random.nextInteger(24, 95) / 10;
-  return createOrderLine(service, qty);
+function createRandomLines(random, catalog) {
+  const services = new Set([findService(catalog, random.pickItem(POPULAR_SERVICE_IDS))]);
+  if (random.nextBoolean(0.2))
+    services.add(random.pickItem(catalog.filter(({ unit }) => unit !== "kg")));
+  return [...services].map((service) => {
+    const qty = service.unit === "pcs" ? random.nextInteger(1, 2) : random.nextInteger(24, 68) / 10;
+    return createOrderLine(service, qty);
+  });
+}
+
+function getDayStart(now, ageDays) {
+  return toZonedMoment(now, "WIB").startOf("day").subtract(ageDays, "days");
+}
+
+/** The history covers the whole previous month, so that the month's report has a comparison. */
+export function getHistoryDayCount(now) {
+  const today = getDayStart(now, 0);
+  const firstDay = today.clone().subtract(1, "month").startOf("month");
+  return Math.max(today.diff(firstDay, "days") + 1, MIN_HISTORY_DAY_COUNT);
 }
 
 /** Returns an instant in the opening hours of the day `ageDays` before `now`, and not after `now`. */
 export function pickTradingTime(random, now, ageDays) {
-  const { start } = getPeriodRange(shiftPeriod(getBusinessDate(now, "WIB"), -ageDays), "WIB");
-  const latestMs = Math.min(20 * HOUR_MS, now - start);
-  const earliestMs = Math.min(7 * HOUR_MS, latestMs / 2);
+  const start = getDayStart(now, ageDays).toDate();
+  const latestMs = Math.min(LAST_ORDER_MS, now - start);
+  const earliestMs = latestMs > OPENING_MS ? OPENING_MS : latestMs / 2;
   return addTime(start, earliestMs + random.nextFraction() * (latestMs - earliestMs));
 }
 
-/** The business grows, which fills every chart while the history stays quick to seed. */
-export function getDailyOrderRate(branch, ageDays) {
+/** Returns the expected order count of a day, or of the part of today that has passed. */
+export function getDailyOrderRate(branch, now, ageDays) {
   // Bekasi has not opened today, so that one login starts without a cash session.
   if (branch.id === "bekasi" && ageDays === 0) return 0;
-  return BRANCH_WEIGHTS[branch.id] * (0.35 + 5 * Math.exp(-ageDays / 50));
+  const day = getDayStart(now, ageDays);
+  const elapsedFraction = (now - day - OPENING_MS) / (LAST_ORDER_MS - OPENING_MS);
+  const dayFraction = Math.min(Math.max(elapsedFraction, MIN_DAY_FRACTION), 1);
+  return DAILY_ORDER_RATES[branch.id] * WEEKDAY_FACTORS[day.day()] * dayFraction;
+}
+
+/** A customer uses one branch, and one in twenty has stopped ordering. */
+function listActiveCustomers(customers, { branchIndex, branchCount, ageDays }) {
+  return customers.filter(
+    (_, index) =>
+      index % branchCount === branchIndex &&
+      (index % 20 !== 19 || ageDays > INACTIVE_CUSTOMER_DAY_COUNT),
+  );
 }
 
 /** Returns the plans in chronological order. */
@@ -162,25 +196,28 @@ export function createOrderPlans({ random, now, branches, customers }) {
     ...plan,
     branch: branches[0],
     customer: customers.find((customer) => customer.id === customerId),
-    lines: [createOrderLine(findService(serviceId), qty)],
+    lines: [createOrderLine(findService(SERVICES, serviceId), qty)],
     createdAt: addTime(now, -ageHours * HOUR_MS),
   }));
 
-  for (let ageDays = 0; ageDays < HISTORY_DAY_COUNT; ageDays += 1) {
-    for (const branch of branches) {
-      const orderCount = Math.floor(
-        getDailyOrderRate(branch, ageDays) * (0.7 + 0.6 * random.nextFraction()) +
-          random.nextFraction(),
-      );
+  for (let ageDays = 0; ageDays < getHistoryDayCount(now); ageDays += 1) {
+    for (const [branchIndex, branch] of branches.entries()) {
+      const catalog = listBranchServices(SERVICES, branch.id);
+      const activeCustomers = listActiveCustomers(customers, {
+        branchIndex,
+        branchCount: branches.length,
+        ageDays,
+      });
+      const orderRate = getDailyOrderRate(branch, now, ageDays);
+      const orderCount = Math.round(orderRate * (0.96 + 0.12 * random.nextFraction()));
       for (let index = 0; index < orderCount; index += 1) {
-        const services = new Set([findService(random.pickItem(POPULAR_SERVICE_IDS))]);
-        if (random.nextBoolean(0.3)) services.add(random.pickItem(SERVICES));
+        const lines = createRandomLines(random, catalog);
         plans.push({
           branch,
           ageDays,
-          customer: random.pickItem(customers),
-          lines: [...services].map((service) => createRandomLine(random, service)),
-          discountIdr: random.nextBoolean(0.05) ? 5000 : 0,
+          customer: random.pickItem(activeCustomers),
+          lines,
+          discountIdr: lines[0].subtotalIdr >= 25000 && random.nextBoolean(0.02) ? 5000 : 0,
           createdAt: pickTradingTime(random, now, ageDays),
         });
       }

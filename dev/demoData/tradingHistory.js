@@ -1,7 +1,9 @@
+import { moveIntoOpeningHours } from "../../domain/branches/openingHours.js";
 import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
 import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { DAY_MS, HOUR_MS } from "../../domain/duration.js";
 import { getStatusSequence } from "../../domain/orders/orderStatus.js";
+import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
 import { createStaffStamp } from "../../domain/stamp.js";
 import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
@@ -10,7 +12,7 @@ import { createCustomers } from "./customers.js";
 import {
   createOrderPlans,
   getDailyOrderRate,
-  HISTORY_DAY_COUNT,
+  getHistoryDayCount,
   pickTradingTime,
 } from "./orderPlans.js";
 import { addTime } from "./support.js";
@@ -27,7 +29,6 @@ import {
 
 const [BUSINESS] = BUSINESSES;
 const METHODS = ["cash", "cash", "cash", "cash", "qris", "qris", "transfer", "ewallet"];
-const FRAGRANCES = ["Sakura", "Lavender", "Akasia", "Tanpa parfum"];
 const CANCEL_REASON = "Pelanggan membatalkan";
 const CASH_EXPENSES = [
   { category: "supplies", amountIdr: 45000, note: "Deterjen cair 5 liter" },
@@ -37,9 +38,9 @@ const CASH_EXPENSES = [
   { category: "meals", amountIdr: 20000, note: "Air galon" },
 ];
 const OWNER_EXPENSES = [
-  { category: "utilities", amountIdr: 100000, note: "Token listrik" },
-  { category: "salary", amountIdr: 350000, note: "Upah mingguan" },
-  { category: "maintenance", amountIdr: 85000, note: "Servis mesin" },
+  { category: "utilities", amountIdr: 500000, note: "Token listrik" },
+  { category: "salary", amountIdr: 900000, note: "Upah mingguan" },
+  { category: "maintenance", amountIdr: 185000, note: "Servis mesin" },
 ];
 
 function findStaff(role, branchId) {
@@ -61,10 +62,8 @@ function advanceToStatus(random, { order, branch, status, now }) {
   const stepDurationMs = (Math.min(order.dueAt, now) - order.createdAt) / (steps.length + 1);
   steps.forEach((step, index) => {
     const staff = step === "delivered" ? branch.cashier : branch.operator;
-    order.timeline[step] = createStaffStamp(
-      staff,
-      addTime(order.createdAt, (index + 1) * stepDurationMs),
-    );
+    const at = moveIntoOpeningHours(addTime(order.createdAt, (index + 1) * stepDurationMs), branch);
+    order.timeline[step] = createStaffStamp(staff, at < now ? at : now);
   });
   order.status = status;
   if (order.timeline.ready)
@@ -75,7 +74,7 @@ function playOrderPlan(records, random, plan, now) {
   const { branch, lines, createdAt } = plan;
   const details = {
     pieceCount: lines[0].unit === "kg" ? Math.round(lines[0].measuredQty * 4) : null,
-    fragrance: random.pickItem(FRAGRANCES),
+    fragrance: random.pickItem(DEFAULT_FRAGRANCES),
     note: "",
   };
   const order = addOrder(records, { ...plan, details });
@@ -103,13 +102,13 @@ function playOrderPlan(records, random, plan, now) {
 }
 
 function addExpenses(records, random, branch, now) {
-  for (let ageDays = 0; ageDays < HISTORY_DAY_COUNT; ageDays += 1) {
-    const orderRate = getDailyOrderRate(branch, ageDays);
+  for (let ageDays = 0; ageDays < getHistoryDayCount(now); ageDays += 1) {
+    const orderRate = getDailyOrderRate(branch, now, ageDays);
     const at = pickTradingTime(random, now, ageDays);
-    if (random.nextBoolean(orderRate / 6)) {
+    if (random.nextBoolean(orderRate / 20)) {
       addExpense(records, { ...random.pickItem(CASH_EXPENSES), branch, staff: branch.cashier, at });
     }
-    if (random.nextBoolean(orderRate / 12)) {
+    if (random.nextBoolean(orderRate / 30)) {
       addExpense(records, {
         ...random.pickItem(OWNER_EXPENSES),
         branch,
@@ -165,7 +164,7 @@ export function createTradingHistory(now) {
   const customers = createCustomers({
     random,
     businessId: BUSINESS.id,
-    createdAt: addTime(now, -HISTORY_DAY_COUNT * DAY_MS),
+    createdAt: addTime(now, -getHistoryDayCount(now) * DAY_MS),
   });
 
   customers.forEach((customer) => addRecord(records.customers, customer));
