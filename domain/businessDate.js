@@ -43,6 +43,11 @@ export function getPeriodUnit(period) {
   return unit;
 }
 
+/** Returns the period of `unit` that contains `period`, or the first one within it. */
+export function getEnclosingPeriod(period, unit) {
+  return moment.utc(period, PERIOD_FORMATS[getPeriodUnit(period)]).format(PERIOD_FORMATS[unit]);
+}
+
 /** Moves `period` by `count` of its own unit: `shiftPeriod("2027-01", -1)` is "2026-12". */
 export function shiftPeriod(period, count) {
   const unit = getPeriodUnit(period);

@@ -4,28 +4,28 @@ import { getPeriodUnit, shiftPeriod } from "../../domain/businessDate.js";
 import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection } from "../references.js";
 
-function querySummaries(client, kind, branchId, ...constraints) {
+function querySummaries(client, kinds, branchId, ...constraints) {
   return query(
     getBusinessCollection(client, "summaries"),
-    where("kind", "==", kind),
+    where("kind", "in", kinds),
     ...whereEqualUnlessNull("branchId", branchId),
     ...constraints,
   );
 }
 
 export function queryStatusCounts(client, { branchId }) {
-  return querySummaries(client, "statusCounts", branchId);
+  return querySummaries(client, ["statusCounts"], branchId);
 }
 
 export function queryReceivableTotals(client, { branchId }) {
-  return querySummaries(client, "receivables", branchId);
+  return querySummaries(client, ["receivables"], branchId);
 }
 
-/** Selects the `kind` ("day" or "month") summaries within `firstPeriod` to `lastPeriod`. */
-export function queryPeriodSummaries(client, { kind, branchId, firstPeriod, lastPeriod }) {
+/** Selects the summaries of `kinds` within `firstPeriod` to `lastPeriod`. */
+export function queryPeriodSummaries(client, { kinds, branchId, firstPeriod, lastPeriod }) {
   return querySummaries(
     client,
-    kind,
+    kinds,
     branchId,
     where("period", ">=", firstPeriod),
     where("period", "<", shiftPeriod(lastPeriod, 1)),
@@ -33,13 +33,18 @@ export function queryPeriodSummaries(client, { kind, branchId, firstPeriod, last
 }
 
 export function queryDaySummaries(client, { branchId, dates }) {
-  return querySummaries(client, "day", branchId, where("period", "in", dates));
+  return querySummaries(client, ["day"], branchId, where("period", "in", dates));
+}
+
+/** Returns the kinds of summary that together hold all of `period`, private expenses included. */
+export function listOwnerSummaryKinds(period) {
+  return getPeriodUnit(period) === "day" ? ["day", "privateDay"] : ["month"];
 }
 
 /** Selects the summaries of `period`, and of the previous one for comparison. */
 export function queryReportSummaries(client, { branchId, period }) {
   return queryPeriodSummaries(client, {
-    kind: getPeriodUnit(period) === "day" ? "day" : "month",
+    kinds: listOwnerSummaryKinds(period),
     branchId,
     firstPeriod: shiftPeriod(period, -1),
     lastPeriod: period,

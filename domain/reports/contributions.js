@@ -24,7 +24,7 @@ export function listPeriodContributions(activity, lookups) {
     createContribution("day", {
       ...activity,
       period: time.format(PERIOD_FORMATS.day),
-      totals: { ...totals, hourlyRevenueIdr: { [time.format("HH")]: revenueIdr } },
+      totals: { ...totals, minutelyRevenueIdr: { [time.format("HH:mm")]: revenueIdr } },
     }),
     createContribution("month", {
       ...activity,

@@ -1,6 +1,7 @@
-import { getBusinessDate, getPeriodUnit, shiftPeriod } from "../businessDate.js";
+import { getBusinessDate } from "../businessDate.js";
 import { groupBy, sumBy } from "../collections.js";
-import { calculateComparableRevenue, calculateRevenueSeries } from "./revenueSeries.js";
+import { compareRevenue } from "./comparison.js";
+import { calculateRevenueSeries } from "./revenueSeries.js";
 import { isZero, parseEntryKey, sumTotals } from "./totals.js";
 
 function sumSummaries(summaries) {
@@ -50,6 +51,11 @@ function listServices(summaries) {
   return sortDescending(rows, "subtotalIdr");
 }
 
+function sumWeight({ services = {} }) {
+  const entries = Object.entries(services).filter(([key]) => parseEntryKey(key).unit === "kg");
+  return sumBy(entries, ([, { qtyHundredths = 0 }]) => qtyHundredths) / 100;
+}
+
 function listStaff(summaries) {
   const rows = listEntries(summaries, "staff", { orderCount: 0, stepCount: 0, revenueIdr: 0 });
   return sortDescending(sortDescending(rows, "stepCount"), "revenueIdr");
@@ -64,36 +70,26 @@ function listBranches(summaries, branches) {
   return sortDescending(rows, "revenueIdr");
 }
 
-function compareRevenue(revenueIdr, { period, summaries, branches, now }) {
-  const unit = getPeriodUnit(period);
-  const previousSummaries = filterByPeriod(summaries, shiftPeriod(period, -1));
-  const previousRevenueIdr = sumBy(branches, (branch) =>
-    calculateComparableRevenue(filterByBranch(previousSummaries, branch), {
-      unit,
-      now,
-      timeZone: branch.timeZone,
-    }),
-  );
-  const changeIdr = revenueIdr - previousRevenueIdr;
-  return {
-    previousRevenueIdr,
-    changePercent:
-      previousRevenueIdr > 0 ? Math.round((changeIdr * 100) / previousRevenueIdr) : null,
-    isPartial: branches.some(({ timeZone }) => getBusinessDate(now, timeZone).startsWith(period)),
-  };
-}
-
-/** Returns the report of `period`. `summaries` cover it and the previous period, in time order. */
-export function calculateReport({ period, summaries, branches, now }) {
+/**
+ * Returns the report of `period`. `summaries` cover it and the previous period, in time order. An
+ * unfinished month or year also needs `cutoffSummaries`, the day summaries of `listCutoffDates`.
+ */
+export function calculateReport({ period, summaries, cutoffSummaries = [], branches, now }) {
   const currentSummaries = filterByPeriod(summaries, period);
   const totals = sumSummaries(currentSummaries);
   const figures = getFigures(totals);
 
   return {
     period,
+    totals,
     isEmpty: isZero(totals),
     ...figures,
-    comparison: compareRevenue(figures.revenueIdr, { period, summaries, branches, now }),
+    comparison: compareRevenue(figures.revenueIdr, {
+      period,
+      summaries: [...summaries, ...cutoffSummaries],
+      branches,
+      now,
+    }),
     series: calculateRevenueSeries(period, currentSummaries),
     methods: listAmounts(totals.methodsIdr),
     categories: listAmounts(totals.categoriesIdr),
@@ -113,5 +109,10 @@ export function calculateTodayFigures({ summaries, branches, now }) {
   const todaySummaries = branches.flatMap((branch) =>
     filterByPeriod(filterByBranch(summaries, branch), getBusinessDate(now, branch.timeZone)),
   );
-  return getFigures(sumSummaries(todaySummaries));
+  const totals = sumSummaries(todaySummaries);
+  return {
+    ...getFigures(totals),
+    weightKg: sumWeight(totals),
+    branches: listBranches(todaySummaries, branches),
+  };
 }

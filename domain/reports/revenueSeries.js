@@ -1,19 +1,21 @@
-// An interval is an hour (`2027-01-08T14`) or a day. Its key sorts by time, and starts with the key
+// An interval is a minute (`2027-01-08T14:05`) or a day. Its key sorts by time, and starts with the key
 // of each period that contains it.
 import moment from "moment";
-import { getPeriodUnit, toZonedMoment } from "../businessDate.js";
+import { getPeriodUnit } from "../businessDate.js";
 import { sumBy } from "../collections.js";
 
 function listIntervals({ kind, period, totals }) {
   const [separator, revenuesIdr = {}] =
-    kind === "day" ? ["T", totals.hourlyRevenueIdr] : ["-", totals.dailyRevenueIdr];
+    kind === "day" ? ["T", totals.minutelyRevenueIdr] : ["-", totals.dailyRevenueIdr];
   return Object.entries(revenuesIdr).map(([suffix, revenueIdr]) => ({
     key: `${period}${separator}${suffix}`,
     revenueIdr,
   }));
 }
 
-function sumRevenue(intervals) {
+/** Sums the intervals of `summaries` for which `isIncluded(key)` is true. */
+export function sumRevenue(summaries, isIncluded) {
+  const intervals = summaries.flatMap(listIntervals).filter(({ key }) => isIncluded(key));
   return sumBy(intervals, ({ revenueIdr }) => revenueIdr);
 }
 
@@ -36,15 +38,8 @@ function listSeriesKeys(period) {
 
 /** Returns `{ key, revenueIdr }` for each hour of a day, day of a month, or month of a year. */
 export function calculateRevenueSeries(period, summaries) {
-  const intervals = summaries.flatMap(listIntervals);
   return listSeriesKeys(period).map((key) => ({
     key,
-    revenueIdr: sumRevenue(intervals.filter((interval) => interval.key.startsWith(key))),
+    revenueIdr: sumRevenue(summaries, (intervalKey) => intervalKey.startsWith(key)),
   }));
-}
-
-/** Returns the revenue of `summaries` up to and including the interval one `unit` before `now`. */
-export function calculateComparableRevenue(summaries, { unit, now, timeZone }) {
-  const lastKey = toZonedMoment(now, timeZone).subtract(1, unit).format("YYYY-MM-DDTHH");
-  return sumRevenue(summaries.flatMap(listIntervals).filter(({ key }) => key <= lastKey));
 }

@@ -1,28 +1,61 @@
 // These hooks follow the session's branch filter.
-import { queryDaySummaries, queryReportSummaries } from "../../data/reports/summaries.js";
+import {
+  queryDaySummaries,
+  queryPeriodSummaries,
+  queryReportSummaries,
+} from "../../data/reports/summaries.js";
+import { getEnclosingPeriod, getPeriodUnit } from "../../domain/businessDate.js";
+import { isUnfinishedPeriod, listCutoffDates } from "../../domain/reports/comparison.js";
 import {
   calculateReport,
   calculateTodayFigures,
   listCurrentDates,
 } from "../../domain/reports/report.js";
-import { useLiveQuery } from "../useLiveData.js";
+import { calculateRevenueTrend, getTrendRange } from "../../domain/reports/revenueTrend.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
+import { combineResults, useLiveQuery } from "../useLiveData.js";
 import { useSelectedBranches } from "../useSelectedBranches.js";
-import { useSession } from "../useSession.js";
+import { useHasRole, useSession } from "../useSession.js";
+
+/** Null `dates` disable the subscription. */
+function useDaySummaries(dates) {
+  const branchId = useSession().selectedBranchId;
+  return useLiveQuery("daySummaries", queryDaySummaries, dates && { branchId, dates });
+}
 
 export function useTodayFigures(now) {
   const branches = useSelectedBranches();
-  const result = useLiveQuery("daySummaries", queryDaySummaries, {
-    branchId: useSession().selectedBranchId,
-    dates: listCurrentDates(branches, now),
-  });
+  const result = useDaySummaries(listCurrentDates(branches, now));
   const summaries = result.data;
   return { ...result, data: summaries && calculateTodayFigures({ summaries, branches, now }) };
+}
+
+export function useRevenueTrend(now) {
+  const branches = useSelectedBranches();
+  const branchId = useSession().selectedBranchId;
+  // One month summary replaces seven reads, but only an owner can read it.
+  const kind = useHasRole(OWNER_ROLES) ? "month" : "day";
+  const [firstPeriod, lastPeriod] = getTrendRange(branches, now).map((date) =>
+    getEnclosingPeriod(date, kind),
+  );
+  const params = { kinds: [kind], branchId, firstPeriod, lastPeriod };
+  const result = combineResults({
+    summaries: useLiveQuery("periodSummaries", queryPeriodSummaries, params),
+    yesterdaySummaries: useDaySummaries(listCutoffDates("day", branches, now)),
+  });
+  const data = result.data && calculateRevenueTrend({ ...result.data, branches, now });
+  return { ...result, data };
 }
 
 export function useReport(period, now) {
   const branches = useSelectedBranches();
   const branchId = useSession().selectedBranchId;
-  const result = useLiveQuery("reportSummaries", queryReportSummaries, { branchId, period });
-  const summaries = result.data;
-  return { ...result, data: summaries && calculateReport({ period, summaries, branches, now }) };
+  const unit = getPeriodUnit(period);
+  const needsCutoff = unit !== "day" && isUnfinishedPeriod(period, branches, now);
+  const result = combineResults({
+    summaries: useLiveQuery("reportSummaries", queryReportSummaries, { branchId, period }),
+    cutoffSummaries: useDaySummaries(needsCutoff ? listCutoffDates(unit, branches, now) : null),
+  });
+  const data = result.data && calculateReport({ ...result.data, period, branches, now });
+  return { ...result, data };
 }

@@ -1,10 +1,10 @@
 // A null `branchId` sums all branches.
 import {
+  listOwnerSummaryKinds,
   queryPeriodSummaries,
   queryReceivableTotals,
   queryStatusCounts,
 } from "../../data/reports/summaries.js";
-import { getPeriodUnit } from "../../domain/businessDate.js";
 import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { sumTotals } from "../../domain/reports/totals.js";
 import { CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
@@ -36,9 +36,8 @@ export function useReceivableTotals(branchId) {
 
 /** `data` is `{ expensesIdr, categoriesIdr }` for `period`, without voided expenses. */
 export function useExpenseTotals({ branchId, period }) {
-  // Only an owner can read month summaries.
-  const kind = useHasRole(OWNER_ROLES) && getPeriodUnit(period) !== "day" ? "month" : "day";
-  const params = { kind, branchId, firstPeriod: period, lastPeriod: period };
+  const kinds = useHasRole(OWNER_ROLES) ? listOwnerSummaryKinds(period) : ["day"];
+  const params = { kinds, branchId, firstPeriod: period, lastPeriod: period };
   const result = useLiveQuery("periodSummaries", queryPeriodSummaries, params);
   return sumResult(result, { expensesIdr: 0, categoriesIdr: {} });
 }

@@ -40,7 +40,7 @@ beforeAll(async () => {
 
 describe.each(SUMMARY_KINDS)("$kind summaries", ({ kind, buildQuery, readers }) => {
   function listSummaries(name, branchId) {
-    return getDocsFromServer(buildQuery(actors[name], { kind, branchId, ...PERIODS }));
+    return getDocsFromServer(buildQuery(actors[name], { kinds: [kind], branchId, ...PERIODS }));
   }
 
   test.each(readers)("%s lists them for the branch", async (name) => {

@@ -1,6 +1,8 @@
 import { SERVICES } from "../../../dev/demoData/catalog.js";
 import { getPeriodUnit } from "../../../domain/businessDate.js";
+import { listCutoffDates } from "../../../domain/reports/comparison.js";
 import { calculateReport, calculateTodayFigures } from "../../../domain/reports/report.js";
+import { calculateRevenueTrend } from "../../../domain/reports/revenueTrend.js";
 import { createHistory, SARI } from "../../support/history.js";
 
 const BRANCHES = ["WIB", "WITA", "WIT"].map((timeZone) => ({
@@ -22,14 +24,17 @@ function listSummaries(expectedKind) {
 }
 
 function getReport(period, now = NOW) {
-  const summaries = listSummaries(getPeriodUnit(period) === "day" ? "day" : "month");
-  return calculateReport({ period, summaries, branches: BRANCHES, now });
+  const unit = getPeriodUnit(period);
+  const summaries = listSummaries(unit === "day" ? "day" : "month");
+  const cutoffDates = unit === "day" ? [] : listCutoffDates(unit, BRANCHES, now);
+  const cutoffSummaries = listSummaries("day").filter((day) => cutoffDates.includes(day.period));
+  return calculateReport({ period, summaries, cutoffSummaries, branches: BRANCHES, now });
 }
 
 test.each([
-  ["2027-01-08", "2027-01-07T14:59+07:00", "2027-01-07T15:00+07:00"],
-  ["2027-01", "2026-12-08T23:59+07:00", "2026-12-09T00:00+07:00"],
-  ["2027", "2026-01-08T23:59+07:00", "2026-01-09T00:00+07:00"],
+  ["2027-01-08", "2027-01-07T14:20+07:00", "2027-01-07T14:21+07:00"],
+  ["2027-01", "2026-12-08T14:20+07:00", "2026-12-08T14:21+07:00"],
+  ["2027", "2026-01-08T14:20+07:00", "2026-01-08T14:21+07:00"],
 ])("the unfinished period %s is compared up to %s", (period, includedTime, excludedTime) => {
   history.addSale(includedTime, { qty: 4 });
   history.addSale(excludedTime, { qty: 9 });
@@ -40,6 +45,22 @@ test.each([
     changePercent: 25,
     isPartial: true,
   });
+});
+
+test("identical trade each day is a change of 0% on the 2nd at 08.00", () => {
+  for (const date of ["2026-12-01", "2026-12-02", "2027-01-01"]) {
+    history.addSale(`${date}T08:30+07:00`);
+  }
+
+  expect(getReport("2027-01", new Date("2027-01-02T08:00+07:00")).comparison.changePercent).toBe(0);
+});
+
+test("on 30 March, the month is compared with all of February", () => {
+  history.addSale("2027-02-28T20:00+07:00");
+
+  const { comparison } = getReport("2027-03", new Date("2027-03-30T08:00+07:00"));
+
+  expect(comparison.previousRevenueIdr).toBe(24500);
 });
 
 test("a finished month is compared with the whole previous month", () => {
@@ -103,4 +124,32 @@ test.each([
   const figures = calculateTodayFigures({ summaries, branches: BRANCHES, now: new Date(timeText) });
 
   expect(figures.revenueIdr).toBe(expectedIdr);
+});
+
+test("today's figures count orders and kilograms, without pieces", () => {
+  history.addSale(NOW, { qty: 3.5 });
+  history.addSale(NOW, { qty: 4.2, branch: BRANCHES[1] });
+  history.addSale(NOW, { qty: 2, service: SERVICES.find(({ unit }) => unit === "pcs") });
+
+  expect(
+    calculateTodayFigures({ summaries: listSummaries("day"), branches: BRANCHES, now: NOW }),
+  ).toMatchObject({ orderCount: 3, weightKg: 7.7 });
+});
+
+test.each(["day", "month"])("the trend from %s summaries covers the last 7 days", (kind) => {
+  history.addSale("2027-01-01T10:00+07:00");
+  history.addSale("2027-01-02T10:00+07:00");
+  history.addSale("2027-01-07T10:00+07:00", { qty: 4 });
+  history.addSale("2027-01-07T18:00+07:00", { qty: 6 });
+  history.addSale(NOW, { qty: 5 });
+
+  const { days, changePercent } = calculateRevenueTrend({
+    summaries: listSummaries(kind),
+    yesterdaySummaries: listSummaries("day"),
+    branches: BRANCHES,
+    now: NOW,
+  });
+
+  expect(days.map(({ revenueIdr }) => revenueIdr)).toEqual([24500, 0, 0, 0, 0, 70000, 35000]);
+  expect(changePercent).toBe(25);
 });
