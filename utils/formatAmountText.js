@@ -1,6 +1,9 @@
 import { DomainError } from "../domain/DomainError.js";
 import { formatInteger, parseRupiah } from "../domain/money.js";
 
+// A separator, and fewer digits after it than a group of thousands has.
+const DECIMAL_PART = /[.,]\d{0,2}$/;
+
 function isSingleEdit(text, previousText) {
   const [shorter, longer] =
     text.length < previousText.length ? [text, previousText] : [previousText, text];
@@ -11,6 +14,22 @@ function isSingleEdit(text, previousText) {
 
 function removeSeparators(text) {
   return text.replaceAll(".", "");
+}
+
+function groupDigits(text) {
+  return removeSeparators(text).replace(/\B(?=(\d{3})+$)/g, text.startsWith("0") ? "" : ".");
+}
+
+/**
+ * A typed separator starts decimals, shown after a comma, until a third digit makes them a group of
+ * thousands. Returns null when `text` does not end in a separator that the user typed.
+ */
+function formatTypedSeparator(text, previousText) {
+  const [, integerText, digits] = /^(\d[\d.]*),?[.,](\d{0,3})$/.exec(text) ?? [];
+  if (!integerText || (digits !== "" && !DECIMAL_PART.test(previousText))) return null;
+  return digits.length === 3
+    ? groupDigits(integerText + digits)
+    : `${groupDigits(integerText)},${digits}`;
 }
 
 // During fast typing the native input has not received the last regrouping, so its separators differ
@@ -29,9 +48,9 @@ function isDigitEdit(text, previousText) {
  * instead, so that `100.000,00` never becomes ten million; invalid text is kept for validation.
  */
 export function formatAmountText(text, previousText) {
-  if (isDigitEdit(text, previousText)) {
-    return removeSeparators(text).replace(/\B(?=(\d{3})+$)/g, text.startsWith("0") ? "" : ".");
-  }
+  const separatedText = formatTypedSeparator(text, previousText);
+  if (separatedText) return separatedText;
+  if (isDigitEdit(text, previousText)) return groupDigits(text);
   if (isSingleEdit(text, previousText)) return text;
   try {
     return formatInteger(parseRupiah(text));

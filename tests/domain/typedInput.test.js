@@ -32,7 +32,7 @@ describe("parseRupiah", () => {
     ["10.00.000", "rupiah/invalid"],
     ["50rb", "rupiah/invalid"],
     ["", "rupiah/invalid"],
-  ])("refuses %j with %s", (text, expectedCode) => {
+  ])("rejects %j with %s", (text, expectedCode) => {
     expect(getErrorCode(() => parseRupiah(text))).toBe(expectedCode);
   });
 });
@@ -50,7 +50,7 @@ describe("parseQuantity", () => {
     ["10000", "kg", "quantity/too-large"],
     ["1,5", "pcs", "quantity/not-whole"],
     ["3 pcs", "kg", "quantity/invalid"],
-  ])("refuses %j in %s with %s", (text, unit, expectedCode) => {
+  ])("rejects %j in %s with %s", (text, unit, expectedCode) => {
     expect(getErrorCode(() => parseQuantity(text, unit))).toBe(expectedCode);
   });
 });
@@ -60,6 +60,12 @@ describe("normalizePhoneNumber", () => {
     "081200000142",
     "0812-0000-0142",
     "81200000142",
+    "81200000142.0",
+    "6281200000142,00",
+    "'081200000142",
+    "0062 812 0000 0142",
+    "wa.me/6281200000142",
+    "WA: 0812 0000 0142",
     "6281200000142",
     "+62 0812 0000 0142",
     "(+62) 812.0000.0142",
@@ -72,12 +78,57 @@ describe("normalizePhoneNumber", () => {
     expect(normalizePhoneNumber("+65 9123 4567")).toBe("+6591234567");
   });
 
-  test.each(["0812", "Rina", "0812000001420000000", "08120000O142"])("refuses %j", (text) => {
-    expect(getErrorCode(() => normalizePhoneNumber(text))).toBe("phone/invalid");
+  test.each([
+    ["Rina", "phone/invalid"],
+    ["0812000001420000000", "phone/invalid"],
+    ["08120000O142", "phone/invalid"],
+    ["0812", "phone/too-short"],
+    ["0812-0000-0", "phone/too-short"],
+    ["8.12E+10", "phone/exponent"],
+    ["6,2812e12", "phone/exponent"],
+  ])("rejects %j with %s", (text, expectedCode) => {
+    expect(getErrorCode(() => normalizePhoneNumber(text))).toBe(expectedCode);
   });
 });
 
 describe("formatAmountText", () => {
+  function typeKeys(keys) {
+    return [...keys].reduce((text, key) => formatAmountText(text + key, text), "");
+  }
+
+  test.each([
+    "24500",
+    "24.500",
+    "24,500",
+    "24500.",
+    "24500.00",
+    "24500,00",
+    "24.500,-",
+    "24,500.00",
+    "Rp 24.500",
+  ])("%j typed key by key is 24500", (keys) => {
+    expect(parseRupiah(typeKeys(keys))).toBe(24500);
+  });
+
+  test.each([
+    ["24500.00", "24.500,00"],
+    ["1.250.000", "1.250.000"],
+    ["24..500", "24.500"],
+  ])("shows %j typed key by key as %j", (keys, expected) => {
+    expect(typeKeys(keys)).toBe(expected);
+  });
+
+  test("keeps a typed fraction for validation", () => {
+    expect(getErrorCode(() => parseRupiah(typeKeys("24500.5")))).toBe("rupiah/fractional");
+  });
+
+  test.each([
+    ["24.500,0", "24.500,00"],
+    ["24.500", "24.500,"],
+  ])("keeps %j after a deletion from %j", (text, previousText) => {
+    expect(formatAmountText(text, previousText)).toBe(text);
+  });
+
   test("groups digits after a keystroke", () => {
     expect(formatAmountText("1.0000", "1.000")).toBe("10.000");
   });
@@ -114,7 +165,7 @@ test("emailSchema ignores case and stray spaces", () => {
   expect(parseInput(emailSchema, " Sari @Example.com ")).toBe("sari@example.com");
 });
 
-test("rupiahSchema refuses a fractional number instead of reading its dot as grouping", () => {
+test("rupiahSchema rejects a fractional number instead of reading its dot as grouping", () => {
   expect(getErrorCode(() => parseInput(rupiahSchema, 100.123))).toBe("rupiah/fractional");
 });
 
