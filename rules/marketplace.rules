@@ -31,7 +31,7 @@ match /products/{productId} {
       && isRupiah(product.priceIdr) && product.priceIdr > 0
       && isIntegerBetween(product.stock, 0, 99999)
       && (product.photoPath == null || isPhotoPathOf(product.photoPath, 'products/' + productId))
-      && isTextList(product.searchTokens, 128, 1100)
+      && isTextList(product.searchTokens, 400, 4000)
       && hasValidCreatedAt(product);
   }
 

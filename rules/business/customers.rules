@@ -7,7 +7,7 @@ match /customers/{customerId} {
     return isName(customer.name)
       && isText(customer.sortName, 160)
       && isText(customer.address, 500)
-      && isTextList(customer.searchTokens, 250, 4000)
+      && isTextList(customer.searchTokens, 400, 4000)
       && (customer.phone == null || (isText(customer.phone, 16) && ownsPhoneLookup(customer)));
   }
 

@@ -111,15 +111,15 @@ describe("products", () => {
 
   test.each([
     ["no search tokens", []],
-    ["128 search tokens", Array(128).fill("x")],
-    ["1,100 characters of search tokens", ["x".repeat(550), "y".repeat(550)]],
+    ["400 search tokens", Array(400).fill("x")],
+    ["4,000 characters of search tokens", ["x".repeat(2000), "y".repeat(2000)]],
   ])("a product can have %s", async (_, searchTokens) => {
     await expectAllowed(createProductAs(actors.owner, { searchTokens }));
   });
 
   test.each([
-    ["129 search tokens", Array(129).fill("x")],
-    ["1,101 characters of search tokens", ["x".repeat(550), "y".repeat(551)]],
+    ["401 search tokens", Array(401).fill("x")],
+    ["4,001 characters of search tokens", ["x".repeat(2000), "y".repeat(2001)]],
     ["a number as a search token", ["x", 1]],
     ["a map as a search token", ["x", { text: "y" }]],
   ])("a product cannot have %s", async (_, searchTokens) => {
