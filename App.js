@@ -7,7 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import AppErrorBoundary from "./components/errorBoundaries/AppErrorBoundary.js";
 import NotificationHost from "./components/NotificationHost.js";
-import ToastHost from "./components/ToastHost.js";
+import TapBlocker from "./components/TapBlocker.js";
 import { useConnection } from "./hooks/useConnection.js";
 import { DeviceContext } from "./hooks/useDevice.js";
 import { OnlineContext } from "./hooks/useIsOnline.js";
@@ -47,8 +47,8 @@ export default function App({ firebase, device, navigationProps }) {
                   <RootNavigator firebase={firebase} navigationProps={navigationProps} />
                 </PendingSaveProvider>
               </AppErrorBoundary>
-              <ToastHost />
               <NotificationHost />
+              <TapBlocker />
             </KeyboardProvider>
           </SafeAreaProvider>
         </OnlineContext>

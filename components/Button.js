@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useHasJustChanged } from "../hooks/useDoubleTapGuard.js";
 import { colors, getForegroundColor, radii, sizes, spacing, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
 import Text from "./Text.js";
@@ -27,6 +28,7 @@ export default function Button({
   onPress,
   style,
 }) {
+  const hasNewLabel = useHasJustChanged(label);
   const {
     tone,
     backgroundColor,
@@ -37,7 +39,7 @@ export default function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      disabled={disabled || isLoading || hasNewLabel}
       onPress={() => onPress()}
       style={[
         styles.button,

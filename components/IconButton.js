@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii, sizes } from "../theme/index.js";
+import { colors, radii, sizes, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
 import Touchable from "./Touchable.js";
 
@@ -12,7 +12,7 @@ export default function IconButton({ icon, label, variant = "default", disabled,
       onPress={() => onPress()}
       style={[styles.button, styles[variant], disabled && styles.disabled]}
     >
-      <Icon name={icon} tone={variant === "default" ? "default" : "inverse"} />
+      <Icon name={icon} tone={variant === "selected" ? "primary" : variant} />
     </Touchable>
   );
 }
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   default: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
-  selected: { backgroundColor: colors.primary },
+  selected: { backgroundColor: tones.primary.tint, borderColor: colors.primary, borderWidth: 1 },
   inverse: { backgroundColor: colors.onPrimaryOverlay },
   disabled: { opacity: 0.4 },
 });

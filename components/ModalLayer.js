@@ -1,11 +1,14 @@
 import { createContext, useContext, useId, useLayoutEffect, useState } from "react";
 import { Keyboard, Modal, StyleSheet, View } from "react-native";
-import Toast from "./Toast.js";
+import { blockTaps } from "../hooks/useDoubleTapGuard.js";
+import { ModalLayerContext } from "../hooks/useModalLayer.js";
+import TapBlocker from "./TapBlocker.js";
 
 const SetNestedLayersContext = createContext(null);
 
 function RootLayer({ onClose, children }) {
   const [nestedLayers, setNestedLayers] = useState(() => new Map());
+  const [isShown, setIsShown] = useState(false);
   const layers = [{ id: "root", onClose, children }, ...nestedLayers.values()];
   const topLayer = layers.at(-1);
 
@@ -14,6 +17,7 @@ function RootLayer({ onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setIsShown(true)}
       onRequestClose={() => topLayer.onClose()}
     >
       <SetNestedLayersContext value={setNestedLayers}>
@@ -24,11 +28,13 @@ function RootLayer({ onClose, children }) {
             aria-hidden={layer !== topLayer}
             style={StyleSheet.absoluteFill}
           >
-            {layer.children}
+            <ModalLayerContext value={{ isShown, isTop: layer === topLayer }}>
+              {layer.children}
+            </ModalLayerContext>
           </View>
         ))}
       </SetNestedLayersContext>
-      <Toast />
+      <TapBlocker />
     </Modal>
   );
 }
@@ -56,6 +62,13 @@ function NestedLayer({ setNestedLayers, onClose, children }) {
  */
 export default function ModalLayer(props) {
   const setNestedLayers = useContext(SetNestedLayersContext);
+
+  // Opening and closing both put other controls under the finger.
+  useLayoutEffect(() => {
+    blockTaps();
+    return blockTaps;
+  }, []);
+
   return setNestedLayers ? (
     <NestedLayer setNestedLayers={setNestedLayers} {...props} />
   ) : (

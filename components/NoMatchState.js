@@ -6,7 +6,7 @@ export default function NoMatchState({ action }) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="search-outline"
+      illustration="search"
       title={t("states.noMatchTitle")}
       hint={t("states.noMatchHint")}
       action={action}

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../theme/index.js";
 import PageBackground from "./PageBackground.js";
+import Toast from "./Toast.js";
 
 /** A page without a header, for a state that replaces the whole navigator. */
 export default function NoticePage({ children }) {
@@ -12,6 +13,7 @@ export default function NoticePage({ children }) {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      <Toast />
     </PageBackground>
   );
 }

@@ -8,6 +8,7 @@ import DiscardGuard from "./DiscardGuard.js";
 import OfflineBanner from "./OfflineBanner.js";
 import PageBackground from "./PageBackground.js";
 import ScreenHeader from "./ScreenHeader.js";
+import Toast from "./Toast.js";
 
 /**
  * The frame of a screen: header, offline banner, a fixed `toolbar`, the content, and a `footer` that
@@ -50,16 +51,17 @@ export default function ScreenContainer({
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
+      <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
+        <Toast bottomInset={footer ? 0 : bottomInset} />
+        {footer && (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
           >
             {footer}
           </View>
-        </KeyboardStickyView>
-      )}
+        )}
+      </KeyboardStickyView>
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
     </PageBackground>
   );

@@ -6,7 +6,13 @@ import IconButton from "./IconButton.js";
 import Row from "./Row.js";
 import Text from "./Text.js";
 
-/** A large title on a tab screen; a back button and a centred title on a stack screen. */
+// A title is already large, and shares its row with up to three controls.
+const MAX_TITLE_FONT_SCALE = 1.15;
+
+/**
+ * A large title on a tab screen; a back button and a centred title on a stack screen. A title that
+ * does not fit wraps.
+ */
 export default function ScreenHeader({ title, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,8 +27,7 @@ export default function ScreenHeader({ title, actions }) {
         role="heading"
         variant={isTabScreen ? "headline" : "title"}
         align={isTabScreen ? "left" : "center"}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >
         {title}

@@ -1,29 +1,27 @@
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSheetMotion } from "../hooks/useSheetMotion.js";
 import { colors, radii, spacing } from "../theme/index.js";
 import ModalLayer from "./ModalLayer.js";
 import Row from "./Row.js";
 import SheetScrollView from "./SheetScrollView.js";
 import Text from "./Text.js";
+import Toast from "./Toast.js";
 
-const ENTRY_OFFSET = 120;
-const ENTRY_DURATION_MS = 160;
-
-export default function SheetFrame({ title, headerRight, footer, onClose, children }) {
+/** With `isScrollable` false, the sheet takes the full height and `children` fill it, as a list does. */
+export default function SheetFrame({
+  title,
+  headerRight,
+  footer,
+  isScrollable = true,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
-
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: ENTRY_DURATION_MS,
-      useNativeDriver: true,
-    }).start();
-  }, [translateY]);
+  const { translateY, dragHandlers } = useSheetMotion(onClose);
 
   return (
     <ModalLayer onClose={onClose}>
@@ -33,22 +31,34 @@ export default function SheetFrame({ title, headerRight, footer, onClose, childr
         style={styles.scrim}
       >
         <Pressable
+          testID="sheetBackdrop"
           role="button"
           aria-label={t("common.close")}
           onPress={() => onClose()}
-          style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
+          style={[isScrollable && styles.backdrop, { minHeight: insets.top + spacing.lg }]}
         />
+        <Toast />
         <Animated.View
-          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fill,
+            { paddingBottom: insets.bottom, transform: [{ translateY }] },
+          ]}
         >
-          <View style={styles.handle} />
-          <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            {headerRight}
-          </Row>
-          <SheetScrollView>{children}</SheetScrollView>
+          <View testID="sheetHandle" {...dragHandlers}>
+            <View style={styles.handle} />
+            <Row justify="space-between" style={styles.header}>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              {headerRight}
+            </Row>
+          </View>
+          {isScrollable ? (
+            <SheetScrollView>{children}</SheetScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -58,13 +68,14 @@ export default function SheetFrame({ title, headerRight, footer, onClose, childr
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flexGrow: 1, outlineStyle: "solid", outlineWidth: 0 },
+  backdrop: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  fill: { flex: 1 },
   handle: {
     width: 40,
     height: 4,

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useHasJustChanged } from "../hooks/useDoubleTapGuard.js";
 import { sizes } from "../theme/index.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
@@ -11,10 +12,12 @@ export default function TextButton({
   onPress,
   style,
 }) {
+  const hasNewLabel = useHasJustChanged(label);
+
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      disabled={disabled}
+      disabled={disabled || hasNewLabel}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >

@@ -1,20 +1,33 @@
-import { useState } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { TextInput as NativeTextInput, StyleSheet } from "react-native";
+import { useModalLayer } from "../hooks/useModalLayer.js";
 import { colors, typography } from "../theme/index.js";
 import { MAX_FONT_SCALE } from "./Text.js";
 
 /** An unframed input in the app's typeface. `variant` is a key of `typography`. */
 export default function TextInput({
+  ref,
   variant = "input",
+  autoFocus = false,
   selectTextOnFocus = false,
   onFocus,
   onBlur,
   style,
   ...props
 }) {
+  const inputRef = useRef(null);
+  const { isShown } = useModalLayer();
+  // Android raises no keyboard for an input that takes focus before its Modal is shown.
+  const [isFocusDeferred] = useState(autoFocus && !isShown);
   const [isFocused, setIsFocused] = useState(false);
   // A lineHeight displaces the text of a single-line input on iOS.
   const { fontFamily, fontSize } = typography[variant];
+
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  useEffect(() => {
+    if (isFocusDeferred && isShown) inputRef.current.focus();
+  }, [isFocusDeferred, isShown]);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -28,6 +41,8 @@ export default function TextInput({
 
   return (
     <NativeTextInput
+      ref={inputRef}
+      autoFocus={autoFocus && !isFocusDeferred}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       // Android selects again at the next layout, and a keystroke then replaces the typed digits.
@@ -41,12 +56,5 @@ export default function TextInput({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    padding: 0,
-    color: colors.text,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
+  input: { flex: 1, padding: 0, color: colors.text },
 });

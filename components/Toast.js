@@ -1,19 +1,25 @@
 import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useModalLayer } from "../hooks/useModalLayer.js";
 import { useToastStore } from "../hooks/useToastStore.js";
-import { colors, radii, shadows, spacing, tones } from "../theme/index.js";
+import { colors, radii, spacing, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
 import Row from "./Row.js";
 import Text from "./Text.js";
 
-/** The current toast. A Modal covers the app's window, so ModalLayer renders its own. */
-export default function Toast() {
+/**
+ * The current toast. It takes its own space in the layout, so it covers no control: a screen renders
+ * it below its scrolling content, and a sheet above itself.
+ */
+export default function Toast({ bottomInset = 0 }) {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
-  if (!toast) return null;
+  const { isTop } = useModalLayer();
+  if (!toast || !isTop) return null;
 
   return (
-    <Row gap={10} style={[styles.toast, styles[toast.tone], { top: insets.top + spacing.sm }]}>
+    <Row
+      gap={10}
+      style={[styles.toast, styles[toast.tone], { marginBottom: bottomInset + spacing.sm }]}
+    >
       <Icon name={toast.tone === "danger" ? "alert-circle" : "checkmark-circle"} tone="inverse" />
       <Text variant="label" tone="inverse" style={styles.message}>
         {toast.message}
@@ -24,13 +30,11 @@ export default function Toast() {
 
 const styles = StyleSheet.create({
   toast: {
-    position: "absolute",
-    left: spacing.gutter,
-    right: spacing.gutter,
-    padding: 14,
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
     borderRadius: radii.input,
-    pointerEvents: "none",
-    ...shadows.floating,
   },
   success: { backgroundColor: colors.text },
   danger: { backgroundColor: tones.danger.foreground },

@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radii, shadows } from "../theme/index.js";
+import "./browser.css";
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const MAX_UNFRAMED_WIDTH = 520;

@@ -1,14 +1,15 @@
 import { useEffect, useState } from "react";
 
-const DEBOUNCE_DELAY_MS = 200;
+const DEFAULT_DELAY_MS = 200;
 
-export function useDebouncedValue(value) {
+export function useDebouncedValue(value, delayMs = DEFAULT_DELAY_MS) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    if (value === debouncedValue) return undefined;
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value]);
+  }, [value, debouncedValue, delayMs]);
 
   return debouncedValue;
 }

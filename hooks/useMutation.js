@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { isUnexpectedError } from "../domain/account/errorReport.js";
 import { useClient } from "./useClient.js";
 import { useDevice } from "./useDevice.js";
+import { blockTaps } from "./useDoubleTapGuard.js";
 import { useErrorReporter } from "./useErrorReporter.js";
 import { useIsOnline } from "./useIsOnline.js";
 import { showToast } from "./useToastStore.js";
@@ -29,6 +30,8 @@ export function useMutation(
   async function run(input) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    // A fast save can put another control under the finger before a second tap.
+    blockTaps();
     setState({ ...IDLE_STATE, isPending: true });
     let result;
     try {

@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import ScreenErrorBoundary from "../components/errorBoundaries/ScreenErrorBoundary.js";
 import { navigationTheme } from "./navigationTheme.js";
+import { stackListeners } from "./stackListeners.js";
 
 const Stack = createNativeStackNavigator();
 
@@ -9,7 +10,11 @@ const Stack = createNativeStackNavigator();
 export default function GuestNavigator({ routes }) {
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenLayout={ScreenErrorBoundary} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={ScreenErrorBoundary}
+        screenListeners={stackListeners}
+        screenOptions={{ headerShown: false }}
+      >
         {routes.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -7,6 +7,7 @@ import { useSession } from "../hooks/useSession.js";
 import { ignoreStaleActions } from "./ignoreStaleActions.js";
 import { navigationTheme } from "./navigationTheme.js";
 import { getRoleRoutes } from "./routes/index.js";
+import { stackListeners } from "./stackListeners.js";
 import TabNavigator from "./TabNavigator.js";
 
 const Stack = createNativeStackNavigator();
@@ -23,6 +24,7 @@ export default function StaffNavigator({ navigationProps }) {
         <Stack.Navigator
           UNSTABLE_router={ignoreStaleActions}
           screenLayout={ScreenErrorBoundary}
+          screenListeners={stackListeners}
           screenOptions={{ headerShown: false }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />

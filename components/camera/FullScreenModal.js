@@ -7,6 +7,7 @@ import IconButton from "../IconButton.js";
 import ModalLayer from "../ModalLayer.js";
 import Row from "../Row.js";
 import Text from "../Text.js";
+import Toast from "../Toast.js";
 
 /** The dark frame of the camera and the photo viewer. */
 export default function FullScreenModal({ title, controls, onClose, children }) {
@@ -24,6 +25,7 @@ export default function FullScreenModal({ title, controls, onClose, children }) 
           <IconButton icon="close" variant="inverse" label={t("common.close")} onPress={onClose} />
         </Row>
         <View style={styles.content}>{children}</View>
+        <Toast />
         <Row justify="center" gap={spacing.xl} style={styles.bar}>
           {controls}
         </Row>

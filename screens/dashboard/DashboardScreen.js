@@ -7,6 +7,7 @@ import Column from "../../components/Column.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import QueryView from "../../components/QueryView.js";
 import PendingSaveList from "../../components/saves/PendingSaveList.js";
+import Toast from "../../components/Toast.js";
 import { useDashboard } from "../../hooks/dashboard/useDashboard.js";
 import { colors, spacing } from "../../theme/index.js";
 import DashboardHero from "./DashboardHero.js";
@@ -56,6 +57,7 @@ export default function DashboardScreen() {
           </QueryView>
         </Column>
       </ScrollView>
+      <Toast />
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </Column>
   );

@@ -80,6 +80,19 @@ export async function press(label) {
   await waitFor(() => fireEvent.press(queryControls().at(-1)));
 }
 
+/**
+ * Presses `label`, and again at the moment that it disappears. That second tap is aimed at
+ * `coveredLabel`, and lands on the TapBlocker if that covers it. `press` is never blocked.
+ */
+export async function doubleTap(label, coveredLabel) {
+  await press(label);
+  await waitFor(() => {
+    expect(screen.queryAllByText(label).length).toBe(0);
+    const control = screen.getAllByLabelText(coveredLabel).at(-1);
+    fireEvent.press(screen.queryAllByTestId("tapBlocker").at(-1) ?? control);
+  });
+}
+
 export async function pressTab(name) {
   fireEvent.press(await findLast(() => screen.queryAllByRole("tab", { name }), `tab ${name}`));
 }

@@ -1,0 +1,11 @@
+/* A browser gives an input a minimum width and a focus ring, which a phone does not. */
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}
+
+/* A Modal moves the focus to its first control, which is the sheet's backdrop. */
+[data-testid="sheetBackdrop"] {
+  outline: none;
+}
