@@ -22,7 +22,7 @@ function listItems({ data, hasMore }, getGroupTitle) {
   return groups.flatMap(([title, records], groupIndex) => {
     // `hasMore` is undefined for a cached result, which may also end inside a group.
     const isComplete = groupIndex < groups.length - 1 || hasMore === false;
-    const group = { title, records, isComplete };
+    const group = { title, records, isComplete, isFirst: groupIndex === 0 };
     return records.map((record) => ({ id: record.id, record, group }));
   });
 }
@@ -45,11 +45,13 @@ function GroupHeader({ group: { title, records, isComplete }, getGroupTotal }) {
 /**
  * A PaginatedList that draws the records with the same `getGroupTitle(record)` as one card of
  * `renderRow(record)` rows. `getGroupTotal(records)` is shown once the whole group has loaded.
+ * `renderGroupHeader({ title, records, isComplete, isFirst })` replaces the header.
  */
 export default function GroupedList({
   result,
   getGroupTitle = () => null,
   getGroupTotal,
+  renderGroupHeader = (group) => <GroupHeader group={group} getGroupTotal={getGroupTotal} />,
   renderRow,
   ...listProps
 }) {
@@ -64,7 +66,7 @@ export default function GroupedList({
             resetKey={group}
             renderFallback={() => <GroupHeader group={group} />}
           >
-            <GroupHeader group={group} getGroupTotal={getGroupTotal} />
+            {renderGroupHeader(group)}
           </ErrorBoundary>
         )}
         <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>

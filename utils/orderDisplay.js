@@ -1,5 +1,9 @@
+import { groupBy, sumBy } from "../domain/collections.js";
 import { formatRupiah } from "../domain/money.js";
+import { getNextStatus, ORDER_STATUSES } from "../domain/orders/orderStatus.js";
 import { formatQuantity } from "../domain/quantity.js";
+
+const MAX_EXPRESS_HOURS = 24;
 
 export const STATUS_STYLES = {
   received: { tone: "neutral", icon: "basket" },
@@ -22,4 +26,45 @@ export function formatLineSummary(lines) {
 /** Returns `3,5 kg × Rp7.000`, with the billed quantity. */
 export function formatLinePrice({ qty, unit, unitPriceIdr }) {
   return `${formatQuantity(qty, unit)} × ${formatRupiah(unitPriceIdr)}`;
+}
+
+/** Returns `6,5 kg + 2 pcs`: the measured quantity in each unit. */
+export function formatTotalQuantity(lines) {
+  return [...groupBy(lines, (line) => line.unit)]
+    .map(([unit, unitLines]) =>
+      formatQuantity(
+        sumBy(unitLines, (line) => line.measuredQty),
+        unit,
+      ),
+    )
+    .join(" + ");
+}
+
+export function isExpressOrder({ lines }) {
+  return lines.some((line) => line.turnaroundHours <= MAX_EXPRESS_HOURS);
+}
+
+/** Returns `{ tone, label }`, or null for a cancelled order with nothing to refund. */
+export function describePaymentState(t, { status, balanceIdr, refundDueIdr, writtenOffIdr }) {
+  if (refundDueIdr > 0) {
+    return { tone: "warning", label: t("orders.badges.refundDue", { refundDueIdr }) };
+  }
+  if (status === "cancelled") return null;
+  if (balanceIdr > 0) return { tone: "warning", label: t("orders.badges.balance", { balanceIdr }) };
+  if (writtenOffIdr > 0) return { tone: "neutral", label: t("orderDetail.writtenOff") };
+  return { tone: "success", label: t("orders.badges.paid") };
+}
+
+/** Names the next step of `orders`, when all of them have the same one. */
+export function getAdvanceLabel(t, orders) {
+  const nextStatuses = [...new Set(orders.map(getNextStatus))];
+  return nextStatuses.length === 1
+    ? t(`orders.advanceTo.${nextStatuses[0]}`)
+    : t("orderList.selection.advance");
+}
+
+export function getFilterLabel(t, filter) {
+  return ORDER_STATUSES.includes(filter)
+    ? t(`orderStatuses.${filter}`)
+    : t(`orderList.filters.${filter}`);
 }

@@ -1,30 +1,97 @@
+import { DELIVERY_KINDS, getDeliveryId } from "../../domain/deliveries/delivery.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { optionalNameSchema, parseInput } from "../../domain/fieldSchemas.js";
+import { assertHandoverConfirmed, getHandoverWarnings } from "../../domain/orders/handover.js";
 import { MAX_ORDER_PHOTO_COUNT } from "../../domain/orders/order.js";
 import { assertOrderChangeable } from "../../domain/orders/orderAccess.js";
-import { assertNotCancelled, getNextStatus } from "../../domain/orders/orderStatus.js";
+import {
+  assertNotCancelled,
+  canAdvanceTo,
+  getNextStatus,
+} from "../../domain/orders/orderStatus.js";
+import { createWorkCredit, listCompletedStages } from "../../domain/orders/workCredits.js";
 import { getPhotoPath } from "../../domain/photo.js";
-import { OPERATOR_ROLES } from "../../domain/roles.js";
+import { toRecord } from "../../domain/record.js";
+import { CASHIER_ROLES, OPERATOR_ROLES } from "../../domain/roles.js";
 import { writePhoto } from "../photos.js";
+import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 import { createStamp } from "../stamps.js";
 import { getOrderReference } from "./queries.js";
 
+async function readWorker(client, transaction, staffId = client.staff.id) {
+  if (staffId === client.staff.id) return client.staff;
+  const worker = toRecord(await transaction.get(getBusinessDocument(client, "staff", staffId)));
+  if (!worker?.active) {
+    throw new DomainError("order/worker-inactive", `staffId ${staffId} is missing or inactive`);
+  }
+  return worker;
+}
+
 /**
- * Moves an order one step on from `expectedStatus`, and returns `{ status, didAdvance }`. An order
- * that has already left `expectedStatus` stays as it is, so a double tap moves one step.
+ * Moves an order from `expectedStatus` to `targetStatus`, which is its next status (the default) or
+ * "ready". `workerIds` maps a stage to the colleague who is credited in place of the caller.
+ *
+ * Returns `{ status, didAdvance }`. An order that has left `expectedStatus` stays as it is, so a
+ * repeated call moves it once. So does a ready order, which only handOverOrder moves.
  */
-export function advanceOrder(client, { orderId, expectedStatus }) {
+export function advanceOrder(client, { orderId, expectedStatus, targetStatus, workerIds = {} }) {
   const reference = getOrderReference(client, orderId);
 
-  return runSave(client, { order: reference }, (transaction, { order }) => {
+  return runSave(client, { order: reference }, async (transaction, { order }) => {
     assertOrderChangeable(client.staff, OPERATOR_ROLES, order);
     assertNotCancelled(order);
-    const status = getNextStatus(order);
-    if (order.status !== expectedStatus || !status)
+    const status = targetStatus ?? getNextStatus(order);
+    if (order.status !== expectedStatus || !canAdvanceTo(order, status)) {
       return { status: order.status, didAdvance: false };
-    transaction.update(reference, { status, [`timeline.${status}`]: createStamp(client) });
+    }
+
+    const stamp = createStamp(client);
+    const creditEntries = await Promise.all(
+      listCompletedStages(order, status).map(async (stage) => {
+        const worker = await readWorker(client, transaction, workerIds[stage]);
+        return [`workCredits.${stage}`, createWorkCredit(worker, order.branchId, stamp.at)];
+      }),
+    );
+    transaction.update(reference, {
+      status,
+      [`timeline.${status}`]: stamp,
+      ...Object.fromEntries(creditEntries),
+    });
     return { status, didAdvance: true };
+  });
+}
+
+/** Returns undefined for a role that cannot read deliveries, and for an order without any. */
+async function readDeliveries(client, transaction, order) {
+  if (!order.delivery || !CASHIER_ROLES.includes(client.staff.role)) return undefined;
+  const snapshots = await Promise.all(
+    DELIVERY_KINDS.map((kind) =>
+      transaction.get(getBusinessDocument(client, "deliveries", getDeliveryId(order.id, kind))),
+    ),
+  );
+  return snapshots.map(toRecord).filter(Boolean);
+}
+
+/**
+ * Marks a ready order delivered, and returns `{ status, didAdvance }`. `confirmedWarnings` is the
+ * result of getHandoverWarnings that the user accepted. Any other warning rejects the call.
+ */
+export function handOverOrder(client, { orderId, confirmedWarnings }) {
+  const reference = getOrderReference(client, orderId);
+
+  return runSave(client, { order: reference }, async (transaction, { order }) => {
+    assertOrderChangeable(client.staff, OPERATOR_ROLES, order);
+    assertNotCancelled(order);
+    if (order.status !== "ready") return { status: order.status, didAdvance: false };
+
+    const deliveries = await readDeliveries(client, transaction, order);
+    assertHandoverConfirmed(getHandoverWarnings(order, deliveries), confirmedWarnings);
+    transaction.update(reference, {
+      status: "delivered",
+      "timeline.delivered": createStamp(client),
+    });
+    return { status: "delivered", didAdvance: true };
   });
 }
 

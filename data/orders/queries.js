@@ -1,42 +1,45 @@
-import { orderBy, query, where } from "firebase/firestore";
-import { FILTER_STATUSES } from "../../domain/orders/orderFilter.js";
-import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
-import { whereEqualUnlessNull, whereInPeriod } from "../queryConstraints.js";
+import { limit, orderBy, query, where } from "firebase/firestore";
+import { FILTER_STATUSES, getOrderSort } from "../../domain/orders/orderFilter.js";
+import { CLOSED_STATUSES, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
+import { whereEqualUnlessNull, whereInPeriod, whereSearchToken } from "../queryConstraints.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
-function createFilterConstraints({ filter, date, timeZone }) {
-  switch (filter) {
-    case "overdue":
-      return [where("status", "in", IN_PROGRESS_STATUSES), orderBy("dueAt")];
-    case "uncollected":
-      return [where("status", "==", "ready"), orderBy("timeline.ready.at")];
-    case "refundDue":
-      return [where("refundDueIdr", ">", 0), orderBy("refundDueIdr", "desc")];
-    default:
-      return [
-        ...(filter === "all" ? [] : [where("status", "in", FILTER_STATUSES[filter])]),
-        ...(date ? whereInPeriod("createdAt", date, timeZone) : []),
-        orderBy("createdAt", "desc"),
-      ];
-  }
-}
+const MAX_WORKER_COUNT = 100;
 
 /**
- * "overdue" and "uncollected" list the oldest first and have no time bound, which would go stale
- * in a live query. The caller ends those lists with `meetsAgeThreshold`.
+ * "overdue", "dueToday" and "uncollected" list the oldest first and have no time bound, which would
+ * go stale in a live query. The caller ends those lists with `meetsAgeThreshold`.
  */
-export function queryOrders(client, { branchId, ...filters }) {
+export function queryOrders(client, { branchId, filter, date, timeZone }) {
   return query(
     getBusinessCollection(client, "orders"),
     ...whereEqualUnlessNull("branchId", branchId),
-    ...createFilterConstraints(filters),
+    ...(filter in FILTER_STATUSES ? [where("status", "in", FILTER_STATUSES[filter])] : []),
+    ...(filter === "refundDue" ? [where("refundDueIdr", ">", 0)] : []),
+    ...(date ? whereInPeriod("createdAt", date, timeZone) : []),
+    orderBy(...getOrderSort({ filter, date })),
   );
 }
 
-export function queryOrdersBySearchToken(client, searchToken) {
+export function queryLatestOrder(client, { branchId }) {
+  return query(queryOrders(client, { branchId, filter: "all" }), limit(1));
+}
+
+export function queryWorkers(client, { branchId }) {
+  return query(
+    getBusinessCollection(client, "staff"),
+    where("active", "==", true),
+    ...whereEqualUnlessNull("branchId", branchId),
+    orderBy("name"),
+    limit(MAX_WORKER_COUNT),
+  );
+}
+
+export function queryOrdersBySearchToken(client, { searchToken, isOpen }) {
   return query(
     getBusinessCollection(client, "orders"),
-    where("searchTokens", "array-contains", searchToken),
+    ...whereSearchToken(searchToken),
+    where("status", "in", isOpen ? OPEN_STATUSES : CLOSED_STATUSES),
     orderBy("createdAt", "desc"),
   );
 }

@@ -25,6 +25,7 @@ function listBusinessDocuments(
     fragrances: DEFAULT_FRAGRANCES,
     rounding: null,
     maxDiscountPercent: 20,
+    pieceRateStages: [],
     gateway: null,
     hasChatChannel: false,
     format: CURRENT_FORMAT,

@@ -3,6 +3,7 @@ import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
 import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { DAY_MS, HOUR_MS } from "../../domain/duration.js";
 import { getStatusSequence } from "../../domain/orders/orderStatus.js";
+import { createWorkCredit, listCompletedStages } from "../../domain/orders/workCredits.js";
 import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
 import { createStaffStamp } from "../../domain/stamp.js";
 import { createRandom } from "../createRandom.js";
@@ -62,10 +63,17 @@ function advanceToStatus(random, { order, branch, status, now }) {
   const stepDurationMs = (Math.min(order.dueAt, now) - order.createdAt) / (steps.length + 1);
   steps.forEach((step, index) => {
     const staff = step === "delivered" ? branch.cashier : branch.operator;
-    const at = moveIntoOpeningHours(addTime(order.createdAt, (index + 1) * stepDurationMs), branch);
-    order.timeline[step] = createStaffStamp(staff, at < now ? at : now);
+    const plannedAt = moveIntoOpeningHours(
+      addTime(order.createdAt, (index + 1) * stepDurationMs),
+      branch,
+    );
+    const at = plannedAt < now ? plannedAt : now;
+    for (const stage of listCompletedStages(order, step)) {
+      order.workCredits[stage] = createWorkCredit(staff, branch.id, at);
+    }
+    order.timeline[step] = createStaffStamp(staff, at);
+    order.status = step;
   });
-  order.status = status;
   if (order.timeline.ready)
     order.rackCode = `${random.pickItem(["A", "B", "C"])}${random.nextInteger(1, 6)}`;
 }

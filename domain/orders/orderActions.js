@@ -18,11 +18,6 @@ export function getMoneyAction(staff, order) {
   return order.balanceIdr > 0 ? "payment" : null;
 }
 
-/** Staff who take payments are offered one before they hand over an order with a balance. */
-export function requiresPaymentPrompt(staff, order) {
-  return order.status === "ready" && getMoneyAction(staff, order) === "payment";
-}
-
 export function canCorrectOrder(staff, order) {
   return canHandleOrderMoney(staff, order) && order.status === "received";
 }

@@ -2,22 +2,47 @@ import { DomainError } from "../DomainError.js";
 
 export const IN_PROGRESS_STATUSES = ["received", "washing", "washed", "ironing", "ironed"];
 export const OPEN_STATUSES = [...IN_PROGRESS_STATUSES, "ready"];
-export const ORDER_STATUSES = [...OPEN_STATUSES, "delivered", "cancelled"];
+export const CLOSED_STATUSES = ["delivered", "cancelled"];
+export const ORDER_STATUSES = [...OPEN_STATUSES, ...CLOSED_STATUSES];
+export const WASHING_STATUSES = ["washing", "washed"];
+export const IRONING_STATUSES = ["ironing", "ironed"];
 
-const IRONING_STATUSES = ["ironing", "ironed"];
+const FORWARD_STATUSES = [...OPEN_STATUSES, "delivered"];
 
-/** Returns the statuses that `order` passes through, from received to delivered. */
-export function getStatusSequence(order) {
-  return [...OPEN_STATUSES, "delivered"].filter(
-    (status) => order.requiresIroning || !IRONING_STATUSES.includes(status),
+/** "cancelled" is outside the sequence, and counts as before every other status. */
+export function isStatusAfter(status, otherStatus) {
+  return FORWARD_STATUSES.indexOf(status) > FORWARD_STATUSES.indexOf(otherStatus);
+}
+
+/** Returns the statuses that `order`'s lines require, from received to delivered. */
+export function getStatusSequence({ requiresWashing, requiresIroning }) {
+  return [
+    "received",
+    ...(requiresWashing ? WASHING_STATUSES : []),
+    ...(requiresIroning ? IRONING_STATUSES : []),
+    "ready",
+    "delivered",
+  ];
+}
+
+/**
+ * Returns the first required status after the current one, which an edit may have made optional.
+ * Returns null for a delivered or cancelled order.
+ */
+export function getNextStatus(order) {
+  if (!OPEN_STATUSES.includes(order.status)) return null;
+  return getStatusSequence(order).find((status) => isStatusAfter(status, order.status));
+}
+
+/** An order in progress moves to its next status, or straight to ready. */
+export function canAdvanceTo(order, status) {
+  return (
+    IN_PROGRESS_STATUSES.includes(order.status) && [getNextStatus(order), "ready"].includes(status)
   );
 }
 
-/** Returns null for a delivered or cancelled order. */
-export function getNextStatus(order) {
-  if (!OPEN_STATUSES.includes(order.status)) return null;
-  const sequence = getStatusSequence(order);
-  return sequence[sequence.indexOf(order.status) + 1];
+export function canJumpToReady(order) {
+  return canAdvanceTo(order, "ready") && getNextStatus(order) !== "ready";
 }
 
 export function isOrderOverdue(order, now) {
@@ -33,5 +58,5 @@ export function assertOrderStatus(order, allowedStatuses, errorCode) {
 }
 
 export function assertNotCancelled(order) {
-  assertOrderStatus(order, [...OPEN_STATUSES, "delivered"], "order/cancelled");
+  assertOrderStatus(order, FORWARD_STATUSES, "order/cancelled");
 }

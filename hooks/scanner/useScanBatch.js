@@ -1,15 +1,15 @@
 import { useRef, useState } from "react";
 import { advanceOrder } from "../../data/orders/orderUpdates.js";
-import { requiresPaymentPrompt } from "../../domain/orders/orderActions.js";
+import { WORK_STAGES } from "../../domain/orders/workCredits.js";
 import { useClient } from "../useClient.js";
 import { useDevice } from "../useDevice.js";
 
 /**
- * Advances each order that is added, once until `restart`. `entries` are
- * `{ order, outcome, status?, error? }`, newest first. `outcome` is "pending", "advanced",
- * "unchanged", "paymentDue" or "failed"; after the last two, the order can be added again.
+ * Advances each order that is added, once until `restart` and no further than ready, and credits
+ * `workerId` with the work. `entries` are `{ order, outcome, status?, error? }`, newest first.
+ * `outcome` is "pending", "advanced", "unchanged" or "failed"; a failed order can be added again.
  */
-export function useScanBatch({ onDuplicate, onPaymentDue }) {
+export function useScanBatch({ workerId, onDuplicate }) {
   const client = useClient();
   const { haptics } = useDevice();
   const [entries, setEntries] = useState([]);
@@ -25,29 +25,25 @@ export function useScanBatch({ onDuplicate, onPaymentDue }) {
     ]);
   }
 
-  async function advanceWithoutPayment(order) {
+  async function addOrder(order) {
+    if (claimedIdsRef.current.has(order.id)) {
+      onDuplicate(order);
+      return;
+    }
     claimedIdsRef.current.add(order.id);
     expectedStatusesRef.current[order.id] ??= order.status;
     logEntry({ order, outcome: "pending" });
     try {
-      const input = { orderId: order.id, expectedStatus: expectedStatusesRef.current[order.id] };
-      const { status, didAdvance } = await advanceOrder(client, input);
+      const { status, didAdvance } = await advanceOrder(client, {
+        orderId: order.id,
+        expectedStatus: expectedStatusesRef.current[order.id],
+        workerIds: Object.fromEntries(WORK_STAGES.map((stage) => [stage, workerId])),
+      });
       logEntry({ order, outcome: didAdvance ? "advanced" : "unchanged", status });
     } catch (error) {
       claimedIdsRef.current.delete(order.id);
       haptics.notifyError();
       logEntry({ order, outcome: "failed", error });
-    }
-  }
-
-  function addOrder(order) {
-    if (claimedIdsRef.current.has(order.id)) {
-      onDuplicate(order);
-    } else if (requiresPaymentPrompt(client.staff, order)) {
-      logEntry({ order, outcome: "paymentDue" });
-      onPaymentDue(order);
-    } else {
-      advanceWithoutPayment(order);
     }
   }
 
@@ -57,5 +53,5 @@ export function useScanBatch({ onDuplicate, onPaymentDue }) {
     setEntries([]);
   }
 
-  return { entries, addOrder, advanceWithoutPayment, restart };
+  return { entries, addOrder, restart };
 }

@@ -16,6 +16,7 @@ import marketplace from "./marketplace.json";
 import menu from "./menu.json";
 import messages from "./messages.json";
 import migration from "./migration.json";
+import orderHandling from "./orderHandling.json";
 import orders from "./orders.json";
 import payments from "./payments.json";
 import receipts from "./receipts.json";
@@ -47,6 +48,7 @@ export const catalogs = [
   menu,
   messages,
   migration,
+  orderHandling,
   orders,
   payments,
   receipts,

@@ -64,22 +64,6 @@ match /orders/{orderId} {
       && isRevision(before, order);
   }
 
-  function isAdvance(before, order) {
-    let nextStatuses = {
-      'received': 'washing',
-      'washing': 'washed',
-      'washed': before.requiresIroning ? 'ironing' : 'ready',
-      'ironing': 'ironed',
-      'ironed': 'ready',
-      'ready': 'delivered'
-    };
-    return isOperatorOf(before.branchId)
-      && changesOnly(['status', 'timeline'])
-      && order.status == nextStatuses[before.status]
-      && order.timeline.diff(before.timeline).affectedKeys().hasOnly([order.status])
-      && isStamp(order.timeline[order.status]);
-  }
-
   // The transfer's own rule checks who sends, receives or recalls it.
   function isTransferStart(order) {
     let transfer = getCommitted('transfers', order.transferId);

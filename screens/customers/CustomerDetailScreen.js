@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import EmptySection from "../../components/EmptySection.js";
-import PaginatedList from "../../components/PaginatedList.js";
+import GroupedList from "../../components/GroupedList.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { useCustomer, useCustomerOrders } from "../../hooks/customers/useCustomers.js";
-import OrderCard from "../orders/OrderCard.js";
+import CustomerOrderRow from "../orders/CustomerOrderRow.js";
 import CustomerActions from "./CustomerActions.js";
 import CustomerHero from "./CustomerHero.js";
 
@@ -47,7 +47,7 @@ export default function CustomerDetailScreen({ navigation, route }) {
             )
           }
         >
-          <PaginatedList
+          <GroupedList
             result={orders}
             header={renderHeader(customer)}
             skeletonHeights={[130, 130]}
@@ -58,7 +58,7 @@ export default function CustomerDetailScreen({ navigation, route }) {
                 hint={t("customers.noOrdersHint")}
               />
             }
-            renderItem={({ item }) => <OrderCard order={item} />}
+            renderRow={(order) => <CustomerOrderRow order={order} />}
           />
         </ScreenContainer>
       )}

@@ -1,4 +1,6 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
 import { sendChatNotification } from "../../data/messages/messages.js";
@@ -9,22 +11,34 @@ import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";
 import { showToast } from "../../hooks/useToastStore.js";
 
-/** Sends through the business's channel where it can, and otherwise opens a WhatsApp draft. */
+/** Sends through the business's channel where it can, and otherwise offers a WhatsApp draft. */
 export default function MessageActions({ order, kind, text, onDone }) {
   const { t } = useTranslation();
   const { business } = useSession();
   const { copyText, openWhatsApp } = useSharing();
   const getErrorMessage = useErrorMessage();
   const messageId = useDocumentId();
+  // The user can close the sheet and start other work before the server answers.
+  const isOpenRef = useRef(true);
   const mutation = useMutation(sendChatNotification, {
     successMessage: t("messages.sent"),
-    onSuccess: () => onDone(),
-    onError(error) {
-      showToast(t("messages.fallback", { cause: getErrorMessage(error) }), "danger");
-      openDraft();
+    onSuccess() {
+      if (isOpenRef.current) onDone();
+    },
+    onError() {
+      if (isOpenRef.current) return;
+      showToast(t("messages.notSent", { name: order.customerName, code: order.code }), "danger");
     },
   });
-  const canUseChannel = business.hasChatChannel && order.customerPhone && !mutation.isDisabled;
+  const canUseChannel =
+    business.hasChatChannel && order.customerPhone && !mutation.isDisabled && !mutation.error;
+
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
 
   function openDraft() {
     onDone();
@@ -37,19 +51,38 @@ export default function MessageActions({ order, kind, text, onDone }) {
   }
 
   return (
-    <Row>
-      <Button variant="tonal" icon="copy-outline" label={t("common.copy")} onPress={copyMessage} />
-      {canUseChannel ? (
-        <Button
-          fill
-          icon="send"
-          label={t("messages.send")}
-          isLoading={mutation.isPending}
-          onPress={() => mutation.run({ messageId, orderId: order.id, kind })}
+    <>
+      {mutation.error && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={t("messages.fallback", { cause: getErrorMessage(mutation.error) })}
         />
-      ) : (
-        <Button fill icon="logo-whatsapp" label={t("messages.openWhatsApp")} onPress={openDraft} />
       )}
-    </Row>
+      <Row>
+        <Button
+          variant="tonal"
+          icon="copy-outline"
+          label={t("common.copy")}
+          onPress={copyMessage}
+        />
+        {canUseChannel ? (
+          <Button
+            fill
+            icon="send"
+            label={t("messages.send")}
+            isLoading={mutation.isPending}
+            onPress={() => mutation.run({ messageId, orderId: order.id, kind })}
+          />
+        ) : (
+          <Button
+            fill
+            icon="logo-whatsapp"
+            label={t("messages.openWhatsApp")}
+            onPress={openDraft}
+          />
+        )}
+      </Row>
+    </>
   );
 }

@@ -1,34 +1,47 @@
 import { useTranslation } from "react-i18next";
 import DetailRow from "../../components/DetailRow.js";
-import { formatRupiah } from "../../domain/money.js";
+import { formatRupiah, formatSignedRupiah } from "../../domain/money.js";
+import { formatDecimal } from "../../domain/quantity.js";
 
-/** The subtotal, discount and redemption of `pricing`. Renders nothing without a deduction. */
+/** The rows that lead from `pricing`'s subtotal to its total. Renders nothing when there are none. */
 export default function DeductionRows({ pricing }) {
   const { t } = useTranslation();
-  const { subtotalIdr, discountIdr, pointsRedeemed, redeemedValueIdr, rewardName } = pricing;
-  if (discountIdr === 0 && pointsRedeemed === 0) return null;
-
+  const { subtotalIdr, discountIdr, discountPercent, deliveryFeeIdr, roundingIdr } = pricing;
+  const { pointsRedeemed, redeemedValueIdr, rewardName } = pricing;
   const redemptionName = rewardName
     ? t("orders.bill.reward", { name: rewardName })
     : t("orders.deductions.redeemPoints");
 
+  const rows = [
+    discountIdr > 0 && {
+      label: discountPercent
+        ? t("orderDetail.percentDiscount", { percent: formatDecimal(discountPercent) })
+        : t("orders.deductions.discount"),
+      value: formatRupiah(-discountIdr),
+      valueTone: "success",
+    },
+    pointsRedeemed > 0 && {
+      label: `${redemptionName} · ${t("orders.points", { count: pointsRedeemed })}`,
+      value: formatRupiah(-redeemedValueIdr),
+      valueTone: "success",
+    },
+    deliveryFeeIdr > 0 && {
+      label: t("orderDetail.deliveryFee"),
+      value: formatSignedRupiah(deliveryFeeIdr),
+    },
+    roundingIdr !== 0 && {
+      label: t("orderDetail.rounding"),
+      value: formatSignedRupiah(roundingIdr),
+    },
+  ].filter(Boolean);
+  if (rows.length === 0) return null;
+
   return (
     <>
       <DetailRow label={t("orders.bill.subtotal")} value={formatRupiah(subtotalIdr)} />
-      {discountIdr > 0 && (
-        <DetailRow
-          label={t("orders.deductions.discount")}
-          value={formatRupiah(-discountIdr)}
-          valueTone="success"
-        />
-      )}
-      {pointsRedeemed > 0 && (
-        <DetailRow
-          label={`${redemptionName} · ${t("orders.points", { count: pointsRedeemed })}`}
-          value={formatRupiah(-redeemedValueIdr)}
-          valueTone="success"
-        />
-      )}
+      {rows.map((row) => (
+        <DetailRow key={row.label} {...row} />
+      ))}
     </>
   );
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import IconTile from "../../components/IconTile.js";
+import Illustration from "../../components/Illustration.js";
 import ListRow from "../../components/ListRow.js";
 import { formatRupiah } from "../../domain/money.js";
 import { formatQuantity } from "../../domain/quantity.js";
 import { formatLinePrice } from "../../utils/orderDisplay.js";
-import { UNIT_TILES } from "../services/serviceDisplay.js";
 
 export default function OrderLineRow({ line }) {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export default function OrderLineRow({ line }) {
 
   return (
     <ListRow
-      leading={<IconTile {...UNIT_TILES[unit]} />}
+      leading={<Illustration name={line.illustration} size={40} />}
       title={name}
       subtitle={details.filter(Boolean).join(" · ")}
       value={formatRupiah(subtotalIdr)}

@@ -1,21 +1,23 @@
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
+import GroupedList from "../../components/GroupedList.js";
 import IconButton from "../../components/IconButton.js";
 import NoMatchState from "../../components/NoMatchState.js";
-import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { useOrders, useOrderSearch } from "../../hooks/orders/useOrders.js";
-import OrderCard from "./OrderCard.js";
+import { useBlockTapsOnRowMove } from "../../hooks/useBlockTapsOnRowMove.js";
 import AdvanceResultSheet from "./OrderList/AdvanceResultSheet.js";
 import OrderEmptyState from "./OrderList/OrderEmptyState.js";
-import OrderListHeader from "./OrderList/OrderListHeader.js";
+import OrderGroupHeader from "./OrderList/OrderGroupHeader.js";
 import OrderListToolbar from "./OrderList/OrderListToolbar.js";
+import OrderRow from "./OrderList/OrderRow.js";
 import SelectionFooter from "./OrderList/SelectionFooter.js";
 import { useOrderFilters } from "./OrderList/useOrderFilters.js";
+import { useOrderGroups } from "./OrderList/useOrderGroups.js";
 import { useOrderSelection } from "./OrderList/useOrderSelection.js";
 import { useAdvanceFlow } from "./useAdvanceFlow.js";
 
-const SKELETON_HEIGHTS = [168, 168, 168];
+const SKELETON_HEIGHTS = [72, 72, 72, 72, 72];
 
 export default function OrderListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -24,19 +26,21 @@ export default function OrderListScreen({ navigation }) {
   const foundOrders = useOrderSearch(filters.searchText);
   const isSearching = foundOrders !== null;
   const orders = foundOrders ?? filteredOrders;
+  const groups = useOrderGroups(filters, isSearching);
   const advanceFlow = useAdvanceFlow();
-  const selection = useOrderSelection();
+  const selection = useOrderSelection(orders.data);
+  useBlockTapsOnRowMove(orders.data?.map(({ id, status }) => `${id}:${status}`) ?? []);
 
   return (
     <ScreenContainer
-      title={t("orders.list.title")}
+      title={t("orderList.title")}
       isScrollable={false}
       headerActions={
         <>
           {!isSearching && <BranchPicker allowsAll />}
           <IconButton
             icon="scan-outline"
-            label={t("orders.list.scan")}
+            label={t("orderList.scan")}
             onPress={() => navigation.navigate("Scanner")}
           />
         </>
@@ -44,21 +48,24 @@ export default function OrderListScreen({ navigation }) {
       toolbar={<OrderListToolbar filters={filters} isSearching={isSearching} />}
       footer={selection.isActive && <SelectionFooter selection={selection} />}
     >
-      <PaginatedList
+      <GroupedList
+        // Each list starts at its top.
+        key={isSearching ? "search" : filters.filter}
         result={orders}
         skeletonHeights={SKELETON_HEIGHTS}
-        header={
-          <OrderListHeader
-            orders={orders.data}
-            date={filters.date}
-            isSearching={isSearching}
-            selection={selection}
-          />
-        }
         emptyState={isSearching ? <NoMatchState /> : <OrderEmptyState filters={filters} />}
-        renderItem={({ item: order }) => (
-          <OrderCard
+        getGroupTitle={groups.getGroupTitle}
+        renderGroupHeader={(group) => (
+          <OrderGroupHeader
+            group={group}
+            tone={groups.getGroupTone(group.records)}
+            onSelect={group.isFirst && selection.canStart ? selection.toggleActive : null}
+          />
+        )}
+        renderRow={(order) => (
+          <OrderRow
             order={order}
+            dueStyle={groups.dueStyle}
             isAdvancing={advanceFlow.pendingOrderIds.includes(order.id)}
             isSelecting={selection.isActive}
             isSelected={selection.includesOrder(order)}

@@ -1,12 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import Avatar from "../../components/Avatar.js";
 import Button from "../../components/Button.js";
 import ErrorText from "../../components/ErrorText.js";
 import FormField from "../../components/FormField.js";
-import ListCard from "../../components/ListCard.js";
-import ListRow from "../../components/ListRow.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import SaveButton from "../../components/SaveButton.js";
 import Sheet from "../../components/Sheet.js";
@@ -14,8 +11,8 @@ import { setRackCode } from "../../data/orders/orderUpdates.js";
 import { optionalNameSchema } from "../../domain/fieldSchemas.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { formatLineSummary } from "../../utils/orderDisplay.js";
 import MessageSheet from "../messages/MessageSheet.js";
+import OrderSubjectCard from "./OrderSubjectCard.js";
 
 const rackFormSchema = z.object({ rackCode: optionalNameSchema });
 
@@ -73,13 +70,7 @@ export default function RackSheet({ order, offersMessage = false, onClose }) {
       }
     >
       <OfflineBanner isForm />
-      <ListCard>
-        <ListRow
-          leading={<Avatar name={order.customerName} />}
-          title={order.customerName}
-          subtitle={formatLineSummary(order.lines)}
-        />
-      </ListCard>
+      <OrderSubjectCard order={order} />
       <FormField
         form={form}
         name="rackCode"

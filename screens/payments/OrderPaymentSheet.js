@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Text from "../../components/Text.js";
-import { advanceOrder } from "../../data/orders/orderUpdates.js";
+import { handOverOrder } from "../../data/orders/orderUpdates.js";
+import { getHandoverWarnings } from "../../domain/orders/handover.js";
 import { usePayOrders } from "../../hooks/payments/usePayOrders.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { showToast } from "../../hooks/useToastStore.js";
@@ -34,13 +35,14 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
   }
 
   // The payment is stored by now, so a failed handover is part of the result.
-  const handover = useMutation(advanceOrder, {
+  const handover = useMutation(handOverOrder, {
     onSuccess: (_, { payment }) => showResult({ ...payment, deliveredCode: order.code }),
     onError: (handoverError, { payment }) => showResult({ ...payment, handoverError }),
   });
   const payOrder = usePayOrders([order], {
     onSuccess(payment) {
-      if (isHandover) handover.run({ orderId: order.id, expectedStatus: "ready", payment });
+      const confirmedWarnings = getHandoverWarnings(order);
+      if (isHandover) handover.run({ orderId: order.id, confirmedWarnings, payment });
       else showResult(payment);
     },
   });

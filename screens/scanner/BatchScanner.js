@@ -5,27 +5,38 @@ import Banner from "../../components/Banner.js";
 import ListCard from "../../components/ListCard.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { useScanBatch } from "../../hooks/scanner/useScanBatch.js";
+import { useBlockTapsOnRowMove } from "../../hooks/useBlockTapsOnRowMove.js";
+import { useSession } from "../../hooks/useSession.js";
 import { showToast } from "../../hooks/useToastStore.js";
-import AdvancePrompt from "../orders/AdvancePrompt.js";
+import ReadyPrompt from "../orders/ReadyPrompt.js";
+import { useAdvanceFlow } from "../orders/useAdvanceFlow.js";
+import BatchWorkerPicker from "./BatchWorkerPicker.js";
 import OrderScanner from "./OrderScanner.js";
 import ScanLogRow from "./ScanLogRow.js";
 
 export default function BatchScanner() {
   const { t } = useTranslation();
+  const { staff, business } = useSession();
   const isFocused = useIsFocused();
-  const [prompt, setPrompt] = useState(null);
+  const advanceFlow = useAdvanceFlow();
+  const [readyOrder, setReadyOrder] = useState(null);
+  const [workerId, setWorkerId] = useState(staff.id);
   const batch = useScanBatch({
+    workerId,
     onDuplicate: ({ code }) => showToast(t("scanner.duplicate", { code })),
-    onPaymentDue: (order) => setPrompt((openPrompt) => openPrompt ?? { kind: "handover", order }),
   });
+  useBlockTapsOnRowMove(batch.entries.map(({ order }) => order.id));
 
   function addOrder(order) {
     // The camera keeps scanning behind a sheet.
-    if (!prompt) batch.addOrder(order);
+    if (!readyOrder && !advanceFlow.sheet) batch.addOrder(order);
   }
 
   return (
     <>
+      {business.pieceRateStages.length > 0 && (
+        <BatchWorkerPicker value={workerId} onChange={setWorkerId} />
+      )}
       <OrderScanner hint={t("scanner.batchHint")} onOrder={addOrder} />
       {batch.entries.length === 0 ? (
         <Banner icon="layers-outline" message={t("scanner.logHint")} />
@@ -40,19 +51,17 @@ export default function BatchScanner() {
               <ScanLogRow
                 key={entry.order.id}
                 entry={entry}
-                onNotify={(order) => setPrompt({ kind: "ready", order })}
+                advanceFlow={advanceFlow}
+                onNotify={setReadyOrder}
               />
             ))}
           </ListCard>
         </>
       )}
-      {prompt && isFocused && (
-        <AdvancePrompt
-          {...prompt}
-          onAdvance={batch.advanceWithoutPayment}
-          onClose={() => setPrompt(null)}
-        />
+      {readyOrder && isFocused && (
+        <ReadyPrompt order={readyOrder} onClose={() => setReadyOrder(null)} />
       )}
+      {advanceFlow.sheet}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../components/ChipGroup.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import BatchScanner from "./BatchScanner.js";
 import OrderScanner from "./OrderScanner.js";
 
@@ -9,8 +9,8 @@ export default function ScannerScreen({ navigation }) {
   const { t } = useTranslation();
   const [isBatch, setIsBatch] = useState(false);
   const modeOptions = [
-    { value: false, icon: "scan-outline", label: t("scanner.modes.single") },
-    { value: true, icon: "play-forward-outline", label: t("scanner.modes.batch") },
+    { value: false, label: t("scanner.modes.single") },
+    { value: true, label: t("scanner.modes.batch") },
   ];
 
   function openOrder(order) {
@@ -21,9 +21,7 @@ export default function ScannerScreen({ navigation }) {
   return (
     <ScreenContainer
       title={t("scanner.title")}
-      toolbar={
-        <ChipGroup layout="fill" options={modeOptions} value={isBatch} onChange={setIsBatch} />
-      }
+      toolbar={<SegmentedControl options={modeOptions} value={isBatch} onChange={setIsBatch} />}
     >
       {isBatch ? <BatchScanner /> : <OrderScanner onOrder={openOrder} />}
     </ScreenContainer>

@@ -67,6 +67,7 @@ export async function createTestBusiness({
       fragrances: DEFAULT_FRAGRANCES,
       rounding: null,
       maxDiscountPercent: null,
+      pieceRateStages: [],
       gateway: null,
       hasChatChannel: false,
       format: CURRENT_FORMAT,

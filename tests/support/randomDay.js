@@ -1,11 +1,12 @@
 // A seeded trading day that goes through the app's own commands.
 import { recordExpense, voidExpense } from "../../data/expenses/commands.js";
 import { cancelOrder, editOrder } from "../../data/orders/commands.js";
-import { advanceOrder } from "../../data/orders/orderUpdates.js";
+import { advanceOrHandOverOrder } from "../../data/orders/orderWorkflows.js";
 import { refundOrder, voidPayment } from "../../data/payments/commands.js";
 import { receiveTransfer, sendTransfer } from "../../data/transfers/commands.js";
 import { SERVICES } from "../../dev/demoData/catalog.js";
 import { EXPENSE_CATEGORIES } from "../../domain/expenses/expense.js";
+import { getHandoverWarnings } from "../../domain/orders/handover.js";
 import { createOrderLine } from "../../domain/orders/orderPricing.js";
 import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { PAYMENT_METHODS } from "../../domain/payments/payment.js";
@@ -42,7 +43,8 @@ function listOrderActions({ business, random, shifts }, order, payment) {
   const actions = {
     advance:
       OPEN_STATUSES.includes(status) &&
-      (() => advanceOrder(cashier, { orderId, expectedStatus: status })),
+      (() =>
+        advanceOrHandOverOrder(cashier, order, { confirmedWarnings: getHandoverWarnings(order) })),
     pay:
       order.balanceIdr > 0 &&
       (() => addPayment(cashier, { ...tender, tenderedIdr: Math.min(order.balanceIdr, 30000) })),

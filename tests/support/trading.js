@@ -2,7 +2,7 @@
 import { applyWrites } from "../../data/applyWrites.js";
 import { openCashSession } from "../../data/cash/commands.js";
 import { createCustomer } from "../../data/customers/commands.js";
-import { advanceOrder } from "../../data/orders/orderUpdates.js";
+import { advanceOrder, handOverOrder } from "../../data/orders/orderUpdates.js";
 import { recordPayment } from "../../data/payments/commands.js";
 import { getBusinessDocument } from "../../data/references.js";
 import { runSave } from "../../data/runSave.js";
@@ -14,6 +14,7 @@ import {
   calculateOrderPricing,
   createOrderLine,
 } from "../../domain/orders/orderPricing.js";
+import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
 import { planOrderCreation } from "../../domain/orders/planOrderCreation.js";
 import { KILOAN, TEBET } from "./business.js";
 import { createId } from "./clients.js";
@@ -99,9 +100,25 @@ export async function addPayment(client, { paymentId = createId(), ...fields }) 
   return { ...(await recordPayment(client, input)), paymentId };
 }
 
+/** Hands a ready order over, whatever its warnings. */
+export function confirmHandover(client, orderId) {
+  const confirmedWarnings = { balanceIdr: Infinity, refundDueIdr: Infinity, hasOpenDelivery: true };
+  return handOverOrder(client, { orderId, confirmedWarnings });
+}
+
+/** Takes a received order through each status up to `targetStatus`. */
 export async function advanceToStatus(client, orderId, targetStatus) {
   let status = "received";
-  while (status !== targetStatus && status !== "delivered") {
+  while (status !== targetStatus && IN_PROGRESS_STATUSES.includes(status)) {
     ({ status } = await advanceOrder(client, { orderId, expectedStatus: status }));
   }
+  if (targetStatus === "delivered") await confirmHandover(client, orderId);
+}
+
+/** Like addOrder, for an order that went straight to ready. */
+export async function addReadyOrder(client, fields) {
+  const order = await addOrder(client, fields);
+  const { orderId } = order;
+  await advanceOrder(client, { orderId, expectedStatus: "received", targetStatus: "ready" });
+  return order;
 }

@@ -12,6 +12,7 @@ const DEFAULT_SETTINGS = {
   fragrances: DEFAULT_FRAGRANCES,
   rounding: null,
   maxDiscountPercent: 20,
+  pieceRateStages: [],
   gateway: null,
   hasChatChannel: false,
 };

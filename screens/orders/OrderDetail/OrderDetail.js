@@ -11,13 +11,13 @@ import OrderDeliverySection from "../../deliveries/OrderDeliverySection.js";
 import OrderPaymentSheet from "../../payments/OrderPaymentSheet.js";
 import RefundSheet from "../../payments/RefundSheet.js";
 import OrderTransferSection from "../../transfers/OrderTransferSection.js";
+import AdvanceOptions from "../AdvanceOptions.js";
 import { useAdvanceFlow } from "../useAdvanceFlow.js";
-import BillCard from "./BillCard.js";
-import NotesCard from "./NotesCard.js";
+import LaundryCard from "./LaundryCard.js";
+import LocationCard from "./LocationCard.js";
 import OrderFooter from "./OrderFooter.js";
 import OrderMenuButton from "./OrderMenuButton.js";
 import OrderShortcuts from "./OrderShortcuts.js";
-import PhotoSection from "./PhotoSection.js";
 import ProgressCard from "./ProgressCard.js";
 
 export default function OrderDetail({ order, payments, cachedAt }) {
@@ -55,11 +55,18 @@ export default function OrderDetail({ order, payments, cachedAt }) {
           message={t("orders.detail.otherBranchMessage")}
         />
       )}
-      <ProgressCard order={order} payments={payments.data} />
+      <ProgressCard order={order} payments={payments.data}>
+        {canAdvance && (
+          <AdvanceOptions
+            orders={[order]}
+            isPending={advanceFlow.pendingOrderIds.includes(order.id)}
+            onAdvance={({ orders, ...options }) => advanceFlow.requestAdvance(orders[0], options)}
+          />
+        )}
+      </ProgressCard>
+      <LaundryCard order={order} payments={payments} />
       <OrderShortcuts order={order} />
-      <BillCard order={order} payments={payments} />
-      <NotesCard order={order} />
-      <PhotoSection order={order} />
+      <LocationCard order={order} />
       <OrderDeliverySection order={order} />
       {!isInTransit && <OrderTransferSection order={order} />}
       <OrderComplaintSection order={order} />

@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
-import { useIsOnline } from "../../../hooks/useIsOnline.js";
 import AdvanceButton from "../AdvanceButton.js";
 import FooterAmount from "../FooterAmount.js";
+import MoneyActionButton from "../MoneyActionButton.js";
 
 /** `moneyAction` and `advanceFlow` are null when the user cannot take that action. */
 export default function OrderFooter({ order, moneyAction, advanceFlow, onMoneyAction }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const isUnpaidHandover = !moneyAction && order.status === "ready" && order.balanceIdr > 0;
 
   return (
@@ -17,12 +15,11 @@ export default function OrderFooter({ order, moneyAction, advanceFlow, onMoneyAc
         <FooterAmount label={t("payments.balance")} amountIdr={order.balanceIdr} tone="warning" />
       )}
       {moneyAction && (
-        <Button
+        <MoneyActionButton
           fill
           variant={advanceFlow ? "outline" : "primary"}
-          label={moneyAction === "refund" ? t("payments.refund.action") : t("payments.take")}
-          disabled={!isOnline}
-          onPress={() => onMoneyAction(moneyAction)}
+          moneyAction={moneyAction}
+          onPress={onMoneyAction}
         />
       )}
       {advanceFlow && (

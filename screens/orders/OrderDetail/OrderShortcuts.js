@@ -1,14 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ShortcutGrid from "../../../components/ShortcutGrid.js";
+import { canChangeOrder } from "../../../domain/orders/orderAccess.js";
 import { canAdvanceOrder } from "../../../domain/orders/orderActions.js";
 import { canActInBranch } from "../../../domain/roles.js";
 import { usePrintOrderReceipt } from "../../../hooks/receipts/useOrderReceipt.js";
-import { useCanOpenRoute } from "../../../hooks/useCanOpenRoute.js";
 import { useSession } from "../../../hooks/useSession.js";
 import MessageSheet from "../../messages/MessageSheet.js";
 import SendTransferSheet from "../../transfers/SendTransferSheet.js";
+import PhotoSheet from "./PhotoSheet.js";
 import { useOrderLinks } from "./useOrderLinks.js";
 
 const SHORTCUT_COUNT = 4;
@@ -16,14 +16,13 @@ const SHORTCUT_COUNT = 4;
 /** One row of the actions that apply to `order`. Links to related screens fill the remainder. */
 export default function OrderShortcuts({ order }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canOpenRoute = useCanOpenRoute();
   const { staff, branches } = useSession();
   const links = useOrderLinks(order);
   const printReceipt = usePrintOrderReceipt(order.id);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const isOwnBranch = canActInBranch(staff, order.branchId);
+  const photoCount = order.photoPaths.length;
 
   const shortcuts = [
     {
@@ -39,19 +38,18 @@ export default function OrderShortcuts({ order }) {
         tone: "success",
         onPress: () => setSheetName("message"),
       },
+    (photoCount > 0 || canChangeOrder(staff, order)) && {
+      label: photoCount > 0 ? t("orderDetail.photoCount", { photoCount }) : t("orderDetail.photos"),
+      icon: "camera-outline",
+      tone: "aqua",
+      onPress: () => setSheetName("photos"),
+    },
     branches.length > 1 &&
       canAdvanceOrder(staff, order) && {
         label: t("orders.detail.transfer"),
         icon: "swap-horizontal",
         tone: "violet",
         onPress: () => setSheetName("transfer"),
-      },
-    isOwnBranch &&
-      canOpenRoute("ComplaintForm") && {
-        label: t("orders.detail.complain"),
-        icon: "chatbox-ellipses-outline",
-        tone: "warning",
-        onPress: () => navigation.navigate("ComplaintForm", { orderId: order.id }),
       },
     ...links,
   ];
@@ -60,6 +58,7 @@ export default function OrderShortcuts({ order }) {
     <>
       <ShortcutGrid shortcuts={shortcuts.filter(Boolean).slice(0, SHORTCUT_COUNT)} />
       {sheetName === "message" && <MessageSheet order={order} onClose={closeSheet} />}
+      {sheetName === "photos" && <PhotoSheet order={order} onClose={closeSheet} />}
       {sheetName === "transfer" && <SendTransferSheet orders={[order]} onClose={closeSheet} />}
     </>
   );

@@ -1,46 +1,71 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Avatar from "../../../components/Avatar.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import Row from "../../../components/Row.js";
 import Sheet from "../../../components/Sheet.js";
 import Text from "../../../components/Text.js";
+import TextButton from "../../../components/TextButton.js";
 import Touchable from "../../../components/Touchable.js";
-import { getStatusSequence } from "../../../domain/orders/orderStatus.js";
-import { colors, radii, spacing } from "../../../theme/index.js";
+import { useFormatters } from "../../../hooks/useFormatters.js";
+import { useSession } from "../../../hooks/useSession.js";
+import { spacing } from "../../../theme/index.js";
 import OrderQrCode from "../OrderQrCode.js";
-import OrderTiming from "../OrderTiming.js";
+import { useOrderTiming } from "../useOrderTiming.js";
+import ProgressSteps from "./ProgressSteps.js";
 import Timeline from "./Timeline.js";
+import WorkCreditList from "./WorkCreditList.js";
 
-export default function ProgressCard({ order, payments = [] }) {
+/** `children` are the controls that follow the progress. */
+export default function ProgressCard({ order, payments = [], children }) {
   const { t } = useTranslation();
-  const [isQrCodeOpen, setIsQrCodeOpen] = useState(false);
+  const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
+  const timing = useOrderTiming(order, "weekdayDateTime");
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const { staffName, at } = order.timeline[order.status];
 
   return (
     <Card style={styles.card}>
       <Row gap={10}>
         <Avatar name={order.customerName} />
-        <Column fill gap={2}>
+        <Column fill>
           <Text variant="section">{order.customerName}</Text>
-          <OrderTiming order={order} />
+          <Text
+            variant={timing.tone === "secondary" ? "caption" : "captionStrong"}
+            tone={timing.tone}
+          >
+            {timing.text}
+          </Text>
         </Column>
         <Touchable
           aria-label={t("orders.detail.enlargeQrCode")}
-          onPress={() => setIsQrCodeOpen(true)}
+          onPress={() => setSheetName("qrCode")}
         >
           <OrderQrCode orderId={order.id} code={order.code} size={46} />
         </Touchable>
       </Row>
-      <Row aria-hidden gap={spacing.xs}>
-        {getStatusSequence(order).map((status) => (
-          <View key={status} style={[styles.segment, status in order.timeline && styles.reached]} />
-        ))}
+      <ProgressSteps order={order} />
+      <Row style={styles.latestEvent}>
+        <Column fill>
+          <Text variant="caption" tone="secondary">
+            <Text variant="captionStrong">{t(`orderStatuses.${order.status}`)}</Text>
+            {` · ${staffName}, ${formatDate(at, "dayMonthTime")}`}
+          </Text>
+        </Column>
+        <TextButton label={t("orderDetail.history")} onPress={() => setSheetName("history")} />
       </Row>
-      <Timeline order={order} payments={payments} />
-      {isQrCodeOpen && (
-        <Sheet title={order.code} onClose={() => setIsQrCodeOpen(false)}>
+      {children}
+      {sheetName === "history" && (
+        <Sheet title={t("orderDetail.historyTitle", { code: order.code })} onClose={closeSheet}>
+          <Timeline order={order} payments={payments} />
+          <WorkCreditList order={order} />
+        </Sheet>
+      )}
+      {sheetName === "qrCode" && (
+        <Sheet title={order.code} onClose={closeSheet}>
           <Column align="center" gap={spacing.lg} style={styles.enlargedQrCode}>
             <OrderQrCode orderId={order.id} code={order.code} size={220} />
             <Text variant="section" align="center">
@@ -55,7 +80,6 @@ export default function ProgressCard({ order, payments = [] }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  segment: { flex: 1, height: 6, backgroundColor: colors.border, borderRadius: radii.pill },
-  reached: { backgroundColor: colors.primary },
+  latestEvent: { marginVertical: -10 },
   enlargedQrCode: { paddingVertical: spacing.gutter },
 });

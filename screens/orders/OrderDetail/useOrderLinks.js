@@ -1,12 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { canActInBranch } from "../../../domain/roles.js";
 import { useCanOpenRoute } from "../../../hooks/useCanOpenRoute.js";
+import { useSession } from "../../../hooks/useSession.js";
 
 /** Returns `{ label, icon, tone, onPress }` for each related screen that the role can open. */
-export function useOrderLinks({ id: orderId, customerId }) {
+export function useOrderLinks({ id: orderId, customerId, branchId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
+  const { staff } = useSession();
 
   return [
     {
@@ -21,5 +24,12 @@ export function useOrderLinks({ id: orderId, customerId }) {
       tone: "aqua",
       onPress: () => navigation.navigate("CustomerDetail", { customerId }),
     },
+    canOpenRoute("ComplaintForm") &&
+      canActInBranch(staff, branchId) && {
+        label: t("orders.detail.complain"),
+        icon: "chatbox-ellipses-outline",
+        tone: "warning",
+        onPress: () => navigation.navigate("ComplaintForm", { orderId }),
+      },
   ].filter(Boolean);
 }

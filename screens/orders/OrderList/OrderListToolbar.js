@@ -1,19 +1,33 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import ChipGroup from "../../../components/ChipGroup.js";
 import Column from "../../../components/Column.js";
+import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
 import SearchField from "../../../components/SearchField.js";
-import { UNCOLLECTED_DAY_COUNTS } from "../../../domain/orders/orderFilter.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
+import { countFilteredOrders, TAB_FILTERS } from "../../../domain/orders/orderFilter.js";
+import { useStatusCounts } from "../../../hooks/reports/useSummaries.js";
+import { useSession } from "../../../hooks/useSession.js";
 import { spacing } from "../../../theme/index.js";
-import DateFilterButton from "./DateFilterButton.js";
-import OrderFilterChips from "./OrderFilterChips.js";
+import AppliedFilters from "./AppliedFilters.js";
+import OrderFilterSheet from "./OrderFilterSheet.js";
 
 export default function OrderListToolbar({ filters, isSearching }) {
   const { t } = useTranslation();
-  const dayCountOptions = UNCOLLECTED_DAY_COUNTS.map((count) => ({
-    value: count,
-    label: t("orders.list.minimumDays", { count }),
+  const statusCounts = useStatusCounts(useSession().selectedBranchId).data;
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+
+  function countOrders(filter) {
+    // The counts cover all dates.
+    if (!statusCounts || filters.date) return undefined;
+    return countFilteredOrders(filter, statusCounts) || undefined;
+  }
+
+  const tabs = TAB_FILTERS.map((filter) => ({
+    value: filter,
+    label: t(`orderList.tabs.${filter}`),
+    count: countOrders(filter),
   }));
 
   return (
@@ -21,20 +35,29 @@ export default function OrderListToolbar({ filters, isSearching }) {
       <Row>
         <Column fill>
           <SearchField
-            placeholder={t("orders.list.search")}
+            placeholder={t("orderList.search")}
             value={filters.searchText}
             onChange={filters.setSearchText}
           />
         </Column>
-        {!isSearching && <DateFilterButton value={filters.date} onChange={filters.selectDate} />}
+        {!isSearching && (
+          <IconButton
+            icon="options-outline"
+            label={t("orderList.filter")}
+            variant={filters.isNarrowed ? "selected" : "default"}
+            onPress={() => setIsFilterOpen(true)}
+          />
+        )}
       </Row>
-      {!isSearching && <OrderFilterChips filters={filters} />}
-      {!isSearching && filters.filter === "uncollected" && (
-        <ChipGroup
-          layout="fill"
-          options={dayCountOptions}
-          value={filters.uncollectedDayCount}
-          onChange={filters.selectUncollectedDayCount}
+      {!isSearching && (
+        <SegmentedControl options={tabs} value={filters.tab} onChange={filters.selectFilter} />
+      )}
+      {!isSearching && filters.isNarrowed && <AppliedFilters filters={filters} />}
+      {isFilterOpen && (
+        <OrderFilterSheet
+          filters={filters}
+          countOrders={countOrders}
+          onClose={() => setIsFilterOpen(false)}
         />
       )}
     </Column>
@@ -42,6 +65,6 @@ export default function OrderListToolbar({ filters, isSearching }) {
 }
 
 const styles = StyleSheet.create({
-  // The list header's touch target supplies the space below.
+  // The first group header's touch target supplies the space below.
   toolbar: { marginBottom: -spacing.sm },
 });

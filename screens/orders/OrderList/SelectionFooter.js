@@ -4,28 +4,30 @@ import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
 import Text from "../../../components/Text.js";
-import { getNextStatus } from "../../../domain/orders/orderStatus.js";
+import { getAdvanceLabel } from "../../../utils/orderDisplay.js";
+import AdvanceOptions from "../AdvanceOptions.js";
 
 export default function SelectionFooter({ selection: { orders, mutation, toggleActive } }) {
   const { t } = useTranslation();
-  const nextStatuses = [...new Set(orders.map(getNextStatus))];
+  const advanceSelection = (options) => mutation.run({ orders, ...options });
 
   return (
-    <Row>
-      <IconButton icon="close" label={t("orders.selection.cancel")} onPress={toggleActive} />
-      <Column fill>
-        <Text variant="bodyStrong">{t("orders.selection.count", { count: orders.length })}</Text>
-      </Column>
-      <SaveButton
-        mutation={mutation}
-        label={
-          nextStatuses.length === 1
-            ? t(`orders.advanceTo.${nextStatuses[0]}`)
-            : t("orders.selection.advance")
-        }
-        disabled={orders.length === 0}
-        onPress={() => mutation.run(orders)}
-      />
-    </Row>
+    <>
+      <AdvanceOptions orders={orders} isPending={mutation.isPending} onAdvance={advanceSelection} />
+      <Row>
+        <IconButton icon="close" label={t("orderList.selection.cancel")} onPress={toggleActive} />
+        <Column fill>
+          <Text variant="bodyStrong">
+            {t("orderList.selection.count", { count: orders.length })}
+          </Text>
+        </Column>
+        <SaveButton
+          mutation={mutation}
+          label={getAdvanceLabel(t, orders)}
+          disabled={orders.length === 0}
+          onPress={advanceSelection}
+        />
+      </Row>
+    </>
   );
 }

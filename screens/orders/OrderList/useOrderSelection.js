@@ -3,21 +3,23 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
 import { advanceOrders } from "../../../data/orders/orderWorkflows.js";
+import { canAdvanceOrder } from "../../../domain/orders/orderActions.js";
 import { useMutation } from "../../../hooks/useMutation.js";
+import { useSession } from "../../../hooks/useSession.js";
 import { useStableCallback } from "../../../hooks/useStableCallback.js";
 import { showToast } from "../../../hooks/useToastStore.js";
 
 /**
- * Multi-select advance. `orders` holds each record as it was when selected, so an order that
- * another device advances meanwhile does not move a second step. `results` is set when the
- * outcome needs attention: a failure, or a ready order whose customer can be notified.
+ * Multi-select advance among `listedOrders`. `orders` holds the selected ones that are still
+ * listed, each as it was when selected, so an order that another device advances meanwhile does not
+ * move a second step. `results` is set when the outcome needs attention: a failure, or a ready order.
  */
-export function useOrderSelection() {
+export function useOrderSelection(listedOrders = []) {
   const { t } = useTranslation();
+  const { staff } = useSession();
   const [selectedOrders, setSelectedOrders] = useState(null);
   const [results, setResults] = useState(null);
   const isActive = selectedOrders !== null;
-  const orders = selectedOrders ?? [];
 
   const mutation = useMutation(advanceOrders, {
     onSuccess(newResults) {
@@ -25,10 +27,15 @@ export function useOrderSelection() {
       if (newResults.some(({ error, status }) => error || status === "ready")) {
         setResults(newResults);
       } else {
-        showToast(t("orders.selection.advanced", { count: newResults.length }));
+        showToast(t("orderList.selection.advanced", { count: newResults.length }));
       }
     },
   });
+
+  // Each saved order leaves the list before the whole batch has finished.
+  const orders = (selectedOrders ?? []).filter(
+    ({ id }) => mutation.isPending || listedOrders.some((order) => order.id === id),
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -53,6 +60,7 @@ export function useOrderSelection() {
 
   return {
     isActive,
+    canStart: !isActive && listedOrders.some((order) => canAdvanceOrder(staff, order)),
     orders,
     results,
     mutation,

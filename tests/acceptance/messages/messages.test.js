@@ -1,5 +1,6 @@
 import { fireEvent } from "@testing-library/react-native";
-import { connectChatChannel } from "../../../data/messages/messages.js";
+import * as messages from "../../../data/messages/messages.js";
+import { DomainError } from "../../../domain/DomainError.js";
 import { expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createChannelCredential, listSentMessages } from "../../support/chatChannel.js";
@@ -91,13 +92,30 @@ test("the owner connects a channel, sends through it and disconnects it", async 
   await expectText("Hubungkan nomor bisnis");
 });
 
-test("when the channel refuses a message, the app opens WhatsApp", async () => {
+test("when the channel rejects a message, the sheet offers WhatsApp", async () => {
   const { device, owner, openMessageSheet } = await renderAppWithOrder("cashier");
-  await connectChatChannel(owner, createChannelCredential());
+  await messages.connectChatChannel(owner, createChannelCredential());
   await openMessageSheet();
 
   await press("Kirim pesan");
 
   await expectText("Templat ini belum disetujui Meta. Kirim lewat WhatsApp di HP ini.");
+  expect(device.linking.openUrl.calls).toEqual([]);
+  await press("Buka WhatsApp");
   expect(await waitForCall(device.linking.openUrl)).toContain("phone=6281200000142&text=Halo");
+});
+
+test("a message that fails after its sheet has closed does not open WhatsApp", async () => {
+  const { device, owner, openMessageSheet } = await renderAppWithOrder("cashier");
+  await messages.connectChatChannel(owner, createChannelCredential());
+  const response = Promise.withResolvers();
+  jest.spyOn(messages, "sendChatNotification").mockReturnValueOnce(response.promise);
+  await openMessageSheet();
+  await press("Kirim pesan");
+  await press("Tutup");
+
+  response.reject(new DomainError("network/unreachable", "the request timed out"));
+
+  await expectText(/^Pesan untuk Rina Wulandari \(TBT-0001\) tidak terkirim/);
+  expect(device.linking.openUrl.calls).toEqual([]);
 });

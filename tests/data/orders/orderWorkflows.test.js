@@ -1,31 +1,47 @@
 import { advanceOrders } from "../../../data/orders/orderWorkflows.js";
 import { createTestBusiness } from "../../support/business.js";
-import { addOrder, advanceToStatus } from "../../support/trading.js";
+import { addCashSession, addOrder, addReadyOrder } from "../../support/trading.js";
+
+const UNCONFIRMED = { error: { code: "order/handover-unconfirmed" } };
 
 let business;
-let readyOrder;
+let owner;
+let tender;
 
-beforeEach(async () => {
+beforeAll(async () => {
   business = await createTestBusiness();
-  const { orderId } = await addOrder(business.owner);
-  await advanceToStatus(business.owner, orderId, "ready");
-  readyOrder = await business.read(`orders/${orderId}`);
+  owner = business.owner;
+  tender = { sessionId: await addCashSession(owner), method: "cash", tenderedIdr: 24500 };
 });
 
-test("a multi-order advance skips a handover whose balance the user could collect", async () => {
-  const { orderId } = await addOrder(business.owner);
-  const receivedOrder = await business.read(`orders/${orderId}`);
+function readOrders(...addedOrders) {
+  return Promise.all(addedOrders.map(({ orderId }) => business.read(`orders/${orderId}`)));
+}
 
-  const results = await advanceOrders(business.owner, [readyOrder, receivedOrder]);
+test("a batch of ready orders hands over only those without a warning", async () => {
+  const orders = await readOrders(
+    await addReadyOrder(owner),
+    await addReadyOrder(owner, { tender }),
+  );
 
-  expect(results).toMatchObject([
-    { error: { code: "order/handover-has-balance" } },
+  const results = await advanceOrders(await business.addStaff("operator"), { orders });
+
+  expect(results).toMatchObject([UNCONFIRMED, { status: "delivered" }]);
+});
+
+test("a batch of mixed statuses hands nothing over", async () => {
+  const orders = await readOrders(await addReadyOrder(owner, { tender }), await addOrder(owner));
+
+  expect(await advanceOrders(owner, { orders })).toMatchObject([
+    UNCONFIRMED,
     { status: "washing" },
   ]);
 });
 
-test("an operator's multi-order advance delivers an order with a balance", async () => {
-  const results = await advanceOrders(await business.addStaff("operator"), [readyOrder]);
+test("a batch jumps to ready", async () => {
+  const orders = await readOrders(await addOrder(owner), await addOrder(owner));
 
-  expect(results).toMatchObject([{ status: "delivered" }]);
+  const results = await advanceOrders(owner, { orders, targetStatus: "ready" });
+
+  expect(results).toMatchObject([{ status: "ready" }, { status: "ready" }]);
 });

@@ -16,6 +16,7 @@ test("writes the business, its first branch and its owner", async () => {
     pointsPerIdr: 0.01,
     rounding: null,
     maxDiscountPercent: 20,
+    pieceRateStages: [],
     gateway: null,
     hasChatChannel: false,
     format: 2,

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import PhotoGrid from "../../../components/camera/PhotoGrid.js";
-import Card from "../../../components/Card.js";
-import DiscardGuard from "../../../components/DiscardGuard.js";
-import SectionHeader from "../../../components/SectionHeader.js";
+import OfflineBanner from "../../../components/OfflineBanner.js";
+import Sheet from "../../../components/Sheet.js";
 import Text from "../../../components/Text.js";
 import { addOrderPhotos } from "../../../data/orders/orderWorkflows.js";
 import { MAX_ORDER_PHOTO_COUNT } from "../../../domain/orders/order.js";
@@ -12,7 +11,7 @@ import { useMutation } from "../../../hooks/useMutation.js";
 import { useSession } from "../../../hooks/useSession.js";
 import SaveStatusBanner from "../SaveStatusBanner.js";
 
-export default function PhotoSection({ order }) {
+export default function PhotoSheet({ order, onClose }) {
   const { t } = useTranslation();
   const canAddPhotos = canChangeOrder(useSession().staff, order);
   const [unsavedPhotos, setUnsavedPhotos] = useState([]);
@@ -21,7 +20,6 @@ export default function PhotoSection({ order }) {
     ...order.photoPaths.map((path) => ({ path })),
     ...unsavedPhotos.filter(({ id }) => !order.photoPaths.some((path) => path.endsWith(id))),
   ];
-  if (photos.length === 0 && !canAddPhotos) return null;
 
   function savePhotos(newPhotos) {
     setUnsavedPhotos(newPhotos);
@@ -31,27 +29,29 @@ export default function PhotoSection({ order }) {
   const canCapture = canAddPhotos && !addPhotos.isPending && !addPhotos.isDisabled;
 
   return (
-    <>
-      <SectionHeader title={t("orders.photos.title")} />
-      <Card>
-        <PhotoGrid
-          photos={photos}
-          maxCount={canCapture ? MAX_ORDER_PHOTO_COUNT : 0}
-          onAdd={(photo) => savePhotos([...unsavedPhotos, photo])}
-        />
-        {photos.length === 0 && (
-          <Text variant="caption" tone="secondary">
-            {t("orders.photos.hint")}
-          </Text>
-        )}
-        <SaveStatusBanner
-          mutation={addPhotos}
-          pendingTitle={t("orders.photos.saving")}
-          errorTitle={t("orders.photos.failed")}
-          onRetry={() => savePhotos(unsavedPhotos)}
-        />
-      </Card>
-      <DiscardGuard hasUnsavedChanges={unsavedPhotos.length > 0} />
-    </>
+    <Sheet
+      title={t("orders.photos.title")}
+      isBusy={addPhotos.isPending}
+      hasUnsavedChanges={unsavedPhotos.length > 0}
+      onClose={onClose}
+    >
+      <OfflineBanner />
+      <PhotoGrid
+        photos={photos}
+        maxCount={canCapture ? MAX_ORDER_PHOTO_COUNT : 0}
+        onAdd={(photo) => savePhotos([...unsavedPhotos, photo])}
+      />
+      {photos.length === 0 && (
+        <Text variant="caption" tone="secondary">
+          {t("orders.photos.hint")}
+        </Text>
+      )}
+      <SaveStatusBanner
+        mutation={addPhotos}
+        pendingTitle={t("orders.photos.saving")}
+        errorTitle={t("orders.photos.failed")}
+        onRetry={() => savePhotos(unsavedPhotos)}
+      />
+    </Sheet>
   );
 }

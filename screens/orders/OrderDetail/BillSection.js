@@ -1,27 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Banner from "../../../components/Banner.js";
-import Card from "../../../components/Card.js";
-import Column from "../../../components/Column.js";
 import DetailRow from "../../../components/DetailRow.js";
-import Divider from "../../../components/Divider.js";
 import ErrorText from "../../../components/ErrorText.js";
 import { formatRupiah, formatSignedRupiah } from "../../../domain/money.js";
+import { isSettled } from "../../../domain/orders/handover.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
-import { spacing } from "../../../theme/index.js";
 import BalanceBanner from "../../payments/BalanceBanner.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
 import DeductionRows from "../DeductionRows.js";
-import OrderLineRow from "../OrderLineRow.js";
 import PointsEarnedRow from "../PointsEarnedRow.js";
 
 /** `payments` is a query result. Without its data, as for an operator, one row shows `paidIdr`. */
-export default function BillCard({ order, payments }) {
+export default function BillSection({ order, payments }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
-  const { status, lines, totalIdr, paidIdr, balanceIdr, refundDueIdr } = order;
-  const isSettled = status !== "cancelled" && balanceIdr === 0 && refundDueIdr === 0;
+  const { status, totalIdr, paidIdr, writtenOffIdr, balanceIdr, refundDueIdr } = order;
+  const isPaid = status !== "cancelled" && isSettled(order) && writtenOffIdr === 0;
 
   function describePayment({ kind, method, createdAt }) {
     const detail =
@@ -30,13 +25,7 @@ export default function BillCard({ order, payments }) {
   }
 
   return (
-    <Card>
-      <Column style={styles.lines}>
-        {lines.map((line) => (
-          <OrderLineRow key={line.serviceId} line={line} />
-        ))}
-      </Column>
-      <Divider isDashed />
+    <>
       <DeductionRows pricing={order} />
       <DetailRow isTotal label={t("common.total")} value={formatRupiah(totalIdr)} />
       {payments.data?.map((payment) => (
@@ -49,17 +38,16 @@ export default function BillCard({ order, payments }) {
       {!payments.data && paidIdr > 0 && (
         <DetailRow label={t("orders.bill.paid")} value={formatRupiah(-paidIdr)} />
       )}
+      {writtenOffIdr > 0 && (
+        <DetailRow label={t("orderDetail.writtenOff")} value={formatRupiah(-writtenOffIdr)} />
+      )}
       <ErrorText error={payments.error} />
       <PointsEarnedRow pointsEarned={order.pointsEarned} />
       <BalanceBanner balanceIdr={balanceIdr} />
       <RefundDueBanner refundDueIdr={refundDueIdr} />
-      {isSettled && (
+      {isPaid && (
         <Banner tone="success" icon="checkmark-circle-outline" title={t("orders.badges.paid")} />
       )}
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  lines: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
-});

@@ -1,0 +1,17 @@
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useSession } from "../../hooks/useSession.js";
+import { formatLineSummary } from "../../utils/orderDisplay.js";
+import OrderRowLayout from "./OrderRowLayout.js";
+
+/** An order in the history of one customer, so its title is the laundry. */
+export default function CustomerOrderRow({ order }) {
+  const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
+
+  return (
+    <OrderRowLayout
+      order={order}
+      title={formatLineSummary(order.lines)}
+      details={[formatDate(order.createdAt, "date")]}
+    />
+  );
+}
