@@ -28,6 +28,12 @@ export function getBusinessDate(date, timeZone) {
   return toZonedMoment(date, timeZone).format(PERIOD_FORMATS.day);
 }
 
+/** Returns the number of business dates from `date` to `now`, and 0 when `date` is later. */
+export function countElapsedDays(date, now, timeZone) {
+  const start = toZonedMoment(date, timeZone).startOf("day");
+  return Math.max(toZonedMoment(now, timeZone).diff(start, "days"), 0);
+}
+
 export function getBusinessMonth(date, timeZone) {
   return toZonedMoment(date, timeZone).format(PERIOD_FORMATS.month);
 }

@@ -7,6 +7,7 @@ const DATE_STYLES = {
   dayMonth: "D MMM",
   date: "D MMM YYYY",
   longDate: "D MMMM YYYY",
+  weekday: "dddd",
   weekdayDate: "dddd, D MMMM",
   dayMonthTime: "D MMM, HH.mm",
   dateTime: "D MMM YYYY, HH.mm",

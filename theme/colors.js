@@ -13,6 +13,7 @@ export const colors = {
   text: "#13203B",
   textSecondary: "#56627A",
   onPrimary: "#FFFFFF",
+  onPrimaryMuted: "rgba(255, 255, 255, 0.32)",
   onPrimaryOverlay: "rgba(255, 255, 255, 0.14)",
   onPrimaryCircle: "rgba(255, 255, 255, 0.08)",
   scrim: "rgba(19, 32, 59, 0.5)",

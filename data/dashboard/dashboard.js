@@ -1,4 +1,5 @@
 import { getCountFromServer, limit, query, where } from "firebase/firestore";
+import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
 import {
   DASHBOARD_COUNT_LIMIT,
   DASHBOARD_LOW_STOCK_LIMIT,
@@ -6,29 +7,32 @@ import {
 } from "../../domain/dashboard/dashboard.js";
 import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
 import { queryOpenCashSessions } from "../cash/queries.js";
-import { queryLowStockItems, queryStockItems } from "../equipment/stock.js";
+import { queryLowStockItems } from "../equipment/stock.js";
 import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection } from "../references.js";
 import { queryPendingTransfers } from "../transfers/queries.js";
 
-async function countRecords(recordQuery) {
-  const snapshot = await getCountFromServer(query(recordQuery, limit(DASHBOARD_COUNT_LIMIT)));
-  return snapshot.data().count;
-}
-
-export function countOverdueOrders(client, branchId) {
-  return countRecords(
+async function countUnfinishedOrders(client, branchId, ...dueConstraints) {
+  const snapshot = await getCountFromServer(
     query(
       getBusinessCollection(client, "orders"),
       ...whereEqualUnlessNull("branchId", branchId),
       where("status", "in", IN_PROGRESS_STATUSES),
-      where("dueAt", "<", new Date()),
+      ...dueConstraints,
+      limit(DASHBOARD_COUNT_LIMIT),
     ),
   );
+  return snapshot.data().count;
 }
 
-export function countStockItems(client, branchId) {
-  return countRecords(queryStockItems(client, { branchId }));
+/** Returns `{ overdue, dueToday }`: the unfinished orders due before `now`, and later that day. */
+export async function countDueOrders(client, { branchId, timeZone, now }) {
+  const { end } = getPeriodRange(getBusinessDate(now, timeZone), timeZone);
+  const [overdue, dueToday] = await Promise.all([
+    countUnfinishedOrders(client, branchId, where("dueAt", "<", now)),
+    countUnfinishedOrders(client, branchId, where("dueAt", ">=", now), where("dueAt", "<", end)),
+  ]);
+  return { overdue, dueToday };
 }
 
 export function queryDashboardSessions(client, { branchId, maxCount }) {

@@ -1,6 +1,5 @@
-import { getBusinessDate } from "../businessDate.js";
+import { countElapsedDays } from "../businessDate.js";
 import { sumBy } from "../collections.js";
-import { DAY_MS } from "../duration.js";
 import { formatRupiah } from "../money.js";
 import { canChangeOrder } from "../orders/orderAccess.js";
 
@@ -14,9 +13,7 @@ const AGE_BRACKETS = [
 
 /** Returns `{ ageDays, bracket }`, counting business dates in `timeZone` since `createdAt`. */
 export function getReceivableAge(createdAt, now, timeZone) {
-  const elapsedMs =
-    Date.parse(getBusinessDate(now, timeZone)) - Date.parse(getBusinessDate(createdAt, timeZone));
-  const ageDays = Math.max(elapsedMs / DAY_MS, 0);
+  const ageDays = countElapsedDays(createdAt, now, timeZone);
   return { ageDays, bracket: AGE_BRACKETS.find(({ minDays }) => ageDays >= minDays).name };
 }
 

@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import {
-  countOverdueOrders,
-  countStockItems,
+  countDueOrders,
   queryAnyRecords,
   queryDashboardLowStock,
   queryDashboardSessions,
@@ -18,10 +17,15 @@ import { useNow } from "../useNow.js";
 import { useSelectedBranches } from "../useSelectedBranches.js";
 import { useHasRole, useSession } from "../useSession.js";
 
-/** Returns `{ count, error }`. A count has no listener, so a new `refreshKey` repeats it. */
-function useRecordCount(countRecords, refreshKey) {
+/**
+ * Returns `{ counts, error }` for countDueOrders. A count has no listener, so it repeats each minute
+ * and when `statusCounts` change.
+ */
+export function useDueCounts(statusCounts) {
   const client = useClient();
-  const branchId = useSession().selectedBranchId;
+  const { selectedBranchId: branchId, activeBranch } = useSession();
+  const { timeZone } = activeBranch;
+  const refreshKey = JSON.stringify([useNow(), statusCounts]);
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const [state, setState] = useState({});
@@ -29,24 +33,16 @@ function useRecordCount(countRecords, refreshKey) {
   useEffect(() => {
     if (!isOnline || !isFocused) return undefined;
     let isCurrent = true;
-    countRecords(client, branchId).then(
-      (count) => isCurrent && setState({ branchId, count }),
+    countDueOrders(client, { branchId, timeZone, now: new Date() }).then(
+      (counts) => isCurrent && setState({ branchId, counts }),
       (error) => isCurrent && setState({ branchId, error }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [countRecords, client, branchId, isOnline, isFocused, refreshKey]);
+  }, [client, branchId, timeZone, isOnline, isFocused, refreshKey]);
 
   return state.branchId === branchId ? state : {};
-}
-
-export function useOverdueCount(statusCounts) {
-  return useRecordCount(countOverdueOrders, JSON.stringify([useNow(), statusCounts]));
-}
-
-export function useStockItemCount(lowStockCount) {
-  return useRecordCount(countStockItems, lowStockCount);
 }
 
 /** `data` is whether `collection` holds at least `minCount` records. Enabled only for an owner. */

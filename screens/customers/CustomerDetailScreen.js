@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import EmptySection from "../../components/EmptySection.js";
 import GroupedList from "../../components/GroupedList.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import SectionHeader from "../../components/SectionHeader.js";
 import { useCustomer, useCustomerOrders } from "../../hooks/customers/useCustomers.js";
 import CustomerOrderRow from "../orders/CustomerOrderRow.js";
-import CustomerActions from "./CustomerActions.js";
-import CustomerHero from "./CustomerHero.js";
+import CustomerMenu from "./CustomerMenu.js";
+import CustomerOverview from "./CustomerOverview.js";
 
 export default function CustomerDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -17,26 +15,17 @@ export default function CustomerDetailScreen({ navigation, route }) {
   const result = useCustomer(customerId);
   const orders = useCustomerOrders(customerId);
 
-  function renderHeader(customer) {
-    return (
-      <>
-        <CustomerHero customer={customer} />
-        {customer.deleted ? (
-          <Banner tone="neutral" icon="trash-outline" title={t("errors.customer/not-found")} />
-        ) : (
-          <CustomerActions customer={customer} />
-        )}
-        <SectionHeader title={t("customers.orderHistory")} />
-      </>
-    );
-  }
-
   return (
-    <RecordScreen title={t("customers.singular")} result={result}>
+    <RecordScreen
+      title={t("customers.singular")}
+      result={result}
+      skeletonHeights={[56, 68, 124, 150]}
+    >
       {(customer) => (
         <ScreenContainer
           title={t("customers.singular")}
           isScrollable={false}
+          headerActions={<CustomerMenu customer={customer} />}
           footer={
             !customer.deleted && (
               <Button
@@ -49,11 +38,11 @@ export default function CustomerDetailScreen({ navigation, route }) {
         >
           <GroupedList
             result={orders}
-            header={renderHeader(customer)}
-            skeletonHeights={[130, 130]}
+            header={<CustomerOverview customer={customer} />}
+            skeletonHeights={[150]}
             emptyState={
               <EmptySection
-                icon="basket-outline"
+                illustration="basket"
                 title={t("customers.noOrdersTitle")}
                 hint={t("customers.noOrdersHint")}
               />

@@ -9,6 +9,7 @@ import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { sumBy } from "../../domain/collections.js";
+import { DASHBOARD_CLOCK_INTERVAL_MS } from "../../domain/dashboard/dashboard.js";
 import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -18,8 +19,6 @@ import { radii, spacing } from "../../theme/index.js";
 import HeroFigure from "./HeroFigure.js";
 import TodayRevenue from "./TodayRevenue.js";
 
-const CLOCK_INTERVAL_MS = 5000;
-
 export default function DashboardHero({ statusCounts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,7 +26,7 @@ export default function DashboardHero({ statusCounts }) {
   const { business, staff, activeBranch } = useSession();
   const { formatDate } = useFormatters();
   const canReadMoney = useHasRole(CASHIER_ROLES);
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useNow(DASHBOARD_CLOCK_INTERVAL_MS);
   const dateText = formatDate(now, "weekdayDate");
   const openCount = statusCounts && sumBy(OPEN_STATUSES, (status) => statusCounts[status]);
 

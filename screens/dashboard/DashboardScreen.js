@@ -10,15 +10,14 @@ import PendingSaveList from "../../components/saves/PendingSaveList.js";
 import Toast from "../../components/Toast.js";
 import { useDashboard } from "../../hooks/dashboard/useDashboard.js";
 import { colors, spacing } from "../../theme/index.js";
+import AttentionCard from "./AttentionCard.js";
+import BranchSection from "./BranchSection.js";
 import DashboardHero from "./DashboardHero.js";
 import DashboardShortcuts from "./DashboardShortcuts.js";
-import DashboardTiles from "./DashboardTiles.js";
-import IncomingTransferCard from "./IncomingTransferCard.js";
-import OpenSessionSection from "./OpenSessionSection.js";
 import SetupChecklist from "./SetupChecklist.js";
-import StatusCountStrip from "./StatusCountStrip.js";
+import StageCard from "./StageCard.js";
 
-const SKELETON_HEIGHTS = [112, 112, 96, 104];
+const SKELETON_HEIGHTS = [124, 180, 180];
 
 export default function DashboardScreen() {
   const insets = useSafeAreaInsets();
@@ -43,21 +42,20 @@ export default function DashboardScreen() {
             {({ hasOrders, statusCounts, receivables, lowStockItems, transfers, cashSessions }) => (
               <>
                 {hasOrders === false && <SetupChecklist />}
-                <DashboardTiles
-                  statusCounts={statusCounts}
+                <StageCard statusCounts={statusCounts} />
+                <AttentionCard
                   receivables={receivables}
-                  lowStockCount={lowStockItems.length}
+                  lowStockItems={lowStockItems}
+                  transfers={transfers}
                 />
-                <StatusCountStrip statusCounts={statusCounts} />
-                {transfers.length > 0 && <IncomingTransferCard transfers={transfers} />}
+                {cashSessions && <BranchSection cashSessions={cashSessions} />}
                 <DashboardShortcuts />
-                {cashSessions && <OpenSessionSection cashSessions={cashSessions} />}
               </>
             )}
           </QueryView>
         </Column>
       </ScrollView>
-      <Toast />
+      <Toast bottomInset={spacing.md} />
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </Column>
   );

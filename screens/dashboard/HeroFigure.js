@@ -3,22 +3,28 @@ import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 
-export default function HeroFigure({ label, value = "–", children }) {
+/** `children` sit beside the figure, or below it when they do not fit. */
+export default function HeroFigure({ label, value = "–", caption, children }) {
   return (
-    <Column>
-      <Text variant="caption" tone="inverse">
-        {label}
-      </Text>
-      <Row wrap justify="space-between" style={styles.row}>
+    <Row wrap align="flex-end" justify="space-between">
+      <Column style={styles.figure}>
+        <Text variant="caption" tone="inverse">
+          {label}
+        </Text>
         <Text variant="display" tone="inverse" maxFontSizeMultiplier={1.2}>
           {value}
         </Text>
-        {children}
-      </Row>
-    </Column>
+        {caption && (
+          <Text variant="caption" tone="inverse">
+            {caption}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  figure: { maxWidth: "100%" },
 });

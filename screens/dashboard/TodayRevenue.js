@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import Column from "../../components/Column.js";
 import IconButton from "../../components/IconButton.js";
-import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
+import { formatQuantity } from "../../domain/quantity.js";
 import { useTodayFigures } from "../../hooks/reports/useReports.js";
 import HeroFigure from "./HeroFigure.js";
+import RevenueTrend from "./RevenueTrend.js";
 
 export default function TodayRevenue({ now }) {
   const { t } = useTranslation();
@@ -22,18 +22,21 @@ export default function TodayRevenue({ now }) {
       </HeroFigure>
     );
   }
-  if (!figures) return <HeroFigure label={t("dashboard.todayRevenue")} />;
+  if (!figures) return <HeroFigure label={t("dashboard.todayRevenue")} caption=" " />;
+
+  const details = [
+    t("dashboard.sales", { salesIdr: figures.salesIdr }),
+    t("dashboard.orderCount", { count: figures.orderCount }),
+    figures.weightKg > 0 && formatQuantity(figures.weightKg, "kg"),
+  ];
 
   return (
-    <HeroFigure label={t("dashboard.todayRevenue")} value={formatRupiah(figures.revenueIdr)}>
-      <Column>
-        <Text variant="caption" tone="inverse">
-          {t("dashboard.sales", { salesIdr: figures.salesIdr })}
-        </Text>
-        <Text variant="caption" tone="inverse">
-          {t("reports.orderCount", { count: figures.orderCount })}
-        </Text>
-      </Column>
+    <HeroFigure
+      label={t("dashboard.todayRevenue")}
+      value={formatRupiah(figures.revenueIdr)}
+      caption={details.filter(Boolean).join(" · ")}
+    >
+      <RevenueTrend now={now} />
     </HeroFigure>
   );
 }

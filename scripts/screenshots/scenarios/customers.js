@@ -19,7 +19,8 @@ export const scenarios = [
       await press("Poin");
       await capture("points-empty");
       await press("Kembali");
-      await press("Hapus");
+      await press("Menu pelanggan");
+      await press("Hapus pelanggan");
       await capture("delete");
       await press("Hapus pelanggan");
       await waitForText("Putri dihapus");
@@ -34,11 +35,14 @@ export const scenarios = [
       await press("Poin");
       await capture("points");
       await press("Kembali");
-      await press("Ubah");
+      await press("Menu pelanggan");
+      await capture("menu");
+      await press("Ubah pelanggan");
       await capture("form");
       await press("Tutup");
-      await press("Hapus");
-      await capture("delete-refused");
+      await press("Menu pelanggan");
+      await press("Hapus pelanggan");
+      await capture("delete-rejected");
     },
   },
   {

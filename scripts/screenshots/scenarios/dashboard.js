@@ -5,8 +5,8 @@ export const scenarios = [
     async run({ waitForText, capture, scrollTo, press, setOnline }) {
       await waitForText(/\d telat/);
       await capture("owner");
-      await scrollTo("Sesi kasir");
-      await capture("owner-sessions");
+      await scrollTo("Cabang hari ini");
+      await capture("owner-branches");
       await press("Pilih cabang");
       await capture("branch-picker");
       await press("Depok");
@@ -38,7 +38,7 @@ export const scenarios = [
     name: "states",
     login: "owner",
     async run({ waitForText, capture, press, pauseFirestore, setOnline }) {
-      await waitForText("Dalam proses");
+      await waitForText("Cabang hari ini");
       await pauseFirestore();
       await press("Pilih cabang");
       await press("Depok");

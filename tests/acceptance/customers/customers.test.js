@@ -35,7 +35,8 @@ describe("customers", () => {
   test("an edited address appears on the detail", async () => {
     await openScreen("CustomerDetail", { customerId });
 
-    await press("Ubah");
+    await press("Menu pelanggan");
+    await press("Ubah pelanggan");
     await fill("Alamat", "Jl. Tebet Barat 7");
     await press("Simpan pelanggan");
 
@@ -46,7 +47,9 @@ describe("customers", () => {
     await openScreen("CustomerList");
     await press("Rina & Budi");
 
-    await press("Hapus");
+    await press("Menu pelanggan");
+    await press("Hapus pelanggan");
+    await expectText("Hapus Rina & Budi?");
     await press("Hapus pelanggan");
 
     await expectText("Belum ada pelanggan");

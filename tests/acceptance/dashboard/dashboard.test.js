@@ -24,10 +24,11 @@ describe("a trading business", () => {
     await renderApp(business.owner);
 
     await expectText("Rp10.000");
-    await expectText("Omzet Rp49.000");
-    await expectText("Rp39.000");
-    await expectText("Rp110.000");
-    await expectText("Belum ada sesi");
+    await expectText("Omzet Rp49.000 · 2 nota · 7 kg");
+    await expectText("Piutang Rp39.000");
+    await expectText(/ · laci Rp110\.000$/);
+    await expectText("Kasir sedang tutup");
+    await findLabel(/^Uang masuk 7 hari terakhir(, \S+ Rp0){6}, \S+ Rp10\.000$/);
   });
 
   test("the branch picker narrows the figures to one branch", async () => {
@@ -37,42 +38,50 @@ describe("a trading business", () => {
     await press("Pilih cabang");
     await press("Depok");
 
-    await expectText("Omzet Rp24.500");
-    await expectText("Rp24.500");
+    await expectText("Omzet Rp24.500 · 1 nota · 3,5 kg");
+    await expectText("Piutang Rp24.500");
     await expectNoText("1 telat");
   });
 
-  test("a status count opens its orders", async () => {
+  test("a stage opens its orders", async () => {
     await renderApp(business.owner);
 
-    await press("Dicuci: 1");
+    await press("Cuci: 1");
 
     await expectText(/TBT-0001/);
     await expectNoText(/DPK-0001/);
   });
 
+  test("a branch opens its cash session", async () => {
+    await renderApp(business.owner);
+
+    await press(/ · laci Rp110\.000$/);
+
+    await expectText(/Modal awal/);
+  });
+
   test("the offline copy of the dashboard survives a full cache", async () => {
     await renderApp(cashier);
-    await expectText("Rp14.500");
+    await expectText("Piutang Rp14.500");
     await writeCacheEntry(cashier.userId, "large", "x".repeat(1_999_900));
 
     await renderApp(cashier, { isOnline: false });
 
-    await expectText("Rp14.500");
+    await expectText("Piutang Rp14.500");
   });
 
   test("a cashier sees only their own branch", async () => {
     await renderApp(cashier);
 
-    await expectText("Omzet Rp24.500");
-    await expectText("Rp14.500");
+    await expectText("Omzet Rp24.500 · 1 nota · 3,5 kg");
+    await expectText("Piutang Rp14.500");
     expect(screen.queryByLabelText("Pilih cabang")).toBeNull();
   });
 
   test("an operator sees the open work and no money", async () => {
     await renderApp(await business.addStaff("operator"));
 
-    await findLabel("Dicuci: 1");
+    await findLabel("Cuci: 1");
     await expectText("1 telat");
     await expectText("1 kiriman antarcabang");
     await expectNoText(/Rp/);
@@ -86,6 +95,6 @@ test("the set-up checklist gives way to live figures at the first order", async 
 
   await addOrder(business.owner);
 
-  await expectText("Omzet Rp24.500");
+  await expectText("Omzet Rp24.500 · 1 nota · 3,5 kg");
   await expectNoText("Siapkan usaha Anda");
 });

@@ -26,7 +26,7 @@ test("a use that leaves stock low reaches the dashboard", async () => {
   await expectText("2,5 liter");
   await pressTab("Beranda");
 
-  await expectText("1 menipis");
+  await expectText("1 stok menipis");
 });
 
 test("an operator adds a machine and logs a use with its order", async () => {

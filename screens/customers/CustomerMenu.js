@@ -1,40 +1,27 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ShortcutGrid from "../../components/ShortcutGrid.js";
+import ActionSheet from "../../components/ActionSheet.js";
+import IconButton from "../../components/IconButton.js";
 import { useDevice } from "../../hooks/useDevice.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useSharing } from "../../hooks/useSharing.js";
 import CustomerFormSheet from "./CustomerFormSheet.js";
 import DeleteCustomerSheet from "./DeleteCustomerSheet.js";
 
-export default function CustomerActions({ customer }) {
+export default function CustomerMenu({ customer }) {
   const { t } = useTranslation();
   const { linking } = useDevice();
-  const { openWhatsApp } = useSharing();
   const showErrorToast = useErrorToast();
   const [sheetName, setSheetName] = useState(null);
-  const { phone } = customer;
-  const shortcuts = [
-    phone && {
-      label: t("customers.whatsApp"),
-      icon: "logo-whatsapp",
-      tone: "success",
-      onPress: () => openWhatsApp({ phone }),
-    },
-    phone && {
+  const actions = [
+    { label: t("customers.edit"), icon: "create-outline", onPress: () => setSheetName("edit") },
+    customer.phone && {
       label: t("customers.call"),
       icon: "call-outline",
       tone: "aqua",
-      onPress: () => linking.openUrl(`tel:${phone}`).catch(showErrorToast),
+      onPress: () => linking.openUrl(`tel:${customer.phone}`).catch(showErrorToast),
     },
     {
-      label: t("common.edit"),
-      icon: "create-outline",
-      tone: "primary",
-      onPress: () => setSheetName("edit"),
-    },
-    {
-      label: t("common.delete"),
+      label: t("customers.delete"),
       icon: "trash-outline",
       tone: "danger",
       onPress: () => setSheetName("delete"),
@@ -47,7 +34,16 @@ export default function CustomerActions({ customer }) {
 
   return (
     <>
-      <ShortcutGrid shortcuts={shortcuts} />
+      {!customer.deleted && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t("customers.menu")}
+          onPress={() => setSheetName("menu")}
+        />
+      )}
+      {sheetName === "menu" && (
+        <ActionSheet title={customer.name} actions={actions} onClose={closeSheet} />
+      )}
       {sheetName === "edit" && (
         <CustomerFormSheet customer={customer} onSaved={closeSheet} onClose={closeSheet} />
       )}

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
+import ListCard from "../../components/ListCard.js";
+import SectionHeader from "../../components/SectionHeader.js";
+import CustomerPointsRow from "../loyalty/CustomerPointsRow.js";
+import CustomerBalanceRow from "../receivables/CustomerBalanceRow.js";
+import CustomerProfile from "./CustomerProfile.js";
+import CustomerTotals from "./CustomerTotals.js";
+
+/** The sections of the customer page above its orders. */
+export default function CustomerOverview({ customer }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <CustomerProfile customer={customer} />
+      {customer.deleted ? (
+        <Banner tone="neutral" icon="trash-outline" title={t("errors.customer/not-found")} />
+      ) : (
+        <>
+          <CustomerTotals customer={customer} />
+          <ListCard>
+            {customer.balanceIdr > 0 && <CustomerBalanceRow customer={customer} />}
+            <CustomerPointsRow customer={customer} />
+          </ListCard>
+        </>
+      )}
+      <SectionHeader title={t("customers.orderHistory")} />
+    </>
+  );
+}

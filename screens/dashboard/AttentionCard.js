@@ -1,0 +1,18 @@
+import ListCard from "../../components/ListCard.js";
+import LowStockAttentionRow from "../equipment/LowStockAttentionRow.js";
+import ReceivableAttentionRow from "../receivables/ReceivableAttentionRow.js";
+import TransferAttentionRow from "../transfers/TransferAttentionRow.js";
+
+/**
+ * One row for each thing that needs attention. The card is never empty: it always has the
+ * receivables, or the stock for a role that cannot read money.
+ */
+export default function AttentionCard({ receivables, lowStockItems, transfers }) {
+  return (
+    <ListCard>
+      {transfers.length > 0 && <TransferAttentionRow transfers={transfers} />}
+      {receivables && <ReceivableAttentionRow totals={receivables} />}
+      {(lowStockItems.length > 0 || !receivables) && <LowStockAttentionRow items={lowStockItems} />}
+    </ListCard>
+  );
+}
