@@ -1,8 +1,8 @@
 import { TIME_ZONES } from "../domain/businessDate.js";
-import ChipGroup from "./ChipGroup.js";
+import SegmentedControl from "./SegmentedControl.js";
 
 const OPTIONS = TIME_ZONES.map((timeZone) => ({ value: timeZone, label: timeZone }));
 
 export default function TimeZoneField(fieldProps) {
-  return <ChipGroup layout="fill" options={OPTIONS} {...fieldProps} />;
+  return <SegmentedControl options={OPTIONS} {...fieldProps} />;
 }

@@ -22,6 +22,7 @@ import packageTicket from "./package.svg";
 import people from "./people.svg";
 import priceTag from "./priceTag.svg";
 import receipt from "./receipt.svg";
+import scale from "./scale.svg";
 import scooter from "./scooter.svg";
 import search from "./search.svg";
 import shield from "./shield.svg";
@@ -61,6 +62,7 @@ export const illustrations = {
   people,
   priceTag,
   receipt,
+  scale,
   scooter,
   search,
   shield,

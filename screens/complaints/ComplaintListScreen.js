@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
 import Button from "../../components/Button.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { COMPLAINT_STATUSES } from "../../domain/complaints/complaint.js";
 import { useComplaints } from "../../hooks/complaints/useComplaints.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -22,13 +22,13 @@ export default function ComplaintListScreen({ navigation }) {
   ];
   const emptyState = status ? (
     <EmptyState
-      icon="funnel-outline"
+      illustration="search"
       title={t("complaints.noMatchTitle")}
       hint={t("complaints.noMatchHint", { status: t(`complaints.statuses.${status}`) })}
     />
   ) : (
     <EmptyState
-      icon="happy-outline"
+      illustration="chat"
       title={t("complaints.emptyTitle")}
       hint={t("complaints.emptyHint")}
     />
@@ -39,9 +39,7 @@ export default function ComplaintListScreen({ navigation }) {
       title={t("complaints.title")}
       isScrollable={false}
       headerActions={<BranchPicker allowsAll />}
-      toolbar={
-        <ChipGroup layout="scroll" options={statusOptions} value={status} onChange={setStatus} />
-      }
+      toolbar={<SegmentedControl options={statusOptions} value={status} onChange={setStatus} />}
       footer={
         <Button
           icon="add"

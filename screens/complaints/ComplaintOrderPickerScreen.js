@@ -33,7 +33,7 @@ export default function ComplaintOrderPickerScreen({ navigation }) {
             <NoMatchState />
           ) : (
             <EmptyState
-              icon="basket-outline"
+              illustration="basket"
               title={t("complaints.noOrdersTitle")}
               hint={t("complaints.noOrdersHint")}
             />

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { useBranchDeliveries } from "../../hooks/deliveries/useDeliveries.js";
 import { useDevice } from "../../hooks/useDevice.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -27,9 +27,7 @@ export default function DeliveryListScreen() {
       title={t("deliveries.title")}
       isScrollable={section === "drivers"}
       headerActions={<BranchPicker allowsAll />}
-      toolbar={
-        <ChipGroup layout="fill" options={sectionOptions} value={section} onChange={setSection} />
-      }
+      toolbar={<SegmentedControl options={sectionOptions} value={section} onChange={setSection} />}
     >
       {section === "drivers" ? (
         <DriverOverview key={selectedBranchId} deliveries={deliveries} />

@@ -2,10 +2,10 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import Button from "../../components/Button.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import ErrorText from "../../components/ErrorText.js";
 import FormField from "../../components/FormField.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import Sheet from "../../components/Sheet.js";
 import TextButton from "../../components/TextButton.js";
 import { DELIVERY_KINDS, destinationSchema } from "../../domain/deliveries/delivery.js";
@@ -85,7 +85,7 @@ export default function DeliveryRequestSheet({
       }
     >
       {mutation && <OfflineBanner isForm />}
-      <FormField form={form} name="selection" as={ChipGroup} layout="fill" options={options} />
+      <FormField form={form} name="selection" as={SegmentedControl} options={options} />
       <DestinationFields form={form} />
     </Sheet>
   );

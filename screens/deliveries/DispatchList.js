@@ -13,14 +13,14 @@ export default function DispatchList({ deliveries, isOpen }) {
 
   const emptyState = isOpen ? (
     <EmptyState
-      icon="bicycle-outline"
+      illustration="scooter"
       title={t("deliveries.emptyTitle")}
       hint={t("deliveries.emptyHint")}
       action={{ label: t("tabs.NewOrder"), onPress: () => navigation.navigate("NewOrder") }}
     />
   ) : (
     <EmptyState
-      icon="time-outline"
+      illustration="clock"
       title={t("deliveries.noHistoryTitle")}
       hint={t("deliveries.noHistoryHint")}
     />

@@ -30,7 +30,7 @@ export default function DriverDeliveriesScreen() {
         skeletonHeights={[240, 240]}
         emptyState={
           <EmptyState
-            icon="bicycle-outline"
+            illustration="scooter"
             title={t("drivers.noDeliveriesTitle")}
             hint={t("drivers.noDeliveriesHint")}
           />

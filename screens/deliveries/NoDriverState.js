@@ -16,7 +16,7 @@ export default function NoDriverState({ onNavigate }) {
 
   return (
     <EmptyState
-      icon="person-add-outline"
+      illustration="people"
       title={t("deliveries.noDriver")}
       hint={t("drivers.emptyHint")}
       action={isOwner && { label: t("drivers.invite"), onPress: inviteDriver }}

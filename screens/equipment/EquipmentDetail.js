@@ -62,7 +62,7 @@ export default function EquipmentDetail({
         }
         emptyState={
           <EmptySection
-            icon="time-outline"
+            illustration="clock"
             title={t("equipment.emptyLogTitle")}
             hint={t("equipment.emptyLogHint")}
           />

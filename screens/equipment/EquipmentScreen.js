@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import Column from "../../components/Column.js";
 import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import MachineFormSheet from "./MachineFormSheet.js";
 import MachineList from "./MachineList.js";
 import StockItemFormSheet from "./StockItemFormSheet.js";
@@ -32,8 +32,7 @@ export default function EquipmentScreen({ navigation, route }) {
       toolbar={
         <Row>
           <Column fill>
-            <ChipGroup
-              layout="fill"
+            <SegmentedControl
               options={sectionOptions}
               value={section}
               onChange={(value) => navigation.setParams({ section: value })}

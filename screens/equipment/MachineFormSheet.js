@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import { saveMachine } from "../../data/equipment/machines.js";
-import { MACHINE_KINDS, machineSchema } from "../../domain/equipment/machine.js";
+import { machineSchema } from "../../domain/equipment/machine.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import BranchField from "./BranchField.js";
-import { MACHINE_ICONS } from "./equipmentDisplay.js";
+import MachineKindField from "./MachineKindField.js";
 
 export default function MachineFormSheet({ machine, onClose }) {
   const { t } = useTranslation();
@@ -26,11 +25,6 @@ export default function MachineFormSheet({ machine, onClose }) {
     successMessage: t("machines.saved"),
     onSuccess: onClose,
   });
-  const kindOptions = MACHINE_KINDS.map((value) => ({
-    value,
-    label: t(`machines.kinds.${value}`),
-    icon: MACHINE_ICONS[value],
-  }));
 
   return (
     <FormSheet
@@ -47,13 +41,7 @@ export default function MachineFormSheet({ machine, onClose }) {
         label={t("machines.name")}
         placeholder={t("machines.namePlaceholder")}
       />
-      <FormField
-        form={form}
-        name="kind"
-        as={ChipGroup}
-        label={t("machines.kind")}
-        options={kindOptions}
-      />
+      <FormField form={form} name="kind" as={MachineKindField} />
       {!machine && <BranchField form={form} />}
     </FormSheet>
   );

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
-import IconTile from "../../components/IconTile.js";
+import Illustration from "../../components/Illustration.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import { useMachines } from "../../hooks/equipment/useMachines.js";
 import { useSession } from "../../hooks/useSession.js";
 import EquipmentCard from "./EquipmentCard.js";
-import { MACHINE_ICONS, MACHINE_STATUS_STYLES } from "./equipmentDisplay.js";
+import { MACHINE_ILLUSTRATIONS, MACHINE_STATUS_STYLES } from "./equipmentDisplay.js";
 import MachineActionButton from "./MachineActionButton.js";
 import MachineActivity from "./MachineActivity.js";
 
@@ -21,7 +21,7 @@ export default function MachineList({ onAdd }) {
     return (
       <EquipmentCard
         record={machine}
-        leading={<IconTile icon={MACHINE_ICONS[machine.kind]} tone={statusStyle.tone} />}
+        leading={<Illustration name={MACHINE_ILLUSTRATIONS[machine.kind]} size={48} />}
         subtitle={t(`machines.kinds.${machine.kind}`)}
         trailing={<StatusBadge label={t(`machines.statuses.${machine.status}`)} {...statusStyle} />}
         status={
@@ -42,7 +42,7 @@ export default function MachineList({ onAdd }) {
       skeletonHeights={[128, 128, 128, 128]}
       emptyState={
         <EmptyState
-          icon="cog-outline"
+          illustration="washer"
           title={t("machines.emptyTitle")}
           hint={t("machines.emptyHint")}
           action={{ label: t("machines.add"), onPress: onAdd }}

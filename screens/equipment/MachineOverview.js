@@ -5,13 +5,15 @@ import Button from "../../components/Button.js";
 import Column from "../../components/Column.js";
 import HeroCard from "../../components/HeroCard.js";
 import IconButton from "../../components/IconButton.js";
+import IllustrationTile from "../../components/IllustrationTile.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { useRecordMachineEvent } from "../../hooks/equipment/useMachines.js";
 import { useSession } from "../../hooks/useSession.js";
-import { MACHINE_STATUS_STYLES } from "./equipmentDisplay.js";
+import { spacing } from "../../theme/index.js";
+import { MACHINE_ILLUSTRATIONS, MACHINE_STATUS_STYLES } from "./equipmentDisplay.js";
 import MachineActivity from "./MachineActivity.js";
 import MachineFormSheet from "./MachineFormSheet.js";
 
@@ -30,7 +32,8 @@ export default function MachineOverview({ machine }) {
   return (
     <>
       <HeroCard>
-        <Row align="flex-start">
+        <Row gap={spacing.md}>
+          <IllustrationTile name={MACHINE_ILLUSTRATIONS[kind]} />
           <Column fill>
             <Text
               variant="caption"

@@ -39,7 +39,7 @@ export default function StartMachineSheet({ machine, onClose }) {
     <NoMatchState />
   ) : (
     <EmptyState
-      icon="receipt-outline"
+      illustration="basket"
       title={t("machines.noOrdersTitle")}
       hint={t("machines.noOrdersHint")}
     />

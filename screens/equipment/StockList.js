@@ -53,7 +53,7 @@ export default function StockList({ onAdd }) {
         skeletonHeights={[128, 128, 128, 128]}
         emptyState={
           <EmptyState
-            icon="cube-outline"
+            illustration="supplies"
             title={t("stock.emptyTitle")}
             hint={t("stock.emptyHint")}
             action={{ label: t("stock.add"), onPress: onAdd }}

@@ -1,8 +1,8 @@
-export const MACHINE_ICONS = {
-  washer: "water-outline",
-  dryer: "sunny-outline",
-  iron: "shirt-outline",
-  other: "cog-outline",
+export const MACHINE_ILLUSTRATIONS = {
+  washer: "washer",
+  dryer: "dryer",
+  iron: "iron",
+  other: "scale",
 };
 
 export const MACHINE_STATUS_STYLES = {

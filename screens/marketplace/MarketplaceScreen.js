@@ -54,7 +54,7 @@ export default function MarketplaceScreen({ navigation }) {
             <NoMatchState />
           ) : (
             <EmptyState
-              icon="storefront-outline"
+              illustration="store"
               title={t("marketplace.emptyTitle")}
               hint={t("marketplace.emptyHint")}
               action={{

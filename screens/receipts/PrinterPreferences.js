@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import ChipGroup from "../../components/ChipGroup.js";
 import RadioList from "../../components/RadioList.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { PAPER_WIDTHS_MM } from "../../domain/receipts/settings.js";
 import {
   setPaperWidth,
@@ -33,8 +33,7 @@ export default function PrinterPreferences() {
       {Platform.OS !== "ios" && (
         <RadioList options={methodOptions} value={printMethod} onChange={setPrintMethod} />
       )}
-      <ChipGroup
-        layout="fill"
+      <SegmentedControl
         label={t("receipts.settings.paperWidth")}
         hint={t("receipts.settings.paperHint")}
         options={paperOptions}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../components/ChipGroup.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { useOrderReceipt } from "../../hooks/receipts/useOrderReceipt.js";
 import PrintPreviewScreen from "./PrintPreviewScreen.js";
 
@@ -16,7 +16,7 @@ export default function ReceiptScreen({ route }) {
   return (
     <PrintPreviewScreen
       title={t("receipts.title")}
-      toolbar={<ChipGroup layout="fill" options={kindOptions} value={kind} onChange={setKind} />}
+      toolbar={<SegmentedControl options={kindOptions} value={kind} onChange={setKind} />}
       result={{ ...result, data: result.data?.[kind] }}
       printLabel={t(`receipts.print.${kind}`)}
     />

@@ -16,7 +16,7 @@ export default function CourseList({ scope }) {
       skeletonHeights={[140, 140, 140]}
       emptyState={
         <EmptyState
-          icon="school-outline"
+          illustration="calendar"
           title={isUpcoming ? t("courses.emptyTitle") : t("organizer.emptyTitle")}
           hint={isUpcoming ? t("courses.emptyHint") : t("organizer.emptyHint")}
         />

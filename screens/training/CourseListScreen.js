@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useIsOrganizer } from "../../hooks/training/useCourses.js";
 import { useHasRole } from "../../hooks/useSession.js";
@@ -24,9 +24,7 @@ export default function CourseListScreen({ navigation }) {
     <ScreenContainer
       title={t("courses.title")}
       isScrollable={false}
-      toolbar={
-        <ChipGroup layout="fill" options={sectionOptions} value={section} onChange={setSection} />
-      }
+      toolbar={<SegmentedControl options={sectionOptions} value={section} onChange={setSection} />}
       footer={
         section === "organized" && (
           <Button

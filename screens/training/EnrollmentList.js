@@ -16,7 +16,7 @@ export default function EnrollmentList({ onBrowse }) {
       result={enrollments}
       emptyState={
         <EmptyState
-          icon="ribbon-outline"
+          illustration="certificate"
           title={t("enrollments.emptyTitle")}
           hint={isOwner ? t("enrollments.noTeamHint") : t("enrollments.notEnrolledHint")}
           action={{ label: t("enrollments.browse"), icon: "calendar-outline", onPress: onBrowse }}

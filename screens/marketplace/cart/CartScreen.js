@@ -21,7 +21,7 @@ export default function CartScreen({ navigation }) {
     return (
       <ScreenContainer title={t("cart.title")}>
         <EmptyState
-          icon="cart-outline"
+          illustration="cart"
           title={t("cart.emptyTitle")}
           hint={t("cart.emptyHint")}
           action={browseAction}

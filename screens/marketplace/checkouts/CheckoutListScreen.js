@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../../components/ChipGroup.js";
 import EmptyState from "../../../components/EmptyState.js";
 import NoMatchState from "../../../components/NoMatchState.js";
 import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
 import { useCheckouts } from "../../../hooks/marketplace/useCheckouts.js";
 import CheckoutCard from "./CheckoutCard.js";
 
@@ -33,9 +33,7 @@ export default function CheckoutListScreen({ navigation, route }) {
     <ScreenContainer
       title={t(`checkouts.${party}.title`)}
       isScrollable={false}
-      toolbar={
-        <ChipGroup layout="fill" options={filterOptions} value={filter} onChange={setFilter} />
-      }
+      toolbar={<SegmentedControl options={filterOptions} value={filter} onChange={setFilter} />}
     >
       <PaginatedList
         result={checkouts}
@@ -43,7 +41,7 @@ export default function CheckoutListScreen({ navigation, route }) {
         emptyState={
           filter === "all" ? (
             <EmptyState
-              icon="bag-handle-outline"
+              illustration="receipt"
               title={t(`checkouts.${party}.emptyTitle`)}
               hint={t(`checkouts.${party}.emptyHint`)}
               action={emptyActions[party]}

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
-import ChipGroup from "../../../components/ChipGroup.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import HeroCard from "../../../components/HeroCard.js";
 import Row from "../../../components/Row.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
 import StatusBadge from "../../../components/StatusBadge.js";
 import Text from "../../../components/Text.js";
 import { connectGateway } from "../../../data/marketplace/checkouts.js";
@@ -52,8 +52,7 @@ export default function GatewayScreen({ navigation }) {
       <FormField
         form={form}
         name="mode"
-        as={ChipGroup}
-        layout="fill"
+        as={SegmentedControl}
         label={t("gateway.mode")}
         options={modeOptions}
       />

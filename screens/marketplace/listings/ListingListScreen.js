@@ -36,7 +36,7 @@ export default function ListingListScreen({ navigation }) {
         result={products}
         emptyState={
           <EmptyState
-            icon="pricetags-outline"
+            illustration="priceTag"
             title={t("listings.emptyTitle")}
             hint={gateway ? t("listings.emptyHint") : t("listings.connectHint")}
             action={gateway ? addAction : connectAction}

@@ -48,7 +48,7 @@ export default function CourseRoster({ course }) {
         }
         emptyState={
           <EmptyState
-            icon="people-outline"
+            illustration="people"
             title={t("organizer.emptyRosterTitle")}
             hint={t("organizer.emptyRosterHint")}
           />
