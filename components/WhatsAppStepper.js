@@ -7,6 +7,7 @@ import Button from "./Button.js";
 import Row from "./Row.js";
 import SaveButton from "./SaveButton.js";
 import Text from "./Text.js";
+import TextButton from "./TextButton.js";
 
 /**
  * A footer that steps through the records of the paginated `result` for which `needsDraft(record)`
@@ -16,13 +17,25 @@ export default function WhatsAppStepper({ result, needsDraft, mutation, finished
   const { t } = useTranslation();
   const [skippedIds, setSkippedIds] = useState([]);
   const { data: records, hasMore, loadMore } = result;
-  const recipient = records.find((record) => !skippedIds.includes(record.id) && needsDraft(record));
+  const remainingRecords = records.filter(needsDraft);
+  const recipient = remainingRecords.find(({ id }) => !skippedIds.includes(id));
 
   useEffect(() => {
     if (!recipient && hasMore) loadMore();
   }, [records, recipient, hasMore, loadMore]);
 
   if (!recipient && hasMore) return <ActivityIndicator color={colors.primary} />;
+  if (!recipient && remainingRecords.length > 0) {
+    return (
+      <Banner
+        tone="neutral"
+        title={t("whatsAppStepper.skipped", { total: remainingRecords.length })}
+        action={
+          <TextButton label={t("whatsAppStepper.restart")} onPress={() => setSkippedIds([])} />
+        }
+      />
+    );
+  }
   if (!recipient) {
     return <Banner tone="success" icon="checkmark-done-outline" title={finishedTitle} />;
   }
