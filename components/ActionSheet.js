@@ -13,9 +13,9 @@ export default function ActionSheet({ title, actions, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Column>
-        {actions.filter(Boolean).map((action) => (
+        {actions.filter(Boolean).map((action, index) => (
           <ListRow
-            key={action.label}
+            key={`${index}-${action.label}`}
             aria-label={action.label}
             leading={<IconTile icon={action.icon} tone={action.tone} />}
             title={action.label}

@@ -11,6 +11,11 @@ export function planUpdate(path, fields, increments = {}) {
   return { method: "update", path, fields, increments };
 }
 
+/** Only the server applies a deletion. */
+export function planDelete(path) {
+  return { method: "delete", path, fields: {}, increments: {} };
+}
+
 function mergeDocumentWrites(writes) {
   const mergedWrite = { ...writes[0], fields: {}, increments: {} };
   for (const { fields, increments } of writes) {

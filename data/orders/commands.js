@@ -15,3 +15,18 @@ export function editOrder(client, input) {
 export function cancelOrder(client, input) {
   return callOperation(client, "orders", "cancelOrder", input);
 }
+
+/** Returns `{ code }`. */
+export function changeOrderCustomer(client, input) {
+  return callOperation(client, "orders", "changeOrderCustomer", input);
+}
+
+/** Returns `{ code, balanceIdr }`. */
+export function writeOffOrder(client, input) {
+  return callOperation(client, "orders", "writeOffOrder", input);
+}
+
+/** Returns `{ code, balanceIdr }`. */
+export function reverseWriteOff(client, input) {
+  return callOperation(client, "orders", "reverseWriteOff", input);
+}

@@ -11,7 +11,7 @@ import { runRecoverableSave } from "../saves/saveRecords.js";
 
 /**
  * Records one tender on a stored order. `input` is `{ saveId, orderId, sessionId, method,
- * tenderedIdr }`. Returns `{ code, amountIdr, changeIdr, balanceIdr }`.
+ * tenderedIdr, expectedBalanceIdr }`. Returns `{ code, amountIdr, changeIdr, balanceIdr }`.
  */
 export function recordPayment(client, input) {
   const request = { operation: "recordPayment", input };
@@ -28,7 +28,7 @@ export function recordPayment(client, input) {
   });
 }
 
-/** Returns what `recordPayment` does, with a negative `amountIdr`. */
+/** Returns what `recordPayment` does. `amountIdr` is the signed change to what the order has paid. */
 export function voidPayment(client, input) {
   return callOperation(client, "orders", "voidPayment", input);
 }

@@ -10,7 +10,14 @@ import {
 import { createOrderDeliveries } from "../deliveries/deliveries.js";
 import { recordExpense } from "../expenses/commands.js";
 import { createCheckout } from "../marketplace/checkouts.js";
-import { cancelOrder, createOrder, editOrder } from "../orders/commands.js";
+import {
+  cancelOrder,
+  changeOrderCustomer,
+  createOrder,
+  editOrder,
+  reverseWriteOff,
+  writeOffOrder,
+} from "../orders/commands.js";
 import { addOrderPhotos } from "../orders/orderWorkflows.js";
 import { recordPayment, refundOrder, settleOrders, voidPayment } from "../payments/commands.js";
 
@@ -18,6 +25,7 @@ import { recordPayment, refundOrder, settleOrders, voidPayment } from "../paymen
 export const RECOVERABLE_COMMANDS = {
   addCashBookEntry,
   cancelOrder,
+  changeOrderCustomer,
   createCheckout,
   createOrder,
   editOrder,
@@ -28,9 +36,11 @@ export const RECOVERABLE_COMMANDS = {
   recordPayment,
   refundMemberCredit,
   refundOrder,
+  reverseWriteOff,
   settleOrders,
   submitPaymentProof,
   voidPayment,
+  writeOffOrder,
 };
 
 /** Idempotent commands that run after a save is stored. Each has its text in `followUps`. */

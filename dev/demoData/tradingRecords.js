@@ -74,9 +74,15 @@ export function addOrder(
   return records.orders.get(input.saveId);
 }
 
-function applyPaymentPlan(records, planChange, { order, branch, at, ...fields }) {
+function applyPaymentPlan(records, planChange, { order, branch, at, payments, ...fields }) {
   const cashSession = getCashSession(records, branch, at);
-  const orderRecords = { business: BUSINESS, staff: getCashier(branch), order, cashSession };
+  const orderRecords = {
+    business: BUSINESS,
+    staff: getCashier(branch),
+    order,
+    payments,
+    cashSession,
+  };
   const input = { ...fields, saveId: `${order.id}-payment-${order.revision}`, orderId: order.id };
   applyWrites(records, planChange(orderRecords, input, at).writes);
 }
@@ -89,7 +95,10 @@ export function addPayment(records, { amountIdr, ...payment }) {
 /** Takes `{ order, branch, method, reason, at }`. */
 export function addRefund(records, refund) {
   const expectedRefundDueIdr = refund.order.refundDueIdr;
-  applyPaymentPlan(records, planRefund, { ...refund, expectedRefundDueIdr });
+  const payments = [...records.payments.values()].filter(
+    ({ orderId }) => orderId === refund.order.id,
+  );
+  applyPaymentPlan(records, planRefund, { ...refund, payments, expectedRefundDueIdr });
 }
 
 export function addCancellation(records, { order, owner, reason, at }) {

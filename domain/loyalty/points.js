@@ -27,14 +27,19 @@ export function assertRedeemable(customer, pointsRedeemed) {
   }
 }
 
-function getSpentPoints(order) {
+/** Returns the points that an edit of `order` can redeem. The order cannot spend what it earned. */
+export function getRedeemablePoints(customer, order) {
+  return order.pointsRedeemed + Math.max(customer.points - order.pointsEarned, 0);
+}
+
+export function getSpentPoints(order) {
   return order === null || order.status === "cancelled" ? 0 : order.pointsRedeemed;
 }
 
-/** Returns the ledger entries for a change from `previousOrder` (null when new) to `order`. */
+/** Returns the ledger entries for a change from `previousOrder` to `order`; either can be null. */
 export function calculatePointsEntries(previousOrder, order) {
   const redemptionDelta = getSpentPoints(previousOrder) - getSpentPoints(order);
-  const earningDelta = order.pointsEarned - (previousOrder?.pointsEarned ?? 0);
+  const earningDelta = (order?.pointsEarned ?? 0) - (previousOrder?.pointsEarned ?? 0);
   return [
     {
       kind: "redemption",

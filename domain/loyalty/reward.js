@@ -17,3 +17,9 @@ export const rewardSchema = z.object({
 export function toRewardTerms({ id, name, costPoints, discountIdr }) {
   return { id, name, costPoints, discountIdr };
 }
+
+export function hasSameTerms(reward, otherReward) {
+  return (
+    reward.costPoints === otherReward.costPoints && reward.discountIdr === otherReward.discountIdr
+  );
+}

@@ -1,3 +1,10 @@
+const CORRECTION_GROUPS = {
+  correction: "edit",
+  customerChange: "other",
+  writeOff: "reversal",
+  writeOffReversal: "other",
+};
+
 function findDiscount(previousOrder, { discountIdr, timeline, note }) {
   if (previousOrder || discountIdr === 0) return null;
   return {
@@ -12,12 +19,13 @@ function findDiscount(previousOrder, { discountIdr, timeline, note }) {
 function findCorrection(previousOrder, { id, corrections, lastCorrectionId }) {
   if (lastCorrectionId === (previousOrder?.lastCorrectionId ?? null)) return null;
   const correction = corrections[lastCorrectionId];
+  const { kind, amountIdr, totalIdr, previousTotalIdr } = correction;
   return {
-    kind: "correction",
-    group: "edit",
+    kind,
+    group: CORRECTION_GROUPS[kind],
     sourceId: `${id}-${Object.keys(corrections).length}`,
     stamp: correction,
-    amountIdr: correction.totalIdr - correction.previousTotalIdr,
+    amountIdr: kind === "correction" ? totalIdr - previousTotalIdr : amountIdr,
     reason: correction.reason,
   };
 }

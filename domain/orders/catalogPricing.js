@@ -1,12 +1,13 @@
 // Prices what a cashier entered from the stored catalog. `records.services[i]` is the service of
 // `input.lines[i]`, or null when it does not exist.
 import { DomainError } from "../DomainError.js";
-import { toRewardTerms } from "../loyalty/reward.js";
+import { hasSameTerms, toRewardTerms } from "../loyalty/reward.js";
 import { applyBranchPrice, isOfferedAt } from "../services/branchPrices.js";
 import { assertDiscountAllowed } from "./discount.js";
 import {
   calculateCorrectedPricing,
   calculateOrderPricing,
+  createDeductions,
   createOrderLine,
   measureOrderLine,
 } from "./orderPricing.js";
@@ -36,37 +37,62 @@ function getRewardTerms(reward, rewardId) {
   return toRewardTerms(reward);
 }
 
-function assertExpectedTotal({ totalIdr, lines }, expectedTotalIdr, otherDetails) {
-  if (totalIdr === expectedTotalIdr) return;
-  throw new DomainError(
-    "order/total-changed",
-    `totalIdr ${totalIdr} differs from expectedTotalIdr ${expectedTotalIdr}`,
-    { totalIdr, lines, ...otherDetails },
-  );
+/** Throws unless `pricing` is what the cashier saw. The error carries the new prices. */
+function assertExpectedPricing(
+  { totalIdr, lines, deductions: { reward } },
+  { expectedTotalIdr, expectedReward },
+) {
+  if (reward && expectedReward && !hasSameTerms(reward, expectedReward)) {
+    throw new DomainError(
+      "order/reward-changed",
+      `reward ${reward.id} differs from expectedReward ${JSON.stringify(expectedReward)}`,
+      { totalIdr, lines, reward },
+    );
+  }
+  if (totalIdr !== expectedTotalIdr) {
+    throw new DomainError(
+      "order/total-changed",
+      `totalIdr ${totalIdr} differs from expectedTotalIdr ${expectedTotalIdr}`,
+      { totalIdr, lines, reward },
+    );
+  }
 }
 
 export function priceNewOrder(records, input) {
-  const { rewardId, expectedTotalIdr } = input;
   const { rounding } = records.business;
   const lines = input.lines.map((line, index) =>
     priceNewLine(records.services[index], line, input.branchId),
   );
-  const reward = getRewardTerms(records.reward, rewardId);
+  const reward = getRewardTerms(records.reward, input.rewardId);
   const pricing = calculateOrderPricing({ ...input, lines, reward, rounding });
-  assertExpectedTotal(pricing, expectedTotalIdr, { reward });
+  assertExpectedPricing(pricing, input);
   assertDiscountAllowed(records, pricing);
   return pricing;
 }
 
+/** The reward that `order` already has keeps its terms, even after it was edited or deleted. */
+function getEditedDeductions({ order, reward }, deductionsInput) {
+  if (!deductionsInput) return order.deductions;
+  const { rewardId } = deductionsInput;
+  return createDeductions({
+    ...deductionsInput,
+    reward:
+      rewardId === order.rewardId ? order.deductions.reward : getRewardTerms(reward, rewardId),
+  });
+}
+
 /** A service that `order` already has keeps its terms, even after it was archived. */
-export function priceEditedOrder({ order, services }, input) {
+export function priceEditedOrder(records, input) {
+  const { order, services } = records;
+  const { expectedTotalIdr, deliveryFeeIdr = order.deliveryFeeIdr } = input;
   const lines = input.lines.map((line, index) => {
     const savedLine = order.lines.find(({ serviceId }) => serviceId === line.serviceId);
     return savedLine
       ? measureOrderLine(savedLine, line.measuredQty)
       : priceNewLine(services[index], line, order.originBranchId);
   });
-  const pricing = calculateCorrectedPricing(order, lines);
-  assertExpectedTotal(pricing, input.expectedTotalIdr);
+  const deductions = getEditedDeductions(records, input.deductions);
+  const pricing = calculateCorrectedPricing({ ...order, deductions, deliveryFeeIdr }, lines);
+  assertExpectedPricing(pricing, { ...input.deductions, expectedTotalIdr });
   return pricing;
 }

@@ -1,9 +1,7 @@
 import { z } from "zod";
-import { DomainError } from "../DomainError.js";
 import { createParserSchema, noteSchema, optionalNameSchema } from "../fieldSchemas.js";
 import { parseQuantity } from "../quantity.js";
 import { createOrderSearchTokens } from "../search.js";
-import { assertNotCancelled } from "./orderStatus.js";
 
 export const MAX_ORDER_PHOTO_COUNT = 10;
 
@@ -41,7 +39,6 @@ export function createOrderFields({ code, branchId, customer, pricing, details, 
     cancelReason: null,
     paidIdr: 0,
     writtenOffIdr: 0,
-    hasRefund: false,
     transferId: null,
     rackCode: "",
     photoPaths: [],
@@ -49,11 +46,4 @@ export function createOrderFields({ code, branchId, customer, pricing, details, 
     dueAt,
     createdAt: stamp.at,
   };
-}
-
-export function assertVoidable(order) {
-  assertNotCancelled(order);
-  if (order.hasRefund) {
-    throw new DomainError("payment/order-refunded", `order ${order.code} has a refund`);
-  }
 }

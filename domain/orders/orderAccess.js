@@ -6,13 +6,19 @@ export function canChangeOrder(staff, order) {
   return canActInBranch(staff, order.branchId) && order.transferId === null;
 }
 
+/** Returns the branch in which `staff` refunds `order`: its origin, or else the one that holds it. */
+export function getRefundBranchId(staff, order, cashSession) {
+  const ownBranchId = staff.role === "owner" ? cashSession?.branchId : staff.branchId;
+  return ownBranchId === order.originBranchId ? ownBranchId : order.branchId;
+}
+
+export function assertNotInTransit({ code, transferId }) {
+  if (transferId === null) return;
+  throw new DomainError("order/in-transit", `order ${code} is in transfer ${transferId}`);
+}
+
 export function assertOrderChangeable(staff, roles, order) {
   if (!order) throw new DomainError("order/not-found", "order is null");
-  if (order.transferId !== null) {
-    throw new DomainError(
-      "order/in-transit",
-      `order ${order.code} is in transfer ${order.transferId}`,
-    );
-  }
+  assertNotInTransit(order);
   assertBranchAccess(staff, roles, order.branchId);
 }

@@ -1,6 +1,8 @@
 // What the UI offers. The transactions and the rules enforce the same conditions.
+import { canVoidPayment, listUnvoidedPayments } from "../payments/paymentReversal.js";
 import { CASHIER_ROLES } from "../roles.js";
-import { canChangeOrder } from "./orderAccess.js";
+import { canChangeOrder, getRefundBranchId } from "./orderAccess.js";
+import { getEditableStatuses } from "./orderEdit.js";
 import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "./orderStatus.js";
 
 export function canAdvanceOrder(staff, order) {
@@ -13,31 +15,30 @@ function canHandleOrderMoney(staff, order) {
 
 /** Returns "payment" or "refund" when `staff` can settle `order` that way, or else null. */
 export function getMoneyAction(staff, order) {
-  if (!canHandleOrderMoney(staff, order)) return null;
-  if (order.refundDueIdr > 0) return "refund";
-  return order.balanceIdr > 0 ? "payment" : null;
+  if (order.refundDueIdr > 0) {
+    const branchId = getRefundBranchId(staff, order);
+    return canHandleOrderMoney(staff, { ...order, branchId }) ? "refund" : null;
+  }
+  return order.balanceIdr > 0 && canHandleOrderMoney(staff, order) ? "payment" : null;
 }
 
-export function canCorrectOrder(staff, order) {
-  return canHandleOrderMoney(staff, order) && order.status === "received";
+export function canEditOrder(staff, order) {
+  return canHandleOrderMoney(staff, order) && getEditableStatuses(staff).includes(order.status);
+}
+
+/** Whether `staff` can move `order` to another customer, or change what is written off. */
+export function canOverrideOrder(staff, order) {
+  return canChangeOrder(staff, order) && staff.role === "owner";
 }
 
 export function canCancelOrder(staff, order) {
-  return (
-    canChangeOrder(staff, order) &&
-    staff.role === "owner" &&
-    IN_PROGRESS_STATUSES.includes(order.status)
-  );
+  return canOverrideOrder(staff, order) && IN_PROGRESS_STATUSES.includes(order.status);
 }
 
-/** `openSessionId` is the id of `staff`'s open cash session, if any. */
-export function listVoidablePayments({ staff, order, payments, openSessionId }) {
-  if (!canHandleOrderMoney(staff, order) || order.status === "cancelled" || order.hasRefund) {
-    return [];
-  }
-  const voidedIds = payments.map((payment) => payment.voidedPaymentId);
-  return payments.filter(
-    ({ id, kind, sessionId }) =>
-      kind === "payment" && sessionId === openSessionId && !voidedIds.includes(id),
+/** `ownSession` is `staff`'s open cash session, if any. */
+export function listVoidablePayments({ staff, order, payments, ownSession }) {
+  if (order.transferId !== null) return [];
+  return listUnvoidedPayments(payments).filter((payment) =>
+    canVoidPayment(staff, payment, payment.sessionId === ownSession?.id ? ownSession : null),
   );
 }

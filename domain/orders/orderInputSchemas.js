@@ -3,7 +3,9 @@ import { z } from "zod";
 import {
   createParserSchema,
   idSchema,
+  noteSchema,
   optionalRupiahSchema,
+  positiveRupiahSchema,
   reasonSchema,
   rupiahSchema,
 } from "../fieldSchemas.js";
@@ -29,15 +31,31 @@ export function toLineInput({ serviceId, measuredQty }) {
   return { serviceId, measuredQty };
 }
 
-export const createOrderSchema = orderDetailsSchema.extend({
-  saveId: saveIdSchema,
-  branchId: idSchema,
-  customerId: idSchema,
-  lines: lineInputsSchema,
+/** `expectedReward` holds the terms of `rewardId` that the cashier saw. */
+const deductionsInputSchema = z.object({
   discountIdr: optionalRupiahSchema,
   discountPercent: optionalPercentSchema,
   pointsRedeemed: optionalRupiahSchema,
   rewardId: idSchema.nullable().default(null),
+  expectedReward: z.object({ costPoints: z.int(), discountIdr: z.int() }).nullable().default(null),
+});
+
+export function toDeductionsInput({ discountIdr, discountPercent, pointsRedeemed, reward }) {
+  return {
+    discountIdr,
+    discountPercent,
+    pointsRedeemed,
+    rewardId: reward?.id ?? null,
+    expectedReward: reward && { costPoints: reward.costPoints, discountIdr: reward.discountIdr },
+  };
+}
+
+export const createOrderSchema = orderDetailsSchema.extend({
+  ...deductionsInputSchema.shape,
+  saveId: saveIdSchema,
+  branchId: idSchema,
+  customerId: idSchema,
+  lines: lineInputsSchema,
   deliveryFeeIdr: optionalRupiahSchema,
   expectedTotalIdr: rupiahSchema,
   tenders: tendersSchema.default([]),
@@ -45,17 +63,36 @@ export const createOrderSchema = orderDetailsSchema.extend({
   dueAt: dueAtSchema.nullable().default(null),
 });
 
-export const editOrderSchema = z.object({
+const revisionSchema = z.int().positive();
+const orderCorrectionSchema = z.object({
   saveId: saveIdSchema,
   orderId: idSchema,
-  expectedRevision: z.int().positive(),
-  expectedTotalIdr: rupiahSchema,
-  lines: lineInputsSchema,
   reason: reasonSchema,
 });
 
-export const cancelOrderSchema = z.object({
-  saveId: saveIdSchema,
-  orderId: idSchema,
-  reason: reasonSchema,
+/** An absent optional field stays as it is. A null `dueAt` follows the lines. */
+export const editOrderSchema = orderCorrectionSchema.extend({
+  expectedRevision: revisionSchema,
+  expectedTotalIdr: rupiahSchema,
+  lines: lineInputsSchema,
+  deductions: deductionsInputSchema.optional(),
+  deliveryFeeIdr: z.int().min(0).optional(),
+  details: orderDetailsSchema.optional(),
+  dueAt: dueAtSchema.nullish(),
+  reason: noteSchema.default(""),
+});
+
+export const cancelOrderSchema = orderCorrectionSchema;
+
+export const changeOrderCustomerSchema = orderCorrectionSchema.extend({
+  customerId: idSchema,
+  expectedRevision: revisionSchema,
+});
+
+export const writeOffOrderSchema = orderCorrectionSchema.extend({
+  expectedBalanceIdr: positiveRupiahSchema,
+});
+
+export const reverseWriteOffSchema = orderCorrectionSchema.extend({
+  expectedWrittenOffIdr: positiveRupiahSchema,
 });

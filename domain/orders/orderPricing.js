@@ -48,9 +48,13 @@ export function isUnusualWeight(line) {
   return line.unit === "kg" && line.measuredQty > UNUSUAL_WEIGHT_KG;
 }
 
+export function getTurnaroundHours(lines) {
+  return Math.max(0, ...lines.map((line) => line.turnaroundHours));
+}
+
 /** Adds the longest turnaround of `lines`, and moves the result into `branch`'s opening hours. */
 export function calculateDueAt(lines, receivedAt, branch) {
-  const turnaroundHours = Math.max(0, ...lines.map((line) => line.turnaroundHours));
+  const turnaroundHours = getTurnaroundHours(lines);
   return moveIntoOpeningHours(new Date(receivedAt.getTime() + turnaroundHours * HOUR_MS), branch);
 }
 
@@ -67,7 +71,7 @@ function sumLines(lines) {
   return subtotalIdr;
 }
 
-function calculateDiscount(subtotalIdr, { discountIdr, discountPercent }) {
+export function calculateDiscount(subtotalIdr, { discountIdr, discountPercent }) {
   return discountPercent === null ? discountIdr : calculatePercentage(subtotalIdr, discountPercent);
 }
 

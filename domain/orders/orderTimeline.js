@@ -2,7 +2,7 @@ import { ORDER_STATUSES } from "./orderStatus.js";
 
 /**
  * Returns `order`'s history, oldest first, as `{ id, kind, at, staffName, reason?, ... }`. `kind` is
- * "status" (whose `id` is the status), "correction", "void" or "refund".
+ * "status" (whose `id` is the status), that of a correction, "void" or "refund".
  */
 export function listOrderEvents(order, payments) {
   const statusEvents = ORDER_STATUSES.filter((status) => status in order.timeline).map(
@@ -16,11 +16,10 @@ export function listOrderEvents(order, payments) {
   const correctionEvents = Object.entries(order.corrections).map(([id, correction]) => ({
     ...correction,
     id,
-    kind: "correction",
   }));
   const reversalEvents = payments
     .filter((payment) => payment.kind !== "payment")
-    .map((payment) => ({ ...payment, at: payment.createdAt }));
+    .map((payment) => ({ ...payment, ...payment.recordedBy, at: payment.createdAt }));
 
   return [...statusEvents, ...correctionEvents, ...reversalEvents].sort(
     (first, second) => first.at - second.at,

@@ -1,3 +1,4 @@
+import { assertCustomerUsable, createLastVisitFields } from "../customers/customer.js";
 import { DomainError } from "../DomainError.js";
 import { assertRedeemable } from "../loyalty/points.js";
 import { calculateTenderPayments, getPaymentId } from "../payments/payment.js";
@@ -27,9 +28,7 @@ export function planOrderCreation(records, input, at) {
   const { saveId, branchId, customerId, pricing, tenders, pieceCount, fragrance, note } = input;
   assertBranchAccess(staff, CASHIER_ROLES, branchId);
   if (!branch) throw new DomainError("branch/not-found", `branchId ${branchId} does not exist`);
-  if (!customer || customer.deleted) {
-    throw new DomainError("customer/not-found", `customerId ${customerId} is missing or deleted`);
-  }
+  assertCustomerUsable(customer, customerId);
   assertRedeemable(customer, pricing.pointsRedeemed);
 
   const { code, counterWrite } = planNextCode(records);
@@ -49,9 +48,7 @@ export function planOrderCreation(records, input, at) {
   const change = { orderId: saveId, fields, payments, at };
   const plan = planOrderRevision({ ...records, order: null }, change);
   const activityWrite = planUpdate(`customers/${customerId}`, {
-    lastServiceId: pricing.lines[0].serviceId,
-    lastFragrance: fragrance,
-    lastVisitAt: at,
+    ...createLastVisitFields(plan.order),
     lastActiveAt: at,
   });
   return { ...plan, writes: mergeWrites([counterWrite, ...plan.writes, activityWrite]) };

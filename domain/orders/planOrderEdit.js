@@ -1,63 +1,51 @@
+import { planLastVisit } from "../customers/customer.js";
 import { DomainError } from "../DomainError.js";
 import { CASHIER_ROLES } from "../roles.js";
-import { createStaffStamp } from "../stamp.js";
+import { mergeWrites } from "../writes.js";
 import { priceEditedOrder } from "./catalogPricing.js";
 import { assertOrderChangeable } from "./orderAccess.js";
+import { appendCorrection, assertExpectedRevision } from "./orderCorrections.js";
+import {
+  assertEditedPricingAllowed,
+  calculateEditedDueAt,
+  changesPricing,
+  getEditableStatuses,
+  getManualDueAt,
+} from "./orderEdit.js";
 import { assertOrderStatus } from "./orderStatus.js";
 import { planOrderRevision } from "./planOrderRevision.js";
 
-// An order document holds its corrections, and every list downloads it.
-const MAX_CORRECTION_COUNT = 50;
-
-function assertExpectedRevision(order, expectedRevision) {
-  const { code, revision, lastCorrectionId, lines, totalIdr, paidIdr } = order;
-  if (revision === expectedRevision) return;
-  throw new DomainError(
-    "order/revision-changed",
-    `order ${code} has revision ${revision}, not expectedRevision ${expectedRevision}`,
-    { revision, lastCorrectionId, lines, totalIdr, paidIdr },
-  );
+function createCorrectedFields(records, input, { pricing, at }) {
+  const { code, totalIdr: previousTotalIdr } = records.order;
+  if (input.reason === "") {
+    throw new DomainError(
+      "order/reason-required",
+      `reason is blank, and order ${code} is repriced`,
+    );
+  }
+  assertEditedPricingAllowed(records, pricing);
+  const details = { kind: "correction", previousTotalIdr, totalIdr: pricing.totalIdr, at };
+  return { ...pricing, ...appendCorrection(records, input, details) };
 }
 
-function assertCorrectionCount({ code, corrections }) {
-  if (Object.keys(corrections).length < MAX_CORRECTION_COUNT) return;
-  throw new DomainError(
-    "order/too-many-corrections",
-    `order ${code} has ${MAX_CORRECTION_COUNT} corrections`,
-    { maxCount: MAX_CORRECTION_COUNT },
-  );
-}
-
-function assertTotalAllowed(staff, order, totalIdr) {
-  if (staff.role === "owner" || totalIdr >= Math.min(order.paidIdr, order.totalIdr)) return;
-  throw new DomainError(
-    "order/total-below-paid",
-    `totalIdr ${totalIdr} is below paidIdr ${order.paidIdr} for role ${staff.role}`,
-    { paidIdr: order.paidIdr },
-  );
-}
-
-/** Replaces a received order's lines. `records` is `{ business, staff, order, services }`. */
+/** `records` is `{ business, staff, order, customer, originBranch, services, reward }`. */
 export function planOrderEdit(records, input, at) {
-  const { staff, order } = records;
-  const { saveId, orderId, expectedRevision, reason } = input;
+  const { staff, order, originBranch } = records;
   assertOrderChangeable(staff, CASHIER_ROLES, order);
-  assertOrderStatus(order, ["received"], "order/not-correctable");
-  assertExpectedRevision(order, expectedRevision);
-  assertCorrectionCount(order);
-  const pricing = priceEditedOrder(records, input);
-  assertTotalAllowed(staff, order, pricing.totalIdr);
+  assertOrderStatus(order, getEditableStatuses(staff), "order/not-editable");
+  assertExpectedRevision(order, input.expectedRevision);
 
-  const correction = {
-    ...createStaffStamp(staff, at),
-    reason,
-    previousTotalIdr: order.totalIdr,
-    totalIdr: pricing.totalIdr,
-  };
+  const pricing = priceEditedOrder(records, input);
+  const { dueAt: manualDueAt = getManualDueAt(order) } = input;
   const fields = {
-    ...pricing,
-    lastCorrectionId: saveId,
-    corrections: { ...order.corrections, [saveId]: correction },
+    ...input.details,
+    ...(changesPricing(order, pricing) && createCorrectedFields(records, input, { pricing, at })),
+    dueAt: manualDueAt ?? calculateEditedDueAt(order, pricing.lines, originBranch),
+    hasManualDueAt: manualDueAt !== null,
   };
-  return planOrderRevision(records, { orderId, fields, at });
+  const plan = planOrderRevision(records, { orderId: order.id, fields, at });
+  return {
+    ...plan,
+    writes: mergeWrites([...plan.writes, planLastVisit(records.customer, plan.order)]),
+  };
 }

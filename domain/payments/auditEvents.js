@@ -3,12 +3,12 @@ export function describePaymentEvents(payment) {
   if (kind === "payment") return [];
   return [
     {
-      kind,
+      kind: payment.amountIdr > 0 ? "refundVoid" : kind,
       group: "reversal",
       sourceId: id,
-      stamp: { ...payment, at: payment.createdAt },
+      stamp: { ...payment.recordedBy, at: payment.createdAt },
       branchId,
-      amountIdr: -payment.amountIdr,
+      amountIdr: Math.abs(payment.amountIdr),
       reason,
       subject: `${orderCode} · ${customerName}`,
       orderId,

@@ -16,9 +16,22 @@ export const tendersSchema = z
 
 export const refundSchema = z.object({ method: methodSchema, reason: reasonSchema });
 
+/** The payment as it should have been recorded. */
+const replacementSchema = z.object({
+  orderId: idSchema,
+  method: z.enum(PAYMENT_METHODS),
+  amountIdr: positiveRupiahSchema,
+});
+
+export const voidFormSchema = z.discriminatedUnion("isReplaced", [
+  z.object({ isReplaced: z.literal(false), reason: reasonSchema }),
+  z.object({ isReplaced: z.literal(true), reason: reasonSchema, replacement: replacementSchema }),
+]);
+
 export const voidPaymentSchema = z.object({
   saveId: saveIdSchema,
   paymentId: idSchema,
+  replacement: replacementSchema.nullable().default(null),
   reason: reasonSchema,
 });
 

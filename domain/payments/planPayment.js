@@ -2,7 +2,7 @@ import { assertOrderChangeable } from "../orders/orderAccess.js";
 import { assertNotCancelled } from "../orders/orderStatus.js";
 import { planOrderRevision } from "../orders/planOrderRevision.js";
 import { CASHIER_ROLES } from "../roles.js";
-import { calculateTenderPayments } from "./payment.js";
+import { assertExpectedBalance, calculateTenderPayments } from "./payment.js";
 
 export function assertOrderPayable(staff, order) {
   assertOrderChangeable(staff, CASHIER_ROLES, order);
@@ -10,9 +10,12 @@ export function assertOrderPayable(staff, order) {
 }
 
 /** Plans one tender as the payment `saveId`. `records` is `{ business, staff, order, cashSession }`. */
-export function planPayment(records, { saveId, orderId, method, tenderedIdr }, at) {
+export function planPayment(records, input, at) {
   const { staff, order } = records;
   assertOrderPayable(staff, order);
+  // A pending save that version 1.0 persisted has no `expectedBalanceIdr`.
+  const { saveId, orderId, method, tenderedIdr, expectedBalanceIdr = order.balanceIdr } = input;
+  assertExpectedBalance(order.balanceIdr, expectedBalanceIdr);
 
   const [payment] = calculateTenderPayments(order.balanceIdr, [{ method, tenderedIdr }]);
   return planOrderRevision(records, { orderId, payments: [{ ...payment, id: saveId }], at });

@@ -1,8 +1,11 @@
+import { assertOpenCashSession } from "../cash/cashSession.js";
+import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
-import { assertOrderChangeable } from "../orders/orderAccess.js";
+import { assertNotInTransit, getRefundBranchId } from "../orders/orderAccess.js";
 import { planOrderRevision } from "../orders/planOrderRevision.js";
-import { CASHIER_ROLES } from "../roles.js";
-import { getPaymentId } from "./payment.js";
+import { assertBranchAccess, CASHIER_ROLES } from "../roles.js";
+import { allocatePayment, getPaymentId, PAYMENT_METHODS } from "./payment.js";
+import { createAttributionFields, listUnvoidedPayments } from "./paymentReversal.js";
 
 function assertExpectedRefundDue({ code, refundDueIdr }, expectedRefundDueIdr) {
   if (refundDueIdr === 0) {
@@ -17,20 +20,44 @@ function assertExpectedRefundDue({ code, refundDueIdr }, expectedRefundDueIdr) {
   }
 }
 
-/** Pays out the whole refund due. `records` is `{ business, staff, order, cashSession }`. */
-export function planRefund(records, input, at) {
-  const { staff, order } = records;
-  const { saveId, orderId, method, expectedRefundDueIdr, reason } = input;
-  assertOrderChangeable(staff, CASHIER_ROLES, order);
-  assertExpectedRefundDue(order, expectedRefundDueIdr);
+/** Returns `{ payment, amountIdr }` for each payment that `refundDueIdr` reverses, newest first. */
+function allocateRefund(refundDueIdr, orderPayments) {
+  const unvoidedPayments = listUnvoidedPayments(orderPayments);
+  const payments = unvoidedPayments
+    .filter(({ kind, method }) => kind === "payment" && PAYMENT_METHODS.includes(method))
+    .sort((first, second) => second.orderRevision - first.orderRevision);
+  const unrefundedAmountsIdr = payments.map(({ id, amountIdr }) => {
+    const refunds = unvoidedPayments.filter(({ refundedPaymentId }) => refundedPaymentId === id);
+    return amountIdr + sumBy(refunds, (refund) => refund.amountIdr);
+  });
+  return allocatePayment(refundDueIdr, unrefundedAmountsIdr)
+    .allocationsIdr.map((amountIdr, index) => ({ payment: payments[index], amountIdr }))
+    .filter(({ amountIdr }) => amountIdr > 0);
+}
 
-  const refund = {
-    id: getPaymentId(saveId, 0),
-    kind: "refund",
-    method,
-    amountIdr: -order.refundDueIdr,
-    reason,
-  };
-  const change = { orderId, fields: { hasRefund: true }, payments: [refund], at };
-  return planOrderRevision(records, change);
+/**
+ * Pays out the whole refund due from `staff`'s own session, with one refund for each payment that
+ * it reverses. `records` is `{ business, staff, order, payments, cashSession }`.
+ */
+export function planRefund(records, input, at) {
+  const { staff, order, payments, cashSession } = records;
+  const { saveId, orderId, method, expectedRefundDueIdr, reason } = input;
+  const branchId = getRefundBranchId(staff, order, cashSession);
+  assertNotInTransit(order);
+  assertBranchAccess(staff, CASHIER_ROLES, branchId);
+  assertExpectedRefundDue(order, expectedRefundDueIdr);
+  assertOpenCashSession(cashSession, staff, branchId);
+
+  const refunds = allocateRefund(order.refundDueIdr, payments).map(
+    ({ payment, amountIdr }, index) => ({
+      ...createAttributionFields(staff, payment),
+      id: getPaymentId(saveId, index),
+      kind: "refund",
+      method,
+      amountIdr: -amountIdr,
+      refundedPaymentId: payment.id,
+      reason,
+    }),
+  );
+  return planOrderRevision(records, { orderId, payments: refunds, at });
 }

@@ -6,6 +6,7 @@ import cash from "./cash.json";
 import common from "./common.json";
 import community from "./community.json";
 import complaints from "./complaints.json";
+import corrections from "./corrections.json";
 import customers from "./customers.json";
 import dashboard from "./dashboard.json";
 import deliveries from "./deliveries.json";
@@ -38,6 +39,7 @@ export const catalogs = [
   common,
   community,
   complaints,
+  corrections,
   customers,
   dashboard,
   deliveries,

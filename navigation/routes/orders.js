@@ -8,5 +8,5 @@ export const orderRoutes = [
   { name: "OrderList", component: OrderListScreen, roles: OPERATOR_ROLES },
   { name: "OrderDetail", component: OrderDetailScreen, roles: OPERATOR_ROLES },
   { name: "NewOrder", component: NewOrderScreen, roles: CASHIER_ROLES },
-  { name: "OrderCorrection", component: OrderCorrectionScreen, roles: CASHIER_ROLES },
+  { name: "OrderEdit", component: OrderCorrectionScreen, roles: CASHIER_ROLES },
 ];

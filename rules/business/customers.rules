@@ -47,9 +47,8 @@ match /customers/{customerId} {
   function isProfileChange(before, customer) {
     return isCashier()
       && !before.deleted
-      && changesOnly(['name', 'phone', 'address', 'sortName', 'searchTokens', 'deleted'])
+      && changesOnly(['name', 'phone', 'address', 'sortName', 'searchTokens'])
       && hasValidProfile(customer)
-      && (customer.deleted == false || (customer.deleted == true && before.balanceIdr == 0))
       && releasesPreviousPhone(before, customer);
   }
 

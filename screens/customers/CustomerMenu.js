@@ -2,8 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ActionSheet from "../../components/ActionSheet.js";
 import IconButton from "../../components/IconButton.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
 import { useDevice } from "../../hooks/useDevice.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
+import { useHasRole } from "../../hooks/useSession.js";
+import MergeCustomersSheet from "../corrections/MergeCustomersSheet.js";
 import CustomerFormSheet from "./CustomerFormSheet.js";
 import DeleteCustomerSheet from "./DeleteCustomerSheet.js";
 
@@ -11,6 +14,7 @@ export default function CustomerMenu({ customer }) {
   const { t } = useTranslation();
   const { linking } = useDevice();
   const showErrorToast = useErrorToast();
+  const isOwner = useHasRole(OWNER_ROLES);
   const [sheetName, setSheetName] = useState(null);
   const actions = [
     { label: t("customers.edit"), icon: "create-outline", onPress: () => setSheetName("edit") },
@@ -19,6 +23,13 @@ export default function CustomerMenu({ customer }) {
       icon: "call-outline",
       tone: "aqua",
       onPress: () => linking.openUrl(`tel:${customer.phone}`).catch(showErrorToast),
+    },
+    isOwner && {
+      label: t("corrections.merge.action"),
+      description: t("corrections.merge.hint"),
+      icon: "git-merge-outline",
+      tone: "violet",
+      onPress: () => setSheetName("merge"),
     },
     {
       label: t("customers.delete"),
@@ -47,6 +58,7 @@ export default function CustomerMenu({ customer }) {
       {sheetName === "edit" && (
         <CustomerFormSheet customer={customer} onSaved={closeSheet} onClose={closeSheet} />
       )}
+      {sheetName === "merge" && <MergeCustomersSheet customer={customer} onClose={closeSheet} />}
       {sheetName === "delete" && <DeleteCustomerSheet customer={customer} onClose={closeSheet} />}
     </>
   );

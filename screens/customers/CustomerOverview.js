@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import ListCard from "../../components/ListCard.js";
 import SectionHeader from "../../components/SectionHeader.js";
+import MergeNotice from "../corrections/MergeNotice.js";
 import CustomerPointsRow from "../loyalty/CustomerPointsRow.js";
 import CustomerBalanceRow from "../receivables/CustomerBalanceRow.js";
 import CustomerProfile from "./CustomerProfile.js";
@@ -14,9 +15,11 @@ export default function CustomerOverview({ customer }) {
   return (
     <>
       <CustomerProfile customer={customer} />
-      {customer.deleted ? (
+      <MergeNotice customer={customer} />
+      {customer.deleted && !customer.mergedIntoId && (
         <Banner tone="neutral" icon="trash-outline" title={t("errors.customer/not-found")} />
-      ) : (
+      )}
+      {!customer.deleted && (
         <>
           <CustomerTotals customer={customer} />
           <ListCard>

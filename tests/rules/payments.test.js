@@ -103,7 +103,7 @@ describe("payment", () => {
     );
   });
 
-  test.each([{ totalIdr: 1 }, { lines: [null] }, { refundDueIdr: 500 }, { hasRefund: true }])(
+  test.each([{ totalIdr: 1 }, { lines: [null] }, { refundDueIdr: 500 }, { writtenOffIdr: 500 }])(
     "it cannot also set the order's %j",
     async (orders) => {
       await expectDenied(

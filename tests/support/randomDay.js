@@ -48,11 +48,7 @@ function listOrderActions({ business, random, shifts }, order, payment) {
     pay:
       order.balanceIdr > 0 &&
       (() => addPayment(cashier, { ...tender, tenderedIdr: Math.min(order.balanceIdr, 30000) })),
-    void:
-      isVoidable &&
-      status !== "cancelled" &&
-      !order.hasRefund &&
-      (() => voidPayment(cashier, { ...reversal, paymentId: payment.id })),
+    void: isVoidable && (() => voidPayment(cashier, { ...reversal, paymentId: payment.id })),
     refund:
       order.refundDueIdr > 0 &&
       (() =>

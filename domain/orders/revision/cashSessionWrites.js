@@ -5,10 +5,16 @@ import {
 } from "../../cash/cashSession.js";
 import { planUpdate } from "../../writes.js";
 
-/** Adds the payments to `cashSession`, which must be `staff`'s open one in the order's branch. */
-export function planCashSessionWrites({ staff, cashSession }, { order, payments }) {
+/**
+ * Adds the payments that belong to a session to `cashSession`. For an ordinary payment, that must be
+ * `staff`'s open one in the order's branch; the planner of a void or a refund checks its own.
+ */
+export function planCashSessionWrites({ staff, cashSession }, revision) {
+  const payments = revision.payments.filter(({ sessionId }) => sessionId !== null);
   if (payments.length === 0) return [];
-  assertOpenCashSession(cashSession, staff, order.branchId);
+  if (payments.some(({ recordedBy }) => !recordedBy)) {
+    assertOpenCashSession(cashSession, staff, revision.order.branchId);
+  }
   const totals = payments.reduce(calculatePaymentTotals, cashSession);
   assertSufficientCash(cashSession, totals);
 

@@ -1,7 +1,7 @@
 import { planUpdate } from "../../writes.js";
 
 /** Adds `order`'s share of its customer's totals, or subtracts it when `sign` is -1. */
-function planTotalsChange(order, sign) {
+export function planTotalsChange(order, sign) {
   const saleSign = order.status === "cancelled" ? 0 : sign;
   const increments = {
     balanceIdr: sign * order.balanceIdr,

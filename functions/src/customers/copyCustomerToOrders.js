@@ -17,14 +17,18 @@ export const copyCustomerToOrders = defineTrigger(
     const orders = await getBusinessReference(params.businessId)
       .collection("orders")
       .where("customerId", "==", params.customerId)
-      .select("code")
+      .select()
       .get();
 
     for (const chunk of splitIntoChunks(orders.docs, CHUNK_SIZE)) {
       await firestore.runTransaction(async (transaction) => {
         // Events arrive out of order, so copy the current customer and not the event's.
-        const customer = toRecord(await transaction.get(after.ref));
-        for (const order of chunk) {
+        const references = chunk.map(({ ref }) => ref);
+        const [snapshot, ...currentOrders] = await transaction.getAll(after.ref, ...references);
+        const customer = toRecord(snapshot);
+        for (const order of currentOrders) {
+          // An order can move to another customer after the query.
+          if (order.get("customerId") !== customer.id) continue;
           transaction.update(order.ref, createOrderCustomerFields(order.get("code"), customer));
         }
       });

@@ -7,10 +7,15 @@ import { readOrderRecords } from "./readOrderRecords.js";
 export const editOrder = defineOptimisticSave(
   { operation: "editOrder", schema: editOrderSchema, roles: CASHIER_ROLES },
   async (input, context) => {
+    const rewardId = input.deductions?.rewardId ?? null;
     const records = await readOrderRecords(context, input.orderId, {
       services: input.lines.map(({ serviceId }) => `services/${serviceId}`),
+      reward: rewardId && `rewards/${rewardId}`,
     });
-    const { order, writes } = planOrderEdit(records, input, new Date());
+    const { originBranch } = await context.read({
+      originBranch: `branches/${records.order.originBranchId}`,
+    });
+    const { order, writes } = planOrderEdit({ ...records, originBranch }, input, new Date());
     return { writes, result: { code: order.code, totalIdr: order.totalIdr } };
   },
 );

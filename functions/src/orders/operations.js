@@ -1,6 +1,9 @@
 export { cancelOrder } from "./cancelOrder.js";
+export { changeOrderCustomer } from "./changeOrderCustomer.js";
 export { createOrder } from "./createOrder.js";
 export { editOrder } from "./editOrder.js";
 export { refundOrder } from "./refundOrder.js";
+export { reverseWriteOff } from "./reverseWriteOff.js";
 export { settleOrders } from "./settleOrders.js";
 export { voidPayment } from "./voidPayment.js";
+export { writeOffOrder } from "./writeOffOrder.js";

@@ -11,7 +11,12 @@ export const refundOrder = defineOptimisticSave(
     const records = await readOrderRecords(context, input.orderId, {
       cashSession: `cashSessions/${input.sessionId}`,
     });
-    const plan = planRefund(records, input, new Date());
+    const payments = await context.list("payments", (collection) =>
+      collection
+        .where("orderId", "==", input.orderId)
+        .where("orderRevision", "<=", records.order.revision),
+    );
+    const plan = planRefund({ ...records, payments }, input, new Date());
     return { writes: plan.writes, result: toPaymentResult(plan) };
   },
 );

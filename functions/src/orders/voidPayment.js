@@ -1,10 +1,11 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { getVoidId, toPaymentResult } from "../../../domain/payments/payment.js";
+import { getAffectedSessionId } from "../../../domain/payments/paymentReversal.js";
 import { voidPaymentSchema } from "../../../domain/payments/paymentSchemas.js";
 import { planVoid } from "../../../domain/payments/planVoid.js";
 import { CASHIER_ROLES } from "../../../domain/roles.js";
 import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
-import { readOrderRecords } from "./readOrderRecords.js";
+import { readRecordsOfOrders } from "./readOrderRecords.js";
 
 export const voidPayment = defineOptimisticSave(
   { operation: "voidPayment", schema: voidPaymentSchema, roles: CASHIER_ROLES },
@@ -14,11 +15,21 @@ export const voidPayment = defineOptimisticSave(
     if (!payment) {
       throw new DomainError("payment/not-voidable", `paymentId ${paymentId} does not exist`);
     }
-    const records = await readOrderRecords(context, payment.orderId, {
-      cashSession: `cashSessions/${payment.sessionId}`,
+    const sessionId = getAffectedSessionId(payment);
+    const orderIds = [payment.orderId, input.replacement?.orderId ?? payment.orderId];
+    const {
+      orders: [order, replacementOrder],
+      customers: [customer, replacementCustomer],
+      ...records
+    } = await readRecordsOfOrders(context, orderIds, {
+      cashSession: sessionId && `cashSessions/${sessionId}`,
       existingVoid: `payments/${getVoidId(paymentId)}`,
     });
-    const plan = planVoid({ ...records, payment }, input, new Date());
+    const plan = planVoid(
+      { ...records, payment, order, customer, replacementOrder, replacementCustomer },
+      input,
+      new Date(),
+    );
     return { writes: plan.writes, result: toPaymentResult(plan) };
   },
 );

@@ -40,6 +40,16 @@ async function readRecords(businessId, snapshots, pathsByName) {
   );
 }
 
+async function listRecords(businessId, snapshots, collectionName, buildQuery) {
+  const collection = getBusinessReference(businessId).collection(collectionName);
+  const { docs } = await buildQuery(collection).get();
+  for (const snapshot of docs) {
+    const path = `${collectionName}/${snapshot.id}`;
+    if (!snapshots.has(path)) snapshots.set(path, snapshot);
+  }
+  return docs.map(toRecord);
+}
+
 function createBatch(businessId, snapshots, writes) {
   const batch = firestore.batch();
   for (const write of writes) {
@@ -47,6 +57,8 @@ function createBatch(businessId, snapshots, writes) {
     const data = toDocumentData(write, FieldValue.increment);
     if (write.method === "create") {
       batch.create(reference, data);
+    } else if (write.method === "delete") {
+      batch.delete(reference);
     } else {
       const lastUpdateTime = snapshots.get(write.path)?.updateTime;
       if (!lastUpdateTime) throw new Error(`updated path "${write.path}" is unread or missing`);
@@ -57,18 +69,24 @@ function createBatch(businessId, snapshots, writes) {
 }
 
 /**
- * Commits the writes of `plan(read)`, which returns `{ writes, result }`, and returns `result`.
+ * Commits the writes of `plan(read, list)`, which returns `{ writes, result }`, and returns `result`.
  * Unlike an Admin transaction it takes no locks: the batch fails if a created document exists or an
  * updated one has changed since it was read, and `plan` then runs again. A document that is only
  * read is not protected.
  *
  * `read(pathsByName)` is one consistent request, and returns the records under the same names. A
  * value is a path, an array of paths, or null; a missing document is null.
+ * `list(collectionName, buildQuery)` returns the records of a query. A new match is no conflict, so
+ * first read, and then update, a document that every new match also changes.
  */
 export async function commitOptimistically(businessId, plan) {
   for (let attemptNumber = 1; attemptNumber <= MAX_ATTEMPT_COUNT; attemptNumber += 1) {
     const snapshots = new Map();
-    const { writes, result } = await plan((paths) => readRecords(businessId, snapshots, paths));
+    const { writes, result } = await plan(
+      (paths) => readRecords(businessId, snapshots, paths),
+      (collectionName, buildQuery) =>
+        listRecords(businessId, snapshots, collectionName, buildQuery),
+    );
     try {
       await createBatch(businessId, snapshots, writes).commit();
       return result;

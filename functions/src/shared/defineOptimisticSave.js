@@ -15,14 +15,14 @@ class ExistingSaveError extends Error {
 async function commitSaveOnce(businessId, request, plan) {
   const savePath = `saves/${request.input.saveId}`;
 
-  async function planWithSaveRecord(read) {
+  async function planWithSaveRecord(read, list) {
     // Every read includes the save record. Otherwise `plan` could see the writes of a concurrent
     // repeat, and refuse a save that is stored.
     const { writes, result } = await plan(async (pathsByName) => {
       const { save, ...records } = await read({ ...pathsByName, save: savePath });
       if (save) throw new ExistingSaveError(save);
       return records;
-    });
+    }, list);
     const createdAt = FieldValue.serverTimestamp();
     const saveWrite = planCreate(savePath, createSaveFields({ ...request, result, createdAt }));
     return { writes: [...writes, saveWrite], result };
@@ -38,9 +38,9 @@ async function commitSaveOnce(businessId, request, plan) {
 
 /**
  * Returns the staff operation named `operation`, which commits once for each `input.saveId`; a
- * repeat returns the stored result. `plan(input, { staff, read })` receives the output of `schema`,
- * and works as in `commitOptimistically`. Saves for which the optional `getQueueKey(input)` is equal
- * would conflict, so an instance runs them in sequence.
+ * repeat returns the stored result. `plan(input, { staff, read, list })` receives the output of
+ * `schema`, and works as in `commitOptimistically`. Saves for which the optional
+ * `getQueueKey(input)` is equal would conflict, so an instance runs them in sequence.
  */
 export function defineOptimisticSave({ operation, schema, roles, getQueueKey }, plan) {
   return (auth, rawInput) => {
@@ -49,7 +49,7 @@ export function defineOptimisticSave({ operation, schema, roles, getQueueKey }, 
       const request = { userId: staff.id, operation, input: rawInput };
       const { businessId } = staff;
       const commit = () =>
-        commitSaveOnce(businessId, request, (read) => plan(input, { staff, read }));
+        commitSaveOnce(businessId, request, (read, list) => plan(input, { staff, read, list }));
       return getQueueKey ? runQueued(`${businessId}/${getQueueKey(input)}`, commit) : commit();
     });
     return runOperation(auth, rawInput);

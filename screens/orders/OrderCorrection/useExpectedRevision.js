@@ -9,10 +9,10 @@ export function useExpectedRevision(order, form) {
   const [baseOrder, setBaseOrder] = useState(order);
   const hasBaseLines = ({ lastCorrectionId }) => lastCorrectionId === baseOrder.lastCorrectionId;
 
-  function handleSaveError({ code, details }) {
-    if (code !== "order/revision-changed" || hasBaseLines(details)) return;
-    form.setValue("lines", details.lines.map(toLineDraft));
-    setBaseOrder(details);
+  function handleSaveError({ code }) {
+    if (code !== "order/revision-changed" || hasBaseLines(order)) return;
+    form.setValue("lines", order.lines.map(toLineDraft));
+    setBaseOrder(order);
   }
 
   return { expectedRevision: (hasBaseLines(order) ? order : baseOrder).revision, handleSaveError };

@@ -6,7 +6,7 @@ import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import Divider from "../../../components/Divider.js";
 import SectionHeader from "../../../components/SectionHeader.js";
-import { canCorrectOrder } from "../../../domain/orders/orderActions.js";
+import { canEditOrder } from "../../../domain/orders/orderActions.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { spacing } from "../../../theme/index.js";
 import OrderLineRow from "../OrderLineRow.js";
@@ -19,7 +19,7 @@ export default function LaundryCard({ order, payments }) {
   const { lines, pieceCount, fragrance, note } = order;
   const editAction = {
     label: t("common.edit"),
-    onPress: () => navigation.navigate("OrderCorrection", { orderId: order.id }),
+    onPress: () => navigation.navigate("OrderEdit", { orderId: order.id }),
   };
   const notes = [
     pieceCount !== null && t("orders.notes.pieces", { count: pieceCount }),
@@ -31,7 +31,7 @@ export default function LaundryCard({ order, payments }) {
     <Card>
       <SectionHeader
         title={t("orderDetail.laundry")}
-        action={canCorrectOrder(staff, order) && editAction}
+        action={canEditOrder(staff, order) && editAction}
       />
       <Column style={styles.lines}>
         {lines.map((line) => (

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import Column from "../../../components/Column.js";
-import { formatRupiah } from "../../../domain/money.js";
 import { getNextStatus } from "../../../domain/orders/orderStatus.js";
 import { listOrderEvents } from "../../../domain/orders/orderTimeline.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { spacing } from "../../../theme/index.js";
 import { STATUS_STYLES } from "../../../utils/orderDisplay.js";
+import { describeCorrection } from "../../corrections/describeCorrection.js";
 import TimelineRow from "./TimelineRow.js";
 
 function describeStatusEvent(t, status, isCurrent) {
@@ -19,17 +19,10 @@ function describeStatusEvent(t, status, isCurrent) {
 }
 
 function describeEvent(t, order, event) {
-  const { id, kind, previousTotalIdr, totalIdr, method, amountIdr } = event;
-  if (kind === "status") return describeStatusEvent(t, id, id === order.status);
-  const isCorrection = kind === "correction";
-  return {
-    title: t(`orders.timeline.${kind}`),
-    icon: isCorrection ? "create" : "arrow-undo",
-    tone: "warning",
-    detail: isCorrection
-      ? t("orders.timeline.totalChange", { previousTotalIdr, totalIdr })
-      : `${t(`paymentMethods.${method}`)} ${formatRupiah(-amountIdr)}`,
-  };
+  const { id, kind } = event;
+  return kind === "status"
+    ? describeStatusEvent(t, id, id === order.status)
+    : describeCorrection(t, event);
 }
 
 export default function Timeline({ order, payments }) {

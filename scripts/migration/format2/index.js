@@ -1,5 +1,6 @@
 export { transforms as branches } from "./branches.js";
 export { transforms as community } from "./community.js";
+export { transforms as corrections } from "./corrections.js";
 export { transforms as customers } from "./customers.js";
 export { transforms as orders } from "./orders.js";
 export { transforms as pricing } from "./pricing.js";

@@ -36,7 +36,7 @@ test("a correction keeps the line that another device added first", async () => 
   const { orderId } = await addOrder(business.owner);
   const order = await business.read(`orders/${orderId}`);
   const app = await openOrderDetail(business.owner, orderId);
-  await app.openRoute("OrderCorrection", { orderId });
+  await app.openRoute("OrderEdit", { orderId });
   await fill("Alasan", "Salah timbang");
   const lines = [...order.lines, createOrderLine(BED_COVER, 1)];
   await editOrder(await business.addStaff("cashier"), createEditInput(order, lines));

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import ReasonSheet from "../../../components/ReasonSheet.js";
-import { cancelOrder } from "../../../data/orders/commands.js";
-import { useOrderMutation } from "../../../hooks/orders/useOrderMutations.js";
-import RefundDueBanner from "../../payments/RefundDueBanner.js";
+import ReasonSheet from "../../components/ReasonSheet.js";
+import { cancelOrder } from "../../data/orders/commands.js";
+import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
+import RefundDueBanner from "../payments/RefundDueBanner.js";
+import NegativePointsNotice from "./NegativePointsNotice.js";
 
 export default function CancelOrderSheet({ order, onClose }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export default function CancelOrderSheet({ order, onClose }) {
       onClose={onClose}
     >
       <RefundDueBanner refundDueIdr={order.paidIdr} />
+      <NegativePointsNotice order={order} isSaving={mutation.isPending} />
     </ReasonSheet>
   );
 }

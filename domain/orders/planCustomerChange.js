@@ -1,0 +1,67 @@
+import {
+  assertCustomerUsable,
+  createLastVisitFields,
+  planLastVisit,
+} from "../customers/customer.js";
+import { planCustomerCopyWrites } from "../customers/customerCopies.js";
+import { DomainError } from "../DomainError.js";
+import { getSpentPoints } from "../loyalty/points.js";
+import { OWNER_ROLES } from "../roles.js";
+import { mergeWrites, planUpdate } from "../writes.js";
+import { createOrderCustomerFields } from "./order.js";
+import { assertOrderChangeable } from "./orderAccess.js";
+import { appendCorrection, assertExpectedRevision } from "./orderCorrections.js";
+import { planOrderRevision } from "./planOrderRevision.js";
+
+function assertRedemptionCovered(order, { name, points }) {
+  const spentPoints = getSpentPoints(order);
+  if (spentPoints === 0 || spentPoints <= points) return;
+  throw new DomainError(
+    "order/new-customer-lacks-points",
+    `order ${order.code} redeems ${spentPoints} points, and the new customer has ${points}`,
+    { name, spentPoints },
+  );
+}
+
+function planLastVisitWrites({ order, newCustomer, latestOrders }) {
+  const remainingOrder = latestOrders.find(({ id }) => id !== order.id);
+  return [
+    planUpdate(`customers/${order.customerId}`, createLastVisitFields(remainingOrder)),
+    planLastVisit(newCustomer, order),
+  ];
+}
+
+/**
+ * Moves an order to `newCustomer`, with its balance and the points that it earned and redeemed.
+ * `records` is `{ business, staff, order, newCustomer, latestOrders, linkedRecords }`.
+ * `latestOrders` are the previous customer's two newest, and `linkedRecords` holds the order's
+ * records in each of ORDER_LINKED_COLLECTIONS.
+ */
+export function planCustomerChange(records, input, at) {
+  const { staff, order, newCustomer, linkedRecords } = records;
+  assertOrderChangeable(staff, OWNER_ROLES, order);
+  assertExpectedRevision(order, input.expectedRevision);
+  assertCustomerUsable(newCustomer, input.customerId);
+  if (newCustomer.id === order.customerId) {
+    throw new DomainError("customer/same", `order ${order.code} has customerId ${newCustomer.id}`);
+  }
+  assertRedemptionCovered(order, newCustomer);
+
+  const fields = {
+    ...createOrderCustomerFields(order.code, newCustomer),
+    ...appendCorrection(records, input, {
+      kind: "customerChange",
+      amountIdr: order.totalIdr,
+      previousCustomerName: order.customerName,
+      customerName: newCustomer.name,
+      at,
+    }),
+  };
+  const plan = planOrderRevision(records, { orderId: order.id, fields, at });
+  const writes = mergeWrites([
+    ...plan.writes,
+    ...planLastVisitWrites(records),
+    ...planCustomerCopyWrites(linkedRecords, newCustomer),
+  ]);
+  return { ...plan, writes };
+}

@@ -1,0 +1,34 @@
+import { assertCustomerUsable } from "../../../domain/customers/customer.js";
+import { customerIdSchema } from "../../../domain/customers/customerInputSchemas.js";
+import { planCustomerDeletion } from "../../../domain/customers/planCustomerDeletion.js";
+import { OPEN_STATUSES } from "../../../domain/orders/orderStatus.js";
+import { CASHIER_ROLES } from "../../../domain/roles.js";
+import { commitOptimistically } from "../shared/commitOptimistically.js";
+import { defineOperation } from "../shared/defineOperation.js";
+
+// Every revision of an order writes its customer, so the customer's precondition covers the queries.
+export const deleteCustomer = defineOperation(
+  { schema: customerIdSchema, roles: CASHIER_ROLES },
+  ({ customerId }, { staff }) =>
+    commitOptimistically(staff.businessId, async (read, list) => {
+      const { customer } = await read({ customer: `customers/${customerId}` });
+      if (customer?.deleted) return { writes: [], result: null };
+      assertCustomerUsable(customer, customerId);
+
+      const listOrders = (...filter) =>
+        list("orders", (collection) =>
+          collection
+            .where("customerId", "==", customerId)
+            .where(...filter)
+            .limit(1),
+        );
+      const [[openOrder], [refundDueOrder]] = await Promise.all([
+        listOrders("status", "in", OPEN_STATUSES),
+        listOrders("refundDueIdr", ">", 0),
+      ]);
+      return {
+        writes: planCustomerDeletion({ customer, openOrder, refundDueOrder }),
+        result: null,
+      };
+    }),
+);

@@ -1,0 +1,3 @@
+export { deleteCustomer } from "./deleteCustomer.js";
+export { mergeCustomers } from "./mergeCustomers.js";
+export { resumeCustomerMerge } from "./resumeCustomerMerge.js";

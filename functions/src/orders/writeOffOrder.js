@@ -1,0 +1,14 @@
+import { writeOffOrderSchema } from "../../../domain/orders/orderInputSchemas.js";
+import { planWriteOff } from "../../../domain/orders/planWriteOff.js";
+import { OWNER_ROLES } from "../../../domain/roles.js";
+import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
+import { readOrderRecords } from "./readOrderRecords.js";
+
+export const writeOffOrder = defineOptimisticSave(
+  { operation: "writeOffOrder", schema: writeOffOrderSchema, roles: OWNER_ROLES },
+  async (input, context) => {
+    const records = await readOrderRecords(context, input.orderId);
+    const { order, writes } = planWriteOff(records, input, new Date());
+    return { writes, result: { code: order.code, balanceIdr: order.balanceIdr } };
+  },
+);
