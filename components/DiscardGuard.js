@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import DiscardSheet from "./DiscardSheet.js";
 
 /** Asks before navigation removes a screen that has unsaved changes. */
-export default function DiscardGuard({ hasUnsavedChanges }) {
+export default function DiscardGuard({ hasUnsavedChanges, onDiscard }) {
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   const blockedActionRef = useRef(null);
@@ -29,6 +29,11 @@ export default function DiscardGuard({ hasUnsavedChanges }) {
     [hasUnsavedChanges, resumeNavigation],
   );
 
+  function discardChanges() {
+    onDiscard?.();
+    resumeNavigation();
+  }
+
   if (!isConfirming || !hasUnsavedChanges) return null;
-  return <DiscardSheet onDiscard={resumeNavigation} onClose={() => setBlockedAction(null)} />;
+  return <DiscardSheet onDiscard={discardChanges} onClose={() => setBlockedAction(null)} />;
 }

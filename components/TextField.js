@@ -14,6 +14,7 @@ export default function TextField({
   hint,
   error,
   icon,
+  prefix,
   suffix,
   action,
   value,
@@ -28,6 +29,7 @@ export default function TextField({
     <Field label={label} hint={hint} error={error} style={style}>
       <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
         {icon && <Icon name={icon} tone="secondary" />}
+        {prefix && <Text tone="secondary">{prefix}</Text>}
         <TextInput
           aria-label={label}
           value={String(value ?? "")}

@@ -7,6 +7,7 @@ import { usePendingSaveChecks } from "../hooks/saves/usePendingSaves.js";
 import { useIncomingTransfers } from "../hooks/transfers/useTransfers.js";
 import { useNewRecordNotification } from "../hooks/useNewRecordNotification.js";
 import { useSession } from "../hooks/useSession.js";
+import PointOfSaleListeners from "../screens/orders/NewOrder/PointOfSaleListeners.js";
 
 function DriverListener() {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export default function StaffListeners() {
   return (
     <ErrorBoundary source="app" sourceName="StaffListeners" renderFallback={() => null}>
       {role === "driver" ? <DriverListener /> : <TransferListener />}
+      <PointOfSaleListeners />
     </ErrorBoundary>
   );
 }

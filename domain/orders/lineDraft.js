@@ -15,6 +15,15 @@ export function toLineDraft(line) {
   return { terms: line, quantityText: formatDecimal(line.measuredQty) };
 }
 
+/** A service of the same unit replaces the customer's last one while that has no quantity. */
+export function replacesSuggestion(draft, firstDraft) {
+  return (
+    Boolean(firstDraft?.isSuggested) &&
+    firstDraft.quantityText === "" &&
+    firstDraft.terms.unit === draft.terms.unit
+  );
+}
+
 /** Returns the text one step up (`direction` 1) or down (-1), or null when that is out of range. */
 export function stepQuantityText({ terms: { unit }, quantityText }, direction) {
   const { value: qty = 0 } = captureDomainError(() => parseQuantity(quantityText, unit));

@@ -1,12 +1,7 @@
 import { z } from "zod";
 import { captureDomainError } from "../captureDomainError.js";
 import { DomainError } from "../DomainError.js";
-import {
-  createParserSchema,
-  optionalRupiahSchema,
-  photoSchema,
-  reasonSchema,
-} from "../fieldSchemas.js";
+import { createParserSchema, optionalRupiahSchema, reasonSchema } from "../fieldSchemas.js";
 import { parseRupiah } from "../money.js";
 import { normalizeText } from "../text.js";
 import { lineDraftsSchema } from "./lineDraft.js";
@@ -20,11 +15,20 @@ function parsePoints(input) {
   return value;
 }
 
-export const orderLinesSchema = z.object({ lines: lineDraftsSchema });
+export const orderCorrectionSchema = z.object({ lines: lineDraftsSchema, reason: reasonSchema });
 
-export const orderCorrectionSchema = orderLinesSchema.extend({ reason: reasonSchema });
+/** The piece count is typed beside a weight, so an order without a weight has none. */
+export const newOrderFormSchema = z.preprocess(
+  (values) =>
+    values.lines.some(({ terms }) => terms.unit === "kg")
+      ? values
+      : { ...values, pieceCount: null },
+  orderDetailsSchema
+    .pick({ pieceCount: true, fragrance: true })
+    .extend({ lines: lineDraftsSchema }),
+);
 
-export const orderNotesSchema = orderDetailsSchema.extend({ photos: z.array(photoSchema) });
+export const orderNoteSchema = orderDetailsSchema.pick({ note: true });
 
 export const orderDeductionsSchema = z.object({
   discountIdr: optionalRupiahSchema,

@@ -18,3 +18,8 @@ export function appendFragrance(fragrances, name) {
   }
   return [...fragrances, name];
 }
+
+/** Returns the listed fragrance that `customer` chose last, or "". */
+export function findLastFragrance({ lastFragrance }, fragrances) {
+  return fragrances.find((fragrance) => isSameName(fragrance, lastFragrance)) ?? "";
+}

@@ -3,6 +3,7 @@ import { createOrderDeliveries } from "../../data/deliveries/deliveries.js";
 import { createOrder } from "../../data/orders/commands.js";
 import { addOrderPhotos } from "../../data/orders/orderWorkflows.js";
 import { getOrderScope } from "../../domain/saves/pendingSave.js";
+import { formatTenderMethods } from "../../utils/formatTenderMethods.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
 import { useRecoverableMutation } from "../saves/useRecoverableMutation.js";
 
@@ -21,8 +22,8 @@ function getOrderFollowUps({ saveId: orderId }, { photos, deliveryRequest }) {
 export function useCreateOrder(options) {
   const { t } = useTranslation();
 
-  function describeInput({ tenders: [tender], expectedTotalIdr }, { customerName, lines }) {
-    const paymentText = tender ? t(`paymentMethods.${tender.method}`) : t("orders.form.payLater");
+  function describeInput({ tenders, expectedTotalIdr }, { customerName, lines }) {
+    const paymentText = formatTenderMethods(t, tenders) || t("orders.form.payLater");
     return {
       subject: [customerName, formatLineSummary(lines), paymentText].join(" · "),
       amountIdr: expectedTotalIdr,

@@ -1,37 +1,43 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { recordPayment, settleOrders } from "../../data/payments/commands.js";
+import { sumBy } from "../../domain/collections.js";
 import { sumBalances } from "../../domain/receivables/receivables.js";
 import { getOrderScope } from "../../domain/saves/pendingSave.js";
+import { formatTenderMethods } from "../../utils/formatTenderMethods.js";
 import { useRecoverableMutation } from "../saves/useRecoverableMutation.js";
 
-/** Pays one customer's `orders` with one tender: `run({ sessionId, method, tenderedIdr })`. */
+/** Pays one customer's `orders`: `run({ sessionId, tenders })`. */
 export function usePayOrders(orders, options) {
   const { t } = useTranslation();
+  const [isLastSettlement, setIsLastSettlement] = useState(false);
   const [{ id: orderId, code, customerName }] = orders;
   const orderIds = orders.map(({ id }) => id);
-  const balanceIdr = sumBalances(orders);
-  const isSettlement = orders.length > 1;
+  const expectedBalanceIdr = sumBalances(orders);
 
-  function describeInput(_, { method, tenderedIdr }) {
-    const subject = `${customerName} · ${t(`paymentMethods.${method}`)}`;
-    const amountIdr = Math.min(tenderedIdr, balanceIdr);
-    return isSettlement
+  function describeInput(_, tenders) {
+    const subject = `${customerName} · ${formatTenderMethods(t, tenders)}`;
+    const amountIdr = Math.min(
+      sumBy(tenders, ({ tenderedIdr }) => tenderedIdr),
+      expectedBalanceIdr,
+    );
+    return orders.length > 1
       ? { subject: `${subject} · ${orders.map((order) => order.code).join(", ")}`, amountIdr }
       : { subject, amountIdr, code };
   }
 
-  const mutation = useRecoverableMutation(isSettlement ? settleOrders : recordPayment, {
-    ...options,
-    scopes: orderIds.map(getOrderScope),
-    describeInput,
-  });
+  const mutationOptions = { ...options, scopes: orderIds.map(getOrderScope), describeInput };
+  const payment = useRecoverableMutation(recordPayment, mutationOptions);
+  const settlement = useRecoverableMutation(settleOrders, mutationOptions);
 
-  function submitTender({ sessionId, ...tender }) {
-    const input = isSettlement
-      ? { orderIds, sessionId, tenders: [tender], expectedBalanceIdr: balanceIdr }
-      : { orderId, sessionId, ...tender };
-    return mutation.run(input, tender);
+  // Rules can check one tender on one order. The server records everything else.
+  function submitTenders({ sessionId, tenders }) {
+    const isSettlement = orders.length > 1 || tenders.length > 1;
+    setIsLastSettlement(isSettlement);
+    return isSettlement
+      ? settlement.run({ orderIds, sessionId, tenders, expectedBalanceIdr }, tenders)
+      : payment.run({ orderId, sessionId, ...tenders[0], expectedBalanceIdr }, tenders);
   }
 
-  return { ...mutation, run: submitTender };
+  return { ...(isLastSettlement ? settlement : payment), run: submitTenders };
 }

@@ -32,8 +32,11 @@ export function useOrderReceipt(orderId) {
   return { ...result, data };
 }
 
-/** Returns `{ print, isPending }`. A call made while the receipt loads prints once it has loaded. */
-export function usePrintOrderReceipt(orderId) {
+/**
+ * Returns `{ print, isPending }` for the `kind` "receipt" or "bagLabel". A call made while the order
+ * loads prints once it has loaded.
+ */
+export function usePrintOrderReceipt(orderId, kind = "receipt") {
   const { data, error, isLoading } = useOrderReceipt(orderId);
   const printReceipt = usePrintReceipt();
   const showErrorToast = useErrorToast();
@@ -41,7 +44,7 @@ export function usePrintOrderReceipt(orderId) {
 
   function print() {
     isQueuedRef.current = isLoading;
-    if (data) printReceipt.run(data.receipt);
+    if (data) printReceipt.run(data[kind]);
     else if (!isLoading) showErrorToast(error ?? { code: "order/not-found" });
   }
 

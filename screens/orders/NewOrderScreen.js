@@ -5,24 +5,30 @@ import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import Skeleton from "../../components/Skeleton.js";
 import { useCustomer } from "../../hooks/customers/useCustomers.js";
+import { getOrderDraft } from "../../hooks/orders/useOrderDraftStore.js";
 import { useCreateOrder } from "../../hooks/orders/useOrderMutations.js";
 import { useServices } from "../../hooks/services/useServices.js";
+import { useClient } from "../../hooks/useClient.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import ServiceEmptyState from "../services/ServiceEmptyState.js";
 import CustomerPicker from "./NewOrder/CustomerPicker.js";
 import OrderForm from "./NewOrder/OrderForm.js";
 import OrderSaved from "./NewOrder/OrderSaved.js";
+import { useStartPointOfSaleListeners } from "./NewOrder/PointOfSaleListeners.js";
 
 /** Three steps in one route: the customer, the form and the saved order. */
 export default function NewOrderScreen({ route }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const services = useServices();
+  const client = useClient();
+  const [draft] = useState(() => getOrderDraft(client));
   const [savedOrder, setSavedOrder] = useState(null);
   const createOrder = useCreateOrder({ onSuccess: (result) => setSavedOrder(result) });
-  const [pickedCustomer, setPickedCustomer] = useState(null);
+  const [pickedCustomer, setPickedCustomer] = useState(draft?.customer);
   const liveCustomer = useCustomer(pickedCustomer?.id ?? route.params?.customerId ?? null);
   const customer = liveCustomer.data ?? pickedCustomer;
+  useStartPointOfSaleListeners();
 
   if (savedOrder) return <OrderSaved savedOrder={savedOrder} />;
   if (customer && services.data?.length > 0) {
@@ -30,6 +36,7 @@ export default function NewOrderScreen({ route }) {
       <OrderForm
         customer={customer}
         services={services.data}
+        draft={draft}
         createOrder={createOrder}
         onChangeCustomer={setPickedCustomer}
       />

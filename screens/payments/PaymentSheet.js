@@ -1,28 +1,25 @@
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import AmountInput from "../../components/AmountInput.js";
+import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import ErrorText from "../../components/ErrorText.js";
-import FormField from "../../components/FormField.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
+import Row from "../../components/Row.js";
 import PendingSaveSheet from "../../components/saves/PendingSaveSheet.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
-import { captureDomainError } from "../../domain/captureDomainError.js";
+import { sumBy } from "../../domain/collections.js";
 import { formatRupiah } from "../../domain/money.js";
-import { calculatePayment, suggestTenderedAmounts } from "../../domain/payments/payment.js";
-import { tenderSchema } from "../../domain/payments/paymentSchemas.js";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import BalanceBanner from "./BalanceBanner.js";
 import ChangeBanner from "./ChangeBanner.js";
-import PaymentMethodPicker from "./PaymentMethodPicker.js";
+import TenderFields from "./TenderFields.js";
+import TypedAmountSheet from "./TypedAmountSheet.js";
 import { useRequiredCashSession } from "./useRequiredCashSession.js";
+import { useTenderForm } from "./useTenderForm.js";
 
 /**
- * Takes a full or partial payment, and calls `onSubmit({ sessionId, method, tenderedIdr })` once
- * the user has an open session in `branchId`. `secondaryAction` is `{ label, onPress }`.
+ * Takes a full or partial payment, and calls `onSubmit({ sessionId, tenders })` once the user has an
+ * open session in `branchId`. `secondaryAction`, `{ label, onPress }`, continues without a payment.
  * `renderPreview(amountIdr)` shows the effect of the amount, which excludes change.
  */
 export default function PaymentSheet({
@@ -38,45 +35,30 @@ export default function PaymentSheet({
 }) {
   const { t } = useTranslation();
   const cashSession = useRequiredCashSession(branchId);
-  // The buttons appear where the button that opened the sheet was.
-  const isDisabled = useDoubleTapGuard() || mutation.isDisabled;
+  const [initialBalanceIdr] = useState(currentBalanceIdr);
+  const [isConfirmingAmount, setIsConfirmingAmount] = useState(false);
   const [lastPress, setLastPress] = useState(null);
   const pendingPress = mutation.isPending ? lastPress : null;
   // A listener can deliver the reduced balance before the save resolves, which would show as change.
   const balanceIdr = pendingPress?.balanceIdr ?? currentBalanceIdr;
+  const tenderForm = useTenderForm(balanceIdr);
+  const { tenders, payment } = tenderForm;
 
-  const form = useSchemaForm(tenderSchema, { method: "cash", tenderedIdr: balanceIdr });
-  const values = useWatch({ control: form.control });
-  const tender = tenderSchema.safeParse(values).data;
-  const { value: payment, error } = captureDomainError(
-    () => tender && calculatePayment({ balanceIdr, ...tender }),
-  );
-  const isCash = values.method === "cash";
-  const presets = [
-    { amountIdr: balanceIdr, label: isCash ? t("payments.exactCash") : t("payments.fullAmount") },
-    ...(isCash ? suggestTenderedAmounts(balanceIdr) : []).map((amountIdr) => ({ amountIdr })),
-  ];
-
-  function selectMethod(method) {
-    form.setValue("method", method);
-    if (method !== "cash" && payment?.changeIdr > 0) form.setValue("tenderedIdr", balanceIdr);
+  function submitTenders() {
+    if (!tenderForm.validate()) return;
+    setLastPress({ buttonName: "submit", balanceIdr });
+    cashSession.runInSession((sessionId) => onSubmit({ sessionId, tenders }));
   }
 
-  function submitTender(validTender) {
-    if (error?.code === "payment/exceeds-balance") return;
-    cashSession.runInSession((sessionId) => onSubmit({ sessionId, ...validTender }));
+  function runSecondaryAction() {
+    setLastPress({ buttonName: "secondary", balanceIdr });
+    secondaryAction.onPress();
   }
 
-  function getButtonProps(buttonName, onPress, isUnavailable = false) {
+  function getButtonState(buttonName, isUnavailable = false) {
     const isLoading = pendingPress?.buttonName === buttonName;
-    return {
-      isLoading,
-      disabled: isUnavailable || isDisabled || (mutation.isPending && !isLoading),
-      onPress() {
-        setLastPress({ buttonName, balanceIdr });
-        onPress();
-      },
-    };
+    const isOtherPending = mutation.isPending && !isLoading;
+    return { isLoading, disabled: isUnavailable || mutation.isDisabled || isOtherPending };
   }
 
   return (
@@ -91,38 +73,49 @@ export default function PaymentSheet({
       onClose={onClose}
       footer={
         <>
+          {payment && <ChangeBanner changeIdr={payment.changeIdr} />}
+          {payment && <BalanceBanner balanceIdr={tenderForm.balanceIdr - payment.amountIdr} />}
           <ErrorText error={mutation.error} />
-          <Button
-            label={submitLabel}
-            {...getButtonProps("submit", form.handleSubmit(submitTender), cashSession.isLoading)}
-          />
-          {secondaryAction && (
+          <Row wrap align="stretch">
+            {secondaryAction && (
+              <Button
+                fill
+                variant="outline"
+                label={secondaryAction.label}
+                onPress={
+                  tenderForm.typedIdr > 0 ? () => setIsConfirmingAmount(true) : runSecondaryAction
+                }
+                {...getButtonState("secondary")}
+              />
+            )}
             <Button
-              variant="outline"
-              label={secondaryAction.label}
-              {...getButtonProps("secondary", secondaryAction.onPress)}
+              fill
+              label={submitLabel}
+              onPress={submitTenders}
+              {...getButtonState("submit", cashSession.isLoading)}
             />
-          )}
+          </Row>
         </>
       }
     >
       <OfflineBanner isForm />
-      <PaymentMethodPicker value={values.method} onChange={selectMethod} />
-      <FormField
-        form={form}
-        name="tenderedIdr"
-        as={AmountInput}
-        label={isCash ? t("payments.tendered") : t("payments.amount")}
-        presets={presets}
-      />
-      <ErrorText error={error} />
-      {payment && (
-        <>
-          <ChangeBanner changeIdr={payment.changeIdr} />
-          <BalanceBanner balanceIdr={balanceIdr - payment.amountIdr} />
-        </>
+      {balanceIdr !== initialBalanceIdr && !mutation.error && !mutation.pendingSave && (
+        <Banner
+          tone="warning"
+          icon="sync-outline"
+          message={t("payments.balanceChanged", { initialBalanceIdr, balanceIdr })}
+        />
       )}
+      <TenderFields tenderForm={tenderForm} branchId={branchId} />
       {renderPreview?.(payment?.amountIdr ?? 0)}
+      {isConfirmingAmount && (
+        <TypedAmountSheet
+          amountIdr={sumBy(tenders, ({ tenderedIdr }) => tenderedIdr)}
+          onReceived={submitTenders}
+          onNotReceived={runSecondaryAction}
+          onClose={() => setIsConfirmingAmount(false)}
+        />
+      )}
       {cashSession.prompt}
       {mutation.pendingSave && <PendingSaveSheet save={mutation.pendingSave} onClose={onClose} />}
     </Sheet>

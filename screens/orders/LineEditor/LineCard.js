@@ -4,31 +4,59 @@ import { StyleSheet } from "react-native";
 import Card from "../../../components/Card.js";
 import Field from "../../../components/Field.js";
 import IconButton from "../../../components/IconButton.js";
-import InputFrame from "../../../components/InputFrame.js";
 import Row from "../../../components/Row.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
 import Text from "../../../components/Text.js";
-import TextInput from "../../../components/TextInput.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { lineDraftSchema, stepQuantityText } from "../../../domain/orders/lineDraft.js";
 import { formatQuantity, UNIT_SYMBOLS } from "../../../domain/quantity.js";
-import { useInputFocus } from "../../../hooks/useInputFocus.js";
-import { colors, sizes, spacing } from "../../../theme/index.js";
-import { formatUnitPrice } from "../../services/serviceDisplay.js";
+import { formatSpeed, formatUnitPrice } from "../../services/serviceDisplay.js";
+import QuantityInput from "./QuantityInput.js";
 
-export default function LineCard({ control, index, terms, autoFocus, onRemove }) {
+/**
+ * `speeds` are the services that the line can switch between, and `getTerms(service)` returns the
+ * terms of one. `accessory` is shown beside the quantity, and `children` below it.
+ */
+export default function LineCard({
+  control,
+  index,
+  speeds,
+  getTerms,
+  autoFocus,
+  accessory,
+  onRemove,
+  children,
+}) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: `lines.${index}.quantityText` });
-  const { ref, value: quantityText, onChange, onBlur } = field;
-  const { isFocused, focusProps } = useInputFocus(onBlur);
-  const { name, unit, unitPriceIdr } = terms;
-  const line = lineDraftSchema.safeParse({ terms, quantityText }).data;
+  const quantity = useController({ control, name: `lines.${index}.quantityText` });
+  const { field: termsField } = useController({ control, name: `lines.${index}.terms` });
+  const draft = { terms: termsField.value, quantityText: quantity.field.value };
+  const { serviceId, name, unit, unitPriceIdr } = draft.terms;
+  const { error } = quantity.fieldState;
+  const line = lineDraftSchema.safeParse(draft).data;
   const minimumHint =
     line?.qty > line?.measuredQty &&
     t("orders.lines.minimumBilled", { quantity: formatQuantity(line.qty, unit) });
+  const speedOptions = speeds.map((service) => ({
+    value: service.id,
+    label:
+      service.id === serviceId ? formatSpeed(t, service) : t(`services.speeds.${service.speed}`),
+  }));
 
-  function getStepProps(direction) {
-    const nextText = stepQuantityText({ terms, quantityText }, direction);
-    return { disabled: nextText === null, onPress: () => onChange(nextText) };
+  function selectSpeed(newServiceId) {
+    termsField.onChange(getTerms(speeds.find(({ id }) => id === newServiceId)));
+  }
+
+  function renderStepButton(direction, icon, label) {
+    const nextText = stepQuantityText(draft, direction);
+    return (
+      <IconButton
+        icon={icon}
+        label={label}
+        disabled={nextText === null}
+        onPress={() => quantity.field.onChange(nextText)}
+      />
+    );
   }
 
   return (
@@ -41,35 +69,21 @@ export default function LineCard({ control, index, terms, autoFocus, onRemove })
           {line ? formatRupiah(line.subtotalIdr) : formatUnitPrice(unitPriceIdr, unit)}
         </Text>
       </Row>
-      <Field hint={minimumHint} error={fieldState.error && { code: fieldState.error.message }}>
+      {speeds.length > 1 && (
+        <SegmentedControl options={speedOptions} value={serviceId} onChange={selectSpeed} />
+      )}
+      <Field hint={minimumHint} error={error && { code: error.message }}>
         <Row>
-          <IconButton
-            icon="remove"
-            label={t("orders.lines.decrease", { name })}
-            {...getStepProps(-1)}
+          {unit !== "kg" && renderStepButton(-1, "remove", t("orders.lines.decrease", { name }))}
+          <QuantityInput
+            controller={quantity}
+            aria-label={t("orders.lines.quantity", { name })}
+            unitLabel={UNIT_SYMBOLS[unit]}
+            keyboardType={unit === "pcs" ? "number-pad" : "decimal-pad"}
+            autoFocus={autoFocus}
           />
-          <InputFrame isFocused={isFocused} hasError={fieldState.invalid} style={styles.frame}>
-            <TextInput
-              ref={ref}
-              aria-label={t("orders.lines.quantity", { name })}
-              variant="title"
-              keyboardType={unit === "pcs" ? "number-pad" : "decimal-pad"}
-              placeholder="0"
-              placeholderTextColor={colors.inputBorder}
-              autoFocus={autoFocus}
-              selectTextOnFocus
-              value={quantityText}
-              onChangeText={onChange}
-              style={styles.input}
-              {...focusProps}
-            />
-            <Text tone="secondary">{UNIT_SYMBOLS[unit]}</Text>
-          </InputFrame>
-          <IconButton
-            icon="add"
-            label={t("orders.lines.increase", { name })}
-            {...getStepProps(1)}
-          />
+          {unit !== "kg" && renderStepButton(1, "add", t("orders.lines.increase", { name }))}
+          {accessory}
           <IconButton
             icon="trash-outline"
             label={t("orders.lines.remove", { name })}
@@ -77,12 +91,11 @@ export default function LineCard({ control, index, terms, autoFocus, onRemove })
           />
         </Row>
       </Field>
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  frame: { flex: 1, gap: spacing.xs, paddingHorizontal: 10 },
-  input: { minHeight: sizes.input - 2, textAlign: "center" },
 });

@@ -1,56 +1,62 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Column from "../../../components/Column.js";
-import Icon from "../../../components/Icon.js";
-import IconTile from "../../../components/IconTile.js";
+import GroupedList from "../../../components/GroupedList.js";
+import Illustration from "../../../components/Illustration.js";
 import ListRow from "../../../components/ListRow.js";
 import NoMatchState from "../../../components/NoMatchState.js";
-import SearchField from "../../../components/SearchField.js";
 import Sheet from "../../../components/Sheet.js";
-import { normalizeText } from "../../../domain/text.js";
-import { formatUnitPrice, UNIT_TILES } from "../../services/serviceDisplay.js";
+import StatusBadge from "../../../components/StatusBadge.js";
+import { spacing } from "../../../theme/index.js";
+import { formatTurnaround, formatUnitPrice } from "../../services/serviceDisplay.js";
+import { useServiceFilter } from "../../services/useServiceFilter.js";
 
-export default function ServiceSheet({ services, selectedIds, onSelect, onClose }) {
+export default function ServiceSheet({ groups, isSelected, onSelect, onClose }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
-  const searchTerm = normalizeText(searchText).toLowerCase();
-  const matches = services.filter(({ name }) => name.toLowerCase().includes(searchTerm));
+  const { matches, searchField, categoryChips } = useServiceFilter(groups);
 
-  function selectService(service) {
+  function selectGroup(group) {
     onClose();
-    onSelect(service);
+    onSelect(group);
+  }
+
+  function renderRow(group) {
+    const turnarounds = group.services.map((service) =>
+      formatTurnaround(t, service.turnaroundHours),
+    );
+    return (
+      <ListRow
+        aria-selected={isSelected(group)}
+        leading={<Illustration name={group.illustration} size={40} />}
+        title={group.name}
+        subtitle={turnarounds.join(" · ")}
+        value={formatUnitPrice(group.priceIdr, group.unit)}
+        trailing={
+          isSelected(group) && (
+            <StatusBadge tone="primary" icon="checkmark" label={t("orders.lines.added")} />
+          )
+        }
+        onPress={() => selectGroup(group)}
+      />
+    );
   }
 
   return (
-    <Sheet title={t("orders.lines.allTitle")} onClose={onClose}>
-      <SearchField
-        placeholder={t("orders.lines.search")}
-        value={searchText}
-        onChange={setSearchText}
-      />
-      {matches.length === 0 && <NoMatchState />}
-      <Column>
-        {matches.map((service) => (
-          <ListRow
-            key={service.id}
-            aria-selected={selectedIds.includes(service.id)}
-            leading={<IconTile {...UNIT_TILES[service.unit]} />}
-            title={service.name}
-            subtitle={[
-              formatUnitPrice(service.priceIdr, service.unit),
-              t("services.hours", { count: service.turnaroundHours }),
-            ].join(" · ")}
-            trailing={
-              <Icon
-                name={selectedIds.includes(service.id) ? "checkmark-circle" : "add-circle-outline"}
-                size={26}
-                tone="primary"
-              />
-            }
-            onPress={() => selectService(service)}
-          />
-        ))}
+    <Sheet title={t("orders.lines.allTitle")} isScrollable={false} onClose={onClose}>
+      <Column gap={spacing.md} style={styles.toolbar}>
+        {searchField}
+        {categoryChips}
       </Column>
+      <GroupedList
+        result={{ data: matches, hasMore: false }}
+        emptyState={<NoMatchState />}
+        getGroupTitle={(group) => t(`services.categories.${group.category}`)}
+        renderRow={renderRow}
+      />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

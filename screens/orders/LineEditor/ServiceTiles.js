@@ -1,48 +1,85 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
-import Column from "../../../components/Column.js";
-import Row from "../../../components/Row.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Icon from "../../../components/Icon.js";
+import Illustration from "../../../components/Illustration.js";
 import SelectableTile from "../../../components/SelectableTile.js";
 import Text from "../../../components/Text.js";
-import { splitIntoChunks } from "../../../domain/collections.js";
-import { spacing, typography } from "../../../theme/index.js";
+import TileGrid from "../../../components/TileGrid.js";
+import { sumBy } from "../../../domain/collections.js";
+import { formatInteger } from "../../../domain/money.js";
+import { UNIT_SYMBOLS } from "../../../domain/quantity.js";
+import { listTileGroups } from "../../../domain/services/serviceGroups.js";
+import { typography } from "../../../theme/index.js";
 import { formatUnitPrice } from "../../services/serviceDisplay.js";
 
-export default function ServiceTiles({ services, selectedIds, onSelect }) {
-  // With enlarged text, a price no longer fits a third of the width.
-  const columnCount = useWindowDimensions().fontScale > 1 ? 2 : 3;
+const ILLUSTRATION_SIZE = 40;
+
+function Tile({ title, caption, children, ...tileProps }) {
+  return (
+    <SelectableTile style={styles.tile} {...tileProps}>
+      <View style={styles.illustration}>{children}</View>
+      <Text variant="captionStrong" align="center" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <Text
+        variant="caption"
+        tone="secondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.caption}
+      >
+        {caption}
+      </Text>
+    </SelectableTile>
+  );
+}
+
+function formatTilePrice({ priceIdr, unit }) {
+  return formatInteger(priceIdr) + (unit === "pcs" ? "" : `/${UNIT_SYMBOLS[unit]}`);
+}
+
+/** The favourites among `groups`, and a tile that opens the rest. */
+export default function ServiceTiles({ groups, isSelected, onSelect, onShowAll }) {
+  const { t } = useTranslation();
+  const tileGroups = listTileGroups(groups);
 
   return (
-    <Column gap={spacing.sm}>
-      {splitIntoChunks(services, columnCount).map((rowServices) => (
-        <Row key={rowServices[0].id} align="stretch">
-          {rowServices.map((service) => (
-            <SelectableTile
-              key={service.id}
-              label={service.name}
-              aria-valuetext={formatUnitPrice(service.priceIdr, service.unit)}
-              isSelected={selectedIds.includes(service.id)}
-              onPress={() => onSelect(service)}
-            >
-              <Text variant="label" numberOfLines={2}>
-                {service.name}
-              </Text>
-              <Text
-                variant="caption"
-                tone="secondary"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.price}
-              >
-                {formatUnitPrice(service.priceIdr, service.unit)}
-              </Text>
-            </SelectableTile>
-          ))}
-        </Row>
+    <TileGrid columnCount={4} largeTextColumnCount={3}>
+      {tileGroups.map((group) => (
+        <Tile
+          key={group.id}
+          label={group.name}
+          aria-valuetext={formatUnitPrice(group.priceIdr, group.unit)}
+          title={group.name}
+          caption={formatTilePrice(group)}
+          isSelected={isSelected(group)}
+          onPress={() => onSelect(group)}
+        >
+          <Illustration name={group.illustration} size={ILLUSTRATION_SIZE} />
+        </Tile>
       ))}
-    </Column>
+      {tileGroups.length < groups.length && (
+        <Tile
+          label={t("orders.lines.allTitle")}
+          title={t("common.all")}
+          caption={t("services.count", { count: sumBy(groups, (group) => group.services.length) })}
+          onPress={onShowAll}
+        >
+          <Icon name="grid-outline" size={26} tone="primary" />
+        </Tile>
+      )}
+    </TileGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  price: { fontSize: typography.micro.fontSize },
+  tile: {
+    alignItems: "center",
+    justifyContent: "flex-start",
+    paddingHorizontal: 1,
+    paddingVertical: 6,
+  },
+  illustration: { height: ILLUSTRATION_SIZE, justifyContent: "center" },
+  title: { letterSpacing: -0.2 },
+  caption: { fontSize: typography.micro.fontSize, lineHeight: typography.micro.lineHeight },
 });

@@ -1,17 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import DetailRow from "../../../components/DetailRow.js";
 import ErrorText from "../../../components/ErrorText.js";
 import Row from "../../../components/Row.js";
 import SaveButton from "../../../components/SaveButton.js";
 import PendingSaveSheet from "../../../components/saves/PendingSaveSheet.js";
-import { captureDomainError } from "../../../domain/captureDomainError.js";
-import { listValidLines } from "../../../domain/orders/lineDraft.js";
-import { calculateOrderPricing } from "../../../domain/orders/orderPricing.js";
+import { formatRupiah } from "../../../domain/money.js";
 import PaymentSheet from "../../payments/PaymentSheet.js";
 import FooterAmount from "../FooterAmount.js";
 import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
+import { useOrderPricing } from "./useOrderPricing.js";
 
 /** The running total and the payment step. Calls `onSave({ lines, expectedTotalIdr, sessionId, tenders })`. */
 export default function CheckoutFooter({ form, options, branchId, mutation, onSave }) {
@@ -19,12 +18,7 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
   const navigation = useNavigation();
   const { pendingSave } = mutation;
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
-  const lineDrafts = useWatch({ control: form.control, name: "lines" });
-  const lines = listValidLines(lineDrafts);
-  const isComplete = lines.length > 0 && lines.length === lineDrafts.length;
-  const { value: pricing, error: pricingError } = captureDomainError(() =>
-    calculateOrderPricing({ ...options, lines }),
-  );
+  const { lines, isComplete, pricing, error: pricingError } = useOrderPricing(form, options);
   const isFree = isComplete && pricing?.totalIdr === 0;
   const saveOrder = (payment) => onSave({ lines, expectedTotalIdr: pricing.totalIdr, ...payment });
   const saveUnpaidOrder = () => saveOrder({ sessionId: null, tenders: [] });
@@ -35,6 +29,9 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
   return (
     <>
       {isComplete && !isPaymentOpen && <ErrorText error={pricingError ?? mutation.error} />}
+      {Boolean(pricing?.roundingIdr) && (
+        <DetailRow label={t("orders.form.rounding")} value={formatRupiah(pricing.roundingIdr)} />
+      )}
       <Row>
         <FooterAmount label={t("common.total")} amountIdr={pricing?.totalIdr ?? 0} />
         <SaveButton
@@ -56,7 +53,7 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
           mutation={mutation}
           submitLabel={t("orders.form.payAndSave")}
           secondaryAction={{ label: t("orders.form.payLater"), onPress: saveUnpaidOrder }}
-          onSubmit={({ sessionId, ...tender }) => saveOrder({ sessionId, tenders: [tender] })}
+          onSubmit={saveOrder}
           onClose={pendingSave ? navigation.goBack : () => setIsPaymentOpen(false)}
         />
       )}

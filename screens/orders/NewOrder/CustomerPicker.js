@@ -33,7 +33,7 @@ export default function CustomerPicker({ onSelect }) {
     <NoMatchState />
   ) : (
     <EmptyState
-      icon="people-outline"
+      illustration="people"
       title={t("orders.customer.emptyTitle")}
       hint={t("orders.customer.emptyHint")}
     />

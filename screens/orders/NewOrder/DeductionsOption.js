@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import IconTile from "../../../components/IconTile.js";
-import ListRow from "../../../components/ListRow.js";
 import DeductionsSheet from "./DeductionsSheet.js";
+import OptionTile from "./OptionTile.js";
 
 /** The limits depend on the subtotal, so the sheet opens only once `form`'s lines are valid. */
 export default function DeductionsOption({ form, customer, deductions, onChange }) {
@@ -17,10 +16,11 @@ export default function DeductionsOption({ form, customer, deductions, onChange 
 
   return (
     <>
-      <ListRow
-        leading={<IconTile icon="pricetag-outline" tone="warning" />}
-        title={t("orders.deductions.title")}
-        subtitle={summaryParts.filter(Boolean).join(" · ") || t("orders.deductions.unset")}
+      <OptionTile
+        icon="pricetag-outline"
+        title={t("orders.form.options.deductions")}
+        accessibilityLabel={t("orders.deductions.title")}
+        summary={summaryParts.filter(Boolean).join(" · ")}
         onPress={form.handleSubmit(({ lines }) => setValidLines(lines))}
       />
       {validLines && (

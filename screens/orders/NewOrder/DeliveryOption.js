@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import IconTile from "../../../components/IconTile.js";
-import ListRow from "../../../components/ListRow.js";
 import { DELIVERY_KINDS } from "../../../domain/deliveries/delivery.js";
 import DeliveryRequestSheet from "../../deliveries/DeliveryRequestSheet.js";
+import OptionTile from "./OptionTile.js";
 
 export default function DeliveryOption({ customer, request, onChange }) {
   const { t } = useTranslation();
@@ -14,10 +13,11 @@ export default function DeliveryOption({ customer, request, onChange }) {
 
   return (
     <>
-      <ListRow
-        leading={<IconTile icon="bicycle-outline" tone="success" />}
-        title={t("orders.delivery.title")}
-        subtitle={summary || t("orders.delivery.none")}
+      <OptionTile
+        icon="bicycle-outline"
+        title={t("orders.form.options.delivery")}
+        accessibilityLabel={t("orders.delivery.title")}
+        summary={summary}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import IconTile from "../../../components/IconTile.js";
+import Icon from "../../../components/Icon.js";
+import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import { calculateDueAt } from "../../../domain/orders/orderPricing.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
@@ -9,9 +10,9 @@ import { useNow } from "../../../hooks/useNow.js";
 import DueDateSheet from "./DueDateSheet.js";
 
 /** A null `dueAt` follows the longest turnaround among `form`'s lines. */
-export default function DueDateOption({ form, timeZone, dueAt, onChange }) {
+export default function DueDateOption({ form, branch, dueAt, onChange }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters(timeZone);
+  const { formatDate } = useFormatters(branch.timeZone);
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
   const lineTerms = useWatch({
@@ -19,23 +20,25 @@ export default function DueDateOption({ form, timeZone, dueAt, onChange }) {
     name: "lines",
     compute: (lineDrafts) => lineDrafts.map((draft) => draft.terms),
   });
-  const effectiveDueAt = dueAt ?? calculateDueAt(lineTerms, now, { timeZone });
+  const effectiveDueAt = dueAt ?? calculateDueAt(lineTerms, now, branch);
   const summary = t("orders.due.summary", { time: formatDate(effectiveDueAt, "weekdayDateTime") });
 
   return (
     <>
-      <ListRow
-        leading={<IconTile icon="time-outline" tone="aqua" />}
-        title={dueAt || lineTerms.length > 0 ? summary : t("orders.due.title")}
-        subtitle={dueAt ? t("orders.due.custom") : t("orders.due.automatic")}
-        onPress={() => setIsOpen(true)}
-      />
+      <ListCard>
+        <ListRow
+          leading={<Icon name="time-outline" size={22} tone="aqua" />}
+          title={dueAt || lineTerms.length > 0 ? summary : t("orders.due.title")}
+          subtitle={dueAt && t("orders.due.custom")}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListCard>
       {isOpen && (
         <DueDateSheet
           dueAt={effectiveDueAt}
           isCustom={dueAt !== null}
           minimumDate={now}
-          timeZone={timeZone}
+          timeZone={branch.timeZone}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />

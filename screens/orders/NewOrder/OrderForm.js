@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import DiscardGuard from "../../../components/DiscardGuard.js";
+import Banner from "../../../components/Banner.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { createLineDraft } from "../../../domain/orders/lineDraft.js";
-import { orderLinesSchema } from "../../../domain/orders/orderFormSchemas.js";
+import { newOrderFormSchema } from "../../../domain/orders/orderFormSchemas.js";
 import { toLineInput } from "../../../domain/orders/orderInputSchemas.js";
+import { listBranchServices } from "../../../domain/services/branchPrices.js";
+import { findLastFragrance } from "../../../domain/services/fragrances.js";
 import { useOwnCashSession } from "../../../hooks/cash/useCashSessions.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
@@ -13,62 +14,79 @@ import LineEditor from "../LineEditor/LineEditor.js";
 import { useRepricing } from "../LineEditor/useRepricing.js";
 import CheckoutFooter from "./CheckoutFooter.js";
 import CustomerCard from "./CustomerCard.js";
+import OrderBill from "./OrderBill.js";
+import { FragranceField, PieceCountError, PieceCountField } from "./OrderDetailFields.js";
+import OrderDraftGuard from "./OrderDraftGuard.js";
 import OrderOptions from "./OrderOptions.js";
+import { useBranchRepricing } from "./useBranchRepricing.js";
 
 const DEFAULT_OPTIONS = {
   dueAt: null,
   deliveryRequest: null,
-  pieceCount: null,
-  fragrance: "",
   note: "",
   photos: [],
   discountIdr: 0,
+  discountPercent: null,
   pointsRedeemed: 0,
   reward: null,
 };
 
-// A separate subscriber, so that the first keystroke does not re-render the whole form.
-function DraftGuard({ control, hasOptions, isSubmitted }) {
-  const { isDirty } = useFormState({ control });
-  return <DiscardGuard hasUnsavedChanges={(isDirty || hasOptions) && !isSubmitted} />;
+/** A returning customer starts with their last service and fragrance. */
+function createDefaultValues(customer, services, fragrances) {
+  const lastService = services.find((service) => service.id === customer.lastServiceId);
+  return {
+    lines: lastService
+      ? [{ ...createLineDraft(lastService), autoFocus: true, isSuggested: true }]
+      : [],
+    pieceCount: "",
+    fragrance: findLastFragrance(customer, fragrances),
+  };
 }
 
-export default function OrderForm({ customer, services, createOrder, onChangeCustomer }) {
+/** `draft` is the stored draft to continue, or null. */
+export default function OrderForm({ customer, services, draft, createOrder, onChangeCustomer }) {
   const { t } = useTranslation();
-  const { selectedBranchId, activeBranch, getBranch } = useSession();
+  const { business, selectedBranchId, activeBranch, getBranch } = useSession();
   const cashSession = useOwnCashSession().data;
-  const [branchId, setBranchId] = useState(null);
+  const [branchId, setBranchId] = useState(draft?.branchId);
   const branch = getBranch(branchId ?? selectedBranchId ?? cashSession?.branchId) ?? activeBranch;
-  const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  const lastService = services.find((service) => service.id === customer.lastServiceId);
-  const form = useSchemaForm(orderLinesSchema, {
-    lines: lastService ? [{ ...createLineDraft(lastService), autoFocus: true }] : [],
-  });
+  const [options, setOptions] = useState(draft?.options ?? DEFAULT_OPTIONS);
+  const form = useSchemaForm(
+    newOrderFormSchema,
+    draft?.values ??
+      createDefaultValues(customer, listBranchServices(services, branch.id), business.fragrances),
+  );
+  const { control } = form;
 
   function updateOptions(changes) {
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
   }
 
   useRepricing(form, createOrder.error, ({ reward }) => updateOptions({ reward }));
+  useBranchRepricing(form, services, branch.id);
 
   function changeCustomer(newCustomer) {
     // The points and the address belonged to the previous customer.
     updateOptions({ pointsRedeemed: 0, reward: null, deliveryRequest: null });
+    if (form.getValues("fragrance") === findLastFragrance(customer, business.fragrances)) {
+      form.setValue("fragrance", findLastFragrance(newCustomer, business.fragrances));
+    }
     onChangeCustomer(newCustomer);
   }
 
-  function saveOrder({ lines, expectedTotalIdr, sessionId, tenders }) {
+  function saveOrder({ lines, ...payment }) {
+    const { pieceCount, fragrance } = newOrderFormSchema.parse(form.getValues());
     const { photos, deliveryRequest, reward, dueAt, ...details } = options;
     const input = {
       ...details,
+      ...payment,
+      pieceCount,
+      fragrance,
       branchId: branch.id,
       customerId: customer.id,
       lines: lines.map(toLineInput),
       rewardId: reward?.id ?? null,
       dueAt: dueAt?.toISOString() ?? null,
-      expectedTotalIdr,
-      sessionId,
-      tenders,
     };
     createOrder.run(input, { customerName: customer.name, lines, photos, deliveryRequest });
   }
@@ -87,24 +105,40 @@ export default function OrderForm({ customer, services, createOrder, onChangeCus
         />
       }
     >
+      {draft && <Banner icon="time-outline" message={t("orders.form.draftRestored")} />}
       <CustomerCard
         customer={customer}
         branch={branch}
         onChangeCustomer={changeCustomer}
         onChangeBranch={setBranchId}
       />
-      <LineEditor form={form} services={services} />
+      <LineEditor
+        form={form}
+        services={services}
+        branchId={branch.id}
+        weightAccessory={<PieceCountField control={control} />}
+        details={
+          <>
+            <PieceCountError control={control} />
+            <FragranceField control={control} />
+          </>
+        }
+      />
       <OrderOptions
         form={form}
         customer={customer}
-        timeZone={branch.timeZone}
+        branch={branch}
         options={options}
         onChange={updateOptions}
       />
-      <DraftGuard
-        control={form.control}
-        hasOptions={options !== DEFAULT_OPTIONS}
-        isSubmitted={Boolean(createOrder.pendingSave)}
+      <OrderBill form={form} options={options} />
+      <OrderDraftGuard
+        control={control}
+        customer={customer}
+        branchId={branchId}
+        options={options}
+        isChanged={options !== DEFAULT_OPTIONS || Boolean(draft)}
+        isSubmitted={createOrder.isPending || Boolean(createOrder.pendingSave)}
       />
     </ScreenContainer>
   );

@@ -1,17 +1,26 @@
-import ListCard from "../../../components/ListCard.js";
+import TileGrid from "../../../components/TileGrid.js";
 import DeductionsOption from "./DeductionsOption.js";
 import DeliveryOption from "./DeliveryOption.js";
 import DueDateOption from "./DueDateOption.js";
-import NotesOption from "./NotesOption.js";
+import NoteOption from "./NoteOption.js";
+import PhotosOption from "./PhotosOption.js";
 
-/** Each row opens a sheet that calls `onChange` with its part of `options`. */
-export default function OrderOptions({ form, customer, timeZone, options, onChange }) {
+/** Each option opens a sheet that calls `onChange` with its part of `options`. */
+export default function OrderOptions({ form, customer, branch, options, onChange }) {
   return (
-    <ListCard>
-      <DueDateOption form={form} timeZone={timeZone} dueAt={options.dueAt} onChange={onChange} />
-      <NotesOption notes={options} onChange={onChange} />
-      <DeductionsOption form={form} customer={customer} deductions={options} onChange={onChange} />
-      <DeliveryOption customer={customer} request={options.deliveryRequest} onChange={onChange} />
-    </ListCard>
+    <>
+      <DueDateOption form={form} branch={branch} dueAt={options.dueAt} onChange={onChange} />
+      <TileGrid columnCount={4}>
+        <PhotosOption photos={options.photos} onChange={onChange} />
+        <NoteOption note={options.note} onChange={onChange} />
+        <DeductionsOption
+          form={form}
+          customer={customer}
+          deductions={options}
+          onChange={onChange}
+        />
+        <DeliveryOption customer={customer} request={options.deliveryRequest} onChange={onChange} />
+      </TileGrid>
+    </>
   );
 }

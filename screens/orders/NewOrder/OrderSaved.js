@@ -37,7 +37,7 @@ export default function OrderSaved({ savedOrder: { orderId, code, changeIdr } })
         </Column>
         <Divider isDashed />
         <QueryView result={order} skeletonHeights={[156]}>
-          {(record) => <SavedOrderSummary order={record} payment={payments.data?.[0]} />}
+          {(record) => <SavedOrderSummary order={record} payments={payments.data ?? []} />}
         </QueryView>
       </Card>
     </ScreenContainer>

@@ -5,10 +5,15 @@ import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import { usePrintOrderReceipt } from "../../../hooks/receipts/useOrderReceipt.js";
+import { spacing } from "../../../theme/index.js";
 import MessageSheet from "../../messages/MessageSheet.js";
 
 function HalfWidthButton(props) {
   return <Button fill style={styles.half} {...props} />;
+}
+
+function OutputButton(props) {
+  return <Button fill variant="outline" size="small" style={styles.output} {...props} />;
 }
 
 /** `order` is undefined until its first snapshot. */
@@ -16,20 +21,25 @@ export default function SavedOrderActions({ orderId, order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const printReceipt = usePrintOrderReceipt(orderId);
+  const printLabel = usePrintOrderReceipt(orderId, "bagLabel");
   const [isMessageOpen, setIsMessageOpen] = useState(false);
 
   return (
     <>
-      <Row align="stretch">
-        <HalfWidthButton
-          variant="outline"
+      <Row wrap>
+        <OutputButton
           icon="print-outline"
           label={t("orders.saved.print")}
           isLoading={printReceipt.isPending}
           onPress={printReceipt.print}
         />
-        <HalfWidthButton
-          variant="outline"
+        <OutputButton
+          icon="pricetag-outline"
+          label={t("orders.saved.label")}
+          isLoading={printLabel.isPending}
+          onPress={printLabel.print}
+        />
+        <OutputButton
           icon="logo-whatsapp"
           label={t("orders.saved.send")}
           isLoading={isMessageOpen && !order}
@@ -51,5 +61,6 @@ export default function SavedOrderActions({ orderId, order }) {
 }
 
 const styles = StyleSheet.create({
+  output: { paddingHorizontal: spacing.sm },
   half: { flexBasis: 0 },
 });

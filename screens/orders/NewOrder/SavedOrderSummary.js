@@ -4,15 +4,15 @@ import Divider from "../../../components/Divider.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import { formatRupiah } from "../../../domain/money.js";
+import { formatQuantity } from "../../../domain/quantity.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
-import { formatLinePrice } from "../../../utils/orderDisplay.js";
 import DeductionRows from "../DeductionRows.js";
 import OrderPaymentBadge from "../OrderPaymentBadge.js";
 import OrderStatusBadge from "../OrderStatusBadge.js";
 import PointsEarnedRow from "../PointsEarnedRow.js";
 
-export default function SavedOrderSummary({ order, payment }) {
+export default function SavedOrderSummary({ order, payments }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
 
@@ -22,7 +22,7 @@ export default function SavedOrderSummary({ order, payment }) {
       {order.lines.map((line) => (
         <DetailRow
           key={line.serviceId}
-          label={`${line.name} · ${formatLinePrice(line)}`}
+          label={`${line.name} · ${formatQuantity(line.qty, line.unit)}`}
           value={formatRupiah(line.subtotalIdr)}
         />
       ))}
@@ -30,12 +30,13 @@ export default function SavedOrderSummary({ order, payment }) {
       <Divider isDashed />
       <DeductionRows pricing={order} />
       <DetailRow isTotal label={t("common.total")} value={formatRupiah(order.totalIdr)} />
-      {payment && (
+      {payments.map((payment) => (
         <DetailRow
+          key={payment.id}
           label={t(`paymentMethods.${payment.method}`)}
           value={formatRupiah(payment.tenderedIdr)}
         />
-      )}
+      ))}
       <PointsEarnedRow pointsEarned={order.pointsEarned} />
       <Row wrap justify="space-between">
         <Text tone="secondary">{t("orders.saved.status")}</Text>

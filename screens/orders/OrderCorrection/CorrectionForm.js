@@ -54,7 +54,12 @@ export default function CorrectionForm({ order, services }) {
       submitLabel={t("orders.correction.save")}
       onSubmit={weightConfirmation.confirmWeights}
     >
-      <LineEditor form={form} services={services} savedLines={order.lines} />
+      <LineEditor
+        form={form}
+        services={services}
+        branchId={order.originBranchId}
+        savedLines={order.lines}
+      />
       <CorrectionSummary control={form.control} order={order} />
       <FormField
         form={form}

@@ -1,0 +1,20 @@
+import { formatInteger } from "../domain/money.js";
+import { formatAmountText } from "../utils/formatAmountText.js";
+import TextField from "./TextField.js";
+
+/** A rupiah input of ordinary size, for a form with several amounts. See AmountInput for `value`. */
+export default function RupiahField({ value, onChange, ...fieldProps }) {
+  const text = typeof value === "number" ? formatInteger(value) : (value ?? "");
+
+  return (
+    <TextField
+      prefix="Rp"
+      keyboardType="number-pad"
+      placeholder="0"
+      selectTextOnFocus
+      value={text}
+      onChange={(nextText) => onChange(formatAmountText(nextText, text))}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import DiscardGuard from "../../../components/DiscardGuard.js";
+import { setOrderDraft } from "../../../hooks/orders/useOrderDraftStore.js";
+import { useClient } from "../../../hooks/useClient.js";
+
+/**
+ * Stores the unsaved order for its author, and asks before they leave it. It is a separate
+ * subscriber, so that a keystroke does not re-render the whole form.
+ */
+export default function OrderDraftGuard({
+  control,
+  customer,
+  branchId,
+  options,
+  isChanged,
+  isSubmitted,
+}) {
+  const client = useClient();
+  const values = useWatch({ control });
+  const { isDirty } = useFormState({ control });
+  const hasUnsavedChanges = (isDirty || isChanged) && !isSubmitted;
+
+  useEffect(() => {
+    setOrderDraft(client, hasUnsavedChanges ? { customer, branchId, options, values } : null);
+  }, [client, hasUnsavedChanges, customer, branchId, options, values]);
+
+  return (
+    <DiscardGuard
+      hasUnsavedChanges={hasUnsavedChanges}
+      onDiscard={() => setOrderDraft(client, null)}
+    />
+  );
+}

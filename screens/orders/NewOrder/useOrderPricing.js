@@ -1,0 +1,21 @@
+import { useWatch } from "react-hook-form";
+import { captureDomainError } from "../../../domain/captureDomainError.js";
+import { listValidLines } from "../../../domain/orders/lineDraft.js";
+import { calculateOrderPricing } from "../../../domain/orders/orderPricing.js";
+import { useSession } from "../../../hooks/useSession.js";
+
+/** Prices the lines of `form` that have a valid quantity. `isComplete` means that all of them do. */
+export function useOrderPricing(form, options) {
+  const { rounding } = useSession().business;
+  const lineDrafts = useWatch({ control: form.control, name: "lines" });
+  const lines = listValidLines(lineDrafts);
+  const { value: pricing, error } = captureDomainError(() =>
+    calculateOrderPricing({ ...options, lines, rounding }),
+  );
+  return {
+    lines,
+    isComplete: lines.length > 0 && lines.length === lineDrafts.length,
+    pricing,
+    error,
+  };
+}

@@ -1,0 +1,3 @@
+export function formatTenderMethods(t, tenders) {
+  return tenders.map(({ method }) => t(`paymentMethods.${method}`)).join(" + ");
+}
