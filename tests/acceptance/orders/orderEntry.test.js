@@ -45,7 +45,8 @@ function expectSavedOrder(fields) {
 
 test("typing a quantity re-renders only its line and the total", async () => {
   await startOrder();
-  await press("Lihat semua");
+  await press("Semua layanan");
+  await fill("Cari layanan", "seli");
   await press("Selimut");
   await expectText("Rp39.500");
   // A round trip lets the form's other listeners deliver their first snapshots.
@@ -57,9 +58,10 @@ test("typing a quantity re-renders only its line and the total", async () => {
 
   await expectText("Rp36.000");
   const lineTexts = ["Kiloan", "Rp21.000", "kg", "Dihitung minimal 3 kg"];
+  const speedTexts = ["Reguler · 2 hari", "Ekspres", "Kilat"];
   const footerTexts = ["Total", "Rp36.000", "Lanjut bayar"];
   expect(new Set(Text.mock.calls.map(([{ children }]) => children))).toEqual(
-    new Set([...lineTexts, ...footerTexts]),
+    new Set([...lineTexts, ...speedTexts, ...footerTexts]),
   );
 });
 
@@ -114,7 +116,7 @@ test("a weight above 20 kg is confirmed before the payment", async () => {
   await expectText("Terima dan simpan");
 });
 
-test("a tender above the total is refused by QRIS and gives change in cash", async () => {
+test("a tender above the total is rejected for QRIS and gives change in cash", async () => {
   await addCashSession(business.owner);
   await startOrder();
   await press("Lanjut bayar");
@@ -163,18 +165,19 @@ test("the owner's branch, due date, notes and delivery are saved with the order"
 
   await press("Ganti cabang");
   await press("Depok");
-  await press("Sesuai lama pengerjaan");
+  await press(/^Siap \w{3},/);
   await press("Tanggal");
   await fill("YYYY-MM-DD HH:mm", "2099-01-10 14:00");
   await press("Pilih");
   await press("Pakai waktu ini");
-  await press("Foto dan catatan");
   await fill("Jumlah potong", "14");
   await press("Sakura");
+  await press("Catatan");
+  await fill("Catatan pesanan", "Kemeja putih dipisah");
   await press("Simpan catatan");
-  await press("Ambil di outlet");
+  await press("Antar jemput");
   await press("Simpan antar jemput");
-  await expectText("Diantar kurir");
+  await expectNoText("Simpan antar jemput");
   await saveUnpaidOrder();
 
   await expectSavedOrder({
@@ -182,18 +185,32 @@ test("the owner's branch, due date, notes and delivery are saved with the order"
     dueAt: new Date("2099-01-10T07:00Z"),
     pieceCount: 14,
     fragrance: "Sakura",
+    note: "Kemeja putih dipisah",
     delivery: true,
   });
+});
+
+test("moving the order to another branch applies that branch's prices", async () => {
+  await business.seed("services/kiloan", { branchPricesIdr: { depok: 6000 } });
+  await startOrder();
+
+  await press("Ganti cabang");
+  await press("Depok");
+  await expectText("Rp21.000");
+  await expectNoText("Rp24.500");
+  await saveUnpaidOrder();
+
+  await expectSavedOrder({ code: "DPK-0001", totalIdr: 21000 });
 });
 
 test("a failed photo upload keeps the order and can be retried", async () => {
   jest.spyOn(orderUpdates, "addOrderPhoto").mockRejectedValueOnce({ code: "unavailable" });
   await startOrder();
-  await press("Foto dan catatan");
+  await press("Foto kondisi");
   await press("Tambah foto");
   await press("Ambil foto");
   await findLabel("Lihat foto 1");
-  await press("Simpan catatan");
+  await press("Selesai");
   await expectText("1 foto");
 
   await saveUnpaidOrder();

@@ -177,7 +177,7 @@ describe("corrections", () => {
 
     await press("Tindakan lain");
     await press("Koreksi layanan");
-    await press("Tambah Kiloan");
+    await fill("Jumlah Kiloan", "4");
     await fill("Alasan", "Ditimbang ulang");
     await press("Simpan koreksi");
 
