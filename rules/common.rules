@@ -11,6 +11,15 @@ function getStaffOf(businessId) {
   return get(/databases/$(database)/documents/businesses/$(businessId)/staff/$(request.auth.uid)).data;
 }
 
+// domain/staff/signIn.js makes the same checks for operations. The default of `minAuthTime` lets
+// the staff of a business that awaits migration read its format.
+function isActiveSignIn(staff) {
+  let token = request.auth.token;
+  return staff.active && ('deviceId' in token
+    ? staff.role != 'owner' && staff.pinSignIns[token.deviceId] == token.signInId
+    : staff.email != null && token.auth_time >= staff.get('minAuthTime', 0));
+}
+
 // A business is read-only until "npm run migrate" has brought it to CURRENT_FORMAT.
 function isReadOrMigrated(businessId) {
   return request.method in ['get', 'list']
@@ -19,7 +28,7 @@ function isReadOrMigrated(businessId) {
 
 function hasRoleIn(businessId, roles) {
   let staff = getStaffOf(businessId);
-  return staff.active && staff.role in roles && isReadOrMigrated(businessId);
+  return staff.role in roles && isActiveSignIn(staff) && isReadOrMigrated(businessId);
 }
 
 function getUserBusinessId() {
@@ -27,7 +36,7 @@ function getUserBusinessId() {
 }
 
 function isStaffOfAnyBusiness() {
-  return getStaffOf(getUserBusinessId()).active;
+  return isActiveSignIn(getStaffOf(getUserBusinessId()));
 }
 
 function hasExactly(data, fields) {

@@ -52,8 +52,14 @@ export async function sendPasswordReset(client, { email, language }) {
   }
 }
 
+export function endOtherSignIns(client) {
+  return callOperation(client, "account", "endOtherSignIns");
+}
+
 export async function changePassword(client, { password, newPassword }) {
   await verifyPassword(client, password);
+  // First, so that a failure leaves the form's `password` valid for a retry.
+  await endOtherSignIns(client);
   await updatePassword(client.auth.currentUser, newPassword);
 }
 

@@ -51,3 +51,15 @@ export function updateProfile(client, input) {
 export function leaveBusiness(client) {
   return callOperation(client, "staff", "leaveBusiness");
 }
+
+export function addStaff(client, input) {
+  return callOperation(client, "staff", "addStaff", input);
+}
+
+export function setStaffPin(client, input) {
+  return callOperation(client, "staff", "setStaffPin", input);
+}
+
+export function changePin(client, input) {
+  return callOperation(client, "staff", "changePin", input);
+}

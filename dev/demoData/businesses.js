@@ -2,6 +2,7 @@ import { getAuth } from "firebase-admin/auth";
 import { DAY_MS, MINUTE_MS } from "../../domain/duration.js";
 import { CURRENT_FORMAT } from "../../domain/migration/storedFormat.js";
 import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
+import { INITIAL_SIGN_IN_FIELDS } from "../../domain/staff/signIn.js";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
 import { addTime, writeDocuments } from "./support.js";
@@ -43,7 +44,7 @@ function listLoginDocuments({ id, name, email, staff }, createdAt) {
     [`users/${id}`, { businessId: staff.businessId }],
     [
       `businesses/${staff.businessId}/staff/${id}`,
-      { ...staff, userId: id, name, email, active: true, createdAt },
+      { ...staff, ...INITIAL_SIGN_IN_FIELDS, userId: id, name, email, active: true, createdAt },
     ],
   ];
 }

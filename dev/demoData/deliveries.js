@@ -6,6 +6,7 @@ import {
 } from "../../domain/deliveries/delivery.js";
 import { DAY_MS, MINUTE_MS } from "../../domain/duration.js";
 import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
+import { INITIAL_SIGN_IN_FIELDS } from "../../domain/staff/signIn.js";
 import { firestore } from "../../functions/src/shared/firebase.js";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
@@ -86,7 +87,15 @@ async function seedSecondDriver(now) {
     [`users/${id}`, { businessId }],
     [
       `${BUSINESS_PATH}/staff/${id}`,
-      { ...FIRST_DRIVER.staff, userId: id, name, email, active: true, createdAt },
+      {
+        ...FIRST_DRIVER.staff,
+        ...INITIAL_SIGN_IN_FIELDS,
+        userId: id,
+        name,
+        email,
+        active: true,
+        createdAt,
+      },
     ],
   ]);
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { ACCESS_CODE_LENGTH } from "../accessCode.js";
 import { codeSchema, idSchema, nameSchema } from "../fieldSchemas.js";
 import { ALL_ROLES } from "../roles.js";
+import { PIN_ROLES, pinSchema } from "./pin.js";
 
 export const assignmentSchema = z.object({
   role: z.enum(ALL_ROLES, "field/required"),
@@ -9,6 +10,21 @@ export const assignmentSchema = z.object({
 });
 
 export const staffAccessSchema = assignmentSchema.extend({ active: z.boolean() });
+
+export const newStaffSchema = z.object({
+  name: nameSchema,
+  role: z.enum(PIN_ROLES, "pin/owner"),
+  branchId: idSchema,
+  pin: pinSchema,
+});
+
+export function getAccess({ role, branchId, active }) {
+  return { role, branchId, active };
+}
+
+export function hasSameAccess(first, second) {
+  return Object.entries(getAccess(first)).every(([field, value]) => second[field] === value);
+}
 
 // WhatsApp copies only whole messages. In an invite's message, the code follows every name.
 function extractInviteCode(text) {

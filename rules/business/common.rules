@@ -20,7 +20,7 @@ function getStaff() {
 }
 
 function isStaff() {
-  return getStaff().active && isReadOrMigrated(businessId);
+  return isActiveSignIn(getStaff()) && isReadOrMigrated(businessId);
 }
 
 function isOwner() {
@@ -38,8 +38,8 @@ function isOperator() {
 
 function hasBranchRole(branchId, roles) {
   let staff = getStaffOf(businessId);
-  return staff.active
-    && (staff.role == 'owner' || (staff.branchId == branchId && staff.role in roles))
+  return (staff.role == 'owner' || (staff.branchId == branchId && staff.role in roles))
+    && isActiveSignIn(staff)
     && isReadOrMigrated(businessId);
 }
 

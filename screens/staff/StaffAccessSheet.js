@@ -38,7 +38,9 @@ export default function StaffAccessSheet({ staff, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("staff.save")}
-      onSubmit={(values) => mutation.run({ staffId, ...values })}
+      onSubmit={(values) =>
+        mutation.run({ staffId, expectedAccess: { role, branchId, active }, ...values })
+      }
       onClose={onClose}
     >
       <ListCard>

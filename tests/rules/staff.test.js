@@ -6,6 +6,7 @@ import {
   ACTOR_NAMES,
   createActors,
   deleteAs,
+  describeDocumentAccess,
   expectAllowed,
   expectDenied,
   getAs,
@@ -50,6 +51,20 @@ describe("staff", () => {
   test("the owner cannot delete a record", async () => {
     await expectDenied(deleteAs(actors.owner, getStaffPath("cashier")));
   });
+});
+
+describe.each([
+  ["sharedDevices/device", ["owner"]],
+  ["sharedDeviceSecrets/device", []],
+  ["staffPins/staff", []],
+])("shared device records", (path, readers) => {
+  beforeAll(() => business.seed(path, { createdAt: new Date() }));
+
+  describeDocumentAccess(path, readers, () => ({ business, actors }));
+});
+
+test("staff cannot read the hash of their own PIN", async () => {
+  await expectDenied(getAs(actors.cashier, `${business.path}/staffPins/${actors.cashier.userId}`));
 });
 
 describe("pendingInvites", () => {

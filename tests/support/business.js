@@ -1,6 +1,7 @@
 import { BUSINESSES, SERVICES } from "../../dev/demoData/catalog.js";
 import { CURRENT_FORMAT } from "../../domain/migration/storedFormat.js";
 import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
+import { INITIAL_SIGN_IN_FIELDS } from "../../domain/staff/signIn.js";
 import { createId, createUserClient } from "./clients.js";
 import { readCollection, readDocument, seedDocuments } from "./database.js";
 
@@ -47,6 +48,7 @@ export async function createTestBusiness({
       role,
       name: STAFF_NAMES[role],
       active: true,
+      ...INITIAL_SIGN_IN_FIELDS,
       createdAt: new Date(),
       ...overrides,
     };

@@ -83,9 +83,11 @@ export function describeDocumentAccess(path, readers, getContext) {
   const getPath = () => `${getContext().business.path}/${path}`;
 
   describe(path, () => {
-    test.each(readers)("%s reads it", async (name) => {
-      expect((await getAs(getActor(name), getPath())).exists()).toBe(true);
-    });
+    for (const name of readers) {
+      test(`${name} reads it`, async () => {
+        expect((await getAs(getActor(name), getPath())).exists()).toBe(true);
+      });
+    }
 
     test.each(listActorsExcept(...readers))("%s cannot read it", async (name) => {
       await expectDenied(getAs(getActor(name), getPath()));

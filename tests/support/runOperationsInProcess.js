@@ -5,9 +5,10 @@ import { TRIGGERLESS_PROJECT_ID } from "../../dev/emulatorConfig.js";
 process.env.GCLOUD_PROJECT = TRIGGERLESS_PROJECT_ID;
 
 jest.mock("../../data/callOperation.js", () => ({
-  callOperation(client, area, operation, input = {}) {
+  async callOperation(client, area, operation, input = {}) {
     const operations = jest.requireActual(`../../functions/src/${area}/operations.js`);
-    const auth = { uid: client.auth.currentUser.uid, token: {} };
+    const user = client.auth.currentUser;
+    const auth = user && { uid: user.uid, token: (await user.getIdTokenResult()).claims };
     return operations[operation](auth, JSON.parse(JSON.stringify(input)));
   },
 }));

@@ -17,9 +17,10 @@ export function redeemInvite(client, code) {
   return runStaffOperation(client, "redeemInvite", { code, name: "Budi" });
 }
 
-export function updateStaff(client, { staff: { id: staffId, role, branchId } }, changes) {
+export function updateStaff(client, { staff: { id: staffId, role, branchId, active } }, changes) {
   return runStaffOperation(client, "updateStaff", {
     staffId,
+    expectedAccess: { role, branchId, active },
     role,
     branchId,
     active: true,

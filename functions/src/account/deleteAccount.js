@@ -13,20 +13,12 @@ import { app, firestore, getBusinessReference } from "../shared/firebase.js";
 import {
   findRemainingOwnerId,
   getStaffCollection,
+  getUserReference,
   readOwnStaff,
   writeDeparture,
   writeOwnerRemoval,
 } from "../staff/staffRecords.js";
-
-const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
-
-function assertRecentSignIn(token) {
-  if (Date.now() / 1000 - token.auth_time <= MAX_SIGN_IN_AGE_SECONDS) return;
-  throw new DomainError(
-    "auth/requires-recent-login",
-    `auth_time ${token.auth_time} is older than ${MAX_SIGN_IN_AGE_SECONDS} seconds`,
-  );
-}
+import { assertRecentSignIn } from "./assertRecentSignIn.js";
 
 /** Returns `{ staff, nextOwnerId, erasesBusiness }`, or throws when the consent does not fit it. */
 async function readDeletionPlan(transaction, userId, businessName) {
@@ -57,14 +49,23 @@ async function readDeletionPlan(transaction, userId, businessName) {
 async function closeBusiness(transaction, businessId) {
   await assertManagesNoCommunity(businessId);
   await assertNoPendingCheckout(transaction, businessId);
+  const business = await transaction.get(getBusinessReference(businessId));
   const allStaff = await transaction.get(getStaffCollection(businessId));
+  const currentStaff = allStaff.docs.map(toRecord).filter((staff) => !isFormerStaff(staff));
 
-  for (const staff of allStaff.docs.map(toRecord)) {
-    if (!isFormerStaff(staff)) writeDeparture(transaction, staff);
+  for (const staff of currentStaff) {
+    writeDeparture(transaction, staff);
+    if (staff.email !== null) {
+      transaction.set(getUserReference(staff.id), {
+        businessId: null,
+        deletedBusinessName: business.get("name"),
+      });
+    }
   }
   // Without a gateway, no sale can start before the trigger deletes the listings.
   transaction.update(getBusinessReference(businessId), { gateway: null });
   transaction.create(firestore.doc(`businessDeletions/${businessId}`), {
+    pinOnlyUserIds: currentStaff.filter(({ email }) => email === null).map(({ id }) => id),
     createdAt: FieldValue.serverTimestamp(),
   });
 }
@@ -73,6 +74,7 @@ async function writeDeletion(transaction, userId, { staff, nextOwnerId, erasesBu
   if (nextOwnerId) await writeOwnerRemoval(transaction, staff.businessId, nextOwnerId);
   if (erasesBusiness) await closeBusiness(transaction, staff.businessId);
   else if (staff) writeDeparture(transaction, staff);
+  transaction.delete(getUserReference(userId));
   transaction.delete(firestore.doc(`organizers/${userId}`));
 }
 

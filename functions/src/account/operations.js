@@ -1,3 +1,4 @@
 export { createBusiness } from "./createBusiness.js";
 export { deleteAccount } from "./deleteAccount.js";
+export { endOtherSignIns } from "./endOtherSignIns.js";
 export { reportError } from "./reportError.js";

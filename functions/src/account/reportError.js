@@ -24,7 +24,7 @@ function countReport(userId) {
 
 /** Logs an unexpected error of the app. A report over the rate limit is dropped. */
 export const reportError = defineOperation(
-  { schema: errorReportSchema },
+  { schema: errorReportSchema, allowsPin: true },
   async (report, { userId }) => {
     const isLogged = await countReport(userId);
     if (isLogged) logger.write({ severity: "ERROR", message: "App error", userId, ...report });

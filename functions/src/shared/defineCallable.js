@@ -9,14 +9,17 @@ function toHttpsError({ code, message, details }) {
 }
 
 /**
- * Defines an area's callable for signed-in users. A request is `{ operation, input }`, and names
- * one of `operations`. `options` go to `onCall`. A DomainError reaches the client with its code.
+ * Defines an area's callable. A request is `{ operation, input }`, and names one of `operations`.
+ * Its caller must be signed in, unless that operation has `allowsSignedOut`.
+ * `options` go to `onCall`. A DomainError reaches the client with its code.
  * Any other error is logged, and reaches the client as HTTP 500 without its message.
  */
 export function defineCallable(operations, options = {}) {
   return onCall(options, async ({ auth, data }) => {
-    if (!auth) throw new HttpsError("unauthenticated", "request.auth is missing");
     const { operation, input } = data ?? {};
+    if (!auth && !operations[operation]?.allowsSignedOut) {
+      throw new HttpsError("unauthenticated", "request.auth is missing");
+    }
     if (!Object.keys(operations).includes(operation)) {
       throw new HttpsError("invalid-argument", "data.operation is not an operation of this area");
     }
@@ -24,7 +27,7 @@ export function defineCallable(operations, options = {}) {
       return await operations[operation](auth, input);
     } catch (error) {
       if (error instanceof DomainError) throw toHttpsError(error);
-      logger.error(`operation ${operation} failed for userId ${auth.uid}`, error);
+      logger.error(`operation ${operation} failed for userId ${auth?.uid}`, error);
       throw new HttpsError("internal", `operation ${operation} failed`);
     }
   });

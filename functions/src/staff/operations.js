@@ -1,6 +1,14 @@
+export { addStaff } from "./addStaff.js";
+export { changePin } from "./changePin.js";
 export { createInvite } from "./createInvite.js";
+export { getDeviceRoster } from "./getDeviceRoster.js";
 export { leaveBusiness } from "./leaveBusiness.js";
 export { redeemInvite } from "./redeemInvite.js";
+export { registerSharedDevice } from "./registerSharedDevice.js";
 export { revokeInvite } from "./revokeInvite.js";
+export { revokeSharedDevice } from "./revokeSharedDevice.js";
+export { setStaffPin } from "./setStaffPin.js";
+export { signInWithPin } from "./signInWithPin.js";
 export { updateProfile } from "./updateProfile.js";
+export { updateSharedDevice } from "./updateSharedDevice.js";
 export { updateStaff } from "./updateStaff.js";

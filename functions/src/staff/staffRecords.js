@@ -2,16 +2,33 @@ import { getAuth } from "firebase-admin/auth";
 import { FieldValue } from "firebase-admin/firestore";
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
-import { isActiveOwner } from "../../../domain/staff/staff.js";
+import { INITIAL_SIGN_IN_FIELDS } from "../../../domain/staff/signIn.js";
+import { isActiveOwner, isFormerStaff } from "../../../domain/staff/staff.js";
 import { app, firestore, getBusinessReference } from "../shared/firebase.js";
 import { getPendingInviteCollection } from "./invites.js";
+import { getPinReference } from "./pins.js";
 
-function getUserReference(userId) {
+export function getUserReference(userId) {
   return firestore.doc(`users/${userId}`);
 }
 
 export function getStaffCollection(businessId) {
   return getBusinessReference(businessId).collection("staff");
+}
+
+export function queryBranchStaff(businessId, branchId) {
+  return getStaffCollection(businessId)
+    .where("branchId", "==", branchId)
+    .where("active", "==", true);
+}
+
+/** Returns the Staff record, active or not, or throws when it is missing or its user has left. */
+export async function readCurrentStaff(transaction, businessId, staffId) {
+  const staff = toRecord(await transaction.get(getStaffCollection(businessId).doc(staffId)));
+  if (!staff || isFormerStaff(staff)) {
+    throw new DomainError("staff/not-found", `staffId ${staffId} is missing or has left`);
+  }
+  return staff;
 }
 
 /** Reads the account and not the ID token, which stays valid for an hour after a deletion. */
@@ -68,15 +85,13 @@ export async function writeOwnerRemoval(transaction, businessId, ownerId) {
   transaction.update(getBusinessReference(businessId), { ownerId });
 }
 
-export function writeNewStaff(transaction, { userId, businessId, branchId, role, name, email }) {
+export function writeNewStaff(transaction, { userId, businessId, ...fields }) {
   transaction.set(getUserReference(userId), { businessId });
   transaction.set(getStaffCollection(businessId).doc(userId), {
     userId,
     businessId,
-    branchId,
-    role,
-    name,
-    email,
+    ...INITIAL_SIGN_IN_FIELDS,
+    ...fields,
     active: true,
     createdAt: FieldValue.serverTimestamp(),
   });
@@ -88,6 +103,14 @@ export function deleteDriverPosition(transaction, staff) {
   );
 }
 
+export function writePinRemoval(transaction, staff) {
+  transaction.delete(getPinReference(staff));
+  transaction.update(getStaffCollection(staff.businessId).doc(staff.id), {
+    hasPin: false,
+    pinSignIns: {},
+  });
+}
+
 /** Detaches the user from the business. The Staff record stays, because other records name it. */
 export function writeDeparture(transaction, staff) {
   transaction.update(getStaffCollection(staff.businessId).doc(staff.id), {
@@ -97,4 +120,5 @@ export function writeDeparture(transaction, staff) {
   });
   transaction.delete(getUserReference(staff.id));
   deleteDriverPosition(transaction, staff);
+  writePinRemoval(transaction, staff);
 }

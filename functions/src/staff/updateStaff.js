@@ -1,29 +1,62 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
-import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { isActiveOwner, isFormerStaff, staffAccessSchema } from "../../../domain/staff/staff.js";
+import {
+  getAccess,
+  hasSameAccess,
+  isActiveOwner,
+  staffAccessSchema,
+} from "../../../domain/staff/staff.js";
 import { defineOperation } from "../shared/defineOperation.js";
-import { firestore } from "../shared/firebase.js";
+import { firestore, getBusinessReference } from "../shared/firebase.js";
 import {
   assertActiveOwner,
   assertBranchExists,
   deleteDriverPosition,
   findRemainingOwnerId,
   getStaffCollection,
+  readCurrentStaff,
   writeOwnerRemoval,
+  writePinRemoval,
 } from "./staffRecords.js";
 
+function assertChangeAllowed(staff, { access, expectedAccess }) {
+  if (!hasSameAccess(staff, expectedAccess)) {
+    throw new DomainError(
+      "staff/access-changed",
+      `the access of staff ${staff.id} differs from expectedAccess`,
+      getAccess(staff),
+    );
+  }
+  if (access.role === "owner" && staff.email === null) {
+    throw new DomainError("staff/owner-needs-email", `staff ${staff.id} has no email`);
+  }
+}
+
+async function assertNoOpenCashSession(transaction, { id, businessId, name }) {
+  const reference = getBusinessReference(businessId).collection("openCashSessions").doc(id);
+  const lookup = await transaction.get(reference);
+  if (lookup.exists) {
+    throw new DomainError("staff/cash-session-open", `staff ${id} has an open cash session`, {
+      name,
+      sessionId: lookup.get("sessionId"),
+    });
+  }
+}
+
+/** `expectedAccess` is the access that the owner saw. A repeat changes nothing. */
 export const updateStaff = defineOperation(
-  { schema: staffAccessSchema.extend({ staffId: idSchema }), roles: OWNER_ROLES },
-  ({ staffId, ...access }, { userId, staff: { businessId } }) =>
+  {
+    schema: staffAccessSchema.extend({ staffId: idSchema, expectedAccess: staffAccessSchema }),
+    roles: OWNER_ROLES,
+  },
+  ({ staffId, expectedAccess, ...access }, { userId, staff: { businessId } }) =>
     firestore.runTransaction(async (transaction) => {
       await assertActiveOwner(transaction, businessId, userId);
-      const reference = getStaffCollection(businessId).doc(staffId);
-      const staff = toRecord(await transaction.get(reference));
-      if (!staff || isFormerStaff(staff)) {
-        throw new DomainError("staff/not-found", `staffId ${staffId} is missing or has left`);
-      }
+      const staff = await readCurrentStaff(transaction, businessId, staffId);
+      if (hasSameAccess(staff, access)) return;
+      assertChangeAllowed(staff, { access, expectedAccess });
+      if (staff.active) await assertNoOpenCashSession(transaction, staff);
       await assertBranchExists(transaction, businessId, access.branchId);
 
       if (isActiveOwner(staff) && !isActiveOwner(access)) {
@@ -34,6 +67,11 @@ export const updateStaff = defineOperation(
         await writeOwnerRemoval(transaction, businessId, ownerId);
       }
       if (!access.active || access.role !== "driver") deleteDriverPosition(transaction, staff);
-      transaction.update(reference, access);
+      const keepsPinSignIns = access.active && access.branchId === staff.branchId;
+      transaction.update(getStaffCollection(businessId).doc(staffId), {
+        ...access,
+        ...(!keepsPinSignIns && { pinSignIns: {} }),
+      });
+      if (access.role === "owner") writePinRemoval(transaction, staff);
     }),
 );

@@ -89,7 +89,7 @@ test("a gateway timeout leaves a new purchase pending", async () => {
   const lines = [{ productId: sale.productId, qty: 1 }];
 
   const result = await createCheckout(
-    { uid: buyer.userId },
+    { uid: buyer.userId, token: {} },
     { saveId: checkoutId, lines, expectedTotalIdr: 85000, shipping: SHIPPING },
   );
 

@@ -22,7 +22,7 @@ const PHONE = "+6281200000142";
 afterAll(() => firestore.terminate());
 
 function runAs(client, operation, input = {}) {
-  return operation({ uid: client.userId }, input);
+  return operation({ uid: client.userId, token: {} }, input);
 }
 
 /** The fake leaves templates in review until the first sync. */

@@ -191,6 +191,34 @@ describe("updateStaff", () => {
     expect(await listActiveOwnerIds()).toEqual([(await readDocument(business.path)).ownerId]);
   });
 
+  test("rejects a role change after another owner deactivated the staff member", async () => {
+    const cashier = await business.addStaff("cashier");
+    await updateStaff(await business.addStaff("owner"), cashier, { active: false });
+
+    await expectRejection(updateStaff(owner, cashier, { role: "driver" }), "staff/access-changed");
+
+    expect(await readStaff(cashier)).toMatchObject({ role: "cashier", active: false });
+  });
+
+  test("a retry succeeds", async () => {
+    const cashier = await business.addStaff("cashier");
+
+    await updateStaff(owner, cashier, { role: "driver" });
+    await updateStaff(owner, cashier, { role: "driver" });
+
+    expect((await readStaff(cashier)).role).toBe("driver");
+  });
+
+  test.each([{ role: "driver" }, { branchId: "depok" }, { active: false }])(
+    "rejects %j for a cashier with an open cash session",
+    async (changes) => {
+      const cashier = await business.addStaff("cashier");
+      await business.seed(`openCashSessions/${cashier.userId}`, { sessionId: "session" });
+
+      await expectRejection(updateStaff(owner, cashier, changes), "staff/cash-session-open");
+    },
+  );
+
   test("deactivating a driver deletes their position", async () => {
     const driver = await business.addStaff("driver");
     await business.seed(`driverPositions/${driver.userId}`, { lat: -6.2, lng: 106.8 });
