@@ -1,7 +1,8 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
 import { MAX_LOG_SHIFT_COUNT } from "../../domain/attendance/attendance.js";
+import { getPeriodRange } from "../../domain/businessDate.js";
 import { callOperation } from "../callOperation.js";
-import { whereInPeriod } from "../queryConstraints.js";
+import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection } from "../references.js";
 
 function queryShifts(client, ...constraints) {
@@ -17,12 +18,21 @@ export function queryOwnShifts(client) {
   return queryShifts(client, where("staffId", "==", client.userId));
 }
 
-/** One record beyond MAX_LOG_SHIFT_COUNT tells the caller that the result is truncated. */
-export function queryBranchShifts(client, { branchId, period, timeZone }) {
+export function queryLastOwnShift(client) {
+  return query(queryOwnShifts(client), where("isVoided", "==", false), limit(1));
+}
+
+/**
+ * Covers `period` in each of `timeZones`. A null `branchId` is all branches. One record beyond
+ * MAX_LOG_SHIFT_COUNT tells the caller that the result is truncated.
+ */
+export function queryBranchShifts(client, { branchId, period, timeZones }) {
+  const ranges = timeZones.map((timeZone) => getPeriodRange(period, timeZone));
   return queryShifts(
     client,
-    where("branchId", "==", branchId),
-    ...whereInPeriod("at", period, timeZone),
+    ...whereEqualUnlessNull("branchId", branchId),
+    where("at", ">=", new Date(Math.min(...ranges.map(({ start }) => start)))),
+    where("at", "<", new Date(Math.max(...ranges.map(({ end }) => end)))),
     limit(MAX_LOG_SHIFT_COUNT + 1),
   );
 }
@@ -30,4 +40,16 @@ export function queryBranchShifts(client, { branchId, period, timeZone }) {
 /** `input` matches `attendanceSchema`. Returns `{ distanceM }`. */
 export function recordAttendance(client, input) {
   return callOperation(client, "attendance", "recordAttendance", input);
+}
+
+export function addShift(client, input) {
+  return callOperation(client, "attendance", "addShift", input);
+}
+
+export function editShift(client, input) {
+  return callOperation(client, "attendance", "editShift", input);
+}
+
+export function voidShift(client, input) {
+  return callOperation(client, "attendance", "voidShift", input);
 }

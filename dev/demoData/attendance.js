@@ -1,3 +1,4 @@
+import { INITIAL_SHIFT_FIELDS } from "../../domain/attendance/attendance.js";
 import { getBusinessDate, getPeriodRange, shiftPeriod } from "../../domain/businessDate.js";
 import { calculateDistance } from "../../domain/coordinates.js";
 import { HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
@@ -28,8 +29,7 @@ function listShiftDocuments(random, { login, branch, ageDays, now }) {
   const at = addTime(start, Math.min(arrivalMs, (now - start) / 2));
   const clockIn = {
     ...createAttendance(random, { login, branch, kind: "in", at }),
-    clockOut: null,
-    isSuperseded: false,
+    ...INITIAL_SHIFT_FIELDS,
   };
   const path = `attendance/${login.id}-${date}`;
   const isForgotten = login.id === "operator" && ageDays === 1;

@@ -1,5 +1,18 @@
+import { querySharedDevices } from "../../data/staff/sharedDevices.js";
 import { queryPendingInvites, queryStaff, queryTwoActiveOwners } from "../../data/staff/staff.js";
 import { useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
+
+const PICKER_PAGE_SIZE = 300;
+
+/** The active staff in one page, for a picker. */
+export function useActiveStaff() {
+  return usePaginatedQuery(
+    "activeStaff",
+    queryStaff,
+    { active: true },
+    { pageSize: PICKER_PAGE_SIZE },
+  );
+}
 
 export function useStaffList({ active }) {
   return usePaginatedQuery("staffList", queryStaff, { active });
@@ -11,4 +24,8 @@ export function useTwoActiveOwners() {
 
 export function usePendingInvites() {
   return usePaginatedQuery("pendingInvites", queryPendingInvites);
+}
+
+export function useSharedDevices() {
+  return usePaginatedQuery("sharedDevices", querySharedDevices);
 }

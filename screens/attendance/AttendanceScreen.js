@@ -20,7 +20,7 @@ export default function AttendanceScreen({ navigation }) {
 
   const header = shifts.data && (
     <>
-      <ClockCard lastShift={shifts.data[0]} />
+      <ClockCard lastShift={shifts.data.find((shift) => !shift.isVoided)} />
       {isOwner && (
         <ListCard>
           <ListRow
@@ -47,7 +47,7 @@ export default function AttendanceScreen({ navigation }) {
         skeletonHeights={[290, 110, 110]}
         emptyState={
           <EmptySection
-            icon="calendar-outline"
+            illustration="clock"
             title={t("attendance.emptyTitle")}
             hint={t("attendance.emptyHint")}
           />

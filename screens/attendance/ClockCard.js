@@ -13,6 +13,7 @@ import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
 import { showToast } from "../../hooks/useToastStore.js";
 import ClockButton from "./ClockButton.js";
+import ClockOutConfirmation, { CONFIRMABLE_CODES } from "./ClockOutConfirmation.js";
 import MissingCoordinatesNotice from "./MissingCoordinatesNotice.js";
 import OvernightShiftNotice from "./OvernightShiftNotice.js";
 
@@ -37,7 +38,6 @@ function useClockText(openShift, now) {
     title: t("attendance.working", { duration: formatDuration(now - openShift.at) }),
     caption: t("attendance.clockedInAt", {
       time: formatDate(openShift.at, "time"),
-      distance: formatDistance(openShift.distanceM),
       branch: branch.name,
     }),
   };
@@ -55,6 +55,9 @@ export default function ClockCard({ lastShift }) {
   const record = useRecordAttendance(lastShift, {
     onSuccess: (result, input) => showToast(t(`attendance.recorded.${input.kind}`)),
   });
+  const needsConfirmation = CONFIRMABLE_CODES.includes(record.error?.code);
+  const canStartNewShift = isWorking && canClockIn(lastShift, now, activeBranch.timeZone);
+  const clockIn = () => record.run({ kind: "in", branchId: activeBranch.id });
 
   return (
     <>
@@ -78,7 +81,19 @@ export default function ClockCard({ lastShift }) {
           {record.isPending ? t("attendance.locating") : caption}
         </Text>
       </HeroCard>
-      <LocationError error={record.error} />
+      {needsConfirmation ? (
+        <ClockOutConfirmation
+          shift={lastShift}
+          error={record.error}
+          onClockOut={() =>
+            record.run({ kind: "out", branchId: activeBranch.id, isConfirmed: true })
+          }
+          onClockIn={canStartNewShift ? clockIn : null}
+          onClose={record.reset}
+        />
+      ) : (
+        <LocationError error={record.error} />
+      )}
       {lacksCoordinates && <MissingCoordinatesNotice branch={activeBranch} />}
       {lastShift && getShiftStatus(lastShift, now) === "incomplete" && (
         <Banner
@@ -87,10 +102,10 @@ export default function ClockCard({ lastShift }) {
           message={t("attendance.incompleteNotice", { date: formatDate(lastShift.at, "dayMonth") })}
         />
       )}
-      {isWorking && canClockIn(lastShift, now, activeBranch.timeZone) && (
+      {canStartNewShift && (
         <OvernightShiftNotice
           disabled={record.isDisabled || record.isPending}
-          onClockIn={() => record.run({ kind: "in", branchId: activeBranch.id })}
+          onClockIn={clockIn}
         />
       )}
     </>

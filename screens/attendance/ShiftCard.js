@@ -5,14 +5,21 @@ import Divider from "../../components/Divider.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
+import TextButton from "../../components/TextButton.js";
 import { getShiftDuration, getShiftStatus } from "../../domain/attendance/attendance.js";
 import { formatDistance } from "../../domain/coordinates.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
+import ShiftCorrectionNote from "./ShiftCorrectionNote.js";
 
-const STATUS_TONES = { closed: "primary", open: "success", incomplete: "warning" };
+const STATUS_TONES = {
+  closed: "primary",
+  open: "success",
+  incomplete: "warning",
+  voided: "neutral",
+};
 
 function ClockEntry({ label, entry, branch }) {
   const { formatDate } = useFormatters(branch.timeZone);
@@ -28,7 +35,8 @@ function ClockEntry({ label, entry, branch }) {
   );
 }
 
-export default function ShiftCard({ shift, showsStaffName = false }) {
+/** With `onCorrect(shift)`, a shift that is not voided has a button that calls it. */
+export default function ShiftCard({ shift, showsStaffName = false, onCorrect }) {
   const { t } = useTranslation();
   const branch = useSession().getBranch(shift.branchId);
   const { formatDate } = useFormatters(branch.timeZone);
@@ -44,7 +52,7 @@ export default function ShiftCard({ shift, showsStaffName = false }) {
             {showsStaffName ? shift.staffName : dateText}
           </Text>
           <Text variant="caption" tone="secondary">
-            {showsStaffName ? dateText : branch.name}
+            {showsStaffName ? `${dateText} · ${branch.name}` : branch.name}
           </Text>
         </Column>
         <StatusBadge
@@ -60,7 +68,24 @@ export default function ShiftCard({ shift, showsStaffName = false }) {
       <Row>
         <ClockEntry label={t("attendance.in")} entry={shift} branch={branch} />
         <ClockEntry label={t("attendance.out")} entry={shift.clockOut} branch={branch} />
+        {onCorrect && !shift.isVoided && (
+          <TextButton
+            label={t("attendance.correct")}
+            accessibilityLabel={t("attendance.correctLabel", {
+              name: shift.staffName,
+              date: dateText,
+            })}
+            onPress={() => onCorrect(shift)}
+          />
+        )}
       </Row>
+      {shift.corrections.map((correction) => (
+        <ShiftCorrectionNote
+          key={correction.id}
+          correction={correction}
+          timeZone={branch.timeZone}
+        />
+      ))}
     </Card>
   );
 }

@@ -5,9 +5,12 @@ import ListRow from "../../components/ListRow.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { summarizeShifts } from "../../domain/attendance/attendance.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
+import { useSession } from "../../hooks/useSession.js";
 
-export default function StaffHoursSection({ shifts, now, timeZone, onExport }) {
+export default function StaffHoursSection({ shifts, now, onExport }) {
   const { t } = useTranslation();
+  const { getBranch } = useSession();
+  const getTimeZone = (branchId) => getBranch(branchId).timeZone;
   const formatDuration = useDurationFormatter();
 
   function describeTotal({ dayCount, incompleteCount }) {
@@ -25,7 +28,7 @@ export default function StaffHoursSection({ shifts, now, timeZone, onExport }) {
         action={{ label: t("attendance.export"), onPress: onExport }}
       />
       <ListCard>
-        {summarizeShifts(shifts, { now, timeZone }).map((total) => (
+        {summarizeShifts(shifts, { now, getTimeZone }).map((total) => (
           <ListRow
             key={total.staffId}
             leading={<Avatar name={total.staffName} />}

@@ -2,21 +2,40 @@ import { getShiftDuration, getShiftStatus } from "../../domain/attendance/attend
 import { getBusinessDate, toZonedMoment } from "../../domain/businessDate.js";
 import { HOUR_MS } from "../../domain/duration.js";
 
-const COLUMNS = ["date", "staff", "in", "inDistance", "out", "outDistance", "hours", "status"];
+const COLUMNS = [
+  "date",
+  "staff",
+  "in",
+  "inDistance",
+  "out",
+  "outDistance",
+  "hours",
+  "status",
+  "branch",
+  "correction",
+];
 
-/** Returns CSV rows, oldest first, for `shifts` that are newest first. */
-export function createAttendanceRows(shifts, { t, now, timeZone }) {
+function createRow(shift, { t, now, getBranch }) {
+  const { name: branchName, timeZone } = getBranch(shift.branchId);
+  const status = getShiftStatus(shift, now);
   // A spreadsheet reads a time only with a colon.
   const formatTime = (date) => toZonedMoment(date, timeZone).format("HH:mm");
-  const rows = shifts.map((shift) => [
+  return [
     getBusinessDate(shift.at, timeZone),
     shift.staffName,
     formatTime(shift.at),
     shift.distanceM,
     shift.clockOut && formatTime(shift.clockOut.at),
     shift.clockOut?.distanceM,
-    shift.clockOut && Math.round((getShiftDuration(shift) / HOUR_MS) * 100) / 100,
-    t(`attendance.statuses.${getShiftStatus(shift, now)}`),
-  ]);
-  return [COLUMNS.map((column) => t(`attendance.columns.${column}`)), ...rows.reverse()];
+    status === "closed" ? Math.round((getShiftDuration(shift) / HOUR_MS) * 100) / 100 : null,
+    t(`attendance.statuses.${status}`),
+    branchName,
+    shift.corrections.map(({ reason }) => reason).join(", "),
+  ];
+}
+
+/** Returns CSV rows, oldest first, for `shifts` that are newest first. */
+export function createAttendanceRows(shifts, context) {
+  const header = COLUMNS.map((column) => context.t(`attendance.columns.${column}`));
+  return [header, ...shifts.map((shift) => createRow(shift, context)).reverse()];
 }

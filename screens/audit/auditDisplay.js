@@ -4,6 +4,7 @@ const RECORD_ROUTES = {
   expenseId: "ExpenseDetail",
   sessionId: "CashSessionDetail",
   customerId: "CustomerDetail",
+  attendanceDate: "AttendanceLog",
 };
 
 export const GROUP_STYLES = {

@@ -1,3 +1,4 @@
+export { transforms as attendance } from "./attendance.js";
 export { transforms as branches } from "./branches.js";
 export { transforms as community } from "./community.js";
 export { transforms as corrections } from "./corrections.js";

@@ -1,4 +1,5 @@
 import { addTime, writeDocuments } from "../../../dev/demoData/support.js";
+import { INITIAL_SHIFT_FIELDS } from "../../../domain/attendance/attendance.js";
 import { getBusinessDate, getPeriodRange } from "../../../domain/businessDate.js";
 import { HOUR_MS } from "../../../domain/duration.js";
 
@@ -8,8 +9,7 @@ const OPEN_SHIFT = {
   branchId: "kemang",
   kind: "in",
   distanceM: 14,
-  clockOut: null,
-  isSuperseded: false,
+  ...INITIAL_SHIFT_FIELDS,
 };
 
 export const scenarios = [
@@ -64,6 +64,24 @@ export const scenarios = [
     },
   },
   {
+    name: "long-shift",
+    login: "owner",
+    async run({ openRoute, press, capture, waitForText }) {
+      const shift = {
+        ...OPEN_SHIFT,
+        staffId: "owner",
+        staffName: "Dewi Anggraini",
+        branchId: "tebet",
+        at: addTime(new Date(), -15.9 * HOUR_MS),
+      };
+      await writeDocuments([["businesses/melati/attendance/long-shift", shift]]);
+      await openRoute("Attendance");
+      await press("Absen pulang");
+      await waitForText("lebih dari 12 jam");
+      await capture("long-shift");
+    },
+  },
+  {
     name: "log-empty",
     login: "organizer",
     async run({ openRoute, capture }) {
@@ -74,13 +92,23 @@ export const scenarios = [
   {
     name: "log",
     login: "owner",
-    async run({ openRoute, press, capture }) {
+    async run({ openRoute, press, fill, capture, waitForText, scrollTo }) {
       await openRoute("Attendance");
       await press("Rekap absensi");
       await capture("log-month");
       await press("Harian");
       await press("Sebelumnya");
       await capture("log-day");
+      await press("Tambah absensi");
+      await capture("shift-add");
+      await press("Tutup");
+      await press("Perbaiki");
+      await fill("Alasan", "Pulang lebih awal");
+      await capture("shift-edit");
+      await press("Simpan absensi");
+      await waitForText("Absensi tersimpan");
+      await scrollTo("Diperbaiki Dewi Anggraini: Pulang lebih awal");
+      await capture("shift-corrected");
     },
   },
 ];

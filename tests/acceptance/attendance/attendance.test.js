@@ -1,3 +1,4 @@
+import { INITIAL_SHIFT_FIELDS } from "../../../domain/attendance/attendance.js";
 import { expectNoText, expectText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
 import { DISTANT_COORDINATES } from "../../support/coordinates.js";
@@ -16,7 +17,7 @@ function seedShift(business, fields) {
     kind: "in",
     distanceM: 12,
     at: new Date(),
-    clockOut: null,
+    ...INITIAL_SHIFT_FIELDS,
   };
   return business.seed("attendance/shift", { ...defaults, ...fields });
 }
@@ -38,6 +39,7 @@ test("a staff member clocks in and out, and sees both distances", async () => {
   await expectText("Absen masuk tercatat. Selamat bekerja!");
   device.location.setPosition(DISTANT_COORDINATES);
   await press("Absen pulang");
+  await press(/^Pulang, catat/);
 
   await expectText("Masuk · 12 m");
   await expectText("Pulang · 500 m");
@@ -87,6 +89,54 @@ test("the owner sees hours for each person and exports them", async () => {
 
   await expectText("8 jam 30 mnt");
   expect(device.sharing.shareFile.calls[0].content).toMatch(
-    /;Joko;\d\d:\d\d;12;\d\d:\d\d;20;8,5;Lengkap$/,
+    /;Joko;\d\d:\d\d;12;\d\d:\d\d;20;8,5;Lengkap;Tebet;$/,
   );
+});
+
+test("a second tap after clocking in asks first, and leaves the shift open", async () => {
+  const { business } = await openAttendance();
+  await press("Absen masuk");
+
+  await press("Absen pulang");
+  await press("Lanjut bekerja");
+
+  expect(await business.list("attendance")).toMatchObject([{ clockOut: null }]);
+});
+
+test("the owner enters a missed clock-out of another branch, and the original stays visible", async () => {
+  const business = await createTestBusiness();
+  await seedShift(business, {
+    staffId: "joko",
+    staffName: "Joko",
+    branchId: "depok",
+    at: new Date("2025-01-06T15:00+07:00"),
+  });
+  const { openRoute } = await renderApp(business.owner);
+  await openRoute("AttendanceLog", { attendanceDate: "2025-01-06" });
+
+  await press("Perbaiki");
+  await press("Jam pulang");
+  await fill("YYYY-MM-DD HH:mm", "2025-03-01 22:00");
+  await press("Pilih");
+  await fill("Alasan", "Lupa absen");
+  await press("Simpan absensi");
+
+  await expectText("Diperbaiki Dewi: Lupa absen");
+  await expectText(/^Semula .*15.00 – tanpa absen pulang$/);
+  await expectText("7 jam");
+});
+
+test("the owner adds a shift", async () => {
+  const business = await createTestBusiness();
+  await business.addStaff("operator");
+  const { openRoute } = await renderApp(business.owner);
+  await openRoute("AttendanceLog", { attendanceDate: "2025-01-06" });
+
+  await press("Tambah absensi");
+  await press("Karyawan");
+  await press("Joko");
+  await fill("Alasan", "HP mati");
+  await press("Simpan absensi");
+
+  await expectText("Ditambahkan Dewi: HP mati");
 });

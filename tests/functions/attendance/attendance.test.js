@@ -45,7 +45,7 @@ test("the server sets the staff member, time and distance", async () => {
 test("a clock-out outside the geofence closes the shift with its distance", async () => {
   await sendAttendance();
 
-  await sendAttendance({ kind: "out", ...DISTANT_COORDINATES });
+  await sendAttendance({ kind: "out", isConfirmed: true, ...DISTANT_COORDINATES });
 
   expect(await listOwnRecords()).toMatchObject([
     { kind: "in", clockOut: { distanceM: 500 } },
