@@ -12,6 +12,7 @@ import { useConnection } from "./hooks/useConnection.js";
 import { DeviceContext } from "./hooks/useDevice.js";
 import { OnlineContext } from "./hooks/useIsOnline.js";
 import { usePreferenceStore } from "./hooks/usePreferenceStore.js";
+import { useSessionStore } from "./hooks/useSessionStore.js";
 import { i18n, resolveLanguage } from "./locales/index.js";
 import PendingSaveProvider from "./navigation/PendingSaveProvider.js";
 import RootNavigator from "./navigation/RootNavigator.js";
@@ -24,6 +25,8 @@ export default function App({ firebase, device, navigationProps }) {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const isOnline = useConnection(firebase.firestore, device.connectivity);
   const preferredLanguage = usePreferenceStore((state) => state.language);
+  // A notification must not stay on screen for the next user.
+  const userId = useSessionStore((state) => state.user?.uid);
   const isReady = areFontsLoaded || Boolean(fontError);
 
   useEffect(() => {
@@ -47,7 +50,7 @@ export default function App({ firebase, device, navigationProps }) {
                   <RootNavigator firebase={firebase} navigationProps={navigationProps} />
                 </PendingSaveProvider>
               </AppErrorBoundary>
-              <NotificationHost />
+              <NotificationHost key={userId} />
               <TapBlocker />
             </KeyboardProvider>
           </SafeAreaProvider>

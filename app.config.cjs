@@ -34,6 +34,7 @@ module.exports = {
     "@react-native-community/datetimepicker",
     "expo-font",
     "expo-web-browser",
+    ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["id", "en"] }],
     [
       "expo-splash-screen",

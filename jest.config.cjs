@@ -45,7 +45,7 @@ module.exports = {
       ...NODE_PROJECT,
       displayName: "firestore",
       testMatch: matchTests("rules", "data"),
-      setupFilesAfterEnv: [...EMULATOR_SETUP, "<rootDir>/tests/support/runOperationsInProcess.js"],
+      setupFilesAfterEnv: ["<rootDir>/tests/support/runOperationsInProcess.js", ...EMULATOR_SETUP],
       globals: { IS_TRIGGERLESS: true },
     },
     {

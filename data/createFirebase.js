@@ -1,15 +1,21 @@
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import { FUNCTIONS_REGION } from "../domain/region.js";
 
 /** Returns `{ auth, firestore, functions }`. `persistence` stores the sign-in across restarts. */
 export function createFirebase({ options, persistence, appName }) {
   const app = initializeApp(options, appName);
+  // The default cache would keep one user's documents in memory for the next user of the device.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, { localCache }),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

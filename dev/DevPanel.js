@@ -8,7 +8,7 @@ import SwitchField from "../components/SwitchField.js";
 import Text from "../components/Text.js";
 import Touchable from "../components/Touchable.js";
 import { colors, spacing } from "../theme/index.js";
-import { DEMO_LOGINS } from "./demoLogins.js";
+import { DEMO_LOGINS, DEMO_PIN } from "./demoLogins.js";
 import PreviewControls from "./PreviewControls.js";
 import { startDemoDriver } from "./startDemoDriver.js";
 
@@ -29,6 +29,11 @@ export default function DevPanel({ controls }) {
 
   async function signIn(email) {
     await controls.signIn(email);
+    setIsOpen(false);
+  }
+
+  async function shareDevice() {
+    await controls.shareDevice();
     setIsOpen(false);
   }
 
@@ -54,6 +59,11 @@ export default function DevPanel({ controls }) {
         {DEMO_LOGINS.map(({ email, description }) => (
           <ListRow key={email} title={email} subtitle={description} onPress={() => signIn(email)} />
         ))}
+        <ListRow
+          title="Shared phone at Tebet"
+          subtitle={`Every PIN is ${DEMO_PIN}`}
+          onPress={shareDevice}
+        />
       </ListCard>
       <ListCard>
         <SwitchField label="Network" value={isOnline} onChange={controls.setOnline} />

@@ -1,4 +1,6 @@
 export const DEMO_PASSWORD = "lipat-demo-123";
+/** The PIN of every demo staff member who has one. */
+export const DEMO_PIN = "246810";
 
 function createLogin(id, name, description, staff) {
   return { id, email: `${id}@lipat.test`, name, description, staff };

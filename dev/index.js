@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import App from "../App.js";
 import { signInUser } from "../data/account/auth.js";
 import { createErrorReporter } from "../data/account/createErrorReporter.js";
+import { startSharingDevice } from "../hooks/staff/useSharedDeviceStore.js";
 import { setLanguage } from "../hooks/usePreferenceStore.js";
 import { hideToast } from "../hooks/useToastStore.js";
 import { createDevDevice } from "./createDevDevice.js";
@@ -39,6 +40,16 @@ const controls = {
   hideToast,
   setLanguage,
   signIn: (email) => signInUser(firebase, { email, password: DEMO_PASSWORD }).then(() => undefined),
+  async shareDevice() {
+    await controls.signIn("owner@lipat.test");
+    const input = {
+      deviceId: `tebet-${Platform.OS}`,
+      name: "HP kasir Tebet",
+      branchId: "tebet",
+      idleMinutes: 5,
+    };
+    await startSharingDevice(firebase, device.secureStorage, input);
+  },
   pauseFirestore: () => disableNetwork(firebase.firestore),
   async setOnline(isOnline) {
     // The app reconnects Firestore by itself when connectivity returns.

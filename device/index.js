@@ -8,6 +8,7 @@ import { images } from "./images.js";
 import { location } from "./location.js";
 import { map } from "./map.js";
 import { printer } from "./printer.js";
+import { secureStorage } from "./secureStorage.js";
 import { sharing } from "./sharing.js";
 import { browser, clipboard, haptics, linking, locale } from "./system.js";
 
@@ -28,5 +29,6 @@ export const device = {
   map,
   printer,
   pushService: createPushService(),
+  secureStorage,
   sharing,
 };

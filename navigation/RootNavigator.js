@@ -1,41 +1,82 @@
 import { StatusBar } from "expo-status-bar";
-import { useMemo } from "react";
-import { useAuthUser } from "../hooks/account/useAuthUser.js";
+import { useEffect, useMemo } from "react";
+import { signOutUser } from "../data/account/auth.js";
+import { findSignInError } from "../domain/staff/signIn.js";
+import { useAuthUser, useToken } from "../hooks/account/useAuthUser.js";
 import { useOwnStaff, useUserRecord } from "../hooks/account/useSessionRecords.js";
+import { useStoredDeviceCredential } from "../hooks/staff/useSharedDeviceStore.js";
 import { ClientContext, useClient } from "../hooks/useClient.js";
+import { setSignOutCode } from "../hooks/useSessionStore.js";
 import AccessRevokedScreen from "../screens/account/startup/AccessRevokedScreen.js";
 import StartupScreen from "../screens/account/startup/StartupScreen.js";
 import GuestNavigator from "./GuestNavigator.js";
+import IdleGuard from "./IdleGuard.js";
 import { onboardingRoutes, signedOutRoutes } from "./routes/account.js";
+import { sharedDeviceRoutes } from "./routes/staff.js";
 import SessionProvider from "./SessionProvider.js";
 import StaffNavigator from "./StaffNavigator.js";
 import VersionGate from "./VersionGate.js";
 
-function BusinessGate({ children }) {
-  const businessClient = useClient();
+function ForcedSignOut({ code }) {
+  const client = useClient();
+
+  useEffect(() => {
+    setSignOutCode(code);
+    signOutUser(client);
+  }, [client, code]);
+
+  return <StartupScreen />;
+}
+
+/** SessionProvider mounts while the Staff record loads, so that their records load in parallel. */
+function BusinessGate({ user, children }) {
+  const token = useToken();
   const ownStaff = useOwnStaff();
   const staff = ownStaff.data;
-  const client = useMemo(() => ({ ...businessClient, staff }), [businessClient, staff]);
+  const isLoaded = staff !== undefined;
+  const signOutCode = isLoaded && token && findSignInError(staff, token);
 
-  if (staff === undefined) return <StartupScreen result={ownStaff} />;
-  if (!staff?.active) return <AccessRevokedScreen />;
-  return <ClientContext value={client}>{children}</ClientContext>;
+  if (signOutCode) return <ForcedSignOut code={signOutCode} />;
+  if (isLoaded && !staff?.active) return <AccessRevokedScreen />;
+  return (
+    <SessionProvider user={user} ownStaff={ownStaff}>
+      {children}
+    </SessionProvider>
+  );
 }
 
 function UserGate({ children }) {
   const userClient = useClient();
   const userRecord = useUserRecord();
-  const businessId = userRecord.data?.businessId;
+  // The token of a PIN sign-in names the business, which saves a round trip.
+  const businessId = useToken()?.businessId ?? userRecord.data?.businessId;
   const client = useMemo(() => ({ ...userClient, businessId }), [userClient, businessId]);
 
+  if (businessId) return <ClientContext value={client}>{children}</ClientContext>;
   if (userRecord.data === undefined) return <StartupScreen result={userRecord} />;
-  if (!businessId) return <GuestNavigator routes={onboardingRoutes} />;
-  return <ClientContext value={client}>{children}</ClientContext>;
+  return <GuestNavigator routes={onboardingRoutes} />;
+}
+
+function AuthGate({ user, credential, navigationProps }) {
+  if (user === undefined || credential === undefined) return <StartupScreen />;
+  if (!user && credential) return <GuestNavigator key="shared" routes={sharedDeviceRoutes} />;
+  if (!user) return <GuestNavigator key="personal" routes={signedOutRoutes} />;
+
+  return (
+    <IdleGuard key={user.uid}>
+      <UserGate>
+        <BusinessGate user={user}>
+          <StaffNavigator navigationProps={navigationProps} />
+        </BusinessGate>
+      </UserGate>
+    </IdleGuard>
+  );
 }
 
 /** Selects the navigator. Each gate loads one record and adds it to the client. */
 export default function RootNavigator({ firebase, navigationProps }) {
   const user = useAuthUser(firebase.auth);
+  const credential = useStoredDeviceCredential(firebase);
   const userId = user?.uid;
   const client = useMemo(() => ({ ...firebase, userId }), [firebase, userId]);
 
@@ -43,17 +84,7 @@ export default function RootNavigator({ firebase, navigationProps }) {
     <ClientContext value={client}>
       <StatusBar style="dark" />
       <VersionGate>
-        {user === undefined && <StartupScreen />}
-        {user === null && <GuestNavigator routes={signedOutRoutes} />}
-        {user && (
-          <UserGate key={userId}>
-            <BusinessGate>
-              <SessionProvider user={user}>
-                <StaffNavigator navigationProps={navigationProps} />
-              </SessionProvider>
-            </BusinessGate>
-          </UserGate>
-        )}
+        <AuthGate user={user} credential={credential} navigationProps={navigationProps} />
       </VersionGate>
     </ClientContext>
   );

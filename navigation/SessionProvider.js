@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { CURRENT_FORMAT, getStoredFormat } from "../domain/migration/storedFormat.js";
 import { useBusinessRecords } from "../hooks/account/useSessionRecords.js";
-import { useClient } from "../hooks/useClient.js";
+import { ClientContext, useClient } from "../hooks/useClient.js";
 import { SessionContext } from "../hooks/useSession.js";
 import { useSessionStore } from "../hooks/useSessionStore.js";
 import StartupScreen from "../screens/account/startup/StartupScreen.js";
@@ -17,18 +17,26 @@ function createSession({ user, staff, business, branches, pickedBranchId }) {
   return { user, staff, business, branches, selectedBranchId, activeBranch, getBranch };
 }
 
-export default function SessionProvider({ user, children }) {
-  const { staff } = useClient();
+/** Provides the session, and adds the record of the query result `ownStaff` to the client. */
+export default function SessionProvider({ user, ownStaff, children }) {
+  const staff = ownStaff.data;
+  const businessClient = useClient();
+  const client = useMemo(() => ({ ...businessClient, staff }), [businessClient, staff]);
   const records = useBusinessRecords();
   const pickedBranchId = useSessionStore((state) => state.selectedBranchId);
   const { business, branches } = records.data ?? {};
   const session = useMemo(
-    () => business && createSession({ user, staff, business, branches, pickedBranchId }),
+    () => staff && business && createSession({ user, staff, business, branches, pickedBranchId }),
     [user, staff, business, branches, pickedBranchId],
   );
 
+  if (!staff) return <StartupScreen result={ownStaff} />;
   if (!session) return <StartupScreen result={records} />;
   if (getStoredFormat(business) < CURRENT_FORMAT) return <MigrationPendingScreen />;
   if (getStoredFormat(business) > CURRENT_FORMAT) return <UpdateRequiredScreen />;
-  return <SessionContext value={session}>{children}</SessionContext>;
+  return (
+    <ClientContext value={client}>
+      <SessionContext value={session}>{children}</SessionContext>
+    </ClientContext>
+  );
 }

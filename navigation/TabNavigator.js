@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import ScreenErrorBoundary from "../components/errorBoundaries/ScreenErrorBoundary.js";
 import { useSession } from "../hooks/useSession.js";
+import SharedDeviceFrame from "../screens/staff/pinSignIn/SharedDeviceFrame.js";
 import { getRoleRoutes } from "./routes/index.js";
 import StaffListeners from "./StaffListeners.js";
 import TabBar from "./TabBar.js";
@@ -15,7 +16,7 @@ export default function TabNavigator() {
   const routes = routeNames.flatMap((name) => roleRoutes.filter((route) => route.name === name));
 
   return (
-    <>
+    <SharedDeviceFrame>
       <StaffListeners />
       <Tab.Navigator
         screenLayout={ScreenErrorBoundary}
@@ -26,6 +27,6 @@ export default function TabNavigator() {
           <Tab.Screen key={name} name={name} component={component} />
         ))}
       </Tab.Navigator>
-    </>
+    </SharedDeviceFrame>
   );
 }

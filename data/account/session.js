@@ -1,4 +1,4 @@
-import { onAuthStateChanged } from "firebase/auth";
+import { onAuthStateChanged, onIdTokenChanged } from "firebase/auth";
 import { doc, limit, orderBy, query } from "firebase/firestore";
 import { MAX_BRANCH_COUNT } from "../../domain/branches/branch.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
@@ -6,6 +6,18 @@ import { getBusinessCollection, getBusinessDocument } from "../references.js";
 /** Emits `{ uid, email }`, or null when signed out. */
 export function subscribeToUser(auth, onUser) {
   return onAuthStateChanged(auth, (user) => onUser(user && { uid: user.uid, email: user.email }));
+}
+
+/** Emits the claims of each ID token, or null when signed out. */
+export function subscribeToToken(auth, onToken) {
+  return onIdTokenChanged(auth, async (user) => {
+    try {
+      onToken(user && (await user.getIdTokenResult()).claims);
+    } catch (error) {
+      // An expired token cannot be refreshed offline. Its later refresh calls this listener again.
+      console.warn(`getIdTokenResult failed with code ${error.code}`);
+    }
+  });
 }
 
 export function getUserReference(client) {

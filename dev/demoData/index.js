@@ -5,6 +5,7 @@ import { seedComplaints } from "./complaints.js";
 import { seedDeliveries } from "./deliveries.js";
 import { seedEquipment } from "./equipment.js";
 import { seedMarketplace } from "./marketplace.js";
+import { seedStaff } from "./staff.js";
 import { seedSummaries } from "./summaries.js";
 import { seedTrading } from "./trading.js";
 import { seedTraining } from "./training.js";
@@ -13,6 +14,7 @@ import { seedTraining } from "./training.js";
 export async function seedDemoData() {
   const now = new Date();
   await seedBusinesses({ now });
+  await seedStaff({ now });
   const context = { now, ...(await seedTrading({ now })) };
   const seedFunctions = [
     seedAttendance,

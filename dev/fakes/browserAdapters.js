@@ -32,6 +32,11 @@ export const browserAdapters = {
   },
   locale: { getLanguageCode: () => navigator.language.split("-")[0] },
   printer: { printHtml: async (page) => openHtml(page), sharePdf: async (page) => openHtml(page) },
+  secureStorage: {
+    getItem: async (key) => window.localStorage.getItem(key),
+    setItem: async (key, value) => window.localStorage.setItem(key, value),
+    removeItem: async (key) => window.localStorage.removeItem(key),
+  },
   sharing: {
     shareText: async (text) => window.alert(text),
     shareFile: async (file) => downloadFile(file),

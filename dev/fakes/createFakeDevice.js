@@ -33,6 +33,15 @@ function createFakeConnectivity() {
   };
 }
 
+function createFakeSecureStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async (key) => values.delete(key),
+  };
+}
+
 /** Returns an async function that appends its first argument to its own `calls`. */
 function createRecorder() {
   const calls = [];
@@ -70,6 +79,7 @@ export function createFakeDevice() {
     map: { isAvailable: true, MapView: FakeMapView },
     printer: { printHtml: createRecorder(), sharePdf: createRecorder() },
     pushService: createFakePushService(),
+    secureStorage: createFakeSecureStorage(),
     sharing: { shareText: createRecorder(), shareFile: createRecorder() },
   };
 }

@@ -4,6 +4,9 @@ import { codeSchema, idSchema, nameSchema } from "../fieldSchemas.js";
 import { ALL_ROLES } from "../roles.js";
 import { PIN_ROLES, pinSchema } from "./pin.js";
 
+// A title or an initial, as in "Mbak Sari" or "M. Rizki", stays with the name that follows it.
+const FIRST_NAME_PATTERN = /^((bu|ibu|pak|bapak|mbak|mas|bang|kak|teh|\S+\.|\w) )?\S+/i;
+
 export const assignmentSchema = z.object({
   role: z.enum(ALL_ROLES, "field/required"),
   branchId: idSchema,
@@ -46,4 +49,14 @@ export function isActiveOwner(staff) {
 /** Former staff left the business or deleted their account, so only a new invite restores them. */
 export function isFormerStaff(staff) {
   return Boolean(staff.leftAt);
+}
+
+/** Returns the first name of `staff`, or the whole name when that would be ambiguous in `staffList`. */
+export function getShortName(staff, staffList) {
+  const getFirstName = ({ name }) => name.match(FIRST_NAME_PATTERN)[0];
+  const firstName = getFirstName(staff);
+  const namesakes = staffList.filter(
+    (other) => getFirstName(other).toLowerCase() === firstName.toLowerCase(),
+  );
+  return namesakes.length > 1 ? staff.name : firstName;
 }

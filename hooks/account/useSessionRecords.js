@@ -16,7 +16,7 @@ function useCacheErasure(hasLostAccess) {
 
 export function useUserRecord() {
   const result = useLiveDocument("user", getUserReference, undefined, PINNED);
-  useCacheErasure(result.data === null);
+  useCacheErasure(result.data !== undefined && !result.data?.businessId);
   return result;
 }
 

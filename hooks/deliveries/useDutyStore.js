@@ -26,6 +26,10 @@ export function endDuty(sharingError = null) {
   useDutyStore.setState({ onDutyDriverId: null, isRemovalPending: true, sharingError });
 }
 
+export function clearDuty() {
+  useDutyStore.setState({ onDutyDriverId: null, sharingError: null });
+}
+
 export function setSharingError(sharingError) {
   useDutyStore.setState({ sharingError });
 }

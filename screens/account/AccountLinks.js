@@ -5,9 +5,7 @@ import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
-import { signOutUser } from "../../data/account/auth.js";
-import { useErrorToast } from "../../hooks/useErrorMessage.js";
-import { useMutation } from "../../hooks/useMutation.js";
+import { useSignOut } from "../../hooks/account/useSignOut.js";
 import { useSessionStore } from "../../hooks/useSessionStore.js";
 import { spacing } from "../../theme/index.js";
 import DeleteAccountSheet from "./DeleteAccountSheet.js";
@@ -16,7 +14,7 @@ import DeleteAccountSheet from "./DeleteAccountSheet.js";
 export default function AccountLinks() {
   const { t } = useTranslation();
   const email = useSessionStore((state) => state.user?.email);
-  const mutation = useMutation(signOutUser, { onError: useErrorToast() });
+  const signOut = useSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (
@@ -25,7 +23,7 @@ export default function AccountLinks() {
         {t("account.signedInAs", { email })}
       </Text>
       <Row gap={spacing.lg}>
-        <TextButton label={t("common.signOut")} onPress={mutation.run} />
+        <TextButton label={t("common.signOut")} onPress={signOut} />
         <TextButton tone="danger" label={t("account.delete")} onPress={() => setIsDeleting(true)} />
       </Row>
       {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}

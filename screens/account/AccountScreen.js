@@ -11,18 +11,23 @@ import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
+import { isPinSignIn } from "../../domain/staff/signIn.js";
+import { useToken } from "../../hooks/account/useAuthUser.js";
 import { useTwoActiveOwners } from "../../hooks/staff/useStaff.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 import { ROLE_STYLES } from "../staff/roleStyles.js";
 import ChangePasswordSheet from "./ChangePasswordSheet.js";
+import ChangePinSheet from "./ChangePinSheet.js";
 import DeleteAccountSheet from "./DeleteAccountSheet.js";
 import ProfileSheet from "./ProfileSheet.js";
 import SignOutSheet from "./SignOutSheet.js";
 
 export default function AccountScreen() {
   const { t } = useTranslation();
-  const { user, staff, business, getBranch } = useSession();
+  const { staff, business, getBranch } = useSession();
+  const token = useToken();
+  const hasEmailSignIn = staff.email !== null && !(token && isPinSignIn(token));
   const owners = useTwoActiveOwners().data;
   const isOnlyOwner = owners?.length === 1 && owners[0].id === staff.id;
   const [sheetName, setSheetName] = useState(null);
@@ -47,7 +52,7 @@ export default function AccountScreen() {
             <Text variant="title" tone="inverse">
               {staff.name}
             </Text>
-            <Text tone="inverse">{user.email}</Text>
+            <Text tone="inverse">{staff.email ?? t("pins.pinOnly")}</Text>
           </Column>
         </Row>
         <Row>
@@ -70,21 +75,34 @@ export default function AccountScreen() {
           subtitle={t("account.changeNameHint")}
           onPress={() => setSheetName("profile")}
         />
-        <ListRow
-          leading={<IconTile icon="key-outline" tone="violet" />}
-          title={t("account.changePassword")}
-          subtitle={t("account.changePasswordHint")}
-          onPress={() => setSheetName("password")}
-        />
+        {staff.hasPin && (
+          <ListRow
+            leading={<IconTile icon="keypad-outline" tone="aqua" />}
+            title={t("pins.change")}
+            subtitle={t("pins.changeHint")}
+            onPress={() => setSheetName("pin")}
+          />
+        )}
+        {hasEmailSignIn && (
+          <ListRow
+            leading={<IconTile icon="key-outline" tone="violet" />}
+            title={t("account.changePassword")}
+            subtitle={t("account.changePasswordHint")}
+            onPress={() => setSheetName("password")}
+          />
+        )}
       </ListCard>
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon="trash-outline" tone="danger" />}
-          title={t("account.delete")}
-          subtitle={t("account.deleteHint")}
-          onPress={() => setSheetName("deletion")}
-        />
-      </ListCard>
+      {hasEmailSignIn && (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="trash-outline" tone="danger" />}
+            title={t("account.delete")}
+            subtitle={t("account.deleteHint")}
+            onPress={() => setSheetName("deletion")}
+          />
+        </ListCard>
+      )}
+      {sheetName === "pin" && <ChangePinSheet onClose={closeSheet} />}
       {sheetName === "profile" && <ProfileSheet onClose={closeSheet} />}
       {sheetName === "password" && <ChangePasswordSheet onClose={closeSheet} />}
       {sheetName === "signOut" && <SignOutSheet onClose={closeSheet} />}

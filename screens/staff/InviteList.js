@@ -13,7 +13,7 @@ export default function InviteList() {
       result={invites}
       emptyState={
         <EmptyState
-          icon="ticket-outline"
+          illustration="chat"
           title={t("staff.noInviteTitle")}
           hint={t("staff.noInviteHint")}
         />

@@ -10,7 +10,7 @@ import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import BranchSelectField from "./BranchSelectField.js";
-import { ROLE_STYLES } from "./roleStyles.js";
+import { listRoleOptions } from "./roleStyles.js";
 
 export default function InviteStaffScreen({ navigation }) {
   const { t } = useTranslation();
@@ -21,12 +21,6 @@ export default function InviteStaffScreen({ navigation }) {
     onSuccess: (invite, { role, branchId }) =>
       navigation.replace("InviteDetail", { ...invite, role, branchId }),
   });
-  const roleOptions = Object.entries(ROLE_STYLES).map(([role, style]) => ({
-    ...style,
-    value: role,
-    label: t(`roles.${role}`),
-    description: t(`staff.roleHints.${role}`),
-  }));
 
   return (
     <FormScreen
@@ -44,7 +38,7 @@ export default function InviteStaffScreen({ navigation }) {
         name="role"
         as={RadioList}
         label={t("staff.role")}
-        options={roleOptions}
+        options={listRoleOptions(t)}
       />
       <Banner icon="time-outline" message={t("staff.inviteHint")} />
     </FormScreen>

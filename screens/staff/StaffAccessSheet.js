@@ -1,31 +1,41 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Avatar from "../../components/Avatar.js";
 import Banner from "../../components/Banner.js";
-import ChipGroup from "../../components/ChipGroup.js";
+import Button from "../../components/Button.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import SwitchField from "../../components/SwitchField.js";
 import { updateStaff } from "../../data/staff/staff.js";
-import { isActiveOwner, staffAccessSchema } from "../../domain/staff/staff.js";
+import { getAccess, isActiveOwner, staffAccessSchema } from "../../domain/staff/staff.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import BranchSelectField from "./BranchSelectField.js";
 import { ROLE_STYLES } from "./roleStyles.js";
+import StaffPinSheet from "./StaffPinSheet.js";
 
 export default function StaffAccessSheet({ staff, onClose }) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const { id: staffId, name, email, role, branchId, active } = staff;
-  const form = useSchemaForm(staffAccessSchema, { role, branchId, active });
+  const { id: staffId, name, email, hasPin } = staff;
+  const [expectedAccess, setExpectedAccess] = useState(getAccess(staff));
+  const [isSettingPin, setIsSettingPin] = useState(false);
+  const form = useSchemaForm(staffAccessSchema, expectedAccess);
   const access = useWatch({ control: form.control });
   const isRemovingOwner = isActiveOwner(staff) && !isActiveOwner(access);
   const mutation = useMutation(updateStaff, {
     successMessage: t("staff.saved", { name }),
     onSuccess: onClose,
+    onError({ code, details }) {
+      if (code !== "staff/access-changed") return;
+      setExpectedAccess(details);
+      form.reset(details);
+    },
   });
   const roleOptions = Object.keys(ROLE_STYLES).map((value) => ({
     value,
@@ -38,13 +48,25 @@ export default function StaffAccessSheet({ staff, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("staff.save")}
-      onSubmit={(values) =>
-        mutation.run({ staffId, expectedAccess: { role, branchId, active }, ...values })
-      }
+      onSubmit={(values) => mutation.run({ staffId, expectedAccess, ...values })}
       onClose={onClose}
     >
       <ListCard>
-        <ListRow leading={<Avatar name={name} />} title={name} subtitle={email} />
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={email ?? t("pins.pinOnly")}
+          action={
+            staff.role !== "owner" && (
+              <Button
+                size="small"
+                variant="tonal"
+                label={hasPin ? t("pins.change") : t("pins.give")}
+                onPress={() => setIsSettingPin(true)}
+              />
+            )
+          }
+        />
         <FormField
           form={form}
           name="active"
@@ -65,13 +87,13 @@ export default function StaffAccessSheet({ staff, onClose }) {
       <FormField
         form={form}
         name="role"
-        as={ChipGroup}
-        layout="fill"
+        as={SegmentedControl}
         label={t("staff.role")}
         hint={t(`staff.roleHints.${access.role}`)}
         options={roleOptions}
       />
       <FormField form={form} name="branchId" as={BranchSelectField} />
+      {isSettingPin && <StaffPinSheet staff={staff} onClose={() => setIsSettingPin(false)} />}
     </FormSheet>
   );
 }

@@ -12,13 +12,14 @@ export default function StaffRow({ staff, onPress }) {
   const { user, getBranch } = useSession();
   const { id, name, role, branchId, active } = staff;
   const hasLeft = isFormerStaff(staff);
+  const branch = role === "owner" ? t("common.allBranches") : getBranch(branchId).name;
 
   return (
     <ListCard>
       <ListRow
         leading={<Avatar name={name} />}
         title={id === user.uid ? t("staff.ownName", { name }) : name}
-        subtitle={role === "owner" ? t("common.allBranches") : getBranch(branchId).name}
+        subtitle={staff.hasPin ? t("pins.branchWithPin", { branch }) : branch}
         trailing={
           <StatusBadge
             tone={active ? ROLE_STYLES[role].tone : "neutral"}

@@ -112,7 +112,7 @@ export async function renderApp(
   cleanup();
   const { auth, firestore, functions } = client
     ? await createSecondClient(client, { address })
-    : createTestFirebase();
+    : createTestFirebase({ address });
   const firebase = { auth, firestore, functions };
   const navigationRef = createNavigationContainerRef();
 

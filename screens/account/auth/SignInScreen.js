@@ -5,6 +5,7 @@ import ScreenContainer from "../../../components/ScreenContainer.js";
 import BrandHeader from "./BrandHeader.js";
 import PromptLink from "./PromptLink.js";
 import SignInForm from "./SignInForm.js";
+import SignOutNotice from "./SignOutNotice.js";
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export default function SignInScreen({ navigation }) {
   return (
     <ScreenContainer isForm>
       <BrandHeader title={t("auth.tagline")} message={t("auth.description")} />
+      <SignOutNotice />
       <SignInForm />
       <Column>
         <Button

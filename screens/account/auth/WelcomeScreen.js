@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import Banner from "../../../components/Banner.js";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
@@ -8,6 +9,7 @@ import {
   setNextOnboardingRoute,
   useOnboardingStore,
 } from "../../../hooks/account/useOnboardingStore.js";
+import { useUserRecord } from "../../../hooks/account/useSessionRecords.js";
 import AccountLinks from "../AccountLinks.js";
 import BrandHeader from "./BrandHeader.js";
 
@@ -15,6 +17,7 @@ import BrandHeader from "./BrandHeader.js";
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const nextRouteName = useOnboardingStore((state) => state.nextRouteName);
+  const businessName = useUserRecord().data?.deletedBusinessName;
 
   useEffect(() => {
     if (!nextRouteName) return;
@@ -25,6 +28,14 @@ export default function WelcomeScreen({ navigation }) {
   return (
     <ScreenContainer>
       <BrandHeader title={t("onboarding.welcomeTitle")} message={t("onboarding.welcomeHint")} />
+      {businessName && (
+        <Banner
+          tone="warning"
+          icon="storefront-outline"
+          title={t("onboarding.businessDeletedTitle", { businessName })}
+          message={t("onboarding.businessDeletedHint")}
+        />
+      )}
       <ListCard>
         <ListRow
           leading={<IconTile icon="storefront-outline" size={56} />}

@@ -1,5 +1,5 @@
 import { INITIAL_SHIFT_FIELDS } from "../../../domain/attendance/attendance.js";
-import { expectNoText, expectText, press, renderApp } from "../../support/app.js";
+import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
 import { DISTANT_COORDINATES } from "../../support/coordinates.js";
 

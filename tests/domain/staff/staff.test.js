@@ -1,5 +1,5 @@
 import { parseInput } from "../../../domain/fieldSchemas.js";
-import { inviteRedemptionSchema } from "../../../domain/staff/staff.js";
+import { getShortName, inviteRedemptionSchema } from "../../../domain/staff/staff.js";
 import { getErrorCode } from "../../support/errors.js";
 
 test.each(["ABCD-2345", " abcd2345 ", "abcd 2345"])("accepts the invite code %j", (code) => {
@@ -16,4 +16,22 @@ test("refuses an invite code with a missing character", () => {
   expect(
     getErrorCode(() => parseInput(inviteRedemptionSchema, { code: "ABCD-234", name: "Sari" })),
   ).toBe("invite/invalid-length");
+});
+
+test("a short name keeps a title or initial, and namesakes keep their whole names", () => {
+  const staffList = [
+    "Joko Susilo",
+    "Mbak Wati Ningsih",
+    "M. Rizki Putra",
+    "Sari Dewi",
+    "sari Ayu",
+  ].map((name) => ({ name }));
+
+  expect(staffList.map((staff) => getShortName(staff, staffList))).toEqual([
+    "Joko",
+    "Mbak Wati",
+    "M. Rizki",
+    "Sari Dewi",
+    "sari Ayu",
+  ]);
 });

@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Text from "../../../components/Text.js";
+import { signInWithPin } from "../../../data/staff/sharedDevices.js";
+import { PIN_LENGTH } from "../../../domain/staff/pin.js";
+import { isDeviceLossError } from "../../../domain/staff/sharedDevice.js";
+import { getShortName } from "../../../domain/staff/staff.js";
+import {
+  setIsFirstSignInOfDay,
+  useDeviceCredential,
+} from "../../../hooks/staff/useSharedDeviceStore.js";
+import { useErrorMessage } from "../../../hooks/useErrorMessage.js";
+import { useMutation } from "../../../hooks/useMutation.js";
+import { setSignOutCode } from "../../../hooks/useSessionStore.js";
+import PinDots from "./PinDots.js";
+import PinKeypad from "./PinKeypad.js";
+import StaffTiles from "./StaffTiles.js";
+
+/** Signs in on the last digit. Calls `onOutdated` when a rejection shows that `staffList` has changed. */
+export default function PinSignInForm({ staffList, onOutdated }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const credential = useDeviceCredential();
+  const [staffId, setStaffId] = useState(null);
+  const [pin, setPin] = useState("");
+  const mutation = useMutation(signInWithPin, {
+    onSuccess: ({ isFirstOfDay }) => setIsFirstSignInOfDay(isFirstOfDay),
+    onError(error) {
+      setPin("");
+      if (error.code === "pin/unavailable" || isDeviceLossError(error)) onOutdated();
+    },
+  });
+  const { error, isPending } = mutation;
+  const staff = staffList.find(({ id }) => id === staffId);
+  const prompt = staff
+    ? t("pins.prompt", { name: getShortName(staff, staffList) })
+    : t("pins.selectName");
+
+  function selectStaff(id) {
+    setStaffId(id);
+    setPin("");
+    setSignOutCode(null);
+    mutation.reset();
+  }
+
+  function enterPin(nextPin) {
+    setPin(nextPin);
+    if (nextPin.length === PIN_LENGTH) mutation.run({ credential, staffId, pin: nextPin });
+    else mutation.reset();
+  }
+
+  return (
+    <>
+      <Text role="heading" variant="title">
+        {t("pins.title")}
+      </Text>
+      <StaffTiles
+        staffList={staffList}
+        selectedId={staffId}
+        disabled={isPending}
+        onSelect={selectStaff}
+      />
+      <Text aria-live="polite" tone={error ? "danger" : "secondary"} align="center">
+        {/* A sign-in saves nothing, so `mayHaveCommitted` does not apply. */}
+        {error ? getErrorMessage({ code: error.code, details: error.details }) : prompt}
+      </Text>
+      <PinDots digitCount={pin.length} isLoading={isPending} />
+      <PinKeypad
+        value={pin}
+        disabled={!staff || isPending || mutation.isDisabled}
+        onChange={enterPin}
+      />
+      <Text variant="caption" tone="secondary" align="center">
+        {t("pins.forgotten")}
+      </Text>
+    </>
+  );
+}

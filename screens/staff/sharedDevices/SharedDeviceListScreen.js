@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button.js";
+import EmptyState from "../../../components/EmptyState.js";
+import PaginatedList from "../../../components/PaginatedList.js";
+import ScreenContainer from "../../../components/ScreenContainer.js";
+import { useDeviceCredential } from "../../../hooks/staff/useSharedDeviceStore.js";
+import { useSharedDevices } from "../../../hooks/staff/useStaff.js";
+import RegisterDeviceSheet from "./RegisterDeviceSheet.js";
+import SharedDeviceRow from "./SharedDeviceRow.js";
+import SharedDeviceSheet from "./SharedDeviceSheet.js";
+
+export default function SharedDeviceListScreen() {
+  const { t } = useTranslation();
+  const devices = useSharedDevices();
+  const ownDeviceId = useDeviceCredential()?.deviceId;
+  const [selectedDevice, setSelectedDevice] = useState(null);
+  const [isRegistering, setIsRegistering] = useState(false);
+  const canRegister = devices.data?.every(({ id }) => id !== ownDeviceId);
+
+  return (
+    <ScreenContainer
+      title={t("sharedDevices.title")}
+      isScrollable={false}
+      footer={
+        canRegister && (
+          <Button
+            icon="phone-portrait-outline"
+            label={t("sharedDevices.register")}
+            onPress={() => setIsRegistering(true)}
+          />
+        )
+      }
+    >
+      <PaginatedList
+        result={devices}
+        emptyState={
+          <EmptyState
+            illustration="cashRegister"
+            title={t("sharedDevices.emptyTitle")}
+            hint={t("sharedDevices.emptyHint")}
+          />
+        }
+        renderItem={({ item }) => (
+          <SharedDeviceRow
+            device={item}
+            isOwnDevice={item.id === ownDeviceId}
+            onPress={setSelectedDevice}
+          />
+        )}
+      />
+      {isRegistering && <RegisterDeviceSheet onClose={() => setIsRegistering(false)} />}
+      {selectedDevice && (
+        <SharedDeviceSheet device={selectedDevice} onClose={() => setSelectedDevice(null)} />
+      )}
+    </ScreenContainer>
+  );
+}

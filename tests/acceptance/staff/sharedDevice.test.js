@@ -1,0 +1,205 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { doc, getDocFromCache } from "firebase/firestore";
+import { changePassword, deleteAccount } from "../../../data/account/auth.js";
+import { revokeSharedDevice } from "../../../data/staff/sharedDevices.js";
+import { setStaffPin } from "../../../data/staff/staff.js";
+import {
+  expectNoText,
+  expectText,
+  fill,
+  findLabel,
+  press,
+  pressTab,
+  renderApp,
+} from "../../support/app.js";
+import { createTestBusiness } from "../../support/business.js";
+import { TEST_PASSWORD } from "../../support/clients.js";
+import { killAppDuringSave, renderProxiedApp } from "../../support/interruptions.js";
+import { openScreen } from "../../support/openScreen.js";
+import {
+  addPinStaff,
+  createPinClient,
+  registerTestDevice,
+  TEST_PIN,
+  waitForLaterAuthTime,
+} from "../../support/sharedDevices.js";
+import { createSharedDevice, enterPin } from "../../support/sharedDeviceScreens.js";
+import { addCashSession } from "../../support/trading.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+const STAFF_LIST_TITLE = "Siapa yang bertugas?";
+
+let business;
+let credential;
+let staffId;
+let device;
+
+beforeEach(async () => {
+  business = await createTestBusiness();
+  [credential, staffId] = await Promise.all([registerTestDevice(business), addPinStaff(business)]);
+  device = await createSharedDevice(credential);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+async function startWork(name) {
+  await enterPin(name);
+  await press("Nanti saja");
+}
+
+async function renderSignedInDevice() {
+  const app = await renderApp(null, { device });
+  await startWork("Wati");
+  return app;
+}
+
+test("an owner adds staff and shares the phone, and the first PIN of the day clocks in", async () => {
+  await openScreen(business.owner, "StaffList");
+  await press("Tambah karyawan");
+  await press("Dengan nama dan PIN");
+  await fill("Nama karyawan", "Budi Hartono");
+  await fill("PIN 6 angka", "730551");
+  await press("Simpan karyawan");
+  await expectText("Budi Hartono");
+  await press("HP outlet");
+  await press("Jadikan HP ini HP outlet");
+  await press("Aktifkan dan keluar");
+  await expectText("HP outlet Tebet");
+
+  await enterPin("Budi Hartono", "730551");
+  await press("Absen masuk");
+
+  await expectText("Absen masuk tercatat. Selamat bekerja!");
+  expect(await business.list("attendance")).toMatchObject([{ staffName: "Budi Hartono" }]);
+});
+
+test("a wrong PIN shows the remaining attempts", async () => {
+  await renderApp(null, { device });
+
+  await enterPin("Wati", "000001");
+
+  await expectText("PIN salah. Sisa percobaan: 4.");
+});
+
+test("a switch leaves nothing of the previous user, and applies the next one's role", async () => {
+  await addPinStaff(business, { name: "Agus", role: "driver" });
+  const { firebase } = await renderSignedInDevice();
+
+  await press("Ganti petugas");
+
+  await expectText(STAFF_LIST_TITLE);
+  await waitUntil(async () => {
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("offline:"))).toEqual(
+      [],
+    );
+    await expect(getDocFromCache(doc(firebase.firestore, business.path))).rejects.toBeTruthy();
+  });
+  await startWork("Agus");
+  await pressTab("Menu");
+  await expectText("Kurir · Melati Laundry");
+  await expectNoText(/Wati|Piutang/);
+});
+
+test("a pending save waits for its author while a colleague uses the device", async () => {
+  await addPinStaff(business, { name: "Sari" });
+  const author = await createPinClient(credential, staffId);
+  await addCashSession({ ...author, staff: await business.read(`staff/${staffId}`) });
+  const app = await renderProxiedApp(null, { device });
+  await enterPin("Wati");
+  await app.openRoute("CashSession");
+  await press("Kas masuk");
+  await fill("Nominal", "20000");
+  await fill("Alasan", "Uang receh");
+  await killAppDuringSave(app, "Catat kas masuk", { isCommitted: false });
+
+  await renderApp(null, { device });
+  await startWork("Sari");
+  await expectNoText("Belum tersimpan");
+  await press("Ganti petugas");
+  await enterPin("Wati");
+
+  await expectText("Belum tersimpan");
+});
+
+test("the device returns to the staff list after its idle time", async () => {
+  await renderSignedInDevice();
+  const getRealTime = Date.now;
+
+  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 5 * 60_000);
+
+  await expectText(STAFF_LIST_TITLE);
+});
+
+test("staff change their own PIN, and get no second offer to clock in", async () => {
+  const { openRoute } = await renderSignedInDevice();
+  await openRoute("Account");
+  await press("Ganti PIN");
+  await fill("PIN sekarang", TEST_PIN);
+  await fill("PIN baru", "730551");
+  await press("Simpan PIN");
+  await expectText("PIN diganti");
+  await press("Kembali");
+  await press("Ganti petugas");
+
+  await enterPin("Wati", "730551");
+
+  await findLabel("Ganti petugas");
+  await expectNoText("Nanti saja");
+});
+
+test("a PIN reset signs its user out with the cause", async () => {
+  await renderSignedInDevice();
+
+  await setStaffPin(business.owner, { staffId, pin: "730551" });
+
+  await expectText("PIN atau akses Anda baru saja diubah. Silakan masuk lagi.");
+});
+
+test("a revoked device signs its user out with the cause, and deletes its credential", async () => {
+  await renderSignedInDevice();
+
+  await revokeSharedDevice(business.owner, { deviceId: credential.deviceId });
+
+  await expectText(/^HP outlet ini sudah dicabut/);
+  expect(await device.secureStorage.getItem("sharedDevice")).toBeNull();
+});
+
+test("an owner signs in with email on the device, and stops sharing it", async () => {
+  const { openRoute } = await renderApp(null, { device });
+  await press("Pilihan lain");
+  await press("Masuk dengan email");
+  await fill("Email", business.owner.email);
+  await fill("Kata sandi", TEST_PASSWORD);
+  await press("Masuk");
+  await openRoute("SharedDeviceList");
+
+  await press("HP kasir");
+  await press("Cabut HP outlet");
+  await press("Ya, cabut");
+
+  await expectText("HP kasir dicabut");
+  expect(await device.secureStorage.getItem("sharedDevice")).toBeNull();
+});
+
+test("a password change signs another phone out with the cause", async () => {
+  const driver = await business.addStaff("driver");
+  const { firebase } = await renderApp(driver);
+  await pressTab("Menu");
+  await waitForLaterAuthTime(firebase);
+
+  await changePassword(driver, { password: TEST_PASSWORD, newPassword: "another-password" });
+
+  await expectText("Kata sandi diganti di HP lain. Masuk lagi dengan kata sandi baru.");
+});
+
+test("staff and shared devices learn that their business was deleted", async () => {
+  await renderApp(await business.addStaff("driver"));
+  await pressTab("Menu");
+
+  await deleteAccount(business.owner, { password: TEST_PASSWORD, businessName: "Melati Laundry" });
+
+  await expectText("Melati Laundry sudah dihapus");
+  await waitUntil(async () => expect(await business.list("sharedDevices")).toEqual([]));
+  await renderApp(null, { device });
+  await expectText(/^Usaha ini sudah dihapus oleh pemiliknya/);
+});
