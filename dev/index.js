@@ -9,7 +9,7 @@ import { signInUser } from "../data/account/auth.js";
 import { createErrorReporter } from "../data/account/createErrorReporter.js";
 import { startSharingDevice } from "../hooks/staff/useSharedDeviceStore.js";
 import { setLanguage } from "../hooks/usePreferenceStore.js";
-import { hideToast } from "../hooks/useToastStore.js";
+import { hideToast, useToastStore } from "../hooks/useToastStore.js";
 import { createDevDevice } from "./createDevDevice.js";
 import { createEmulatorFirebase } from "./createEmulatorFirebase.js";
 import { DEMO_PASSWORD } from "./demoLogins.js";
@@ -37,7 +37,11 @@ const controls = {
   device: fakeDevice,
   firebase,
   navigationRef: createNavigationContainerRef(),
-  hideToast,
+  /** Shows `message` without a timeout, or no toast for null. */
+  pinToast(message) {
+    hideToast();
+    if (message) useToastStore.setState({ toast: { message, tone: "success" } });
+  },
   setLanguage,
   signIn: (email) => signInUser(firebase, { email, password: DEMO_PASSWORD }).then(() => undefined),
   async shareDevice() {

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { formatRupiah } from "../../domain/money.js";
 import { usePendingSaveStore } from "../../hooks/saves/usePendingSaves.js";
 import { useClient } from "../../hooks/useClient.js";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import Banner from "../Banner.js";
 import Button from "../Button.js";
@@ -32,7 +31,6 @@ function UnsentActions({ saveId }) {
   const { t } = useTranslation();
   const store = usePendingSaveStore();
   // An automatic check can replace "check later" with "discard" just before a tap.
-  const isGuarded = useDoubleTapGuard();
   const resend = useMutation((client) => store.resend(client, saveId));
   const discard = useMutation((client) => store.discard(client, saveId));
 
@@ -49,7 +47,7 @@ function UnsentActions({ saveId }) {
         mutation={discard}
         variant="dangerTonal"
         label={t("pendingSaves.discard")}
-        disabled={isGuarded || resend.isPending}
+        disabled={resend.isPending}
         onPress={discard.run}
       />
     </>

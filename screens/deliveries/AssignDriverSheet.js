@@ -8,7 +8,6 @@ import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import { assignDelivery } from "../../data/deliveries/deliveries.js";
 import { useDrivers } from "../../hooks/deliveries/useDrivers.js";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { colors } from "../../theme/index.js";
 import DriverRow from "./DriverRow.js";
@@ -28,8 +27,7 @@ export default function AssignDriverSheet({ delivery, onClose }) {
     successMessage: t("deliveries.assigned"),
     onSuccess: onClose,
   });
-  // One tap assigns, and a row can appear where the button that opened the sheet was.
-  const isDisabled = useDoubleTapGuard() || mutation.isDisabled || mutation.isPending;
+  const isDisabled = mutation.isDisabled || mutation.isPending;
 
   return (
     <Sheet

@@ -15,7 +15,6 @@ import TextButton from "../../components/TextButton.js";
 import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { useOrdersInProgress, useRecordMachineEvent } from "../../hooks/equipment/useMachines.js";
 import { useOrderSearch } from "../../hooks/orders/useOrders.js";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
 import OrderStatusBadge from "../orders/OrderStatusBadge.js";
 
@@ -32,8 +31,6 @@ export default function StartMachineSheet({ machine, onClose }) {
     successMessage: t("machines.startedToast", { name: machine.name }),
     onSuccess: onClose,
   });
-  // One tap starts the use, and a control can appear where the button that opened the sheet was.
-  const isDisabled = useDoubleTapGuard() || start.isDisabled;
 
   const emptyState = searchResult ? (
     <NoMatchState />
@@ -56,7 +53,6 @@ export default function StartMachineSheet({ machine, onClose }) {
           <SaveButton
             mutation={start}
             variant="outline"
-            disabled={isDisabled}
             label={t("machines.startWithoutOrder")}
             onPress={() => start.run({ event: "started" })}
           />
@@ -79,7 +75,7 @@ export default function StartMachineSheet({ machine, onClose }) {
                 title={order.customerName}
                 subtitle={`${order.code} · ${formatLineSummary(order.lines)}`}
                 trailing={<OrderStatusBadge status={order.status} />}
-                disabled={isDisabled}
+                disabled={start.isDisabled}
                 onPress={() => start.run({ event: "started", order })}
               />
             ))}

@@ -59,14 +59,17 @@ export async function openPreview({ browser, emulators, url, area }) {
     });
   }
 
-  /** Saves each size and language, and large text. Waits for skeletons to end unless `isLoading`. */
-  async function capture(name, { isLoading = false } = {}) {
+  /**
+   * Saves each size and language, and large text. Waits for skeletons to end unless `isLoading`, and
+   * shows no toast but the message `toast`.
+   */
+  async function capture(name, { isLoading = false, toast = null } = {}) {
     await page.evaluate(waitForFrames);
     if (!isLoading)
       await findLast(page.getByLabel("Memuat", { exact: true })).waitFor({ state: "hidden" });
     // Covers a sheet's entry animation.
     await page.waitForTimeout(250);
-    await runInApp((controls) => controls.hideToast());
+    await runInApp((controls, message) => controls.pinToast(message), toast);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       for (const language of LANGUAGES) {

@@ -80,16 +80,18 @@ export async function press(label) {
   await waitFor(() => fireEvent.press(queryControls().at(-1)));
 }
 
-/**
- * Presses `label`, and again at the moment that it disappears. That second tap is aimed at
- * `coveredLabel`, and lands on the TapBlocker if that covers it. `press` is never blocked.
- */
+/** The second tap of a double tap. Unlike `press`, it lands on a TapBlocker that covers `label`. */
+export function tapImmediately(label) {
+  const control = screen.getAllByLabelText(label).at(-1);
+  fireEvent.press(screen.queryAllByTestId("tapBlocker").at(-1) ?? control);
+}
+
+/** Presses `label`, and taps the control `coveredLabel` at the moment that `label` disappears. */
 export async function doubleTap(label, coveredLabel) {
   await press(label);
   await waitFor(() => {
     expect(screen.queryAllByText(label).length).toBe(0);
-    const control = screen.getAllByLabelText(coveredLabel).at(-1);
-    fireEvent.press(screen.queryAllByTestId("tapBlocker").at(-1) ?? control);
+    tapImmediately(coveredLabel);
   });
 }
 
