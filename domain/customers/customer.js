@@ -52,6 +52,8 @@ export function createCustomerFields({ businessId, profile, createdAt }) {
     orderCount: 0,
     totalSpendIdr: 0,
     ...createLastVisitFields(),
+    lastGreetedAt: null,
+    prepaid: null,
     lastActiveAt: createdAt,
     deleted: false,
     mergedIntoId: null,

@@ -28,7 +28,7 @@ match /customers/{customerId} {
     return hasExactly(customer, ['businessId', 'name', 'phone', 'address', 'sortName', 'searchTokens',
         'points', 'balanceIdr', 'branchBalancesIdr', 'lastOrderId', 'lastOrderRevision', 'orderCount',
         'totalSpendIdr', 'lastServiceId', 'lastFragrance', 'lastVisitAt', 'lastActiveAt', 'deleted',
-        'mergedIntoId', 'mergingCustomerId', 'createdAt'])
+        'mergedIntoId', 'mergingCustomerId', 'lastGreetedAt', 'prepaid', 'createdAt'])
       && isId(customerId)
       && customer.businessId == businessId
       && hasValidProfile(customer)
@@ -36,6 +36,8 @@ match /customers/{customerId} {
       && customer.deleted == false
       && customer.mergedIntoId == null
       && customer.mergingCustomerId == null
+      && customer.lastGreetedAt == null
+      && customer.prepaid == null
       && customer.lastActiveAt == request.time
       && customer.createdAt == request.time;
   }
@@ -50,6 +52,13 @@ match /customers/{customerId} {
       && changesOnly(['name', 'phone', 'address', 'sortName', 'searchTokens'])
       && hasValidProfile(customer)
       && releasesPreviousPhone(before, customer);
+  }
+
+  function isGreeting(before, customer) {
+    return isCashier()
+      && !before.deleted
+      && changesOnly(['lastGreetedAt'])
+      && customer.lastGreetedAt == request.time;
   }
 
   function getBalanceIn(order, branchId) {
@@ -83,7 +92,7 @@ match /customers/{customerId} {
 
   function isValidUpdate(before, customer) {
     return customer.lastOrderId == before.lastOrderId && customer.lastOrderRevision == before.lastOrderRevision
-      ? isProfileChange(before, customer)
+      ? isProfileChange(before, customer) || isGreeting(before, customer)
       : followsOrderRevision(before, customer);
   }
 

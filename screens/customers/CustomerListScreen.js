@@ -1,35 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../components/ChipGroup.js";
 import EmptyState from "../../components/EmptyState.js";
 import GroupedList from "../../components/GroupedList.js";
 import IconButton from "../../components/IconButton.js";
+import Illustration from "../../components/Illustration.js";
+import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
 import NoMatchState from "../../components/NoMatchState.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SearchField from "../../components/SearchField.js";
-import StatusBadge from "../../components/StatusBadge.js";
-import Text from "../../components/Text.js";
-import { formatRupiah } from "../../domain/money.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { useCustomerSearch } from "../../hooks/customers/useCustomers.js";
 import CustomerFormSheet from "./CustomerFormSheet.js";
-import CustomerRow from "./CustomerRow.js";
+import CustomerVisitRow from "./CustomerVisitRow.js";
 
 const SORT_ORDERS = ["recent", "name"];
-
-function CustomerFigures({ customer: { points, balanceIdr } }) {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      <Text variant="captionStrong" tone="secondary">
-        {t("loyalty.pointCount", { count: points })}
-      </Text>
-      {balanceIdr > 0 && (
-        <StatusBadge tone="warning" icon="wallet-outline" label={formatRupiah(balanceIdr)} />
-      )}
-    </>
-  );
-}
 
 export default function CustomerListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -64,12 +49,23 @@ export default function CustomerListScreen({ navigation }) {
       <GroupedList
         result={customers}
         header={
+          !customers.isSearching &&
           customers.data?.length !== 0 && (
-            <ChipGroup options={sortOptions} value={sortOrder} onChange={setSortOrder} />
+            <>
+              <ListCard>
+                <ListRow
+                  leading={<Illustration name="chat" size={40} />}
+                  title={t("customers.inactive.title")}
+                  subtitle={t("customers.inactive.hint")}
+                  onPress={() => navigation.navigate("InactiveCustomers")}
+                />
+              </ListCard>
+              <SegmentedControl options={sortOptions} value={sortOrder} onChange={setSortOrder} />
+            </>
           )
         }
         emptyState={
-          searchText ? (
+          customers.isSearching ? (
             <NoMatchState action={addAction} />
           ) : (
             <EmptyState
@@ -81,11 +77,7 @@ export default function CustomerListScreen({ navigation }) {
           )
         }
         renderRow={(customer) => (
-          <CustomerRow
-            customer={customer}
-            trailing={<CustomerFigures customer={customer} />}
-            onPress={() => openCustomer(customer.id)}
-          />
+          <CustomerVisitRow customer={customer} onPress={() => openCustomer(customer.id)} />
         )}
       />
       {isAdding && (

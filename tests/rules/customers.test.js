@@ -1,3 +1,4 @@
+import { serverTimestamp } from "firebase/firestore";
 import {
   CASHIERS,
   createActors,
@@ -33,6 +34,30 @@ test.each(CASHIERS)("%s changes an address", async (name) => {
 
 test.each(listActorsExcept(...CASHIERS))("%s cannot change an address", async (name) => {
   await expectDenied(updateAs(actors[name], `${business.path}/customers/rina`, { address: name }));
+});
+
+describe("a greeting", () => {
+  function recordGreetingAs(name, fields) {
+    return updateAs(actors[name], `${business.path}/customers/rina`, {
+      lastGreetedAt: serverTimestamp(),
+      ...fields,
+    });
+  }
+
+  test.each(CASHIERS)("is recorded by %s", async (name) => {
+    await expectAllowed(recordGreetingAs(name));
+  });
+
+  test.each(listActorsExcept(...CASHIERS))("cannot be recorded by %s", async (name) => {
+    await expectDenied(recordGreetingAs(name));
+  });
+
+  test.each([{ lastGreetedAt: new Date("2040-01-01") }, { points: 9000 }])(
+    "cannot set %j",
+    async (fields) => {
+      await expectDenied(recordGreetingAs("cashier", fields));
+    },
+  );
 });
 
 test.each([

@@ -18,6 +18,10 @@ function addMergeFields(customer) {
   return { mergedIntoId: null, mergingCustomerId: null, ...customer };
 }
 
+function addLastGreetedAt(customer) {
+  return { lastGreetedAt: null, ...customer };
+}
+
 export const transforms = {
-  "businesses/*/customers": [addOrderTotals, addMergeFields],
+  "businesses/*/customers": [addOrderTotals, addMergeFields, addLastGreetedAt],
 };

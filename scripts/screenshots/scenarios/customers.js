@@ -46,6 +46,30 @@ export const scenarios = [
     },
   },
   {
+    name: "namesake",
+    login: "cashier",
+    async run({ openRoute, press, fill, capture, waitForText }) {
+      await openRoute("CustomerList");
+      await press("Tambah pelanggan");
+      await fill("Nama pelanggan", "rina wulandari");
+      await press("Simpan pelanggan");
+      await waitForText("sudah terdaftar");
+      await capture("namesake");
+    },
+  },
+  {
+    name: "inactive",
+    login: "cashier",
+    async run({ openRoute, press, capture, waitForText }) {
+      await openRoute("InactiveCustomers");
+      await press("Buka WhatsApp");
+      await waitForText("Sapaan dibuka");
+      await capture("inactive");
+      await press("90 hari");
+      await capture("inactive-empty");
+    },
+  },
+  {
     name: "states",
     login: "organizer",
     async run({ openRoute, capture }) {
