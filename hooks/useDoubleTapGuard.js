@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from "react";
+import { useLayoutEffect } from "react";
 import { create } from "zustand";
 import { useDebouncedValue } from "./useDebouncedValue.js";
 
@@ -26,16 +26,4 @@ export function useBlockTapsOnChange(layoutKey) {
 /** Returns true just after `value` changes, while a tap meant for the previous value can arrive. */
 export function useHasJustChanged(value) {
   return useDebouncedValue(value, DOUBLE_TAP_INTERVAL_MS) !== value;
-}
-
-/** Returns true just after mounting, while the second tap of a double tap can still arrive. */
-export function useDoubleTapGuard() {
-  const [isGuarded, setIsGuarded] = useState(true);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
-  return isGuarded;
 }
