@@ -3,7 +3,7 @@ import { normalizeText } from "./text.js";
 
 export const MAX_AMOUNT_IDR = 1_000_000_000;
 
-const MINUS_SIGN = "\u2212";
+export const MINUS_SIGN = "\u2212";
 // Plain digits, or groups of three with one consistent separator, then optional decimals.
 const RUPIAH_PATTERN = /^(\d+|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:[.,](-|\d{0,2}))?$/;
 

@@ -1,5 +1,6 @@
+import { sumBy } from "./collections.js";
 import { DomainError } from "./DomainError.js";
-import { formatInteger } from "./money.js";
+import { formatInteger, MINUS_SIGN } from "./money.js";
 import { normalizeText } from "./text.js";
 
 export const SERVICE_UNITS = ["kg", "pcs", "m2"];
@@ -15,6 +16,10 @@ const UNIT_SUFFIXES = {
 /** Returns `qty` as an integer count of hundredths, for exact arithmetic. */
 export function toHundredths(qty) {
   return Math.round(qty * 100);
+}
+
+export function addQuantities(...quantities) {
+  return sumBy(quantities, toHundredths) / 100;
 }
 
 export function assertQuantity(qty, unit = "kg") {
@@ -59,4 +64,9 @@ export function formatDecimal(value) {
 export function formatQuantity(qty, unit) {
   const numberText = formatDecimal(qty).replace(/^\d+/, (digits) => formatInteger(Number(digits)));
   return `${numberText} ${Object.hasOwn(UNIT_SYMBOLS, unit) ? UNIT_SYMBOLS[unit] : unit}`;
+}
+
+/** Returns `+3,5 kg` or `−3,5 kg`. */
+export function formatSignedQuantity(qty, unit) {
+  return `${qty < 0 ? MINUS_SIGN : "+"}${formatQuantity(Math.abs(qty), unit)}`;
 }

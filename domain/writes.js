@@ -2,6 +2,9 @@
 // `path` is relative to the business. `increments` maps a dotted field path to the number to add.
 import { groupBy } from "./collections.js";
 
+/** The path of the business document. */
+export const BUSINESS_PATH = "";
+
 /** The document must not exist. */
 export function planCreate(path, fields) {
   return { method: "create", path, fields, increments: {} };

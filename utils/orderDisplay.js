@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from "../domain/collections.js";
 import { formatRupiah } from "../domain/money.js";
 import { getNextStatus, ORDER_STATUSES } from "../domain/orders/orderStatus.js";
+import { getCoveredQty, getUncoveredQty } from "../domain/prepaid/packageUse.js";
 import { formatQuantity } from "../domain/quantity.js";
 
 const MAX_EXPRESS_HOURS = 24;
@@ -23,9 +24,17 @@ export function formatLineSummary(lines) {
     .join(", ");
 }
 
-/** Returns `3,5 kg × Rp7.000`, with the billed quantity. */
-export function formatLinePrice({ qty, unit, unitPriceIdr }) {
-  return `${formatQuantity(qty, unit)} × ${formatRupiah(unitPriceIdr)}`;
+/** Returns `3,5 kg × Rp7.000`, with the billed quantity, after what a package covers. */
+export function formatLinePrice(t, line) {
+  const { unit, unitPriceIdr } = line;
+  const coveredQty = getCoveredQty(line);
+  const billedQty = getUncoveredQty(line);
+  return [
+    coveredQty > 0 && t("prepaid.order.covered", { quantity: formatQuantity(coveredQty, unit) }),
+    billedQty > 0 && `${formatQuantity(billedQty, unit)} × ${formatRupiah(unitPriceIdr)}`,
+  ]
+    .filter(Boolean)
+    .join(" + ");
 }
 
 /** Returns `6,5 kg + 2 pcs`: the measured quantity in each unit. */

@@ -30,7 +30,9 @@ export default function PendingSaveCard({ save: { operation, summary, status, re
       </Row>
       <Row wrap justify="space-between">
         <StatusBadge tone={tone} label={t(`pendingSaves.statuses.${status}`)} />
-        <Text variant="section">{formatRupiah(summary.amountIdr)}</Text>
+        {summary.amountIdr !== null && (
+          <Text variant="section">{formatRupiah(summary.amountIdr)}</Text>
+        )}
       </Row>
     </Card>
   );

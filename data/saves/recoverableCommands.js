@@ -20,16 +20,29 @@ import {
 } from "../orders/commands.js";
 import { addOrderPhotos } from "../orders/orderWorkflows.js";
 import { recordPayment, refundOrder, settleOrders, voidPayment } from "../payments/commands.js";
+import {
+  adjustDeposit,
+  adjustPackage,
+  extendPackage,
+  payOutDeposit,
+  sellPackage,
+  topUpDeposit,
+  voidPrepaidSale,
+} from "../prepaid/commands.js";
 
 /** Commands that create a save record. Each has a title in `pendingSaves.operations`. */
 export const RECOVERABLE_COMMANDS = {
   addCashBookEntry,
+  adjustDeposit,
+  adjustPackage,
   cancelOrder,
   changeOrderCustomer,
   createCheckout,
   createOrder,
   editOrder,
+  extendPackage,
   issueOneOffBill,
+  payOutDeposit,
   recordCashMovement,
   recordDuesPayment,
   recordExpense,
@@ -37,9 +50,12 @@ export const RECOVERABLE_COMMANDS = {
   refundMemberCredit,
   refundOrder,
   reverseWriteOff,
+  sellPackage,
   settleOrders,
   submitPaymentProof,
+  topUpDeposit,
   voidPayment,
+  voidPrepaidSale,
   writeOffOrder,
 };
 

@@ -2,6 +2,7 @@ import { describeCashSessionEvents } from "../cash/auditEvents.js";
 import { describeExpenseEvents } from "../expenses/auditEvents.js";
 import { describeOrderEvents } from "../orders/auditEvents.js";
 import { describePaymentEvents } from "../payments/auditEvents.js";
+import { describePrepaidEvents } from "../prepaid/auditEvents.js";
 import { createAuditEvent } from "./auditEvent.js";
 
 /**
@@ -11,6 +12,7 @@ import { createAuditEvent } from "./auditEvent.js";
 const AUDIT_SOURCES = {
   orders: describeOrderEvents,
   payments: describePaymentEvents,
+  prepaidLedger: describePrepaidEvents,
   expenses: describeExpenseEvents,
   cashSessions: describeCashSessionEvents,
 };

@@ -3,8 +3,10 @@ import { planUpdate } from "../writes.js";
 /** The fields in which each collection's records, apart from orders, name their customer. */
 const COPIED_FIELDS = {
   complaints: ["customerName"],
+  customerPackages: ["customerId"],
   payments: ["customerId", "customerName"],
   pointsLedger: ["customerId"],
+  prepaidLedger: ["customerId", "customerName"],
   transfers: ["customerName"],
 };
 

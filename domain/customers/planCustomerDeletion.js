@@ -1,4 +1,5 @@
 import { DomainError } from "../DomainError.js";
+import { getBalances } from "../prepaid/balances.js";
 import { planDelete, planUpdate } from "../writes.js";
 
 /** A hidden customer keeps only the name, which past orders show. */
@@ -33,6 +34,9 @@ export function planCustomerDeletion({ customer, openOrder, refundDueOrder }) {
     throw new DomainError("customer/has-balance", `customer ${id} has balanceIdr ${balanceIdr}`, {
       balanceIdr,
     });
+  }
+  if (getBalances(customer).hasBalance) {
+    throw new DomainError("prepaid/customer-has-balance", `customer ${id} has a prepaid balance`);
   }
   assertNoOrder(openOrder, "customer/has-open-order");
   assertNoOrder(refundDueOrder, "customer/has-refund-due");

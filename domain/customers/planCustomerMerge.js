@@ -4,6 +4,7 @@ import { planAuditEvent } from "../audit/auditEvent.js";
 import { DomainError } from "../DomainError.js";
 import { createOrderCustomerFields } from "../orders/order.js";
 import { planTotalsChange } from "../orders/revision/customerWrites.js";
+import { mergePrepaidBalances } from "../prepaid/balances.js";
 import { createStaffStamp } from "../stamp.js";
 import { mergeWrites, planDelete, planUpdate } from "../writes.js";
 import { assertCustomerUsable, createProfileFields } from "./customer.js";
@@ -69,9 +70,11 @@ export function planMergeCompletion({ customer, duplicate }) {
   const { lastServiceId, lastFragrance, lastVisitAt, lastActiveAt } =
     duplicate.lastVisitAt > customer.lastVisitAt ? duplicate : customer;
   return [
-    planUpdate(`customers/${duplicate.id}`, { points: 0 }),
+    planUpdate(`customers/${duplicate.id}`, { points: 0, totalSpendIdr: 0, prepaid: null }),
     planUpdate(`customers/${customer.id}`, {
       points: customer.points + duplicate.points,
+      totalSpendIdr: customer.totalSpendIdr + duplicate.totalSpendIdr,
+      prepaid: mergePrepaidBalances(customer.prepaid, duplicate.prepaid),
       lastServiceId,
       lastFragrance,
       lastVisitAt,

@@ -4,6 +4,7 @@ import { formatDate } from "../dateFormat.js";
 import { reasonSchema } from "../fieldSchemas.js";
 import { formatRupiah } from "../money.js";
 import { countUncollectedDays, UNCOLLECTED_DAY_COUNTS } from "../orders/orderFilter.js";
+import { createRemainingRows } from "../prepaid/receipts.js";
 import { formatQuantity } from "../quantity.js";
 
 export const MESSAGE_KINDS = ["received", "ready", "reminder", "uncollected"];
@@ -73,16 +74,23 @@ function describeLines(lines) {
   return omittedCount > 0 ? `${listedText}, dan ${omittedCount} lainnya` : listedText;
 }
 
+/** Prepaid balances are part of this text, so that a shop's own templates show them too. */
+function describePayment(order) {
+  return [
+    order.balanceIdr > 0 ? `Sisa tagihan ${formatRupiah(order.balanceIdr)}` : "Lunas",
+    ...createRemainingRows(order).map(({ label, value }) => `${label}: ${value}`),
+  ].join(" · ");
+}
+
 /** Returns the value of each placeholder. `branch` is the one that holds `order`. */
 export function createMessageValues({ business, branch, order }) {
-  const balanceText = formatRupiah(order.balanceIdr);
   return {
     nama: order.customerName,
     kode: order.code,
     layanan: describeLines(order.lines),
     total: formatRupiah(order.totalIdr),
-    sisa: balanceText,
-    pembayaran: order.balanceIdr > 0 ? `Sisa tagihan ${balanceText}` : "Lunas",
+    sisa: formatRupiah(order.balanceIdr),
+    pembayaran: describePayment(order),
     estimasi: formatDate(order.dueAt, "weekdayDateTime", {
       timeZone: branch.timeZone,
       language: "id",

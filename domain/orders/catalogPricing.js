@@ -2,6 +2,7 @@
 // `input.lines[i]`, or null when it does not exist.
 import { DomainError } from "../DomainError.js";
 import { hasSameTerms, toRewardTerms } from "../loyalty/reward.js";
+import { coverInputLines } from "../prepaid/packageUse.js";
 import { applyBranchPrice, isOfferedAt } from "../services/branchPrices.js";
 import { assertDiscountAllowed } from "./discount.js";
 import {
@@ -38,7 +39,7 @@ function getRewardTerms(reward, rewardId) {
 }
 
 /** Throws unless `pricing` is what the cashier saw. The error carries the new prices. */
-function assertExpectedPricing(
+export function assertExpectedPricing(
   { totalIdr, lines, deductions: { reward } },
   { expectedTotalIdr, expectedReward },
 ) {
@@ -58,11 +59,12 @@ function assertExpectedPricing(
   }
 }
 
-export function priceNewOrder(records, input) {
+export function priceNewOrder(records, input, at) {
   const { rounding } = records.business;
-  const lines = input.lines.map((line, index) =>
+  const measuredLines = input.lines.map((line, index) =>
     priceNewLine(records.services[index], line, input.branchId),
   );
+  const lines = coverInputLines(records, measuredLines, input, at);
   const reward = getRewardTerms(records.reward, input.rewardId);
   const pricing = calculateOrderPricing({ ...input, lines, reward, rounding });
   assertExpectedPricing(pricing, input);
@@ -82,15 +84,16 @@ function getEditedDeductions({ order, reward }, deductionsInput) {
 }
 
 /** A service that `order` already has keeps its terms, even after it was archived. */
-export function priceEditedOrder(records, input) {
+export function priceEditedOrder(records, input, at) {
   const { order, services } = records;
   const { expectedTotalIdr, deliveryFeeIdr = order.deliveryFeeIdr } = input;
-  const lines = input.lines.map((line, index) => {
+  const measuredLines = input.lines.map((line, index) => {
     const savedLine = order.lines.find(({ serviceId }) => serviceId === line.serviceId);
     return savedLine
       ? measureOrderLine(savedLine, line.measuredQty)
       : priceNewLine(services[index], line, order.originBranchId);
   });
+  const lines = coverInputLines(records, measuredLines, input, at);
   const deductions = getEditedDeductions(records, input.deductions);
   const pricing = calculateCorrectedPricing({ ...order, deductions, deliveryFeeIdr }, lines);
   assertExpectedPricing(pricing, { ...input.deductions, expectedTotalIdr });

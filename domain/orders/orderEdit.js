@@ -1,6 +1,7 @@
 // The rules of an edit, which the form shows before the server enforces them.
 import { DomainError } from "../DomainError.js";
 import { assertRedeemable, getRedeemablePoints } from "../loyalty/points.js";
+import { getCoveredQty } from "../prepaid/packageUse.js";
 import { assertDiscountAllowed } from "./discount.js";
 import { calculateDueAt, getTurnaroundHours } from "./orderPricing.js";
 import { OPEN_STATUSES } from "./orderStatus.js";
@@ -16,7 +17,7 @@ export function serializeDeductions({ discountIdr, discountPercent, pointsRedeem
 
 function serializePricing({ lines, deductions, deliveryFeeIdr, totalIdr }) {
   const quantities = lines
-    .map(({ serviceId, measuredQty }) => `${serviceId}:${measuredQty}`)
+    .map((line) => `${line.serviceId}:${line.measuredQty}:${getCoveredQty(line)}`)
     .sort();
   return JSON.stringify([quantities, serializeDeductions(deductions), deliveryFeeIdr, totalIdr]);
 }

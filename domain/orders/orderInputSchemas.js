@@ -50,8 +50,18 @@ export function toDeductionsInput({ discountIdr, discountPercent, pointsRedeemed
   };
 }
 
+/** `usePackages` is null for the default. `expectedPackageUses` holds what the cashier saw. */
+const packageFields = {
+  usePackages: z.boolean().nullable().default(null),
+  expectedPackageUses: z
+    .array(z.object({ customerPackageId: idSchema, qty: z.number() }))
+    .max(MAX_LINE_COUNT)
+    .default([]),
+};
+
 export const createOrderSchema = orderDetailsSchema.extend({
   ...deductionsInputSchema.shape,
+  ...packageFields,
   saveId: saveIdSchema,
   branchId: idSchema,
   customerId: idSchema,
@@ -59,6 +69,7 @@ export const createOrderSchema = orderDetailsSchema.extend({
   deliveryFeeIdr: optionalRupiahSchema,
   expectedTotalIdr: rupiahSchema,
   tenders: tendersSchema.default([]),
+  surplusToDeposit: z.boolean().default(false),
   sessionId: idSchema.nullable().default(null),
   dueAt: dueAtSchema.nullable().default(null),
 });
@@ -72,6 +83,7 @@ const orderCorrectionSchema = z.object({
 
 /** An absent optional field stays as it is. A null `dueAt` follows the lines. */
 export const editOrderSchema = orderCorrectionSchema.extend({
+  ...packageFields,
   expectedRevision: revisionSchema,
   expectedTotalIdr: rupiahSchema,
   lines: lineInputsSchema,
@@ -84,9 +96,11 @@ export const editOrderSchema = orderCorrectionSchema.extend({
 
 export const cancelOrderSchema = orderCorrectionSchema;
 
+/** Without `expectedTotalIdr`, the total must stay as it is. */
 export const changeOrderCustomerSchema = orderCorrectionSchema.extend({
   customerId: idSchema,
   expectedRevision: revisionSchema,
+  expectedTotalIdr: z.int().optional(),
 });
 
 export const writeOffOrderSchema = orderCorrectionSchema.extend({

@@ -20,11 +20,12 @@ export function calculateSubtotal(qty, unitPriceIdr) {
   return Math.floor((toHundredths(qty) * unitPriceIdr + 50) / 100);
 }
 
-/** Returns `line` billed for `measuredQty`, at the line's own price and minimum. */
+/** Returns `line` billed for `measuredQty`, at the line's own price and minimum, without a package. */
 export function measureOrderLine(line, measuredQty) {
   assertQuantity(measuredQty, line.unit);
   const qty = Math.max(measuredQty, line.minimumQty);
-  return { ...line, measuredQty, qty, subtotalIdr: calculateSubtotal(qty, line.unitPriceIdr) };
+  const subtotalIdr = calculateSubtotal(qty, line.unitPriceIdr);
+  return { ...line, measuredQty, qty, packageUses: [], subtotalIdr };
 }
 
 /** Copies `service`'s terms into a line, so that a later price change leaves the order as it is. */

@@ -6,11 +6,15 @@ import {
 import { planCustomerCopyWrites } from "../customers/customerCopies.js";
 import { DomainError } from "../DomainError.js";
 import { getSpentPoints } from "../loyalty/points.js";
+import { getBalances } from "../prepaid/balances.js";
+import { coverLines, listAvailablePackages, listPackageUses } from "../prepaid/packageUse.js";
 import { OWNER_ROLES } from "../roles.js";
 import { mergeWrites, planUpdate } from "../writes.js";
+import { assertExpectedPricing } from "./catalogPricing.js";
 import { createOrderCustomerFields } from "./order.js";
 import { assertOrderChangeable } from "./orderAccess.js";
 import { appendCorrection, assertExpectedRevision } from "./orderCorrections.js";
+import { calculateCorrectedPricing, measureOrderLine } from "./orderPricing.js";
 import { planOrderRevision } from "./planOrderRevision.js";
 
 function assertRedemptionCovered(order, { name, points }) {
@@ -31,6 +35,15 @@ function planLastVisitWrites({ order, newCustomer, latestOrders }) {
   ];
 }
 
+/** Returns the price fields of `order` once the packages of `newCustomer` replace its own, or null. */
+export function priceMovedOrder(order, newCustomer, at) {
+  if (order.status === "cancelled" || listPackageUses(order.lines).length === 0) return null;
+  const measuredLines = order.lines.map((line) => measureOrderLine(line, line.measuredQty));
+  const availablePackages = listAvailablePackages(getBalances(newCustomer).packages, at);
+  const lines = coverLines(measuredLines, { availablePackages, usePackages: true });
+  return calculateCorrectedPricing(order, lines);
+}
+
 /**
  * Moves an order to `newCustomer`, with its balance and the points that it earned and redeemed.
  * `records` is `{ business, staff, order, newCustomer, latestOrders, linkedRecords }`.
@@ -46,8 +59,11 @@ export function planCustomerChange(records, input, at) {
     throw new DomainError("customer/same", `order ${order.code} has customerId ${newCustomer.id}`);
   }
   assertRedemptionCovered(order, newCustomer);
+  const pricing = priceMovedOrder(order, newCustomer, at);
+  if (pricing) assertExpectedPricing(pricing, { expectedTotalIdr: order.totalIdr, ...input });
 
   const fields = {
+    ...pricing,
     ...createOrderCustomerFields(order.code, newCustomer),
     ...appendCorrection(records, input, {
       kind: "customerChange",

@@ -1,39 +1,34 @@
+import { planNextNumber } from "../counter.js";
 import { assertCustomerUsable, createLastVisitFields } from "../customers/customer.js";
 import { DomainError } from "../DomainError.js";
 import { assertRedeemable } from "../loyalty/points.js";
 import { calculateTenderPayments, getPaymentId } from "../payments/payment.js";
+import { planSurplusWrites } from "../prepaid/planSurplus.js";
+import { splitSurplus } from "../prepaid/surplus.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../roles.js";
 import { createStaffStamp } from "../stamp.js";
-import { mergeWrites, planCreate, planUpdate } from "../writes.js";
+import { mergeWrites, planUpdate } from "../writes.js";
 import { createOrderFields } from "./order.js";
 import { formatOrderCode } from "./orderCode.js";
 import { calculateDueAt } from "./orderPricing.js";
 import { planOrderRevision } from "./planOrderRevision.js";
 
-function planNextCode({ branch, counter }) {
-  const lastNumber = (counter?.lastNumber ?? 0) + 1;
-  const planCounterWrite = counter ? planUpdate : planCreate;
-  return {
-    code: formatOrderCode(branch.codePrefix, lastNumber),
-    counterWrite: planCounterWrite(`orderCounters/${branch.id}`, { lastNumber }),
-  };
-}
-
 /**
  * Plans the order `input.saveId` and its first payments. `input` is createOrder's, with `pricing`.
- * `records` is `{ business, staff, branch, counter, customer, cashSession }`.
+ * `records` is `{ business, staff, branch, counter, customer, customerPackages, cashSession }`, with
+ * `receiptCounter` for a surplus.
  */
 export function planOrderCreation(records, input, at) {
-  const { staff, branch, customer } = records;
-  const { saveId, branchId, customerId, pricing, tenders, pieceCount, fragrance, note } = input;
+  const { staff, branch, counter, customer } = records;
+  const { saveId, branchId, customerId, pricing, pieceCount, fragrance, note } = input;
   assertBranchAccess(staff, CASHIER_ROLES, branchId);
   if (!branch) throw new DomainError("branch/not-found", `branchId ${branchId} does not exist`);
   assertCustomerUsable(customer, customerId);
   assertRedeemable(customer, pricing.pointsRedeemed);
 
-  const { code, counterWrite } = planNextCode(records);
+  const { number, write: counterWrite } = planNextNumber(`orderCounters/${branchId}`, counter);
   const fields = createOrderFields({
-    code,
+    code: formatOrderCode(branch.codePrefix, number),
     branchId,
     customer,
     pricing,
@@ -41,6 +36,7 @@ export function planOrderCreation(records, input, at) {
     dueAt: input.dueAt ?? calculateDueAt(pricing.lines, at, branch),
     stamp: createStaffStamp(staff, at),
   });
+  const { tenders, surplus } = splitSurplus(pricing.totalIdr, input);
   const payments = calculateTenderPayments(pricing.totalIdr, tenders).map((payment, index) => ({
     ...payment,
     id: getPaymentId(saveId, index),
@@ -51,5 +47,11 @@ export function planOrderCreation(records, input, at) {
     ...createLastVisitFields(plan.order),
     lastActiveAt: at,
   });
-  return { ...plan, writes: mergeWrites([counterWrite, ...plan.writes, activityWrite]) };
+  const surplusWrites = planSurplusWrites(
+    { ...records, customer: plan.customer },
+    { saveId, surplus, orders: [plan.order] },
+    at,
+  );
+  const writes = mergeWrites([counterWrite, ...plan.writes, ...surplusWrites, activityWrite]);
+  return { ...plan, surplus, writes };
 }

@@ -28,14 +28,14 @@ function createCorrectedFields(records, input, { pricing, at }) {
   return { ...pricing, ...appendCorrection(records, input, details) };
 }
 
-/** `records` is `{ business, staff, order, customer, originBranch, services, reward }`. */
+/** `records` is `{ business, staff, order, customer, customerPackages, originBranch, services, reward }`. */
 export function planOrderEdit(records, input, at) {
   const { staff, order, originBranch } = records;
   assertOrderChangeable(staff, CASHIER_ROLES, order);
   assertOrderStatus(order, getEditableStatuses(staff), "order/not-editable");
   assertExpectedRevision(order, input.expectedRevision);
 
-  const pricing = priceEditedOrder(records, input);
+  const pricing = priceEditedOrder(records, input, at);
   const { dueAt: manualDueAt = getManualDueAt(order) } = input;
   const fields = {
     ...input.details,

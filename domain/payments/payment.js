@@ -4,12 +4,16 @@ import { assertPositiveRupiah, assertRupiah, MAX_AMOUNT_IDR } from "../money.js"
 
 export const PAYMENT_METHODS = ["cash", "qris", "transfer", "ewallet"];
 
+/** A payment from the customer's deposit brings no money in, so it has no session and is no revenue. */
+export const DEPOSIT_METHOD = "deposit";
+export const TENDER_METHODS = [...PAYMENT_METHODS, DEPOSIT_METHOD];
+
 const TENDER_ROUNDING_STEPS_IDR = [5000, 50000, 100000];
 
 /** Splits `tenderedIdr` into the recorded amount and the change. Only cash gives change. */
 export function calculatePayment({ balanceIdr, method, tenderedIdr }) {
-  if (!PAYMENT_METHODS.includes(method)) {
-    throw new DomainError("input/invalid", `method "${method}" is not one of ${PAYMENT_METHODS}`);
+  if (!TENDER_METHODS.includes(method)) {
+    throw new DomainError("input/invalid", `method "${method}" is not one of ${TENDER_METHODS}`);
   }
   assertRupiah(balanceIdr);
   assertPositiveRupiah(tenderedIdr);

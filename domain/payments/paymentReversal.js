@@ -1,17 +1,22 @@
 // A reversal, and a payment that is recorded again, count against the branch and the staff member
 // that received the original. `recordedBy` names who entered them.
 import { DomainError } from "../DomainError.js";
-import { getVoidId } from "./payment.js";
+import { DEPOSIT_METHOD, getVoidId } from "./payment.js";
 
 /** Returns the id of the cash session that `payment` is in, or that it corrects after closing. */
 export function getAffectedSessionId(payment) {
   return payment.sessionId ?? payment.correctedSessionId ?? null;
 }
 
+export function isDepositReturn({ kind, method }) {
+  return kind === "refund" && method === DEPOSIT_METHOD;
+}
+
 /** `cashSession` is the payment's, or null. */
 export function canVoidPayment(staff, payment, cashSession) {
-  if (payment.kind === "void") return false;
+  if (payment.kind === "void" || isDepositReturn(payment)) return false;
   if (staff.role === "owner") return true;
+  if (payment.method === DEPOSIT_METHOD) return payment.staffId === staff.id;
   return cashSession?.status === "open" && cashSession.staffId === staff.id;
 }
 

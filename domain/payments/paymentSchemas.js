@@ -3,11 +3,14 @@ import { hasDuplicates } from "../collections.js";
 import { idSchema, positiveRupiahSchema, reasonSchema, rupiahSchema } from "../fieldSchemas.js";
 import { MAX_UNPAID_ORDER_COUNT } from "../receivables/receivables.js";
 import { saveIdSchema } from "../saves/saveIdSchema.js";
-import { PAYMENT_METHODS } from "./payment.js";
+import { PAYMENT_METHODS, TENDER_METHODS } from "./payment.js";
 
 const methodSchema = z.enum(PAYMENT_METHODS);
 
-export const tenderSchema = z.object({ method: methodSchema, tenderedIdr: positiveRupiahSchema });
+export const tenderSchema = z.object({
+  method: z.enum(TENDER_METHODS),
+  tenderedIdr: positiveRupiahSchema,
+});
 
 /** At most one tender for each method. */
 export const tendersSchema = z
@@ -49,7 +52,8 @@ export const settleOrdersSchema = z.object({
     .min(1)
     .max(MAX_UNPAID_ORDER_COUNT)
     .refine((orderIds) => !hasDuplicates(orderIds), "order id is repeated"),
-  sessionId: idSchema,
+  sessionId: idSchema.nullable().default(null),
   tenders: tendersSchema.min(1),
+  surplusToDeposit: z.boolean().default(false),
   expectedBalanceIdr: rupiahSchema,
 });

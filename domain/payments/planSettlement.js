@@ -1,5 +1,7 @@
 import { DomainError } from "../DomainError.js";
 import { planOrderRevision } from "../orders/planOrderRevision.js";
+import { planSurplusWrites } from "../prepaid/planSurplus.js";
+import { splitSurplus } from "../prepaid/surplus.js";
 import { sumBalances } from "../receivables/receivables.js";
 import { mergeWrites } from "../writes.js";
 import {
@@ -37,11 +39,14 @@ function allocateTenderPayments(tenderPayments, orders) {
 
 /**
  * Spreads `tenders` over one customer's orders, oldest first. `records` is
- * `{ business, staff, orders, cashSession }`. Returns `{ tenderPayments, writes }`.
+ * `{ business, staff, orders, customer, cashSession }`, with `branch` and `receiptCounter` for a
+ * surplus. Returns `{ tenderPayments, surplus, writes }`.
  */
-export function planSettlement(records, { saveId, tenders, expectedBalanceIdr }, at) {
+export function planSettlement(records, input, at) {
+  const { saveId, expectedBalanceIdr } = input;
   assertSettleable(records.staff, records.orders, expectedBalanceIdr);
   const orders = [...records.orders].sort((first, second) => first.createdAt - second.createdAt);
+  const { tenders, surplus } = splitSurplus(expectedBalanceIdr, input);
   const tenderPayments = calculateTenderPayments(expectedBalanceIdr, tenders);
   const shares = allocateTenderPayments(tenderPayments, orders).map((share, index) => ({
     ...share,
@@ -49,10 +54,22 @@ export function planSettlement(records, { saveId, tenders, expectedBalanceIdr },
     settlementId: saveId,
   }));
 
-  const writes = orders.flatMap((order) => {
+  const plans = [];
+  let { customer } = records;
+  for (const order of orders) {
     const payments = shares.filter(({ orderId }) => orderId === order.id);
-    if (payments.length === 0) return [];
-    return planOrderRevision({ ...records, order }, { orderId: order.id, payments, at }).writes;
-  });
-  return { tenderPayments, writes: mergeWrites(writes) };
+    if (payments.length === 0) continue;
+    const plan = planOrderRevision(
+      { ...records, order, customer },
+      { orderId: order.id, payments, at },
+    );
+    plans.push(plan);
+    customer = plan.customer;
+  }
+  const paidOrders = plans.map(({ order }) => order);
+  const writes = mergeWrites([
+    ...plans.flatMap((plan) => plan.writes),
+    ...planSurplusWrites({ ...records, customer }, { saveId, surplus, orders: paidOrders }, at),
+  ]);
+  return { tenderPayments, surplus, writes };
 }

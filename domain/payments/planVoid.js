@@ -2,8 +2,9 @@ import { calculatePaymentTotals } from "../cash/cashSession.js";
 import { DomainError } from "../DomainError.js";
 import { assertNotInTransit } from "../orders/orderAccess.js";
 import { planOrderRevision } from "../orders/planOrderRevision.js";
+import { getDepositPaid } from "../prepaid/orderChanges.js";
 import { mergeWrites } from "../writes.js";
-import { getPaymentId } from "./payment.js";
+import { DEPOSIT_METHOD, getPaymentId } from "./payment.js";
 import {
   assertPaymentVoidable,
   createCorrectionFields,
@@ -45,9 +46,15 @@ function createReplacementEntry(records, { saveId, reason, replacement }, balanc
   };
 }
 
+/** The deposit's share of `paidIdr` and that of the other methods never reverse each other. */
+function getReversibleAmount({ order, payment }) {
+  const { depositPaidIdr } = getDepositPaid(order);
+  return payment.method === DEPOSIT_METHOD ? depositPaidIdr : order.paidIdr - depositPaidIdr;
+}
+
 function planVoidRevision(records, { reason, replacementEntry }, at) {
   const { order } = records;
-  const paidIdr = order.paidIdr + (replacementEntry?.amountIdr ?? 0);
+  const paidIdr = getReversibleAmount(records) + (replacementEntry?.amountIdr ?? 0);
   const voidEntry = limitToPaidAmount(createVoidEntry(records, reason), paidIdr);
   const payments = replacementEntry ? [voidEntry, replacementEntry] : [voidEntry];
   return planOrderRevision(records, { orderId: order.id, payments, at });

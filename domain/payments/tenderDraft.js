@@ -1,14 +1,20 @@
 // A tender draft is a payment while it is being typed. `amountText` is the amount of `method`, and
 // `splitTexts`, unless null, has an amount for each method. An amount that is null was not typed,
-// and follows the balance.
+// and follows the balance. With `keepsSurplus`, what exceeds the balance goes into the deposit.
 import { captureDomainError } from "../captureDomainError.js";
 import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
 import { optionalRupiahSchema, positiveRupiahSchema } from "../fieldSchemas.js";
 import { formatInteger } from "../money.js";
+import { splitSurplus } from "../prepaid/surplus.js";
 import { calculateTenderPayments, PAYMENT_METHODS, sumPayments } from "./payment.js";
 
-export const BLANK_TENDER_DRAFT = { method: "cash", amountText: null, splitTexts: null };
+export const BLANK_TENDER_DRAFT = {
+  method: "cash",
+  amountText: null,
+  splitTexts: null,
+  keepsSurplus: false,
+};
 
 function toAmount(text) {
   return optionalRupiahSchema.safeParse(text).data ?? 0;
@@ -46,8 +52,9 @@ function sumTenders(balanceIdr, tenders) {
 }
 
 /**
- * Returns `{ texts, fieldErrors, tenders, typedIdr, payment, error }`. `texts` and `fieldErrors` are
- * keyed by method. `payment` is `{ amountIdr, changeIdr }`, or undefined while `draft` is invalid.
+ * Returns `{ texts, fieldErrors, tenders, surplus, isBlank, typedIdr, payment, error }`. `texts` and
+ * `fieldErrors` are keyed by method. `payment` is `{ amountIdr, changeIdr }`, or undefined while
+ * `draft` is invalid.
  */
 export function evaluateTenderDraft(draft, balanceIdr) {
   const texts = getAmountTexts(draft, balanceIdr);
@@ -60,13 +67,18 @@ export function evaluateTenderDraft(draft, balanceIdr) {
     const issue = schema.safeParse(text).error?.issues[0];
     return issue ? [[method, { code: issue.message }]] : [];
   });
-  const { value, error } = captureDomainError(() => sumTenders(balanceIdr, tenders));
+  const split = splitSurplus(balanceIdr, { tenders, surplusToDeposit: true });
+  const { value, error } = captureDomainError(() =>
+    sumTenders(balanceIdr, draft.keepsSurplus ? split.tenders : tenders),
+  );
   const typedTexts = draft.splitTexts ? Object.values(draft.splitTexts) : [draft.amountText];
 
   return {
     texts,
     fieldErrors: Object.fromEntries(errorEntries),
     tenders,
+    surplus: split.surplus,
+    isBlank: Object.values(texts).every((text) => optionalRupiahSchema.safeParse(text).data === 0),
     typedIdr: sumBy(typedTexts, toAmount),
     payment: errorEntries.length === 0 ? value : undefined,
     error,

@@ -1,7 +1,8 @@
 import { sumBy } from "../collections.js";
 import { formatInteger, formatRupiah } from "../money.js";
 import { formatOrderLink } from "../orders/orderCode.js";
-import { getChange } from "../payments/payment.js";
+import { getUncoveredQty } from "../prepaid/packageUse.js";
+import { createRemainingRows } from "../prepaid/receipts.js";
 import { formatQuantity } from "../quantity.js";
 import {
   createAmountRow,
@@ -14,7 +15,7 @@ import {
   createText,
   DIVIDER,
 } from "./blocks.js";
-import { formatPaymentLabel } from "./paymentLabels.js";
+import { createPaymentRows } from "./paymentLabels.js";
 
 function createCodeBlocks(order) {
   return [
@@ -34,10 +35,19 @@ function createDetailBlocks({ dueAt, pieceCount, fragrance, rackCode, note }, ti
   ];
 }
 
-function createLineBlocks({ name, unit, qty, measuredQty, unitPriceIdr, subtotalIdr }) {
+function createLineBlocks(line) {
+  const { name, unit, qty, measuredQty, unitPriceIdr, subtotalIdr, packageUses } = line;
+  const billedQty = getUncoveredQty(line);
   return [
     createText(name, { variant: "strong", align: "left" }),
-    createAmountRow(`${formatQuantity(qty, unit)} × ${formatRupiah(unitPriceIdr)}`, subtotalIdr),
+    ...packageUses.map((use) =>
+      createAmountRow(`${formatQuantity(use.qty, unit)} dari ${use.name}`, 0),
+    ),
+    billedQty > 0 &&
+      createAmountRow(
+        `${formatQuantity(billedQty, unit)} × ${formatRupiah(unitPriceIdr)}`,
+        subtotalIdr,
+      ),
     measuredQty < qty &&
       createText(`(${formatQuantity(measuredQty, unit)}, minimal ${formatQuantity(qty, unit)})`, {
         align: "left",
@@ -62,10 +72,7 @@ function createPaymentBlocks({ paidIdr }, payments) {
   if (sumBy(payments, (payment) => payment.amountIdr) !== paidIdr) {
     return [createAmountRow("Dibayar", paidIdr)];
   }
-  return payments.flatMap((payment) => [
-    createAmountRow(formatPaymentLabel(payment), payment.tenderedIdr ?? payment.amountIdr),
-    getChange(payment) > 0 && createAmountRow("Kembalian", getChange(payment)),
-  ]);
+  return payments.flatMap(createPaymentRows);
 }
 
 function createBalanceRow({ status, balanceIdr, refundDueIdr }) {
@@ -95,6 +102,7 @@ export function createOrderReceipt({ business, branch, settings, order, payments
     ...createTotalBlocks(order),
     ...createPaymentBlocks(order, payments),
     createBalanceRow(order),
+    ...createRemainingRows(order),
     order.pointsEarned > 0 && createRow("Poin didapat", `+${formatInteger(order.pointsEarned)}`),
     customer?.points && createRow("Saldo poin", formatInteger(customer.points)),
     ...createFooterBlocks(settings),

@@ -23,9 +23,10 @@ export function useCreateOrder(options) {
   const { t } = useTranslation();
 
   function describeInput({ tenders, expectedTotalIdr }, { customerName, lines }) {
-    const paymentText = formatTenderMethods(t, tenders) || t("orders.form.payLater");
+    const paymentText =
+      formatTenderMethods(t, tenders) || (expectedTotalIdr > 0 && t("orders.form.payLater"));
     return {
-      subject: [customerName, formatLineSummary(lines), paymentText].join(" · "),
+      subject: [customerName, formatLineSummary(lines), paymentText].filter(Boolean).join(" · "),
       amountIdr: expectedTotalIdr,
     };
   }

@@ -2,12 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { recordPayment, settleOrders } from "../../data/payments/commands.js";
 import { sumBy } from "../../domain/collections.js";
+import { DEPOSIT_METHOD } from "../../domain/payments/payment.js";
 import { sumBalances } from "../../domain/receivables/receivables.js";
 import { getOrderScope } from "../../domain/saves/pendingSave.js";
 import { formatTenderMethods } from "../../utils/formatTenderMethods.js";
 import { useRecoverableMutation } from "../saves/useRecoverableMutation.js";
 
-/** Pays one customer's `orders`: `run({ sessionId, tenders })`. */
+/** Pays one customer's `orders`: `run({ sessionId, tenders, surplusToDeposit })`. */
 export function usePayOrders(orders, options) {
   const { t } = useTranslation();
   const [isLastSettlement, setIsLastSettlement] = useState(false);
@@ -30,12 +31,16 @@ export function usePayOrders(orders, options) {
   const payment = useRecoverableMutation(recordPayment, mutationOptions);
   const settlement = useRecoverableMutation(settleOrders, mutationOptions);
 
-  // Rules can check one tender on one order. The server records everything else.
-  function submitTenders({ sessionId, tenders }) {
-    const isSettlement = orders.length > 1 || tenders.length > 1;
+  // Rules can check one ordinary tender on one order. The server records everything else.
+  function submitTenders({ sessionId, tenders, surplusToDeposit }) {
+    const changesDeposit = surplusToDeposit || tenders[0].method === DEPOSIT_METHOD;
+    const isSettlement = orders.length > 1 || tenders.length > 1 || changesDeposit;
     setIsLastSettlement(isSettlement);
     return isSettlement
-      ? settlement.run({ orderIds, sessionId, tenders, expectedBalanceIdr }, tenders)
+      ? settlement.run(
+          { orderIds, sessionId, tenders, surplusToDeposit, expectedBalanceIdr },
+          tenders,
+        )
       : payment.run({ orderId, sessionId, ...tenders[0], expectedBalanceIdr }, tenders);
   }
 

@@ -20,6 +20,7 @@ import migration from "./migration.json";
 import orderHandling from "./orderHandling.json";
 import orders from "./orders.json";
 import payments from "./payments.json";
+import prepaid from "./prepaid.json";
 import receipts from "./receipts.json";
 import receivables from "./receivables.json";
 import reports from "./reports.json";
@@ -53,6 +54,7 @@ export const catalogs = [
   orderHandling,
   orders,
   payments,
+  prepaid,
   receipts,
   receivables,
   reports,

@@ -16,6 +16,7 @@ import { loyaltyRoutes } from "./loyalty.js";
 import { marketplaceRoutes } from "./marketplace.js";
 import { messageRoutes } from "./messages.js";
 import { orderRoutes } from "./orders.js";
+import { prepaidRoutes } from "./prepaid.js";
 import { receiptRoutes } from "./receipts.js";
 import { receivableRoutes } from "./receivables.js";
 import { reportRoutes } from "./reports.js";
@@ -44,6 +45,7 @@ const routes = [
   ...marketplaceRoutes,
   ...messageRoutes,
   ...orderRoutes,
+  ...prepaidRoutes,
   ...receiptRoutes,
   ...receivableRoutes,
   ...reportRoutes,

@@ -1,12 +1,15 @@
 import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import { cancelOrder } from "../../data/orders/commands.js";
+import { getDepositPaid } from "../../domain/prepaid/orderChanges.js";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import RefundDueBanner from "../payments/RefundDueBanner.js";
+import PrepaidReturnNotice from "../prepaid/order/PrepaidReturnNotice.js";
 import NegativePointsNotice from "./NegativePointsNotice.js";
 
 export default function CancelOrderSheet({ order, onClose }) {
   const { t } = useTranslation();
+  const { depositPaidIdr } = getDepositPaid(order);
   const mutation = useOrderMutation(cancelOrder, order, {
     getAmount: () => order.totalIdr,
     successMessage: t("orders.cancellation.done", { code: order.code }),
@@ -22,7 +25,12 @@ export default function CancelOrderSheet({ order, onClose }) {
       onConfirm={(reason) => mutation.run({ orderId: order.id, reason })}
       onClose={onClose}
     >
-      <RefundDueBanner refundDueIdr={order.paidIdr} />
+      <PrepaidReturnNotice
+        customerName={order.customerName}
+        depositIdr={depositPaidIdr}
+        lines={order.lines}
+      />
+      <RefundDueBanner refundDueIdr={order.paidIdr - depositPaidIdr} />
       <NegativePointsNotice order={order} isSaving={mutation.isPending} />
     </ReasonSheet>
   );

@@ -1,17 +1,23 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
+import DetailRow from "../../components/DetailRow.js";
 import Field from "../../components/Field.js";
 import ListCard from "../../components/ListCard.js";
 import QueryView from "../../components/QueryView.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import { changeOrderCustomer } from "../../data/orders/commands.js";
+import { formatRupiah } from "../../domain/money.js";
+import { priceMovedOrder } from "../../domain/orders/planCustomerChange.js";
+import { getDepositPaid } from "../../domain/prepaid/orderChanges.js";
 import { useCustomer } from "../../hooks/customers/useCustomers.js";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import { useFrozenValue } from "../../hooks/useFrozenValue.js";
+import { useNow } from "../../hooks/useNow.js";
 import CustomerFormSheet from "../customers/CustomerFormSheet.js";
 import CustomerPickerSheet from "../customers/CustomerPickerSheet.js";
 import CustomerRow from "../customers/CustomerRow.js";
+import PrepaidReturnNotice from "../prepaid/order/PrepaidReturnNotice.js";
 
 function ConfirmationSheet({ order: liveOrder, customerId, onClose }) {
   const { t } = useTranslation();
@@ -23,6 +29,12 @@ function ConfirmationSheet({ order: liveOrder, customerId, onClose }) {
     onSuccess: onClose,
   });
   const order = useFrozenValue(liveOrder, mutation.isPending);
+  const now = useNow();
+  const pricing = useFrozenValue(
+    newCustomer.data && priceMovedOrder(order, newCustomer.data, now),
+    mutation.isPending,
+  );
+  const expectedTotalIdr = pricing?.totalIdr ?? order.totalIdr;
 
   return (
     <ReasonSheet
@@ -31,7 +43,13 @@ function ConfirmationSheet({ order: liveOrder, customerId, onClose }) {
       confirmLabel={t("corrections.customerChange.confirm")}
       mutation={{ ...mutation, isDisabled: mutation.isDisabled || !newCustomer.data }}
       onConfirm={(reason) =>
-        mutation.run({ orderId, customerId, expectedRevision: order.revision, reason })
+        mutation.run({
+          orderId,
+          customerId,
+          expectedRevision: order.revision,
+          expectedTotalIdr,
+          reason,
+        })
       }
       onClose={onClose}
     >
@@ -49,6 +67,18 @@ function ConfirmationSheet({ order: liveOrder, customerId, onClose }) {
           )}
         </QueryView>
       </Field>
+      <PrepaidReturnNotice
+        customerName={order.customerName}
+        depositIdr={getDepositPaid(order).depositPaidIdr}
+        lines={pricing ? order.lines : []}
+      />
+      {pricing && (
+        <DetailRow
+          isTotal
+          label={t("corrections.edit.newTotal")}
+          value={formatRupiah(expectedTotalIdr)}
+        />
+      )}
     </ReasonSheet>
   );
 }

@@ -7,6 +7,7 @@ import { useDevice } from "../../hooks/useDevice.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
 import { useHasRole } from "../../hooks/useSession.js";
 import MergeCustomersSheet from "../corrections/MergeCustomersSheet.js";
+import { usePrepaidSale } from "../prepaid/sale/usePrepaidSale.js";
 import CustomerFormSheet from "./CustomerFormSheet.js";
 import DeleteCustomerSheet from "./DeleteCustomerSheet.js";
 
@@ -16,6 +17,7 @@ export default function CustomerMenu({ customer }) {
   const showErrorToast = useErrorToast();
   const isOwner = useHasRole(OWNER_ROLES);
   const [sheetName, setSheetName] = useState(null);
+  const sale = usePrepaidSale(customer);
   const actions = [
     { label: t("customers.edit"), icon: "create-outline", onPress: () => setSheetName("edit") },
     customer.phone && {
@@ -23,6 +25,18 @@ export default function CustomerMenu({ customer }) {
       icon: "call-outline",
       tone: "aqua",
       onPress: () => linking.openUrl(`tel:${customer.phone}`).catch(showErrorToast),
+    },
+    {
+      label: t("prepaid.topUp.action"),
+      icon: "wallet-outline",
+      tone: "success",
+      onPress: sale.openTopUp,
+    },
+    {
+      label: t("prepaid.sell.action"),
+      icon: "ticket-outline",
+      tone: "success",
+      onPress: sale.openPackages,
     },
     isOwner && {
       label: t("corrections.merge.action"),
@@ -58,6 +72,7 @@ export default function CustomerMenu({ customer }) {
       {sheetName === "edit" && (
         <CustomerFormSheet customer={customer} onSaved={closeSheet} onClose={closeSheet} />
       )}
+      {sale.sheet}
       {sheetName === "merge" && <MergeCustomersSheet customer={customer} onClose={closeSheet} />}
       {sheetName === "delete" && <DeleteCustomerSheet customer={customer} onClose={closeSheet} />}
     </>

@@ -13,11 +13,16 @@ const REASON_TILES = {
 };
 
 export default function PointsEntryRow({
-  entry: { delta, reason, orderId, orderCode, createdAt },
+  entry: { delta, reason, orderId, orderCode, prepaidEntryId, createdAt },
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+
+  function openSource() {
+    if (orderId) navigation.navigate("OrderDetail", { orderId });
+    else navigation.navigate("PrepaidReceipt", { prepaidEntryId });
+  }
 
   return (
     <ListRow
@@ -26,7 +31,7 @@ export default function PointsEntryRow({
       subtitle={`${orderCode} · ${formatDate(createdAt, "dayMonthTime")}`}
       value={`${delta > 0 ? "+" : ""}${formatInteger(delta)}`}
       valueTone={REASON_TILES[reason].tone}
-      onPress={() => navigation.navigate("OrderDetail", { orderId })}
+      onPress={openSource}
     />
   );
 }

@@ -15,6 +15,7 @@ export const MENU_SECTIONS = [
     entries: [
       { routeName: "CustomerList", icon: "person-outline" },
       { routeName: "ServiceList", icon: "pricetags-outline" },
+      { routeName: "Prepaid", icon: "ticket-outline" },
       { routeName: "Loyalty", icon: "gift-outline" },
       { routeName: "ComplaintList", icon: "chatbox-ellipses-outline" },
     ],

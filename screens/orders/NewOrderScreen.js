@@ -4,12 +4,14 @@ import Button from "../../components/Button.js";
 import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import Skeleton from "../../components/Skeleton.js";
+import { getBalances } from "../../domain/prepaid/balances.js";
 import { useCustomer } from "../../hooks/customers/useCustomers.js";
 import { getOrderDraft } from "../../hooks/orders/useOrderDraftStore.js";
 import { useCreateOrder } from "../../hooks/orders/useOrderMutations.js";
 import { useServices } from "../../hooks/services/useServices.js";
 import { useClient } from "../../hooks/useClient.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
+import PackageUseProvider from "../prepaid/order/PackageUseProvider.js";
 import ServiceEmptyState from "../services/ServiceEmptyState.js";
 import CustomerPicker from "./NewOrder/CustomerPicker.js";
 import OrderForm from "./NewOrder/OrderForm.js";
@@ -33,13 +35,19 @@ export default function NewOrderScreen({ route }) {
   if (savedOrder) return <OrderSaved savedOrder={savedOrder} />;
   if (customer && services.data?.length > 0) {
     return (
-      <OrderForm
-        customer={customer}
-        services={services.data}
-        draft={draft}
-        createOrder={createOrder}
-        onChangeCustomer={setPickedCustomer}
-      />
+      <PackageUseProvider
+        customerId={customer.id}
+        packages={getBalances(customer).packages}
+        mutation={createOrder}
+      >
+        <OrderForm
+          customer={customer}
+          services={services.data}
+          draft={draft}
+          createOrder={createOrder}
+          onChangeCustomer={setPickedCustomer}
+        />
+      </PackageUseProvider>
     );
   }
 

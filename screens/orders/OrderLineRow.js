@@ -9,7 +9,7 @@ export default function OrderLineRow({ line }) {
   const { t } = useTranslation();
   const { name, unit, qty, measuredQty, subtotalIdr } = line;
   const details = [
-    formatLinePrice(line),
+    formatLinePrice(t, line),
     qty > measuredQty &&
       t("orders.lines.measured", { quantity: formatQuantity(measuredQty, unit) }),
   ];

@@ -12,8 +12,8 @@ import PaymentSheet from "./PaymentSheet.js";
 
 /** Change, a failed step and a handover that leaves a balance stay on screen, unlike a toast. */
 function requiresAcknowledgement(result) {
-  const { changeIdr, balanceIdr, deliveredCode, handoverError } = result;
-  return Boolean(changeIdr > 0 || handoverError || (deliveredCode && balanceIdr > 0));
+  const { changeIdr, surplusIdr, balanceIdr, deliveredCode, handoverError } = result;
+  return Boolean(changeIdr > 0 || surplusIdr || handoverError || (deliveredCode && balanceIdr > 0));
 }
 
 export default function OrderPaymentSheet({ order, isHandover = false, secondaryAction, onClose }) {
@@ -66,6 +66,7 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
       }
       balanceIdr={order.balanceIdr}
       branchId={order.branchId}
+      customerId={order.customerId}
       mutation={{ ...payOrder, isPending: payOrder.isPending || handover.isPending }}
       submitLabel={isHandover ? t("payments.handover.pay") : t("payments.save")}
       secondaryAction={secondaryAction}

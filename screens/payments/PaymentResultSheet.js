@@ -4,6 +4,7 @@ import Button from "../../components/Button.js";
 import Sheet from "../../components/Sheet.js";
 import SuccessHeader from "../../components/SuccessHeader.js";
 import { formatRupiah } from "../../domain/money.js";
+import SurplusBanner from "../prepaid/order/SurplusBanner.js";
 import ChangeBanner from "./ChangeBanner.js";
 
 /** Shows a payment's `result`: what was recorded, the change, and a handover that failed. */
@@ -19,6 +20,7 @@ export default function PaymentResultSheet({ result, message, onClose, children 
     >
       <SuccessHeader title={formatRupiah(amountIdr)} message={message} />
       <ChangeBanner changeIdr={changeIdr} />
+      <SurplusBanner surplusIdr={result.surplusIdr} />
       {handoverError && (
         <Banner
           tone="warning"

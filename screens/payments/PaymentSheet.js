@@ -10,22 +10,26 @@ import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import { sumBy } from "../../domain/collections.js";
 import { formatRupiah } from "../../domain/money.js";
+import DepositSwitch from "../prepaid/order/DepositSwitch.js";
+import SurplusSwitch from "../prepaid/order/SurplusSwitch.js";
 import BalanceBanner from "./BalanceBanner.js";
 import ChangeBanner from "./ChangeBanner.js";
 import TenderFields from "./TenderFields.js";
 import TypedAmountSheet from "./TypedAmountSheet.js";
+import { usePaymentForm } from "./usePaymentForm.js";
 import { useRequiredCashSession } from "./useRequiredCashSession.js";
-import { useTenderForm } from "./useTenderForm.js";
 
 /**
- * Takes a full or partial payment, and calls `onSubmit({ sessionId, tenders })` once the user has an
- * open session in `branchId`. `secondaryAction`, `{ label, onPress }`, continues without a payment.
+ * Takes a full or partial payment, and calls `onSubmit({ sessionId, tenders, surplusToDeposit })` once
+ * the user has an open session in `branchId`. With `customerId` it offers that customer's deposit,
+ * which needs no session. `secondaryAction`, `{ label, onPress }`, continues without a payment.
  * `renderPreview(amountIdr)` shows the effect of the amount, which excludes change.
  */
 export default function PaymentSheet({
   title,
   balanceIdr: currentBalanceIdr,
   branchId,
+  customerId = null,
   mutation,
   submitLabel,
   onSubmit,
@@ -41,13 +45,16 @@ export default function PaymentSheet({
   const pendingPress = mutation.isPending ? lastPress : null;
   // A listener can deliver the reduced balance before the save resolves, which would show as change.
   const balanceIdr = pendingPress?.balanceIdr ?? currentBalanceIdr;
-  const tenderForm = useTenderForm(balanceIdr);
-  const { tenders, payment } = tenderForm;
+  const form = usePaymentForm({ balanceIdr, customerId, isSaving: mutation.isPending });
+  const { deposit, tenderForm, tenders, surplusToDeposit, payment } = form;
+  const hasTypedAmount = !form.isCovered && tenderForm.typedIdr > 0;
 
   function submitTenders() {
-    if (!tenderForm.validate()) return;
+    if (!form.isDepositOnly && !tenderForm.validate()) return;
     setLastPress({ buttonName: "submit", balanceIdr });
-    cashSession.runInSession((sessionId) => onSubmit({ sessionId, tenders }));
+    const submit = (sessionId) => onSubmit({ sessionId, tenders, surplusToDeposit });
+    if (form.isDepositOnly) submit(null);
+    else cashSession.runInSession(submit);
   }
 
   function runSecondaryAction() {
@@ -74,7 +81,7 @@ export default function PaymentSheet({
       footer={
         <>
           {payment && <ChangeBanner changeIdr={payment.changeIdr} />}
-          {payment && <BalanceBanner balanceIdr={tenderForm.balanceIdr - payment.amountIdr} />}
+          {payment && <BalanceBanner balanceIdr={balanceIdr - payment.amountIdr} />}
           <ErrorText error={mutation.error} />
           <Row wrap align="stretch">
             {secondaryAction && (
@@ -82,9 +89,7 @@ export default function PaymentSheet({
                 fill
                 variant="outline"
                 label={secondaryAction.label}
-                onPress={
-                  tenderForm.typedIdr > 0 ? () => setIsConfirmingAmount(true) : runSecondaryAction
-                }
+                onPress={hasTypedAmount ? () => setIsConfirmingAmount(true) : runSecondaryAction}
                 {...getButtonState("secondary")}
               />
             )}
@@ -92,7 +97,7 @@ export default function PaymentSheet({
               fill
               label={submitLabel}
               onPress={submitTenders}
-              {...getButtonState("submit", cashSession.isLoading)}
+              {...getButtonState("submit", cashSession.isLoading || deposit.isLoading)}
             />
           </Row>
         </>
@@ -106,11 +111,13 @@ export default function PaymentSheet({
           message={t("payments.balanceChanged", { initialBalanceIdr, balanceIdr })}
         />
       )}
-      <TenderFields tenderForm={tenderForm} branchId={branchId} />
+      <DepositSwitch deposit={deposit} />
+      {!form.isCovered && <TenderFields tenderForm={tenderForm} branchId={branchId} />}
+      {customerId && <SurplusSwitch tenderForm={tenderForm} />}
       {renderPreview?.(payment?.amountIdr ?? 0)}
       {isConfirmingAmount && (
         <TypedAmountSheet
-          amountIdr={sumBy(tenders, ({ tenderedIdr }) => tenderedIdr)}
+          amountIdr={sumBy(tenderForm.tenders, ({ tenderedIdr }) => tenderedIdr)}
           onReceived={submitTenders}
           onNotReceived={runSecondaryAction}
           onClose={() => setIsConfirmingAmount(false)}

@@ -16,7 +16,7 @@ export function useTenderForm(balanceIdr) {
 
   function selectMethod(method) {
     // Only cash gives change.
-    const exceedsBalance = method !== "cash" && result.typedIdr > balanceIdr;
+    const exceedsBalance = method !== "cash" && !draft.keepsSurplus && result.typedIdr > balanceIdr;
     setDraft({ ...draft, method, amountText: exceedsBalance ? null : draft.amountText });
   }
 
@@ -36,11 +36,13 @@ export function useTenderForm(balanceIdr) {
     balanceIdr,
     method: draft.method,
     isSplit: draft.splitTexts !== null,
+    keepsSurplus: draft.keepsSurplus,
     fieldErrors: isValidated ? fieldErrors : {},
     selectMethod,
     setAmountText,
     startSplit: () => setDraft(splitTenderDraft(draft)),
     endSplit: () => setDraft({ ...draft, splitTexts: null }),
+    setKeepsSurplus: (keepsSurplus) => setDraft({ ...draft, keepsSurplus }),
     validate,
   };
 }

@@ -30,6 +30,7 @@ export default function SettlementSheet({ customer, selectedOrders, unpaidOrders
     <PaymentSheet
       balanceIdr={sumBalances(orders)}
       branchId={selectedOrders[0].branchId}
+      customerId={customer.id}
       mutation={payOrders}
       submitLabel={t("receivables.record")}
       renderPreview={(amountIdr) => <AllocationPreview orders={orders} amountIdr={amountIdr} />}

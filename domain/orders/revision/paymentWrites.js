@@ -1,3 +1,4 @@
+import { DEPOSIT_METHOD } from "../../payments/payment.js";
 import { planCreate } from "../../writes.js";
 
 /** Completes a change's payment `entry`, whose own fields take precedence. */
@@ -13,7 +14,7 @@ export function createPaymentRecord(entry, { order, staff, sessionId, at }) {
     customerId: order.customerId,
     customerName: order.customerName,
     branchId: order.branchId,
-    sessionId,
+    sessionId: entry.method === DEPOSIT_METHOD ? null : sessionId,
     staffId: staff.id,
     staffName: staff.name,
     createdAt: at,

@@ -2,8 +2,10 @@ import { priceNewOrder } from "../../../domain/orders/catalogPricing.js";
 import { createOrderSchema } from "../../../domain/orders/orderInputSchemas.js";
 import { planOrderCreation } from "../../../domain/orders/planOrderCreation.js";
 import { sumPayments } from "../../../domain/payments/payment.js";
+import { toSurplusResult } from "../../../domain/prepaid/surplus.js";
 import { CASHIER_ROLES } from "../../../domain/roles.js";
-import { BUSINESS_PATH } from "../shared/commitOptimistically.js";
+import { BUSINESS_PATH } from "../../../domain/writes.js";
+import { getReceiptPaths, readCustomerPackages } from "../prepaid/readPrepaidRecords.js";
 import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
 
 function getCounterPath({ branchId }) {
@@ -19,7 +21,8 @@ export const createOrder = defineOptimisticSave(
   },
   async (input, { staff, read }) => {
     const { branchId, customerId, lines, rewardId, sessionId } = input;
-    const records = await read({
+    const storedRecords = await read({
+      ...(input.surplusToDeposit && getReceiptPaths(branchId)),
       business: BUSINESS_PATH,
       branch: `branches/${branchId}`,
       counter: getCounterPath(input),
@@ -28,11 +31,16 @@ export const createOrder = defineOptimisticSave(
       reward: rewardId && `rewards/${rewardId}`,
       cashSession: sessionId && `cashSessions/${sessionId}`,
     });
-    const pricing = priceNewOrder({ ...records, staff }, input);
-    const plan = planOrderCreation({ ...records, staff }, { ...input, pricing }, new Date());
+    const customers = [storedRecords.customer].filter(Boolean);
+    const customerPackages = await readCustomerPackages(read, customers, input.expectedPackageUses);
+    const records = { ...storedRecords, staff, customerPackages };
+    const at = new Date();
+    const pricing = priceNewOrder(records, input, at);
+    const plan = planOrderCreation(records, { ...input, pricing }, at);
 
     const { id: orderId, code, totalIdr } = plan.order;
     const { changeIdr } = sumPayments(plan.payments);
-    return { writes: plan.writes, result: { orderId, code, totalIdr, changeIdr } };
+    const result = { orderId, code, totalIdr, changeIdr, ...toSurplusResult(plan.surplus) };
+    return { writes: plan.writes, result };
   },
 );

@@ -8,10 +8,16 @@ export const editOrder = defineOptimisticSave(
   { operation: "editOrder", schema: editOrderSchema, roles: CASHIER_ROLES },
   async (input, context) => {
     const rewardId = input.deductions?.rewardId ?? null;
-    const records = await readOrderRecords(context, input.orderId, {
+    const paths = {
       services: input.lines.map(({ serviceId }) => `services/${serviceId}`),
       reward: rewardId && `rewards/${rewardId}`,
-    });
+    };
+    const records = await readOrderRecords(
+      context,
+      input.orderId,
+      paths,
+      input.expectedPackageUses,
+    );
     const { originBranch } = await context.read({
       originBranch: `branches/${records.order.originBranchId}`,
     });

@@ -1,5 +1,7 @@
 import { DomainError } from "../../../domain/DomainError.js";
-import { BUSINESS_PATH } from "../shared/commitOptimistically.js";
+import { listPackageUses } from "../../../domain/prepaid/packageUse.js";
+import { BUSINESS_PATH } from "../../../domain/writes.js";
+import { readCustomerPackages } from "../prepaid/readPrepaidRecords.js";
 
 /** Returns `{ business, staff, orders, customers }` and the records of `otherPaths`. */
 export async function readRecordsOfOrders({ staff, read }, orderIds, otherPaths) {
@@ -17,12 +19,20 @@ export async function readRecordsOfOrders({ staff, read }, orderIds, otherPaths)
   return { ...records, staff, customers };
 }
 
-/** Returns `{ business, staff, order, customer }` and the records of `otherPaths`. */
-export async function readOrderRecords(context, orderId, otherPaths) {
+/**
+ * Returns `{ business, staff, order, customer, customerPackages }` and the records of `otherPaths`.
+ * The packages include those of `otherPaths.newCustomer`, and those that `packageUses` name.
+ */
+export async function readOrderRecords(context, orderId, otherPaths, packageUses = []) {
   const { orders, customers, ...records } = await readRecordsOfOrders(
     context,
     [orderId],
     otherPaths,
   );
-  return { ...records, order: orders[0], customer: customers[0] };
+  const customerPackages = await readCustomerPackages(
+    context.read,
+    [...customers, records.newCustomer].filter(Boolean),
+    [...listPackageUses(orders[0].lines), ...packageUses],
+  );
+  return { ...records, order: orders[0], customer: customers[0], customerPackages };
 }

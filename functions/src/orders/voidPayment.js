@@ -12,8 +12,11 @@ export const voidPayment = defineOptimisticSave(
   async (input, context) => {
     const { paymentId } = input;
     const { payment } = await context.read({ payment: `payments/${paymentId}` });
-    if (!payment) {
-      throw new DomainError("payment/not-voidable", `paymentId ${paymentId} does not exist`);
+    if (!payment?.orderId) {
+      throw new DomainError(
+        "payment/not-voidable",
+        `paymentId ${paymentId} is not a payment of an order`,
+      );
     }
     const sessionId = getAffectedSessionId(payment);
     const orderIds = [payment.orderId, input.replacement?.orderId ?? payment.orderId];

@@ -5,9 +5,6 @@ import { toRecord } from "../../../domain/record.js";
 import { toDocumentData } from "../../../domain/writes.js";
 import { firestore, getBusinessReference } from "./firebase.js";
 
-/** The path of the business document, to which every other path is relative. */
-export const BUSINESS_PATH = "";
-
 const MAX_ATTEMPT_COUNT = 40;
 const BACKOFF_STEP_MS = 100;
 const MAX_BACKOFF_MS = 400;

@@ -10,6 +10,8 @@ import Text from "../../../components/Text.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { lineDraftSchema, stepQuantityText } from "../../../domain/orders/lineDraft.js";
 import { formatQuantity, UNIT_SYMBOLS } from "../../../domain/quantity.js";
+import { formatLinePrice } from "../../../utils/orderDisplay.js";
+import { useCoveredLine } from "../../prepaid/order/useCoveredLine.js";
 import { formatSpeed, formatUnitPrice } from "../../services/serviceDisplay.js";
 import QuantityInput from "./QuantityInput.js";
 
@@ -33,10 +35,11 @@ export default function LineCard({
   const draft = { terms: termsField.value, quantityText: quantity.field.value };
   const { serviceId, name, unit, unitPriceIdr } = draft.terms;
   const { error } = quantity.fieldState;
-  const line = lineDraftSchema.safeParse(draft).data;
+  const line = useCoveredLine(control, lineDraftSchema.safeParse(draft).data);
   const minimumHint =
     line?.qty > line?.measuredQty &&
     t("orders.lines.minimumBilled", { quantity: formatQuantity(line.qty, unit) });
+  const packageHint = line?.packageUses.length > 0 && formatLinePrice(t, line);
   const speedOptions = speeds.map((service) => ({
     value: service.id,
     label:
@@ -72,7 +75,7 @@ export default function LineCard({
       {speeds.length > 1 && (
         <SegmentedControl options={speedOptions} value={serviceId} onChange={selectSpeed} />
       )}
-      <Field hint={minimumHint} error={error && { code: error.message }}>
+      <Field hint={minimumHint || packageHint} error={error && { code: error.message }}>
         <Row>
           {unit !== "kg" && renderStepButton(-1, "remove", t("orders.lines.decrease", { name }))}
           <QuantityInput

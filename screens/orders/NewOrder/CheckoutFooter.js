@@ -13,7 +13,7 @@ import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
 import { useOrderPricing } from "./useOrderPricing.js";
 
 /** The running total and the payment step. Calls `onSave({ lines, expectedTotalIdr, sessionId, tenders })`. */
-export default function CheckoutFooter({ form, options, branchId, mutation, onSave }) {
+export default function CheckoutFooter({ form, options, branchId, customerId, mutation, onSave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pendingSave } = mutation;
@@ -50,6 +50,7 @@ export default function CheckoutFooter({ form, options, branchId, mutation, onSa
         <PaymentSheet
           balanceIdr={pricing.totalIdr}
           branchId={branchId}
+          customerId={customerId}
           mutation={mutation}
           submitLabel={t("orders.form.payAndSave")}
           secondaryAction={{ label: t("orders.form.payLater"), onPress: saveUnpaidOrder }}

@@ -3,9 +3,11 @@ import Avatar from "../../../components/Avatar.js";
 import ListRow from "../../../components/ListRow.js";
 import Text from "../../../components/Text.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
+import { usePrepaidText } from "../../prepaid/usePrepaidText.js";
 
 export default function OrderCustomerRow({ customer, ...rowProps }) {
   const { t } = useTranslation();
+  const balanceTexts = usePrepaidText().listBalanceTexts(customer);
   const { name, phone, points, balanceIdr } = customer;
   const profileText = [phone && formatPhoneNumber(phone), t("orders.points", { count: points })]
     .filter(Boolean)
@@ -13,6 +15,9 @@ export default function OrderCustomerRow({ customer, ...rowProps }) {
   const subtitle = (
     <>
       {profileText}
+      {balanceTexts.length > 0 && (
+        <Text variant="captionStrong" tone="primary">{`\n${balanceTexts.join(" · ")}`}</Text>
+      )}
       {balanceIdr > 0 && (
         <Text variant="captionStrong" tone="warning">
           {`\n${t("orders.customer.debt", { balanceIdr })}`}

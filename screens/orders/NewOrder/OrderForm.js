@@ -5,11 +5,14 @@ import ScreenContainer from "../../../components/ScreenContainer.js";
 import { createLineDraft } from "../../../domain/orders/lineDraft.js";
 import { newOrderFormSchema } from "../../../domain/orders/orderFormSchemas.js";
 import { toLineInput } from "../../../domain/orders/orderInputSchemas.js";
+import { listValidPackages } from "../../../domain/prepaid/balances.js";
 import { listBranchServices } from "../../../domain/services/branchPrices.js";
 import { findLastFragrance } from "../../../domain/services/fragrances.js";
 import { useOwnCashSession } from "../../../hooks/cash/useCashSessions.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
+import PackageUseCard from "../../prepaid/order/PackageUseCard.js";
+import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 import LineEditor from "../LineEditor/LineEditor.js";
 import { useRepricing } from "../LineEditor/useRepricing.js";
 import CheckoutFooter from "./CheckoutFooter.js";
@@ -31,13 +34,21 @@ const DEFAULT_OPTIONS = {
   reward: null,
 };
 
-/** A returning customer starts with their last service and fragrance. */
+/** Prefers a service that a package covers, and among several the customer's last one. */
+function findUsualService(customer, services) {
+  const coveredIds = listValidPackages(customer, new Date()).flatMap(
+    ({ serviceIds }) => serviceIds,
+  );
+  const coveredServices = services.filter(({ id }) => coveredIds.includes(id));
+  const isLastService = ({ id }) => id === customer.lastServiceId;
+  return coveredServices.find(isLastService) ?? coveredServices[0] ?? services.find(isLastService);
+}
+
+/** A returning customer starts with their usual service and last fragrance. */
 function createDefaultValues(customer, services, fragrances) {
-  const lastService = services.find((service) => service.id === customer.lastServiceId);
+  const service = findUsualService(customer, services);
   return {
-    lines: lastService
-      ? [{ ...createLineDraft(lastService), autoFocus: true, isSuggested: true }]
-      : [],
+    lines: service ? [{ ...createLineDraft(service), autoFocus: true, isSuggested: true }] : [],
     pieceCount: "",
     fragrance: findLastFragrance(customer, fragrances),
   };
@@ -57,6 +68,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
       createDefaultValues(customer, listBranchServices(services, branch.id), business.fragrances),
   );
   const { control } = form;
+  const { getPackageInput } = usePackageUse();
 
   function updateOptions(changes) {
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
@@ -80,6 +92,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
     const input = {
       ...details,
       ...payment,
+      ...getPackageInput(lines),
       pieceCount,
       fragrance,
       branchId: branch.id,
@@ -100,6 +113,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
           form={form}
           options={options}
           branchId={branch.id}
+          customerId={customer.id}
           mutation={createOrder}
           onSave={saveOrder}
         />
@@ -124,6 +138,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
           </>
         }
       />
+      <PackageUseCard control={control} />
       <OrderOptions
         form={form}
         customer={customer}

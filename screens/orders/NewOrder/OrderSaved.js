@@ -13,11 +13,12 @@ import { useOrderPayments } from "../../../hooks/payments/useOrderPayments.js";
 import { useFollowUps } from "../../../hooks/saves/usePendingSaves.js";
 import { spacing } from "../../../theme/index.js";
 import ChangeBanner from "../../payments/ChangeBanner.js";
+import SurplusBanner from "../../prepaid/order/SurplusBanner.js";
 import OrderQrCode from "../OrderQrCode.js";
 import SavedOrderActions from "./SavedOrderActions.js";
 import SavedOrderSummary from "./SavedOrderSummary.js";
 
-export default function OrderSaved({ savedOrder: { orderId, code, changeIdr } }) {
+export default function OrderSaved({ savedOrder: { orderId, code, changeIdr, surplusIdr } }) {
   const { t } = useTranslation();
   const order = useOrder(orderId);
   const payments = useOrderPayments(orderId);
@@ -27,6 +28,7 @@ export default function OrderSaved({ savedOrder: { orderId, code, changeIdr } })
     <ScreenContainer footer={<SavedOrderActions orderId={orderId} order={order.data} />}>
       <SuccessHeader title={t("orders.saved.title")} />
       <ChangeBanner changeIdr={changeIdr} />
+      <SurplusBanner surplusIdr={surplusIdr} />
       {followUps.map((followUp) => (
         <FollowUpNotice key={followUp.id} followUp={followUp} />
       ))}

@@ -7,6 +7,7 @@ import { formatRupiah } from "../../../domain/money.js";
 import { formatQuantity } from "../../../domain/quantity.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
+import RemainingRows from "../../prepaid/order/RemainingRows.js";
 import DeductionRows from "../DeductionRows.js";
 import OrderPaymentBadge from "../OrderPaymentBadge.js";
 import OrderStatusBadge from "../OrderStatusBadge.js";
@@ -37,6 +38,7 @@ export default function SavedOrderSummary({ order, payments }) {
           value={formatRupiah(payment.tenderedIdr)}
         />
       ))}
+      <RemainingRows order={order} />
       <PointsEarnedRow pointsEarned={order.pointsEarned} />
       <Row wrap justify="space-between">
         <Text tone="secondary">{t("orders.saved.status")}</Text>

@@ -3,12 +3,13 @@ import { captureDomainError } from "../../../domain/captureDomainError.js";
 import { listValidLines } from "../../../domain/orders/lineDraft.js";
 import { calculateOrderPricing } from "../../../domain/orders/orderPricing.js";
 import { useSession } from "../../../hooks/useSession.js";
+import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 
 /** Prices the lines of `form` that have a valid quantity. `isComplete` means that all of them do. */
 export function useOrderPricing(form, options) {
   const { rounding } = useSession().business;
   const lineDrafts = useWatch({ control: form.control, name: "lines" });
-  const lines = listValidLines(lineDrafts);
+  const lines = usePackageUse().applyPackages(listValidLines(lineDrafts));
   const { value: pricing, error } = captureDomainError(() =>
     calculateOrderPricing({ ...options, lines, rounding }),
   );

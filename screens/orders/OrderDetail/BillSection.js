@@ -8,6 +8,7 @@ import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
 import BalanceBanner from "../../payments/BalanceBanner.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
+import RemainingRows from "../../prepaid/order/RemainingRows.js";
 import DeductionRows from "../DeductionRows.js";
 import PointsEarnedRow from "../PointsEarnedRow.js";
 
@@ -42,6 +43,7 @@ export default function BillSection({ order, payments }) {
         <DetailRow label={t("orderDetail.writtenOff")} value={formatRupiah(-writtenOffIdr)} />
       )}
       <ErrorText error={payments.error} />
+      <RemainingRows order={order} />
       <PointsEarnedRow pointsEarned={order.pointsEarned} />
       <BalanceBanner balanceIdr={balanceIdr} />
       <RefundDueBanner refundDueIdr={refundDueIdr} />

@@ -1,0 +1,61 @@
+import { limit, orderBy, query, where } from "firebase/firestore";
+import { MAX_BRANCH_COUNT } from "../../domain/branches/branch.js";
+import { MAX_PACKAGE_COUNT } from "../../domain/prepaid/catalogPackage.js";
+import { getBusinessCollection, getBusinessDocument } from "../references.js";
+
+const RECENT_PACKAGE_COUNT = 30;
+
+export function queryPackages(client, { archived }) {
+  return query(
+    getBusinessCollection(client, "packages"),
+    where("archived", "==", archived),
+    orderBy("priceIdr"),
+    limit(MAX_PACKAGE_COUNT),
+  );
+}
+
+export function getPackageReference(client, packageId) {
+  return getBusinessDocument(client, "packages", packageId);
+}
+
+function queryByCustomer(client, collectionName, customerId) {
+  return query(
+    getBusinessCollection(client, collectionName),
+    where("customerId", "==", customerId),
+    orderBy("createdAt", "desc"),
+  );
+}
+
+export function queryCustomerPackages(client, customerId) {
+  return query(
+    queryByCustomer(client, "customerPackages", customerId),
+    limit(RECENT_PACKAGE_COUNT),
+  );
+}
+
+export function queryPrepaidLedger(client, customerId) {
+  return queryByCustomer(client, "prepaidLedger", customerId);
+}
+
+export function getPrepaidEntryReference(client, entryId) {
+  return getBusinessDocument(client, "prepaidLedger", entryId);
+}
+
+/** `filter` is "nearlyUsed", "expiring" (up to `expiringLimitMs`) or "all". */
+export function queryPrepaidCustomers(client, { filter, expiringLimitMs }) {
+  const customers = getBusinessCollection(client, "customers");
+  if (filter === "expiring") {
+    const field = "prepaid.nextExpiresAt";
+    return query(customers, where(field, "<=", new Date(expiringLimitMs)), orderBy(field));
+  }
+  const field = filter === "all" ? "prepaid.hasBalance" : "prepaid.hasNearlyUsedPackage";
+  return query(customers, where(field, "==", true), orderBy("sortName"));
+}
+
+export function queryLiabilitySummaries(client) {
+  return query(
+    getBusinessCollection(client, "summaries"),
+    where("kind", "==", "prepaid"),
+    limit(MAX_BRANCH_COUNT),
+  );
+}

@@ -1,0 +1,10 @@
+export { adjustDeposit } from "./adjustDeposit.js";
+export { adjustPackage } from "./adjustPackage.js";
+export { extendPackage } from "./extendPackage.js";
+export { payOutDeposit } from "./payOutDeposit.js";
+export { recordPackageReminder } from "./recordPackageReminder.js";
+export { savePackage } from "./savePackage.js";
+export { sellPackage } from "./sellPackage.js";
+export { setPackageArchived } from "./setPackageArchived.js";
+export { topUpDeposit } from "./topUpDeposit.js";
+export { voidPrepaidSale } from "./voidPrepaidSale.js";
