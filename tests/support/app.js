@@ -99,6 +99,10 @@ export async function pressTab(name) {
   fireEvent.press(await findLast(() => screen.queryAllByRole("tab", { name }), `tab ${name}`));
 }
 
+export async function setSwitch(label, isOn) {
+  fireEvent(await findLabel(label), "valueChange", isOn);
+}
+
 export async function fill(label, text) {
   fireEvent.changeText(await findLabel(label), text);
 }
