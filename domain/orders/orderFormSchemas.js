@@ -1,11 +1,12 @@
 import { z } from "zod";
 import { captureDomainError } from "../captureDomainError.js";
 import { DomainError } from "../DomainError.js";
-import { createParserSchema, optionalRupiahSchema, reasonSchema } from "../fieldSchemas.js";
+import { createParserSchema, optionalRupiahSchema } from "../fieldSchemas.js";
 import { parseRupiah } from "../money.js";
 import { normalizeText } from "../text.js";
 import { lineDraftsSchema } from "./lineDraft.js";
 import { orderDetailsSchema } from "./order.js";
+import { optionalPercentSchema } from "./orderInputSchemas.js";
 
 // A point is worth Rp1, so points are typed like an amount.
 function parsePoints(input) {
@@ -14,8 +15,6 @@ function parsePoints(input) {
   if (error) throw new DomainError("order/invalid-points", `input "${input}" is not a point count`);
   return value;
 }
-
-export const orderCorrectionSchema = z.object({ lines: lineDraftsSchema, reason: reasonSchema });
 
 /** The piece count is typed beside a weight, so an order without a weight has none. */
 export const newOrderFormSchema = z.preprocess(
@@ -32,6 +31,7 @@ export const orderNoteSchema = orderDetailsSchema.pick({ note: true });
 
 export const orderDeductionsSchema = z.object({
   discountIdr: optionalRupiahSchema,
+  discountPercent: optionalPercentSchema,
   pointsRedeemed: createParserSchema(parsePoints, 0),
   reward: z.any(),
 });

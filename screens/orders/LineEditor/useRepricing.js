@@ -2,8 +2,10 @@ import { useEffect } from "react";
 import { toLineDraft } from "../../../domain/orders/lineDraft.js";
 import { useStableCallback } from "../../../hooks/useStableCallback.js";
 
+const REPRICING_CODES = ["order/total-changed", "order/reward-changed"];
+
 /**
- * When `saveError` reports a changed total, shows the server's prices in `form`'s lines, and calls
+ * When `saveError` reports changed prices, shows the server's prices in `form`'s lines, and calls
  * `onRepriced(saveError.details)`.
  */
 export function useRepricing(form, saveError, onRepriced) {
@@ -13,6 +15,6 @@ export function useRepricing(form, saveError, onRepriced) {
   });
 
   useEffect(() => {
-    if (saveError?.code === "order/total-changed") applyPrices(saveError.details);
+    if (REPRICING_CODES.includes(saveError?.code)) applyPrices(saveError.details);
   }, [saveError, applyPrices]);
 }

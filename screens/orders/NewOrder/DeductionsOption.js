@@ -1,18 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import DeductionsSheet from "./DeductionsSheet.js";
+import DeductionsSheet from "../Deductions/DeductionsSheet.js";
+import { formatDeductions } from "../Deductions/formatDeductions.js";
 import OptionTile from "./OptionTile.js";
 
 /** The limits depend on the subtotal, so the sheet opens only once `form`'s lines are valid. */
 export default function DeductionsOption({ form, customer, deductions, onChange }) {
   const { t } = useTranslation();
   const [validLines, setValidLines] = useState(null);
-  const { discountIdr, pointsRedeemed, reward } = deductions;
-  const summaryParts = [
-    discountIdr > 0 && t("orders.deductions.discountSummary", { discountIdr }),
-    pointsRedeemed > 0 && t("orders.points", { count: pointsRedeemed }),
-    reward?.name,
-  ];
 
   return (
     <>
@@ -20,7 +15,7 @@ export default function DeductionsOption({ form, customer, deductions, onChange 
         icon="pricetag-outline"
         title={t("orders.form.options.deductions")}
         accessibilityLabel={t("orders.deductions.title")}
-        summary={summaryParts.filter(Boolean).join(" · ")}
+        summary={formatDeductions(t, deductions)}
         onPress={form.handleSubmit(({ lines }) => setValidLines(lines))}
       />
       {validLines && (

@@ -8,7 +8,7 @@ export default function DraftSheet({
   form,
   summary,
   submitLabel,
-  isRefused = false,
+  isInvalid = false,
   onChange,
   onClose,
   ...sheetProps
@@ -29,7 +29,7 @@ export default function DraftSheet({
           {summary}
           <Button
             label={submitLabel}
-            disabled={isRefused}
+            disabled={isInvalid}
             onPress={form.handleSubmit(applyValues)}
           />
         </>

@@ -1,5 +1,6 @@
 import Card from "../../../components/Card.js";
 import DeductionRows from "../DeductionRows.js";
+import RewardSurplusNotice from "../Deductions/RewardSurplusNotice.js";
 import { useOrderPricing } from "./useOrderPricing.js";
 
 /** Itemizes the deductions and the delivery fee. The footer shows rounding by itself. */
@@ -12,6 +13,7 @@ export default function OrderBill({ form, options }) {
   return (
     <Card>
       <DeductionRows pricing={pricing} />
+      <RewardSurplusNotice pricing={pricing} />
     </Card>
   );
 }

@@ -25,14 +25,16 @@ export function PieceCountError({ control }) {
   return <ErrorText error={errors.pieceCount && { code: "order/invalid-piece-count" }} />;
 }
 
-/** A second tap clears the choice. */
-export function FragranceField({ control }) {
-  const { fragrances } = useSession().business;
+/** A second tap clears the choice. A `savedFragrance` is offered even after it has left the list. */
+export function FragranceField({ control, label, savedFragrance }) {
+  const { business } = useSession();
+  const fragrances = [...new Set([...business.fragrances, savedFragrance])].filter(Boolean);
   const { field } = useController({ control, name: "fragrance" });
   if (fragrances.length === 0) return null;
 
   return (
     <ChipGroup
+      label={label}
       layout="scroll"
       options={fragrances.map((name) => ({ value: name, label: name }))}
       value={field.value}

@@ -4,7 +4,7 @@ import Banner from "../../../components/Banner.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { createLineDraft } from "../../../domain/orders/lineDraft.js";
 import { newOrderFormSchema } from "../../../domain/orders/orderFormSchemas.js";
-import { toLineInput } from "../../../domain/orders/orderInputSchemas.js";
+import { toDeductionsInput, toLineInput } from "../../../domain/orders/orderInputSchemas.js";
 import { listValidPackages } from "../../../domain/prepaid/balances.js";
 import { listBranchServices } from "../../../domain/services/branchPrices.js";
 import { findLastFragrance } from "../../../domain/services/fragrances.js";
@@ -91,6 +91,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
     const { photos, deliveryRequest, reward, dueAt, ...details } = options;
     const input = {
       ...details,
+      ...toDeductionsInput({ ...details, reward }),
       ...payment,
       ...getPackageInput(lines),
       pieceCount,
@@ -98,7 +99,6 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
       branchId: branch.id,
       customerId: customer.id,
       lines: lines.map(toLineInput),
-      rewardId: reward?.id ?? null,
       dueAt: dueAt?.toISOString() ?? null,
     };
     createOrder.run(input, { customerName: customer.name, lines, photos, deliveryRequest });

@@ -146,6 +146,25 @@ describe("a refused order", () => {
     await business.seed("services/archived", { name: "Jas", archived: true });
   });
 
+  test("reports the limit for a cashier's discount above it", async () => {
+    await business.seed("", { maxDiscountPercent: 20 });
+
+    await expect(sendOrder({ discountIdr: 4901, expectedTotalIdr: 19599 })).rejects.toMatchObject({
+      code: "order/discount-exceeds-limit",
+      details: { limitIdr: 4900 },
+    });
+  });
+
+  test("reports a reward's new cost, although the total is the same", async () => {
+    await business.seed("rewards/bag", { name: "Tas", costPoints: 2400, discountIdr: 0 });
+    const expectedReward = { costPoints: 2000, discountIdr: 0 };
+
+    await expect(sendOrder({ rewardId: "bag", expectedReward })).rejects.toMatchObject({
+      code: "order/reward-changed",
+      details: { reward: { costPoints: 2400 } },
+    });
+  });
+
   test("reports the catalog's total for a forged one", async () => {
     const request = sendOrder({ lines: [{ ...LINE, measuredQty: 10 }], expectedTotalIdr: 1000 });
 

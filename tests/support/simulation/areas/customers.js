@@ -12,29 +12,41 @@ async function addCustomers({ owner }) {
 
 function compareCustomers({ customers, orders, pointsLedger, branches }) {
   const activeOrders = orders.filter((order) => order.status !== "cancelled");
-  return customers.flatMap(({ id: customerId, points, balanceIdr, branchBalancesIdr }) => [
-    [
-      `customer ${customerId} points by ledger`,
-      points,
-      sumWhere(pointsLedger, "delta", { customerId }),
+  return customers.flatMap(
+    ({ id: customerId, points, balanceIdr, branchBalancesIdr, orderCount, totalSpendIdr }) => [
+      [
+        `customer ${customerId} orderCount`,
+        orderCount,
+        activeOrders.filter((order) => order.customerId === customerId).length,
+      ],
+      [
+        `customer ${customerId} totalSpendIdr`,
+        totalSpendIdr,
+        sumWhere(activeOrders, "totalIdr", { customerId }),
+      ],
+      [
+        `customer ${customerId} points by ledger`,
+        points,
+        sumWhere(pointsLedger, "delta", { customerId }),
+      ],
+      [
+        `customer ${customerId} points by orders`,
+        points,
+        sumWhere(activeOrders, "pointsEarned", { customerId }) -
+          sumWhere(activeOrders, "pointsRedeemed", { customerId }),
+      ],
+      [
+        `customer ${customerId} balanceIdr`,
+        balanceIdr,
+        sumWhere(orders, "balanceIdr", { customerId }),
+      ],
+      ...branches.map(({ id: branchId }) => [
+        `customer ${customerId} balance in ${branchId}`,
+        branchBalancesIdr[branchId] ?? 0,
+        sumWhere(orders, "balanceIdr", { customerId, branchId }),
+      ]),
     ],
-    [
-      `customer ${customerId} points by orders`,
-      points,
-      sumWhere(activeOrders, "pointsEarned", { customerId }) -
-        sumWhere(activeOrders, "pointsRedeemed", { customerId }),
-    ],
-    [
-      `customer ${customerId} balanceIdr`,
-      balanceIdr,
-      sumWhere(orders, "balanceIdr", { customerId }),
-    ],
-    ...branches.map(({ id: branchId }) => [
-      `customer ${customerId} balance in ${branchId}`,
-      branchBalancesIdr[branchId] ?? 0,
-      sumWhere(orders, "balanceIdr", { customerId, branchId }),
-    ]),
-  ]);
+  );
 }
 
 export const CUSTOMERS_AREA = {

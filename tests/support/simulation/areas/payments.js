@@ -22,7 +22,14 @@ function getStoredPaymentEffect({ id, kind, amountIdr }) {
 function createPaymentInput(context) {
   const { random, sessionId } = context;
   const order = pickOrder(context, ({ hasBalance }) => hasBalance);
-  return order && { orderId: order.id, sessionId, ...createTender(random, order.balanceIdr) };
+  if (!order) return null;
+  const { id: orderId, balanceIdr } = order;
+  return {
+    orderId,
+    sessionId,
+    expectedBalanceIdr: balanceIdr,
+    ...createTender(random, balanceIdr),
+  };
 }
 
 function createSettlementInput({ random, branch, sessionId, customerIds, records }) {
@@ -44,17 +51,43 @@ function createSettlementInput({ random, branch, sessionId, customerIds, records
   };
 }
 
+function createReplacement(context, payment) {
+  const { random } = context;
+  if (payment.kind !== "payment" || random.nextBoolean(0.5)) return null;
+  const otherOrder = random.nextBoolean(0.5)
+    ? pickOrder(context, ({ hasBalance }) => hasBalance)
+    : null;
+  return {
+    orderId: otherOrder?.id ?? payment.orderId,
+    method: random.pickItem(PAYMENT_METHODS),
+    amountIdr: Math.min(payment.amountIdr, otherOrder?.balanceIdr ?? Infinity),
+  };
+}
+
 function createVoidInput(context) {
-  const payment = pickRecent(
-    context,
-    "payments",
-    ({ kind, sessionId }) => kind === "payment" && sessionId === context.sessionId,
+  const { client, random, records } = context;
+  const payments = records.payments.filter(
+    ({ kind, orderId, sessionId }) =>
+      kind !== "void" &&
+      orderId !== null &&
+      (client.staff.role === "owner" || sessionId === context.sessionId),
   );
-  return payment && { paymentId: payment.id, reason: REASON };
+  const payment = random.pickItem(payments);
+  if (!payment) return null;
+  return {
+    paymentId: payment.id,
+    replacement: createReplacement(context, payment),
+    reason: REASON,
+  };
 }
 
 function createRefundInput(context) {
-  const order = pickOrder(context, ({ refundDueIdr }) => refundDueIdr > 0);
+  const order = pickRecent(
+    context,
+    "orders",
+    ({ refundDueIdr, branchId, originBranchId }) =>
+      refundDueIdr > 0 && [branchId, originBranchId].includes(context.branch.id),
+  );
   if (!order) return null;
   return {
     orderId: order.id,
@@ -87,9 +120,12 @@ export const PAYMENTS_AREA = {
     },
     {
       command: voidPayment,
-      weight: 2,
+      weight: 3,
       createInput: createVoidInput,
-      listEffects: ({ input }) => [[`payment ${input.paymentId}-void`, 1]],
+      listEffects: ({ saveId, input }) => [
+        [`payment ${input.paymentId}-void`, 1],
+        [`payments of save ${saveId}`, input.replacement?.amountIdr ?? 0],
+      ],
     },
     {
       command: refundOrder,

@@ -8,10 +8,17 @@ import QueryView from "../../../components/QueryView.js";
 import StatusBadge from "../../../components/StatusBadge.js";
 import { useRewards } from "../../../hooks/loyalty/useRewards.js";
 
+/** A reward that the order holds is listed with the order's terms, even after it was deleted. */
+function includeHeldRewards(rewards, heldRewards) {
+  const entries = [...rewards, ...heldRewards].filter(Boolean).map((reward) => [reward.id, reward]);
+  return [...new Map(entries).values()];
+}
+
 /** Toggles one reward that `points` can pay for. `value` is a reward or null. */
-export default function RewardPicker({ points, value, onChange }) {
+export default function RewardPicker({ points, value, savedReward, onChange }) {
   const { t } = useTranslation();
   const rewards = useRewards();
+  const data = rewards.data && includeHeldRewards(rewards.data, [savedReward, value]);
 
   function renderReward(reward) {
     const { id, name, costPoints, discountIdr } = reward;
@@ -42,7 +49,7 @@ export default function RewardPicker({ points, value, onChange }) {
   }
 
   return (
-    <QueryView result={rewards} skeletonHeights={[72]} emptyState={null}>
+    <QueryView result={{ ...rewards, data }} skeletonHeights={[72]} emptyState={null}>
       {(records) => (
         <Field label={t("orders.deductions.rewards")}>
           <ListCard>{records.map(renderReward)}</ListCard>

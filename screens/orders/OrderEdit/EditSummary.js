@@ -1,28 +1,18 @@
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Card from "../../../components/Card.js";
 import DetailRow from "../../../components/DetailRow.js";
 import Divider from "../../../components/Divider.js";
-import ErrorText from "../../../components/ErrorText.js";
-import { captureDomainError } from "../../../domain/captureDomainError.js";
 import { formatInteger, formatRupiah } from "../../../domain/money.js";
-import { listValidLines } from "../../../domain/orders/lineDraft.js";
 import { calculateBalanceFields } from "../../../domain/orders/orderBalance.js";
-import { calculateCorrectedPricing } from "../../../domain/orders/orderPricing.js";
 import BalanceBanner from "../../payments/BalanceBanner.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
 import DeductionRows from "../DeductionRows.js";
+import RewardSurplusNotice from "../Deductions/RewardSurplusNotice.js";
 
-export default function CorrectionSummary({ control, order }) {
+/** What the edited `pricing` changes in `order`'s bill. */
+export default function EditSummary({ order, pricing }) {
   const { t } = useTranslation();
-  const lines = listValidLines(useWatch({ control, name: "lines" }));
-  if (lines.length === 0) return null;
-  const { value: pricing, error } = captureDomainError(() =>
-    calculateCorrectedPricing(order, lines),
-  );
-  if (error) return <ErrorText error={error} />;
-
-  const { balanceIdr, refundDueIdr } = calculateBalanceFields(
+  const { balanceIdr, refundDueIdr, writtenOffIdr } = calculateBalanceFields(
     order,
     { ...order, ...pricing },
     order.pointsPerIdr,
@@ -31,26 +21,30 @@ export default function CorrectionSummary({ control, order }) {
 
   return (
     <Card>
-      <DetailRow
-        label={t("orders.correction.previousTotal")}
-        value={formatRupiah(order.totalIdr)}
-      />
+      <DetailRow label={t("corrections.edit.previousTotal")} value={formatRupiah(order.totalIdr)} />
       <Divider isDashed />
       <DeductionRows pricing={pricing} />
       <DetailRow
         isTotal
-        label={t("orders.correction.newTotal")}
+        label={t("corrections.edit.newTotal")}
         value={formatRupiah(pricing.totalIdr)}
       />
       {order.paidIdr > 0 && (
         <DetailRow label={t("orders.bill.paid")} value={formatRupiah(-order.paidIdr)} />
       )}
+      {writtenOffIdr > 0 && (
+        <DetailRow
+          label={t("corrections.timeline.writeOff")}
+          value={formatRupiah(-writtenOffIdr)}
+        />
+      )}
       {returnedPoints > 0 && (
         <DetailRow
-          label={t("orders.correction.pointsReturned")}
+          label={t("corrections.edit.pointsReturned")}
           value={formatInteger(returnedPoints)}
         />
       )}
+      <RewardSurplusNotice pricing={pricing} />
       <BalanceBanner balanceIdr={balanceIdr} />
       <RefundDueBanner refundDueIdr={refundDueIdr} />
     </Card>

@@ -1,0 +1,104 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Banner from "../../../components/Banner.js";
+import FormField from "../../../components/FormField.js";
+import FormScreen from "../../../components/FormScreen.js";
+import { editOrder } from "../../../data/orders/commands.js";
+import { orderEditFormSchema, toEditFormValues } from "../../../domain/orders/orderEditForm.js";
+import { toDeductionsInput, toLineInput } from "../../../domain/orders/orderInputSchemas.js";
+import { useOrderMutation } from "../../../hooks/orders/useOrderMutations.js";
+import { useFrozenValue } from "../../../hooks/useFrozenValue.js";
+import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { formatLineSummary } from "../../../utils/orderDisplay.js";
+import LineEditor from "../LineEditor/LineEditor.js";
+import { useRepricing } from "../LineEditor/useRepricing.js";
+import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
+import EditDetailFields from "./EditDetailFields.js";
+import EditOptions from "./EditOptions.js";
+import EditSummary from "./EditSummary.js";
+import { useEditedPricing } from "./useEditedPricing.js";
+import { useExpectedRevision } from "./useExpectedRevision.js";
+
+export default function OrderEditForm({ order: liveOrder, customer, services }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useSchemaForm(orderEditFormSchema, toEditFormValues(liveOrder));
+  const mutation = useOrderMutation(editOrder, liveOrder, {
+    getAmount: ({ expectedTotalIdr }) => expectedTotalIdr,
+    successMessage: t("corrections.edit.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+  const order = useFrozenValue(liveOrder, mutation.isPending || mutation.isSuccess);
+  const { expectedRevision, isRebased } = useExpectedRevision(order, form, mutation.error);
+  const { pricing, isRepriced, error } = useEditedPricing(form.control, order, customer);
+  const weightConfirmation = useWeightConfirmation(saveEdit);
+  useRepricing(form, mutation.error, ({ reward }) =>
+    form.setValue("deductions", { ...form.getValues("deductions"), reward }),
+  );
+
+  function saveEdit({ lines, deductions, dueAt, reason, ...details }) {
+    mutation.run({
+      orderId: order.id,
+      expectedRevision,
+      expectedTotalIdr: pricing.totalIdr,
+      lines: lines.map(toLineInput),
+      deductions: toDeductionsInput(deductions),
+      details,
+      dueAt: dueAt?.toISOString() ?? null,
+      reason,
+    });
+  }
+
+  function submitEdit(values) {
+    if (!isRepriced) saveEdit(values);
+    else if (values.reason !== "") weightConfirmation.confirmWeights(values);
+    else form.setError("reason", { message: "order/reason-required" }, { shouldFocus: true });
+  }
+
+  return (
+    <FormScreen
+      title={t("corrections.edit.title")}
+      form={form}
+      mutation={error ? { ...mutation, error, isDisabled: true } : mutation}
+      submitLabel={t("corrections.edit.save")}
+      onSubmit={submitEdit}
+    >
+      {isRebased && (
+        <Banner
+          tone="warning"
+          icon="sync-outline"
+          title={t("corrections.edit.conflictTitle")}
+          message={t("corrections.edit.conflictMessage", {
+            summary: formatLineSummary(order.lines),
+          })}
+        />
+      )}
+      <Banner
+        tone="neutral"
+        icon="receipt-outline"
+        title={`${order.code} · ${order.customerName}`}
+        message={order.status === "delivered" && t("corrections.edit.deliveredMessage")}
+      />
+      <LineEditor
+        form={form}
+        services={services}
+        branchId={order.originBranchId}
+        savedLines={order.lines}
+      />
+      <EditOptions form={form} order={order} customer={customer} />
+      {isRepriced && pricing && <EditSummary order={order} pricing={pricing} />}
+      {isRepriced && (
+        <FormField
+          form={form}
+          name="reason"
+          label={t("common.reason")}
+          hint={t("corrections.edit.reasonHint")}
+          placeholder={t("corrections.edit.reasonPlaceholder")}
+          multiline
+        />
+      )}
+      <EditDetailFields form={form} order={order} />
+      {weightConfirmation.sheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useWatch } from "react-hook-form";
+import { captureDomainError } from "../../../domain/captureDomainError.js";
+import { listValidLines } from "../../../domain/orders/lineDraft.js";
+import { assertEditedPricingAllowed, changesPricing } from "../../../domain/orders/orderEdit.js";
+import { calculateCorrectedPricing } from "../../../domain/orders/orderPricing.js";
+import { useSession } from "../../../hooks/useSession.js";
+
+/**
+ * Returns `{ pricing, isRepriced, error }` for the form's values. `pricing` is undefined while a line
+ * is incomplete, and `error` is what the server would answer.
+ */
+export function useEditedPricing(control, order, customer) {
+  const { business, staff } = useSession();
+  const [lineDrafts, deductions] = useWatch({ control, name: ["lines", "deductions"] });
+  const lines = listValidLines(lineDrafts);
+  if (lines.length === 0 || lines.length < lineDrafts.length) return { isRepriced: true };
+
+  const { value: pricing, error: pricingError } = captureDomainError(() =>
+    calculateCorrectedPricing({ ...order, deductions }, lines),
+  );
+  if (pricingError) return { isRepriced: true, error: pricingError };
+  if (!changesPricing(order, pricing)) return { pricing, isRepriced: false };
+
+  const { error } = captureDomainError(() =>
+    assertEditedPricingAllowed({ business, staff, order, customer }, pricing),
+  );
+  return { pricing, isRepriced: true, error };
+}
