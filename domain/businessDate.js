@@ -54,6 +54,12 @@ export function getEnclosingPeriod(period, unit) {
   return moment.utc(period, PERIOD_FORMATS[getPeriodUnit(period)]).format(PERIOD_FORMATS[unit]);
 }
 
+/** Returns `period` in the unit of `currentPeriod`, preferring that one if `period` contains it. */
+export function changePeriodUnit(period, currentPeriod) {
+  if (currentPeriod.startsWith(period)) return currentPeriod;
+  return getEnclosingPeriod(period, getPeriodUnit(currentPeriod));
+}
+
 /** Moves `period` by `count` of its own unit: `shiftPeriod("2027-01", -1)` is "2026-12". */
 export function shiftPeriod(period, count) {
   const unit = getPeriodUnit(period);

@@ -18,6 +18,10 @@ const DATE_STYLES = {
   year: "YYYY",
 };
 
+export function includesTime(style) {
+  return DATE_STYLES[style].includes("HH");
+}
+
 /** Formats the instant `date` in `timeZone`. `style` is a key of DATE_STYLES. */
 export function formatDate(date, style, { timeZone, language }) {
   return toZonedMoment(date, timeZone).locale(language).format(DATE_STYLES[style]);

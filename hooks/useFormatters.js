@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getBusinessDate, shiftPeriod } from "../domain/businessDate.js";
-import { formatDate, formatPeriod } from "../domain/dateFormat.js";
+import { formatDate, formatPeriod, includesTime } from "../domain/dateFormat.js";
 import { formatCompactRupiah } from "../utils/formatCompactRupiah.js";
 import { useSession } from "./useSession.js";
 
@@ -10,6 +10,13 @@ export function useFormatters(timeZoneOverride) {
   const { language } = i18n;
   const session = useSession();
   const timeZone = timeZoneOverride ?? session?.activeBranch.timeZone ?? "WIB";
+  const hasOtherZone = session?.branches.some((branch) => branch.timeZone !== timeZone);
+
+  /** A time names its zone whenever a branch is in another one. */
+  function formatZonedDate(date, style) {
+    const text = formatDate(date, style, { timeZone, language });
+    return hasOtherZone && includesTime(style) ? `${text}\u00a0${timeZone}` : text;
+  }
 
   /** Returns "Today", "Yesterday" or the date. */
   function formatRelativeDay(date) {
@@ -23,7 +30,7 @@ export function useFormatters(timeZoneOverride) {
   return {
     timeZone,
     formatRelativeDay,
-    formatDate: (date, style) => formatDate(date, style, { timeZone, language }),
+    formatDate: formatZonedDate,
     formatPeriod: (period, style) => formatPeriod(period, style, language),
     formatCompactRupiah: (amountIdr) => formatCompactRupiah(amountIdr, language),
   };

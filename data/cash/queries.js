@@ -4,6 +4,7 @@ import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 // Each staff member has at most one open session.
 const MAX_OPEN_SESSION_COUNT = 500;
+const MAX_CORRECTION_COUNT = 200;
 
 export function queryOpenCashSessions(client, { branchId }) {
   return query(
@@ -11,6 +12,15 @@ export function queryOpenCashSessions(client, { branchId }) {
     ...whereEqualUnlessNull("branchId", branchId),
     where("status", "==", "open"),
     limit(MAX_OPEN_SESSION_COUNT),
+  );
+}
+
+export function queryStaffCashSession(client, { staffId }) {
+  return query(
+    getBusinessCollection(client, "cashSessions"),
+    where("staffId", "==", staffId),
+    where("status", "==", "open"),
+    limit(1),
   );
 }
 
@@ -44,6 +54,7 @@ export function querySessionExpenses(client, sessionKeys) {
   return query(
     getBusinessCollection(client, "expenses"),
     ...whereInSession(sessionKeys),
+    where("isPrivate", "==", false),
     orderBy("date", "desc"),
   );
 }
@@ -56,8 +67,20 @@ export function querySessionMovements(client, sessionKeys) {
   );
 }
 
-export function getCashMovementReference(client, movementId) {
-  return getBusinessDocument(client, "cashMovements", movementId);
+/** Selects the records of `collection` that were voided or added after the session closed. */
+export function queryLaterCorrections(client, { collection, sessionId, branchId, staffId }) {
+  const sessionConstraints = whereInSession({ sessionId, branchId, staffId });
+  const readRuleConstraints = {
+    payments: [],
+    expenses: [...sessionConstraints, where("isPrivate", "==", false)],
+    cashDrops: sessionConstraints,
+  };
+  return query(
+    getBusinessCollection(client, collection),
+    ...readRuleConstraints[collection],
+    where("correctedSessionId", "==", sessionId),
+    limit(MAX_CORRECTION_COUNT),
+  );
 }
 
 /** Returns null without `sessionId`, which `runSave` reads as a missing record. */

@@ -13,6 +13,7 @@ export function queryExpenses(client, { branchId, period, timeZones }) {
   return query(
     getBusinessCollection(client, "expenses"),
     ...whereEqualUnlessNull("branchId", branchId),
+    ...(client.staff.role === "owner" ? [] : [where("isPrivate", "==", false)]),
     where("date", ">=", new Date(Math.min(...ranges.map(({ start }) => start)))),
     where("date", "<", new Date(Math.max(...ranges.map(({ end }) => end)))),
     orderBy("date", "desc"),

@@ -21,6 +21,10 @@ export function queryReceivableTotals(client, { branchId }) {
   return querySummaries(client, ["receivables"], branchId);
 }
 
+export function queryUnreviewedCounts(client, { branchId }) {
+  return querySummaries(client, ["unreviewedCounts"], branchId);
+}
+
 /** Selects the summaries of `kinds` within `firstPeriod` to `lastPeriod`. */
 export function queryPeriodSummaries(client, { kinds, branchId, firstPeriod, lastPeriod }) {
   return querySummaries(

@@ -27,6 +27,7 @@ function listBusinessDocuments(
     rounding: null,
     maxDiscountPercent: 20,
     pieceRateStages: [],
+    expenseCategories: {},
     gateway: null,
     hasChatChannel: false,
     format: CURRENT_FORMAT,

@@ -35,7 +35,7 @@ export function createAuditEvent({ sourceId, kind, group, stamp, ...details }) {
     staffId,
     staffName,
     at,
-    reviewed: null,
+    isReviewed: false,
   };
 }
 

@@ -3,7 +3,8 @@ import { PAYMENT_METHODS } from "../payments/payment.js";
 
 const PAYMENT_COUNT_DELTAS = { payment: 1, void: -1, refund: 0 };
 
-export function createCashSessionFields({ branchId, staff, openingIdr, openedAt }) {
+/** `remainder` is the cash of an earlier session that this one starts from, if any. */
+export function createCashSessionFields({ branchId, staff, openingIdr, remainder, openedAt }) {
   const zeroByMethod = Object.fromEntries(PAYMENT_METHODS.map((method) => [method, 0]));
   return {
     branchId,
@@ -11,6 +12,9 @@ export function createCashSessionFields({ branchId, staff, openingIdr, openedAt 
     staffName: staff.name,
     status: "open",
     openingIdr,
+    claimedRemainder: remainder
+      ? { sessionId: remainder.id, staffName: remainder.staffName, amountIdr: remainder.amountIdr }
+      : null,
     paymentTotalsIdr: zeroByMethod,
     paymentCounts: zeroByMethod,
     expensesIdr: 0,
@@ -18,6 +22,7 @@ export function createCashSessionFields({ branchId, staff, openingIdr, openedAt 
     movementsIdr: 0,
     lastEntryId: null,
     closingCountIdr: null,
+    remainderIdr: null,
     varianceIdr: null,
     closingNote: "",
     closedById: null,

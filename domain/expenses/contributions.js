@@ -1,7 +1,10 @@
-import { listPeriodContributions } from "../reports/contributions.js";
+import { createContribution, listPeriodContributions } from "../reports/contributions.js";
 
-export function listExpenseContributions({ branchId, category, amountIdr, date, voided }, lookups) {
+export function listExpenseContributions(expense, lookups) {
+  const { branchId, category, amountIdr, date, isPrivate, voided } = expense;
   if (voided) return [];
   const totals = { expensesIdr: amountIdr, categoriesIdr: { [category]: amountIdr } };
-  return listPeriodContributions({ branchId, at: date, totals }, lookups);
+  const [day, month] = listPeriodContributions({ branchId, at: date, totals }, lookups);
+  // Cashiers read their branch's day summaries, but no month summary.
+  return [isPrivate ? createContribution("privateDay", day) : day, month];
 }

@@ -41,11 +41,13 @@ function createExpectedCashBlocks(cashSession) {
   ];
 }
 
-function createClosingBlocks({ closingCountIdr, varianceIdr, closingNote }) {
+function createClosingBlocks({ closingCountIdr, remainderIdr, varianceIdr, closingNote }) {
   const tone = varianceIdr === 0 ? "success" : "danger";
   return [
     createAmountRow("Hasil hitung", closingCountIdr),
     createRow("Selisih", formatSignedRupiah(varianceIdr), { isTotal: true, tone }),
+    remainderIdr !== null && createAmountRow("Ditinggal di laci", remainderIdr),
+    remainderIdr !== null && createAmountRow("Disetor", closingCountIdr - remainderIdr),
     closingNote && createText(`Catatan: ${closingNote}`, { align: "left" }),
   ];
 }

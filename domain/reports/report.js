@@ -1,6 +1,7 @@
 import { getBusinessDate } from "../businessDate.js";
-import { groupBy, sumBy } from "../collections.js";
+import { sumBy } from "../collections.js";
 import { compareRevenue } from "./comparison.js";
+import { listEntries } from "./entries.js";
 import { calculateRevenueSeries } from "./revenueSeries.js";
 import { isZero, parseEntryKey, sumTotals } from "./totals.js";
 
@@ -27,21 +28,6 @@ function getFigures({ revenueIdr = 0, salesIdr = 0, orderCount = 0, expensesIdr 
 function listAmounts(amountsIdr = {}) {
   const rows = Object.entries(amountsIdr).map(([id, amountIdr]) => ({ id, amountIdr }));
   return sortDescending(rows, "amountIdr");
-}
-
-/** Sums the entries in `field`. A renamed service or staff member is one row, with the last name. */
-function listEntries(summaries, field, defaults) {
-  const entries = summaries.flatMap((summary) =>
-    Object.entries(summary.totals[field] ?? {}).map(([key, totals]) => ({
-      identity: { ...parseEntryKey(key), name: summary.names[key] },
-      totals,
-    })),
-  );
-  const groups = groupBy(entries, ({ identity }) => `${identity.id}/${identity.unit}`);
-  return [...groups.values()].flatMap((group) => {
-    const totals = sumSummaries(group);
-    return isZero(totals) ? [] : { ...group.at(-1).identity, ...defaults, ...totals };
-  });
 }
 
 function listServices(summaries) {
@@ -78,6 +64,7 @@ export function calculateReport({ period, summaries, cutoffSummaries = [], branc
   const currentSummaries = filterByPeriod(summaries, period);
   const totals = sumSummaries(currentSummaries);
   const figures = getFigures(totals);
+  const services = listServices(currentSummaries);
 
   return {
     period,
@@ -93,7 +80,9 @@ export function calculateReport({ period, summaries, cutoffSummaries = [], branc
     series: calculateRevenueSeries(period, currentSummaries),
     methods: listAmounts(totals.methodsIdr),
     categories: listAmounts(totals.categoriesIdr),
-    services: listServices(currentSummaries),
+    services,
+    // Discounts, redemptions, fees, rounding and packages, so that the services add up to the sales.
+    salesAdjustmentIdr: figures.salesIdr - sumBy(services, ({ subtotalIdr }) => subtotalIdr),
     staff: listStaff(currentSummaries),
     branches: listBranches(currentSummaries, branches),
   };

@@ -1,9 +1,11 @@
+import { listAuditContributions } from "../audit/contributions.js";
 import { listExpenseContributions } from "../expenses/contributions.js";
 import { listOrderContributions } from "../orders/contributions.js";
 import { listPaymentContributions } from "../payments/contributions.js";
 
 /** For each collection that summaries count, `(record, lookups) => contributions`. */
 const SUMMARY_SOURCES = {
+  auditEvents: listAuditContributions,
   expenses: listExpenseContributions,
   orders: listOrderContributions,
   payments: listPaymentContributions,

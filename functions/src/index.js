@@ -1,5 +1,6 @@
 export * from "./account/index.js";
 export * from "./attendance/index.js";
+export * from "./cash/index.js";
 export * from "./community/index.js";
 export * from "./customers/index.js";
 export * from "./deliveries/index.js";

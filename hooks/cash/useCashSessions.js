@@ -5,8 +5,8 @@ import {
   querySessionExpenses,
   querySessionMovements,
   querySessionPayments,
+  queryStaffCashSession,
 } from "../../data/cash/queries.js";
-import { queryOwnOpenCashSession } from "../../data/payments/queries.js";
 import { mergeLedgerPages } from "../../domain/cash/cashLedger.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
 import {
@@ -15,7 +15,7 @@ import {
   useLiveQuery,
   usePaginatedQuery,
 } from "../useLiveData.js";
-import { useHasRole } from "../useSession.js";
+import { useHasRole, useSession } from "../useSession.js";
 
 /** A null `branchId` is all branches. */
 export function useOpenCashSessions(branchId) {
@@ -50,12 +50,13 @@ export function useCashSession(sessionId) {
   return useLiveDocument("cashSession", getCashSessionReference, sessionId);
 }
 
-/** `data` is the user's open session in any branch, or null when they have none. */
-export function useOwnCashSession() {
-  const result = useLiveQuery(
-    "ownCashSession",
-    queryOwnOpenCashSession,
-    useHasRole(CASHIER_ROLES) ? {} : null,
-  );
+/** `data` is the open session of `staffId` in any branch, or null when they have none. */
+export function useStaffCashSession(staffId) {
+  const result = useLiveQuery("staffCashSession", queryStaffCashSession, staffId && { staffId });
   return { ...result, data: result.data && (result.data[0] ?? null) };
+}
+
+export function useOwnCashSession() {
+  const { staff } = useSession();
+  return useStaffCashSession(useHasRole(CASHIER_ROLES) ? staff.id : null);
 }

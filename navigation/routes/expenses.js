@@ -1,4 +1,5 @@
-import { CASHIER_ROLES } from "../../domain/roles.js";
+import { CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
+import ExpenseCategoryListScreen from "../../screens/expenses/ExpenseCategoryListScreen.js";
 import ExpenseDetailScreen from "../../screens/expenses/ExpenseDetailScreen.js";
 import ExpenseFormScreen from "../../screens/expenses/ExpenseFormScreen.js";
 import ExpenseListScreen from "../../screens/expenses/ExpenseListScreen.js";
@@ -7,4 +8,5 @@ export const expenseRoutes = [
   { name: "ExpenseList", component: ExpenseListScreen, roles: CASHIER_ROLES },
   { name: "ExpenseForm", component: ExpenseFormScreen, roles: CASHIER_ROLES },
   { name: "ExpenseDetail", component: ExpenseDetailScreen, roles: CASHIER_ROLES },
+  { name: "ExpenseCategoryList", component: ExpenseCategoryListScreen, roles: OWNER_ROLES },
 ];

@@ -29,6 +29,7 @@ match /cashSessions/{sessionId} {
 
   function hasNoClosingValues(cashSession) {
     return cashSession.closingCountIdr == null
+      && cashSession.remainderIdr == null
       && cashSession.varianceIdr == null
       && cashSession.closingNote == ''
       && cashSession.closedById == null
@@ -36,17 +37,35 @@ match /cashSessions/{sessionId} {
       && cashSession.closedAt == null;
   }
 
+  function claimsRemainder(claim, branchId) {
+    let remainder = getBefore('cashRemainders', claim.sessionId);
+    return claim == {'sessionId': claim.sessionId, 'staffName': remainder.staffName, 'amountIdr': remainder.amountIdr}
+      && remainder.branchId == branchId
+      && !existsAfter(getPath('cashRemainders', claim.sessionId));
+  }
+
+  // The rules of the remainder and the drop check their amounts.
+  function accountsForCountedCash(cashSession) {
+    return isIntegerBetween(cashSession.remainderIdr, 0, cashSession.closingCountIdr)
+      && (cashSession.remainderIdr == 0 || existsAfter(getPath('cashRemainders', sessionId)))
+      && (cashSession.remainderIdr == cashSession.closingCountIdr
+        || existsAfter(getPath('cashDrops', sessionId + '-closing')));
+  }
+
   function isOpening(cashSession) {
     return isCashierOf(cashSession.branchId)
       && hasExactly(cashSession, ['branchId', 'staffId', 'staffName', 'status', 'openingIdr', 'openedAt',
         'paymentTotalsIdr', 'paymentCounts', 'expensesIdr', 'expenseCount', 'movementsIdr', 'lastEntryId',
-        'closingCountIdr', 'varianceIdr', 'closingNote', 'closedById', 'closedByName', 'closedAt'])
-      && isId(sessionId)
+        'claimedRemainder', 'closingCountIdr', 'remainderIdr', 'varianceIdr', 'closingNote', 'closedById',
+        'closedByName', 'closedAt'])
+      // The id of the session's longest derived record.
+      && isId(sessionId + '-remainder')
       && exists(getPath('branches', cashSession.branchId))
       && isAuthor(cashSession)
       && cashSession.status == 'open'
       && isRupiah(cashSession.openingIdr)
       && cashSession.openedAt == request.time
+      && (cashSession.claimedRemainder == null || claimsRemainder(cashSession.claimedRemainder, cashSession.branchId))
       && hasNoEntries(cashSession)
       && hasNoClosingValues(cashSession)
       && getCommitted('openCashSessions', request.auth.uid).sessionId == sessionId;
@@ -55,9 +74,11 @@ match /cashSessions/{sessionId} {
   function isClosing(before, cashSession) {
     return cashSession.status == 'closed'
       && (isOwner() || (isCashier() && isUser(before.staffId)))
-      && changesOnly(['status', 'closingCountIdr', 'varianceIdr', 'closingNote', 'closedById', 'closedByName', 'closedAt'])
+      && changesOnly(['status', 'closingCountIdr', 'remainderIdr', 'varianceIdr', 'closingNote', 'closedById',
+        'closedByName', 'closedAt'])
       && isRupiah(cashSession.closingCountIdr)
       && cashSession.varianceIdr == cashSession.closingCountIdr - getExpectedCash(before)
+      && accountsForCountedCash(cashSession)
       && isText(cashSession.closingNote, 500)
       && cashSession.closedById == request.auth.uid
       && cashSession.closedByName == getStaff().name
@@ -126,12 +147,22 @@ match /openCashSessions/{staffId} {
 }
 
 match /cashMovements/{movementId} {
+  // The rules of the drop and the audit event check their fields.
+  function isAccountedMovement(movement) {
+    return movement.dropId == null
+      ? isReason(movement.reason)
+        && (movement.amountIdr > 0 || existsAfter(getPath('auditEvents', movementId + '-cashOut')))
+      : isText(movement.reason, 500)
+        && movement.dropId == movementId + '-movement'
+        && existsAfter(getPath('cashDrops', movement.dropId));
+  }
+
   function isValidMovement(movement) {
-    return hasExactly(movement, ['branchId', 'sessionId', 'staffId', 'staffName', 'amountIdr', 'reason', 'createdAt'])
+    return hasExactly(movement, ['branchId', 'sessionId', 'staffId', 'staffName', 'amountIdr', 'reason', 'dropId', 'createdAt'])
       && isCashierOf(movement.branchId)
       && isAuthor(movement)
       && isRupiah(math.abs(movement.amountIdr))
-      && isReason(movement.reason)
+      && isAccountedMovement(movement)
       && movement.createdAt == request.time
       && updatesCashSession(movement, movementId, 'movementsIdr');
   }

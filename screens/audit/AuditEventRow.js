@@ -1,48 +1,50 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Column from "../../components/Column.js";
 import IconTile from "../../components/IconTile.js";
 import Row from "../../components/Row.js";
+import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { formatRupiah, formatSignedRupiah } from "../../domain/money.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
-import { useSession } from "../../hooks/useSession.js";
-import { getRecordRoute, GROUP_STYLES } from "./auditDisplay.js";
+import { useAuditEventText } from "./useAuditEventText.js";
 
-export default function AuditEventRow({ auditEvent }) {
-  const { kind, branchId, at, staffName, amountIdr, reason } = auditEvent;
+export default function AuditEventRow({ auditEvent, onPress }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const branch = useSession().getBranch(branchId);
-  const { formatDate } = useFormatters(branch.timeZone);
-  const { icon, tone, isSigned } = GROUP_STYLES[auditEvent.group];
-  const route = getRecordRoute(auditEvent);
+  const { reason, isReviewed } = auditEvent;
+  const { tile, title, amount, amountTone, subject, staff, time } = useAuditEventText(auditEvent);
+  const details = [subject, reason && `“${reason}”`].filter(Boolean).join(" · ");
 
   return (
-    <Touchable onPress={() => navigation.navigate(route.name, route.params)} style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <IconTile {...tile} />
       <Column fill gap={2}>
         <Row align="flex-start">
-          <Text variant="bodyStrong" style={styles.title}>
-            {t(`auditEvents.kinds.${kind}`)}
+          <Text variant="bodyStrong" style={styles.text}>
+            {title}
           </Text>
-          <Text variant="bodyStrong" tone={tone}>
-            {isSigned ? formatSignedRupiah(amountIdr) : formatRupiah(amountIdr)}
+          <Text variant="bodyStrong" tone={amountTone}>
+            {amount}
           </Text>
         </Row>
-        <Text variant="caption">{auditEvent.subject}</Text>
-        {Boolean(reason) && <Text variant="captionStrong">{`“${reason}”`}</Text>}
-        <Text variant="caption" tone="secondary">
-          {`${formatDate(at, "time")} · ${staffName} · ${branch.name}`}
-        </Text>
+        {Boolean(details) && (
+          <Text variant="caption" numberOfLines={2}>
+            {details}
+          </Text>
+        )}
+        <Row>
+          <Text variant="caption" tone="secondary" style={styles.text}>
+            {`${staff.label} · ${time}`}
+          </Text>
+          {isReviewed && (
+            <StatusBadge tone="success" icon="checkmark-done" label={t("auditReview.reviewed")} />
+          )}
+        </Row>
       </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 10, paddingVertical: 10 },
-  title: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 10 },
+  text: { flex: 1 },
 });

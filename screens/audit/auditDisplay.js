@@ -2,6 +2,7 @@
 const RECORD_ROUTES = {
   orderId: "OrderDetail",
   expenseId: "ExpenseDetail",
+  dropId: "CashDropDetail",
   sessionId: "CashSessionDetail",
   customerId: "CustomerDetail",
   attendanceDate: "AttendanceLog",

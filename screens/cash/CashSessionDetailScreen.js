@@ -7,6 +7,7 @@ import { useSession } from "../../hooks/useSession.js";
 import CashLedger from "./CashLedger.js";
 import ClosingDetailsCard from "./ClosingDetailsCard.js";
 import ExpectedCashCard from "./ExpectedCashCard.js";
+import LaterCorrections from "./LaterCorrections.js";
 import NonCashCard from "./NonCashCard.js";
 import OwnCashSession from "./OwnCashSession.js";
 import SessionReportButton from "./SessionReportButton.js";
@@ -21,6 +22,7 @@ function ReadOnlyCashSession({ cashSession }) {
       <SessionStaffCard cashSession={cashSession} />
       <ExpectedCashCard cashSession={cashSession} />
       {isClosed && <VarianceBanner varianceIdr={cashSession.varianceIdr} />}
+      {isClosed && <LaterCorrections cashSession={cashSession} />}
       {isClosed && <ClosingDetailsCard cashSession={cashSession} />}
       <NonCashCard cashSession={cashSession} />
     </CashLedger>

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import EmptyState from "../../components/EmptyState.js";
 import IconButton from "../../components/IconButton.js";
 import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useOwnCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useHasRole, useSession } from "../../hooks/useSession.js";
@@ -17,7 +17,7 @@ const SCOPES = ["own", "all"];
 
 export default function CashSessionScreen({ navigation }) {
   const { t } = useTranslation();
-  const { activeBranch } = useSession();
+  const { branches, selectedBranchId, activeBranch } = useSession();
   const isOwner = useHasRole(OWNER_ROLES);
   const ownSession = useOwnCashSession();
   const [scope, setScope] = useState("own");
@@ -48,7 +48,7 @@ export default function CashSessionScreen({ navigation }) {
         skeletonHeights={[160, 100, 190]}
         emptyState={
           <EmptyState
-            icon="calculator-outline"
+            illustration="cashRegister"
             title={t("cashSession.emptyTitle")}
             hint={t("cashSession.emptyHint")}
             action={openAction}
@@ -72,7 +72,7 @@ export default function CashSessionScreen({ navigation }) {
       toolbar={
         isOwner &&
         ownSession.data && (
-          <ChipGroup layout="fill" options={scopeOptions} value={scope} onChange={setScope} />
+          <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
         )
       }
       footer={isOwner && hasNoSession && <Button {...openAction} />}
@@ -82,6 +82,7 @@ export default function CashSessionScreen({ navigation }) {
         <OpenCashSessionSheet
           title={t("cashSession.open")}
           branchId={activeBranch.id}
+          canSelectBranch={selectedBranchId === null && branches.length > 1}
           onOpened={showOpenedSession}
           onClose={() => setIsOpening(false)}
         />

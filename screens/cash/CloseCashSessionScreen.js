@@ -19,7 +19,7 @@ function ClosingForm({ cashSession }) {
       <ClosingPendingSaves isBlocked={isBlocked} />
       <SessionStaffCard cashSession={cashSession} />
       <ExpectedCashCard cashSession={cashSession} />
-      <ClosingFields form={formProps.form} varianceIdr={varianceIdr} />
+      <ClosingFields form={formProps.form} cashSession={cashSession} varianceIdr={varianceIdr} />
       <NonCashCard cashSession={cashSession} />
     </FormScreen>
   );

@@ -29,7 +29,7 @@ export default function CloseCashSessionSheet({ cashSession, nextBranchId, onClo
         label={t("cashSession.expected")}
         value={formatRupiah(calculateExpectedCash(cashSession))}
       />
-      <ClosingFields form={formProps.form} varianceIdr={varianceIdr} />
+      <ClosingFields form={formProps.form} cashSession={cashSession} varianceIdr={varianceIdr} />
     </FormSheet>
   );
 }

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import AmountInput from "../../components/AmountInput.js";
 import FormField from "../../components/FormField.js";
 import { calculateCountedCash } from "../../domain/cash/denominations.js";
+import ClosingDropFields from "./ClosingDropFields.js";
 import DenominationSheet from "./DenominationSheet.js";
 import VarianceBanner from "./VarianceBanner.js";
 
-export default function ClosingFields({ form, varianceIdr }) {
+export default function ClosingFields({ form, cashSession, varianceIdr }) {
   const { t } = useTranslation();
   const [denominationCounts, setDenominationCounts] = useState({});
   const [isCounting, setIsCounting] = useState(false);
@@ -30,6 +31,7 @@ export default function ClosingFields({ form, varianceIdr }) {
       />
       {varianceIdr !== null && <VarianceBanner varianceIdr={varianceIdr} />}
       <FormField form={form} name="closingNote" label={t("cashSession.closingNote")} />
+      <ClosingDropFields form={form} openingIdr={cashSession.openingIdr} />
       {isCounting && (
         <DenominationSheet
           counts={denominationCounts}

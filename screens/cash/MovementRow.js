@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
@@ -8,16 +9,18 @@ export const MOVEMENT_TILES = {
   out: { icon: "arrow-up-outline", tone: "violet" },
 };
 
-export default function MovementRow({ movement: { amountIdr, reason }, time }) {
+export default function MovementRow({ movement: { amountIdr, reason, dropId }, time }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const direction = amountIdr > 0 ? "in" : "out";
 
   return (
     <ListRow
       leading={<IconTile {...MOVEMENT_TILES[direction]} />}
-      title={t(`cashMovements.${direction}.title`)}
-      subtitle={`${time} · ${reason}`}
+      title={t(`cashMovements.${direction}.${dropId ? "dropTitle" : "title"}`)}
+      subtitle={[time, reason].filter(Boolean).join(" · ")}
       value={formatSignedRupiah(amountIdr)}
+      onPress={dropId && (() => navigation.navigate("CashDropDetail", { dropId }))}
     />
   );
 }

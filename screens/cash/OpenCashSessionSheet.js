@@ -1,48 +1,64 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import AmountInput from "../../components/AmountInput.js";
 import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
-import { openCashSession } from "../../data/cash/commands.js";
-import { sessionOpeningSchema } from "../../domain/cash/cashSessionSchemas.js";
-import { useDocumentId } from "../../hooks/useDocumentId.js";
-import { useMutation } from "../../hooks/useMutation.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import QueryView from "../../components/QueryView.js";
 import { useSession } from "../../hooks/useSession.js";
+import BranchSelectField from "../staff/BranchSelectField.js";
+import RemainderField from "./RemainderField.js";
+import SeparateCashNotice from "./SeparateCashNotice.js";
+import { useOpeningForm } from "./useOpeningForm.js";
+import VarianceBanner from "./VarianceBanner.js";
 
 const OPENING_PRESETS = [0, 50000, 100000, 200000].map((amountIdr) => ({ amountIdr }));
 
-export default function OpenCashSessionSheet({ title, branchId, onOpened, onClose }) {
+export default function OpenCashSessionSheet({
+  title,
+  branchId: initialBranchId,
+  canSelectBranch = false,
+  onOpened,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { getBranch } = useSession();
-  const sessionId = useDocumentId();
-  const form = useSchemaForm(sessionOpeningSchema, { openingIdr: "" });
-  const openSession = useMutation(openCashSession, {
-    successMessage: t("cashSession.opened"),
-    onSuccess: () => onOpened(sessionId),
-  });
+  const [branchId, setBranchId] = useState(initialBranchId);
+  const { remainders, remainder, selectRemainder, differenceIdr, formProps } = useOpeningForm(
+    branchId,
+    onOpened,
+  );
 
   return (
-    <FormSheet
-      title={title}
-      form={form}
-      mutation={openSession}
-      submitLabel={t("cashSession.open")}
-      onSubmit={({ openingIdr }) => openSession.run({ sessionId, branchId, openingIdr })}
-      onClose={onClose}
-    >
-      <Banner
-        icon="storefront-outline"
-        title={getBranch(branchId).name}
-        message={t("cashSession.openHint")}
-      />
+    <FormSheet title={title} onClose={onClose} {...formProps}>
+      {canSelectBranch ? (
+        <BranchSelectField value={branchId} onChange={setBranchId} />
+      ) : (
+        <Banner
+          icon="storefront-outline"
+          title={getBranch(branchId).name}
+          message={t("cashSession.openHint")}
+        />
+      )}
+      <SeparateCashNotice branchId={branchId} />
       <FormField
-        form={form}
+        form={formProps.form}
         name="openingIdr"
         as={AmountInput}
         label={t("cashSession.openingCash")}
-        presets={OPENING_PRESETS}
+        hint={remainder && t("cashRemainders.countHint")}
+        presets={remainder ? [] : OPENING_PRESETS}
       />
+      {differenceIdr !== 0 && <VarianceBanner varianceIdr={differenceIdr} />}
+      <QueryView result={remainders} skeletonHeights={[]} emptyState={null}>
+        {(data) => (
+          <RemainderField
+            remainders={data}
+            value={remainder?.id ?? null}
+            onChange={selectRemainder}
+          />
+        )}
+      </QueryView>
     </FormSheet>
   );
 }

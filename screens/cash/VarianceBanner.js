@@ -3,7 +3,7 @@ import Banner from "../../components/Banner.js";
 import { formatSignedRupiah } from "../../domain/money.js";
 import { getVarianceDisplay } from "./varianceDisplay.js";
 
-export default function VarianceBanner({ varianceIdr }) {
+export default function VarianceBanner({ varianceIdr, title }) {
   const { t } = useTranslation();
   const { kind, tone, icon } = getVarianceDisplay(varianceIdr);
 
@@ -11,7 +11,7 @@ export default function VarianceBanner({ varianceIdr }) {
     <Banner
       tone={tone}
       icon={icon}
-      title={t(`cashSession.variances.${kind}`)}
+      title={title ?? t(`cashSession.variances.${kind}`)}
       value={formatSignedRupiah(varianceIdr)}
     />
   );

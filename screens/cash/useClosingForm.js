@@ -16,7 +16,11 @@ import { useSchemaForm } from "../../hooks/useSchemaForm.js";
  */
 export function useClosingForm(cashSession) {
   const { t } = useTranslation();
-  const form = useSchemaForm(sessionClosingSchema, { closingCountIdr: "", closingNote: "" });
+  const form = useSchemaForm(sessionClosingSchema, {
+    closingCountIdr: "",
+    remainderIdr: null,
+    closingNote: "",
+  });
   const closeSession = useMutation(closeCashSession);
   const isBlocked = hasUnresolvedSessionSave(usePendingSaves(), cashSession.id);
   const mutation = { ...closeSession, isDisabled: closeSession.isDisabled || isBlocked };
@@ -28,7 +32,8 @@ export function useClosingForm(cashSession) {
   const submitLabel = varianceIdr
     ? t("cashSession.closeWithVariance", { variance: formatSignedRupiah(varianceIdr) })
     : t("cashSession.close");
-  const onSubmit = (values) => mutation.run({ sessionId: cashSession.id, ...values });
+  const onSubmit = (values) =>
+    mutation.run({ ...values, sessionId: cashSession.id, expectedVarianceIdr: varianceIdr });
 
   return { varianceIdr, isBlocked, formProps: { form, mutation, submitLabel, onSubmit } };
 }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Field from "../../components/Field.js";
@@ -5,36 +6,62 @@ import Icon from "../../components/Icon.js";
 import Row from "../../components/Row.js";
 import SelectableTile from "../../components/SelectableTile.js";
 import Text from "../../components/Text.js";
-import { EXPENSE_CATEGORIES } from "../../domain/expenses/expense.js";
-import { CATEGORY_ICONS } from "./expenseDisplay.js";
+import {
+  EXPENSE_CATEGORIES,
+  listCustomCategories,
+} from "../../domain/expenses/expenseCategories.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
+import { useHasRole, useSession } from "../../hooks/useSession.js";
+import ExpenseCategorySheet from "./ExpenseCategorySheet.js";
+import { getCategoryIcon } from "./expenseDisplay.js";
+
+function CategoryTile({ icon, name, isSelected = false, onPress }) {
+  return (
+    <SelectableTile label={name} isSelected={isSelected} onPress={onPress} style={styles.tile}>
+      <Icon name={icon} tone={isSelected ? "primary" : "secondary"} />
+      <Text
+        variant="captionStrong"
+        tone={isSelected ? "primary" : "default"}
+        align="center"
+        numberOfLines={3}
+      >
+        {name}
+      </Text>
+    </SelectableTile>
+  );
+}
 
 export default function CategoryField({ label, error, value, onChange }) {
   const { t } = useTranslation();
-
-  function renderCategory(category) {
-    const isSelected = category === value;
-    const name = t(`expenseCategories.${category}`);
-    return (
-      <SelectableTile
-        key={category}
-        label={name}
-        isSelected={isSelected}
-        onPress={() => onChange(category)}
-        style={styles.tile}
-      >
-        <Icon name={CATEGORY_ICONS[category]} tone={isSelected ? "primary" : "secondary"} />
-        <Text variant="captionStrong" tone={isSelected ? "primary" : "default"} align="center">
-          {name}
-        </Text>
-      </SelectableTile>
-    );
-  }
+  const isOwner = useHasRole(OWNER_ROLES);
+  const getCategoryName = useCategoryName();
+  const [isAdding, setIsAdding] = useState(false);
+  const customIds = listCustomCategories(useSession().business)
+    .filter(({ isArchived }) => !isArchived)
+    .map(({ id }) => id);
 
   return (
     <Field label={label} error={error}>
       <Row wrap align="stretch">
-        {EXPENSE_CATEGORIES.map(renderCategory)}
+        {[...EXPENSE_CATEGORIES, ...customIds].map((category) => (
+          <CategoryTile
+            key={category}
+            icon={getCategoryIcon(category)}
+            name={getCategoryName(category)}
+            isSelected={category === value}
+            onPress={() => onChange(category)}
+          />
+        ))}
+        {isOwner && (
+          <CategoryTile
+            icon="add"
+            name={t("customCategories.add")}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
       </Row>
+      {isAdding && <ExpenseCategorySheet onSaved={onChange} onClose={() => setIsAdding(false)} />}
     </Field>
   );
 }

@@ -8,14 +8,17 @@ import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
+import { isBackdated } from "../../domain/expenses/expense.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useExpense } from "../../hooks/expenses/useExpenses.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
-import { CATEGORY_ICONS, getExpenseSource } from "./expenseDisplay.js";
+import { getCategoryIcon, getExpenseSource } from "./expenseDisplay.js";
 import VoidExpenseSection from "./VoidExpenseSection.js";
 
 function ExpenseDetails({ expense }) {
   const { t } = useTranslation();
+  const getCategoryName = useCategoryName();
   const { branchId, category, amountIdr, note, photoPath, staffName, date, voided } = expense;
   const branch = useSession().getBranch(branchId);
   const { formatDate } = useFormatters(branch.timeZone);
@@ -37,13 +40,19 @@ function ExpenseDetails({ expense }) {
         accessory={
           <StatusBadge
             tone="inverse"
-            icon={CATEGORY_ICONS[category]}
-            label={t(`expenseCategories.${category}`)}
+            icon={getCategoryIcon(category)}
+            label={getCategoryName(category)}
           />
         }
       />
       <Card>
-        <DetailRow label={t("expenses.date")} value={formatDate(date, "dateTime")} />
+        {isBackdated(expense) && (
+          <DetailRow label={t("expenses.paidOn")} value={formatDate(date, "date")} />
+        )}
+        <DetailRow
+          label={t("expenses.recordedAt")}
+          value={formatDate(expense.createdAt, "dateTime")}
+        />
         <DetailRow label={t("common.branch")} value={branch.name} />
         <DetailRow
           label={t("expenses.source")}
@@ -51,6 +60,9 @@ function ExpenseDetails({ expense }) {
         />
         <DetailRow label={t("expenses.recordedBy")} value={staffName} />
       </Card>
+      {expense.isPrivate && (
+        <Banner tone="neutral" icon="eye-off-outline" message={t("expenses.privateHint")} />
+      )}
       {photoPath && (
         <Card>
           <Text role="heading" variant="section">

@@ -9,6 +9,7 @@ import FormScreen from "../../components/FormScreen.js";
 import { recordExpense } from "../../data/expenses/commands.js";
 import { expenseSchema } from "../../domain/expenses/expense.js";
 import { idSchema } from "../../domain/fieldSchemas.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useRecoverableMutation } from "../../hooks/saves/useRecoverableMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useRequiredCashSession } from "../payments/useRequiredCashSession.js";
@@ -22,29 +23,33 @@ const expenseFormSchema = expenseSchema.extend({
 
 export default function ExpenseForm({ ownSession, initialBranchId }) {
   const { t } = useTranslation();
+  const getCategoryName = useCategoryName();
   const navigation = useNavigation();
   const form = useSchemaForm(expenseFormSchema, {
     amountIdr: "",
     category: null,
     note: "",
     photo: null,
+    earlierDate: null,
     branchId: initialBranchId,
     isFromCashSession: ownSession?.branchId === initialBranchId,
   });
   const cashSession = useRequiredCashSession(useWatch({ control: form.control, name: "branchId" }));
   const mutation = useRecoverableMutation(recordExpense, {
     describeInput: ({ category, note, amountIdr }) => ({
-      subject: note || t(`expenseCategories.${category}`),
+      subject: note || getCategoryName(category),
       amountIdr,
     }),
     successMessage: t("expenses.saved"),
     onSuccess: () => navigation.goBack(),
   });
 
-  function saveExpense({ isFromCashSession, ...expense }) {
-    const saveInSession = (sessionId) => mutation.run({ ...expense, sessionId });
-    if (isFromCashSession) cashSession.runInSession(saveInSession);
-    else saveInSession(null);
+  function saveExpense({ isFromCashSession, earlierDate, ...expense }) {
+    if (isFromCashSession) {
+      cashSession.runInSession((sessionId) => mutation.run({ ...expense, sessionId }));
+    } else {
+      mutation.run({ ...expense, sessionId: null, earlierDate });
+    }
   }
 
   return (

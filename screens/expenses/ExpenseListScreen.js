@@ -1,18 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import EmptyState from "../../components/EmptyState.js";
 import GroupedList from "../../components/GroupedList.js";
+import IconButton from "../../components/IconButton.js";
 import PeriodStepper from "../../components/PeriodStepper.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { getBusinessDate, getBusinessMonth, getPeriodUnit } from "../../domain/businessDate.js";
 import { sumBy } from "../../domain/collections.js";
 import { formatRupiah } from "../../domain/money.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useExpenses } from "../../hooks/expenses/useExpenses.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
-import { useSession } from "../../hooks/useSession.js";
+import { useHasRole, useSession } from "../../hooks/useSession.js";
 import { getExpenseSource } from "./expenseDisplay.js";
 import ExpenseRow from "./ExpenseRow.js";
 import ExpenseTotalHero from "./ExpenseTotalHero.js";
@@ -23,8 +26,10 @@ function formatDayTotal(expenses) {
 
 export default function ExpenseListScreen({ navigation }) {
   const { t } = useTranslation();
+  const getCategoryName = useCategoryName();
   const { selectedBranchId, getBranch } = useSession();
   const { formatPeriod, timeZone } = useFormatters();
+  const isOwner = useHasRole(OWNER_ROLES);
   const now = useNow();
   const currentPeriods = {
     day: getBusinessDate(now, timeZone),
@@ -40,7 +45,7 @@ export default function ExpenseListScreen({ navigation }) {
 
   function renderExpense(expense) {
     const details = [
-      expense.note && t(`expenseCategories.${expense.category}`),
+      expense.note && getCategoryName(expense.category),
       selectedBranchId === null
         ? getBranch(expense.branchId).name
         : t(`expenses.sources.${getExpenseSource(expense)}`),
@@ -52,6 +57,15 @@ export default function ExpenseListScreen({ navigation }) {
     <ScreenContainer
       title={t("expenses.title")}
       isScrollable={false}
+      headerActions={
+        isOwner && (
+          <IconButton
+            icon="pricetags-outline"
+            label={t("customCategories.title")}
+            onPress={() => navigation.navigate("ExpenseCategoryList")}
+          />
+        )
+      }
       footer={
         <Button
           icon="add"
@@ -64,8 +78,7 @@ export default function ExpenseListScreen({ navigation }) {
         result={expenses}
         header={
           <>
-            <ChipGroup
-              layout="fill"
+            <SegmentedControl
               options={unitOptions}
               value={unit}
               onChange={(nextUnit) => setPeriod(currentPeriods[nextUnit])}
@@ -76,7 +89,7 @@ export default function ExpenseListScreen({ navigation }) {
         }
         emptyState={
           <EmptyState
-            icon="cart-outline"
+            illustration="cart"
             title={t("expenses.emptyTitle")}
             hint={t("expenses.emptyHint")}
           />

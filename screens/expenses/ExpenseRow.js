@@ -4,7 +4,8 @@ import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import { formatRupiah } from "../../domain/money.js";
-import { CATEGORY_ICONS } from "./expenseDisplay.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
+import { getCategoryIcon } from "./expenseDisplay.js";
 
 /** `details` are the parts of the subtitle. Falsy entries are skipped. */
 export default function ExpenseRow({
@@ -12,12 +13,13 @@ export default function ExpenseRow({
   details,
 }) {
   const { t } = useTranslation();
+  const getCategoryName = useCategoryName();
   const navigation = useNavigation();
 
   return (
     <ListRow
-      leading={<IconTile icon={CATEGORY_ICONS[category]} tone={voided ? "neutral" : "warning"} />}
-      title={note || t(`expenseCategories.${category}`)}
+      leading={<IconTile icon={getCategoryIcon(category)} tone={voided ? "neutral" : "warning"} />}
+      title={note || getCategoryName(category)}
       subtitle={details.filter(Boolean).join(" · ")}
       value={formatRupiah(voided ? amountIdr : -amountIdr)}
       valueTone={voided ? "secondary" : "default"}

@@ -1,24 +1,30 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
-import { useSession } from "../../hooks/useSession.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
+import { useHasRole, useSession } from "../../hooks/useSession.js";
 import BranchSelectField from "../staff/BranchSelectField.js";
+import ExpenseDateField from "./ExpenseDateField.js";
 
 export default function ExpenseSourceFields({ form, ownSession }) {
   const { t } = useTranslation();
-  const { staff, branches } = useSession();
-  const [branchId, isFromCashSession] = useWatch({
+  const { branches, getBranch } = useSession();
+  const isOwner = useHasRole(OWNER_ROLES);
+  const [branchId, isFromCashSession, category] = useWatch({
     control: form.control,
-    name: ["branchId", "isFromCashSession"],
+    name: ["branchId", "isFromCashSession", "category"],
   });
   const sourceOptions = [
-    { value: true, label: t("expenses.sources.cashSession"), icon: "calculator-outline" },
-    { value: false, label: t("expenses.sources.external"), icon: "card-outline" },
+    { value: true, label: t("expenses.sources.cashSession") },
+    { value: false, label: t("expenses.sources.external") },
   ];
 
   function getSourceHint() {
+    if (isOwner && category === "salary") {
+      return isFromCashSession ? t("expenses.visibleSalaryHint") : t("expenses.privateHint");
+    }
     if (!isFromCashSession) return t("expenses.externalHint");
     if (ownSession?.branchId !== branchId) return t("expenses.noSessionHint");
     return t("cashSession.cashBalanceHint", { amountIdr: calculateExpectedCash(ownSession) });
@@ -29,13 +35,20 @@ export default function ExpenseSourceFields({ form, ownSession }) {
       <FormField
         form={form}
         name="isFromCashSession"
-        as={ChipGroup}
-        layout="fill"
+        as={SegmentedControl}
         label={t("expenses.source")}
         hint={getSourceHint()}
         options={sourceOptions}
       />
-      {staff.role === "owner" && branches.length > 1 && (
+      {isOwner && !isFromCashSession && (
+        <FormField
+          form={form}
+          name="earlierDate"
+          as={ExpenseDateField}
+          timeZone={getBranch(branchId).timeZone}
+        />
+      )}
+      {isOwner && branches.length > 1 && (
         <FormField form={form} name="branchId" as={BranchSelectField} />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import AmountHero from "../../components/AmountHero.js";
 import BranchPicker from "../../components/BranchPicker.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useExpenseTotals } from "../../hooks/reports/useSummaries.js";
 import { useSession } from "../../hooks/useSession.js";
 
@@ -8,9 +9,10 @@ const TOP_CATEGORY_COUNT = 3;
 
 export default function ExpenseTotalHero({ period }) {
   const { t } = useTranslation();
+  const getCategoryName = useCategoryName();
   const { data, error } = useExpenseTotals({ branchId: useSession().selectedBranchId, period });
   const topCategories = Object.entries(data?.categoriesIdr ?? {})
-    .map(([category, amountIdr]) => ({ label: t(`expenseCategories.${category}`), amountIdr }))
+    .map(([category, amountIdr]) => ({ label: getCategoryName(category), amountIdr }))
     .filter(({ amountIdr }) => amountIdr > 0)
     .sort((first, second) => second.amountIdr - first.amountIdr)
     .slice(0, TOP_CATEGORY_COUNT);

@@ -6,12 +6,13 @@ import ReasonSheet from "../../components/ReasonSheet.js";
 import { voidExpense } from "../../data/expenses/commands.js";
 import { isExpenseVoidable } from "../../domain/expenses/expense.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
-import { getExpenseSource } from "./expenseDisplay.js";
 
 export default function VoidExpenseSection({ expense }) {
   const { t } = useTranslation();
+  const getCategoryName = useCategoryName();
   const { staff } = useSession();
   const cashSession = useCashSession(expense.sessionId);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -26,7 +27,7 @@ export default function VoidExpenseSection({ expense }) {
       <Banner
         tone="neutral"
         icon="lock-closed-outline"
-        message={t("errors.expense/not-voidable")}
+        message={expense.payslipId ? t("expenses.payslipHint") : t("errors.expense/not-voidable")}
       />
     );
   }
@@ -42,8 +43,8 @@ export default function VoidExpenseSection({ expense }) {
       {isConfirming && (
         <ReasonSheet
           title={t("expenses.voidTitle")}
-          message={t(`expenses.voidMessages.${getExpenseSource(expense)}`, {
-            category: t(`expenseCategories.${expense.category}`),
+          message={t(`expenses.voidMessages.${cashSession.data?.status ?? "external"}`, {
+            category: getCategoryName(expense.category),
             amountIdr: expense.amountIdr,
           })}
           confirmLabel={t("expenses.void")}

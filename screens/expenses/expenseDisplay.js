@@ -1,4 +1,4 @@
-export const CATEGORY_ICONS = {
+const CATEGORY_ICONS = {
   supplies: "flask-outline",
   utilities: "flash-outline",
   gas: "flame-outline",
@@ -9,6 +9,11 @@ export const CATEGORY_ICONS = {
   maintenance: "construct-outline",
   other: "pricetag-outline",
 };
+
+/** The business's own categories share one icon. */
+export function getCategoryIcon(category) {
+  return CATEGORY_ICONS[category] ?? "bookmark-outline";
+}
 
 /** Returns a key of `expenses.sources` in the catalogs. */
 export function getExpenseSource({ sessionId }) {

@@ -3,19 +3,15 @@ import { StyleSheet } from "react-native";
 import Column from "../../components/Column.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
-import Row from "../../components/Row.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
-import { colors, radii, spacing } from "../../theme/index.js";
-
-const COLUMN_FIELDS = ["salesIdr", "expensesIdr", "netIdr"];
+import { spacing } from "../../theme/index.js";
+import ReportFigures from "./ReportFigures.js";
 
 export default function BranchComparison({ branches }) {
   const { t } = useTranslation();
-  const { formatCompactRupiah } = useFormatters();
 
   return (
     <>
@@ -34,16 +30,7 @@ export default function BranchComparison({ branches }) {
                 </Text>
               }
             />
-            <Row align="flex-start" gap={spacing.xs} style={styles.figures}>
-              {COLUMN_FIELDS.map((field) => (
-                <Column key={field} fill>
-                  <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.15}>
-                    {t(`reports.figures.${field}`)}
-                  </Text>
-                  <Text variant="label">{formatCompactRupiah(branch[field])}</Text>
-                </Column>
-              ))}
-            </Row>
+            <ReportFigures figures={branch} style={styles.figures} />
           </Column>
         ))}
       </ListCard>
@@ -52,11 +39,5 @@ export default function BranchComparison({ branches }) {
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    marginBottom: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.page,
-    borderRadius: radii.tile,
-  },
+  figures: { marginBottom: spacing.md },
 });

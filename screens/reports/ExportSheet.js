@@ -8,6 +8,7 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import Sheet from "../../components/Sheet.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
+import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useCsvExport } from "../../hooks/reports/useCsvExport.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
@@ -31,6 +32,7 @@ export default function ExportSheet({ report, onClose }) {
   const { t } = useTranslation();
   const { business, selectedBranchId, getBranch } = useSession();
   const { formatPeriod } = useFormatters();
+  const getCategoryName = useCategoryName();
   const { sharePdf, isPending: isPdfPending } = useSharing();
   const branches = useSelectedBranches();
   const isOnline = useIsOnline();
@@ -41,7 +43,7 @@ export default function ExportSheet({ report, onClose }) {
   const csvTone = isOnline ? "success" : "neutral";
 
   function exportPdf() {
-    const context = { t, formatPeriod, businessName: business.name, scopeText };
+    const context = { t, formatPeriod, getCategoryName, businessName: business.name, scopeText };
     const title = `${t("reports.title")} ${branchName} ${period}`;
     sharePdf({ title, ...createReportDocument(report, context) });
   }
@@ -51,7 +53,7 @@ export default function ExportSheet({ report, onClose }) {
     csvExport.start({
       title: collection === "customers" ? name : `${name} ${branchName} ${period}`,
       filter: { collection, period, branches },
-      ...createCsvFormat(collection, { t, getBranch }),
+      ...createCsvFormat(collection, { t, getBranch, getCategoryName }),
     });
   }
 

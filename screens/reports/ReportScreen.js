@@ -1,30 +1,38 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
-import ChipGroup from "../../components/ChipGroup.js";
+import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
 import IconButton from "../../components/IconButton.js";
 import PeriodStepper from "../../components/PeriodStepper.js";
 import QueryView from "../../components/QueryView.js";
 import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { PERIOD_FORMATS } from "../../domain/businessDate.js";
 import { useReport } from "../../hooks/reports/useReports.js";
 import ExportSheet from "./ExportSheet.js";
 import ReportSections from "./ReportSections.js";
+import RevenueOverview from "./RevenueOverview.js";
 import { useReportPeriod } from "./useReportPeriod.js";
 
-const SKELETON_HEIGHTS = [380, 72, 184];
+const SKELETON_HEIGHTS = [300];
 
-export default function ReportScreen() {
+export default function ReportScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { now, period, unit, maxPeriod, setPeriod, setUnit } = useReportPeriod();
+  const { now, period, unit, maxPeriod, setPeriod, setUnit } = useReportPeriod(
+    route.params?.period,
+  );
   const report = useReport(period, now);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const unitOptions = Object.keys(PERIOD_FORMATS).map((value) => ({
     value,
     label: t(`reports.units.${value}`),
   }));
+
+  function openPeriod(innerPeriod) {
+    navigation.push("Reports", { period: innerPeriod });
+  }
 
   return (
     <ScreenContainer
@@ -33,7 +41,7 @@ export default function ReportScreen() {
       toolbar={
         <Row>
           <Column fill>
-            <ChipGroup layout="fill" options={unitOptions} value={unit} onChange={setUnit} />
+            <SegmentedControl options={unitOptions} value={unit} onChange={setUnit} />
           </Column>
           <IconButton
             icon="share-outline"
@@ -44,15 +52,16 @@ export default function ReportScreen() {
         </Row>
       }
     >
-      <PeriodStepper value={period} max={maxPeriod} onChange={setPeriod} />
-      <QueryView result={report} skeletonHeights={SKELETON_HEIGHTS}>
-        {(data) => (
-          <>
-            <ReportSections report={data} onOpenPeriod={setPeriod} />
-            {isExportOpen && <ExportSheet report={data} onClose={() => setIsExportOpen(false)} />}
-          </>
-        )}
-      </QueryView>
+      <Card>
+        <PeriodStepper value={period} max={maxPeriod} onChange={setPeriod} />
+        <QueryView result={report} skeletonHeights={SKELETON_HEIGHTS}>
+          {(data) => <RevenueOverview report={data} onOpenPeriod={openPeriod} />}
+        </QueryView>
+      </Card>
+      {report.data && <ReportSections report={report.data} />}
+      {report.data && isExportOpen && (
+        <ExportSheet report={report.data} onClose={() => setIsExportOpen(false)} />
+      )}
     </ScreenContainer>
   );
 }

@@ -1,4 +1,4 @@
-// A column maps its name to `getCell(record, { t, getBranch })`.
+// A column maps its name to `getCell(record, { t, getBranch, getCategoryName })`.
 import { toZonedMoment } from "../../domain/businessDate.js";
 import { sumBy } from "../../domain/collections.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
@@ -22,22 +22,31 @@ function sumWeight({ lines }) {
   return sumBy(weighedLines, ({ measuredQty }) => toHundredths(measuredQty)) / 100;
 }
 
+/** A cancelled order stays in the file, but adds nothing to a column that the report sums. */
+function excludeCancelled(getValue) {
+  return (order) => (order.status === "cancelled" ? 0 : getValue(order));
+}
+
 const COLUMNS = {
   orders: {
     ...createOriginColumns("originBranchId", "createdAt"),
     code: (order) => order.code,
     customer: (order) => order.customerName,
     services: (order) => formatLineSummary(order.lines.filter(isWellFormedLine)),
-    weight: sumWeight,
+    weight: excludeCancelled(sumWeight),
     status: (order, { t }) => t(`orderStatuses.${order.status}`),
-    subtotal: (order) => order.subtotalIdr,
-    discount: (order) => order.discountIdr,
-    redeemedValue: (order) => order.redeemedValueIdr,
-    total: (order) => order.totalIdr,
+    subtotal: excludeCancelled((order) => order.subtotalIdr),
+    discount: excludeCancelled((order) => order.discountIdr),
+    redeemedValue: excludeCancelled((order) => order.redeemedValueIdr),
+    total: excludeCancelled((order) => order.totalIdr),
     paid: (order) => order.paidIdr,
     balance: (order) => order.balanceIdr,
     staff: (order) => order.timeline.received.staffName,
     note: (order) => order.note,
+    deliveryFee: excludeCancelled((order) => order.deliveryFeeIdr),
+    rounding: excludeCancelled((order) => order.roundingIdr),
+    writtenOff: excludeCancelled((order) => order.writtenOffIdr),
+    voidedAmount: (order) => (order.status === "cancelled" ? order.totalIdr : null),
   },
   payments: {
     ...createOriginColumns("branchId", "createdAt"),
@@ -52,7 +61,7 @@ const COLUMNS = {
   },
   expenses: {
     ...createOriginColumns("branchId", "date"),
-    category: (expense, { t }) => t(`expenseCategories.${expense.category}`),
+    category: (expense, { getCategoryName }) => getCategoryName(expense.category),
     amount: (expense) => (expense.voided ? 0 : expense.amountIdr),
     source: ({ sessionId }, { t }) =>
       sessionId ? t("exports.fromCashSession") : t("exports.fromElsewhere"),

@@ -40,7 +40,7 @@ function renderTable({ title, headers = [], rows }) {
   </section>`;
 }
 
-function listTables(report, { t, formatPeriod }) {
+function listTables(report, { t, formatPeriod, getCategoryName }) {
   const unit = getPeriodUnit(report.period);
   const branchTable = {
     title: t("reports.branches"),
@@ -55,10 +55,12 @@ function listTables(report, { t, formatPeriod }) {
       ...FIGURE_FIELDS.map((field) => formatRupiah(branch[field])),
     ]),
   };
-  const breakdownTables = Object.values(describeBreakdowns(report, t)).map(({ title, rows }) => ({
-    title,
-    rows: rows.map(({ label, amountIdr }) => [label, formatRupiah(amountIdr)]),
-  }));
+  const breakdownTables = Object.values(describeBreakdowns(report, { t, getCategoryName })).map(
+    ({ title, rows }) => ({
+      title,
+      rows: rows.map(({ label, amountIdr }) => [label, formatRupiah(amountIdr)]),
+    }),
+  );
   const staffTable = {
     title: t("reports.staff"),
     headers: [
@@ -87,7 +89,8 @@ function listTables(report, { t, formatPeriod }) {
 }
 
 /** Returns `{ html, width, height }` for `sharePdf`. */
-export function createReportDocument(report, { t, formatPeriod, businessName, scopeText }) {
+export function createReportDocument(report, context) {
+  const { t, businessName, scopeText } = context;
   const figures = FIGURE_FIELDS.map(
     (field) =>
       html`<div>
@@ -109,7 +112,7 @@ export function createReportDocument(report, { t, formatPeriod, businessName, sc
         </header>
         <div class="figures">${figures}</div>
         <p>${formatComparison(report, t)}</p>
-        ${listTables(report, { t, formatPeriod }).map(renderTable)}
+        ${listTables(report, context).map(renderTable)}
       </body>
     </html>`;
   return { html: markup, ...A4_SIZE };

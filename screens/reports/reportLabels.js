@@ -16,14 +16,19 @@ export function formatComparison({ period, comparison: { isPartial, previousReve
 }
 
 /** Returns the report's breakdowns as `{ title, rows }`, where a row is `{ label, amountIdr }`. */
-export function describeBreakdowns({ services, methods, categories }, t) {
+export function describeBreakdowns(report, { t, getCategoryName }) {
+  const { services, salesAdjustmentIdr, methods, categories } = report;
+  const adjustmentRow = { label: t("reports.salesAdjustment"), amountIdr: salesAdjustmentIdr };
   return {
     services: {
       title: t("reports.services"),
-      rows: services.map(({ id, name, qty, unit, subtotalIdr }) => ({
-        label: `${id === UNLISTED_SERVICE_ID ? t("reports.unlistedServices") : name} · ${formatQuantity(qty, unit)}`,
-        amountIdr: subtotalIdr,
-      })),
+      rows: [
+        ...services.map(({ id, name, qty, unit, subtotalIdr }) => ({
+          label: `${id === UNLISTED_SERVICE_ID ? t("reports.unlistedServices") : name} · ${formatQuantity(qty, unit)}`,
+          amountIdr: subtotalIdr,
+        })),
+        ...(salesAdjustmentIdr === 0 ? [] : [adjustmentRow]),
+      ],
     },
     methods: {
       title: t("reports.methods"),
@@ -32,7 +37,7 @@ export function describeBreakdowns({ services, methods, categories }, t) {
     categories: {
       title: t("reports.categories"),
       rows: categories.map(({ id, amountIdr }) => ({
-        label: t(`expenseCategories.${id}`),
+        label: getCategoryName(id),
         amountIdr,
       })),
     },

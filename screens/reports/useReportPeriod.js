@@ -1,5 +1,10 @@
 import { useState } from "react";
-import { getPeriodUnit, PERIOD_FORMATS, toZonedMoment } from "../../domain/businessDate.js";
+import {
+  changePeriodUnit,
+  getPeriodUnit,
+  PERIOD_FORMATS,
+  toZonedMoment,
+} from "../../domain/businessDate.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -24,6 +29,6 @@ export function useReportPeriod(initialPeriod) {
     unit,
     maxPeriod: currentPeriods.sort().at(-1),
     setPeriod,
-    setUnit: (nextUnit) => setPeriod(getCurrentPeriod(nextUnit)),
+    setUnit: (nextUnit) => setPeriod(changePeriodUnit(period, getCurrentPeriod(nextUnit))),
   };
 }

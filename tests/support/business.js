@@ -70,6 +70,7 @@ export async function createTestBusiness({
       rounding: null,
       maxDiscountPercent: null,
       pieceRateStages: [],
+      expenseCategories: {},
       gateway: null,
       hasChatChannel: false,
       format: CURRENT_FORMAT,

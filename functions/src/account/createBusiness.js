@@ -13,6 +13,7 @@ const DEFAULT_SETTINGS = {
   rounding: null,
   maxDiscountPercent: 20,
   pieceRateStages: [],
+  expenseCategories: {},
   gateway: null,
   hasChatChannel: false,
 };

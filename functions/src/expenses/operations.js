@@ -1,1 +1,2 @@
+export { saveExpenseCategory } from "./saveExpenseCategory.js";
 export { voidExpense } from "./voidExpense.js";

@@ -8,7 +8,10 @@ import { assertBranchAccess, CASHIER_ROLES } from "../../../domain/roles.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
-/** Voids the caller's own expense, and returns its amount to its session. A repeat does nothing. */
+/**
+ * Voids an expense. The amount returns to its session while that is open, and afterwards corrects
+ * the session's variance. A repeat does nothing.
+ */
 export const voidExpense = defineOperation(
   { schema: z.object({ expenseId: idSchema, reason: reasonSchema }), roles: CASHIER_ROLES },
   ({ expenseId, reason }, { staff }) =>
@@ -28,11 +31,11 @@ export const voidExpense = defineOperation(
       if (!isExpenseVoidable(expense, cashSession, staff)) {
         throw new DomainError(
           "expense/not-voidable",
-          `expense ${expenseId} has another author or a closed session`,
+          `expense ${expenseId} has a payslip, another author or a closed session`,
         );
       }
 
-      if (cashSession) {
+      if (cashSession?.status === "open") {
         transaction.update(sessionReference, {
           expensesIdr: cashSession.expensesIdr - expense.amountIdr,
           expenseCount: cashSession.expenseCount - 1,
@@ -42,6 +45,7 @@ export const voidExpense = defineOperation(
       transaction.update(expenseReference, {
         voided: { staffId: staff.id, staffName: staff.name, at: FieldValue.serverTimestamp() },
         voidReason: reason,
+        correctedSessionId: cashSession?.status === "closed" ? cashSession.id : null,
       });
     }),
 );

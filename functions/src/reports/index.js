@@ -1,6 +1,6 @@
 import { defineRecordTrigger } from "./defineRecordTrigger.js";
 
+export const summarizeAuditEvent = defineRecordTrigger("auditEvents");
 export const summarizeExpense = defineRecordTrigger("expenses");
 
-export { auditCashSession } from "./auditCashSession.js";
 export { summarizeOrder } from "./summarizeOrder.js";

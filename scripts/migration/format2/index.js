@@ -1,8 +1,11 @@
 export { transforms as attendance } from "./attendance.js";
+export { transforms as audit } from "./audit.js";
 export { transforms as branches } from "./branches.js";
+export { transforms as cash } from "./cash.js";
 export { transforms as community } from "./community.js";
 export { transforms as corrections } from "./corrections.js";
 export { transforms as customers } from "./customers.js";
+export { transforms as expenses } from "./expenses.js";
 export { transforms as orders } from "./orders.js";
 export { transforms as prepaid } from "./prepaid.js";
 export { transforms as pricing } from "./pricing.js";

@@ -17,6 +17,7 @@ test("writes the business, its first branch and its owner", async () => {
     rounding: null,
     maxDiscountPercent: 20,
     pieceRateStages: [],
+    expenseCategories: {},
     gateway: null,
     hasChatChannel: false,
     format: 2,

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
-import DetailRow from "../../components/DetailRow.js";
 import Divider from "../../components/Divider.js";
+import EmptyState from "../../components/EmptyState.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { getPeriodUnit } from "../../domain/businessDate.js";
 import { formatInteger, formatRupiah } from "../../domain/money.js";
+import ReportFigures from "./ReportFigures.js";
 import { formatComparison } from "./reportLabels.js";
 import RevenueSeries from "./RevenueSeries.js";
 
@@ -18,13 +18,22 @@ function ChangeBadge({ changePercent }) {
   return <StatusBadge label={label} />;
 }
 
-export default function RevenueCard({ report, onOpenPeriod }) {
+export default function RevenueOverview({ report, onOpenPeriod }) {
   const { t } = useTranslation();
-  const { period, revenueIdr, salesIdr, orderCount, expensesIdr, netIdr, series } = report;
+  const { period, revenueIdr, orderCount, series, isEmpty } = report;
   const { changePercent } = report.comparison;
 
+  if (isEmpty) {
+    return (
+      <EmptyState
+        illustration="chart"
+        title={t("reports.emptyTitle")}
+        hint={t("reports.emptyHint")}
+      />
+    );
+  }
   return (
-    <Card>
+    <>
       <Column>
         <Row justify="space-between">
           <Text variant="caption" tone="secondary">
@@ -45,23 +54,11 @@ export default function RevenueCard({ report, onOpenPeriod }) {
         series={series}
         onOpenPeriod={onOpenPeriod}
       />
-      <DetailRow
-        label={`${t("reports.figures.salesIdr")} · ${t("reports.orderCount", { count: orderCount })}`}
-        value={formatRupiah(salesIdr)}
-      />
-      <DetailRow label={t("reports.figures.expensesIdr")} value={formatRupiah(expensesIdr)} />
       <Divider isDashed />
-      <Column>
-        <DetailRow
-          isTotal
-          label={t("reports.figures.netIdr")}
-          value={formatRupiah(netIdr)}
-          valueTone={netIdr < 0 ? "danger" : "success"}
-        />
-        <Text variant="caption" tone="secondary">
-          {t("reports.netHint")}
-        </Text>
-      </Column>
-    </Card>
+      <ReportFigures figures={report} />
+      <Text variant="caption" tone="secondary">
+        {t("reports.figuresHint", { count: orderCount })}
+      </Text>
+    </>
   );
 }

@@ -1,0 +1,42 @@
+import { DomainError } from "../DomainError.js";
+import { planCreate, planUpdate } from "../writes.js";
+import { planCashDrop } from "./cashDrop.js";
+import { calculateVariance } from "./cashSession.js";
+
+/**
+ * Returns the writes that close `cashSession`. Of the counted cash, `remainderIdr` waits for a later
+ * opening, and the rest is a cash drop. The caller deletes the session's lock.
+ */
+export function planSessionClosing({ cashSession, staff }, input, at) {
+  const { closingCountIdr, remainderIdr, closingNote, expectedVarianceIdr } = input;
+  const { id, branchId, staffId, staffName } = cashSession;
+  const varianceIdr = calculateVariance(cashSession, closingCountIdr);
+  if (varianceIdr !== (expectedVarianceIdr ?? varianceIdr)) {
+    throw new DomainError(
+      "cash-session/variance-changed",
+      `varianceIdr ${varianceIdr} differs from expectedVarianceIdr ${expectedVarianceIdr}`,
+    );
+  }
+
+  const writes = [
+    planUpdate(`cashSessions/${id}`, {
+      status: "closed",
+      closingCountIdr,
+      remainderIdr,
+      varianceIdr,
+      closingNote,
+      closedById: staff.id,
+      closedByName: staff.name,
+      closedAt: at,
+    }),
+  ];
+  if (remainderIdr > 0) {
+    const remainder = { branchId, staffId, staffName, amountIdr: remainderIdr, leftAt: at };
+    writes.push(planCreate(`cashRemainders/${id}`, remainder));
+  }
+  if (remainderIdr < closingCountIdr) {
+    const amountIdr = closingCountIdr - remainderIdr;
+    writes.push(planCashDrop(cashSession, { source: "closing", sourceId: id, amountIdr, at }));
+  }
+  return writes;
+}

@@ -1,0 +1,2 @@
+export { confirmCashDrop } from "./confirmCashDrop.js";
+export { voidCashDrop } from "./voidCashDrop.js";

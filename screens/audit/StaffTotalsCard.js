@@ -1,0 +1,94 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Card from "../../components/Card.js";
+import Row from "../../components/Row.js";
+import Text from "../../components/Text.js";
+import Touchable from "../../components/Touchable.js";
+import { formatRupiah } from "../../domain/money.js";
+import { useStaffAuditTotals } from "../../hooks/audit/useAuditEvents.js";
+import { useResponsibleStaff } from "../../hooks/audit/useResponsibleStaff.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { colors, radii, sizes, spacing } from "../../theme/index.js";
+
+const SEGMENT_COLORS = {
+  shortageIdr: colors.chartDanger,
+  reversalIdr: colors.chartWarning,
+  discountIdr: colors.chartViolet,
+};
+const FIELDS = Object.keys(SEGMENT_COLORS);
+
+function StaffTotalsRow({ totals, maxIdr, onSelect }) {
+  const { t } = useTranslation();
+  const { name, label } = useResponsibleStaff({ staffId: totals.id, staffName: totals.name });
+  const fields = FIELDS.filter((field) => totals[field] > 0);
+  const breakdown = fields.map(
+    (field) => `${t(`auditReview.totals.${field}`)} ${formatRupiah(totals[field])}`,
+  );
+
+  return (
+    <Touchable
+      aria-valuetext={breakdown.join(", ")}
+      onPress={() => onSelect({ id: totals.id, name })}
+      style={styles.row}
+    >
+      <Row>
+        <Text variant="label" numberOfLines={2} style={styles.name}>
+          {label}
+        </Text>
+        <Text variant="bodyStrong">{formatRupiah(totals.totalIdr)}</Text>
+      </Row>
+      <Row gap={2} style={{ width: `${(totals.totalIdr * 100) / maxIdr}%` }}>
+        {fields.map((field) => (
+          <View
+            key={field}
+            style={[
+              styles.segment,
+              { flexGrow: totals[field], backgroundColor: SEGMENT_COLORS[field] },
+            ]}
+          />
+        ))}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Shows each staff member's shortages, reversals and discounts in `month`, if there are any. */
+export default function StaffTotalsCard({ month, onSelect }) {
+  const { t } = useTranslation();
+  const { formatPeriod } = useFormatters();
+  const { data: rows = [] } = useStaffAuditTotals(month);
+  if (rows.length === 0) return null;
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="section">
+        {t("auditReview.totalsTitle", { month: formatPeriod(month, "month") })}
+      </Text>
+      <Row wrap gap={spacing.md}>
+        {FIELDS.map((field) => (
+          <Row key={field} gap={spacing.xs}>
+            <View style={[styles.segment, { backgroundColor: SEGMENT_COLORS[field] }]} />
+            <Text variant="caption" tone="secondary">
+              {t(`auditReview.totals.${field}`)}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      {rows.map((totals) => (
+        <StaffTotalsRow
+          key={totals.id}
+          totals={totals}
+          maxIdr={rows[0].totalIdr}
+          onSelect={onSelect}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2 },
+  row: { minHeight: sizes.touchTarget, justifyContent: "center", gap: spacing.xs },
+  name: { flex: 1 },
+  segment: { minWidth: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+});
