@@ -12,15 +12,6 @@ export function queryOrderPayments(client, orderId) {
   );
 }
 
-export function queryOwnOpenCashSession(client) {
-  return query(
-    getBusinessCollection(client, "cashSessions"),
-    where("staffId", "==", client.userId),
-    where("status", "==", "open"),
-    limit(1),
-  );
-}
-
 export function getPaymentReference(client, paymentId) {
   return getBusinessDocument(client, "payments", paymentId);
 }

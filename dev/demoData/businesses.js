@@ -27,7 +27,7 @@ function listBusinessDocuments(
     rounding: null,
     maxDiscountPercent: 20,
     pieceRateStages: [],
-    expenseCategories: {},
+    expenseCategories: { advertising: { name: "Iklan", isArchived: false } },
     gateway: null,
     hasChatChannel: false,
     format: CURRENT_FORMAT,

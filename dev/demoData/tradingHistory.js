@@ -1,6 +1,4 @@
 import { moveIntoOpeningHours } from "../../domain/branches/openingHours.js";
-import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
-import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { DAY_MS, HOUR_MS } from "../../domain/duration.js";
 import { getStatusSequence } from "../../domain/orders/orderStatus.js";
 import { createWorkCredit, listCompletedStages } from "../../domain/orders/workCredits.js";
@@ -8,6 +6,7 @@ import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
 import { createStaffStamp } from "../../domain/stamp.js";
 import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
+import { closeEarlierSessions } from "./cash.js";
 import { BUSINESSES } from "./catalog.js";
 import { createCustomers } from "./customers.js";
 import {
@@ -42,6 +41,7 @@ const OWNER_EXPENSES = [
   { category: "utilities", amountIdr: 500000, note: "Token listrik" },
   { category: "salary", amountIdr: 900000, note: "Upah mingguan" },
   { category: "maintenance", amountIdr: 185000, note: "Servis mesin" },
+  { category: "advertising", amountIdr: 150000, note: "Cetak brosur" },
 ];
 
 function findStaff(role, branchId) {
@@ -127,21 +127,6 @@ function addExpenses(records, random, branch, now) {
   }
 }
 
-function closeCashSession(random, cashSession) {
-  const varianceIdr = random.nextBoolean(0.1) ? random.pickItem([-5000, -2000, -500, 1000]) : 0;
-  const { start } = getPeriodRange(getBusinessDate(cashSession.openedAt, "WIB"), "WIB");
-  const isOpenedLate = cashSession.openedAt - start > 20 * HOUR_MS;
-  Object.assign(cashSession, {
-    status: "closed",
-    closingCountIdr: calculateExpectedCash(cashSession) + varianceIdr,
-    varianceIdr,
-    closingNote: varianceIdr < 0 ? "Salah memberi kembalian" : "",
-    closedById: cashSession.staffId,
-    closedByName: cashSession.staffName,
-    closedAt: addTime(start, isOpenedLate ? DAY_MS - 1 : 21 * HOUR_MS),
-  });
-}
-
 function addTransfer(records, { order, staff, toBranchId }) {
   order.transferId = `${order.id}-transfer`;
   addRecord(records.transfers, {
@@ -193,9 +178,7 @@ export function createTradingHistory(now) {
     addTransfer(records, { order: depokOrder, staff: depok.cashier, toBranchId: tebet.id });
 
   const openSessions = [tebet, depok].map((branch) => getCashSession(records, branch, now));
-  for (const cashSession of records.cashSessions.values()) {
-    if (!openSessions.includes(cashSession)) closeCashSession(random, cashSession);
-  }
+  closeEarlierSessions(records, random, { openSessions, owner: findStaff("owner", "tebet"), now });
 
   return records;
 }

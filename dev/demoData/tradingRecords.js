@@ -1,6 +1,7 @@
 // Builds consistent trading records in memory, by applying the plans that the app commits.
 import { getBusinessDate } from "../../domain/businessDate.js";
 import { createCashSessionFields } from "../../domain/cash/cashSession.js";
+import { createExpenseFields } from "../../domain/expenses/expense.js";
 import { formatOrderCode } from "../../domain/orders/orderCode.js";
 import { calculateOrderPricing } from "../../domain/orders/orderPricing.js";
 import { planOrderCancellation } from "../../domain/orders/planOrderCancellation.js";
@@ -18,6 +19,9 @@ const COLLECTIONS = [
   "payments",
   "pointsLedger",
   "cashSessions",
+  "cashMovements",
+  "cashDrops",
+  "cashRemainders",
   "expenses",
   "orderCounters",
   "transfers",
@@ -107,22 +111,14 @@ export function addCancellation(records, { order, owner, reason, at }) {
   applyWrites(records, plan.writes);
 }
 
-/** The branch's cashier pays from the cash session; any other `staff` pays from elsewhere. */
+/** The branch's cashier pays from the cash session; any other `staff` is an owner, and pays from elsewhere. */
 export function addExpense(records, { branch, staff, category, amountIdr, note, at }) {
   const cashSession = staff === branch.cashier ? getCashSession(records, branch, at) : null;
+  const details = { branchId: branch.id, sessionId: cashSession?.id, category, amountIdr, note };
+  const role = cashSession ? "cashier" : "owner";
   addRecord(records.expenses, {
     id: `expense-${records.expenses.size + 1}`,
-    branchId: branch.id,
-    sessionId: cashSession?.id ?? null,
-    staffId: staff.id,
-    staffName: staff.name,
-    category,
-    amountIdr,
-    note,
-    photoPath: null,
-    voided: null,
-    voidReason: null,
-    date: at,
+    ...createExpenseFields({ ...staff, role }, details, at),
   });
   if (!cashSession) return;
   cashSession.expensesIdr += amountIdr;

@@ -3,6 +3,10 @@ import { PAYMENT_METHODS } from "../payments/payment.js";
 
 const PAYMENT_COUNT_DELTAS = { payment: 1, void: -1, refund: 0 };
 
+export function createRemainderClaim({ id: sessionId, staffName, amountIdr }) {
+  return { sessionId, staffName, amountIdr };
+}
+
 /** `remainder` is the cash of an earlier session that this one starts from, if any. */
 export function createCashSessionFields({ branchId, staff, openingIdr, remainder, openedAt }) {
   const zeroByMethod = Object.fromEntries(PAYMENT_METHODS.map((method) => [method, 0]));
@@ -12,9 +16,7 @@ export function createCashSessionFields({ branchId, staff, openingIdr, remainder
     staffName: staff.name,
     status: "open",
     openingIdr,
-    claimedRemainder: remainder
-      ? { sessionId: remainder.id, staffName: remainder.staffName, amountIdr: remainder.amountIdr }
-      : null,
+    claimedRemainder: remainder ? createRemainderClaim(remainder) : null,
     paymentTotalsIdr: zeroByMethod,
     paymentCounts: zeroByMethod,
     expensesIdr: 0,

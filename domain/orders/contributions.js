@@ -7,8 +7,7 @@ import {
 import { getReportedServiceId, isWellFormedLine } from "../reports/orderLines.js";
 import { formatEntryKey } from "../reports/totals.js";
 import { OPEN_STATUSES } from "./orderStatus.js";
-
-const NON_STEP_STATUSES = ["received", "cancelled"];
+import { listStageLines } from "./workCredits.js";
 
 function listSalesActivities(order) {
   const { status, originBranchId: branchId, createdAt: at, lines, totalIdr } = order;
@@ -25,12 +24,15 @@ function listSalesActivities(order) {
   ];
 }
 
-function listStageActivities(order, lookups) {
-  return Object.entries(order.timeline)
-    .filter(([status]) => !NON_STEP_STATUSES.includes(status))
-    .map(([, stamp]) =>
-      createStaffActivity(lookups.getHoldingBranchId(order, stamp.at), stamp, { stepCount: 1 }),
-    );
+// Work that was done counts even if the order is cancelled afterwards.
+function listStageActivities({ lines, workCredits }) {
+  return Object.entries(workCredits).flatMap(([stage, credit]) =>
+    listStageLines({ lines: lines.filter(isWellFormedLine) }, stage).map(({ unit, measuredQty }) =>
+      createStaffActivity(credit.branchId, credit, {
+        workHundredths: { [stage]: { [unit]: toHundredths(measuredQty) } },
+      }),
+    ),
+  );
 }
 
 function listOpenWorkContributions({ branchId, status, balanceIdr }) {
@@ -43,7 +45,7 @@ function listOpenWorkContributions({ branchId, status, balanceIdr }) {
 }
 
 export function listOrderContributions(order, lookups) {
-  const activities = [...listSalesActivities(order), ...listStageActivities(order, lookups)];
+  const activities = [...listSalesActivities(order), ...listStageActivities(order)];
   return [
     ...activities.flatMap((activity) => listPeriodContributions(activity, lookups)),
     ...listOpenWorkContributions(order),

@@ -3,7 +3,7 @@ import { sumBy } from "../collections.js";
 import { compareRevenue } from "./comparison.js";
 import { listEntries } from "./entries.js";
 import { calculateRevenueSeries } from "./revenueSeries.js";
-import { isZero, parseEntryKey, sumTotals } from "./totals.js";
+import { isZero, mapTotals, parseEntryKey, sumTotals } from "./totals.js";
 
 function sumSummaries(summaries) {
   return sumTotals(summaries.map(({ totals }) => totals));
@@ -42,9 +42,14 @@ function sumWeight({ services = {} }) {
   return sumBy(entries, ([, { qtyHundredths = 0 }]) => qtyHundredths) / 100;
 }
 
+/** A row's `work` maps each stage to the quantity of each unit. */
 function listStaff(summaries) {
-  const rows = listEntries(summaries, "staff", { orderCount: 0, stepCount: 0, revenueIdr: 0 });
-  return sortDescending(sortDescending(rows, "stepCount"), "revenueIdr");
+  const defaults = { orderCount: 0, revenueIdr: 0, workHundredths: {} };
+  const rows = listEntries(summaries, "staff", defaults).map(({ workHundredths, ...row }) => ({
+    ...row,
+    work: mapTotals(workHundredths, (hundredths) => hundredths / 100),
+  }));
+  return sortDescending(sortDescending(rows, "orderCount"), "revenueIdr");
 }
 
 function listBranches(summaries, branches) {

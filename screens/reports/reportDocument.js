@@ -1,8 +1,14 @@
 import { getPeriodUnit } from "../../domain/businessDate.js";
 import { html, trustMarkup } from "../../domain/html.js";
 import { formatInteger, formatRupiah } from "../../domain/money.js";
+import { WORK_STAGES } from "../../domain/orders/workCredits.js";
 import { colors, tones } from "../../theme/index.js";
-import { describeBreakdowns, formatComparison, formatSeriesKey } from "./reportLabels.js";
+import {
+  describeBreakdowns,
+  formatComparison,
+  formatSeriesKey,
+  formatWorkQuantities,
+} from "./reportLabels.js";
 
 const A4_SIZE = { width: 595, height: 842 };
 const FIGURE_FIELDS = ["revenueIdr", "salesIdr", "expensesIdr", "netIdr"];
@@ -66,13 +72,13 @@ function listTables(report, { t, formatPeriod, getCategoryName }) {
     headers: [
       t("exports.columns.staff"),
       t("exports.columns.orders"),
-      t("exports.columns.steps"),
+      ...WORK_STAGES.map((stage) => t(`reports.stages.${stage}`)),
       t("reports.figures.revenueIdr"),
     ],
-    rows: report.staff.map(({ name, orderCount, stepCount, revenueIdr }) => [
+    rows: report.staff.map(({ name, orderCount, work, revenueIdr }) => [
       name,
       formatInteger(orderCount),
-      formatInteger(stepCount),
+      ...WORK_STAGES.map((stage) => formatWorkQuantities(work[stage])),
       formatRupiah(revenueIdr),
     ]),
   };

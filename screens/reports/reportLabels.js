@@ -1,7 +1,7 @@
 // Text that the report screen and the PDF share.
 import { getPeriodUnit } from "../../domain/businessDate.js";
 import { formatRupiah } from "../../domain/money.js";
-import { formatQuantity } from "../../domain/quantity.js";
+import { formatQuantity, SERVICE_UNITS } from "../../domain/quantity.js";
 import { UNLISTED_SERVICE_ID } from "../../domain/reports/orderLines.js";
 
 const PERIOD_STYLES = { day: "date", month: "monthYear", year: "year" };
@@ -48,4 +48,11 @@ export function describeBreakdowns(report, { t, getCategoryName }) {
 export function formatSeriesKey(key, unit, formatPeriod) {
   if (unit === "day") return `${key.slice(-2)}.00–${key.slice(-2)}.59`;
   return formatPeriod(key, unit === "month" ? "weekdayDate" : "monthYear");
+}
+
+/** Returns `812,5 kg + 49 pcs` for `{ kg: 812.5, pcs: 49 }`. */
+export function formatWorkQuantities(quantitiesByUnit = {}) {
+  return SERVICE_UNITS.filter((unit) => quantitiesByUnit[unit])
+    .map((unit) => formatQuantity(quantitiesByUnit[unit], unit))
+    .join(" + ");
 }

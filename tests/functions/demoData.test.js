@@ -1,6 +1,8 @@
 import { BUSINESSES } from "../../dev/demoData/catalog.js";
 import { createTradingHistory } from "../../dev/demoData/tradingHistory.js";
 import { toRecordArrays } from "../../dev/demoData/tradingRecords.js";
+import { listAuditEvents } from "../../domain/audit/auditEvents.js";
+import { createHistoryLookups } from "../../domain/reports/calculateSummaries.js";
 import { findRecordViolations } from "../support/simulation/invariants.js";
 
 describe("the demo history a minute into a new year", () => {
@@ -8,8 +10,13 @@ describe("the demo history a minute into a new year", () => {
 
   test("has totals that agree with its records", () => {
     const { branches } = BUSINESSES[0];
+    const auditEvents = listAuditEvents(
+      {},
+      records,
+      createHistoryLookups({ ...records, branches }),
+    );
 
-    expect(findRecordViolations({ ...records, branches, cashMovements: [] })).toEqual([]);
+    expect(findRecordViolations({ ...records, branches, auditEvents })).toEqual([]);
   });
 
   test("has orders in all eight statuses", () => {

@@ -45,6 +45,7 @@ test.each([
   ["payments", "amountIdr", /^order .* paidIdr/],
   ["payments", "amountIdr", /^cash session .* paymentTotalsIdr/],
   ["payments", "amountIdr", /^summaries/],
+  ["cashSessions", "openingIdr", /^cash /],
   ["customers", "points", /^customer .* points/],
   ["customers", "balanceIdr", /^customer .* balanceIdr/],
 ])("an error of 1 in %s %s is reported as %s", (collection, field, expectedPattern) => {

@@ -1,13 +1,13 @@
-import { queryAuditEvents } from "../../data/audit/auditEvents.js";
-import { listFieldValues } from "../support/queries.js";
 import {
   ACTOR_NAMES,
   createActors,
   deleteAs,
+  expectAllowed,
   expectDenied,
   listActorsExcept,
   listAs,
   setAs,
+  updateAs,
 } from "../support/rules.js";
 
 let business;
@@ -15,18 +15,27 @@ let actors;
 
 beforeAll(async () => {
   ({ business, actors } = await createActors());
+  await business.seed("auditEvents/discount", {
+    branchId: "tebet",
+    amountIdr: 2000,
+    isReviewed: false,
+  });
 });
 
-test.each([
-  [null, ["discount"]],
-  ["depok", []],
-])("the owner lists the audit events of branchId %s", async (branchId, expectedKinds) => {
-  const auditEvent = { kind: "discount", branchId: "tebet", businessDate: "2027-01-08" };
-  await business.seed("auditEvents/discount", { ...auditEvent, at: new Date() });
+function updateEvent(name, fields) {
+  return updateAs(actors[name], `${business.path}/auditEvents/discount`, fields);
+}
 
-  const eventQuery = queryAuditEvents(actors.owner, { branchId, period: "2027-01" });
+test.each([true, false])("the owner sets isReviewed to %s", async (isReviewed) => {
+  await expectAllowed(updateEvent("owner", { isReviewed }));
+});
 
-  expect(await listFieldValues(eventQuery, "kind")).toEqual(expectedKinds);
+test.each([{ amountIdr: 0 }, { isReviewed: "yes" }])("the owner cannot set %j", async (fields) => {
+  await expectDenied(updateEvent("owner", fields));
+});
+
+test.each(listActorsExcept("owner"))("%s cannot mark an audit event", async (name) => {
+  await expectDenied(updateEvent(name, { isReviewed: true }));
 });
 
 test.each(listActorsExcept("owner"))("%s cannot list audit events", async (name) => {

@@ -1,7 +1,8 @@
-import { increment, serverTimestamp } from "firebase/firestore";
+import { increment, serverTimestamp, where } from "firebase/firestore";
 import { writePhoto } from "../../data/photos.js";
 import { getBusinessDocument } from "../../data/references.js";
-import { createAuthorFields, createStamp } from "../../data/stamps.js";
+import { createStamp } from "../../data/stamps.js";
+import { createExpenseFields } from "../../domain/expenses/expense.js";
 import { createId } from "../support/clients.js";
 import { commitWrites, omitCollection, overrideFields, recordWrites } from "../support/commits.js";
 import {
@@ -9,7 +10,9 @@ import {
   describeDocumentAccess,
   expectAllowed,
   expectDenied,
+  getAs,
   listActorsExcept,
+  listAs,
   OVERSIZED_ID,
   updateAs,
 } from "../support/rules.js";
@@ -26,6 +29,15 @@ beforeAll(async () => {
   ({ business, actors } = await createActors());
   openSessionId = await addCashSession(actors.cashier);
   await commitWrites(recordExpenseWrites(actors.cashier, { expenseId: "gas", photo: PHOTO }));
+  await commitWrites(
+    recordExpenseWrites(actors.owner, {
+      expenseId: "salary",
+      sessionId: null,
+      category: "salary",
+      isPrivate: true,
+      photo: PHOTO,
+    }),
+  );
 });
 
 function recordExpenseWrites(
@@ -34,17 +46,17 @@ function recordExpenseWrites(
 ) {
   const reference = getBusinessDocument(client, "expenses", expenseId);
   return recordWrites((transaction) => {
-    transaction.set(reference, {
-      ...createAuthorFields(client),
+    const photoPath = photo && writePhoto(client, transaction, reference, photo);
+    const details = {
       branchId: "tebet",
       sessionId,
       category: "gas",
       amountIdr: 5000,
       note: "",
-      photoPath: photo && writePhoto(client, transaction, reference, photo),
-      voided: null,
-      voidReason: null,
-      date: serverTimestamp(),
+      photoPath,
+    };
+    transaction.set(reference, {
+      ...createExpenseFields(client.staff, details, serverTimestamp()),
       ...overrides,
     });
     if (sessionId === null) return;
@@ -61,6 +73,36 @@ describeDocumentAccess("expenses/gas/thumbnails/front", BRANCH_CASHIERS, () => (
   business,
   actors,
 }));
+
+describeDocumentAccess("expenses/salary", ["owner"], () => ({ business, actors }));
+
+test("a cashier cannot read the photo of a private expense", async () => {
+  await expectDenied(getAs(actors.cashier, `${business.path}/expenses/salary/photos/front`));
+});
+
+test("a cashier cannot list the branch's expenses without excluding private ones", async () => {
+  await expectDenied(
+    listAs(actors.cashier, `${business.path}/expenses`, where("branchId", "==", "tebet")),
+  );
+});
+
+test.each([
+  ["cashier", { date: new Date("2026-01-31") }],
+  ["cashier", { category: "salary", isPrivate: true }],
+  ["owner", { date: new Date("2099-01-31") }],
+  ["owner", { category: "salary", isPrivate: false }],
+  ["owner", { payslipId: "december" }],
+])("%s cannot record an expense outside a session with %j", async (name, overrides) => {
+  await expectDenied(
+    commitWrites(recordExpenseWrites(actors[name], { ...overrides, sessionId: null })),
+  );
+});
+
+test("the owner cannot backdate an expense of their session", async () => {
+  const overrides = { sessionId: await addCashSession(actors.owner), date: new Date("2026-01-31") };
+
+  await expectDenied(commitWrites(recordExpenseWrites(actors.owner, overrides)));
+});
 
 test.each(BRANCH_CASHIERS)("%s records an expense outside a session", async (name) => {
   await expectAllowed(commitWrites(recordExpenseWrites(actors[name], { sessionId: null })));

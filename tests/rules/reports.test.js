@@ -3,6 +3,7 @@ import {
   queryPeriodSummaries,
   queryReceivableTotals,
   queryStatusCounts,
+  queryUnreviewedCounts,
 } from "../../data/reports/summaries.js";
 import {
   ACTOR_NAMES,
@@ -26,6 +27,9 @@ const SUMMARY_KINDS = [
   { kind: "receivables", buildQuery: queryReceivableTotals, readers: ["owner", "cashier"] },
   { kind: "day", buildQuery: queryPeriodSummaries, readers: ["owner", "cashier"] },
   { kind: "month", buildQuery: queryPeriodSummaries, readers: ["owner"] },
+  { kind: "privateDay", buildQuery: queryPeriodSummaries, readers: ["owner"] },
+  { kind: "auditMonth", buildQuery: queryPeriodSummaries, readers: ["owner"] },
+  { kind: "unreviewedCounts", buildQuery: queryUnreviewedCounts, readers: ["owner"] },
 ];
 
 let business;

@@ -1,10 +1,18 @@
 import { calculateSummaries, mergeSummaries } from "../../domain/reports/calculateSummaries.js";
 import { SUMMARIZED_COLLECTIONS } from "../../domain/reports/summarySources.js";
-import { summarizeExpense, summarizeOrder } from "../../functions/src/reports/index.js";
+import {
+  summarizeAuditEvent,
+  summarizeExpense,
+  summarizeOrder,
+} from "../../functions/src/reports/index.js";
 import { firestore } from "../../functions/src/shared/firebase.js";
 import { createId } from "./clients.js";
 
-const TRIGGERS = { orders: summarizeOrder, expenses: summarizeExpense };
+const TRIGGERS = {
+  auditEvents: summarizeAuditEvent,
+  orders: summarizeOrder,
+  expenses: summarizeExpense,
+};
 
 /** Returns `{ events, recordEvent(path) }`. Each event is a document's change since the last call. */
 export function createEventRecorder(business) {

@@ -97,7 +97,12 @@ describe("expenses by period", () => {
       ["tebet", "2025-02-01T00:00:00+07:00", 500],
     ];
     for (const [branchId, date, amountIdr] of expenses) {
-      await business.seed(`expenses/${createId()}`, { branchId, amountIdr, date: new Date(date) });
+      await business.seed(`expenses/${createId()}`, {
+        branchId,
+        amountIdr,
+        isPrivate: false,
+        date: new Date(date),
+      });
     }
   });
 

@@ -27,11 +27,13 @@ describe("after a random day", () => {
     actionNames = await playRandomDay(business, options);
     // Sending a transfer is the only action that changes no summary.
     const sendCount = actionNames.filter((name) => name === "send").length;
-    await waitUntil(async () =>
+    await waitUntil(async () => {
+      const auditEvents = await business.list("auditEvents");
       expect(await business.list("processedEvents")).toHaveLength(
-        recorder.events.length - sendCount,
-      ),
-    );
+        recorder.events.length - sendCount + auditEvents.length,
+      );
+      await expectSummariesToMatchRecords(business);
+    });
   });
 
   test("the day includes every kind of action", () => {
@@ -46,6 +48,7 @@ describe("after a random day", () => {
 
   test("repeated and reordered events give the same summaries and audit events", async () => {
     const auditEvents = await business.list("auditEvents");
+    for (const { id } of auditEvents) await recorder.recordEvent(`auditEvents/${id}`);
     await firestore.recursiveDelete(firestore.collection(`${business.path}/summaries`));
     const pendingEvents = [...recorder.events, ...recorder.events];
 

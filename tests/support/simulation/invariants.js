@@ -38,7 +38,7 @@ export function findRecordViolations(records) {
   return describeMismatches(AREAS.flatMap((area) => area.compareRecords?.(records) ?? []));
 }
 
-export function areSummariesCurrent(records) {
+function areSummariesCurrent(records) {
   return isDeepStrictEqual(mergeSummaries(records.summaries), calculateSummaries(records));
 }
 

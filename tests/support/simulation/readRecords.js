@@ -4,9 +4,10 @@ import { isDeepStrictEqual } from "node:util";
 import { toRecord } from "../../../domain/record.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { AREAS } from "./areas/index.js";
-import { areSummariesCurrent } from "./invariants.js";
+import { findViolations } from "./invariants.js";
 
 const COLLECTIONS = ["saves", "summaries", ...AREAS.flatMap(({ collections = [] }) => collections)];
+const TRIGGER_COLLECTIONS = ["auditEvents", "summaries"];
 const TIME_FIELDS = Object.assign({}, ...AREAS.map((area) => area.visibleCollections));
 const VISIBLE_RECORD_COUNT = 40;
 const VIEW_MAX_AGE_MS = 250;
@@ -48,16 +49,16 @@ export function createViewReader(business) {
   };
 }
 
-/** Returns the records once the summaries are current, or once the triggers stop changing them. */
+/** Returns the records once they agree, or once the triggers stop changing them. */
 export async function readSettledRecords(business) {
   const readCollection = (name) => readQuery(getCollection(business, name));
   let records = await readByName(COLLECTIONS, readCollection);
   let changedAtMs = Date.now();
-  while (!areSummariesCurrent(records) && Date.now() - changedAtMs < TRIGGER_IDLE_TIMEOUT_MS) {
+  while (findViolations(records).length > 0 && Date.now() - changedAtMs < TRIGGER_IDLE_TIMEOUT_MS) {
     await delay(TRIGGER_POLL_INTERVAL_MS);
-    const summaries = await readCollection("summaries");
-    if (!isDeepStrictEqual(summaries, records.summaries)) changedAtMs = Date.now();
-    records = { ...records, summaries };
+    const nextRecords = { ...records, ...(await readByName(TRIGGER_COLLECTIONS, readCollection)) };
+    if (!isDeepStrictEqual(nextRecords, records)) changedAtMs = Date.now();
+    records = nextRecords;
   }
   return records;
 }

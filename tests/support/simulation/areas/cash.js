@@ -5,21 +5,28 @@ import {
 } from "../../../../data/cash/commands.js";
 import { PAYMENT_METHODS } from "../../../../domain/payments/payment.js";
 import { createId } from "../../clients.js";
-import { REASON } from "../choices.js";
+import { pickRecent, REASON } from "../choices.js";
 import { sumWhere } from "../sumWhere.js";
 
+function createOpeningInput(context) {
+  const { random, branch } = context;
+  const remainder = pickRecent(context, "cashRemainders", ({ branchId }) => branchId === branch.id);
+  const openingIdr = random.pickItem([remainder?.amountIdr ?? 100000, 100000]);
+  return { sessionId: createId(), branchId: branch.id, openingIdr, remainderId: remainder?.id };
+}
+
 /** Runs whenever a device has no open session, so it has no weight. */
-export const OPENING_OPERATION = {
-  command: openCashSession,
-  createInput: ({ branch }) => ({ sessionId: createId(), branchId: branch.id, openingIdr: 100000 }),
-};
+export const OPENING_OPERATION = { command: openCashSession, createInput: createOpeningInput };
 
 function createMovementInput({ random, sessionId }) {
-  return { sessionId, amountIdr: random.nextInteger(-150, 100) * 1000, reason: REASON };
+  const amountIdr = random.nextInteger(-150, 100) * 1000;
+  return { sessionId, amountIdr, isDrop: amountIdr < 0 && random.nextBoolean(0.6), reason: REASON };
 }
 
 function createClosingInput({ random, sessionId }) {
-  return { sessionId, closingCountIdr: random.nextInteger(0, 900) * 500 };
+  const closingCountIdr = random.nextInteger(0, 900) * 500;
+  const remainderIdr = random.pickItem([null, 0, Math.min(closingCountIdr, 100000)]);
+  return { sessionId, closingCountIdr, remainderIdr };
 }
 
 function compareCashSessions({ cashSessions, payments, expenses, cashMovements }) {
@@ -51,6 +58,7 @@ function compareCashSessions({ cashSessions, payments, expenses, cashMovements }
 
 export const CASH_AREA = {
   collections: ["cashSessions", "cashMovements"],
+  visibleCollections: { cashRemainders: "leftAt" },
   operations: [
     {
       command: recordCashMovement,

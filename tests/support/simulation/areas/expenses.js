@@ -11,11 +11,7 @@ function createExpenseInput({ random, branch, sessionId }) {
 }
 
 function createVoidInput(context) {
-  const expense = pickRecent(
-    context,
-    "expenses",
-    ({ staffId }) => staffId === context.client.userId,
-  );
+  const expense = pickRecent(context, "expenses", ({ branchId }) => branchId === context.branch.id);
   return expense && { expenseId: expense.id, reason: REASON };
 }
 

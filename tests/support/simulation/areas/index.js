@@ -1,4 +1,5 @@
 import { CASH_AREA } from "./cash.js";
+import { CASH_DROPS_AREA } from "./cashDrops.js";
 import { CUSTOMERS_AREA } from "./customers.js";
 import { EXPENSES_AREA } from "./expenses.js";
 import { ORDERS_AREA } from "./orders.js";
@@ -20,6 +21,7 @@ import { TRANSFERS_AREA } from "./transfers.js";
  */
 export const AREAS = [
   CASH_AREA,
+  CASH_DROPS_AREA,
   CUSTOMERS_AREA,
   EXPENSES_AREA,
   ORDERS_AREA,

@@ -31,13 +31,38 @@ test("a repeated void returns the amount to the session once", async () => {
   });
 });
 
-test("an expense of a closed session cannot be voided", async () => {
+test("a cashier cannot void an expense of a closed session", async () => {
   await closeCashSession(cashier, { sessionId, closingCountIdr: 95000 });
 
   await expectRejection(voidExpense(cashier, input), "expense/not-voidable");
 });
 
-test("the owner cannot void a cashier's expense", async () => {
+test("another cashier cannot void the expense", async () => {
+  await expectRejection(
+    voidExpense(await business.addStaff("cashier"), input),
+    "expense/not-voidable",
+  );
+});
+
+test("the owner's void returns the amount to the cashier's open session", async () => {
+  await voidExpense(business.owner, input);
+
+  expect((await business.read(`cashSessions/${sessionId}`)).expensesIdr).toBe(0);
+});
+
+test("the owner's void leaves a closed session unchanged", async () => {
+  await closeCashSession(cashier, { sessionId, closingCountIdr: 100000 });
+  const closedSession = await business.read(`cashSessions/${sessionId}`);
+
+  await voidExpense(business.owner, input);
+
+  expect(await business.read(`cashSessions/${sessionId}`)).toEqual(closedSession);
+  expect(await business.list("expenses")).toMatchObject([{ correctedSessionId: sessionId }]);
+});
+
+test("the owner cannot void the expense of a payslip", async () => {
+  await business.seed(`expenses/${input.expenseId}`, { payslipId: "december" });
+
   await expectRejection(voidExpense(business.owner, input), "expense/not-voidable");
 });
 

@@ -1,0 +1,27 @@
+import { addCancellation } from "../../../dev/demoData/tradingRecords.js";
+import { calculateReport } from "../../../domain/reports/report.js";
+import { createCsvFormat } from "../../../screens/reports/csvFormats.js";
+import { createHistory, SARI } from "../../support/history.js";
+
+test("the orders' CSV and the employee table leave out a cancelled order, as the report does", () => {
+  const branch = { id: "tebet", codePrefix: "TBT", timeZone: "WIB", cashier: SARI };
+  const at = new Date("2026-12-07T03:00Z");
+  const history = createHistory([branch]);
+  const orders = [history.addSale(at), history.addSale(at, { qty: 10, method: null })];
+  addCancellation(history.records, { order: orders[1], owner: SARI, reason: "Batal", at });
+
+  const report = calculateReport({
+    period: "2026-12",
+    summaries: history.listSummaries().filter(({ kind }) => kind === "month"),
+    branches: [branch],
+    now: at,
+  });
+  const { headerRow, toRow } = createCsvFormat("orders", {
+    t: (key) => key,
+    getBranch: () => branch,
+  });
+  const totalIndex = headerRow.indexOf("exports.columns.total");
+
+  expect(report).toMatchObject({ salesIdr: 24500, orderCount: 1, staff: [{ orderCount: 1 }] });
+  expect(orders.map((order) => toRow(order)[totalIndex])).toEqual([24500, 0]);
+});
