@@ -7,6 +7,8 @@ import { planCreate } from "../writes.js";
 /** A remainder that no opening claims within this time becomes a cash drop. */
 export const REMAINDER_TTL_MS = 3 * DAY_MS;
 
+export const DASHBOARD_DROP_COUNT = 2;
+
 export const dropConfirmationSchema = z.object({
   receivedIdr: rupiahSchema,
   reason: noteSchema.default(""),

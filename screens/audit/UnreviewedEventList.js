@@ -3,6 +3,7 @@ import EmptyState from "../../components/EmptyState.js";
 import GroupedList from "../../components/GroupedList.js";
 import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
+import { useBlockTapsOnRowMove } from "../../hooks/useBlockTapsOnRowMove.js";
 import { combineResults } from "../../hooks/useLiveData.js";
 import PendingDropCard from "../cash/drops/PendingDropCard.js";
 import { GROUP_STYLES } from "./auditDisplay.js";
@@ -33,6 +34,7 @@ export default function UnreviewedEventList({ review, header, renderRow, onOpenD
   const { events, discounts, pendingDrops } = review;
   const result = combineResults({ events, discounts });
   const summaryRows = discounts.data?.length > 0 ? [DISCOUNT_SUMMARY] : [];
+  useBlockTapsOnRowMove(pendingDrops.map(({ id }) => id));
 
   return (
     <GroupedList

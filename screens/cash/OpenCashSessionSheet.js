@@ -41,22 +41,26 @@ export default function OpenCashSessionSheet({
         />
       )}
       <SeparateCashNotice branchId={branchId} />
-      <FormField
-        form={formProps.form}
-        name="openingIdr"
-        as={AmountInput}
-        label={t("cashSession.openingCash")}
-        hint={remainder && t("cashRemainders.countHint")}
-        presets={remainder ? [] : OPENING_PRESETS}
-      />
-      {differenceIdr !== 0 && <VarianceBanner varianceIdr={differenceIdr} />}
-      <QueryView result={remainders} skeletonHeights={[]} emptyState={null}>
+      <QueryView result={remainders} skeletonHeights={[140]}>
         {(data) => (
-          <RemainderField
-            remainders={data}
-            value={remainder?.id ?? null}
-            onChange={selectRemainder}
-          />
+          <>
+            <FormField
+              form={formProps.form}
+              name="openingIdr"
+              as={AmountInput}
+              label={t("cashSession.openingCash")}
+              hint={remainder && t("cashRemainders.countHint")}
+              presets={remainder ? [] : OPENING_PRESETS}
+            />
+            {differenceIdr !== 0 && <VarianceBanner varianceIdr={differenceIdr} />}
+            {data.length > 0 && (
+              <RemainderField
+                remainders={data}
+                value={remainder?.id ?? null}
+                onChange={selectRemainder}
+              />
+            )}
+          </>
         )}
       </QueryView>
     </FormSheet>

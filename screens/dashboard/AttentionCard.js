@@ -1,4 +1,6 @@
 import ListCard from "../../components/ListCard.js";
+import AuditAttentionRow from "../audit/AuditAttentionRow.js";
+import PendingDropAttentionRows from "../cash/drops/PendingDropAttentionRows.js";
 import LowStockAttentionRow from "../equipment/LowStockAttentionRow.js";
 import ReceivableAttentionRow from "../receivables/ReceivableAttentionRow.js";
 import TransferAttentionRow from "../transfers/TransferAttentionRow.js";
@@ -10,6 +12,8 @@ import TransferAttentionRow from "../transfers/TransferAttentionRow.js";
 export default function AttentionCard({ receivables, lowStockItems, transfers }) {
   return (
     <ListCard>
+      <PendingDropAttentionRows />
+      <AuditAttentionRow />
       {transfers.length > 0 && <TransferAttentionRow transfers={transfers} />}
       {receivables && <ReceivableAttentionRow totals={receivables} />}
       {(lowStockItems.length > 0 || !receivables) && <LowStockAttentionRow items={lowStockItems} />}

@@ -12,7 +12,7 @@ export const scenarios = [
       await press("Setor ke pemilik");
       await press("Catat kas keluar");
       await waitForText("Uang di laci hanya");
-      await capture("movement-refused");
+      await capture("movement-rejected");
       await setOnline(false);
       await capture("movement-offline");
     },
@@ -20,10 +20,12 @@ export const scenarios = [
   {
     name: "closing",
     login: "cashier-bekasi",
-    async run({ pressTab, press, fill, capture, waitForText }) {
+    async run({ pressTab, press, fill, capture, scrollTo, waitForText }) {
       await pressTab("Kasir");
       await capture("no-session");
       await press("Buka kasir");
+      await capture("open-remainder");
+      await press("Uang terpisah");
       await press("100.000");
       await capture("open");
       await press("Buka kasir");
@@ -42,6 +44,10 @@ export const scenarios = [
       await capture("denominations");
       await press("Selesai menghitung");
       await capture("close");
+      await press("Setor ke pemilik");
+      await press("Sisakan modal");
+      await scrollTo("Disetor ke pemilik");
+      await capture("close-drop");
       await press("Tutup, selisih −Rp500");
       await waitForText("Kasir ditutup");
       await capture("closed");
@@ -70,6 +76,7 @@ export const scenarios = [
       await waitForText("Dibayar tunai");
       await press("Buka kasir");
       await press("100.000");
+      await capture("open-together");
       await press("Buka kasir");
       await waitForText("Kasir saya");
       await capture("owner-session");

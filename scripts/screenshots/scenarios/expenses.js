@@ -27,6 +27,9 @@ export const scenarios = [
       await press("Kembali");
       await press("Harian");
       await capture("list-day");
+      await press("Kategori sendiri");
+      await press("Iklan");
+      await capture("category");
     },
   },
   {

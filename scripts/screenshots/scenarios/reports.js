@@ -16,7 +16,6 @@ export const scenarios = [
       await press("Sebelumnya");
       await capture("day");
       await press("Tahunan");
-      await press("Sebelumnya");
       await capture("year");
       await press("Bulanan");
       await press("Sebelumnya");

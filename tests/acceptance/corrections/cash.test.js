@@ -1,6 +1,6 @@
 import { closeCashSession, recordCashMovement } from "../../../data/cash/commands.js";
 import { voidExpense } from "../../../data/expenses/commands.js";
-import { expectNoText, expectText, fill, press } from "../../support/app.js";
+import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { addCashDrop } from "../../support/cash.js";
 import { addExpense } from "../../support/expenses.js";
@@ -71,6 +71,18 @@ test("a drop that arrives short becomes an event that opens it", async () => {
 
   await expectText("Ubah jumlah diterima");
   await expectText("−Rp50.000");
+});
+
+test("the dashboard shows what waits, and confirms a drop in one tap", async () => {
+  await addCashDrop(cashier, { sessionId, amountIdr: 300000 });
+  await addOrder(cashier, { discountIdr: 2000 });
+  await renderApp(business.owner);
+  await expectText("1 hal perlu dicek");
+
+  await press("Terima setoran Rp300.000");
+
+  await expectNoText("Setoran Rp300.000");
+  expect(await business.list("cashDrops")).toMatchObject([{ receivedIdr: 300000 }]);
 });
 
 test("a cashier voids a mistaken drop from the ledger", async () => {

@@ -10,7 +10,7 @@ import { listStaffAuditTotals } from "../../../domain/audit/staffTotals.js";
 import { getBusinessMonth } from "../../../domain/businessDate.js";
 import { calculateExpectedCash } from "../../../domain/cash/cashSession.js";
 import { calculateSummaries } from "../../../domain/reports/calculateSummaries.js";
-import { createTestBusiness } from "../../support/business.js";
+import { createTestBusiness, TEBET } from "../../support/business.js";
 import { addCashDrop } from "../../support/cash.js";
 import { expectRejection } from "../../support/errors.js";
 import { listFieldValues } from "../../support/queries.js";

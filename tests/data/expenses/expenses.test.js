@@ -2,7 +2,7 @@ import { saveExpenseCategory } from "../../../data/expenses/commands.js";
 import { queryExpenses } from "../../../data/expenses/queries.js";
 import { getBusinessMonth } from "../../../domain/businessDate.js";
 import { calculateSummaries } from "../../../domain/reports/calculateSummaries.js";
-import { createTestBusiness } from "../../support/business.js";
+import { createTestBusiness, TEBET } from "../../support/business.js";
 import { readDocument } from "../../support/database.js";
 import { expectRejection } from "../../support/errors.js";
 import { addExpense } from "../../support/expenses.js";
