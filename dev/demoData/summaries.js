@@ -8,15 +8,19 @@ import { BUSINESSES } from "./catalog.js";
 import { writeDocuments } from "./support.js";
 import { listDocuments } from "./tradingRecords.js";
 
-export async function seedSummaries(tradingRecords) {
+/** Returns the events that plans wrote and those that triggers would. The last day's are unreviewed. */
+export function listDemoAuditEvents(records, now) {
+  const triggeredEvents = listAuditEvents({}, records, createHistoryLookups(records));
+  return [...records.auditEvents, ...triggeredEvents].map((auditEvent) => ({
+    ...auditEvent,
+    isReviewed: now - auditEvent.at > DAY_MS,
+  }));
+}
+
+export async function seedSummaries({ now, ...tradingRecords }) {
   const [{ id: businessId, branches }] = BUSINESSES;
   const records = { ...tradingRecords, branches };
-  const auditEvents = listAuditEvents({}, records, createHistoryLookups(records)).map(
-    (auditEvent) => ({
-      ...auditEvent,
-      isReviewed: records.now - auditEvent.at > DAY_MS,
-    }),
-  );
+  const auditEvents = listDemoAuditEvents(records, now);
   const summaries = calculateSummaries({ ...records, auditEvents });
   await writeDocuments(listDocuments({ summaries, auditEvents }, businessId));
 }

@@ -22,6 +22,7 @@ const COLLECTIONS = [
   "cashMovements",
   "cashDrops",
   "cashRemainders",
+  "auditEvents",
   "expenses",
   "orderCounters",
   "transfers",

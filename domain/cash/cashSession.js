@@ -1,8 +1,6 @@
 import { DomainError } from "../DomainError.js";
 import { PAYMENT_METHODS } from "../payments/payment.js";
 
-const PAYMENT_COUNT_DELTAS = { payment: 1, void: -1, refund: 0 };
-
 export function createRemainderClaim({ id: sessionId, staffName, amountIdr }) {
   return { sessionId, staffName, amountIdr };
 }
@@ -42,6 +40,12 @@ export function calculateVariance(cashSession, closingCountIdr) {
   return closingCountIdr - calculateExpectedCash(cashSession);
 }
 
+/** Neither a refund nor its void, which is positive, changes the count. */
+function getPaymentCountDelta(kind, amountIdr) {
+  if (kind === "payment") return 1;
+  return kind === "void" && amountIdr < 0 ? -1 : 0;
+}
+
 /** Returns `cashSession`'s payment totals after `payment`. */
 export function calculatePaymentTotals(
   { paymentTotalsIdr, paymentCounts },
@@ -51,7 +55,7 @@ export function calculatePaymentTotals(
     paymentTotalsIdr: { ...paymentTotalsIdr, [method]: paymentTotalsIdr[method] + amountIdr },
     paymentCounts: {
       ...paymentCounts,
-      [method]: paymentCounts[method] + PAYMENT_COUNT_DELTAS[kind],
+      [method]: paymentCounts[method] + getPaymentCountDelta(kind, amountIdr),
     },
   };
 }

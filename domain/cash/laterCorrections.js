@@ -1,5 +1,10 @@
 import { sumBy } from "../collections.js";
 
+function getPaymentType({ kind, amountIdr }) {
+  if (kind === "payment") return "payment";
+  return amountIdr < 0 ? "paymentVoid" : "refundVoid";
+}
+
 /**
  * Returns what was voided or recorded again after a session closed, oldest first, as entries
  * `{ type, at, expectedCashIdr, record }`. `expectedCashIdr` is the change to the cash that the
@@ -8,7 +13,7 @@ import { sumBy } from "../collections.js";
 export function listLaterCorrections({ payments, expenses, cashDrops }) {
   return [
     ...payments.map((record) => ({
-      type: record.kind === "payment" ? "payment" : "paymentVoid",
+      type: getPaymentType(record),
       at: record.createdAt,
       expectedCashIdr: record.method === "cash" ? record.amountIdr : 0,
       record,

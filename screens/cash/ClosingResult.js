@@ -4,6 +4,8 @@ import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SuccessHeader from "../../components/SuccessHeader.js";
+import { useSession } from "../../hooks/useSession.js";
+import HandoverButton from "../staff/pinSignIn/HandoverButton.js";
 import ClosingDetailsCard from "./ClosingDetailsCard.js";
 import ExpectedCashCard from "./ExpectedCashCard.js";
 import NonCashCard from "./NonCashCard.js";
@@ -13,6 +15,7 @@ import VarianceBanner from "./VarianceBanner.js";
 export default function ClosingResult({ cashSession }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { staff } = useSession();
 
   return (
     <ScreenContainer
@@ -25,6 +28,7 @@ export default function ClosingResult({ cashSession }) {
     >
       <SuccessHeader title={t("cashSession.closed")} />
       <VarianceBanner varianceIdr={cashSession.varianceIdr} />
+      {cashSession.staffId === staff.id && <HandoverButton variant="tonal" />}
       <ExpectedCashCard cashSession={cashSession} />
       <NonCashCard cashSession={cashSession} />
       <ClosingDetailsCard cashSession={cashSession} />

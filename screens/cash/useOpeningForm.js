@@ -7,6 +7,7 @@ import { rupiahSchema } from "../../domain/fieldSchemas.js";
 import { formatSignedRupiah } from "../../domain/money.js";
 import { useCashRemainders } from "../../hooks/cash/useCashDrops.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useFrozenValue } from "../../hooks/useFrozenValue.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -29,14 +30,14 @@ export function useOpeningForm(branchId, onOpened) {
   const { t } = useTranslation();
   const { staff } = useSession();
   const sessionId = useDocumentId();
-  const remainders = useCashRemainders(branchId);
-  const [selectedId, selectRemainder] = useState();
-  const remainder = findRemainder(remainders.data ?? [], selectedId, staff);
-  const form = useSchemaForm(sessionOpeningSchema, { openingIdr: "" });
   const openSession = useMutation(openCashSession, {
     successMessage: t("cashSession.opened"),
     onSuccess: () => onOpened(sessionId),
   });
+  const remainders = useFrozenValue(useCashRemainders(branchId), openSession.isPending);
+  const [selectedId, selectRemainder] = useState();
+  const remainder = findRemainder(remainders.data ?? [], selectedId, staff);
+  const form = useSchemaForm(sessionOpeningSchema, { openingIdr: "" });
 
   const defaultOpening = remainder?.amountIdr ?? "";
   useEffect(() => {

@@ -6,6 +6,7 @@ import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
 import { dropConfirmationSchema } from "../../../domain/cash/cashDrop.js";
 import { reasonSchema, rupiahSchema } from "../../../domain/fieldSchemas.js";
+import { useFrozenValue } from "../../../hooks/useFrozenValue.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import VarianceBanner from "../VarianceBanner.js";
 import { useDropConfirmation } from "./useDropConfirmation.js";
@@ -15,10 +16,10 @@ const dropCorrectionSchema = dropConfirmationSchema.extend({ reason: reasonSchem
 /** Confirms a pending drop at another amount, or corrects the amount of a confirmed one. */
 export default function ReceivedAmountSheet({ cashDrop, onClose }) {
   const { t } = useTranslation();
-  const isCorrection = cashDrop.status === "confirmed";
+  const mutation = useDropConfirmation(cashDrop, { onSuccess: onClose });
+  const isCorrection = useFrozenValue(cashDrop.status === "confirmed", mutation.isPending);
   const schema = isCorrection ? dropCorrectionSchema : dropConfirmationSchema;
   const form = useSchemaForm(schema, { receivedIdr: "", reason: "" });
-  const mutation = useDropConfirmation(cashDrop, { onSuccess: onClose });
   const received = rupiahSchema.safeParse(useWatch({ control: form.control, name: "receivedIdr" }));
 
   return (
