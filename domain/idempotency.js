@@ -6,6 +6,11 @@ function matchesValue(savedValue, value) {
   return Object.entries(value).every(([key, entry]) => matchesValue(savedValue?.[key], entry));
 }
 
+/** Compares two JSON values. */
+export function isDeepEqual(value, otherValue) {
+  return matchesValue(value, otherValue) && matchesValue(otherValue, value);
+}
+
 /**
  * Throws unless `savedRecord` holds `fields`. A form that was edited after a lost response repeats
  * its document id with other values, which must not be reported as saved.

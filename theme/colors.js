@@ -7,6 +7,7 @@ export const colors = {
   chartViolet: "#A78BFA",
   accent: "#A8ECF5",
   accentCircle: "rgba(168, 236, 245, 0.42)",
+  favorite: "#D97B00",
   page: "#F4F8FF",
   card: "#FFFFFF",
   border: "#DFE7F5",
@@ -38,6 +39,7 @@ const TEXT_COLORS = {
   default: colors.text,
   secondary: colors.textSecondary,
   inverse: colors.onPrimary,
+  favorite: colors.favorite,
 };
 
 /** `tone` is "default", "secondary", "inverse" or a key of `tones`. */

@@ -1,5 +1,4 @@
-import { createServices } from "../../domain/services/service.js";
-import { STARTER_FAVORITE_IDS, STARTER_GROUPS } from "../../domain/services/starterServices.js";
+import { STARTER_SERVICES } from "../../domain/services/starterServices.js";
 
 /** A static code of an invented merchant. */
 export const DEMO_QRIS =
@@ -34,24 +33,13 @@ const SERVICE_CHANGES = {
   koper: { excludedBranchIds: ["bekasi"] },
 };
 
-function listDemoServices() {
-  const starterServices = STARTER_GROUPS.flatMap(({ groupId, ...group }) => {
-    const favoriteIndex = STARTER_FAVORITE_IDS.indexOf(groupId);
-    return createServices(group, {
-      groupId,
-      favoriteRank: favoriteIndex < 0 ? null : favoriteIndex,
-    });
-  });
-  return [
-    ...Object.entries(SERVICE_CHANGES).map(([serviceId, changes]) => ({
-      ...starterServices.find(({ id }) => id === serviceId),
-      ...changes,
-    })),
-    ...starterServices.filter(({ id }) => !SERVICE_CHANGES[id]),
-  ];
-}
-
-export const SERVICES = listDemoServices();
+export const SERVICES = [
+  ...Object.entries(SERVICE_CHANGES).map(([serviceId, changes]) => ({
+    ...STARTER_SERVICES.find(({ id }) => id === serviceId),
+    ...changes,
+  })),
+  ...STARTER_SERVICES.filter(({ id }) => !SERVICE_CHANGES[id]),
+];
 
 function createBranch(id, name, codePrefix, fields) {
   return {

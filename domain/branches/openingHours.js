@@ -18,6 +18,10 @@ function parseTimeOfDay(input) {
   return time;
 }
 
+export function formatTimeOfDay(time) {
+  return time.replace(":", ".");
+}
+
 /** A `closesAt` that is not after `opensAt` is on the next day. */
 export const openingHoursSchema = z.object({
   opensAt: createParserSchema(parseTimeOfDay),

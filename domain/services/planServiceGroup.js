@@ -1,10 +1,11 @@
 // Each planner takes `catalog`, every stored service, and returns the services to write.
 import { DomainError } from "../DomainError.js";
 import { parseInput } from "../fieldSchemas.js";
+import { isDeepEqual } from "../idempotency.js";
 import { assertUniqueName, isSameName } from "../uniqueName.js";
 import { createServices, MAX_SERVICE_COUNT, serviceGroupSchema } from "./service.js";
-import { getNextFavoriteRank } from "./serviceGroups.js";
-import { STARTER_FAVORITE_IDS, STARTER_GROUPS } from "./starterServices.js";
+import { getGroupTerms, getNextFavoriteRank, groupServices } from "./serviceGroups.js";
+import { STARTER_SERVICES } from "./starterServices.js";
 
 function listNames(services) {
   return services.flatMap(({ groupName, name }) => [groupName, name]);
@@ -24,11 +25,28 @@ function assertFitsCatalog(services, catalog) {
   }
 }
 
-/** A speed keeps its stored id, and a stored speed that `input` omits is archived. */
-export function planServiceGroup(catalog, { groupId, ...input }) {
+/** A group that already has `newTerms` is a repeat of this save, and no conflict. */
+function assertUnchanged(savedServices, expectedTerms, newTerms) {
+  const activeServices = savedServices.filter(({ archived }) => !archived);
+  const [group] = groupServices(activeServices.length > 0 ? activeServices : savedServices);
+  const terms = getGroupTerms(group);
+  if (isDeepEqual(terms, expectedTerms) || isDeepEqual(terms, newTerms)) return;
+  throw new DomainError("service/changed", `group ${group.id} differs from expectedTerms`, {
+    terms,
+  });
+}
+
+/**
+ * A speed keeps its stored id, and a stored speed that `input` omits is archived. An edit passes
+ * `expectedTerms`, the terms that its form opened with.
+ */
+export function planServiceGroup(catalog, { groupId, expectedTerms, ...input }) {
+  const terms = parseInput(serviceGroupSchema, input);
   const savedServices = catalog.filter((service) => service.groupId === groupId);
+  if (expectedTerms) assertUnchanged(savedServices, expectedTerms, terms);
+
   const findSpeed = (services, { speed }) => services.find((service) => service.speed === speed);
-  const services = createServices(parseInput(serviceGroupSchema, input), {
+  const services = createServices(terms, {
     groupId,
     favoriteRank: savedServices.find(({ archived }) => !archived)?.favoriteRank,
   }).map((service) => ({ ...service, id: findSpeed(savedServices, service)?.id ?? service.id }));
@@ -40,27 +58,26 @@ export function planServiceGroup(catalog, { groupId, ...input }) {
   return [...services, ...removedServices];
 }
 
-/** Returns the starter groups whose id and name no active service of `catalog` has. */
-export function listMissingStarterGroups(catalog) {
+/** Returns the starter services whose group shares no id or name with an active service. */
+export function listMissingStarterServices(catalog) {
   const services = catalog.filter(({ archived }) => !archived);
-  return STARTER_GROUPS.filter(
-    ({ groupId, name }) =>
-      !services.some(
-        (service) => service.groupId === groupId || isSameName(service.groupName, name),
-      ),
+  const takenNames = listNames(services);
+  const isTaken = (name) => takenNames.some((takenName) => isSameName(takenName, name));
+  const takenGroupIds = [...services, ...STARTER_SERVICES.filter(({ name }) => isTaken(name))].map(
+    ({ groupId }) => groupId,
   );
+  return STARTER_SERVICES.filter(({ groupId }) => !takenGroupIds.includes(groupId));
 }
 
 /** Skips a group that is already in `catalog`, so a repeated save adds nothing twice. */
 export function planStarterGroups(catalog, { groupIds }) {
   const firstRank = getNextFavoriteRank(catalog);
-  const services = listMissingStarterGroups(catalog)
+  const services = listMissingStarterServices(catalog)
     .filter(({ groupId }) => groupIds.includes(groupId))
-    .flatMap(({ groupId, ...group }) => {
-      const favoriteIndex = STARTER_FAVORITE_IDS.indexOf(groupId);
-      const favoriteRank = favoriteIndex === -1 ? null : firstRank + favoriteIndex;
-      return createServices(group, { groupId, favoriteRank });
-    });
+    .map(({ favoriteRank, ...service }) => ({
+      ...service,
+      favoriteRank: favoriteRank === null ? null : firstRank + favoriteRank,
+    }));
   assertFitsCatalog(services, catalog);
   return services;
 }

@@ -35,11 +35,19 @@ export const SERVICE_ILLUSTRATIONS = [
   "wallet",
   "package",
 ];
-export const HOURS_PER_DAY = 24;
 
+const HOURS_PER_DAY = 24;
 const MAX_TURNAROUND_HOURS = 720;
 // Stored in the service's name, which receipts print in Indonesian.
 const SPEED_SUFFIXES = { regular: "", express: " Ekspres", rapid: " Kilat" };
+
+/** Returns `{ count, unit }`, where `unit` is "days" for whole days and otherwise "hours". */
+export function splitTurnaround(hours) {
+  const isWholeDays = hours > 0 && hours % HOURS_PER_DAY === 0;
+  return isWholeDays
+    ? { count: hours / HOURS_PER_DAY, unit: "days" }
+    : { count: hours, unit: "hours" };
+}
 
 /** A number without a unit is in hours. */
 function parseTurnaroundHours(input) {
@@ -89,7 +97,7 @@ export const serviceGroupSchema = z
     excludedBranchIds: z.array(idSchema).default([]),
     speeds: z
       .array(speedTermsSchema)
-      .min(1, "service/no-speed")
+      .min(1)
       .refine((speeds) => !hasDuplicates(speeds.map(({ speed }) => speed)), "speed is repeated"),
   })
   .refine(({ unit, minimumQty }) => unit !== "pcs" || Number.isInteger(minimumQty), {

@@ -33,6 +33,28 @@ export function groupServices(services) {
     .sort(compareGroups);
 }
 
+/** Returns the fields of `group` that its form edits, as `serviceGroupSchema` outputs them. */
+export function getGroupTerms({ name, category, illustration, unit, minimumQty, ...group }) {
+  const { requiresWashing, requiresIroning, excludedBranchIds } = group;
+  const speeds = group.services.map(({ speed, priceIdr, turnaroundHours, branchPricesIdr }) => ({
+    speed,
+    priceIdr,
+    turnaroundHours,
+    branchPricesIdr,
+  }));
+  return {
+    name,
+    category,
+    illustration,
+    unit,
+    minimumQty,
+    requiresWashing,
+    requiresIroning,
+    excludedBranchIds,
+    speeds,
+  };
+}
+
 export function listFavoriteGroups(groups) {
   return groups.filter(({ favoriteRank }) => favoriteRank !== null).sort(compareFavoriteRanks);
 }

@@ -27,7 +27,8 @@ const UNIT_DEFAULTS = {
   pcs: { illustration: "shirt", category: "other" },
   m2: { illustration: "carpet", category: "household" },
 };
-const IRON_ONLY_PATTERN = /^(?!.*\b(cuci|wash)).*\b(se?trika|gosok|iron)/;
+// Only at the start, because "Kiloan + setrika" includes washing.
+const IRON_ONLY_PATTERN = /^(?!.*\b(cuci|wash))(hanya |jasa )?(se?te?rika|gosok|iron)/;
 const SPEED_SUFFIX_PATTERN = /^(.+?)[\s(-]+(?:(regul[ae]r)|(ekspres|express?)|kilat)\)?$/i;
 
 /** Returns `{ illustration, category, requiresWashing }`. */

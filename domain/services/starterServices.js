@@ -1,4 +1,4 @@
-import { SERVICE_SPEEDS } from "./service.js";
+import { createServices, SERVICE_SPEEDS } from "./service.js";
 import { suggestServiceTerms } from "./serviceSuggestions.js";
 
 const IRONED = { requiresIroning: true };
@@ -23,9 +23,8 @@ function createStarterGroup(groupId, name, unit, speeds, overrides) {
   };
 }
 
-/** A full laundry's price list. Each item is an input of `serviceGroupSchema`, with its `groupId`. */
 // prettier-ignore
-export const STARTER_GROUPS = [
+const STARTER_GROUPS = [
   createStarterGroup("cuci-setrika", "Cuci setrika", "kg", [[7000, 48], [12000, 24], [18000, 6]], { ...IRONED, minimumQty: 3 }),
   createStarterGroup("cuci-lipat", "Cuci lipat", "kg", [[5000, 48], [8000, 24], [12000, 6]]),
   createStarterGroup("setrika-saja", "Setrika saja", "kg", [[5000, 48], [8000, 24]], IRONED),
@@ -63,3 +62,9 @@ export const STARTER_FAVORITE_IDS = [
   "sepatu",
   "karpet",
 ];
+
+/** A full laundry's price list. */
+export const STARTER_SERVICES = STARTER_GROUPS.flatMap(({ groupId, ...terms }) => {
+  const index = STARTER_FAVORITE_IDS.indexOf(groupId);
+  return createServices(terms, { groupId, favoriteRank: index === -1 ? null : index });
+});

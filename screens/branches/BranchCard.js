@@ -6,11 +6,17 @@ import IconTile from "../../components/IconTile.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
+import { formatTimeOfDay } from "../../domain/branches/openingHours.js";
+import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { spacing } from "../../theme/index.js";
 
 export default function BranchCard({ branch, onPress }) {
   const { t } = useTranslation();
-  const { id, name, address, codePrefix, timeZone, lat, geofenceM } = branch;
+  const { id, name, address, codePrefix, timeZone, lat, geofenceM, phone, openingHours, qris } =
+    branch;
+  const hoursText = openingHours
+    ? `${formatTimeOfDay(openingHours.opensAt)}–${formatTimeOfDay(openingHours.closesAt)} ${timeZone}`
+    : timeZone;
 
   return (
     <Card onPress={() => onPress(id)}>
@@ -26,7 +32,11 @@ export default function BranchCard({ branch, onPress }) {
       </Row>
       <Row wrap gap={6}>
         <StatusBadge tone="violet" icon="receipt-outline" label={codePrefix} />
-        <StatusBadge icon="time-outline" label={timeZone} />
+        <StatusBadge icon="time-outline" label={hoursText} />
+        {phone && <StatusBadge icon="call-outline" label={formatPhoneNumber(phone)} />}
+        {qris && (
+          <StatusBadge tone="success" icon="qr-code-outline" label={t("paymentMethods.qris")} />
+        )}
         {lat === null ? (
           <StatusBadge
             tone="warning"

@@ -5,24 +5,46 @@ import FormScreen from "../../components/FormScreen.js";
 import LocationField from "../../components/map/LocationField.js";
 import { saveBranch } from "../../data/branches/branches.js";
 import { branchSchema, DEFAULT_GEOFENCE_M } from "../../domain/branches/branch.js";
+import { formatTimeOfDay } from "../../domain/branches/openingHours.js";
 import { getCoordinates } from "../../domain/coordinates.js";
+import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import BranchIdentityFields from "./BranchIdentityFields.js";
+import OpeningHoursFields from "./OpeningHoursFields.js";
+import QrisField from "./QrisField.js";
 
 const BLANK_BRANCH = {
   name: "",
   codePrefix: "",
   timeZone: null,
   address: "",
+  phone: "",
+  openingHours: null,
+  qris: null,
   location: null,
   geofenceM: DEFAULT_GEOFENCE_M,
 };
 
-function toFormValues({ name, codePrefix, timeZone, address, lat, lng, geofenceM }) {
-  return { name, codePrefix, timeZone, address, location: getCoordinates({ lat, lng }), geofenceM };
+function toFormValues({ name, codePrefix, timeZone, address, geofenceM, qris, ...branch }) {
+  const { phone, openingHours } = branch;
+  return {
+    name,
+    codePrefix,
+    timeZone,
+    address,
+    geofenceM,
+    qris,
+    phone: phone ? formatPhoneNumber(phone) : "",
+    location: getCoordinates(branch),
+    openingHours: openingHours && {
+      ...openingHours,
+      opensAt: formatTimeOfDay(openingHours.opensAt),
+      closesAt: formatTimeOfDay(openingHours.closesAt),
+    },
+  };
 }
 
 export default function BranchFormScreen({ navigation, route }) {
@@ -57,13 +79,18 @@ export default function BranchFormScreen({ navigation, route }) {
           <FormField form={form} name="name" label={t("branches.name")} autoCapitalize="words" />
         </>
       ) : (
-        <BranchIdentityFields
-          form={form}
-
-          takenPrefixes={takenPrefixes}
-        />
+        <BranchIdentityFields form={form} takenPrefixes={takenPrefixes} />
       )}
       <FormField form={form} name="address" label={t("branches.address")} multiline />
+      <FormField
+        form={form}
+        name="phone"
+        label={t("branches.phone")}
+        hint={t("branches.phoneHint")}
+        keyboardType="phone-pad"
+      />
+      <OpeningHoursFields form={form} />
+      <FormField form={form} name="qris" as={QrisField} />
       <FormField
         form={form}
         name="location"

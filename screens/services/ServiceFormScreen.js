@@ -1,18 +1,23 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
 import { useServiceGroups } from "../../hooks/services/useServices.js";
-import ServiceForm from "./ServiceForm.js";
+import ServiceForm from "./ServiceForm/ServiceForm.js";
 
+/** `route.params` is `{ groupId, archived?, isCopy? }`, or undefined for a new service. */
 export default function ServiceFormScreen({ route }) {
   const { t } = useTranslation();
-  const serviceId = route.params?.serviceId ?? null;
-  const groups = useServiceGroups();
-  const data = groups.data?.find(({ services }) => services.some(({ id }) => id === serviceId));
+  const { groupId, archived, isCopy } = route.params ?? {};
+  const groups = useServiceGroups({ archived });
+  const liveGroup = groups.data?.find(({ id }) => id === groupId);
+  // Archiving or restoring removes the group from `groups` before the form closes.
+  const [group, setGroup] = useState(liveGroup);
+  if (liveGroup && liveGroup !== group) setGroup(liveGroup);
 
-  if (!serviceId) return <ServiceForm title={t("services.add")} />;
+  if (!groupId) return <ServiceForm />;
   return (
-    <RecordScreen title={t("services.edit")} result={{ ...groups, data }}>
-      {(service) => <ServiceForm title={t("services.edit")} service={service} />}
+    <RecordScreen title={t("services.edit")} result={{ ...groups, data: group }}>
+      {() => (isCopy ? <ServiceForm template={group} /> : <ServiceForm group={group} />)}
     </RecordScreen>
   );
 }

@@ -1,71 +1,84 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../components/ChipGroup.js";
-import EmptyState from "../../components/EmptyState.js";
-import IconButton from "../../components/IconButton.js";
-import PaginatedList from "../../components/PaginatedList.js";
+import BranchPicker from "../../components/BranchPicker.js";
+import Button from "../../components/Button.js";
+import Column from "../../components/Column.js";
+import GroupedList from "../../components/GroupedList.js";
+import NoMatchState from "../../components/NoMatchState.js";
+import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
+import { applyBranchPrice, listBranchServices } from "../../domain/services/branchPrices.js";
+import { getNextFavoriteRank, groupServices } from "../../domain/services/serviceGroups.js";
 import { useServices } from "../../hooks/services/useServices.js";
-import { useHasRole } from "../../hooks/useSession.js";
+import { useHasRole, useSession } from "../../hooks/useSession.js";
+import FavoriteButton from "./FavoriteButton.js";
 import ServiceEmptyState from "./ServiceEmptyState.js";
-import ServiceRow from "./ServiceRow.js";
-import { useServiceLimit } from "./useServiceLimit.js";
+import ServiceGroupRow from "./ServiceGroupRow.js";
+import ServiceListMenu from "./ServiceListMenu.js";
+import { useServiceFilter } from "./useServiceFilter.js";
+
+/** An owner also sees what `branchId` does not offer. A null `branchId` gives the base prices. */
+function listVisibleServices(services, branchId, isOwner) {
+  if (branchId === null) return services;
+  return isOwner
+    ? services.map((service) => applyBranchPrice(service, branchId))
+    : listBranchServices(services, branchId);
+}
 
 export default function ServiceListScreen({ navigation }) {
   const { t } = useTranslation();
   const isOwner = useHasRole(OWNER_ROLES);
-  const [archived, setArchived] = useState(false);
-  const services = useServices({ archived });
-  const { runWithinLimit } = useServiceLimit();
-  const filterOptions = [
-    { value: false, label: t("services.active") },
-    { value: true, label: t("services.archived") },
-  ];
+  const { selectedBranchId } = useSession();
+  const services = useServices();
+  const groups = groupServices(listVisibleServices(services.data ?? [], selectedBranchId, isOwner));
+  const { matches, searchField, categoryChips } = useServiceFilter(groups);
+  const hasGroups = groups.length > 0;
 
-  function openService(serviceId) {
-    navigation.navigate("ServiceForm", { serviceId });
-  }
-
-  function addService() {
-    runWithinLimit(() => navigation.navigate("ServiceForm"));
+  function renderRow(group) {
+    if (!isOwner) return <ServiceGroupRow group={group} />;
+    return (
+      <ServiceGroupRow
+        group={group}
+        action={
+          <FavoriteButton key={group.id} group={group} nextRank={getNextFavoriteRank(groups)} />
+        }
+        onPress={() => navigation.navigate("ServiceForm", { groupId: group.id })}
+      />
+    );
   }
 
   return (
     <ScreenContainer
       title={t("services.title")}
       isScrollable={false}
-      headerActions={
-        isOwner &&
-        !archived && <IconButton icon="add" label={t("services.add")} onPress={addService} />
-      }
+      headerActions={isOwner && <ServiceListMenu groups={groups} />}
       toolbar={
-        isOwner && (
-          <ChipGroup
-            layout="fill"
-            options={filterOptions}
-            value={archived}
-            onChange={setArchived}
+        hasGroups && (
+          <>
+            <Row>
+              <Column fill>{searchField}</Column>
+              <BranchPicker allowsAll />
+            </Row>
+            {categoryChips}
+          </>
+        )
+      }
+      footer={
+        isOwner &&
+        hasGroups && (
+          <Button
+            icon="add"
+            label={t("services.add")}
+            onPress={() => navigation.navigate("ServiceForm")}
           />
         )
       }
     >
-      <PaginatedList
-        result={services}
-        emptyState={
-          archived ? (
-            <EmptyState
-              icon="archive-outline"
-              title={t("services.noArchivedTitle")}
-              hint={t("services.noArchivedHint")}
-            />
-          ) : (
-            <ServiceEmptyState />
-          )
-        }
-        renderItem={({ item }) => (
-          <ServiceRow service={item} onPress={isOwner ? openService : null} />
-        )}
+      <GroupedList
+        result={{ ...services, data: services.data && matches }}
+        emptyState={hasGroups ? <NoMatchState /> : <ServiceEmptyState />}
+        getGroupTitle={(group) => t(`services.categories.${group.category}`)}
+        renderRow={renderRow}
       />
     </ScreenContainer>
   );

@@ -1,6 +1,7 @@
 import { doc, serverTimestamp, writeBatch } from "firebase/firestore";
 import { saveBranch } from "../../data/branches/branches.js";
 import { TEBET } from "../support/business.js";
+import { createSecondClient } from "../support/clients.js";
 import {
   ACTIVE_STAFF,
   createActors,
@@ -85,12 +86,25 @@ test("a retry with another time zone is refused", async () => {
 test("only one of two simultaneous branches gets a prefix", async () => {
   const outcomes = await Promise.allSettled(
     ["first", "second"].map((branchId) =>
-      saveBranch(actors.owner, { ...BOGOR, branchId, codePrefix: "SAME" }),
+      saveBranch(actors.owner, { ...BOGOR, branchId, name: branchId, codePrefix: "SAME" }),
     ),
   );
 
   expect(outcomes.map(({ status, reason }) => reason?.code ?? status).sort()).toEqual([
     "branch/prefix-taken",
+    "fulfilled",
+  ]);
+});
+
+test("only one of two simultaneous branches gets a name", async () => {
+  const secondDevice = await createSecondClient(actors.owner);
+  const outcomes = await Promise.allSettled([
+    saveBranch(actors.owner, { ...BOGOR, branchId: "one", name: "Cibubur", codePrefix: "CBA" }),
+    saveBranch(secondDevice, { ...BOGOR, branchId: "two", name: "cibubur ", codePrefix: "CBB" }),
+  ]);
+
+  expect(outcomes.map(({ status, reason }) => reason?.code ?? status).sort()).toEqual([
+    "branch/name-taken",
     "fulfilled",
   ]);
 });
@@ -106,6 +120,10 @@ test.each([
   { lat: 91 },
   { lng: null },
   { geofenceM: 0 },
+  { phone: "0812" },
+  { qris: 1 },
+  { openingHours: { opensAt: "8", closesAt: "21:00", closedWeekdays: [] } },
+  { openingHours: { opensAt: "08:00", closesAt: "21:00", closedWeekdays: [0, 1, 2, 3, 4, 5, 6] } },
 ])("the owner cannot update a branch with %j", async (fields) => {
   await expectDenied(updateAs(actors.owner, `${business.path}/branches/tebet`, fields));
 });
@@ -127,6 +145,7 @@ test.each(listActorsExcept("owner"))("%s cannot read a prefix lookup", async (na
 test.each([
   ["name", 81],
   ["address", 501],
+  ["qris", 513],
 ])("a branch's %s cannot have %i characters", async (field, length) => {
   await expectDenied(
     updateAs(actors.owner, `${business.path}/branches/tebet`, { [field]: "x".repeat(length) }),

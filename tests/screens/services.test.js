@@ -1,75 +1,154 @@
-import { expectNoText, expectText, fill, press, renderApp } from "../support/app.js";
-import { createTestBusiness, KILOAN } from "../support/business.js";
+import { fireEvent } from "@testing-library/react-native";
+import { SERVICES } from "../../dev/demoData/catalog.js";
+import { expectNoText, expectText, fill, findLabel, press } from "../support/app.js";
+import { createTestBusiness } from "../support/business.js";
+import { openScreen } from "../support/openScreen.js";
+import { readDocument } from "../support/database.js";
+
+let business;
 
 async function openServiceList(options) {
-  const business = await createTestBusiness(options);
-  const app = await renderApp(business.owner);
-  await app.openRoute("ServiceList");
-  return app;
+  business = await createTestBusiness(options);
+  await openScreen(business.owner, "ServiceList");
 }
 
-test("the owner adds a service", async () => {
+async function pressMenuItem(label) {
+  await press("Atur daftar harga");
+  await press(label);
+}
+
+async function saveService() {
+  await press("Simpan layanan");
+  await expectText("Layanan tersimpan");
+}
+
+test("one form adds an iron-only service with two speeds and a branch's terms", async () => {
   await openServiceList({ services: [] });
 
   await press("Tambah layanan");
-  await fill("Nama layanan", "Kiloan");
-  await fill("Harga per kg", "7000");
-  await press("Simpan layanan");
+  await fill("Nama layanan", "Setrika saja");
+  await fill("Harga Reguler", "5000");
+  await fill("Lama pengerjaan Reguler", "5");
+  await press("Harga Kilat");
+  await fill("Harga Kilat", "9000");
+  await press("Atur harga khusus Tebet");
+  await fill("Harga Kilat di Tebet", "10000");
+  fireEvent(await findLabel("Tersedia di Depok"), "valueChange", false);
+  await saveService();
 
-  await expectText("Rp7.000/kg");
+  await expectText("Reguler · 5 hari");
+  await expectText("per kg · tanpa cuci · harga khusus Tebet · tidak ada di Depok");
+  expect(await business.list("services")).toMatchObject([
+    { name: "Setrika saja", illustration: "iron", turnaroundHours: 120 },
+    { name: "Setrika saja Kilat", priceIdr: 9000, branchPricesIdr: { tebet: 10000 } },
+  ]);
 });
 
-test("a new business takes the starter price list", async () => {
+test("a new business ticks what it offers in the starter list", async () => {
   await openServiceList({ services: [] });
 
   await press("Pakai daftar harga contoh");
+  await press("Pilih semua");
+  await press("Kosongkan");
+  await press("Cuci kering");
+  await press("Tambahkan 1 layanan");
 
-  await expectText("Rp35.000/pcs");
+  await findLabel("Favoritkan Cuci kering");
+  expect(await business.list("services")).toHaveLength(1);
 });
 
-test("an archived service leaves the active list", async () => {
+test("a duplicate needs its own name, and can have another illustration", async () => {
   await openServiceList();
-  await press("Kiloan");
+  await press(/^2 hari/);
+  await press("Tindakan layanan");
+  await press("Duplikat layanan");
+  await expectNoText("Ubah layanan");
+  await fill("Nama layanan", "kiloan");
+  await press("Simpan layanan");
+  await expectText("Sudah ada layanan bernama kiloan.");
 
-  await press("Arsipkan layanan");
-  await expectText("Aktifkan lagi");
-  await press("Kembali");
+  await press("Pilih gambar");
+  await press("Mesin cuci");
+  await fill("Nama layanan", "Cuci lipat");
+  await saveService();
 
-  await expectText("Belum ada layanan");
+  expect(await business.list("services")).toContainEqual(
+    expect.objectContaining({ name: "Cuci lipat", priceIdr: 7000, illustration: "washer" }),
+  );
 });
 
-test("a service is not restored above the limit of active services", async () => {
-  const services = Array.from({ length: 201 }, (_, index) => ({
-    ...KILOAN,
-    id: `service-${index}`,
-    archived: index === 200,
-  }));
-  const app = await openServiceList({ services });
-  await expectText("Kiloan");
-  await app.openRoute("ServiceForm", { serviceId: "service-200" });
+test("an archived service leaves the list, and can be restored", async () => {
+  await openServiceList();
+  await press(/^2 hari/);
+  await press("Tindakan layanan");
+  await press("Arsipkan layanan");
+  await press("Arsipkan");
+  await expectText("Belum ada layanan");
 
+  await pressMenuItem("Layanan diarsipkan");
+  await press(/^2 hari/);
   await press("Aktifkan lagi");
 
-  await expectText("Paling banyak 200 layanan aktif. Arsipkan salah satu dulu.");
+  await expectText("Arsip kosong");
 });
 
-test("an invalid price shows its cause beside the field", async () => {
+test("a form shows the price that another device saved, instead of overwriting it", async () => {
   await openServiceList();
-  await press("Kiloan");
+  await press(/^2 hari/);
+  await fill("Jumlah minimal", "2");
+  await business.seed("services/kiloan", { priceIdr: 7500 });
 
-  await fill("Harga per kg", "7000,50");
   await press("Simpan layanan");
 
-  await expectText("Tulis rupiah bulat, tanpa sen.");
+  await expectText(/diubah di perangkat lain/);
+  expect(await findLabel("Harga Reguler")).toHaveDisplayValue("7.500");
+  await saveService();
 });
 
-test("leaving a filled form asks before discarding it", async () => {
+test("the owner stars a service and moves it to the front", async () => {
+  const services = SERVICES.filter(({ id }) => ["kiloan", "tas"].includes(id));
+  await openServiceList({ services });
+
+  await press("Favoritkan Tas");
+  await pressMenuItem("Urutan favorit");
+  await press("Naikkan Tas");
+  await press("Simpan urutan");
+
+  await expectText("Urutan favorit tersimpan");
+  expect(await business.list("services")).toMatchObject([
+    { id: "kiloan", favoriteRank: 1 },
+    { id: "tas", favoriteRank: 0 },
+  ]);
+});
+
+test("the owner keeps the list of fragrances", async () => {
+  await openServiceList({ fragrances: ["Sakura"] });
+  await pressMenuItem("Pilihan parfum");
+
+  await press("Tambah parfum");
+  await fill("Nama parfum", "Snappy");
+  await press("Simpan parfum");
+  await expectNoText("Simpan parfum");
+  await press("Hapus Sakura");
+  await press("Hapus");
+
+  await expectNoText("Sakura");
+  expect(await readDocument(business.path)).toMatchObject({ fragrances: ["Snappy"] });
+});
+
+test("the owner sets the rounding and the discount limit", async () => {
   await openServiceList();
-  await press("Tambah layanan");
-  await fill("Nama layanan", "Boneka");
+  await pressMenuItem("Pembulatan dan diskon");
 
-  await press("Kembali");
-  await press("Buang isian");
+  await press("Rp500");
+  await press("Ke terdekat");
+  await expectText("Rp23.000");
+  await fill("Batas diskon kasir", "12,5");
+  await press("Simpan pengaturan");
 
-  await expectNoText("Nama layanan");
+  await expectText("Pengaturan tersimpan");
+  expect(await readDocument(business.path)).toMatchObject({
+    rounding: { stepIdr: 500, mode: "nearest" },
+    maxDiscountPercent: 12.5,
+  });
 });

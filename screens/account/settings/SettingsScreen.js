@@ -1,12 +1,12 @@
 import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../../components/ChipGroup.js";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import Logo from "../../../components/Logo.js";
 import Row from "../../../components/Row.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
 import Text from "../../../components/Text.js";
 import { useCanOpenRoute } from "../../../hooks/useCanOpenRoute.js";
 import { setLanguage } from "../../../hooks/usePreferenceStore.js";
@@ -16,6 +16,7 @@ import BusinessProfileCard from "./BusinessProfileCard.js";
 const LINKS = [
   { routeName: "StaffList", icon: "id-card-outline", tone: "violet" },
   { routeName: "BranchList", icon: "storefront-outline", tone: "primary" },
+  { routeName: "PricingSettings", icon: "calculator-outline", tone: "success" },
   { routeName: "ReceiptSettings", icon: "print-outline", tone: "aqua" },
   { routeName: "MessageSettings", icon: "logo-whatsapp", tone: "success" },
   { routeName: "Loyalty", icon: "gift-outline", tone: "warning" },
@@ -46,8 +47,7 @@ export default function SettingsScreen({ navigation }) {
           ),
         )}
       </ListCard>
-      <ChipGroup
-        layout="fill"
+      <SegmentedControl
         label={t("settings.language")}
         hint={t("settings.languageHint")}
         options={languageOptions}

@@ -5,8 +5,11 @@ export const scenarios = [
     async run({ openRoute, press, fill, capture, waitForText }) {
       await openRoute("BranchList");
       await capture("branches");
-      await press("Depok");
+      await press("Tebet");
       await capture("branch-edit");
+      await press("Pindai stiker QRIS");
+      await capture("branch-qris");
+      await press("Tutup");
       await press("Kembali");
       await press("Tambah cabang");
       await fill("Nama cabang", "Tebet Barat");
@@ -15,7 +18,7 @@ export const scenarios = [
       await fill("Awalan kode pesanan", "TBT");
       await press("Simpan cabang");
       await waitForText("sudah dipakai cabang lain");
-      await capture("branch-refused");
+      await capture("branch-rejected");
     },
   },
 ];

@@ -236,6 +236,7 @@ test("a business without services is offered the starter price list first", asyn
 
   await press("Pesanan baru");
   await press("Pakai daftar harga contoh");
+  await press("Tambahkan 7 layanan");
 
   await expectText("Pelanggan baru");
 });

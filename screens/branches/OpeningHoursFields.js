@@ -1,0 +1,86 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Chip from "../../components/Chip.js";
+import Column from "../../components/Column.js";
+import Field from "../../components/Field.js";
+import IconTile from "../../components/IconTile.js";
+import ListCard from "../../components/ListCard.js";
+import Row from "../../components/Row.js";
+import SwitchField from "../../components/SwitchField.js";
+import TextField from "../../components/TextField.js";
+import { WEEKDAYS } from "../../domain/branches/openingHours.js";
+import { spacing } from "../../theme/index.js";
+import { toggleItem } from "../community/shared/toggleItem.js";
+
+const DEFAULT_HOURS = { opensAt: "08.00", closesAt: "21.00", closedWeekdays: [] };
+
+function OpenDaysField({ label, error, value: closedWeekdays, onChange }) {
+  const { t } = useTranslation();
+
+  return (
+    <Field label={label} error={error}>
+      <Row wrap>
+        {WEEKDAYS.map((weekday) => (
+          <Chip
+            key={weekday}
+            label={t(`branches.weekdays.${weekday}`)}
+            icon={closedWeekdays.includes(weekday) ? "close" : "checkmark"}
+            isSelected={!closedWeekdays.includes(weekday)}
+            onPress={() => onChange(toggleItem(closedWeekdays, weekday))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+/** Edits `form`'s field "openingHours", which is null for a branch without them. */
+export default function OpeningHoursFields({ form }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name: "openingHours" });
+  const hours = field.value;
+
+  function getFieldProps(name) {
+    const error = fieldState.error?.[name];
+    return {
+      value: hours[name],
+      error: error && { code: error.message },
+      onChange: (value) => field.onChange({ ...hours, [name]: value }),
+    };
+  }
+
+  return (
+    <ListCard>
+      <SwitchField
+        leading={<IconTile icon="time-outline" tone="aqua" />}
+        label={t("branches.openingHours")}
+        hint={t("branches.openingHoursHint")}
+        value={hours !== null}
+        onChange={(hasHours) => field.onChange(hasHours ? DEFAULT_HOURS : null)}
+      />
+      {hours && (
+        <Column gap={spacing.md} style={styles.fields}>
+          <Row align="flex-start" gap={spacing.md}>
+            {["opensAt", "closesAt"].map((name) => (
+              <TextField
+                key={name}
+                label={t(`branches.${name}`)}
+                keyboardType="decimal-pad"
+                selectTextOnFocus
+                style={styles.half}
+                {...getFieldProps(name)}
+              />
+            ))}
+          </Row>
+          <OpenDaysField label={t("branches.openDays")} {...getFieldProps("closedWeekdays")} />
+        </Column>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingVertical: spacing.md },
+  half: { flex: 1 },
+});

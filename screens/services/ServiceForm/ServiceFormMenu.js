@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ActionSheet from "../../../components/ActionSheet.js";
+import ConfirmSheet from "../../../components/ConfirmSheet.js";
+import IconButton from "../../../components/IconButton.js";
+import { archiveServiceGroup } from "../../../data/services/services.js";
+import { useMutation } from "../../../hooks/useMutation.js";
+
+export default function ServiceFormMenu({ group }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const { id: groupId, name } = group;
+  const archive = useMutation(archiveServiceGroup, {
+    successMessage: t("services.archivedToast", { name }),
+    onSuccess() {
+      closeSheet();
+      navigation.goBack();
+    },
+  });
+  const actions = [
+    {
+      icon: "copy-outline",
+      label: t("services.duplicate"),
+      description: t("services.duplicateHint"),
+      onPress: () => navigation.replace("ServiceForm", { groupId, isCopy: true }),
+    },
+    {
+      icon: "archive-outline",
+      tone: "danger",
+      label: t("services.archive"),
+      onPress: () => setSheetName("archive"),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t("services.formMenu")}
+        onPress={() => setSheetName("menu")}
+      />
+      {sheetName === "menu" && <ActionSheet title={name} actions={actions} onClose={closeSheet} />}
+      {sheetName === "archive" && (
+        <ConfirmSheet
+          isDestructive
+          title={t("services.archiveTitle", { name })}
+          message={t("services.archiveMessage")}
+          confirmLabel={t("services.archiveConfirm")}
+          mutation={archive}
+          onConfirm={() => archive.run(group)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

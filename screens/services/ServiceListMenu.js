@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ActionSheet from "../../components/ActionSheet.js";
+import IconButton from "../../components/IconButton.js";
+import { listFavoriteGroups } from "../../domain/services/serviceGroups.js";
+import FavoriteOrderSheet from "./FavoriteOrderSheet.js";
+
+const LINKS = [
+  {
+    routeName: "FragranceList",
+    icon: "flower-outline",
+    tone: "violet",
+    titleKey: "services.fragrances.title",
+  },
+  {
+    routeName: "PricingSettings",
+    icon: "calculator-outline",
+    tone: "success",
+    titleKey: "pricingSettings.title",
+  },
+  {
+    routeName: "StarterServices",
+    icon: "list-outline",
+    tone: "primary",
+    titleKey: "services.starter.title",
+  },
+  {
+    routeName: "ArchivedServices",
+    icon: "archive-outline",
+    tone: "neutral",
+    titleKey: "services.archived",
+  },
+];
+
+export default function ServiceListMenu({ groups }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const favorites = listFavoriteGroups(groups);
+  const actions = [
+    favorites.length > 1 && {
+      icon: "star-outline",
+      tone: "warning",
+      label: t("services.favorites.title"),
+      onPress: () => setSheetName("favorites"),
+    },
+    ...LINKS.map(({ routeName, titleKey, ...link }) => ({
+      ...link,
+      label: t(titleKey),
+      onPress: () => navigation.navigate(routeName),
+    })),
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t("services.menu")}
+        onPress={() => setSheetName("menu")}
+      />
+      {sheetName === "menu" && (
+        <ActionSheet title={t("services.menu")} actions={actions} onClose={closeSheet} />
+      )}
+      {sheetName === "favorites" && (
+        <FavoriteOrderSheet favorites={favorites} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
