@@ -9,3 +9,9 @@ textarea {
 [data-testid="sheetBackdrop"] {
   outline: none;
 }
+
+/* A browser would end the drag to select text or scroll. */
+[data-testid="sheetHandle"] {
+  user-select: none;
+  touch-action: none;
+}

@@ -69,7 +69,7 @@ export default function CustomerListScreen({ navigation }) {
             <NoMatchState action={addAction} />
           ) : (
             <EmptyState
-              icon="people-outline"
+              illustration="people"
               title={t("customers.emptyTitle")}
               hint={t("customers.emptyHint")}
               action={addAction}

@@ -3,16 +3,15 @@ import Avatar from "../../components/Avatar.js";
 import ListRow from "../../components/ListRow.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 
-/** `note` is a line below the phone. Other props go to ListRow. */
-export default function CustomerRow({ customer: { name, phone }, note, ...rowProps }) {
+/** Other props go to ListRow. */
+export default function CustomerRow({ customer: { name, phone }, ...rowProps }) {
   const { t } = useTranslation();
-  const phoneText = phone ? formatPhoneNumber(phone) : t("customers.noPhone");
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={note ? `${phoneText}\n${note}` : phoneText}
+      subtitle={phone ? formatPhoneNumber(phone) : t("customers.noPhone")}
       {...rowProps}
     />
   );

@@ -6,25 +6,27 @@ import Text from "../../components/Text.js";
 /** `children` sit beside the figure, or below it when they do not fit. */
 export default function HeroFigure({ label, value = "–", caption, children }) {
   return (
-    <Row wrap align="flex-end" justify="space-between">
-      <Column style={styles.figure}>
-        <Text variant="caption" tone="inverse">
-          {label}
-        </Text>
-        <Text variant="display" tone="inverse" maxFontSizeMultiplier={1.2}>
-          {value}
-        </Text>
-        {caption && (
+    <Column gap={2}>
+      <Row wrap align="flex-end">
+        <Column style={styles.figure}>
           <Text variant="caption" tone="inverse">
-            {caption}
+            {label}
           </Text>
-        )}
-      </Column>
-      {children}
-    </Row>
+          <Text variant="display" tone="inverse" maxFontSizeMultiplier={1.05}>
+            {value}
+          </Text>
+        </Column>
+        {children}
+      </Row>
+      {caption && (
+        <Text variant="caption" tone="inverse">
+          {caption}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { maxWidth: "100%" },
+  figure: { flexGrow: 1, maxWidth: "100%" },
 });

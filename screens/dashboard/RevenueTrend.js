@@ -9,7 +9,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { colors, spacing } from "../../theme/index.js";
 
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 38;
+const MAX_BAR_HEIGHT = 28;
 
 /** The last 7 days' revenue as bars, with today's change from the same hours of yesterday. */
 export default function RevenueTrend({ now }) {
@@ -68,7 +68,7 @@ export default function RevenueTrend({ now }) {
 }
 
 const styles = StyleSheet.create({
-  trend: { flexGrow: 1, flexBasis: 84, maxWidth: 116 },
-  bar: { width: "68%", backgroundColor: colors.onPrimaryMuted, borderRadius: 4 },
+  trend: { flexGrow: 1, flexBasis: 96 },
+  bar: { width: "62%", backgroundColor: colors.onPrimaryMuted, borderRadius: 4 },
   todayBar: { backgroundColor: colors.accent },
 });
