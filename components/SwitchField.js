@@ -15,7 +15,6 @@ export default function SwitchField({ label, hint, leading, value, onChange, dis
           onValueChange={onChange}
           disabled={disabled}
           thumbColor={colors.card}
-          activeThumbColor={colors.card}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
         />
       }

@@ -15,3 +15,8 @@ textarea {
   user-select: none;
   touch-action: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}

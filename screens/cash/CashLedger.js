@@ -35,7 +35,7 @@ export default function CashLedger({ cashSession, children }) {
       skeletonHeights={[190]}
       emptyState={
         <EmptySection
-          icon="receipt-outline"
+          illustration="receipt"
           title={t("cashLedger.emptyTitle")}
           hint={t("cashLedger.emptyHint")}
         />

@@ -15,7 +15,7 @@ function BranchSessions({ cashSessions }) {
   const { t } = useTranslation();
 
   if (cashSessions.length === 0) {
-    return <EmptySection icon="lock-closed-outline" title={t("cashSession.emptyTitle")} />;
+    return <EmptySection illustration="cashRegister" title={t("cashSession.emptyTitle")} />;
   }
   return (
     <ListCard>

@@ -44,7 +44,7 @@ export default function LoyaltyScreen() {
         skeletonHeights={[190]}
         emptyState={
           <EmptyState
-            icon="gift-outline"
+            illustration="gift"
             title={t("rewards.emptyTitle")}
             hint={isOwner ? t("rewards.emptyHint") : t("rewards.emptyStaffHint")}
           />

@@ -24,7 +24,7 @@ export default function PointsHistoryScreen({ route }) {
             header={<PointsBalanceHero customer={customer} />}
             emptyState={
               <EmptyState
-                icon="star-outline"
+                illustration="gift"
                 title={t("loyalty.noHistoryTitle")}
                 hint={t("loyalty.earningHint")}
               />

@@ -68,7 +68,7 @@ export default function CustomerBalance({ customer, unpaidOrders }) {
         skeletonHeights={[130, 130]}
         emptyState={
           <EmptyState
-            icon="checkmark-done-outline"
+            illustration="receipt"
             tone="success"
             title={t("receivables.settledTitle")}
             hint={t("receivables.settledHint")}

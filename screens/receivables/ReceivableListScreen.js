@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../components/ChipGroup.js";
 import EmptyState from "../../components/EmptyState.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import ReceivablesByAge from "./ReceivablesByAge.js";
 import ReceivablesByCustomer from "./ReceivablesByCustomer.js";
 import ReceivableTotalHero from "./ReceivableTotalHero.js";
@@ -25,19 +25,14 @@ export default function ReceivableListScreen() {
       toolbar={
         <>
           <ReceivableTotalHero />
-          <ChipGroup
-            layout="fill"
-            options={groupingOptions}
-            value={grouping}
-            onChange={setGrouping}
-          />
+          <SegmentedControl options={groupingOptions} value={grouping} onChange={setGrouping} />
         </>
       }
     >
       <ReceivableList
         emptyState={
           <EmptyState
-            icon="wallet-outline"
+            illustration="wallet"
             tone="success"
             title={t("receivables.emptyTitle")}
             hint={t("receivables.emptyHint")}

@@ -11,7 +11,7 @@ export default function TransferEmptyState() {
   if (branches.length > 1) {
     return (
       <EmptyState
-        icon="swap-horizontal-outline"
+        illustration="truck"
         title={t("transfers.emptyTitle")}
         hint={t("transfers.emptyHint")}
       />
@@ -21,7 +21,7 @@ export default function TransferEmptyState() {
   const addAction = { label: t("branches.add"), onPress: () => navigation.navigate("BranchForm") };
   return (
     <EmptyState
-      icon="storefront-outline"
+      illustration="store"
       title={t("transfers.noDestinationTitle")}
       hint={t("transfers.noDestinationHint")}
       action={staff.role === "owner" ? addAction : null}

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
 import Button from "../../components/Button.js";
-import ChipGroup from "../../components/ChipGroup.js";
 import Column from "../../components/Column.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
+import SegmentedControl from "../../components/SegmentedControl.js";
 import { useTransferList } from "../../hooks/transfers/useTransfers.js";
 import { useSession } from "../../hooks/useSession.js";
 import PendingTransferSummary from "./PendingTransferSummary.js";
@@ -43,8 +43,7 @@ export default function TransferListScreen({ navigation, route }) {
             <BranchPicker allowsAll />
             {branchId && (
               <Column fill>
-                <ChipGroup
-                  layout="fill"
+                <SegmentedControl
                   options={directionOptions}
                   value={direction}
                   onChange={(value) => navigation.setParams({ direction: value })}
