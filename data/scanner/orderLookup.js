@@ -19,8 +19,15 @@ export async function findScannedOrder(client, text) {
   return order;
 }
 
-export async function findTypedOrder(client, text, defaultPrefix) {
-  const code = parseTypedOrderCode(text, defaultPrefix);
+/** A number alone takes the prefix of `activeBranch`. */
+export async function findTypedOrder(client, text, { activeBranch, branches }) {
+  const code = parseTypedOrderCode(text, activeBranch.codePrefix);
+  const [codePrefix] = code.split("-");
+  if (!branches.some((branch) => branch.codePrefix === codePrefix)) {
+    throw new DomainError("scan/unknown-prefix", `no branch has codePrefix ${codePrefix}`, {
+      codePrefix,
+    });
+  }
   const { docs } = await getDocsFromServer(
     query(getBusinessCollection(client, "orders"), where("code", "==", code), limit(1)),
   );

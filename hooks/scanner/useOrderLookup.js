@@ -8,7 +8,7 @@ import { useSession } from "../useSession.js";
 export function useOrderLookup(onOrder) {
   const client = useClient();
   const { haptics } = useDevice();
-  const { activeBranch } = useSession();
+  const session = useSession();
   const [pendingCount, setPendingCount] = useState(0);
   const [error, setError] = useState(null);
 
@@ -27,6 +27,6 @@ export function useOrderLookup(onOrder) {
     error,
     isPending: pendingCount > 0,
     lookUpScannedText: (text) => trackLookup(findScannedOrder(client, text)),
-    lookUpTypedCode: (text) => trackLookup(findTypedOrder(client, text, activeBranch.codePrefix)),
+    lookUpTypedCode: (text) => trackLookup(findTypedOrder(client, text, session)),
   };
 }

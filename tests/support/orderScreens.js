@@ -1,4 +1,5 @@
 import { fill, press, renderApp } from "./app.js";
+import { waitUntil } from "./waitUntil.js";
 
 export async function openOrderDetail(client, orderId) {
   const app = await renderApp(client);
@@ -19,4 +20,11 @@ export async function startKiloanOrder(client, customerId, quantityText = "3,5")
   await press("Kiloan");
   await fill("Jumlah Kiloan", quantityText);
   return app;
+}
+
+/** Waits until the stored order has `fields`. */
+export function expectStoredOrder(business, orderId, fields) {
+  return waitUntil(async () =>
+    expect(await business.read(`orders/${orderId}`)).toMatchObject(fields),
+  );
 }

@@ -122,3 +122,10 @@ export async function addReadyOrder(client, fields) {
   await advanceOrder(client, { orderId, expectedStatus: "received", targetStatus: "ready" });
   return order;
 }
+
+/** Returns the id of an unpaid order in `status`, for a new customer named `name`. */
+export async function addOrderFor(client, name, status = "received") {
+  const { orderId } = await addOrder(client, { customerId: await addCustomer(client, { name }) });
+  await advanceToStatus(client, orderId, status);
+  return orderId;
+}

@@ -6,26 +6,31 @@ export const scenarios = [
       await pressTab("Pesanan");
       await press("Pilih cabang");
       await press("Tebet");
+      await capture("list-queue");
+      await press("Proses");
       await capture("list");
-      await press("Tanggal pesanan");
-      await capture("list-date");
-      await press("Semua tanggal");
-      await press("Telat");
-      await capture("list-overdue");
-      await press("Pengembalian dana");
-      await capture("list-refund-due");
+      await press("Pilih beberapa");
+      await press(/telat/);
+      await capture("list-selection");
+      await press("Batal memilih");
+      await press("Siap");
+      await capture("list-ready");
+      await press("Semua");
+      await capture("list-all");
+      await press("Saring pesanan");
       await press("Belum diambil");
+      await capture("list-filter");
+      await press("Tampilkan pesanan");
       await capture("list-uncollected");
       await press("Pilih beberapa");
-      await press(/Selimut 3 pcs/);
-      await capture("list-selection");
-      // The order has a balance, so this reports a failure and changes nothing.
+      await press(/Sisa Rp45.000/);
+      // The order has a balance, so this changes nothing.
       await press("Serahkan");
-      await waitForText("perlu diperiksa");
+      await waitForText("satu per satu");
       await capture("list-selection-result");
       await press("Selesai");
       await fill("Nama, nomor HP, atau kode", "0142");
-      await waitForText("Hasil dari semua");
+      await waitForText("Masih di laundry");
       await capture("list-search");
       await fill("Nama, nomor HP, atau kode", "Zulkifli");
       await waitForText("Tidak ada yang cocok");
@@ -39,7 +44,7 @@ export const scenarios = [
       await pressTab("Pesanan");
       await capture("list-empty");
       await pauseFirestore();
-      await press("Dicuci");
+      await press("Proses");
       await capture("list-loading", { isLoading: true });
       await setOnline(false);
       await capture("list-error");
@@ -51,6 +56,12 @@ export const scenarios = [
     async run({ openRoute, press, fill, capture }) {
       await openRoute("OrderDetail", { orderId: "order-received" });
       await capture("detail");
+      await press("Langsung siap");
+      await capture("jump");
+      await press("Tutup");
+      await press(/^Foto/);
+      await capture("photos");
+      await press("Tutup");
       await press("Perbesar kode QR");
       await capture("detail-qr-code");
       await press("Tutup");
@@ -93,9 +104,19 @@ export const scenarios = [
   {
     name: "detail-operator",
     login: "operator",
-    async run({ openRoute, capture }) {
-      await openRoute("OrderDetail", { orderId: "order-ready-unpaid" });
+    async run({ openRoute, press, capture }) {
+      await openRoute("OrderDetail", { orderId: "order-ironing" });
+      await capture("detail-ironing");
+      await press("Riwayat");
+      await capture("history");
+      await press("Tutup");
+      await press("Oleh rekan");
+      await capture("colleague");
+      await press("Tutup");
+      await openRoute("OrderDetail", { orderId: "order-uncollected" });
       await capture("detail-operator");
+      await press("Serahkan");
+      await capture("handover-operator");
     },
   },
   {

@@ -30,9 +30,7 @@ export const scenarios = [
       await press("Beruntun");
       await capture("batch-empty");
       await scanCode(preview, formatOrderLink("order-ready-unpaid"));
-      await waitForText("Terima dan serahkan");
-      await capture("batch-payment");
-      await press("Tutup");
+      await waitForText("Serahkan");
       await scanCode(preview, formatOrderLink("order-in-transit"));
       await waitForText("Pesanan sedang dikirim ke cabang lain.");
       const orderId = await findAdvanceableOrderId();

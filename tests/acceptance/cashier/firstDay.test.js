@@ -93,7 +93,7 @@ test("a new laundry registers, completes an order paid in two parts, and closes 
   await addKiloanService();
   await openCashSession("100000");
   await takeOrder({ quantityText: "3,5", tenderedText: "10000" });
-  await press("TBT-0001 · Kiloan 3,5 kg");
+  await press(/^TBT-0001 · 3,5 kg/);
   await expectText("Rp14.500");
   await payBalance();
   await advanceToDelivered();

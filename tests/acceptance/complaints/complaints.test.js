@@ -37,6 +37,7 @@ test("a complaint logged from an order appears on that order", async () => {
   const { openRoute } = await renderApp(cashier);
   await openRoute("OrderDetail", { orderId });
 
+  await press("Tindakan lain");
   await press("Komplain");
   await press("Bau apek");
   await press("Simpan komplain");

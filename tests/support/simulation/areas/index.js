@@ -3,6 +3,7 @@ import { CASH_DROPS_AREA } from "./cashDrops.js";
 import { CUSTOMERS_AREA } from "./customers.js";
 import { EXPENSES_AREA } from "./expenses.js";
 import { ORDERS_AREA } from "./orders.js";
+import { ORDER_STATUS_AREA } from "./orderStatus.js";
 import { PAYMENTS_AREA } from "./payments.js";
 import { TRANSFERS_AREA } from "./transfers.js";
 
@@ -25,6 +26,7 @@ export const AREAS = [
   CUSTOMERS_AREA,
   EXPENSES_AREA,
   ORDERS_AREA,
+  ORDER_STATUS_AREA,
   PAYMENTS_AREA,
   TRANSFERS_AREA,
 ];
