@@ -4,8 +4,6 @@ import { getNextStatus, ORDER_STATUSES } from "../domain/orders/orderStatus.js";
 import { getCoveredQty, getUncoveredQty } from "../domain/prepaid/packageUse.js";
 import { formatQuantity } from "../domain/quantity.js";
 
-const MAX_EXPRESS_HOURS = 24;
-
 export const STATUS_STYLES = {
   received: { tone: "neutral", icon: "basket" },
   washing: { tone: "aqua", icon: "water" },
@@ -47,10 +45,6 @@ export function formatTotalQuantity(lines) {
       ),
     )
     .join(" + ");
-}
-
-export function isExpressOrder({ lines }) {
-  return lines.some((line) => line.turnaroundHours <= MAX_EXPRESS_HOURS);
 }
 
 /** Returns `{ tone, label }`, or null for a cancelled order with nothing to refund. */

@@ -34,6 +34,7 @@ export function createOrderLine(service, measuredQty) {
     serviceId: service.id,
     name: service.name,
     illustration: service.illustration,
+    speed: service.speed,
     unit: service.unit,
     unitPriceIdr: service.priceIdr,
     minimumQty: service.minimumQty,

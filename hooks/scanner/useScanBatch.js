@@ -31,6 +31,10 @@ export function useScanBatch({ workerId, onDuplicate }) {
       return;
     }
     claimedIdsRef.current.add(order.id);
+    if (order.status === "ready") {
+      logEntry({ order, outcome: "unchanged", status: order.status });
+      return;
+    }
     expectedStatusesRef.current[order.id] ??= order.status;
     logEntry({ order, outcome: "pending" });
     try {

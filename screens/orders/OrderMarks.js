@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Icon from "../../components/Icon.js";
-import { isExpressOrder } from "../../utils/orderDisplay.js";
 
 /** The icons that set an order apart in a list. */
 export default function OrderMarks({ order }) {
   const { t } = useTranslation();
+  const isFast = order.lines.some(({ speed }) => speed !== "regular");
   const marks = [
-    isExpressOrder(order) && { icon: "flash", tone: "warning", label: t("orderList.express") },
+    isFast && { icon: "flash", tone: "warning", label: t("orderList.express") },
     order.delivery && { icon: "bicycle", tone: "aqua", label: t("orders.badges.delivery") },
   ];
 

@@ -42,7 +42,8 @@ export function useOrderTiming(order, dueStyle) {
   if (status === "ready") return describeReadyOrder(t, order, now);
   if (IN_PROGRESS_STATUSES.includes(status)) {
     const time = formatDate(dueAt, dueStyle);
-    return { tone: "secondary", text: t("orders.due.summary", { time }), shortText: time };
+    const text = t("orders.due.summary", { time });
+    return { tone: "secondary", text, shortText: dueStyle === "time" ? time : text };
   }
   return {
     tone: status === "cancelled" ? "danger" : "secondary",

@@ -64,6 +64,7 @@ export default function OrderFilterSheet({ filters, countOrders, onClose }) {
       />
       {staff.role === "owner" && branches.length > 1 && (
         <ChipGroup
+          layout="scroll"
           label={t("orderList.branch")}
           options={branchOptions}
           value={selectedBranchId}

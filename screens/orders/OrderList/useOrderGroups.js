@@ -55,6 +55,6 @@ export function useOrderGroups(filters, isSearching) {
     getGroupTitle: isSearching ? getSearchTitle : titleGetters[sortField],
     getGroupTone: ([order]) =>
       isGroupedByDueDate && isOrderOverdue(order, now) ? "danger" : "secondary",
-    dueStyle: isGroupedByDueDate ? "time" : "dayMonthTime",
+    dueStyle: isGroupedByDueDate ? "time" : "dayMonth",
   };
 }

@@ -46,6 +46,7 @@ async function addListingFields(service, { listRecords }) {
 function addLineTerms(order) {
   const lines = order.lines.map((line) => ({
     illustration: suggestServiceTerms(line.name, line.unit).illustration,
+    speed: splitSpeedSuffix(line.name).speed,
     requiresWashing: true,
     ...line,
   }));

@@ -1,10 +1,11 @@
-/** Returns the snapshot of Tebet's newest order. The Admin SDK loads once the emulators run. */
-async function readNewestOrder() {
+/** Returns the snapshot of the first order in Tebet's queue. The Admin SDK loads once the emulators run. */
+async function readFirstQueuedOrder() {
   const { getBusinessReference } = await import("../../../functions/src/shared/firebase.js");
   const orders = await getBusinessReference("melati")
     .collection("orders")
     .where("branchId", "==", "tebet")
-    .orderBy("createdAt", "desc")
+    .where("status", "==", "received")
+    .orderBy("dueAt")
     .limit(1)
     .get();
   return orders.docs[0];
@@ -15,7 +16,7 @@ export const scenarios = [
     name: "malformed-order",
     login: "cashier",
     async run({ pressTab, openRoute, waitForText, capture }) {
-      const order = await readNewestOrder();
+      const order = await readFirstQueuedOrder();
       const lines = order.get("lines");
       await order.ref.update({ lines: [...lines, null] });
       try {

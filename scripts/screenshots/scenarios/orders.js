@@ -75,9 +75,6 @@ export const scenarios = [
       await press("Tutup");
       await press("Tindakan lain");
       await capture("detail-menu");
-      await press("Koreksi layanan");
-      await fill("Jumlah Kiloan", "4,2");
-      await capture("correction");
     },
   },
   {

@@ -34,28 +34,28 @@ test("an unpaid order in a batch is handed over only after its own question", as
 });
 
 test("a batch reports an order that another device advanced, and does not move it again", async () => {
-  const orderId = await addOrderFor(cashier, "Rina", "washing");
-  await addOrderFor(cashier, "Budi", "washing");
+  const orderId = await addOrderFor(cashier, "Rina", "washed");
+  await addOrderFor(cashier, "Budi", "washed");
   await openOrderList(cashier);
   await selectOrders("Proses", ["Rina", "Budi"]);
-  await advanceOrder(cashier, { orderId, expectedStatus: "washing" });
+  await advanceOrder(cashier, { orderId, expectedStatus: "washed" });
 
-  await press("Selesai cuci");
+  await press("Mulai setrika");
 
   await expectText("1 pesanan diperbarui");
   await expectText("Statusnya sudah diubah di perangkat lain.");
-  await expectStoredOrder(business, orderId, { status: "washed" });
+  await expectStoredOrder(business, orderId, { status: "ironing" });
 });
 
 test("a batch leaves out a selected order that a filter hides", async () => {
   const hiddenOrderId = await addOrderFor(cashier, "Rina");
-  await addOrderFor(cashier, "Budi", "washing");
+  await addOrderFor(cashier, "Budi", "washed");
   await openOrderList(cashier);
   await selectOrders("Antre", ["Rina"]);
 
   await press("Proses");
   await press("Budi");
-  await press("Selesai cuci");
+  await press("Mulai setrika");
 
   await expectText("1 pesanan diperbarui");
   await expectStoredOrder(business, hiddenOrderId, { status: "received" });
