@@ -6,9 +6,9 @@ import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useBill, useMemberAccount } from "../../../hooks/community/useCommunityRecords.js";
 import { combineResults } from "../../../hooks/useLiveData.js";
+import AdminBillActions from "./AdminBillActions.js";
 import BillDetails from "./BillDetails.js";
 import BillStateBadge from "./BillStateBadge.js";
-import ManagerBillActions from "./ManagerBillActions.js";
 import MemberBillActions from "./MemberBillActions.js";
 
 /** A bill's amounts and receipts, with the actions of the user's role. */
@@ -19,7 +19,7 @@ export default function BillSheet({ billId, memberId, onClose }) {
   const { formatBillTitle } = useCommunityFormatters();
   const result = combineResults({ bill: useBill(billId), account: useMemberAccount(memberId) });
   const { bill, account } = result.data ?? {};
-  const Actions = isManager ? ManagerBillActions : MemberBillActions;
+  const Actions = isManager ? AdminBillActions : MemberBillActions;
 
   function openRoute(routeName, params) {
     onClose();

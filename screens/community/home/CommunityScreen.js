@@ -4,13 +4,13 @@ import { wasAdmitted } from "../../../domain/community/memberAccount.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useSelectedMembership } from "../../../hooks/community/useMemberships.js";
 import { withCommunity } from "../withCommunity.js";
+import AdminHome from "./AdminHome.js";
 import ApplicantHome from "./ApplicantHome.js";
-import ManagerHome from "./ManagerHome.js";
 import MemberHome from "./MemberHome.js";
 import WelcomeHome from "./WelcomeHome.js";
 
 function RoleHome() {
-  return useCommunity().isManager ? <ManagerHome /> : <MemberHome />;
+  return useCommunity().isManager ? <AdminHome /> : <MemberHome />;
 }
 
 const CommunityHome = withCommunity(RoleHome, "admitted");

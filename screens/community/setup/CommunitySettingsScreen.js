@@ -9,9 +9,9 @@ import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import DuesSchedule from "../billing/DuesSchedule.js";
 import DuesTerms from "../billing/DuesTerms.js";
 import { joinDetails } from "../shared/joinDetails.js";
+import AdminSettings from "./AdminSettings.js";
 import BankAccountCard from "./BankAccountCard.js";
 import LeaveSheet from "./LeaveSheet.js";
-import ManagerSettings from "./ManagerSettings.js";
 
 export default function CommunitySettingsScreen() {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export default function CommunitySettingsScreen() {
         <DuesSchedule />
       </HeroCard>
       <BankAccountCard />
-      {isManager && <ManagerSettings />}
+      {isManager && <AdminSettings />}
       {canLeave && (
         <Button
           variant="dangerTonal"
