@@ -1,4 +1,5 @@
 import { createInstance } from "i18next";
+import { formatPeriod } from "../domain/dateFormat.js";
 import { formatInteger, formatRupiah } from "../domain/money.js";
 import { catalogs as englishCatalogs } from "./en/index.js";
 import { catalogs as indonesianCatalogs } from "./id/index.js";
@@ -31,3 +32,4 @@ i18n.init({
 });
 i18n.services.formatter.add("rupiah", formatRupiah);
 i18n.services.formatter.add("integer", formatInteger);
+i18n.services.formatter.add("day", (date, language) => formatPeriod(date, "longDate", language));

@@ -3,6 +3,10 @@ function isOwnerOfBusiness(ownedBusinessId) {
   return ownedBusinessId == getUserBusinessId() && hasRoleIn(getUserBusinessId(), ['owner']);
 }
 
+function isOwnerOfAnyBusiness(businessIds) {
+  return getUserBusinessId() in businessIds && isOwnerOfBusiness(getUserBusinessId());
+}
+
 match /communities/{communityId} {
   function getCommunityRecord(collection, id) {
     return get(/databases/$(database)/documents/communities/$(communityId)/$(collection)/$(id)).data;
@@ -17,8 +21,10 @@ match /communities/{communityId} {
     return hasRoleIn(getUserBusinessId(), ['owner']);
   }
 
-  function isManager() {
-    return isOwnerOfBusiness(get(/databases/$(database)/documents/communities/$(communityId)).data.managerBusinessId);
+  // The manager or an officer.
+  function isAdmin() {
+    let community = get(/databases/$(database)/documents/communities/$(communityId)).data;
+    return isOwnerOfAnyBusiness(community.officerBusinessIds.concat([community.managerBusinessId]));
   }
 
   function isActiveMember() {
@@ -33,36 +39,44 @@ match /communities/{communityId} {
   allow get: if actsForBusiness() && getMembership().memberNumber != null;
 
   match /overviews/{overviewId} {
-    allow get: if isManager();
+    allow get: if isAdmin();
   }
 
   match /billingRuns/{runId} {
-    allow read: if isManager();
+    allow read: if isAdmin();
   }
 
   match /members/{memberId} {
-    allow read: if isManager() || (isActiveMember() && resource.data.status == 'active');
+    allow read: if isAdmin() || (isActiveMember() && resource.data.status == 'active');
   }
 
   match /memberAccounts/{memberId} {
-    allow read: if isManager();
+    allow read: if isAdmin();
     allow get: if isMember(memberId);
   }
 
   match /bills/{billId} {
-    allow read: if isManager() || isMember(resource.data.memberId);
+    allow read: if isAdmin() || isMember(resource.data.memberId);
   }
 
   match /payments/{paymentId} {
-    allow read: if isManager() || isMember(resource.data.memberId);
+    allow read: if isAdmin() || isMember(resource.data.memberId);
   }
 
   match /paymentProofs/{proofId} {
-    allow read: if isManager() || isMember(resource.data.memberId);
+    allow read: if isAdmin() || isMember(resource.data.memberId);
 
     match /{imageKind}/{photoId} {
-      allow get: if isManager() || isMember(getCommunityRecord('paymentProofs', proofId).memberId);
+      allow get: if isAdmin() || isMember(getCommunityRecord('paymentProofs', proofId).memberId);
     }
+  }
+
+  match /announcements/{announcementId} {
+    allow read: if isActiveMember();
+  }
+
+  match /meetingResponses/{responseId} {
+    allow read: if isActiveMember();
   }
 
   match /cashBook/{cashBookId} {
@@ -88,5 +102,5 @@ match /{communityPath=**}/memberAccounts/{memberId} {
 }
 
 match /{communityPath=**}/overviews/{overviewId} {
-  allow list: if isOwnerOfBusiness(resource.data.managerBusinessId);
+  allow list: if isOwnerOfAnyBusiness(resource.data.adminBusinessIds);
 }

@@ -13,10 +13,10 @@ export function queryMemberships(client) {
   );
 }
 
-export function queryManagedOverviews(client) {
+export function queryAdminOverviews(client) {
   return query(
     collectionGroup(client.firestore, "overviews"),
-    where("managerBusinessId", "==", client.businessId),
+    where("adminBusinessIds", "array-contains", client.businessId),
     orderBy("communityId"),
     limit(MAX_MEMBERSHIP_COUNT),
   );

@@ -14,6 +14,10 @@ export const replaceJoinCode = defineCommand("replaceJoinCode");
 export const saveCommunityMember = defineCommand("saveCommunityMember");
 export const admitCommunityMember = defineCommand("admitCommunityMember");
 export const removeCommunityMember = defineCommand("removeCommunityMember");
+export const mergeCommunityMembers = defineCommand("mergeCommunityMembers");
+export const unlinkCommunityMember = defineCommand("unlinkCommunityMember");
+export const appointOfficer = defineCommand("appointOfficer");
+export const dismissOfficer = defineCommand("dismissOfficer");
 export const transferManagerRole = defineCommand("transferManagerRole");
 
 export const saveDuesPlan = defineCommand("saveDuesPlan");
@@ -21,6 +25,8 @@ export const rescheduleDuesPlan = defineCommand("rescheduleDuesPlan");
 export const endDuesPlan = defineCommand("endDuesPlan");
 export const issueDues = defineCommand("issueDues");
 export const issueMemberDues = defineCommand("issueMemberDues");
+export const issueUnbilledDues = defineCommand("issueUnbilledDues");
+export const reissueDues = defineCommand("reissueDues");
 export const issueOneOffBill = defineCommand("issueOneOffBill");
 export const resumeCommunityBilling = defineCommand("resumeCommunityBilling");
 export const voidCommunityBill = defineCommand("voidCommunityBill");
@@ -32,6 +38,7 @@ export const voidDuesPayment = defineCommand("voidDuesPayment");
 export const refundMemberCredit = defineCommand("refundMemberCredit");
 
 export const submitPaymentProof = defineCommand("submitPaymentProof");
+export const withdrawPaymentProof = defineCommand("withdrawPaymentProof");
 export const acceptPaymentProof = defineCommand("acceptPaymentProof");
 export const rejectPaymentProof = defineCommand("rejectPaymentProof");
 
@@ -40,3 +47,9 @@ export const recordDuesReminder = defineCommand("recordDuesReminder");
 
 export const addCashBookEntry = defineCommand("addCashBookEntry");
 export const reverseCashBookEntry = defineCommand("reverseCashBookEntry");
+
+export const saveAnnouncement = defineCommand("saveAnnouncement");
+export const pinAnnouncement = defineCommand("pinAnnouncement");
+export const deleteAnnouncement = defineCommand("deleteAnnouncement");
+export const markAnnouncementsRead = defineCommand("markAnnouncementsRead");
+export const respondToMeeting = defineCommand("respondToMeeting");

@@ -2,7 +2,7 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
 import { getCommunityCollection } from "./references.js";
 
-const HOME_LIST_LIMITS = { arrears: 5, proofs: 3, bills: 5 };
+const HOME_LIST_LIMITS = { arrears: 5, proofs: 3, bills: 5, announcements: 2 };
 const HISTORY_ORDER_FIELDS = {
   bills: "dueDate",
   payments: "createdAt",
@@ -15,10 +15,18 @@ const IS_ACTIVE = where("status", "==", "active");
 
 const ACCOUNT_FILTERS = {
   active: () => [IS_ACTIVE, BY_NAME],
+  open: () => [where("isOpen", "==", true), BY_NAME],
+  admitted: () => [where("status", "in", ["active", "left", "removed"]), BY_NAME],
   pending: () => [where("status", "==", "pending"), BY_NAME],
   former: () => [where("status", "in", ["left", "removed"]), BY_NAME],
-  settled: () => [IS_ACTIVE, where("balanceIdr", "==", 0), BY_NAME],
-  arrears: (today) => [where("oldestDueDate", "<", today), orderBy("oldestDueDate"), BY_NAME],
+  settled: ({ minSettledPeriod }) => [
+    IS_ACTIVE,
+    where("balanceIdr", "==", 0),
+    where("lastDuesPeriod", ">=", minSettledPeriod),
+    orderBy("lastDuesPeriod"),
+    BY_NAME,
+  ],
+  arrears: ({ today }) => [where("oldestDueDate", "<", today), orderBy("oldestDueDate"), BY_NAME],
 };
 
 const BILL_FILTERS = {
@@ -39,9 +47,17 @@ export function queryDirectory(client, params) {
   return buildQuery(client, "members", params, [IS_ACTIVE, BY_NAME]);
 }
 
-/** `params.filter` is a key of ACCOUNT_FILTERS. "arrears" includes former members. */
+export function queryAdmins(client, params) {
+  return buildQuery(client, "members", params, [
+    IS_ACTIVE,
+    where("businessId", "in", params.businessIds),
+    limit(params.businessIds.length),
+  ]);
+}
+
+/** `params.filter` is a key of ACCOUNT_FILTERS. "open" and "arrears" include former members. */
 export function queryAccounts(client, params) {
-  return buildQuery(client, "memberAccounts", params, ACCOUNT_FILTERS[params.filter](params.today));
+  return buildQuery(client, "memberAccounts", params, ACCOUNT_FILTERS[params.filter](params));
 }
 
 export function queryOldestArrears(client, params) {
@@ -76,8 +92,11 @@ export function queryLatestBills(client, params) {
 }
 
 export function queryLatestProof(client, params) {
-  const proofQuery = queryMemberHistory(client, { ...params, collectionName: "paymentProofs" });
-  return query(proofQuery, limit(1));
+  return buildQuery(client, "paymentProofs", params, [
+    where("memberId", "==", params.memberId),
+    orderBy("updatedAt", "desc"),
+    limit(1),
+  ]);
 }
 
 export function queryPeriodPayments(client, params) {
@@ -103,5 +122,21 @@ export function queryCashEntries(client, params) {
     where("period", "==", params.period),
     orderBy("date", "desc"),
     NEWEST_FIRST,
+  ]);
+}
+
+export function queryAnnouncements(client, params) {
+  return buildQuery(client, "announcements", params, [orderBy("isPinned", "desc"), NEWEST_FIRST]);
+}
+
+export function queryTopAnnouncements(client, params) {
+  return query(queryAnnouncements(client, params), limit(HOME_LIST_LIMITS.announcements));
+}
+
+export function queryMeetingResponses(client, params) {
+  return buildQuery(client, "meetingResponses", params, [
+    where("announcementId", "==", params.announcementId),
+    where("isAttending", "==", params.isAttending),
+    orderBy("memberName"),
   ]);
 }

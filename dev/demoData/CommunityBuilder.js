@@ -1,4 +1,10 @@
 import { getBusinessDate, getBusinessMonth } from "../../domain/businessDate.js";
+import {
+  countResponses,
+  createAnnouncement,
+  createMeetingResponse,
+  EMPTY_ANNOUNCEMENT_STATE,
+} from "../../domain/community/announcement.js";
 import { createBill, summarizeBills } from "../../domain/community/bill.js";
 import { createBillingRun, createDuesTerms } from "../../domain/community/billingRun.js";
 import {
@@ -11,16 +17,17 @@ import {
 } from "../../domain/community/cashBook.js";
 import { createCommunity } from "../../domain/community/community.js";
 import { advanceDuesSchedule } from "../../domain/community/duesPlan.js";
-import { addBill, addPayment } from "../../domain/community/ledger.js";
+import { addBill, addOpeningHistory, addPayment } from "../../domain/community/ledger.js";
 import {
   activateAccount,
   createMemberAccount,
-  isBillable,
-  toDirectoryEntry,
   toMembership,
 } from "../../domain/community/memberAccount.js";
+import { addIndexFields, toDirectoryEntry } from "../../domain/community/memberIndex.js";
+import { needsDuesBill } from "../../domain/community/memberStanding.js";
 import { applyAccountChange, createOverview } from "../../domain/community/overview.js";
 import { addPendingProof, createPaymentProof } from "../../domain/community/paymentProof.js";
+import { isManagedBy, listAdminBusinessIds } from "../../domain/community/roles.js";
 import { getPhotoPath, getThumbnailPath } from "../../domain/photo.js";
 import { TRANSFER_PHOTO_BASE64 } from "./transferPhoto.js";
 
@@ -34,7 +41,7 @@ export const COMMUNITY_PROFILE = {
   requiresApproval: false,
 };
 
-const { timeZone } = COMMUNITY_PROFILE;
+const { timeZone, bankAccountHolder: staffName } = COMMUNITY_PROFILE;
 
 /** Builds a community's documents in memory with the domain rules, for demo data and fixtures. */
 export class CommunityBuilder {
@@ -42,6 +49,8 @@ export class CommunityBuilder {
   runs = [];
   proofs = [];
   cashEntries = [];
+  announcements = [];
+  meetingResponses = [];
   sequences = { lastMemberNumber: 0, lastReceiptNumber: 0 };
 
   constructor({ id, managerBusinessId, joinCode, createdAt, duesPlan = null, ...profile }) {
@@ -70,6 +79,10 @@ export class CommunityBuilder {
     }));
   }
 
+  appointOfficer(memberId) {
+    this.community.officerBusinessIds.push(this.ledgers.get(memberId).account.businessId);
+  }
+
   addMember({ id, businessId = null, joinedAt = this.community.createdAt, isPending, ...profile }) {
     let account = createMemberAccount(
       { id, communityId: this.id, businessId, joinedAt },
@@ -82,18 +95,44 @@ export class CommunityBuilder {
     this.ledgers.set(id, { account, bills: [], payments: [] });
   }
 
+  addRun(terms, createdAt) {
+    if (this.runs.some(({ id }) => id === terms.id)) return;
+    this.runs.push(createBillingRun(terms, [], { staffName, createdAt }));
+  }
+
+  /** `paidIdrByPeriod` holds what the member had paid of each month's dues before using the app. */
+  addOpeningHistory(memberId, paidIdrByPeriod) {
+    const { duesPlan, createdAt } = this.community;
+    const { account } = this.ledgers.get(memberId);
+    const entries = Object.entries(paidIdrByPeriod).map(([period, paidIdr]) => {
+      const terms = createDuesTerms(duesPlan, period);
+      this.addRun(terms, createdAt);
+      return { bill: createBill(terms, account, { staffName, createdAt }), paidIdr };
+    });
+    const { name: memberName, memberNumber } = account;
+    const paymentFields = {
+      id: `opening-${memberId}`,
+      memberId,
+      memberName,
+      memberNumber,
+      staffName,
+      createdAt,
+    };
+    this.updateLedger(memberId, (ledger) => addOpeningHistory(ledger, entries, paymentFields));
+  }
+
   issueBills(terms, memberIds, createdAt) {
-    this.runs.push(createBillingRun(terms, [], createdAt));
+    this.addRun(terms, createdAt);
     for (const memberId of memberIds) {
       this.updateLedger(memberId, (ledger) =>
-        addBill(ledger, createBill(terms, ledger.account, createdAt)),
+        addBill(ledger, createBill(terms, ledger.account, { staffName, createdAt })),
       );
     }
   }
 
   issueNextDues(createdAt) {
     const { duesPlan, nextDuesPeriod: period } = this.community;
-    const accounts = this.listAccounts().filter((account) => isBillable(account, period));
+    const accounts = this.listAccounts().filter((account) => needsDuesBill(account, period));
     this.issueBills(
       createDuesTerms(duesPlan, period),
       accounts.map(({ id }) => id),
@@ -115,7 +154,7 @@ export class CommunityBuilder {
       amountIdr,
       method,
       note: "",
-      staffName: COMMUNITY_PROFILE.bankAccountHolder,
+      staffName,
       period: getBusinessMonth(createdAt, timeZone),
       createdAt,
     };
@@ -127,8 +166,15 @@ export class CommunityBuilder {
   addProof(memberId, { id, amountIdr, note = "", createdAt }, review) {
     const { account } = this.ledgers.get(memberId);
     const photoPath = getPhotoPath(`${this.path}/paymentProofs/${id}`, "photo");
-    const proof = createPaymentProof(account, { id, amountIdr, note, photoPath, createdAt });
-    this.proofs.push({ ...proof, ...review });
+    const proof = createPaymentProof(account, {
+      id,
+      amountIdr,
+      note,
+      photoPath,
+      staffName: account.ownerName,
+      createdAt,
+    });
+    this.proofs.push(review ? { ...proof, updatedByName: staffName, ...review } : proof);
     if (!review) this.updateAccount(memberId, addPendingProof(account, proof));
   }
 
@@ -136,7 +182,37 @@ export class CommunityBuilder {
     const id = `entry-${this.cashEntries.length + 1}`;
     const photoPath = hasPhoto ? getPhotoPath(`${this.path}/cashEntries/${id}`, "photo") : null;
     const date = getBusinessDate(fields.createdAt, timeZone);
-    this.cashEntries.push(createCashEntry({ ...fields, id, date, photoPath }));
+    this.cashEntries.push(createCashEntry({ staffName, ...fields, id, date, photoPath }));
+  }
+
+  /** `isAttendingByMemberId` holds the responses to a meeting. */
+  addAnnouncement({ createdAt, ...fields }, isAttendingByMemberId = {}) {
+    const responses = Object.entries(isAttendingByMemberId).map(([memberId, isAttending]) => {
+      const { account } = this.ledgers.get(memberId);
+      return createMeetingResponse(account, {
+        announcementId: fields.id,
+        isAttending,
+        staffName: account.ownerName,
+      });
+    });
+    const announcement = createAnnouncement(
+      { isPinned: false, meeting: null, ...fields },
+      { staffName, createdAt },
+    );
+    this.announcements.push({ ...announcement, ...countResponses(responses) });
+    this.meetingResponses.push(...responses);
+  }
+
+  /** The last announcement is unread for every active member but the manager. */
+  createMembership(account) {
+    const isRecipient =
+      account.status === "active" && !isManagedBy(this.community, account.businessId);
+    const unreadAnnouncements = isRecipient ? this.announcements.slice(-1) : [];
+    return {
+      ...toMembership(account, this.community),
+      ...EMPTY_ANNOUNCEMENT_STATE,
+      unreadAnnouncementIds: unreadAnnouncements.map(({ id }) => id),
+    };
   }
 
   createRecordsByCollection() {
@@ -147,7 +223,11 @@ export class CommunityBuilder {
     const payments = [...this.ledgers.values()].flatMap((ledger) => ledger.payments);
     const overview = accounts.reduce(
       (totals, account) => applyAccountChange(totals, null, account),
-      { ...createOverview({ communityId, managerBusinessId, joinCode }), ...this.sequences },
+      {
+        ...createOverview({ communityId, managerBusinessId, joinCode }),
+        ...this.sequences,
+        adminBusinessIds: listAdminBusinessIds(this.community),
+      },
     );
     const duesCashBook = postPaymentChanges(EMPTY_CASH_BOOK, {
       previousPayments: [],
@@ -161,7 +241,9 @@ export class CommunityBuilder {
     return {
       overviews: [overview],
       members: accounts.map(toDirectoryEntry),
-      memberAccounts: accounts,
+      memberAccounts: accounts.map(addIndexFields),
+      announcements: this.announcements,
+      meetingResponses: this.meetingResponses,
       billingRuns: this.runs.map((run) => ({
         ...run,
         ...summarizeBills(bills.filter((bill) => bill.runId === run.id)),
@@ -185,7 +267,7 @@ export class CommunityBuilder {
       .filter((account) => account.businessId)
       .map((account) => [
         `businesses/${account.businessId}/memberships/${this.id}`,
-        toMembership(account, this.community),
+        this.createMembership(account),
       ]);
     const codeDocuments = [{ id: null, joinCode: this.joinCode }, ...accounts]
       .filter(({ joinCode }) => joinCode)

@@ -8,11 +8,14 @@ import { createOneOffTerms } from "../../domain/community/billingRun.js";
 import { createReversal } from "../../domain/community/cashBook.js";
 import { listPeriods } from "../../domain/community/duesPlan.js";
 import { voidLedgerBill, voidLedgerPayment } from "../../domain/community/ledger.js";
-import { CommunityBuilder } from "./CommunityBuilder.js";
+import { addMemberEvent } from "../../domain/community/memberAccount.js";
+import { addAnnouncements } from "./communityAnnouncements.js";
+import { COMMUNITY_PROFILE, CommunityBuilder } from "./CommunityBuilder.js";
 import { DEMO_APPLICANTS, DEMO_MEMBERS } from "./communityMembers.js";
 import { addTime, writeDocuments } from "./support.js";
 
 const MONTH_COUNT = 6;
+const MANAGER_NAME = COMMUNITY_PROFILE.bankAccountHolder;
 // The amount that the proof's photo shows.
 const PROOF_AMOUNT_IDR = 100_000;
 // The index of the first month in which a member pays nothing by themselves.
@@ -58,6 +61,9 @@ function collectDues(builder, monthIndex, getTime) {
 }
 
 function addOpeningBalance(builder, getTime) {
+  builder.addOpeningHistory("akasia", {
+    [shiftPeriod(builder.community.createdPeriod, -1)]: 50_000,
+  });
   builder.addCashEntry({
     kind: "opening",
     amountIdr: 1_250_000,
@@ -74,6 +80,7 @@ function voidDuplicatePayment(builder, getTime) {
   builder.updateLedger("kenanga", (ledger) =>
     voidLedgerPayment(ledger, ledger.payments.at(-1).id, {
       voidReason: "Tercatat dua kali",
+      voidedByName: MANAGER_NAME,
       voidedAt: getTime(0.5),
     }),
   );
@@ -90,6 +97,7 @@ function addCredits(builder, getTime) {
   builder.updateLedger("asoka", (ledger) =>
     voidLedgerBill(ledger, ledger.bills.at(-1).id, {
       voidReason: "Toko tutup karena banjir",
+      voidedByName: MANAGER_NAME,
       voidedAt: createdAt,
     }),
   );
@@ -109,7 +117,7 @@ function addMeetup(builder, getTime) {
   for (const memberId of memberIds) {
     const billIds = [builder.ledgers.get(memberId).bills.at(-1).id];
     const paymentId = builder.addPayment(memberId, { amountIdr, billIds, createdAt });
-    const review = { status: "accepted", billIds, paymentId, reviewedAt: createdAt };
+    const review = { status: "accepted", billIds, paymentId, acceptedIdr: amountIdr };
     builder.addProof(memberId, { id: `meetup-${memberId}`, amountIdr, createdAt }, review);
   }
   builder.addPayment("teratai", { amountIdr: 30_000, method: "cash", createdAt: getTime(0.6) });
@@ -125,8 +133,8 @@ function addPendingItems(builder, getTime) {
   const amountIdr = PROOF_AMOUNT_IDR;
   const rejection = {
     status: "rejected",
-    rejectionReason: "Dana belum masuk ke rekening",
-    reviewedAt: getTime(0.6),
+    reason: "Dana belum masuk ke rekening",
+    updatedAt: getTime(0.6),
   };
   builder.addProof("cemara", { id: "proof-cemara", amountIdr, createdAt: getTime(0.5) }, rejection);
   builder.updateAccount("cemara", { lastRemindedAt: getTime(0.4) });
@@ -174,20 +182,55 @@ function addRecentCashEntries(builder, getTime) {
   builder.cashEntries.push(
     createReversal(builder.cashEntries.at(-1), {
       reason: "Dibayar sponsor",
+      staffName: MANAGER_NAME,
       createdAt: getTime(0.61),
       timeZone: "WIB",
     }),
   );
 }
 
+function appointOfficers(builder) {
+  builder.appointOfficer("anggrek");
+  builder.appointOfficer("berkah");
+}
+
+/** Adds an applicant who matches a member, a member who is recorded twice, and a later joiner. */
+function addMembersToResolve(builder, getTime) {
+  const joinedAt = getTime(0.9);
+  const { ownerName, phone } = builder.ledgers.get("dahlia").account;
+  builder.addMember({
+    id: "dahlia-applicant",
+    businessId: "demo-dahlia",
+    name: "Laundry Dahlia",
+    ownerName,
+    phone,
+    isPending: true,
+    joinedAt,
+  });
+  builder.updateAccount("dahlia-applicant", {
+    linkCandidates: [{ memberId: "dahlia", reason: "phone" }],
+  });
+  for (const member of [
+    { id: "teratai-duplicate", name: "Teratai (Bu Wati)" },
+    { id: "kasturi", name: "Kasturi Laundry" },
+  ]) {
+    builder.addMember({ ...member, joinedAt });
+    const { account } = builder.ledgers.get(member.id);
+    builder.updateAccount(
+      member.id,
+      addMemberEvent(account, { kind: "added", staffName: MANAGER_NAME, at: joinedAt }),
+    );
+  }
+}
+
 // What happens in each month, after its dues have been issued and collected.
 const MONTH_EVENTS = [
-  [addOpeningBalance],
+  [addOpeningBalance, appointOfficers],
   [addDuplicatePayment],
   [voidDuplicatePayment, endMemberships],
   [addCredits],
   [addMeetup],
-  [addPendingItems, addRecentCashEntries],
+  [addPendingItems, addRecentCashEntries, addMembersToResolve, addAnnouncements],
 ];
 
 export async function seedCommunity({ now }) {

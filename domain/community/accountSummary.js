@@ -1,12 +1,12 @@
 import { sumBy } from "../collections.js";
 import { getBillBalance, isBillOpen, sortOldestFirst, toBillLabel } from "./bill.js";
 
-function toBillAmounts({ dueDate, amountIdr, paidIdr, isVoided }) {
-  return { dueDate, amountIdr, paidIdr, isVoided };
+function toBillAmounts({ id, dueDate, amountIdr, paidIdr, isVoided }) {
+  return { id, dueDate, amountIdr, paidIdr, isVoided };
 }
 
 function toOpenBill(bill) {
-  return { id: bill.id, ...toBillLabel(bill), ...toBillAmounts(bill) };
+  return { ...toBillLabel(bill), ...toBillAmounts(bill) };
 }
 
 function omitLoaded(summaries, loadedRecords) {
@@ -29,16 +29,21 @@ export function summarizeLedger({ account, bills, payments }) {
       .map(({ id, creditIdr }) => ({ id, creditIdr })),
   ];
   const duesEntries = bills
-    .filter((bill) => bill.kind === "dues")
+    .filter((bill) => bill.kind === "dues" && !bill.isDuplicate)
     .map((bill) => [bill.period, toBillAmounts(bill)]);
+  const oneOffBills = [
+    ...omitLoaded(account.oneOffBills, bills),
+    ...bills.filter((bill) => bill.kind === "oneOff" && !bill.isVoided).map(({ id }) => ({ id })),
+  ];
 
   return {
     ...account,
     openBills,
     credits,
+    oneOffBills,
     duesByPeriod: { ...account.duesByPeriod, ...Object.fromEntries(duesEntries) },
     balanceIdr: sumBy(openBills, getBillBalance),
     creditIdr: sumBy(credits, (credit) => credit.creditIdr),
-    oldestDueDate: openBills[0]?.dueDate ?? null,
+    oldestDueDate: openBills.map((bill) => bill.dueDate).sort()[0] ?? null,
   };
 }

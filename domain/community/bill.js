@@ -1,13 +1,22 @@
+import { shiftPeriod } from "../businessDate.js";
 import { sumBy } from "../collections.js";
 import { formatPeriod } from "../dateFormat.js";
 import { allocatePayment } from "../payments/payment.js";
 
-/** A member has at most one bill in a billing run, because both determine the bill's id. */
+const GRACE_PERIOD_DAYS = 7;
+
+/** Returns the due date of a bill that is issued `today`, which is never already overdue. */
+export function getEffectiveDueDate(dueDate, today) {
+  return dueDate < today ? shiftPeriod(today, GRACE_PERIOD_DAYS) : dueDate;
+}
+
+/** A run bills a member at most once, because both determine the bill's id. A merge keeps the id. */
 export function getBillId(runId, memberId) {
   return `${runId}_${memberId}`;
 }
 
-export function createBill(run, account, createdAt) {
+/** `staffName` is null for a bill that the schedule issues. */
+export function createBill(run, account, { staffName, createdAt }) {
   return {
     id: getBillId(run.id, account.id),
     runId: run.id,
@@ -22,7 +31,9 @@ export function createBill(run, account, createdAt) {
     status: "unpaid",
     allocations: [],
     isVoided: false,
+    isDuplicate: false,
     reissues: [],
+    staffName,
     createdAt,
   };
 }
@@ -54,10 +65,16 @@ export function getBillState(bill, { today, reviewBillIds }) {
   return bill.dueDate < today ? "overdue" : "open";
 }
 
+/** Dues that were issued late keep their month's position, whatever their due date. */
+function getSortDate({ kind, period, dueDate }) {
+  const periodEnd = `${period}-31`;
+  return kind === "dues" && dueDate > periodEnd ? periodEnd : dueDate;
+}
+
 export function sortOldestFirst(bills) {
   return [...bills].sort(
     (first, second) =>
-      first.dueDate.localeCompare(second.dueDate) || (first.id < second.id ? -1 : 1),
+      getSortDate(first).localeCompare(getSortDate(second)) || (first.id < second.id ? -1 : 1),
   );
 }
 

@@ -1,5 +1,5 @@
 // A billing run fixes the terms and the members of one dues period or one one-off bill.
-import { summarizeBills } from "./bill.js";
+import { getEffectiveDueDate, summarizeBills } from "./bill.js";
 
 export function getDuesRunId(period) {
   return `dues-${period}`;
@@ -19,6 +19,39 @@ export function setPendingMembers(run, pendingMemberIds) {
   return { ...run, pendingMemberIds, isComplete: pendingMemberIds.length === 0 };
 }
 
-export function createBillingRun(terms, memberIds, createdAt) {
-  return setPendingMembers({ ...terms, ...summarizeBills([]), createdAt }, memberIds);
+/** Queues bills for `memberIds` in the name of `staffName`, which is null for the schedule. */
+export function queueBills(run, memberIds, staffName) {
+  const pendingMemberIds = [...new Set([...run.pendingMemberIds, ...memberIds])];
+  return setPendingMembers({ ...run, queuedByName: staffName }, pendingMemberIds);
+}
+
+export function createBillingRun(terms, memberIds, { staffName, createdAt }) {
+  const run = {
+    ...terms,
+    ...summarizeBills([]),
+    pendingMemberIds: [],
+    voidedAt: null,
+    staffName,
+    createdAt,
+  };
+  return queueBills(run, memberIds, staffName);
+}
+
+export function isRunVoided({ voidedAt, billCount }) {
+  return voidedAt !== null && billCount === 0;
+}
+
+export function canReissueRun({ kind, isComplete, billCount }) {
+  return kind === "dues" && isComplete && billCount === 0;
+}
+
+/** Returns the amount and the due date of `run` when it is issued again `today`. */
+export function getReissueTerms(run, duesPlan, today) {
+  const { amountIdr, dueDate } = duesPlan ? createDuesTerms(duesPlan, run.period) : run;
+  return { amountIdr, dueDate: getEffectiveDueDate(dueDate, today) };
+}
+
+/** A bill that was voided by itself before its whole run was waived, and stays voided. */
+export function isReissuedWithRun(bill, run) {
+  return !bill.isDuplicate && (run.voidedAt === null || bill.voidedAt >= run.voidedAt);
 }

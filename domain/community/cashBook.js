@@ -7,7 +7,14 @@ import { getVoidId } from "../payments/payment.js";
 
 export const CASH_ENTRY_KINDS = ["expense", "income", "opening"];
 export const CASH_BOOK_ID = "totals";
-export const EMPTY_CASH_BOOK = { id: CASH_BOOK_ID, balanceIdr: 0, openingIdr: 0, months: {} };
+export const EMPTY_CASH_BOOK = {
+  id: CASH_BOOK_ID,
+  balanceIdr: 0,
+  openingIdr: 0,
+  openingDate: null,
+  firstEntryDate: null,
+  months: {},
+};
 
 const EMPTY_MONTH = { opening: 0, dues: 0, income: 0, expense: 0, correction: 0 };
 
@@ -53,7 +60,7 @@ export function isPriorPeriodCorrection(entry) {
 }
 
 /** Returns the opposite of `entry`, dated `createdAt`, so that no earlier statement changes. */
-export function createReversal(entry, { reason, createdAt, timeZone }) {
+export function createReversal(entry, { reason, staffName, createdAt, timeZone }) {
   if (isReversal(entry)) {
     throw new DomainError("community/entry-not-reversible", `entry ${entry.id} is a reversal`);
   }
@@ -65,29 +72,70 @@ export function createReversal(entry, { reason, createdAt, timeZone }) {
     photoPath: null,
     originalPeriod: entry.period,
     reversalReason: reason,
+    staffName,
     createdAt,
   };
 }
 
-function toDuesEntry({ id, amountIdr, period }) {
+function toDuesEntry({ id, amountIdr, createdAt }, timeZone) {
   return {
     id,
     kind: "dues",
     paymentId: id,
     description: null,
     amountIdr,
-    period,
+    ...toDateFields(getBusinessDate(createdAt, timeZone)),
     originalPeriod: null,
   };
 }
 
 /** Every member reads the reversal, so it omits the payer and `voidReason`, which may name them. */
 export function createPaymentReversal(payment, timeZone) {
-  return createReversal(toDuesEntry(payment), {
+  return createReversal(toDuesEntry(payment, timeZone), {
     reason: null,
+    staffName: payment.voidedByName,
     createdAt: payment.voidedAt,
     timeZone,
   });
+}
+
+function getEarlierDate(storedDate, date) {
+  return storedDate !== null && storedDate < date ? storedDate : date;
+}
+
+/** Returns the last date that an opening balance can have, or null when no entry limits it. */
+export function getMaxOpeningDate({ openingDate, firstEntryDate }) {
+  // The replacement of a reversed opening balance that preceded every entry is a correction.
+  return openingDate !== null && openingDate <= firstEntryDate ? null : firstEntryDate;
+}
+
+/** Throws when `entry` would put any entry before the opening balance. */
+export function assertEntryOrder(cashBook, { kind, date }) {
+  const { openingDate } = cashBook;
+  const maxOpeningDate = getMaxOpeningDate(cashBook);
+  if (kind === "opening" && maxOpeningDate !== null && date > maxOpeningDate) {
+    throw new DomainError(
+      "community/opening-not-first",
+      `date ${date} is after firstEntryDate ${maxOpeningDate}`,
+      { date: maxOpeningDate },
+    );
+  }
+  if (kind !== "opening" && hasOpeningBalance(cashBook) && date < openingDate) {
+    throw new DomainError(
+      "community/before-opening",
+      `date ${date} is before openingDate ${openingDate}`,
+      { date: openingDate },
+    );
+  }
+}
+
+export function exceedsBalance(cashBook, { kind, amountIdr }) {
+  return kind === "expense" && amountIdr > cashBook.balanceIdr;
+}
+
+/** Opening history was paid before the cash book began, and is part of its opening balance. */
+export function entersCashBook(payment) {
+  return payment.kind !== "opening";
 }
 
 /** A reversal cancels out within its own month, and has a separate total in a later one. */
@@ -99,8 +147,13 @@ export function postCashEntry(cashBook, entry) {
       `the cash book has openingIdr ${cashBook.openingIdr}`,
     );
   }
+  const dateField = entry.kind === "opening" ? "openingDate" : "firstEntryDate";
   return postAmount(
-    { ...cashBook, openingIdr: cashBook.openingIdr + openingChangeIdr },
+    {
+      ...cashBook,
+      openingIdr: cashBook.openingIdr + openingChangeIdr,
+      [dateField]: getEarlierDate(cashBook[dateField], entry.date),
+    },
     isPriorPeriodCorrection(entry) ? { ...entry, kind: "correction" } : entry,
   );
 }
@@ -108,12 +161,13 @@ export function postCashEntry(cashBook, entry) {
 /** Posts each payment, refund and void that is in `payments` and not in `previousPayments`. */
 export function postPaymentChanges(cashBook, { previousPayments, payments, timeZone }) {
   const findPrevious = (payment) => previousPayments.find(({ id }) => id === payment.id);
-  const newPayments = payments.filter((payment) => !findPrevious(payment));
-  const voidedPayments = payments.filter(
+  const cashPayments = payments.filter(entersCashBook);
+  const newPayments = cashPayments.filter((payment) => !findPrevious(payment));
+  const voidedPayments = cashPayments.filter(
     (payment) => payment.isVoided && !findPrevious(payment)?.isVoided,
   );
   return [
-    ...newPayments.map(toDuesEntry),
+    ...newPayments.map((payment) => toDuesEntry(payment, timeZone)),
     ...voidedPayments.map((payment) => createPaymentReversal(payment, timeZone)),
   ].reduce(postCashEntry, cashBook);
 }

@@ -8,6 +8,7 @@ export function createCommunity(profile, { managerBusinessId, createdAt }) {
   return {
     ...profile,
     managerBusinessId,
+    officerBusinessIds: [],
     duesPlan: null,
     nextDuesPeriod: null,
     issuedDuesPeriods: [],
@@ -15,30 +16,6 @@ export function createCommunity(profile, { managerBusinessId, createdAt }) {
     createdPeriod: getBusinessMonth(createdAt, profile.timeZone),
     createdAt,
   };
-}
-
-/** `businessId` is null for a member who does not use the app. */
-export function isManagedBy(community, businessId) {
-  return businessId !== null && community.managerBusinessId === businessId;
-}
-
-export function assertManager(community, businessId) {
-  if (!isManagedBy(community, businessId)) {
-    throw new DomainError(
-      "access/not-manager",
-      `businessId ${businessId} does not manage community ${community.id}`,
-    );
-  }
-}
-
-export function assertNotManager(community, businessId) {
-  if (isManagedBy(community, businessId)) {
-    throw new DomainError(
-      "community/handover-required",
-      `businessId ${businessId} still manages community ${community.id}`,
-      { name: community.name },
-    );
-  }
 }
 
 /** A community closes when its manager's business is deleted without a successor. */

@@ -27,6 +27,11 @@ export function advanceDuesSchedule(community, periods) {
   };
 }
 
+/** Returns the lowest `lastDuesPeriod` of a member who has paid up. "" admits every period. */
+export function getMinSettledPeriod({ issuedDuesPeriods }, currentPeriod) {
+  return issuedDuesPeriods.includes(currentPeriod) ? currentPeriod : "";
+}
+
 /** Ignores the periods of a plan that has ended. */
 export function hasIssuedDues({ duesPlan, issuedDuesPeriods }) {
   return duesPlan !== null && issuedDuesPeriods.some((period) => period >= duesPlan.firstPeriod);

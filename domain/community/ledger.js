@@ -73,7 +73,8 @@ function listCreditPayments(ledger) {
     .sort((first, second) => first.receiptNumber - second.receiptNumber);
 }
 
-function settleOpenBills(ledger, chosenBillIds) {
+/** Spends credit on open bills, `chosenBillIds` first, and updates the account's summaries. */
+export function settleOpenBills(ledger, chosenBillIds) {
   let nextLedger = ledger;
   for (const { id: paymentId, creditIdr } of listCreditPayments(ledger)) {
     const openBills = nextLedger.bills.filter(isBillOpen);
@@ -91,9 +92,40 @@ export function addBill(ledger, bill) {
 
 /** `fields` hold at least `id`, `receiptNumber` and `amountIdr`. */
 export function addPayment(ledger, fields, chosenBillIds) {
-  const payment = { ...fields, ...NEW_PAYMENT_FIELDS, kind: "payment", sources: [] };
+  const payment = { kind: "payment", ...fields, ...NEW_PAYMENT_FIELDS, sources: [] };
   const payments = [...ledger.payments, { ...payment, creditIdr: payment.amountIdr }];
   return settleOpenBills({ ...ledger, payments }, chosenBillIds);
+}
+
+/**
+ * Adds dues from before the community used the app. Each of `entries` is `{ bill, paidIdr }`; a bill
+ * may be overdue or belong to a future period. What was paid becomes one payment of kind "opening"
+ * with `paymentFields`, which has no receipt and never enters the cash book.
+ */
+export function addOpeningHistory(ledger, entries, paymentFields) {
+  const bills = [...ledger.bills, ...entries.map(({ bill }) => bill)];
+  const allocations = entries
+    .filter(({ paidIdr }) => paidIdr > 0)
+    .map(({ bill, paidIdr }) => ({
+      paymentId: paymentFields.id,
+      billId: bill.id,
+      amountIdr: paidIdr,
+    }));
+  if (allocations.length === 0) return settleOpenBills({ ...ledger, bills });
+
+  const payment = {
+    ...paymentFields,
+    ...NEW_PAYMENT_FIELDS,
+    kind: "opening",
+    receiptNumber: null,
+    method: null,
+    period: null,
+    note: "",
+    amountIdr: sumAmounts(allocations),
+    sources: [],
+  };
+  const payments = [...ledger.payments, payment];
+  return settleOpenBills(allocations.reduce(moveFunds, { ...ledger, bills, payments }));
 }
 
 /** Pays `fields.amountIdr` of credit back, as a record of kind "refund" with a negative amount. */
@@ -124,7 +156,7 @@ export function refundLedgerCredit(ledger, fields) {
   return settleOpenBills({ ...nextLedger, payments: [...nextLedger.payments, refund] });
 }
 
-/** `voidFields` is `{ voidReason, voidedAt }`. Voiding twice changes nothing. */
+/** `voidFields` is `{ voidReason, voidedByName, voidedAt }`. Voiding twice changes nothing. */
 export function voidLedgerBill(ledger, billId, voidFields) {
   const bill = findRecord(ledger.bills, billId);
   if (bill.isVoided) return ledger;
@@ -134,16 +166,25 @@ export function voidLedgerBill(ledger, billId, voidFields) {
   return settleOpenBills(updateBill(nextLedger, billId, () => ({ ...voidFields, isVoided: true })));
 }
 
-/** Reopens a voided bill on its original terms, and moves the void to `reissues`. Idempotent. */
-export function reissueLedgerBill(ledger, billId, reissuedAt) {
-  const { isVoided, voidReason, voidedAt, reissues } = findRecord(ledger.bills, billId);
+/** Reopens a voided bill on the given terms, and moves the void to `reissues`. Idempotent. */
+export function reissueLedgerBill(ledger, billId, { amountIdr, dueDate, staffName, reissuedAt }) {
+  const { isVoided, isDuplicate, voidReason, voidedByName, voidedAt, reissues } = findRecord(
+    ledger.bills,
+    billId,
+  );
   if (!isVoided) return ledger;
+  if (isDuplicate) {
+    throw new DomainError("community/duplicate-bill", `bill ${billId} has isDuplicate true`);
+  }
   return settleOpenBills(
     updateBill(ledger, billId, () => ({
+      amountIdr,
+      dueDate,
       isVoided: false,
       voidReason: null,
+      voidedByName: null,
       voidedAt: null,
-      reissues: [...reissues, { voidReason, voidedAt, reissuedAt }],
+      reissues: [...reissues, { voidReason, voidedByName, voidedAt, staffName, reissuedAt }],
     })),
   );
 }

@@ -1,41 +1,45 @@
-// A member account is the full record of a member, which only they and the manager read. The
+// A member account is the full record of a member, which only they and the admins read. The
 // directory entry and the business's membership are projections of it.
 import { getBusinessMonth } from "../businessDate.js";
 import { DomainError } from "../DomainError.js";
-import { createTextSearchTokens } from "../search.js";
 
-export function setMemberProfile(account, profile) {
-  const searchTokens = [profile.name, profile.ownerName].flatMap(createTextSearchTokens);
-  return {
-    ...account,
-    ...profile,
-    sortName: profile.name.toLowerCase(),
-    searchTokens: [...new Set(searchTokens)],
-  };
-}
+const MAX_EVENT_COUNT = 50;
 
 /** Returns a pending account. `profile` is `{ name, ownerName, phone, isExempt }`. */
 export function createMemberAccount({ id, communityId, businessId, joinedAt }, profile) {
-  const account = {
+  return {
+    ...profile,
     id,
     communityId,
     businessId,
+    businessName: businessId ? profile.name : null,
     status: "pending",
     wasRemoved: false,
     memberNumber: null,
     joinedAt,
     joinedPeriod: null,
     joinCode: null,
+    linkCandidates: [],
+    events: [],
     balanceIdr: 0,
     creditIdr: 0,
     oldestDueDate: null,
     openBills: [],
     credits: [],
     duesByPeriod: {},
+    oneOffBills: [],
     pendingProofs: [],
     lastRemindedAt: null,
   };
-  return setMemberProfile(account, profile);
+}
+
+/**
+ * Records which admin changed the membership. `event` is `{ kind, staffName, at }`. A link or a
+ * merge adds the other record's `subjectId` and `subjectName`.
+ */
+export function addMemberEvent(account, event) {
+  const events = [...account.events, { subjectId: null, subjectName: null, ...event }];
+  return { ...account, events: events.slice(-MAX_EVENT_COUNT) };
 }
 
 /** A returning member's `joinedPeriod` restarts, so that the months away are never billed. */
@@ -55,13 +59,19 @@ export function assertAdmitted(account) {
   }
 }
 
+/** Returns the status of a member who leaves, or withdraws an application to return. */
+export function getDepartureStatus({ wasRemoved }) {
+  return wasRemoved ? "removed" : "left";
+}
+
 /** A business that left returns only by its own choice. */
-export function canManagerActivate({ status, businessId }) {
+export function canAdminActivate({ status, businessId }) {
   return status !== "active" && (status !== "left" || businessId === null);
 }
 
-export function canBecomeManager({ status, businessId }) {
-  return status === "active" && businessId !== null;
+/** A former member's account stays open for as long as they owe money or hold credit. */
+export function isAccountOpen({ status, balanceIdr, creditIdr }) {
+  return status === "active" || balanceIdr > 0 || creditIdr > 0;
 }
 
 export function assertActiveMember(account) {
@@ -82,11 +92,10 @@ export function isBillable(account, period) {
   return paysDues(account) && account.joinedPeriod <= period;
 }
 
-export function toDirectoryEntry(account) {
-  const { id, communityId, businessId, name, ownerName, sortName, searchTokens } = account;
-  const { status, memberNumber, joinedAt } = account;
-  const identity = { id, communityId, businessId, name, ownerName, sortName, searchTokens };
-  return { ...identity, status, memberNumber, joinedAt };
+/** Returns the last period for which the member has a dues bill that is not voided, or null. */
+export function getLastDuesPeriod({ duesByPeriod }) {
+  const periods = Object.keys(duesByPeriod).filter((period) => !duesByPeriod[period].isVoided);
+  return periods.sort().at(-1) ?? null;
 }
 
 /** `communityName` serves an applicant, who cannot read the community. */

@@ -1,15 +1,13 @@
 // What a member owes, derived from the summaries in their account.
 import { getBusinessDate } from "../businessDate.js";
 import { sumBy } from "../collections.js";
-import { getBillBalance, getBillId } from "./bill.js";
-import { getDuesRunId } from "./billingRun.js";
-import { isBillable, wasAdmitted } from "./memberAccount.js";
+import { getBillBalance } from "./bill.js";
+import { getLastDuesPeriod, isBillable, paysDues, wasAdmitted } from "./memberAccount.js";
 import { projectOpenBills } from "./paymentProof.js";
 
 /** Returns the summary of the member's dues bill for `period`, or null without one. */
 export function getDuesBill(account, period) {
-  const dues = account.duesByPeriod[period];
-  return dues ? { ...dues, id: getBillId(getDuesRunId(period), account.id) } : null;
+  return account.duesByPeriod[period] ?? null;
 }
 
 export function listReviewBillIds(account) {
@@ -25,22 +23,45 @@ export function getArrears(account, today) {
   return { billCount: overdueBills.length, amountIdr: sumBy(overdueBills, getBillBalance) };
 }
 
-/** Returns "arrears", "unpaid", "exempt" or "settled"; or else "rejected" or the inactive status. */
-export function getStanding(account, today) {
-  if (account.status === "removed" && !wasAdmitted(account)) return "rejected";
-  if (account.status !== "active") return account.status;
+/** Returns the status of an account or a membership, or "rejected" for a declined applicant. */
+export function getMembershipState(member) {
+  return member.status === "removed" && !wasAdmitted(member) ? "rejected" : member.status;
+}
+
+/** Returns whether the member has this month's dues bill, or any bill in a month without dues. */
+export function isBilled(account, { community, currentPeriod }) {
+  if (paysDues(account) && community.issuedDuesPeriods.includes(currentPeriod)) {
+    return getDuesBill(account, currentPeriod)?.isVoided === false;
+  }
+  return getLastDuesPeriod(account) !== null || account.oneOffBills.length > 0;
+}
+
+/** Returns "arrears", "unpaid", "exempt", "unbilled" or "settled"; or else the inactive state. */
+export function getStanding(account, { community, currentPeriod, today }) {
+  if (account.status !== "active") return getMembershipState(account);
   if (getArrears(account, today).billCount > 0) return "arrears";
   if (account.balanceIdr > 0) return "unpaid";
-  return account.isExempt ? "exempt" : "settled";
+  if (account.isExempt) return "exempt";
+  return isBilled(account, { community, currentPeriod }) ? "settled" : "unbilled";
+}
+
+/** Returns the standing, followed by "exempt" for an exempt member who still owes money. */
+export function listStandings(account, context) {
+  const standing = getStanding(account, context);
+  return account.isExempt && ["arrears", "unpaid"].includes(standing)
+    ? [standing, "exempt"]
+    : [standing];
+}
+
+/** A voided bill counts here, so that billing late joiners never undoes a waiver. */
+export function needsDuesBill(account, period) {
+  return isBillable(account, period) && !getDuesBill(account, period);
 }
 
 /** Returns the month of joining or `currentPeriod`, when it was issued without this member. */
 export function findUnbilledPeriod(account, community, currentPeriod) {
   return [account.joinedPeriod, currentPeriod].find(
-    (period) =>
-      isBillable(account, period) &&
-      community.issuedDuesPeriods.includes(period) &&
-      !getDuesBill(account, period),
+    (period) => community.issuedDuesPeriods.includes(period) && needsDuesBill(account, period),
   );
 }
 

@@ -1,9 +1,11 @@
 // Messages to members are in Indonesian, whatever the sender's screen language.
 import { formatAccessCode } from "../accessCode.js";
-import { formatPeriod } from "../dateFormat.js";
+import { sumBy } from "../collections.js";
+import { formatDate, formatPeriod } from "../dateFormat.js";
 import { formatRupiah, formatSignedRupiah } from "../money.js";
 import { fillTemplate } from "../text.js";
 import { formatBillTitle, getBillBalance } from "./bill.js";
+import { projectOpenBills } from "./paymentProof.js";
 
 export const REMINDER_PLACEHOLDERS = ["nama", "komunitas", "rincian", "total", "rekening"];
 
@@ -17,24 +19,43 @@ function formatPaymentDestination({ bankName, bankAccountNumber, bankAccountHold
   return bankName ? `${bankName} ${bankAccountNumber} a.n. ${bankAccountHolder}` : "pengurus";
 }
 
+/** Omits the amounts that the member's pending proofs cover. */
 export function createReminderMessage(community, account) {
-  const billLines = account.openBills.map(
+  const bills = projectOpenBills(account);
+  const billLines = bills.map(
     (bill) => `- ${formatBillTitle(bill)}: ${formatRupiah(getBillBalance(bill))}`,
   );
   return fillTemplate(community.reminderTemplate, {
     nama: account.name,
     komunitas: community.name,
     rincian: billLines.join("\n"),
-    total: formatRupiah(account.balanceIdr),
+    total: formatRupiah(sumBy(bills, getBillBalance)),
     rekening: formatPaymentDestination(community),
   });
 }
 
-export function createInvitationMessage(community, joinCode) {
-  return (
+/** `memberName` is null for the shared code. */
+export function createInvitationMessage(community, { joinCode, memberName }) {
+  const invitation =
     `Mari bergabung dengan ${community.name} di aplikasi Lipat. Buka tab Komunitas, ` +
-    `pilih "Gabung dengan kode", lalu ketik ${formatAccessCode(joinCode)}.`
-  );
+    `pilih "Gabung dengan kode", lalu ketik ${formatAccessCode(joinCode)}.`;
+  return memberName
+    ? `Undangan khusus untuk ${memberName}. Mohon tidak diteruskan.\n\n${invitation}`
+    : invitation;
+}
+
+export function createAnnouncementMessage({ name, timeZone }, { title, text, meeting, staffName }) {
+  const formatStart = (style) => formatDate(meeting.startsAt, style, { timeZone, language: "id" });
+  const meetingDetails =
+    meeting &&
+    [
+      `Hari: ${formatStart("weekdayDate")} ${formatStart("year")}`,
+      `Pukul: ${formatStart("time")} ${timeZone}`,
+      `Tempat: ${meeting.location}`,
+    ].join("\n");
+  return [`*${title}*`, text, meetingDetails, `${staffName}\nPengurus ${name}`]
+    .filter(Boolean)
+    .join("\n\n");
 }
 
 /** The recap names no member. `duesRun` is null when `period` has no dues. */

@@ -1,3 +1,5 @@
+// A proof is "pending" until it is "accepted", "rejected" or "withdrawn". An accepted proof becomes
+// "voided" with its payment.
 import { DomainError } from "../DomainError.js";
 import { isBillOpen, planAllocation } from "./bill.js";
 
@@ -32,9 +34,16 @@ export function createPaymentProof(account, { billIds, ...fields }) {
     billIds: allocations.map(({ bill }) => bill.id),
     status: "pending",
     paymentId: null,
-    rejectionReason: null,
-    reviewedAt: null,
+    acceptedIdr: null,
+    reason: null,
+    updatedByName: null,
+    updatedAt: fields.createdAt,
   };
+}
+
+/** `changes` hold the new `status`, with its `reason`, or its `paymentId` and `acceptedIdr`. */
+export function updateProofStatus(proof, changes, { staffName, at }) {
+  return { ...proof, ...changes, updatedByName: staffName, updatedAt: at };
 }
 
 export function addPendingProof(account, { id, amountIdr, billIds }) {

@@ -19,9 +19,11 @@ import { CASH_ENTRY_KINDS } from "./cashBook.js";
 
 const MAX_DUE_DAY = 28;
 const MAX_SELECTION_COUNT = 5000;
-const BANK_FIELDS = ["bankName", "bankAccountNumber", "bankAccountHolder"];
+const MAX_ANNOUNCEMENT_LENGTH = 4000;
 
-const idListSchema = z
+export const BANK_FIELDS = ["bankName", "bankAccountNumber", "bankAccountHolder"];
+
+export const idListSchema = z
   .array(idSchema)
   .max(MAX_SELECTION_COUNT)
   .overwrite((ids) => [...new Set(ids)]);
@@ -107,3 +109,28 @@ export const cashEntrySchema = z.object({
 });
 
 export const reminderTemplateSchema = z.object({ reminderTemplate: reasonSchema });
+
+export const proofAcceptanceSchema = duesPaymentSchema.pick({ amountIdr: true });
+
+export const announcementRequestSchema = communityRequestSchema.extend({
+  announcementId: idSchema,
+});
+
+/** `startsAt`, an ISO 8601 instant, and `location` apply only with `isMeeting`. */
+export const announcementSchema = z
+  .object({
+    title: nameSchema,
+    text: z
+      .string("field/required")
+      .trim()
+      .min(1, "field/required")
+      .max(MAX_ANNOUNCEMENT_LENGTH, "community/text-too-long"),
+    isPinned: z.boolean(),
+    isMeeting: z.boolean(),
+    startsAt: z.iso.datetime("date/invalid"),
+    location: optionalNameSchema,
+  })
+  .refine(({ isMeeting, location }) => !isMeeting || location !== "", {
+    path: ["location"],
+    message: "field/required",
+  });

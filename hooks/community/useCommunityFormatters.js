@@ -12,6 +12,14 @@ export function useBillTitleFormatter() {
 
 /** Like useFormatters, in the selected community's time zone. */
 export function useCommunityFormatters() {
-  const formatters = useFormatters(useCommunity().community.timeZone);
-  return { ...formatters, formatBillTitle: useBillTitleFormatter() };
+  const { community, today } = useCommunity();
+  const formatters = useFormatters(community.timeZone);
+
+  /** Omits the year only when it is the current one. */
+  function formatDueDate(dueDate) {
+    const isThisYear = dueDate.startsWith(today.slice(0, "YYYY".length));
+    return formatters.formatPeriod(dueDate, isThisYear ? "dayMonth" : "date");
+  }
+
+  return { ...formatters, formatDueDate, formatBillTitle: useBillTitleFormatter() };
 }

@@ -6,20 +6,17 @@ import {
   getRecordReference,
 } from "../../data/community/references.js";
 import { getDuesRunId } from "../../domain/community/billingRun.js";
-import { toSearchToken } from "../../domain/search.js";
-import { useDebouncedValue } from "../useDebouncedValue.js";
+import { getMinSettledPeriod } from "../../domain/community/duesPlan.js";
+import { listAdminBusinessIds } from "../../domain/community/roles.js";
 import { useLiveDocument, useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
+import { useSearchQuery } from "../useSearchQuery.js";
 import { useCommunity } from "./useCommunity.js";
 
 function useParams(params) {
   return { ...params, communityId: useCommunity().community.id };
 }
 
-function useSearchToken(searchText) {
-  return useDebouncedValue(toSearchToken(searchText));
-}
-
-function useRecord(collectionName, id) {
+export function useCommunityRecord(collectionName, id) {
   return useLiveDocument("communityRecord", getRecordReference, useParams({ collectionName, id }));
 }
 
@@ -28,20 +25,39 @@ export function useOverview() {
 }
 
 export function useDirectory(searchText) {
-  const params = useParams({ searchToken: useSearchToken(searchText) });
-  return usePaginatedQuery("communityDirectory", queries.queryDirectory, params);
+  const params = useParams();
+  return useSearchQuery(
+    "communityDirectory",
+    queries.queryDirectory,
+    searchText,
+    (searchToken) => ({ ...params, searchToken }),
+  );
+}
+
+/** Returns the directory entries of the manager and the officers. */
+export function useAdmins() {
+  const params = useParams({ businessIds: listAdminBusinessIds(useCommunity().community) });
+  return useLiveQuery("communityAdmins", queries.queryAdmins, params);
 }
 
 export function useMemberAccount(memberId) {
-  return useRecord("memberAccounts", memberId);
+  return useCommunityRecord("memberAccounts", memberId);
 }
 
-/** `filter` is "active", "pending", "former", "settled" or "arrears". */
+/** `filter` is "active", "open", "admitted", "pending", "former", "settled" or "arrears". */
 export function useMemberAccounts(filter, searchText = "") {
-  const { today } = useCommunity();
-  const searchToken = useSearchToken(searchText);
-  const params = useParams({ filter, searchToken, ...(filter === "arrears" && { today }) });
-  return usePaginatedQuery("memberAccounts", queries.queryAccounts, params);
+  const { community, currentPeriod, today } = useCommunity();
+  const params = useParams({
+    filter,
+    ...(filter === "arrears" && { today }),
+    ...(filter === "settled" && {
+      minSettledPeriod: getMinSettledPeriod(community, currentPeriod),
+    }),
+  });
+  return useSearchQuery("memberAccounts", queries.queryAccounts, searchText, (searchToken) => ({
+    ...params,
+    searchToken,
+  }));
 }
 
 export function useOldestArrears() {
@@ -50,10 +66,10 @@ export function useOldestArrears() {
 }
 
 export function useBillingRun(runId) {
-  return useRecord("billingRuns", runId);
+  return useCommunityRecord("billingRuns", runId);
 }
 
-/** `data` is null for a period that has not been issued. */
+/** `data` is null for a period that has no bills and has not been issued. */
 export function useDuesRun(period) {
   return useBillingRun(getDuesRunId(period));
 }
@@ -63,7 +79,7 @@ export function useBillingRuns() {
 }
 
 export function useBill(billId) {
-  return useRecord("bills", billId);
+  return useCommunityRecord("bills", billId);
 }
 
 /** `filter` is "all", "unpaid" or "paid". */
@@ -82,7 +98,7 @@ export function useMemberHistory(memberId, collectionName) {
 }
 
 export function useDuesPayment(paymentId) {
-  return useRecord("payments", paymentId);
+  return useCommunityRecord("payments", paymentId);
 }
 
 export function usePeriodPayments(period) {
@@ -94,7 +110,7 @@ export function usePeriodPayments(period) {
 }
 
 export function useProof(proofId) {
-  return useRecord("paymentProofs", proofId);
+  return useCommunityRecord("paymentProofs", proofId);
 }
 
 export function useLatestProof(memberId) {
@@ -118,7 +134,7 @@ export function useCashBook() {
 }
 
 export function useCashEntry(entryId) {
-  return useRecord("cashEntries", entryId);
+  return useCommunityRecord("cashEntries", entryId);
 }
 
 export function useCashEntries(period) {

@@ -1,11 +1,15 @@
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useCommunityBadgeCount } from "../../hooks/community/useCommunityBadgeCount.js";
+import AnnouncementFormScreen from "../../screens/community/announcements/AnnouncementFormScreen.js";
+import AnnouncementListScreen from "../../screens/community/announcements/AnnouncementListScreen.js";
+import AnnouncementScreen from "../../screens/community/announcements/AnnouncementScreen.js";
 import BillingRunScreen from "../../screens/community/billing/BillingRunScreen.js";
 import BillingScreen from "../../screens/community/billing/BillingScreen.js";
 import DuesPlanScreen from "../../screens/community/billing/DuesPlanScreen.js";
 import OneOffBillScreen from "../../screens/community/billing/OneOffBillScreen.js";
 import CashBookScreen from "../../screens/community/cashBook/CashBookScreen.js";
 import CashEntryFormScreen from "../../screens/community/cashBook/CashEntryFormScreen.js";
+import YearlyStatementScreen from "../../screens/community/cashBook/YearlyStatementScreen.js";
 import CommunityScreen from "../../screens/community/home/CommunityScreen.js";
 import MatrixScreen from "../../screens/community/matrix/MatrixScreen.js";
 import DirectoryScreen from "../../screens/community/members/DirectoryScreen.js";
@@ -38,23 +42,27 @@ const SCREENS = {
   CommunityProofForm: withCommunity(ProofFormScreen, "admitted"),
 
   CommunityDirectory: withCommunity(DirectoryScreen, "active"),
+  CommunityAnnouncementList: withCommunity(AnnouncementListScreen, "active"),
+  CommunityAnnouncement: withCommunity(AnnouncementScreen, "active"),
   CommunityCashBook: withCommunity(CashBookScreen, "active"),
 
-  CommunityEdit: withCommunity(EditCommunityScreen, "manager"),
-  CommunityInvite: withCommunity(InviteScreen, "manager"),
-  CommunityPersonalCode: withCommunity(PersonalCodeScreen, "manager"),
-  CommunityMemberList: withCommunity(MemberListScreen, "manager"),
-  CommunityBilling: withCommunity(BillingScreen, "manager"),
-  CommunityBillingRun: withCommunity(BillingRunScreen, "manager"),
-  CommunityDuesPlan: withCommunity(DuesPlanScreen, "manager"),
-  CommunityBillForm: withCommunity(OneOffBillScreen, "manager"),
-  CommunityMatrix: withCommunity(MatrixScreen, "manager"),
-  CommunityPaymentForm: withCommunity(DuesPaymentScreen, "manager"),
-  CommunityPaymentList: withCommunity(DuesPaymentListScreen, "manager"),
-  CommunityProofQueue: withCommunity(ProofQueueScreen, "manager"),
-  CommunityReminders: withCommunity(ReminderScreen, "manager"),
-  CommunityReminderTemplate: withCommunity(ReminderTemplateScreen, "manager"),
-  CommunityCashEntryForm: withCommunity(CashEntryFormScreen, "manager"),
+  CommunityEdit: withCommunity(EditCommunityScreen, "admin"),
+  CommunityAnnouncementForm: withCommunity(AnnouncementFormScreen, "admin"),
+  CommunityYearlyStatement: withCommunity(YearlyStatementScreen, "admin"),
+  CommunityInvite: withCommunity(InviteScreen, "admin"),
+  CommunityPersonalCode: withCommunity(PersonalCodeScreen, "admin"),
+  CommunityMemberList: withCommunity(MemberListScreen, "admin"),
+  CommunityBilling: withCommunity(BillingScreen, "admin"),
+  CommunityBillingRun: withCommunity(BillingRunScreen, "admin"),
+  CommunityDuesPlan: withCommunity(DuesPlanScreen, "admin"),
+  CommunityBillForm: withCommunity(OneOffBillScreen, "admin"),
+  CommunityMatrix: withCommunity(MatrixScreen, "admin"),
+  CommunityPaymentForm: withCommunity(DuesPaymentScreen, "admin"),
+  CommunityPaymentList: withCommunity(DuesPaymentListScreen, "admin"),
+  CommunityProofQueue: withCommunity(ProofQueueScreen, "admin"),
+  CommunityReminders: withCommunity(ReminderScreen, "admin"),
+  CommunityReminderTemplate: withCommunity(ReminderTemplateScreen, "admin"),
+  CommunityCashEntryForm: withCommunity(CashEntryFormScreen, "admin"),
 };
 
 export const communityRoutes = [

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { getBusinessDate, getBusinessMonth } from "../../domain/businessDate.js";
-import { isManagedBy } from "../../domain/community/community.js";
+import { getAdminRole } from "../../domain/community/roles.js";
 import { CommunityContext } from "../../hooks/community/useCommunity.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -10,16 +10,19 @@ export default function CommunityProvider({ community, membership, children }) {
   const now = useNow();
   const today = getBusinessDate(now, community.timeZone);
   const currentPeriod = getBusinessMonth(now, community.timeZone);
+  const adminRole = getAdminRole(community, business.id);
   const value = useMemo(
     () => ({
       community,
       membership,
-      isManager: isManagedBy(community, business.id),
+      adminRole,
+      isAdmin: adminRole !== null,
+      isManager: adminRole === "manager",
       isActiveMember: membership.status === "active",
       today,
       currentPeriod,
     }),
-    [community, membership, business.id, today, currentPeriod],
+    [community, membership, adminRole, today, currentPeriod],
   );
 
   return <CommunityContext value={value}>{children}</CommunityContext>;

@@ -26,14 +26,14 @@ function RestrictedScreen() {
 }
 
 function AudienceGuard({ audience, children }) {
-  const { isManager, isActiveMember } = useCommunity();
-  const isAllowed = { admitted: true, active: isActiveMember, manager: isManager }[audience];
+  const { isAdmin, isActiveMember } = useCommunity();
+  const isAllowed = { admitted: true, active: isActiveMember, admin: isAdmin }[audience];
   return isAllowed ? children : <RestrictedScreen />;
 }
 
 /**
  * Gives `Screen` the selected community, for as long as the user belongs to `audience`: "admitted"
- * (current and former members), "active" or "manager".
+ * (current and former members), "active" or "admin".
  */
 export function withCommunity(Screen, audience) {
   return function CommunityRoute(props) {

@@ -1,5 +1,6 @@
 import { getDocsFromServer, where } from "firebase/firestore";
 import * as businessQueries from "../../data/community/businessQueries.js";
+import { dismissOfficer } from "../../data/community/commands.js";
 import {
   createNamedBusiness,
   createTestCommunity,
@@ -22,12 +23,14 @@ import {
 const PROFILE_PATH = "";
 const SHARED_PATHS = [
   "/members/melati",
+  "/announcements/meeting",
+  "/meetingResponses/meeting_kenanga",
   "/cashBook/totals",
   "/cashEntries/entry-1",
   "/cashEntries/entry-1/photos/photo",
 ];
-const MANAGER_PATHS = ["/overviews/current", "/billingRuns/dues-2026-01", "/members/applicant"];
-const PAYER_IDS = ["lili", "kenanga", "former"];
+const ADMIN_PATHS = ["/overviews/current", "/billingRuns/dues-2026-01", "/members/applicant"];
+const PAYER_IDS = ["lili", "kenanga", "former", "cemara"];
 
 function listPrivatePaths(memberId) {
   return [
@@ -42,7 +45,7 @@ function listPrivatePaths(memberId) {
 const ALL_PATHS = [
   PROFILE_PATH,
   ...SHARED_PATHS,
-  ...MANAGER_PATHS,
+  ...ADMIN_PATHS,
   ...PAYER_IDS.flatMap(listPrivatePaths),
 ];
 
@@ -50,6 +53,7 @@ let community;
 // The staff of the member "lili", and outsiders.
 let actors;
 let formerMember;
+// Has redeemed the personal code of "cemara", and is not confirmed.
 let applicant;
 
 /** Returns the paths for which the rules allow `sendRequest(absolutePath)`. */
@@ -88,6 +92,11 @@ beforeAll(async () => {
         builder.addProof(memberId, { id: memberId, amountIdr: 10000, createdAt });
       }
       builder.updateAccount("former", { status: "left" });
+      builder.updateAccount("applicant", {
+        linkCandidates: [{ memberId: "cemara", reason: "code" }],
+      });
+      builder.appointOfficer("kenanga");
+      builder.addAnnouncement({ id: "meeting", createdAt }, { kenanga: true });
       builder.addCashEntry({
         kind: "expense",
         amountIdr: 5000,
@@ -102,6 +111,14 @@ beforeAll(async () => {
 describe("reading", () => {
   test("the manager reads everything", async () => {
     expect(await listReadablePaths(community.manager)).toEqual(ALL_PATHS);
+  });
+
+  test("an officer reads everything", async () => {
+    expect(await listReadablePaths(community.member)).toEqual(ALL_PATHS);
+  });
+
+  test("an officer's cashier reads nothing", async () => {
+    expect(await listReadablePaths(await community.memberBusiness.addStaff("cashier"))).toEqual([]);
   });
 
   test("a member reads the directory, the cash book and only their own records", async () => {
@@ -119,7 +136,7 @@ describe("reading", () => {
     ]);
   });
 
-  test("an applicant reads none of the community's records", async () => {
+  test("an applicant with an unconfirmed link reads none of the community's records", async () => {
     expect(await listReadablePaths(applicant)).toEqual([]);
   });
 
@@ -176,6 +193,35 @@ describe("after a change of manager", () => {
   });
 });
 
+describe("a former officer", () => {
+  let path;
+  let formerOfficer;
+
+  beforeAll(async () => {
+    const officerCommunity = await createTestCommunity({
+      prepare: (builder) => builder.appointOfficer("kenanga"),
+    });
+    ({ path, member: formerOfficer } = officerCommunity);
+    await dismissOfficer(officerCommunity.manager, {
+      communityId: officerCommunity.id,
+      memberId: "kenanga",
+    });
+  });
+
+  test.each(["bills", "payments", "paymentProofs", "memberAccounts", "billingRuns"])(
+    "cannot list the %s",
+    async (name) => {
+      await expectDenied(listAs(formerOfficer, `${path}/${name}`));
+    },
+  );
+
+  test("finds no overview", async () => {
+    expect((await getDocsFromServer(businessQueries.queryAdminOverviews(formerOfficer))).size).toBe(
+      0,
+    );
+  });
+});
+
 describe.each(Object.entries(businessQueries))("%s", (_, buildQuery) => {
   test("is allowed for the business's owner", async () => {
     await expectAllowed(getDocsFromServer(buildQuery(actors.owner)));
@@ -197,6 +243,18 @@ describe("writing", () => {
     await expectDenied(
       updateAs(actors.owner, community.path, { managerBusinessId: actors.owner.businessId }),
     );
+  });
+
+  test("a member cannot become an officer", async () => {
+    await expectDenied(
+      updateAs(actors.owner, community.path, { officerBusinessIds: [actors.owner.businessId] }),
+    );
+  });
+
+  test("an officer cannot update any record directly", async () => {
+    expect(
+      await listAllowedPaths((path) => updateAs(community.member, path, { note: "" })),
+    ).toEqual([]);
   });
 
   test("an owner cannot write their own membership", async () => {

@@ -1,6 +1,6 @@
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../support/app.js";
-import { createTestCommunity, TWO_OVERDUE_MONTHS } from "../support/community.js";
+import { createTestCommunity, CURRENT_PERIOD, TWO_OVERDUE_MONTHS } from "../support/community.js";
 
 async function openAsManager(options, routeName, params) {
   const community = await createTestCommunity(options);
@@ -97,7 +97,7 @@ test("an opening balance reaches the monthly recap and the CSV export", async ()
 test("a manager who hands over the role sees the member's home", async () => {
   const app = await openAsManager({}, "CommunitySettings");
 
-  await press("Serahkan peran pengurus");
+  await press("Serahkan peran ketua");
   await press("Kenanga Laundry");
   await press("Serahkan peran");
   await expectNoText("Info komunitas");
@@ -135,4 +135,96 @@ test("a member who leaves still sees their bills, but not the cash book", async 
   await expectText(/^Anda sudah keluar/);
   await expectText("Iuran Januari 2026");
   await expectNoText(/^Kas komunitas/);
+});
+
+test("a later joiner reads as not billed until one action bills them", async () => {
+  function prepare(builder) {
+    builder.issueNextDues(new Date());
+    builder.addMember({ id: "lili", name: "Lili Laundry" });
+  }
+  await openAsManager({ prepare }, "CommunityMatrix");
+  await expectText("Belum ditagih");
+
+  await press("Tagihkan");
+  await press("Terbitkan tagihan");
+
+  expect(await findLabel(/^Lili Laundry, .*, Belum bayar$/)).toBeTruthy();
+});
+
+test("a voided month is issued again at the changed amount", async () => {
+  await openAsManager(
+    { prepare: (builder) => builder.issueNextDues(new Date()) },
+    "CommunityBillingRun",
+    { runId: `dues-${CURRENT_PERIOD}` },
+  );
+  await press("Batalkan semua tagihan");
+  await fill("Alasan", "Salah nominal");
+  await press("Batalkan semua tagihan");
+  await expectText("Semua tagihan dibatalkan");
+
+  await press("Terbitkan lagi");
+  await press("Ubah iuran dulu");
+  await fill("Iuran per bulan", "30000");
+  await press("Simpan iuran");
+  await press("Terbitkan lagi");
+  await press("Terbitkan tagihan");
+
+  await expectText("dari Rp90.000");
+});
+
+test("skipping every reminder claims nothing, and the manager is not offered", async () => {
+  await openAsManager(TWO_OVERDUE_MONTHS, "CommunityReminders");
+
+  await press("Lewati");
+  await expectText("Berikutnya: Kenanga Laundry");
+  await press("Lewati");
+
+  await expectText("2 dilewati");
+  await expectNoText("Tidak ada lagi yang perlu diingatkan hari ini");
+});
+
+test("a removed debtor is counted in the matrix, and found when recording a payment", async () => {
+  function prepare(builder) {
+    TWO_OVERDUE_MONTHS.prepare(builder);
+    builder.updateAccount("cemara", { status: "removed" });
+  }
+  await openAsManager({ firstPeriod: "2025-01", prepare }, "CommunityMatrix");
+  await waitFor(() =>
+    expect(screen.getByLabelText("Semua")).toHaveAccessibilityValue({ text: "3" }),
+  );
+
+  await press("Catat pembayaran");
+  await expectText("Siapa yang membayar?");
+  await fill("Nama, no. anggota, atau HP", "0813-0000-0103");
+  await expectNoText("No. 001");
+  await press("No. 003 · Tanpa aplikasi");
+
+  await expectText("Jatuh tempo 10 Jan 2025");
+});
+
+test("an expense above the balance is saved only after a confirmation", async () => {
+  await openAsManager({}, "CommunityCashBook");
+  await press("Catat kas");
+  await fill("Nominal", "100000");
+  await fill("Keterangan", "Spanduk");
+
+  await press("Simpan catatan");
+  await expectText("Melebihi saldo kas");
+  await press("Tetap simpan");
+
+  await expectText("Catatan kas tersimpan");
+});
+
+test("the yearly statement is shared as a PDF with the total arrears", async () => {
+  const { device } = await openAsManager(TWO_OVERDUE_MONTHS, "CommunityCashBook");
+
+  await press("Laporan tahunan");
+  await press("Bagikan PDF");
+
+  expect(device.printer.sharePdf.calls).toMatchObject([
+    {
+      fileName: `Laporan-Keuangan-${CURRENT_PERIOD.slice(0, 4)}.pdf`,
+      html: expect.stringContaining("Rp300.000"),
+    },
+  ]);
 });

@@ -46,6 +46,7 @@ export async function createTestCommunity({
     memberBusiness,
     manager: managerBusiness.owner,
     member: memberBusiness.owner,
+    readMembership: (business) => business.read(`memberships/${id}`),
     read: (documentPath) => readDocument(`${path}/${documentPath}`),
     list: (collectionPath) => readCollection(`${path}/${collectionPath}`),
   };
@@ -58,4 +59,15 @@ export const TWO_OVERDUE_MONTHS = {
     builder.issueNextDues(new Date("2026-01-01T00:05:00+07:00"));
     builder.issueNextDues(new Date("2026-02-01T00:05:00+07:00"));
   },
+};
+
+/** The input of saveAnnouncement for a future meeting. */
+export const MEETING_INPUT = {
+  announcementId: "meeting",
+  title: "Rapat anggota",
+  text: "Membahas iuran.",
+  isPinned: false,
+  isMeeting: true,
+  startsAt: "2099-01-10T03:00:00.000Z",
+  location: "Aula Tebet",
 };

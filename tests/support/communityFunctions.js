@@ -1,6 +1,6 @@
 import * as operations from "../../functions/src/community/operations.js";
 import { createId } from "./clients.js";
-import { createTestCommunity } from "./community.js";
+import { createNamedBusiness, createTestCommunity } from "./community.js";
 import { createOperationRunner } from "./createOperationRunner.js";
 
 export const runCommunityOperation = createOperationRunner(operations);
@@ -17,6 +17,8 @@ export async function createCallableCommunity(options) {
     runAs,
     runAsManager,
     runAsMember: (name, input) => runAs(community.member, name, input),
+    addMember: (memberId, name) =>
+      runAsManager("saveCommunityMember", { memberId, name, ownerName: "", isExempt: false }),
     recordPayment: (input) =>
       runAsManager("recordDuesPayment", {
         saveId: createId(),
@@ -26,5 +28,23 @@ export async function createCallableCommunity(options) {
         note: "",
         ...input,
       }),
+  };
+}
+
+/** Like createCallableCommunity, with a business named `outsiderName` that has not joined. */
+export async function createCommunityAndOutsider({
+  outsiderName = "Lili Laundry",
+  ...options
+} = {}) {
+  const [community, outsider] = await Promise.all([
+    createCallableCommunity(options),
+    createNamedBusiness(outsiderName),
+  ]);
+  return {
+    community,
+    outsider,
+    joinWithCode: (code = community.joinCode, phone = null) =>
+      runCommunityOperation(outsider.owner, "joinCommunity", { code, phone }),
+    readMembership: () => community.readMembership(outsider),
   };
 }

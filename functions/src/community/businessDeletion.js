@@ -1,15 +1,11 @@
-import { assertNotManager, isManagedBy } from "../../../domain/community/community.js";
-import { canBecomeManager } from "../../../domain/community/memberAccount.js";
+import { getDepartureStatus } from "../../../domain/community/memberAccount.js";
+import { assertNotManager, canBecomeAdmin, isManagedBy } from "../../../domain/community/roles.js";
 import { toRecord } from "../../../domain/record.js";
 import { firestore } from "../shared/firebase.js";
-import {
-  getMembershipCollection,
-  readBusinessAccount,
-  readMemberBills,
-  unlinkAccount,
-} from "./support/accounts.js";
+import { getMembershipCollection, readBusinessAccount, unlinkAccount } from "./support/accounts.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
 import { deleteJoinCode } from "./support/joinCodes.js";
+import { updateRoles } from "./support/roles.js";
 
 /** Throws "community/handover-required" while another member could take over a community. */
 export async function assertManagesNoCommunity(businessId) {
@@ -22,16 +18,16 @@ export async function assertManagesNoCommunity(businessId) {
     const members = await community.ref.collection("members").select("status", "businessId").get();
     const hasSuccessor = members.docs
       .map(toRecord)
-      .some((member) => canBecomeManager(member) && member.businessId !== businessId);
+      .some((member) => canBecomeAdmin(member) && member.businessId !== businessId);
     if (hasSuccessor) assertNotManager(toRecord(community), businessId);
   }
 }
 
 function closeCommunity(transaction) {
   deleteJoinCode(transaction, transaction.overview.joinCode);
-  transaction.updateOverview({ managerBusinessId: null, joinCode: null });
+  updateRoles(transaction, { managerBusinessId: null, officerBusinessIds: [] });
+  transaction.updateOverview({ joinCode: null });
   transaction.updateCommunity({
-    managerBusinessId: null,
     duesPlan: null,
     nextDuesPeriod: null,
     bankName: "",
@@ -48,7 +44,10 @@ export async function detachBusinessFromCommunities(businessId) {
     await runCommunityTransaction(communityId, async (transaction) => {
       const account = await readBusinessAccount(transaction, businessId);
       if (!account) return;
-      unlinkAccount(transaction, account, await readMemberBills(transaction, account.id));
+      await unlinkAccount(transaction, account, {
+        ...account,
+        status: getDepartureStatus(account),
+      });
       if (isManagedBy(transaction.community, businessId)) closeCommunity(transaction);
     });
   }

@@ -1,7 +1,7 @@
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
 
 /** Stops future dues. Issued bills and credit do not change. */
-export const endDuesPlan = defineManagerOperation(communityRequestSchema, (transaction) =>
+export const endDuesPlan = defineAdminOperation(communityRequestSchema, (transaction) =>
   transaction.updateCommunity({ duesPlan: null, nextDuesPeriod: null }),
 );

@@ -2,6 +2,6 @@ import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { startDuesRuns } from "./support/billing.js";
 import { defineBillingOperation } from "./support/operations.js";
 
-export const issueDues = defineBillingOperation(communityRequestSchema, (transaction) =>
-  startDuesRuns(transaction, transaction.now),
+export const issueDues = defineBillingOperation(communityRequestSchema, (transaction, _, staff) =>
+  startDuesRuns(transaction, { staffName: staff.name }),
 );

@@ -1,26 +1,22 @@
-import { getDuesRunId, setPendingMembers } from "../../../domain/community/billingRun.js";
 import { isBillable } from "../../../domain/community/memberAccount.js";
 import { getDuesBill } from "../../../domain/community/memberStanding.js";
 import { memberRequestSchema, monthSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
+import { queueLateDues } from "./support/billing.js";
 import { defineBillingOperation } from "./support/operations.js";
 
-/** Adds a later joiner to an issued period, on that period's terms. */
+/** Adds a later joiner to an issued period. */
 export const issueMemberDues = defineBillingOperation(
   memberRequestSchema.extend({ period: monthSchema }),
-  async (transaction, { memberId, period }) => {
-    const [account, run] = await Promise.all([
-      transaction.requireRecord("memberAccounts", memberId),
-      transaction.requireRecord("billingRuns", getDuesRunId(period)),
-    ]);
-    if (getDuesBill(account, period) || run.pendingMemberIds.includes(memberId)) return;
+  async (transaction, { memberId, period }, staff) => {
+    const account = await transaction.requireRecord("memberAccounts", memberId);
+    if (getDuesBill(account, period)) return;
     if (!isBillable(account, period)) {
       throw new DomainError(
         "community/not-billable",
         `member ${memberId} is not billable for period ${period}`,
       );
     }
-    const nextRun = setPendingMembers(run, [...run.pendingMemberIds, memberId]);
-    transaction.saveRecord("billingRuns", run, nextRun);
+    await queueLateDues(transaction, { period, memberIds: [memberId], staff });
   },
 );

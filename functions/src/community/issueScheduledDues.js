@@ -22,7 +22,9 @@ async function listCommunityIdsToBill(date) {
 /** Runs daily, and so catches up on a failure. */
 export async function issueScheduledDues(date) {
   await runEach(await listCommunityIdsToBill(date), async (communityId) => {
-    await runCommunityTransaction(communityId, (transaction) => startDuesRuns(transaction, date));
+    await runCommunityTransaction(communityId, (transaction) =>
+      startDuesRuns(transaction, { date }),
+    );
     await completeBillingRuns(communityId);
   });
 }

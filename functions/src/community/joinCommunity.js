@@ -1,26 +1,37 @@
 import { assertCommunityOpen } from "../../../domain/community/community.js";
+import { addLinkCandidates } from "../../../domain/community/linkCandidates.js";
+import { wasAdmitted } from "../../../domain/community/memberAccount.js";
 import { joinCodeSchema, memberContactSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import {
   admitAccount,
-  assertMembershipCapacity,
   prepareBusinessAccount,
   readBusinessAccount,
-  readMemberBills,
   saveMember,
-  unlinkAccount,
-  updateBills,
 } from "./support/accounts.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
 import { requireJoinCode, requireLinkableAccount } from "./support/joinCodes.js";
+import { findLinkCandidates } from "./support/linkCandidates.js";
 import { defineOwnerOperation } from "./support/operations.js";
 
-async function redeemSharedCode(transaction, { ownAccount, staff, phone }) {
+/** Returns the business's account as pending, with the `phone` that its owner entered. */
+async function prepareApplication(transaction, { ownAccount, staff, phone }) {
+  if (!ownAccount) return prepareBusinessAccount(transaction, staff, phone);
+  return { ...ownAccount, status: "pending", phone: phone ?? ownAccount.phone };
+}
+
+async function redeemSharedCode(transaction, request) {
+  const { ownAccount } = request;
   if (ownAccount?.status === "active") return;
-  const account = ownAccount
-    ? { ...ownAccount, status: "pending", phone: phone ?? ownAccount.phone }
-    : await prepareBusinessAccount(transaction, staff, phone);
-  const requiresApproval = transaction.community.requiresApproval || account.wasRemoved;
+  const application = await prepareApplication(transaction, request);
+  const candidates = wasAdmitted(application)
+    ? []
+    : await findLinkCandidates(transaction, application);
+  const account = addLinkCandidates(application, candidates);
+  const requiresApproval =
+    transaction.community.requiresApproval ||
+    account.wasRemoved ||
+    account.linkCandidates.length > 0;
   saveMember(
     transaction,
     ownAccount,
@@ -28,27 +39,23 @@ async function redeemSharedCode(transaction, { ownAccount, staff, phone }) {
   );
 }
 
-/** A business gives up an earlier record only when that one is inactive and settled. */
-function assertReplaceable({ id, status, balanceIdr, creditIdr, pendingProofs }) {
-  if (status === "active" || balanceIdr > 0 || creditIdr > 0 || pendingProofs.length > 0) {
-    throw new DomainError("community/already-member", `the business is linked to member ${id}`);
+/** Only applies for the link: the business reads none of the member's records until an admin confirms. */
+async function redeemPersonalCode(transaction, request) {
+  const { ownAccount, staff, joinCode } = request;
+  const member = await requireLinkableAccount(transaction, joinCode, staff.businessId);
+  if (member.businessId === staff.businessId) return;
+  if (ownAccount?.status === "active") {
+    throw new DomainError(
+      "community/already-member",
+      `the business is linked to member ${ownAccount.id}`,
+    );
   }
-}
-
-async function redeemPersonalCode(transaction, { ownAccount, staff, phone, joinCode }) {
-  const { businessId } = staff;
-  const account = await requireLinkableAccount(transaction, joinCode, businessId);
-  if (account.businessId === businessId) return;
-  const bills = await readMemberBills(transaction, account.id);
-  if (ownAccount) {
-    assertReplaceable(ownAccount);
-    unlinkAccount(transaction, ownAccount, await readMemberBills(transaction, ownAccount.id));
-  } else {
-    await assertMembershipCapacity(transaction, businessId);
-  }
-  const link = { businessId, joinCode: null, phone: phone ?? account.phone };
-  saveMember(transaction, account, { ...account, ...link });
-  updateBills(transaction, bills, { businessId });
+  const application = await prepareApplication(transaction, request);
+  saveMember(
+    transaction,
+    ownAccount,
+    addLinkCandidates(application, [{ memberId: member.id, reason: "code" }]),
+  );
 }
 
 export const joinCommunity = defineOwnerOperation(

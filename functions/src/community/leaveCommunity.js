@@ -1,5 +1,5 @@
-import { assertNotManager } from "../../../domain/community/community.js";
-import { wasAdmitted } from "../../../domain/community/memberAccount.js";
+import { getDepartureStatus, wasAdmitted } from "../../../domain/community/memberAccount.js";
+import { assertNotManager } from "../../../domain/community/roles.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { readBusinessAccount, saveMember, unlinkAccount } from "./support/accounts.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
@@ -14,10 +14,10 @@ export const leaveCommunity = defineOwnerOperation(
       const account = await readBusinessAccount(transaction, staff.businessId);
       if (!account) return;
       if (!wasAdmitted(account)) {
-        unlinkAccount(transaction, account, []);
+        await unlinkAccount(transaction, account);
         return;
       }
-      const status = account.wasRemoved ? "removed" : "left";
-      saveMember(transaction, account, { ...account, status });
+      const status = getDepartureStatus(account);
+      saveMember(transaction, account, { ...account, status, linkCandidates: [] });
     }),
 );

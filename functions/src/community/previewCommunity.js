@@ -18,7 +18,7 @@ export const previewCommunity = defineOwnerOperation(
       const preview = { name, city, duesPlan, memberCount: overview.activeMemberCount };
       if (joinCode.memberId) {
         const account = await requireLinkableAccount(transaction, joinCode, staff.businessId);
-        return { ...preview, memberName: account.name, requiresApproval: false };
+        return { ...preview, memberName: account.name, requiresApproval: true };
       }
       const ownAccount = await readBusinessAccount(transaction, staff.businessId);
       const requiresApproval = community.requiresApproval || Boolean(ownAccount?.wasRemoved);

@@ -2,7 +2,7 @@ import { assertAdmitted } from "../../../domain/community/memberAccount.js";
 import { duesPaymentSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { addNumberedPayment, listIds, updateLedger } from "./support/ledgers.js";
-import { defineManagerSave } from "./support/operations.js";
+import { defineAdminSave } from "./support/operations.js";
 
 // Two devices that mark one bill paid send different ids; the second must not become credit.
 function assertBillsOpen(account, billIds) {
@@ -15,7 +15,7 @@ function assertBillsOpen(account, billIds) {
   }
 }
 
-export const recordDuesPayment = defineManagerSave(
+export const recordDuesPayment = defineAdminSave(
   "recordDuesPayment",
   memberRequestSchema.extend(duesPaymentSchema.shape),
   async (transaction, { memberId, saveId, billIds, ...input }, staff) => {

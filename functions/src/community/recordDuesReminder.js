@@ -1,9 +1,9 @@
 import { memberRequestSchema } from "../../../domain/community/schemas.js";
 import { saveAccount } from "./support/accounts.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
 
-/** Records that the manager opened a reminder. WhatsApp does not report whether it was sent. */
-export const recordDuesReminder = defineManagerOperation(
+/** Records that an admin opened a reminder. WhatsApp does not report whether it was sent. */
+export const recordDuesReminder = defineAdminOperation(
   memberRequestSchema,
   async (transaction, { memberId }) => {
     const account = await transaction.requireRecord("memberAccounts", memberId);

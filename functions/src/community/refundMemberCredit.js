@@ -1,9 +1,9 @@
 import { refundLedgerCredit } from "../../../domain/community/ledger.js";
 import { creditRefundSchema, memberRequestSchema } from "../../../domain/community/schemas.js";
 import { createPaymentStamp, updateLedger } from "./support/ledgers.js";
-import { defineManagerSave } from "./support/operations.js";
+import { defineAdminSave } from "./support/operations.js";
 
-export const refundMemberCredit = defineManagerSave(
+export const refundMemberCredit = defineAdminSave(
   "refundMemberCredit",
   memberRequestSchema.extend(creditRefundSchema.shape),
   async (transaction, { memberId, saveId, ...input }, staff) => {

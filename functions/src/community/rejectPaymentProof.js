@@ -1,19 +1,12 @@
-import { assertProofPending, removePendingProof } from "../../../domain/community/paymentProof.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
-import { saveAccount } from "./support/accounts.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
+import { closeProof } from "./support/proofs.js";
 
-export const rejectPaymentProof = defineManagerOperation(
+export const rejectPaymentProof = defineAdminOperation(
   communityRequestSchema.extend({ proofId: idSchema, reason: reasonSchema }),
-  async (transaction, { proofId, reason }) => {
+  async (transaction, { proofId, reason }, staff) => {
     const proof = await transaction.requireRecord("paymentProofs", proofId);
-    if (proof.status === "rejected") return;
-    assertProofPending(proof);
-
-    const account = await transaction.requireRecord("memberAccounts", proof.memberId);
-    const review = { status: "rejected", rejectionReason: reason, reviewedAt: transaction.now };
-    transaction.saveRecord("paymentProofs", proof, { ...proof, ...review });
-    saveAccount(transaction, account, removePendingProof(account, proofId));
+    await closeProof(transaction, proof, { status: "rejected", reason, staff });
   },
 );

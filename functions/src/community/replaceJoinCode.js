@@ -3,10 +3,10 @@ import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { saveAccount } from "./support/accounts.js";
 import { createJoinCode, deleteJoinCode } from "./support/joinCodes.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
 
 /** Replaces the personal code of `memberId`, or the shared code when `memberId` is null. */
-export const replaceJoinCode = defineManagerOperation(
+export const replaceJoinCode = defineAdminOperation(
   communityRequestSchema.extend({ memberId: idSchema.nullable() }),
   async (transaction, { memberId }) => {
     if (memberId === null) {

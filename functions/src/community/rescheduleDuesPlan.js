@@ -1,10 +1,10 @@
 import { assertPeriodInRange, getResumePeriodRange } from "../../../domain/community/duesPlan.js";
 import { communityRequestSchema, monthSchema } from "../../../domain/community/schemas.js";
 import { DomainError } from "../../../domain/DomainError.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
 
 /** Starts, changes or ends a pause: no unissued month before `nextDuesPeriod` is billed. */
-export const rescheduleDuesPlan = defineManagerOperation(
+export const rescheduleDuesPlan = defineAdminOperation(
   communityRequestSchema.extend({ nextDuesPeriod: monthSchema }),
   (transaction, { nextDuesPeriod }) => {
     const { community, currentPeriod } = transaction;

@@ -1,14 +1,15 @@
 import { CASH_BOOK_ID, createReversal, postCashEntry } from "../../../domain/community/cashBook.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
 
-export const reverseCashBookEntry = defineManagerOperation(
+export const reverseCashBookEntry = defineAdminOperation(
   communityRequestSchema.extend({ entryId: idSchema, reason: reasonSchema }),
-  async (transaction, { entryId, reason }) => {
+  async (transaction, { entryId, reason }, staff) => {
     const entry = await transaction.requireRecord("cashEntries", entryId);
     const reversal = createReversal(entry, {
       reason,
+      staffName: staff.name,
       createdAt: transaction.now,
       timeZone: transaction.community.timeZone,
     });

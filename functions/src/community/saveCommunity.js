@@ -1,7 +1,8 @@
 import { EMPTY_CASH_BOOK } from "../../../domain/community/cashBook.js";
-import { assertManager, createCommunity } from "../../../domain/community/community.js";
+import { createCommunity } from "../../../domain/community/community.js";
 import { createOverview } from "../../../domain/community/overview.js";
-import { communitySchema } from "../../../domain/community/schemas.js";
+import { assertAdmin, assertManager } from "../../../domain/community/roles.js";
+import { BANK_FIELDS, communitySchema } from "../../../domain/community/schemas.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { firestore } from "../shared/firebase.js";
 import { admitAccount, prepareBusinessAccount, saveMember } from "./support/accounts.js";
@@ -36,7 +37,10 @@ export const saveCommunity = defineOwnerOperation(
         await writeNewCommunity(transaction, profile, staff);
         return;
       }
-      assertManager(transaction.community, staff.businessId);
+      assertAdmin(transaction.community, staff.businessId);
+      if (BANK_FIELDS.some((field) => profile[field] !== transaction.community[field])) {
+        assertManager(transaction.community, staff.businessId);
+      }
       transaction.updateCommunity(profile);
     }),
 );

@@ -1,20 +1,27 @@
-import { createMemberAccount, setMemberProfile } from "../../../domain/community/memberAccount.js";
+import { createMemberAccount } from "../../../domain/community/memberAccount.js";
 import { memberRequestSchema, memberSchema } from "../../../domain/community/schemas.js";
-import { admitAccount, readMemberBills, saveMember, updateBills } from "./support/accounts.js";
+import { addStaffEvent, admitAccount, saveMember } from "./support/accounts.js";
 import { createJoinCode } from "./support/joinCodes.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
+
+async function renameRecords(transaction, memberId, memberName) {
+  const [bills, responses] = await Promise.all([
+    transaction.findRecords("bills", "memberId", memberId),
+    transaction.findRecords("meetingResponses", "memberId", memberId),
+  ]);
+  transaction.updateRecords("bills", bills, { memberName });
+  transaction.updateRecords("meetingResponses", responses, { memberName });
+}
 
 /** Updates the member `memberId`, or adds them as a member who does not use the app. */
-export const saveCommunityMember = defineManagerOperation(
+export const saveCommunityMember = defineAdminOperation(
   memberRequestSchema.extend(memberSchema.shape),
-  async (transaction, { memberId, ...profile }) => {
+  async (transaction, { memberId, ...profile }, staff) => {
     const savedAccount = await transaction.readRecord("memberAccounts", memberId);
     if (savedAccount) {
-      if (profile.name !== savedAccount.name) {
-        const bills = await readMemberBills(transaction, memberId);
-        updateBills(transaction, bills, { memberName: profile.name });
-      }
-      saveMember(transaction, savedAccount, setMemberProfile(savedAccount, profile));
+      if (profile.name !== savedAccount.name)
+        await renameRecords(transaction, memberId, profile.name);
+      saveMember(transaction, savedAccount, { ...savedAccount, ...profile });
       return;
     }
     const { community, now } = transaction;
@@ -23,6 +30,11 @@ export const saveCommunityMember = defineManagerOperation(
       profile,
     );
     const joinCode = createJoinCode(transaction, memberId);
-    saveMember(transaction, null, admitAccount(transaction, { ...account, joinCode }));
+    const admittedAccount = admitAccount(transaction, { ...account, joinCode });
+    saveMember(
+      transaction,
+      null,
+      addStaffEvent(transaction, admittedAccount, { kind: "added", staff }),
+    );
   },
 );

@@ -10,11 +10,11 @@ import { defineBillingOperation } from "./support/operations.js";
 /** Saves the plan. Its `firstPeriod` is fixed once a period has been issued. */
 export const saveDuesPlan = defineBillingOperation(
   communityRequestSchema.extend(duesPlanSchema.shape),
-  async (transaction, { amountIdr, dueDay, firstPeriod }) => {
+  async (transaction, { amountIdr, dueDay, firstPeriod }, staff) => {
     const { community } = transaction;
     if (hasIssuedDues(community)) {
       // A period that has begun keeps the previous terms, even when the schedule missed it.
-      await startDuesRuns(transaction, transaction.now);
+      await startDuesRuns(transaction, { staffName: staff.name });
       transaction.updateCommunity({ duesPlan: { ...community.duesPlan, amountIdr, dueDay } });
       return;
     }

@@ -2,9 +2,9 @@ import {
   communityRequestSchema,
   reminderTemplateSchema,
 } from "../../../domain/community/schemas.js";
-import { defineManagerOperation } from "./support/operations.js";
+import { defineAdminOperation } from "./support/operations.js";
 
-export const saveDuesReminderTemplate = defineManagerOperation(
+export const saveDuesReminderTemplate = defineAdminOperation(
   communityRequestSchema.extend(reminderTemplateSchema.shape),
   (transaction, { reminderTemplate }) => transaction.updateCommunity({ reminderTemplate }),
 );

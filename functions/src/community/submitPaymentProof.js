@@ -2,19 +2,15 @@ import { assertCommunityOpen } from "../../../domain/community/community.js";
 import { assertAdmitted } from "../../../domain/community/memberAccount.js";
 import { addPendingProof, createPaymentProof } from "../../../domain/community/paymentProof.js";
 import { communityRequestSchema, paymentProofSchema } from "../../../domain/community/schemas.js";
-import { DomainError } from "../../../domain/DomainError.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { writePhoto } from "../shared/photos.js";
 import { writeSaveOnce } from "../shared/saves.js";
-import { readBusinessAccount, saveAccount } from "./support/accounts.js";
+import { requireBusinessAccount, saveAccount } from "./support/accounts.js";
 import { runCommunityTransaction } from "./support/CommunityTransaction.js";
 import { defineOwnerOperation } from "./support/operations.js";
 
 async function writeProof(transaction, { saveId, photo, amountIdr, billIds, note }, staff) {
-  const account = await readBusinessAccount(transaction, staff.businessId);
-  if (!account) {
-    throw new DomainError("access/denied", `businessId ${staff.businessId} has no membership`);
-  }
+  const account = await requireBusinessAccount(transaction, staff.businessId);
   assertAdmitted(account);
   assertCommunityOpen(transaction.community);
 
@@ -25,6 +21,7 @@ async function writeProof(transaction, { saveId, photo, amountIdr, billIds, note
     billIds,
     note,
     photoPath: writePhoto(transaction.firestoreTransaction, reference, photo),
+    staffName: staff.name,
     createdAt: transaction.now,
   });
   transaction.createRecord("paymentProofs", proof);

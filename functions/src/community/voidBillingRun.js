@@ -2,8 +2,14 @@ import { setPendingMembers } from "../../../domain/community/billingRun.js";
 import { voidLedgerBill } from "../../../domain/community/ledger.js";
 import { communityRequestSchema } from "../../../domain/community/schemas.js";
 import { idSchema, reasonSchema } from "../../../domain/fieldSchemas.js";
-import { runManagerTransaction } from "./support/CommunityTransaction.js";
-import { getBillScope, readLedger, saveLedger, updateRunTotals } from "./support/ledgers.js";
+import { runAdminTransaction } from "./support/CommunityTransaction.js";
+import {
+  createVoidFields,
+  getBillScope,
+  readLedger,
+  saveLedger,
+  updateRunTotals,
+} from "./support/ledgers.js";
 import { defineOwnerOperation } from "./support/operations.js";
 
 const CHUNK_SIZE = 50;
@@ -13,7 +19,7 @@ function listBills(ledgers) {
 }
 
 /** Voids up to CHUNK_SIZE bills of the run `runId`, and returns whether more may remain. */
-async function voidNextChunk(transaction, { runId, reason }) {
+async function voidNextChunk(transaction, { runId, reason }, staff) {
   const run = await transaction.requireRecord("billingRuns", runId);
   const bills = await transaction.queryRecords(
     transaction
@@ -26,13 +32,14 @@ async function voidNextChunk(transaction, { runId, reason }) {
     bills.map((bill) => readLedger(transaction, getBillScope(bill))),
   );
 
-  const voidFields = { voidReason: reason, voidedAt: transaction.now };
+  const voidFields = createVoidFields(transaction, reason, staff);
   const ledgers = previousLedgers.map((previousLedger, index) => {
     const ledger = voidLedgerBill(previousLedger, bills[index].id, voidFields);
     saveLedger(transaction, previousLedger, ledger);
     return ledger;
   });
-  transaction.saveRecord("billingRuns", run, setPendingMembers(run, []));
+  const voidedRun = { ...run, voidedAt: run.voidedAt ?? transaction.now };
+  transaction.saveRecord("billingRuns", run, setPendingMembers(voidedRun, []));
   updateRunTotals(transaction, listBills(previousLedgers), listBills(ledgers));
   return bills.length === CHUNK_SIZE;
 }
@@ -43,8 +50,8 @@ export const voidBillingRun = defineOwnerOperation(
   async ({ communityId, ...input }, { staff }) => {
     let hasMore = true;
     while (hasMore) {
-      hasMore = await runManagerTransaction(communityId, staff, (transaction) =>
-        voidNextChunk(transaction, input),
+      hasMore = await runAdminTransaction(communityId, staff, (transaction) =>
+        voidNextChunk(transaction, input, staff),
       );
     }
   },

@@ -13,7 +13,7 @@ import RunProgress from "./RunProgress.js";
 export default function BillingRunCard({ run }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatBillTitle, formatPeriod } = useCommunityFormatters();
+  const { formatBillTitle, formatDueDate } = useCommunityFormatters();
 
   return (
     <Card
@@ -23,7 +23,7 @@ export default function BillingRunCard({ run }) {
       <ListRow
         leading={<IconTile {...BILL_KIND_TILES[run.kind]} />}
         title={formatBillTitle(run)}
-        subtitle={t("community.bills.dueOn", { date: formatPeriod(run.dueDate, "dayMonth") })}
+        subtitle={t("community.bills.dueOn", { date: formatDueDate(run.dueDate) })}
         value={formatRupiah(run.collectedIdr)}
         valueTone="success"
       />

@@ -1,18 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../../components/ChipGroup.js";
 import GroupedList from "../../../components/GroupedList.js";
 import HeroCard from "../../../components/HeroCard.js";
 import NoMatchState from "../../../components/NoMatchState.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
 import Text from "../../../components/Text.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useBillingRun, useRunBills } from "../../../hooks/community/useCommunityRecords.js";
 import BillRow from "../bills/BillRow.js";
 import BillSheet from "../bills/BillSheet.js";
 import AmountFigure from "../shared/AmountFigure.js";
-import IncompleteRunBanner from "./IncompleteRunBanner.js";
+import RunBanners from "./RunBanners.js";
 import RunProgress from "./RunProgress.js";
 import VoidRunButton from "./VoidRunButton.js";
 
@@ -49,8 +49,8 @@ export default function BillingRunScreen({ route }) {
           />
           <RunProgress isInverse run={run} />
         </HeroCard>
-        <IncompleteRunBanner run={run} />
-        <ChipGroup layout="scroll" options={filterOptions} value={filter} onChange={setFilter} />
+        <RunBanners run={run} />
+        <SegmentedControl options={filterOptions} value={filter} onChange={setFilter} />
       </>
     );
   }

@@ -42,7 +42,7 @@ export default function BillingScreen({ navigation }) {
         skeletonHeights={[110, 110, 110]}
         emptyState={
           <EmptyState
-            icon="calendar-outline"
+            illustration="calendar"
             title={t("community.history.bills.emptyTitle")}
             hint={t("community.billing.emptyHint")}
           />

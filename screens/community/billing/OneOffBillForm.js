@@ -11,6 +11,7 @@ import { oneOffBillSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { useRecoverableCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
+import { useNow } from "../../../hooks/useNow.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DayField from "../shared/DayField.js";
 import BillingTotal from "./BillingTotal.js";
@@ -23,6 +24,7 @@ export default function OneOffBillForm({ activeMemberCount }) {
   const navigation = useNavigation();
   const { today } = useCommunity();
   const { formatPeriod } = useCommunityFormatters();
+  const now = useNow();
   const [draft, setDraft] = useState(null);
   const form = useSchemaForm(oneOffBillSchema, {
     title: "",
@@ -59,7 +61,13 @@ export default function OneOffBillForm({ activeMemberCount }) {
         as={AmountInput}
         label={t("community.billing.amountEach")}
       />
-      <FormField form={form} name="dueDate" as={DayField} label={t("community.bills.dueDate")} />
+      <FormField
+        form={form}
+        name="dueDate"
+        as={DayField}
+        minimumDate={now}
+        label={t("community.bills.dueDate")}
+      />
       <FormField
         form={form}
         name="memberIds"

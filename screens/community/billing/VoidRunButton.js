@@ -25,7 +25,7 @@ export default function VoidRunButton({ run }) {
       {isOpen && (
         <ReasonSheet
           title={t("community.voidRun.title")}
-          message={t("community.voidRun.message", { title: formatBillTitle(run) })}
+          message={t(`community.voidRun.messages.${run.kind}`, { title: formatBillTitle(run) })}
           confirmLabel={label}
           mutation={mutation}
           onConfirm={(reason) => mutation.run({ runId: run.id, reason })}

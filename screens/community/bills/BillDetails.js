@@ -14,6 +14,7 @@ import { formatRupiah } from "../../../domain/money.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { spacing } from "../../../theme/index.js";
 import MemberRow from "../members/MemberRow.js";
+import { joinDetails } from "../shared/joinDetails.js";
 
 export default function BillDetails({ bill, account, onOpenRoute }) {
   const { t } = useTranslation();
@@ -29,6 +30,9 @@ export default function BillDetails({ bill, account, onOpenRoute }) {
           value={formatPeriod(bill.dueDate, "date")}
         />
         <DetailRow label={t("community.bills.amount")} value={formatRupiah(bill.amountIdr)} />
+        {bill.staffName && (
+          <DetailRow label={t("community.bills.issuedBy")} value={bill.staffName} />
+        )}
         <Divider isDashed />
         <DetailRow
           isTotal
@@ -42,15 +46,21 @@ export default function BillDetails({ bill, account, onOpenRoute }) {
           tone="neutral"
           icon="close-circle-outline"
           title={t("community.voidBill.done")}
-          message={bill.voidReason}
+          message={joinDetails([
+            bill.isDuplicate ? t("community.merge.duplicateBill") : bill.voidReason,
+            bill.voidedByName,
+          ])}
         />
       )}
-      {bill.reissues.map(({ voidReason, reissuedAt }, index) => (
+      {bill.reissues.map(({ voidReason, staffName, reissuedAt }, index) => (
         <Banner
           key={index}
           tone="neutral"
           icon="refresh"
-          title={t("community.reissue.reissuedOn", { date: formatDate(reissuedAt, "date") })}
+          title={joinDetails([
+            t("community.reissue.reissuedOn", { date: formatDate(reissuedAt, "date") }),
+            staffName,
+          ])}
           message={t("community.reissue.voidReason", { reason: voidReason })}
         />
       ))}
@@ -60,9 +70,13 @@ export default function BillDetails({ bill, account, onOpenRoute }) {
             <ListRow
               key={paymentId}
               leading={<IconTile icon="receipt-outline" tone="success" />}
-              title={t("community.receipt.numbered", {
-                number: formatReceiptNumber(receiptNumber),
-              })}
+              title={
+                receiptNumber === null
+                  ? t("community.payments.opening")
+                  : t("community.receipt.numbered", {
+                      number: formatReceiptNumber(receiptNumber),
+                    })
+              }
               subtitle={formatRupiah(amountIdr)}
               onPress={() => onOpenRoute("CommunityReceipt", { paymentId })}
             />

@@ -10,7 +10,7 @@ import BillStateBadge from "./BillStateBadge.js";
 /** `bill` is a bill, or the summary of an open one from the member's `account`. */
 export default function BillRow({ bill, account, ...rowProps }) {
   const { t } = useTranslation();
-  const { formatBillTitle, formatPeriod } = useCommunityFormatters();
+  const { formatBillTitle, formatDueDate } = useCommunityFormatters();
 
   function listDetails() {
     if (isBillOpen(bill)) {
@@ -19,10 +19,12 @@ export default function BillRow({ bill, account, ...rowProps }) {
         bill.paidIdr > 0
           ? t("community.balance.remaining", { amountIdr })
           : formatRupiah(amountIdr),
-        t("community.bills.dueOn", { date: formatPeriod(bill.dueDate, "dayMonth") }),
+        t("community.bills.dueOn", { date: formatDueDate(bill.dueDate) }),
       ];
     }
-    const numbers = bill.allocations.map(({ receiptNumber }) => formatReceiptNumber(receiptNumber));
+    const numbers = bill.allocations
+      .filter(({ receiptNumber }) => receiptNumber !== null)
+      .map(({ receiptNumber }) => formatReceiptNumber(receiptNumber));
     return [
       formatRupiah(bill.amountIdr),
       numbers.length > 0 && t("community.bills.receipts", { numbers: numbers.join(", ") }),

@@ -15,11 +15,11 @@ import MemberBillActions from "./MemberBillActions.js";
 export default function BillSheet({ billId, memberId, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isManager } = useCommunity();
+  const { isAdmin } = useCommunity();
   const { formatBillTitle } = useCommunityFormatters();
   const result = combineResults({ bill: useBill(billId), account: useMemberAccount(memberId) });
   const { bill, account } = result.data ?? {};
-  const Actions = isManager ? AdminBillActions : MemberBillActions;
+  const Actions = isAdmin ? AdminBillActions : MemberBillActions;
 
   function openRoute(routeName, params) {
     onClose();
@@ -31,7 +31,10 @@ export default function BillSheet({ billId, memberId, onClose }) {
       title={bill ? formatBillTitle(bill) : t("community.bills.title")}
       headerRight={bill && <BillStateBadge bill={bill} account={account} />}
       footer={
-        bill && <Actions bill={bill} account={account} onOpenRoute={openRoute} onClose={onClose} />
+        bill &&
+        !bill.isDuplicate && (
+          <Actions bill={bill} account={account} onOpenRoute={openRoute} onClose={onClose} />
+        )
       }
       onClose={onClose}
     >

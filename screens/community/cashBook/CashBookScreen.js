@@ -15,7 +15,7 @@ import CashEntrySheet from "./CashEntrySheet.js";
 
 export default function CashBookScreen({ navigation }) {
   const { t } = useTranslation();
-  const { isManager, currentPeriod } = useCommunity();
+  const { isAdmin, currentPeriod } = useCommunity();
   const { formatPeriod } = useCommunityFormatters();
   const [period, setPeriod] = useState(currentPeriod);
   const [openedEntry, setOpenedEntry] = useState(null);
@@ -31,7 +31,7 @@ export default function CashBookScreen({ navigation }) {
           isScrollable={false}
           headerActions={<CsvExportButton table="cashBook" title={title} />}
           footer={
-            isManager && (
+            isAdmin && (
               <Button
                 icon="add"
                 label={t("community.cashEntry.add")}
@@ -47,7 +47,7 @@ export default function CashBookScreen({ navigation }) {
             }
             emptyState={
               <EmptySection
-                icon="wallet-outline"
+                illustration="wallet"
                 title={t("community.cashBook.emptyTitle")}
                 hint={t("community.cashBook.emptyHint")}
               />

@@ -4,19 +4,20 @@ import { useTranslation } from "react-i18next";
 import AmountHero from "../../../components/AmountHero.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
-import DetailRow from "../../../components/DetailRow.js";
-import Divider from "../../../components/Divider.js";
+import IconTile from "../../../components/IconTile.js";
+import ListCard from "../../../components/ListCard.js";
+import ListRow from "../../../components/ListRow.js";
 import PeriodStepper from "../../../components/PeriodStepper.js";
 import Row from "../../../components/Row.js";
 import { createStatement, listCashBookPeriods } from "../../../domain/community/cashBook.js";
-import { formatRupiah, formatSignedRupiah } from "../../../domain/money.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import RecapSheet from "./RecapSheet.js";
+import StatementRows from "./StatementRows.js";
 
 export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isManager, currentPeriod } = useCommunity();
+  const { isAdmin, currentPeriod } = useCommunity();
   const [isSharingRecap, setIsSharingRecap] = useState(false);
   const statement = createStatement(cashBook, period);
   const [firstPeriod = currentPeriod] = listCashBookPeriods(cashBook);
@@ -31,39 +32,8 @@ export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
           max={currentPeriod}
           onChange={onChangePeriod}
         />
-        <DetailRow
-          label={t("community.cashKinds.opening")}
-          value={formatRupiah(statement.openingIdr)}
-        />
-        <DetailRow
-          label={t("community.cashBook.dues")}
-          value={formatSignedRupiah(statement.duesIdr)}
-          valueTone={statement.duesIdr < 0 ? "danger" : "success"}
-        />
-        <DetailRow
-          label={t("community.cashBook.otherIncome")}
-          value={formatSignedRupiah(statement.incomeIdr)}
-          valueTone="success"
-        />
-        <DetailRow
-          label={t("community.cashBook.expenses")}
-          value={formatSignedRupiah(-statement.expenseIdr)}
-          valueTone="danger"
-        />
-        {statement.correctionIdr !== 0 && (
-          <DetailRow
-            label={t("community.cashBook.corrections")}
-            value={formatSignedRupiah(statement.correctionIdr)}
-            valueTone="warning"
-          />
-        )}
-        <Divider isDashed />
-        <DetailRow
-          isTotal
-          label={t("community.cashBook.closing")}
-          value={formatRupiah(statement.closingIdr)}
-        />
-        {isManager && (
+        <StatementRows statement={statement} />
+        {isAdmin && (
           <Row>
             <Button
               fill
@@ -84,6 +54,20 @@ export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
           </Row>
         )}
       </Card>
+      {isAdmin && (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="document-text-outline" tone="violet" />}
+            title={t("community.yearlyStatement.title")}
+            subtitle={t("community.yearlyStatement.hint")}
+            onPress={() =>
+              navigation.navigate("CommunityYearlyStatement", {
+                year: period.slice(0, "YYYY".length),
+              })
+            }
+          />
+        </ListCard>
+      )}
       {isSharingRecap && (
         <RecapSheet
           period={period}

@@ -25,6 +25,7 @@ export default function CashEntryRow({ entry, onPress }) {
       subtitle={joinDetails([
         t(`community.cashKinds.${kind}`),
         isPriorPeriodCorrection(entry) && formatPeriod(entry.originalPeriod, "monthYear"),
+        entry.staffName,
         entry.photoPath && t("community.cashEntry.hasPhoto"),
       ])}
       value={formatSignedRupiah(entry.amountIdr)}

@@ -21,7 +21,7 @@ import ReversalBanner from "./ReversalBanner.js";
 export default function CashEntrySheet({ entry, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isManager } = useCommunity();
+  const { isAdmin } = useCommunity();
   const { formatDate, formatPeriod } = useCommunityFormatters();
   const [isReversing, setIsReversing] = useState(false);
   const { data: reversal } = useCashEntry(isReversal(entry) ? entry.id : getVoidId(entry.id));
@@ -38,7 +38,7 @@ export default function CashEntrySheet({ entry, onClose }) {
     navigation.navigate("CommunityReceipt", { paymentId: entry.paymentId });
   }
 
-  function renderManagerAction() {
+  function renderAdminAction() {
     if (entry.kind === "dues") {
       return <Button variant="tonal" label={t("community.receipt.open")} onPress={openReceipt} />;
     }
@@ -56,7 +56,7 @@ export default function CashEntrySheet({ entry, onClose }) {
   return (
     <Sheet
       title={entry.description ?? t("community.cashEntry.voidedDues")}
-      footer={isManager && renderManagerAction()}
+      footer={isAdmin && renderAdminAction()}
       onClose={onClose}
     >
       <AmountFigure label={label} amountIdr={entry.amountIdr} />
@@ -64,6 +64,9 @@ export default function CashEntrySheet({ entry, onClose }) {
         label={t("community.cashEntry.recordedAt")}
         value={formatDate(entry.createdAt, "dateTime")}
       />
+      {entry.staffName && (
+        <DetailRow label={t("community.receipt.recordedBy")} value={entry.staffName} />
+      )}
       {entry.photoPath && (
         <StoredPhoto photoPath={entry.photoPath} label={t("community.cashEntry.photo")} />
       )}

@@ -4,6 +4,7 @@ import IconButton from "../../../components/IconButton.js";
 import QueryView from "../../../components/QueryView.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import ShortcutGrid from "../../../components/ShortcutGrid.js";
+import { useTopAnnouncements } from "../../../hooks/community/useAnnouncements.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import {
   useCashBook,
@@ -14,7 +15,8 @@ import {
 } from "../../../hooks/community/useCommunityRecords.js";
 import { combineResults } from "../../../hooks/useLiveData.js";
 import DuesPlanSummary from "../billing/DuesPlanSummary.js";
-import IncompleteRunBanner from "../billing/IncompleteRunBanner.js";
+import RunBanners from "../billing/RunBanners.js";
+import AnnouncementSection from "./AnnouncementSection.js";
 import ArrearsSection from "./ArrearsSection.js";
 import CashBookCard from "./CashBookCard.js";
 import CommunityHero from "./CommunityHero.js";
@@ -33,14 +35,16 @@ const SHORTCUTS = [
 export default function ManagerHome() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentPeriod } = useCommunity();
+  const { community, currentPeriod } = useCommunity();
   const result = combineResults({
     overview: useOverview(),
     duesRun: useDuesRun(currentPeriod),
     proofs: useOldestPendingProofs(),
     debtors: useOldestArrears(),
     cashBook: useCashBook(),
+    announcements: useTopAnnouncements(),
   });
+  const isMonthIssued = community.issuedDuesPeriods.includes(currentPeriod);
   const shortcuts = SHORTCUTS.map(({ routeName, ...shortcut }) => ({
     ...shortcut,
     label: t(`community.home.shortcuts.${routeName}`),
@@ -62,17 +66,18 @@ export default function ManagerHome() {
       }
     >
       <QueryView result={result} skeletonHeights={[180, 96, 72, 130]}>
-        {({ overview, duesRun, proofs, debtors, cashBook }) => (
+        {({ overview, duesRun, proofs, debtors, cashBook, announcements }) => (
           <>
             <CommunityHero
               subtitle={t("community.members.count", { count: overview.activeMemberCount })}
             >
-              {duesRun ? <DuesProgress duesRun={duesRun} /> : <DuesPlanSummary />}
+              {isMonthIssued && duesRun ? <DuesProgress duesRun={duesRun} /> : <DuesPlanSummary />}
             </CommunityHero>
-            {duesRun && <IncompleteRunBanner run={duesRun} />}
+            {duesRun && <RunBanners run={duesRun} />}
             <ShortcutGrid shortcuts={shortcuts} />
             <MemberNotice overview={overview} />
             <ProofSection proofs={proofs} totalCount={overview.pendingProofCount} />
+            <AnnouncementSection announcements={announcements} />
             <ArrearsSection debtors={debtors} overview={overview} />
             <CashBookCard cashBook={cashBook} />
           </>

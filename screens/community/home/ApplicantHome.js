@@ -10,7 +10,7 @@ import { useMutation } from "../../../hooks/useMutation.js";
 import SwitcherSheet from "./SwitcherSheet.js";
 
 const APPLICATION_STYLES = {
-  pending: { icon: "hourglass-outline", tone: "primary" },
+  pending: { illustration: "clock" },
   removed: { icon: "close-circle-outline", tone: "danger" },
 };
 

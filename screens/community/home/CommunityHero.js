@@ -15,9 +15,9 @@ import SwitcherSheet from "./SwitcherSheet.js";
 /** The home screen's hero. Its heading opens the list of the user's communities. */
 export default function CommunityHero({ subtitle, children }) {
   const { t } = useTranslation();
-  const { community, membership, isManager } = useCommunity();
+  const { community, membership, adminRole } = useCommunity();
   const [isSwitching, setIsSwitching] = useState(false);
-  const standing = t(`community.standings.${isManager ? "manager" : membership.status}`);
+  const standing = t(`community.standings.${adminRole ?? membership.status}`);
 
   return (
     <HeroCard>

@@ -10,7 +10,7 @@ import MemberHome from "./MemberHome.js";
 import WelcomeHome from "./WelcomeHome.js";
 
 function RoleHome() {
-  return useCommunity().isManager ? <AdminHome /> : <MemberHome />;
+  return useCommunity().isAdmin ? <AdminHome /> : <MemberHome />;
 }
 
 const CommunityHome = withCommunity(RoleHome, "admitted");

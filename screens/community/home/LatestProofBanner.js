@@ -7,13 +7,15 @@ import ProofStatusBanner from "../proofs/ProofStatusBanner.js";
 
 const RESULT_DISPLAY_DAYS = 7;
 
-/** Shows the member's newest proof while it is under review, and its result for some days. */
+/** Shows the member's last updated proof while it is under review, and its result for some days. */
 export default function LatestProofBanner({ proof }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { community, today } = useCommunity();
-  const reviewDate = proof.reviewedAt && getBusinessDate(proof.reviewedAt, community.timeZone);
-  if (reviewDate && reviewDate < shiftPeriod(today, -RESULT_DISPLAY_DAYS)) return null;
+  const updateDate = getBusinessDate(proof.updatedAt, community.timeZone);
+  if (proof.status !== "pending" && updateDate < shiftPeriod(today, -RESULT_DISPLAY_DAYS)) {
+    return null;
+  }
 
   return (
     <ProofStatusBanner

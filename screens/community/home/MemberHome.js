@@ -5,6 +5,7 @@ import IconButton from "../../../components/IconButton.js";
 import QueryView from "../../../components/QueryView.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { isCommunityClosed } from "../../../domain/community/community.js";
+import { useTopAnnouncements } from "../../../hooks/community/useAnnouncements.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import {
   useCashBook,
@@ -13,6 +14,7 @@ import {
   useMemberAccount,
 } from "../../../hooks/community/useCommunityRecords.js";
 import { combineResults } from "../../../hooks/useLiveData.js";
+import AnnouncementSection from "./AnnouncementSection.js";
 import CashBookCard from "./CashBookCard.js";
 import LatestProofBanner from "./LatestProofBanner.js";
 import MemberHero from "./MemberHero.js";
@@ -28,6 +30,7 @@ export default function MemberHome() {
     latestBills: useLatestBills(membership.memberId),
     latestProof: useLatestProof(membership.memberId),
     cashBook: useCashBook(),
+    announcements: useTopAnnouncements(),
   });
   const inactiveReason = isCommunityClosed(community) ? "closed" : membership.status;
 
@@ -48,7 +51,7 @@ export default function MemberHome() {
       }
     >
       <QueryView result={result} skeletonHeights={[190, 72, 190]}>
-        {({ account, latestBills, latestProof, cashBook }) => (
+        {({ account, latestBills, latestProof, cashBook, announcements }) => (
           <>
             <MemberHero account={account} />
             {!isActiveMember && (
@@ -58,6 +61,7 @@ export default function MemberHome() {
               />
             )}
             {latestProof && <LatestProofBanner proof={latestProof} />}
+            {announcements && <AnnouncementSection announcements={announcements} />}
             {cashBook && <CashBookCard cashBook={cashBook} />}
             <OwnBillSection account={account} latestBills={latestBills} />
           </>

@@ -4,7 +4,7 @@ import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 
-/** Points the manager to waiting applicants, or to the invitation while they are the only member. */
+/** Points an admin to waiting applicants, or to the invitation while they are the only member. */
 export default function MemberNotice({ overview: { pendingMemberCount, activeMemberCount } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

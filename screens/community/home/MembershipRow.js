@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import RadioRow from "../../../components/RadioRow.js";
-import { isManagedBy } from "../../../domain/community/community.js";
+import { getMembershipState } from "../../../domain/community/memberStanding.js";
+import { getAdminRole } from "../../../domain/community/roles.js";
 import { useMembershipCommunity } from "../../../hooks/community/useMemberships.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { joinDetails } from "../shared/joinDetails.js";
@@ -10,7 +11,8 @@ export default function MembershipRow({ membership, pendingItemCount, isSelected
   const { business } = useSession();
   const { data: community } = useMembershipCommunity(membership);
   const name = community?.name ?? membership.communityName;
-  const standing = community && isManagedBy(community, business.id) ? "manager" : membership.status;
+  const adminRole = community && getAdminRole(community, business.id);
+  const standing = adminRole ?? getMembershipState(membership);
   const description = joinDetails([
     t(`community.standings.${standing}`),
     pendingItemCount > 0 && t("community.switcher.pendingItems", { number: pendingItemCount }),

@@ -2,16 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import HeroCard from "../../../components/HeroCard.js";
-import IconTile from "../../../components/IconTile.js";
+import Illustration from "../../../components/Illustration.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import Text from "../../../components/Text.js";
 
 const BENEFITS = [
-  { name: "dues", icon: "calendar-outline", tone: "violet" },
-  { name: "proofs", icon: "receipt-outline", tone: "aqua" },
-  { name: "cashBook", icon: "wallet-outline", tone: "success" },
+  { name: "dues", illustration: "calendar" },
+  { name: "proofs", illustration: "receipt" },
+  { name: "cashBook", illustration: "wallet" },
+  { name: "announcements", illustration: "megaphone" },
 ];
 
 export default function WelcomeHome() {
@@ -39,10 +40,10 @@ export default function WelcomeHome() {
         onPress={() => navigation.navigate("CommunityCreate")}
       />
       <ListCard>
-        {BENEFITS.map(({ name, icon, tone }) => (
+        {BENEFITS.map(({ name, illustration }) => (
           <ListRow
             key={name}
-            leading={<IconTile icon={icon} tone={tone} />}
+            leading={<Illustration name={illustration} />}
             title={t(`community.welcome.benefits.${name}.title`)}
             subtitle={t(`community.welcome.benefits.${name}.hint`)}
           />

@@ -8,10 +8,10 @@ import { useCommunityFormatters } from "../../../hooks/community/useCommunityFor
 import { spacing } from "../../../theme/index.js";
 import { matrixStyles } from "./matrixStyles.js";
 
-/** The month columns, with buttons that call `onShift(monthCount)`. */
-export default function MatrixHeader({ periods, onShift }) {
+/** The month columns, with buttons that call `onShift(monthCount)` within `range`. */
+export default function MatrixHeader({ periods, range, onShift }) {
   const { t } = useTranslation();
-  const { community, currentPeriod } = useCommunity();
+  const { currentPeriod } = useCommunity();
   const { formatPeriod } = useCommunityFormatters();
 
   return (
@@ -20,13 +20,13 @@ export default function MatrixHeader({ periods, onShift }) {
         <IconButton
           icon="chevron-back"
           label={t("common.previous")}
-          disabled={periods[0] <= community.createdPeriod}
+          disabled={!range || periods[0] <= range.min}
           onPress={() => onShift(-periods.length)}
         />
         <IconButton
           icon="chevron-forward"
           label={t("common.next")}
-          disabled={periods.at(-1) >= currentPeriod}
+          disabled={!range || periods.at(-1) >= range.max}
           onPress={() => onShift(periods.length)}
         />
       </Row>

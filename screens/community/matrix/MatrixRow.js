@@ -7,27 +7,30 @@ import Touchable from "../../../components/Touchable.js";
 import { getBillState } from "../../../domain/community/bill.js";
 import {
   getDuesBill,
-  getStanding,
   listReviewBillIds,
+  listStandings,
 } from "../../../domain/community/memberStanding.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
+import { joinDetails } from "../shared/joinDetails.js";
 import BillStateTile from "./BillStateTile.js";
 import { matrixStyles } from "./matrixStyles.js";
+
+const STANDINGS_IMPLIED_BY_AMOUNT = ["arrears", "unpaid", "settled"];
 
 export default function MatrixRow({ account, periods, isLast, onOpenBill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { today } = useCommunity();
+  const { community, currentPeriod, today } = useCommunity();
   const { formatPeriod } = useCommunityFormatters();
   const { id: memberId, name, balanceIdr, creditIdr } = account;
   const reviewBillIds = listReviewBillIds(account);
-
-  function describeBalance() {
-    if (balanceIdr > 0) return t("community.balance.remaining", { amountIdr: balanceIdr });
-    if (creditIdr > 0) return t("community.balance.creditAmount", { amountIdr: creditIdr });
-    return t(`community.standings.${getStanding(account, today)}`);
-  }
+  const amountText =
+    (balanceIdr > 0 && t("community.balance.remaining", { amountIdr: balanceIdr })) ||
+    (creditIdr > 0 && t("community.balance.creditAmount", { amountIdr: creditIdr }));
+  const standingLabels = listStandings(account, { community, currentPeriod, today })
+    .filter((standing) => !amountText || !STANDINGS_IMPLIED_BY_AMOUNT.includes(standing))
+    .map((standing) => t(`community.standings.${standing}`));
 
   function renderCell(period) {
     const bill = getDuesBill(account, period);
@@ -62,7 +65,7 @@ export default function MatrixRow({ account, periods, isLast, onOpenBill }) {
           {name}
         </Text>
         <Text variant="caption" tone="secondary">
-          {describeBalance()}
+          {joinDetails([amountText, ...standingLabels])}
         </Text>
       </Touchable>
       {periods.map(renderCell)}

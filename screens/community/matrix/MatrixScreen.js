@@ -5,10 +5,19 @@ import Button from "../../../components/Button.js";
 import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { shiftPeriod } from "../../../domain/businessDate.js";
-import { listPeriods } from "../../../domain/community/duesPlan.js";
-import { getTotalArrears } from "../../../domain/community/overview.js";
+import { getMinSettledPeriod, listPeriods } from "../../../domain/community/duesPlan.js";
+import {
+  countSettledMembers,
+  getMatrixPeriodRange,
+  getTotalArrears,
+} from "../../../domain/community/overview.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { useMemberAccounts, useOverview } from "../../../hooks/community/useCommunityRecords.js";
+import {
+  useDuesRun,
+  useMemberAccounts,
+  useOverview,
+} from "../../../hooks/community/useCommunityRecords.js";
+import RunBanners from "../billing/RunBanners.js";
 import BillSheet from "../bills/BillSheet.js";
 import AccountListEmptyState from "../members/AccountListEmptyState.js";
 import AccountListToolbar from "../members/AccountListToolbar.js";
@@ -21,18 +30,19 @@ import { getColumnCount } from "./matrixStyles.js";
 
 export default function MatrixScreen({ navigation }) {
   const { t } = useTranslation();
-  const { today, currentPeriod } = useCommunity();
+  const { community, today, currentPeriod } = useCommunity();
   const columnCount = getColumnCount(useWindowDimensions().width);
   const [lastPeriod, setLastPeriod] = useState(currentPeriod);
-  const [filter, setFilter] = useState("active");
+  const [filter, setFilter] = useState("open");
   const [searchText, setSearchText] = useState("");
   const [openedBill, setOpenedBill] = useState(null);
   const [isPickingPayer, setIsPickingPayer] = useState(false);
   const { data: overview } = useOverview();
+  const { data: duesRun } = useDuesRun(currentPeriod);
   const accounts = useMemberAccounts(filter, searchText);
   const periods = listPeriods(shiftPeriod(lastPeriod, 1 - columnCount), lastPeriod);
   const filterOptions = [
-    { value: "active", label: t("common.all"), count: overview?.activeMemberCount },
+    { value: "open", label: t("common.all"), count: overview?.openAccountCount },
     {
       value: "arrears",
       label: t("community.standings.arrears"),
@@ -41,7 +51,8 @@ export default function MatrixScreen({ navigation }) {
     {
       value: "settled",
       label: t("community.standings.settled"),
-      count: overview?.settledMemberCount,
+      count:
+        overview && countSettledMembers(overview, getMinSettledPeriod(community, currentPeriod)),
     },
   ];
 
@@ -56,13 +67,16 @@ export default function MatrixScreen({ navigation }) {
       isScrollable={false}
       headerActions={<CsvExportButton table="matrix" title={t("community.matrix.title")} />}
       toolbar={
-        <AccountListToolbar
-          searchText={searchText}
-          onSearch={setSearchText}
-          filterOptions={filterOptions}
-          filter={filter}
-          onFilter={setFilter}
-        />
+        <>
+          <AccountListToolbar
+            searchText={searchText}
+            onSearch={setSearchText}
+            filterOptions={filterOptions}
+            filter={filter}
+            onFilter={setFilter}
+          />
+          {duesRun && <RunBanners run={duesRun} />}
+        </>
       }
       footer={
         <Button label={t("community.payments.record")} onPress={() => setIsPickingPayer(true)} />
@@ -70,6 +84,7 @@ export default function MatrixScreen({ navigation }) {
     >
       <MatrixHeader
         periods={periods}
+        range={overview && getMatrixPeriodRange(overview, community, currentPeriod)}
         onShift={(monthCount) => setLastPeriod(shiftPeriod(lastPeriod, monthCount))}
       />
       <PaginatedList
@@ -90,6 +105,7 @@ export default function MatrixScreen({ navigation }) {
       {isPickingPayer && (
         <MemberPickerSheet
           title={t("community.payments.pickPayer")}
+          filter="open"
           onSelect={openPaymentForm}
           onClose={() => setIsPickingPayer(false)}
         />

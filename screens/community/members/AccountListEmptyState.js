@@ -2,21 +2,21 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/EmptyState.js";
 import NoMatchState from "../../../components/NoMatchState.js";
 
-const FILTER_ICONS = {
-  pending: "person-add-outline",
-  former: "exit-outline",
-  settled: "time-outline",
-  arrears: "checkmark-done-outline",
+const FILTER_ILLUSTRATIONS = {
+  pending: "people",
+  former: "people",
+  settled: "receipt",
+  arrears: "wallet",
 };
 
 export default function AccountListEmptyState({ filter, searchText = "" }) {
   const { t } = useTranslation();
-  // The manager is always an active member, so only a search empties that list.
-  if (searchText.trim() !== "" || filter === "active") return <NoMatchState />;
+  // The manager is always an active member, so only a search empties those lists.
+  if (searchText.trim() !== "" || ["active", "open"].includes(filter)) return <NoMatchState />;
 
   return (
     <EmptyState
-      icon={FILTER_ICONS[filter]}
+      illustration={FILTER_ILLUSTRATIONS[filter]}
       title={t(`community.emptyFilters.${filter}.title`)}
       hint={t(`community.emptyFilters.${filter}.hint`)}
     />

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../../components/ChipGroup.js";
 import SearchField from "../../../components/SearchField.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
 
 export default function AccountListToolbar({
   searchText,
@@ -18,7 +18,7 @@ export default function AccountListToolbar({
         value={searchText}
         onChange={onSearch}
       />
-      <ChipGroup layout="scroll" options={filterOptions} value={filter} onChange={onFilter} />
+      <SegmentedControl options={filterOptions} value={filter} onChange={onFilter} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import SaveButton from "../../../components/SaveButton.js";
 import { admitCommunityMember } from "../../../data/community/commands.js";
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
-import RemoveMemberSheet from "./RemoveMemberSheet.js";
+import MemberActionSheet from "./MemberActionSheet.js";
 
 export default function ApplicationActions({ account, size }) {
   const { t } = useTranslation();
@@ -15,6 +15,7 @@ export default function ApplicationActions({ account, size }) {
     successMessage: t("community.members.admitted", { name: account.name }),
     onError: useErrorToast(),
   });
+  const hasLinkCandidates = account.linkCandidates.length > 0;
 
   return (
     <Row>
@@ -29,10 +30,17 @@ export default function ApplicationActions({ account, size }) {
         fill
         size={size}
         mutation={mutation}
-        label={t("community.members.approve")}
+        variant={hasLinkCandidates ? "tonal" : "primary"}
+        label={hasLinkCandidates ? t("community.link.admitAsNew") : t("community.members.approve")}
         onPress={() => mutation.run({ memberId: account.id })}
       />
-      {isRejecting && <RemoveMemberSheet account={account} onClose={() => setIsRejecting(false)} />}
+      {isRejecting && (
+        <MemberActionSheet
+          action="rejection"
+          account={account}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
     </Row>
   );
 }

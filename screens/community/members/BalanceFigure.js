@@ -10,14 +10,14 @@ import AmountFigure from "../shared/AmountFigure.js";
 export default function BalanceFigure({ account, label }) {
   const { t } = useTranslation();
   const { today } = useCommunity();
-  const { formatPeriod } = useCommunityFormatters();
+  const { formatDueDate } = useCommunityFormatters();
   const { balanceIdr, creditIdr, oldestDueDate } = account;
   const { amountIdr } = getArrears(account, today);
 
   function describeBalance() {
     if (balanceIdr === 0) return t("community.balance.settled");
     if (amountIdr > 0) return t("community.balance.overdue", { amountIdr });
-    return t("community.bills.dueOn", { date: formatPeriod(oldestDueDate, "dayMonth") });
+    return t("community.bills.dueOn", { date: formatDueDate(oldestDueDate) });
   }
 
   if (creditIdr > 0) {

@@ -1,26 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import Column from "../../../components/Column.js";
-import { getStanding } from "../../../domain/community/memberStanding.js";
-import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { spacing } from "../../../theme/index.js";
+import LinkCandidates from "../links/LinkCandidates.js";
 import ApplicationActions from "./ApplicationActions.js";
 import MemberRow from "./MemberRow.js";
-import StandingBadge from "./StandingBadge.js";
+import StandingBadges from "./StandingBadges.js";
 
-/** A row of the manager's member list. An applicant's row has the buttons that decide on them. */
+/** A row of the admins' member list. An applicant's row has the buttons that decide on them. */
 export default function MemberAccountRow({ account }) {
   const navigation = useNavigation();
-  const { today } = useCommunity();
   const isPending = account.status === "pending";
 
   return (
-    <Column style={isPending && styles.application}>
+    <Column gap={spacing.sm} style={isPending && styles.application}>
       <MemberRow
         member={account}
-        trailing={<StandingBadge standing={getStanding(account, today)} />}
+        trailing={<StandingBadges account={account} />}
         onPress={() => navigation.navigate("CommunityMember", { memberId: account.id })}
       />
+      <LinkCandidates applicant={account} />
       {isPending && <ApplicationActions key={account.id} account={account} size="small" />}
     </Column>
   );

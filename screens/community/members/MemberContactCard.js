@@ -5,7 +5,9 @@ import IconButton from "../../../components/IconButton.js";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
+import { wasAdmitted } from "../../../domain/community/memberAccount.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
+import { useDuesReminder } from "../../../hooks/community/useDuesReminder.js";
 import { useSharing } from "../../../hooks/useSharing.js";
 import ReminderButton from "../reminders/ReminderButton.js";
 import { useReminderDescription } from "../reminders/useReminderDescription.js";
@@ -14,12 +16,13 @@ export default function MemberContactCard({ account }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openWhatsApp } = useSharing();
+  const { canRemind } = useDuesReminder();
   const describeReminder = useReminderDescription();
   const { id: memberId, name, ownerName, phone, balanceIdr, businessId } = account;
   const phoneText = phone ? formatPhoneNumber(phone) : t("community.members.noPhone");
 
   function renderWhatsAppButton() {
-    if (balanceIdr > 0) return <ReminderButton account={account} />;
+    if (canRemind(account)) return <ReminderButton account={account} />;
     if (!phone) return null;
     return (
       <IconButton
@@ -38,7 +41,14 @@ export default function MemberContactCard({ account }) {
         subtitle={balanceIdr > 0 ? `${phoneText}\n${describeReminder(account)}` : phoneText}
         action={renderWhatsAppButton()}
       />
-      {businessId === null && (
+      {businessId !== null && wasAdmitted(account) && (
+        <ListRow
+          leading={<IconTile icon="link-outline" tone="aqua" />}
+          title={account.businessName}
+          subtitle={t("community.link.linkedBusiness")}
+        />
+      )}
+      {businessId === null && account.status === "active" && (
         <ListRow
           leading={<IconTile icon="link-outline" tone="aqua" />}
           title={t("community.invite.personalTitle")}

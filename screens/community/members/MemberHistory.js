@@ -1,26 +1,22 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ChipGroup from "../../../components/ChipGroup.js";
 import EmptySection from "../../../components/EmptySection.js";
 import GroupedList from "../../../components/GroupedList.js";
+import SegmentedControl from "../../../components/SegmentedControl.js";
 import { useMemberHistory } from "../../../hooks/community/useCommunityRecords.js";
 import BillRow from "../bills/BillRow.js";
 import BillSheet from "../bills/BillSheet.js";
 import DuesPaymentRow from "../payments/DuesPaymentRow.js";
 import ProofHistoryRow from "../proofs/ProofHistoryRow.js";
 
-const SECTION_ICONS = {
-  bills: "calendar-outline",
-  payments: "receipt-outline",
-  paymentProofs: "image-outline",
-};
+const SECTION_ILLUSTRATIONS = { bills: "calendar", payments: "receipt", paymentProofs: "wallet" };
 
 export default function MemberHistory({ account, header }) {
   const { t } = useTranslation();
   const [section, setSection] = useState("bills");
   const [billId, setBillId] = useState(null);
   const records = useMemberHistory(account.id, section);
-  const sectionOptions = Object.keys(SECTION_ICONS).map((value) => ({
+  const sectionOptions = Object.keys(SECTION_ILLUSTRATIONS).map((value) => ({
     value,
     label: t(`community.history.${value}.label`),
   }));
@@ -38,17 +34,12 @@ export default function MemberHistory({ account, header }) {
         header={
           <>
             {header}
-            <ChipGroup
-              layout="fill"
-              options={sectionOptions}
-              value={section}
-              onChange={setSection}
-            />
+            <SegmentedControl options={sectionOptions} value={section} onChange={setSection} />
           </>
         }
         emptyState={
           <EmptySection
-            icon={SECTION_ICONS[section]}
+            illustration={SECTION_ILLUSTRATIONS[section]}
             title={t(`community.history.${section}.emptyTitle`)}
             hint={t(`community.history.${section}.emptyHint`)}
           />

@@ -2,29 +2,34 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ActionSheet from "../../../components/ActionSheet.js";
 import IconButton from "../../../components/IconButton.js";
-import { canBecomeManager, canManagerActivate } from "../../../domain/community/memberAccount.js";
+import { canAdminActivate, wasAdmitted } from "../../../domain/community/memberAccount.js";
+import { canBecomeAdmin, getAdminRole } from "../../../domain/community/roles.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import MergePickerSheet from "../links/MergePickerSheet.js";
 import RefundCreditSheet from "../payments/RefundCreditSheet.js";
 import HandoverSheet from "./HandoverSheet.js";
+import MemberActionSheet from "./MemberActionSheet.js";
+import MemberEventSheet from "./MemberEventSheet.js";
 import MemberFormSheet from "./MemberFormSheet.js";
-import ReinstateMemberSheet from "./ReinstateMemberSheet.js";
-import RemoveMemberSheet from "./RemoveMemberSheet.js";
 
+// Every other action is confirmed in MemberActionSheet.
 const SHEETS = {
   edit: MemberFormSheet,
   refund: RefundCreditSheet,
+  merge: MergePickerSheet,
+  events: MemberEventSheet,
   handover: HandoverSheet,
-  reinstate: ReinstateMemberSheet,
-  remove: RemoveMemberSheet,
 };
 
 export default function MemberMenu({ account }) {
   const { t } = useTranslation();
-  const { membership } = useCommunity();
+  const { community, isManager } = useCommunity();
   const [isOpen, setIsOpen] = useState(false);
   const [sheetName, setSheetName] = useState(null);
-  const isOtherMember = account.id !== membership.memberId;
-  const SelectedSheet = SHEETS[sheetName];
+  const adminRole = getAdminRole(community, account.businessId);
+  const canChangeRole = isManager && adminRole !== "manager" && canBecomeAdmin(account);
+  const canRevokeAccess = adminRole === null || canChangeRole;
+  const SelectedSheet = SHEETS[sheetName] ?? MemberActionSheet;
 
   function createAction(name, label, icon, tone) {
     return { label, icon, tone, onPress: () => setSheetName(name) };
@@ -34,15 +39,38 @@ export default function MemberMenu({ account }) {
     createAction("edit", t("community.members.editOrExempt"), "create-outline"),
     account.creditIdr > 0 &&
       createAction("refund", t("community.refund.title"), "arrow-undo-outline", "success"),
-    isOtherMember &&
-      canBecomeManager(account) &&
+    wasAdmitted(account) &&
+      createAction("merge", t("community.merge.open"), "git-merge-outline", "aqua"),
+    account.events.length > 0 &&
+      createAction("events", t("community.memberEvents.title"), "time-outline", "neutral"),
+    canChangeRole &&
+      adminRole === null &&
+      createAction(
+        "appointment",
+        t("community.appointment.confirm"),
+        "shield-checkmark-outline",
+        "violet",
+      ),
+    canChangeRole &&
+      adminRole === "officer" &&
+      createAction("dismissal", t("community.dismissal.confirm"), "shield-outline", "violet"),
+    canChangeRole &&
       createAction("handover", t("community.handover.open"), "ribbon-outline", "warning"),
     account.status !== "pending" &&
-      canManagerActivate(account) &&
-      createAction("reinstate", t("community.reinstatement.confirm"), "person-add-outline", "aqua"),
-    isOtherMember &&
+      canAdminActivate(account) &&
+      createAction(
+        "reinstatement",
+        t("community.reinstatement.confirm"),
+        "person-add-outline",
+        "aqua",
+      ),
+    canRevokeAccess &&
+      account.businessId !== null &&
+      wasAdmitted(account) &&
+      createAction("unlink", t("community.unlink.confirm"), "unlink-outline", "danger"),
+    canRevokeAccess &&
       account.status === "active" &&
-      createAction("remove", t("community.removal.confirm"), "person-remove-outline", "danger"),
+      createAction("removal", t("community.removal.confirm"), "person-remove-outline", "danger"),
   ];
 
   return (
@@ -55,7 +83,9 @@ export default function MemberMenu({ account }) {
       {isOpen && (
         <ActionSheet title={account.name} actions={actions} onClose={() => setIsOpen(false)} />
       )}
-      {SelectedSheet && <SelectedSheet account={account} onClose={() => setSheetName(null)} />}
+      {sheetName && (
+        <SelectedSheet action={sheetName} account={account} onClose={() => setSheetName(null)} />
+      )}
     </>
   );
 }

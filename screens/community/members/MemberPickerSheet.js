@@ -2,10 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import Column from "../../../components/Column.js";
+import ListFooter from "../../../components/ListFooter.js";
 import NoMatchState from "../../../components/NoMatchState.js";
 import QueryView from "../../../components/QueryView.js";
 import SearchField from "../../../components/SearchField.js";
 import Sheet from "../../../components/Sheet.js";
+import Text from "../../../components/Text.js";
 import TextButton from "../../../components/TextButton.js";
 import { useMemberAccounts } from "../../../hooks/community/useCommunityRecords.js";
 import CheckboxIcon from "../shared/CheckboxIcon.js";
@@ -15,9 +17,14 @@ function isAlwaysSelectable() {
   return true;
 }
 
-/** Searches the active members. With `selectedIds`, it shows checkboxes and a button that closes it. */
+/**
+ * Searches the members of `filter`, and disables those for which `isSelectable` is false. With
+ * `selectedIds`, it shows checkboxes and a button that closes it.
+ */
 export default function MemberPickerSheet({
   title,
+  hint,
+  filter = "active",
   selectedIds,
   isSelectable = isAlwaysSelectable,
   onSelect,
@@ -26,7 +33,7 @@ export default function MemberPickerSheet({
 }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
-  const result = useMemberAccounts("active", searchText);
+  const result = useMemberAccounts(filter, searchText);
 
   function renderAccount(account) {
     const isChecked = selectedIds?.includes(account.id);
@@ -58,6 +65,7 @@ export default function MemberPickerSheet({
       }
       onClose={onClose}
     >
+      {hint && <Text tone="secondary">{hint}</Text>}
       <SearchField
         placeholder={t("community.members.search")}
         value={searchText}
@@ -66,8 +74,10 @@ export default function MemberPickerSheet({
       <QueryView result={result} emptyState={<NoMatchState />} skeletonHeights={[72, 72, 72]}>
         {(accounts) => <Column>{accounts.map(renderAccount)}</Column>}
       </QueryView>
-      {result.hasMore && (
+      {result.hasMore && result.loadMore ? (
         <TextButton label={t("community.members.loadMore")} onPress={result.loadMore} />
+      ) : (
+        <ListFooter result={result} />
       )}
       {children}
     </Sheet>

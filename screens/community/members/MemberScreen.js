@@ -10,15 +10,15 @@ import MemberHistory from "./MemberHistory.js";
 import MemberMenu from "./MemberMenu.js";
 import MemberSummary from "./MemberSummary.js";
 
-/** A member's standing and statement, for the manager or for that member. */
+/** A member's standing and statement, for an admin or for that member. */
 export default function MemberScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { isManager } = useCommunity();
+  const { isAdmin } = useCommunity();
   const { memberId } = route.params;
   const result = useMemberAccount(memberId);
-  const title = isManager ? t("community.members.detailTitle") : t("community.history.ownTitle");
+  const title = isAdmin ? t("community.members.detailTitle") : t("community.history.ownTitle");
 
-  function renderManagerFooter(account) {
+  function renderAdminFooter(account) {
     if (account.status === "pending") return <ApplicationActions account={account} />;
     if (!wasAdmitted(account)) return null;
     return (
@@ -35,8 +35,8 @@ export default function MemberScreen({ navigation, route }) {
         <ScreenContainer
           title={title}
           isScrollable={false}
-          headerActions={isManager && <MemberMenu account={account} />}
-          footer={isManager && renderManagerFooter(account)}
+          headerActions={isAdmin && <MemberMenu account={account} />}
+          footer={isAdmin && renderAdminFooter(account)}
         >
           <MemberHistory account={account} header={<MemberSummary account={account} />} />
         </ScreenContainer>

@@ -1,20 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Column from "../../../components/Column.js";
 import HeroCard from "../../../components/HeroCard.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import { wasAdmitted } from "../../../domain/community/memberAccount.js";
-import { getStanding } from "../../../domain/community/memberStanding.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
+import LinkCandidates from "../links/LinkCandidates.js";
 import BalanceFigure from "./BalanceFigure.js";
 import MemberContactCard from "./MemberContactCard.js";
-import StandingBadge from "./StandingBadge.js";
+import StandingBadges from "./StandingBadges.js";
 import UnbilledDuesNotice from "./UnbilledDuesNotice.js";
 import { useMemberDescription } from "./useMemberDescription.js";
 
 export default function MemberSummary({ account }) {
   const { t } = useTranslation();
-  const { isManager, today } = useCommunity();
+  const navigation = useNavigation();
+  const { isAdmin } = useCommunity();
   const describeMember = useMemberDescription();
 
   return (
@@ -31,14 +33,20 @@ export default function MemberSummary({ account }) {
               </Text>
             )}
           </Column>
-          <StandingBadge standing={getStanding(account, today)} />
+          <StandingBadges account={account} />
         </Row>
         {wasAdmitted(account) && (
           <BalanceFigure account={account} label={t("community.balance.label")} />
         )}
       </HeroCard>
-      {isManager && <MemberContactCard account={account} />}
-      {isManager && <UnbilledDuesNotice account={account} />}
+      {isAdmin && <MemberContactCard account={account} />}
+      {isAdmin && (
+        <LinkCandidates
+          applicant={account}
+          onLinked={(memberId) => navigation.setParams({ memberId })}
+        />
+      )}
+      {isAdmin && <UnbilledDuesNotice account={account} />}
     </>
   );
 }

@@ -3,6 +3,8 @@ import StatusBadge from "../../../components/StatusBadge.js";
 
 const STANDING_TONES = {
   manager: "primary",
+  officer: "violet",
+  unbilled: "neutral",
   pending: "warning",
   left: "neutral",
   removed: "neutral",

@@ -15,7 +15,7 @@ import CheckboxIcon from "../shared/CheckboxIcon.js";
  */
 export default function AllocationList({ amountIdr, openBills, chosenBillIds, onToggle }) {
   const { t } = useTranslation();
-  const { formatBillTitle, formatPeriod } = useCommunityFormatters();
+  const { formatBillTitle, formatDueDate } = useCommunityFormatters();
   const { allocations, surplusIdr } = planAllocation(amountIdr, openBills, chosenBillIds);
   const bills = onToggle ? openBills : allocations.map(({ bill }) => bill);
 
@@ -34,7 +34,7 @@ export default function AllocationList({ amountIdr, openBills, chosenBillIds, on
         key={bill.id}
         leading={<IconTile {...BILL_KIND_TILES[bill.kind]} />}
         title={formatBillTitle(bill)}
-        subtitle={t("community.bills.dueOn", { date: formatPeriod(bill.dueDate, "dayMonth") })}
+        subtitle={t("community.bills.dueOn", { date: formatDueDate(bill.dueDate) })}
         value={formatRupiah(allocatedIdr)}
         valueTone={allocatedIdr > 0 ? "default" : "secondary"}
         trailing={

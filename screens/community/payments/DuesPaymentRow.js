@@ -10,6 +10,7 @@ import { usePaymentTitle } from "./usePaymentTitle.js";
 
 const KIND_TILES = {
   payment: { icon: "receipt-outline", tone: "success" },
+  opening: { icon: "flag-outline", tone: "primary" },
   refund: { icon: "arrow-undo-outline", tone: "warning" },
 };
 
@@ -28,7 +29,7 @@ export default function DuesPaymentRow({ payment, showsMember = false }) {
       subtitle={joinDetails(
         showsMember
           ? [formatDate(createdAt, "dayMonth"), paymentTitle]
-          : [formatDate(createdAt, "date"), t(`paymentMethods.${method}`)],
+          : [formatDate(createdAt, "date"), method && t(`paymentMethods.${method}`)],
       )}
       value={formatSignedRupiah(amountIdr)}
       valueTone={tone}

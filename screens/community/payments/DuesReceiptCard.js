@@ -22,13 +22,15 @@ export default function DuesReceiptCard({ payment }) {
         label={t("community.receipt.date")}
         value={formatDate(payment.createdAt, "dateTime")}
       />
-      <DetailRow
-        label={t("community.receipt.method")}
-        value={t(`paymentMethods.${payment.method}`)}
-      />
+      {payment.method && (
+        <DetailRow
+          label={t("community.receipt.method")}
+          value={t(`paymentMethods.${payment.method}`)}
+        />
+      )}
       <DetailRow label={t("community.receipt.recordedBy")} value={payment.staffName} />
       {note !== "" && <DetailRow label={t("common.note")} value={note} />}
-      {payment.kind === "payment" && !payment.isVoided && <Divider isDashed />}
+      {payment.kind !== "refund" && !payment.isVoided && <Divider isDashed />}
       {allocations.map((allocation) => (
         <DetailRow
           key={allocation.billId}

@@ -8,7 +8,7 @@ export function useReceiptRedirect() {
   const navigation = useNavigation();
 
   return (paymentId) => {
-    // A manager who left during the save needs the confirmation, or may record the payment again.
+    // An admin who left during the save needs the confirmation, or may record the payment again.
     if (navigation.isFocused()) navigation.replace("CommunityReceipt", { paymentId, isNew: true });
     else showToast(t("community.payments.recorded"));
   };

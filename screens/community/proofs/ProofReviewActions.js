@@ -9,7 +9,7 @@ import { acceptPaymentProof, rejectPaymentProof } from "../../../data/community/
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useReceiptRedirect } from "../payments/useReceiptRedirect.js";
 
-export default function ProofReviewActions({ proof: { id: proofId, memberName } }) {
+export default function ProofReviewActions({ proof: { id: proofId, memberName, amountIdr } }) {
   const { t } = useTranslation();
   const redirectToReceipt = useReceiptRedirect();
   const [isRejecting, setIsRejecting] = useState(false);
@@ -34,7 +34,7 @@ export default function ProofReviewActions({ proof: { id: proofId, memberName } 
           fill
           mutation={acceptPaymentProofMutation}
           label={t("community.proofs.accept")}
-          onPress={() => acceptPaymentProofMutation.run({ proofId })}
+          onPress={() => acceptPaymentProofMutation.run({ proofId, amountIdr })}
         />
       </Row>
       {isRejecting && (

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Avatar from "../../../components/Avatar.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
+import DetailRow from "../../../components/DetailRow.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import RecordScreen from "../../../components/RecordScreen.js";
@@ -17,17 +18,18 @@ import ProofAllocation from "./ProofAllocation.js";
 import ProofReviewActions from "./ProofReviewActions.js";
 import ProofStatusBadge from "./ProofStatusBadge.js";
 import ProofStatusBanner from "./ProofStatusBanner.js";
+import WithdrawProofButton from "./WithdrawProofButton.js";
 
 export default function ProofScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { community, isManager } = useCommunity();
+  const { community, membership, isAdmin } = useCommunity();
   const { formatDate } = useCommunityFormatters();
   const result = useProof(route.params.proofId);
-  const title = isManager ? t("community.proofs.reviewTitle") : t("community.proofs.title");
+  const title = isAdmin ? t("community.proofs.reviewTitle") : t("community.proofs.title");
 
   function renderFooter(proof) {
     const { status, paymentId } = proof;
-    if (status === "accepted") {
+    if (paymentId) {
       return (
         <Button
           icon="receipt-outline"
@@ -36,9 +38,9 @@ export default function ProofScreen({ navigation, route }) {
         />
       );
     }
-    if (isManager) return status === "pending" && <ProofReviewActions proof={proof} />;
+    if (isAdmin) return status === "pending" && <ProofReviewActions proof={proof} />;
     return (
-      status === "rejected" &&
+      status !== "pending" &&
       !isCommunityClosed(community) && (
         <Button
           label={t("community.proofs.sendAnother")}
@@ -52,7 +54,7 @@ export default function ProofScreen({ navigation, route }) {
     <RecordScreen title={title} result={result} skeletonHeights={[72, 320, 130]}>
       {(proof) => (
         <ScreenContainer title={title} footer={renderFooter(proof)}>
-          {proof.status === "rejected" && <ProofStatusBanner proof={proof} />}
+          {proof.status !== "pending" && <ProofStatusBanner proof={proof} />}
           <ListCard>
             <ListRow
               leading={<Avatar name={proof.memberName} />}
@@ -67,8 +69,20 @@ export default function ProofScreen({ navigation, route }) {
             <StoredPhoto photoPath={proof.photoPath} label={t("community.proofs.photo")} />
             <AmountFigure label={t("community.proofs.amount")} amountIdr={proof.amountIdr} />
             {proof.note !== "" && <Text tone="secondary">{proof.note}</Text>}
+            {proof.staffName && (
+              <DetailRow label={t("community.proofs.sentBy")} value={proof.staffName} />
+            )}
+            {proof.updatedByName && (
+              <DetailRow
+                label={t(`community.proofs.updatedBy.${proof.status}`)}
+                value={proof.updatedByName}
+              />
+            )}
           </Card>
           {proof.status === "pending" && <ProofAllocation proof={proof} />}
+          {proof.status === "pending" && proof.memberId === membership.memberId && (
+            <WithdrawProofButton proof={proof} />
+          )}
         </ScreenContainer>
       )}
     </RecordScreen>

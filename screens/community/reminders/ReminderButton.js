@@ -4,7 +4,8 @@ import { useDuesReminder } from "../../../hooks/community/useDuesReminder.js";
 
 export default function ReminderButton({ account }) {
   const { t } = useTranslation();
-  const { openReminder, mutation } = useDuesReminder();
+  const { canRemind, openReminder, mutation } = useDuesReminder();
+  if (!canRemind(account)) return null;
 
   return (
     <IconButton

@@ -21,7 +21,7 @@ const SAMPLE_DUES_IDR = 50000;
 
 function createSampleAccount(name, { duesPlan }, period) {
   const amountIdr = duesPlan?.amountIdr ?? SAMPLE_DUES_IDR;
-  return { name, balanceIdr: amountIdr, openBills: [{ period, amountIdr, paidIdr: 0 }] };
+  return { name, pendingProofs: [], openBills: [{ period, amountIdr, paidIdr: 0 }] };
 }
 
 export default function ReminderTemplateScreen({ navigation }) {

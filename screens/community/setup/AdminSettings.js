@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
-import { canBecomeManager } from "../../../domain/community/memberAccount.js";
+import { canBecomeAdmin } from "../../../domain/community/roles.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import HandoverSheet from "../members/HandoverSheet.js";
 import MemberPickerSheet from "../members/MemberPickerSheet.js";
@@ -19,7 +19,7 @@ const LINKS = [
 export default function ManagerSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { membership } = useCommunity();
+  const { membership, isManager } = useCommunity();
   const [isPicking, setIsPicking] = useState(false);
   const [successor, setSuccessor] = useState(null);
 
@@ -34,19 +34,19 @@ export default function ManagerSettings() {
             onPress={() => navigation.navigate(routeName)}
           />
         ))}
-        <ListRow
-          leading={<IconTile icon="ribbon-outline" tone="warning" />}
-          title={t("community.handover.open")}
-          subtitle={t("community.handover.hint")}
-          onPress={() => setIsPicking(true)}
-        />
+        {isManager && (
+          <ListRow
+            leading={<IconTile icon="ribbon-outline" tone="warning" />}
+            title={t("community.handover.open")}
+            subtitle={t("community.handover.hint")}
+            onPress={() => setIsPicking(true)}
+          />
+        )}
       </ListCard>
       {isPicking && (
         <MemberPickerSheet
           title={t("community.handover.pickTitle")}
-          isSelectable={(account) =>
-            canBecomeManager(account) && account.id !== membership.memberId
-          }
+          isSelectable={(account) => canBecomeAdmin(account) && account.id !== membership.memberId}
           onSelect={setSuccessor}
           onClose={() => setIsPicking(false)}
         >

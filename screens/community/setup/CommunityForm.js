@@ -1,20 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import Card from "../../../components/Card.js";
+import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
-import ListRow from "../../../components/ListRow.js";
 import SwitchField from "../../../components/SwitchField.js";
 import TimeZoneField from "../../../components/TimeZoneField.js";
 import { saveCommunity } from "../../../data/community/commands.js";
+import { isManagedBy } from "../../../domain/community/roles.js";
 import { communitySchema } from "../../../domain/community/schemas.js";
 import { selectCommunity } from "../../../hooks/community/useMemberships.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
+import BankAccountFields from "./BankAccountFields.js";
 
 const BLANK_PROFILE = {
   name: "",
@@ -37,6 +38,7 @@ export default function CommunityForm({ title, community }) {
       ? communitySchema.parse(community)
       : { ...BLANK_PROFILE, city: business.city, timeZone: activeBranch.timeZone },
   );
+  const canEditBankAccount = !community || isManagedBy(community, business.id);
   const mutation = useMutation(saveCommunity, {
     successMessage: t("community.form.saved"),
     onSuccess() {
@@ -84,26 +86,11 @@ export default function CommunityForm({ title, community }) {
           hint={t("community.form.requiresApprovalHint")}
         />
       </ListCard>
-      <Card>
-        <ListRow
-          leading={<IconTile icon="business-outline" tone="success" />}
-          title={t("community.bank.title")}
-          subtitle={t("community.bank.hint")}
-        />
-        <FormField form={form} name="bankName" label={t("community.bank.name")} />
-        <FormField
-          form={form}
-          name="bankAccountNumber"
-          label={t("community.bank.number")}
-          keyboardType="number-pad"
-        />
-        <FormField
-          form={form}
-          name="bankAccountHolder"
-          label={t("community.bank.holder")}
-          autoCapitalize="words"
-        />
-      </Card>
+      {canEditBankAccount ? (
+        <BankAccountFields form={form} />
+      ) : (
+        <Banner icon="lock-closed-outline" message={t("community.bank.managerOnly")} />
+      )}
     </FormScreen>
   );
 }

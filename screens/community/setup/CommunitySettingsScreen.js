@@ -9,13 +9,14 @@ import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import DuesSchedule from "../billing/DuesSchedule.js";
 import DuesTerms from "../billing/DuesTerms.js";
 import { joinDetails } from "../shared/joinDetails.js";
+import AdminSection from "./AdminSection.js";
 import AdminSettings from "./AdminSettings.js";
 import BankAccountCard from "./BankAccountCard.js";
 import LeaveSheet from "./LeaveSheet.js";
 
 export default function CommunitySettingsScreen() {
   const { t } = useTranslation();
-  const { community, membership, isManager } = useCommunity();
+  const { community, membership, isAdmin, isManager, isActiveMember } = useCommunity();
   const [isLeaving, setIsLeaving] = useState(false);
   const { name, city, timeZone, duesPlan } = community;
   const canLeave = !isManager && ["active", "pending"].includes(membership.status);
@@ -33,7 +34,8 @@ export default function CommunitySettingsScreen() {
         <DuesSchedule />
       </HeroCard>
       <BankAccountCard />
-      {isManager && <AdminSettings />}
+      {isActiveMember && <AdminSection />}
+      {isAdmin && <AdminSettings />}
       {canLeave && (
         <Button
           variant="dangerTonal"

@@ -17,7 +17,7 @@ import ReplaceCodeSheet from "./ReplaceCodeSheet.js";
 
 const QR_CODE_SIZE = 176;
 
-/** `joinCode` is null for a member whose business was deleted, until the manager creates one. */
+/** `joinCode` is null for a member who was unlinked or reinstated, until an admin creates one. */
 export default function JoinCodeView({ title, name, hint, joinCode, memberId }) {
   const { t } = useTranslation();
   const { community } = useCommunity();
@@ -32,7 +32,11 @@ export default function JoinCodeView({ title, name, hint, joinCode, memberId }) 
           <Button
             icon="share-outline"
             label={t("community.invite.share")}
-            onPress={() => shareText(createInvitationMessage(community, joinCode))}
+            onPress={() =>
+              shareText(
+                createInvitationMessage(community, { joinCode, memberName: memberId && name }),
+              )
+            }
           />
         ) : (
           <Button label={t("community.invite.create")} onPress={() => setIsReplacing(true)} />

@@ -47,7 +47,7 @@ export const scenarios = [
       await capture("invite-replace");
       await press("Batal");
       await press("Kembali");
-      await press("Serahkan peran pengurus");
+      await press("Serahkan peran ketua");
       await capture("handover-picker");
       await press("Akasia Laundry");
       await capture("handover");
@@ -64,7 +64,7 @@ export const scenarios = [
       await press("Tutup");
       await press("Menunggu");
       await capture("applicants");
-      await fill("Cari anggota", "zzz");
+      await fill("Nama, no. anggota, atau HP", "zzz");
       await waitForText("Tidak ada yang cocok");
       await capture("members-no-match");
       await openRoute("CommunityMember", { memberId: "cemara" });

@@ -1,23 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, waitFor } from "@testing-library/react-native";
 import { issueDues, rejectPaymentProof } from "../../../data/community/commands.js";
-import {
-  expectNoText,
-  expectText,
-  fill,
-  findLabel,
-  findText,
-  press,
-  pressTab,
-  renderApp,
-} from "../../support/app.js";
+import { expectNoText, expectText, fill, findLabel, findText, press } from "../../support/app.js";
 import { createNamedBusiness, createTestCommunity } from "../../support/community.js";
+import { expectTabBadge, openCommunityTab } from "../../support/communityScreens.js";
 import { seedDocuments } from "../../support/database.js";
-
-async function openCommunityTab(client) {
-  const app = await renderApp(client);
-  await pressTab("Komunitas");
-  return app;
-}
 
 async function createCommunityWithDues() {
   await press("Buat komunitas");
@@ -43,12 +29,6 @@ function createCommunityWithProof() {
       builder.addProof("kenanga", { id: "proof", amountIdr: 50000, createdAt: new Date() });
     },
   });
-}
-
-function expectTabBadge(text) {
-  return waitFor(() =>
-    expect(screen.getByRole("tab", { name: "Komunitas" })).toHaveAccessibilityValue({ text }),
-  );
 }
 
 test("a manager and a member go from creating a community to a receipt", async () => {
@@ -149,4 +129,34 @@ test("a rejection reaches the member's open screen with its reason", async () =>
 
   await expectText("Fotonya buram");
   await expectText("Bayar dan kirim bukti");
+});
+
+test("a member reads why the payment of their accepted proof was voided", async () => {
+  const community = await createCommunityWithProof();
+  await openCommunityTab(community.manager);
+  await press("Periksa bukti Kenanga Laundry");
+  await press("Ubah nominal");
+  await fill("Uang diterima", "45000");
+  await press("Terima nominal ini");
+  await press("Batalkan pembayaran");
+  await fill("Alasan", "Dana tidak masuk");
+  await press("Batalkan pembayaran");
+  await expectText("Pembayaran dibatalkan");
+
+  await openCommunityTab(community.member);
+
+  await expectText("Pembayaran Rp45.000 dibatalkan");
+  await expectText("Dana tidak masuk");
+});
+
+test("a member withdraws a proof", async () => {
+  const community = await createCommunityWithProof();
+  await openCommunityTab(community.member);
+
+  await press("Lihat");
+  await press("Tarik bukti");
+  await expectText("Tarik bukti ini?");
+  await press("Tarik bukti");
+
+  await expectText("Bukti Rp50.000 ditarik");
 });

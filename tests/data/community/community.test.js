@@ -11,7 +11,12 @@ let community;
 
 function listValues(buildQuery, params, fieldName, client = community.manager) {
   return listFieldValues(
-    buildQuery(client, { communityId: community.id, today: TODAY, ...params }),
+    buildQuery(client, {
+      communityId: community.id,
+      today: TODAY,
+      minSettledPeriod: "2026-01",
+      ...params,
+    }),
     fieldName,
   );
 }
@@ -44,7 +49,10 @@ beforeAll(async () => {
         createdAt: new Date("2026-02-10T09:00:00+07:00"),
       });
       builder.updateLedger("cemara", (ledger) =>
-        voidLedgerPayment(ledger, paymentId, { voidedAt: new Date("2026-03-02T09:00:00+07:00") }),
+        voidLedgerPayment(ledger, paymentId, {
+          voidedByName: "Dewi",
+          voidedAt: new Date("2026-03-02T09:00:00+07:00"),
+        }),
       );
       builder.addProof("kenanga", { id: "proof", amountIdr: 30000, createdAt });
       builder.addCashEntry({
@@ -60,6 +68,11 @@ beforeAll(async () => {
 test.each([
   ["active", "", ["Cemara Wash", "Kenanga Laundry", "Melati Laundry"]],
   ["active", "laun", ["Kenanga Laundry", "Melati Laundry"]],
+  ["active", "003", ["Cemara Wash"]],
+  ["active", "081300000103", ["Cemara Wash"]],
+  ["open", "", ["Cemara Wash", "Kenanga Laundry", "Melati Laundry", "Rina, S.Pd"]],
+  ["open", "rina", ["Rina, S.Pd"]],
+  ["admitted", "l", ["Kenanga Laundry", "Melati Laundry"]],
   ["pending", "", ["Lili Laundry"]],
   ["former", "", ["Rina, S.Pd"]],
   ["former", "rina", ["Rina, S.Pd"]],
@@ -76,6 +89,8 @@ test.each([
 test.each([
   ["", ["Cemara Wash", "Kenanga Laundry", "Melati Laundry"]],
   ["cem", ["Cemara Wash"]],
+  ["3", ["Cemara Wash"]],
+  ["081300000103", []],
 ])("a member's directory search for %j finds %j", async (searchToken, expectedNames) => {
   expect(
     await listValues(queries.queryDirectory, { searchToken }, "name", community.member),

@@ -1,4 +1,5 @@
 import {
+  assertEntryOrder,
   createCashEntry,
   createPaymentReversal,
   createReversal,
@@ -7,6 +8,8 @@ import {
   postCashEntry,
   postPaymentChanges,
 } from "../../../domain/community/cashBook.js";
+import { createYearlyStatement } from "../../../domain/community/yearlyStatement.js";
+import { createYearlyStatementDocument } from "../../../domain/community/yearlyStatementDocument.js";
 import { getErrorCode } from "../../support/errors.js";
 
 const OPENING = createCashEntry({
@@ -21,7 +24,12 @@ const EXPENSE = createCashEntry({
   amountIdr: 40000,
   date: "2026-11-05",
 });
-const PAYMENT = { id: "payment", memberName: "Kenanga", amountIdr: 50000, period: "2026-11" };
+const PAYMENT = {
+  id: "payment",
+  memberName: "Kenanga",
+  amountIdr: 50000,
+  createdAt: new Date("2026-11-03T10:00:00+07:00"),
+};
 const NOVEMBER_END = new Date("2026-11-30T23:30:00+07:00");
 const DECEMBER_START = new Date("2026-12-01T00:30:00+07:00");
 
@@ -50,7 +58,7 @@ test("a statement opens with the balance of all earlier months, and ignores late
   });
 });
 
-test("a second opening balance is refused", () => {
+test("a second opening balance is rejected", () => {
   expect(getErrorCode(() => postEntries(OPENING, OPENING))).toBe("community/opening-exists");
 });
 
@@ -118,4 +126,72 @@ test("a payment's reversal does not name the payer", () => {
   const payment = { ...PAYMENT, voidReason: "Kenanga tercatat dua kali", voidedAt: DECEMBER_START };
 
   expect(JSON.stringify(createPaymentReversal(payment, "WIB"))).not.toContain("Kenanga");
+});
+
+test("an opening balance that is dated after a dues payment is rejected", () => {
+  const cashBook = postPaymentChanges(EMPTY_CASH_BOOK, {
+    previousPayments: [],
+    payments: [PAYMENT],
+    timeZone: "WIB",
+  });
+
+  expect(
+    getErrorCode(() => assertEntryOrder(cashBook, { kind: "opening", date: "2026-11-04" })),
+  ).toBe("community/opening-not-first");
+});
+
+test("the replacement of a reversed opening balance can be dated after other entries", () => {
+  const cashBook = postEntries(OPENING, EXPENSE, reverseEntry(OPENING, DECEMBER_START));
+
+  expect(
+    getErrorCode(() => assertEntryOrder(cashBook, { kind: "opening", date: "2026-12-01" })),
+  ).toBeNull();
+});
+
+describe("a yearly statement", () => {
+  const cashBook = postEntries(
+    OPENING,
+    EXPENSE,
+    createCashEntry({ kind: "income", amountIdr: 200000, date: "2027-01-05" }),
+    createCashEntry({ kind: "expense", amountIdr: 75000, date: "2027-03-01" }),
+    reverseEntry(EXPENSE, new Date("2027-03-02T10:00:00+07:00")),
+  );
+  const overview = {
+    debtorCountByOldestDueDate: { "2027-02-10": 2 },
+    balanceIdrByDueDate: { "2027-02-10": 80000, "2027-03-10": 150000 },
+  };
+  const createYear = (year) =>
+    createYearlyStatement({ cashBook, overview, year, today: "2027-03-05" });
+
+  test("of the first year starts with the opening balance", () => {
+    expect(createYear("2026")).toMatchObject({
+      openingIdr: 1000000,
+      closingIdr: 960000,
+      months: [{ period: "2026-11" }, { period: "2026-12" }],
+    });
+  });
+
+  test("opens as the previous year closed, and lists each month so far", () => {
+    expect(createYear("2027")).toMatchObject({
+      openingIdr: 960000,
+      incomeIdr: 200000,
+      expenseIdr: 75000,
+      correctionIdr: 40000,
+      closingIdr: 1125000,
+      months: [{ closingIdr: 1160000 }, { closingIdr: 1160000 }, { closingIdr: 1125000 }],
+    });
+  });
+
+  test("counts only overdue bills as arrears", () => {
+    expect(createYear("2027").arrears).toEqual({ memberCount: 2, amountIdr: 80000 });
+  });
+
+  test("keeps the community's name as text in its document", () => {
+    const document = createYearlyStatementDocument(
+      { name: "<b>Jaksel</b>", city: "Jakarta" },
+      createYear("2027"),
+    );
+
+    expect(String(document.html)).toContain("&lt;b&gt;Jaksel&lt;/b&gt;");
+  });
 });

@@ -1,8 +1,14 @@
 import { COMMUNITY_PROFILE } from "../../../dev/demoData/CommunityBuilder.js";
 import { spellRupiah } from "../../../domain/community/amountInWords.js";
 import { createDuesReceipt } from "../../../domain/community/duesReceipt.js";
-import { createRecapMessage, createReminderMessage } from "../../../domain/community/messages.js";
-import { addNextPayment, createTwoBillLedger } from "./ledgerFixtures.js";
+import {
+  createAnnouncementMessage,
+  createInvitationMessage,
+  createRecapMessage,
+  createReminderMessage,
+} from "../../../domain/community/messages.js";
+import { addPendingProof, createPaymentProof } from "../../../domain/community/paymentProof.js";
+import { addDuesBill, addNextPayment, createTwoBillLedger } from "./ledgerFixtures.js";
 
 const ledger = addNextPayment(createTwoBillLedger(), 20000);
 
@@ -74,4 +80,36 @@ test("a recap lists the corrections that its closing balance includes", () => {
       statement,
     }),
   ).toContain("Koreksi bulan sebelumnya: −Rp50.000\n*Saldo akhir: Rp30.000*");
+});
+
+test("a reminder for Rp205.000 with Rp155.000 under review asks for Rp50.000", () => {
+  const { account } = addDuesBill(createTwoBillLedger(), "2027-03", 105000);
+  const proof = createPaymentProof(account, { id: "proof", amountIdr: 155000 });
+  const community = { ...COMMUNITY_PROFILE, reminderTemplate: "{rincian}\n{total}" };
+
+  expect(createReminderMessage(community, addPendingProof(account, proof))).toBe(
+    "- Iuran Maret 2027: Rp50.000\nRp50.000",
+  );
+});
+
+test("a personal invitation names its member", () => {
+  expect(
+    createInvitationMessage(COMMUNITY_PROFILE, {
+      joinCode: "DAHY2345",
+      memberName: "Dahlia Kiloan",
+    }),
+  ).toMatch(/^Undangan khusus untuk Dahlia Kiloan\..*DAHY-2345/s);
+});
+
+test("a meeting's message gives its time in the community's time zone", () => {
+  const meeting = { startsAt: new Date("2027-01-23T03:00:00Z"), location: "Aula Tebet" };
+
+  expect(
+    createAnnouncementMessage(COMMUNITY_PROFILE, {
+      title: "Rapat",
+      text: "Agenda",
+      meeting,
+      staffName: "Dewi",
+    }),
+  ).toContain("Hari: Sabtu, 23 Januari 2027\nPukul: 10.00 WIB\nTempat: Aula Tebet");
 });

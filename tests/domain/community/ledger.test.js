@@ -1,11 +1,20 @@
+import { createBill, getEffectiveDueDate } from "../../../domain/community/bill.js";
+import { createDuesTerms } from "../../../domain/community/billingRun.js";
 import {
+  addBill,
   refundLedgerCredit,
   reissueLedgerBill,
   voidLedgerBill,
   voidLedgerPayment,
 } from "../../../domain/community/ledger.js";
 import { getErrorCode } from "../../support/errors.js";
-import { addDuesBill, addNextPayment, createTwoBillLedger, VOID_FIELDS } from "./ledgerFixtures.js";
+import {
+  addDuesBill,
+  addNextPayment,
+  createEmptyLedger,
+  createTwoBillLedger,
+  VOID_FIELDS,
+} from "./ledgerFixtures.js";
 
 function listPaidAmounts(ledger) {
   return ledger.bills.map((bill) => bill.paidIdr);
@@ -68,7 +77,12 @@ describe("a reissued bill", () => {
     BILL_ID,
     VOID_FIELDS,
   );
-  const ledger = reissueLedgerBill(voidedLedger, BILL_ID, REISSUED_AT);
+  const ledger = reissueLedgerBill(voidedLedger, BILL_ID, {
+    amountIdr: 50000,
+    dueDate: "2027-01-10",
+    staffName: "Dewi",
+    reissuedAt: REISSUED_AT,
+  });
 
   test("is settled from credit", () => {
     expect(ledger.account).toMatchObject({ balanceIdr: 30000, creditIdr: 0 });
@@ -98,4 +112,23 @@ test("a payment that funded a refund cannot be voided", () => {
   expect(getErrorCode(() => voidLedgerPayment(ledger, "payment-1", VOID_FIELDS))).toBe(
     "community/payment-refunded",
   );
+});
+
+test("dues that were issued late are settled before the next month's", () => {
+  const ledger = addDuesBill(createEmptyLedger(), "2027-02");
+  const terms = {
+    ...createDuesTerms({ amountIdr: 50000, dueDay: 10 }, "2027-01"),
+    dueDate: "2027-02-12",
+  };
+
+  const { account } = addNextPayment(addBill(ledger, createBill(terms, ledger.account, {})), 50000);
+
+  expect(account.openBills).toMatchObject([{ period: "2027-02" }]);
+});
+
+test.each([
+  ["2027-01-05", "2027-01-05"],
+  ["2027-01-10", "2027-01-17"],
+])("dues that are due on 5 January and issued on %s are due on %s", (today, expectedDate) => {
+  expect(getEffectiveDueDate("2027-01-05", today)).toBe(expectedDate);
 });

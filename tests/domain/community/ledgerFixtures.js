@@ -5,11 +5,16 @@ import { activateAccount, createMemberAccount } from "../../../domain/community/
 
 const CREATED_AT = new Date("2027-01-08T10:00:00+07:00");
 
-export const VOID_FIELDS = { voidReason: "Salah catat", voidedAt: CREATED_AT };
+export const STAMP = { staffName: "Dewi", at: CREATED_AT };
+export const VOID_FIELDS = {
+  voidReason: "Salah catat",
+  voidedByName: "Dewi",
+  voidedAt: CREATED_AT,
+};
 
-export function createEmptyLedger(id = "kenanga") {
+export function createEmptyLedger(id = "kenanga", businessId = null) {
   const account = createMemberAccount(
-    { id, communityId: "jaksel", businessId: id, joinedAt: CREATED_AT },
+    { id, communityId: "jaksel", businessId, joinedAt: CREATED_AT },
     { name: "Kenanga Laundry", ownerName: "", phone: null, isExempt: false },
   );
   return {
@@ -21,7 +26,10 @@ export function createEmptyLedger(id = "kenanga") {
 
 export function addDuesBill(ledger, period, amountIdr = 50000) {
   const terms = createDuesTerms({ amountIdr, dueDay: 10 }, period);
-  return addBill(ledger, createBill(terms, ledger.account, CREATED_AT));
+  return addBill(
+    ledger,
+    createBill(terms, ledger.account, { staffName: "Dewi", createdAt: CREATED_AT }),
+  );
 }
 
 /** Returns a ledger with unpaid bills of Rp50.000 for January and February 2027. */

@@ -16,12 +16,13 @@ import {
   voidLedgerBill,
   voidLedgerPayment,
 } from "../../../domain/community/ledger.js";
+import { mergeLedgers } from "../../../domain/community/memberMerge.js";
 import {
   applyAccountChange,
   createOverview,
   getTotalArrears,
 } from "../../../domain/community/overview.js";
-import { addDuesBill, createEmptyLedger, VOID_FIELDS } from "./ledgerFixtures.js";
+import { addDuesBill, createEmptyLedger, STAMP, VOID_FIELDS } from "./ledgerFixtures.js";
 
 const MEMBER_IDS = ["melati", "kenanga"];
 const PERIODS = Array.from({ length: 60 }, (_, index) => shiftPeriod("2027-01", index));
@@ -34,23 +35,30 @@ function selectRecord(records, selector) {
 // Each operation leaves the ledger unchanged where it does not apply.
 const LEDGER_OPERATIONS = {
   addBill: (ledger, { period, amountIdr }) => addDuesBill(ledger, period, amountIdr),
-  addPayment(ledger, { index, period, amountIdr, selector }) {
-    const fields = { id: `payment-${index}`, receiptNumber: index, amountIdr, period };
+  addPayment(ledger, { index, now, amountIdr, selector }) {
+    const fields = { id: `payment-${index}`, receiptNumber: index, amountIdr, createdAt: now };
     return addPayment(ledger, fields, [selectRecord(ledger.bills, selector)?.id]);
   },
-  refundLedgerCredit(ledger, { index, period, amountIdr }) {
+  refundLedgerCredit(ledger, { index, now, amountIdr }) {
     const refundIdr = Math.min(amountIdr, ledger.account.creditIdr);
     return refundIdr > 0
-      ? refundLedgerCredit(ledger, { id: `refund-${index}`, amountIdr: refundIdr, period })
+      ? refundLedgerCredit(ledger, { id: `refund-${index}`, amountIdr: refundIdr, createdAt: now })
       : ledger;
   },
   voidLedgerBill(ledger, { selector }) {
     const bill = selectRecord(ledger.bills, selector);
     return bill ? voidLedgerBill(ledger, bill.id, VOID_FIELDS) : ledger;
   },
-  reissueLedgerBill(ledger, { selector, now }) {
+  reissueLedgerBill(ledger, { selector, amountIdr, now }) {
     const bill = selectRecord(ledger.bills, selector);
-    return bill ? reissueLedgerBill(ledger, bill.id, now) : ledger;
+    return bill && !bill.isDuplicate
+      ? reissueLedgerBill(ledger, bill.id, { amountIdr, dueDate: bill.dueDate, reissuedAt: now })
+      : ledger;
+  },
+  mergeDuplicate(ledger, { index, period, amountIdr, selector }) {
+    const billedPeriod = selectRecord(ledger.bills, selector)?.period ?? period;
+    const duplicate = addDuesBill(createEmptyLedger(`duplicate-${index}`), billedPeriod, amountIdr);
+    return mergeLedgers(ledger, duplicate, STAMP);
   },
   voidLedgerPayment(ledger, { selector, now }) {
     const payment = selectRecord(ledger.payments, selector);

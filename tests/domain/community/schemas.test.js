@@ -16,7 +16,7 @@ test("a bank account number loses its separators and keeps its leading zeros", (
   expect(community.bankAccountNumber).toBe("00123456789");
 });
 
-test("a bank account without its holder is refused", () => {
+test("a bank account without its holder is rejected", () => {
   expect(
     getErrorCode(() =>
       parseInput(communitySchema, { ...COMMUNITY_PROFILE, bankAccountHolder: " " }),
@@ -24,7 +24,7 @@ test("a bank account without its holder is refused", () => {
   ).toBe("community/bank-incomplete");
 });
 
-test.each(["0", "29", "1.5", "sepuluh"])("the due day %j is refused", (dueDay) => {
+test.each(["0", "29", "1.5", "sepuluh"])("the due day %j is rejected", (dueDay) => {
   const plan = { amountIdr: "50.000", dueDay, firstPeriod: "2027-01" };
 
   expect(getErrorCode(() => parseInput(duesPlanSchema, plan))).toBe("community/due-day");

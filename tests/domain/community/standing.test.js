@@ -2,10 +2,11 @@ import { getBillState } from "../../../domain/community/bill.js";
 import {
   findUnbilledPeriod,
   getArrears,
+  listStandings,
   needsReminder,
 } from "../../../domain/community/memberStanding.js";
 import { addPendingProof, createPaymentProof } from "../../../domain/community/paymentProof.js";
-import { createTwoBillLedger } from "./ledgerFixtures.js";
+import { addNextPayment, createEmptyLedger, createTwoBillLedger } from "./ledgerFixtures.js";
 
 const { account, bills } = createTwoBillLedger();
 
@@ -54,5 +55,37 @@ describe("a reminder on 5 February", () => {
 
   test("is not needed while a proof covers the arrears", () => {
     expect(needsReminder(addProof(50000), "2027-02-05", "WIB")).toBe(false);
+  });
+});
+
+describe("a member's standing in March", () => {
+  function listMarchStandings(member, issuedDuesPeriods = ["2027-01", "2027-02", "2027-03"]) {
+    return listStandings(member, {
+      community: { issuedDuesPeriods },
+      currentPeriod: "2027-03",
+      today: "2027-03-05",
+    });
+  }
+
+  const paidAccount = addNextPayment(createTwoBillLedger(), 100000).account;
+
+  test("is unbilled without any bill", () => {
+    expect(listMarchStandings(createEmptyLedger().account, [])).toEqual(["unbilled"]);
+  });
+
+  test("is unbilled when March was issued without them", () => {
+    expect(listMarchStandings(paidAccount)).toEqual(["unbilled"]);
+  });
+
+  test("is settled when their bills are paid and March has no dues", () => {
+    expect(listMarchStandings(paidAccount, ["2027-01", "2027-02"])).toEqual(["settled"]);
+  });
+
+  test("shows an exemption beside arrears", () => {
+    expect(listMarchStandings({ ...account, isExempt: true })).toEqual(["arrears", "exempt"]);
+  });
+
+  test("is rejected, not removed, for a declined applicant", () => {
+    expect(listMarchStandings({ status: "removed", memberNumber: null })).toEqual(["rejected"]);
   });
 });

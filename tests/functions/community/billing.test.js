@@ -17,12 +17,7 @@ async function listBillIds(community) {
 }
 
 function addLaterJoiner(community) {
-  return community.runAsManager("saveCommunityMember", {
-    memberId: "lili",
-    name: "Lili Laundry",
-    ownerName: "",
-    isExempt: false,
-  });
+  return community.addMember("lili", "Lili Laundry");
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -107,7 +102,7 @@ describe("issuing dues", () => {
     ]);
   });
 
-  test("by hand is refused for a month before joining", async () => {
+  test("by hand is rejected for a month before joining", async () => {
     const community = await createCallableCommunity({
       firstPeriod: "2026-01",
       prepare: (builder) => builder.issueNextDues(new Date()),
@@ -273,7 +268,7 @@ describe("a one-off bill", () => {
     saveId: "meetup",
     title: "Kopdar",
     amountIdr: 75000,
-    dueDate: "2026-12-20",
+    dueDate: "2099-12-20",
     memberIds: null,
   };
 
@@ -286,6 +281,15 @@ describe("a one-off bill", () => {
     expect(await community.list("billingRuns")).toMatchObject([
       { billCount: 3, billedIdr: 225000 },
     ]);
+  });
+
+  test("cannot be due in the past", async () => {
+    const community = await createCallableCommunity();
+
+    await expectRejection(
+      community.runAsManager("issueOneOffBill", { ...MEETUP, dueDate: "2025-12-20" }),
+      "community/past-due-date",
+    );
   });
 
   test("goes only to the chosen members", async () => {

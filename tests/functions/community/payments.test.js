@@ -39,9 +39,9 @@ test.each([
   ["addCashBookEntry", EXPENSE],
   [
     "issueOneOffBill",
-    { saveId: "meetup", title: "Kopdar", dueDate: "2026-12-20", memberIds: null },
+    { saveId: "meetup", title: "Kopdar", dueDate: "2099-12-20", memberIds: null },
   ],
-])("a retry of %s with another amount is refused", async (name, input) => {
+])("a retry of %s with another amount is rejected", async (name, input) => {
   await community.runAsManager(name, { ...input, amountIdr: 5000 });
 
   await expectRejection(
@@ -205,7 +205,8 @@ describe("a proof", () => {
 
   test("records one payment when two acceptances race", async () => {
     await community.runAsMember("submitPaymentProof", PROOF);
-    const acceptProof = () => community.runAsManager("acceptPaymentProof", { proofId: "proof" });
+    const acceptProof = () =>
+      community.runAsManager("acceptPaymentProof", { proofId: "proof", amountIdr: 50000 });
 
     await Promise.all([acceptProof(), acceptProof()]);
 
@@ -219,8 +220,41 @@ describe("a proof", () => {
     await community.runAsManager("rejectPaymentProof", { proofId: "proof", reason: "Buram" });
 
     await expectRejection(
-      community.runAsManager("acceptPaymentProof", { proofId: "proof" }),
+      community.runAsManager("acceptPaymentProof", { proofId: "proof", amountIdr: 50000 }),
       "community/proof-reviewed",
+    );
+  });
+
+  test("is recorded at the amount that the reviewer confirms", async () => {
+    await community.runAsMember("submitPaymentProof", PROOF);
+
+    await community.runAsManager("acceptPaymentProof", { proofId: "proof", amountIdr: 43500 });
+
+    expect(await readCashBalance()).toBe(43500);
+    expect(await community.read("paymentProofs/proof")).toMatchObject({
+      amountIdr: 50000,
+      acceptedIdr: 43500,
+    });
+  });
+
+  test("cannot be accepted after its withdrawal", async () => {
+    await community.runAsMember("submitPaymentProof", PROOF);
+
+    await community.runAsMember("withdrawPaymentProof", { proofId: "proof" });
+
+    expect((await readAccount()).pendingProofs).toEqual([]);
+    await expectRejection(
+      community.runAsManager("acceptPaymentProof", { proofId: "proof", amountIdr: 50000 }),
+      "community/proof-reviewed",
+    );
+  });
+
+  test("cannot be withdrawn by another member", async () => {
+    await community.runAsManager("submitPaymentProof", PROOF);
+
+    await expectRejection(
+      community.runAsMember("withdrawPaymentProof", { proofId: "proof" }),
+      "access/denied",
     );
   });
 
@@ -253,6 +287,19 @@ describe("a cash book entry", () => {
       { amountIdr: 40000, period: CURRENT_PERIOD },
     ]);
     expect(await readCashBalance()).toBe(0);
+  });
+
+  test("cannot be dated before the opening balance", async () => {
+    await community.runAsManager("addCashBookEntry", {
+      ...EXPENSE,
+      saveId: "opening",
+      kind: "opening",
+      date: "2026-04-10",
+    });
+
+    await expect(
+      community.runAsManager("addCashBookEntry", { ...EXPENSE, date: "2026-03-28" }),
+    ).rejects.toMatchObject({ code: "community/before-opening", details: { date: "2026-04-10" } });
   });
 
   test("cannot be dated in the future", async () => {

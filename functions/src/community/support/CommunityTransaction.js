@@ -1,7 +1,8 @@
+import { FieldValue } from "firebase-admin/firestore";
 import { isDeepStrictEqual } from "node:util";
 import { getBusinessDate, getBusinessMonth } from "../../../../domain/businessDate.js";
-import { assertManager } from "../../../../domain/community/community.js";
 import { OVERVIEW_ID } from "../../../../domain/community/overview.js";
+import { assertAdmin } from "../../../../domain/community/roles.js";
 import { DomainError } from "../../../../domain/DomainError.js";
 import { toRecord } from "../../../../domain/record.js";
 import { firestore } from "../../shared/firebase.js";
@@ -47,6 +48,10 @@ export class CommunityTransaction {
     return (await this.firestoreTransaction.get(query)).docs.map(toRecord);
   }
 
+  findRecords(collectionName, field, value) {
+    return this.queryRecords(this.getCollection(collectionName).where(field, "==", value));
+  }
+
   async readRecord(collectionName, id) {
     return toRecord(await this.firestoreTransaction.get(this.getReference(collectionName, id)));
   }
@@ -86,6 +91,27 @@ export class CommunityTransaction {
     this.firestoreTransaction.update(reference, Object.fromEntries(changedEntries));
   }
 
+  deleteRecord(collectionName, id) {
+    this.firestoreTransaction.delete(this.getReference(collectionName, id));
+  }
+
+  /** Adds the difference between `previousTotals` and `totals` to a record, without reading it. */
+  incrementTotals(collectionName, id, { previousTotals, totals }) {
+    const increments = Object.entries(totals)
+      .filter(([field, total]) => total !== previousTotals[field])
+      .map(([field, total]) => [field, FieldValue.increment(total - previousTotals[field])]);
+    if (increments.length === 0) return;
+    this.firestoreTransaction.update(
+      this.getReference(collectionName, id),
+      Object.fromEntries(increments),
+    );
+  }
+
+  updateRecords(collectionName, records, changes) {
+    for (const record of records)
+      this.saveRecord(collectionName, record, { ...record, ...changes });
+  }
+
   updateCommunity(changes) {
     this.community = { ...this.community, ...changes };
     this.firestoreTransaction.update(this.reference, changes);
@@ -117,10 +143,10 @@ export function runCommunityTransaction(communityId, operation) {
   });
 }
 
-/** Checks the role inside the transaction, so that a handover takes effect at once. */
-export function runManagerTransaction(communityId, staff, operation) {
+/** Checks the role inside the transaction, so that a change of roles takes effect at once. */
+export function runAdminTransaction(communityId, staff, operation) {
   return runCommunityTransaction(communityId, (transaction) => {
-    assertManager(transaction.community, staff.businessId);
+    assertAdmin(transaction.community, staff.businessId);
     return operation(transaction);
   });
 }

@@ -1,21 +1,24 @@
+import { EMPTY_ANNOUNCEMENT_STATE } from "../../../../domain/community/announcement.js";
 import { MAX_MEMBERSHIP_COUNT } from "../../../../domain/community/community.js";
 import {
   activateAccount,
+  addMemberEvent,
   createMemberAccount,
-  toDirectoryEntry,
   toMembership,
   wasAdmitted,
 } from "../../../../domain/community/memberAccount.js";
+import { addIndexFields, toDirectoryEntry } from "../../../../domain/community/memberIndex.js";
 import { applyAccountChange } from "../../../../domain/community/overview.js";
 import { DomainError } from "../../../../domain/DomainError.js";
 import { toRecord } from "../../../../domain/record.js";
 import { getBusinessReference } from "../../shared/firebase.js";
+import { revokeOfficerRole } from "./roles.js";
 
 export function getMembershipCollection(businessId) {
   return getBusinessReference(businessId).collection("memberships");
 }
 
-function getMembershipReference(transaction, businessId) {
+export function getMembershipReference(transaction, businessId) {
   return getMembershipCollection(businessId).doc(transaction.reference.id);
 }
 
@@ -26,7 +29,14 @@ export async function readBusinessAccount(transaction, businessId) {
   return membership && transaction.requireRecord("memberAccounts", membership.memberId);
 }
 
-export async function assertMembershipCapacity(transaction, businessId) {
+export async function requireBusinessAccount(transaction, businessId) {
+  const account = await readBusinessAccount(transaction, businessId);
+  if (!account)
+    throw new DomainError("access/denied", `businessId ${businessId} has no membership`);
+  return account;
+}
+
+async function assertMembershipCapacity(transaction, businessId) {
   const memberships = await transaction.queryRecords(getMembershipCollection(businessId));
   if (memberships.length >= MAX_MEMBERSHIP_COUNT) {
     throw new DomainError(
@@ -51,16 +61,24 @@ export async function prepareBusinessAccount(transaction, staff, phone) {
 
 /** Returns `account` as active. A returning member keeps their member number. */
 export function admitAccount(transaction, account) {
-  return activateAccount(account, {
-    memberNumber: account.memberNumber ?? transaction.advanceSequence("lastMemberNumber"),
-    joinedAt: transaction.now,
-    timeZone: transaction.community.timeZone,
-  });
+  return activateAccount(
+    { ...account, linkCandidates: [] },
+    {
+      memberNumber: account.memberNumber ?? transaction.advanceSequence("lastMemberNumber"),
+      joinedAt: transaction.now,
+      timeZone: transaction.community.timeZone,
+    },
+  );
+}
+
+/** Returns `account` with `event` recorded in the name of `staff`. */
+export function addStaffEvent(transaction, account, { staff, ...event }) {
+  return addMemberEvent(account, { ...event, staffName: staff.name, at: transaction.now });
 }
 
 /** Saves a change that leaves the directory entry and the membership as they are. */
 export function saveAccount(transaction, previousAccount, account) {
-  transaction.saveRecord("memberAccounts", previousAccount, account);
+  transaction.saveRecord("memberAccounts", previousAccount, addIndexFields(account));
   transaction.updateOverview(applyAccountChange(transaction.overview, previousAccount, account));
 }
 
@@ -70,36 +88,43 @@ export function saveMember(transaction, previousAccount, account) {
   const { id, ...directoryFields } = toDirectoryEntry(account);
   saveAccount(transaction, previousAccount, account);
   firestoreTransaction.set(transaction.getReference("members", id), directoryFields);
-  if (account.businessId) {
-    const reference = getMembershipReference(transaction, account.businessId);
-    firestoreTransaction.set(reference, toMembership(account, community));
-  }
-}
+  if (!account.businessId) return;
 
-export function readMemberBills(transaction, memberId) {
-  return transaction.queryRecords(
-    transaction.getCollection("bills").where("memberId", "==", memberId),
+  const isActive = account.status === "active";
+  const keepsAnnouncements = isActive && previousAccount?.businessId === account.businessId;
+  firestoreTransaction.set(
+    getMembershipReference(transaction, account.businessId),
+    { ...toMembership(account, community), ...(!keepsAnnouncements && EMPTY_ANNOUNCEMENT_STATE) },
+    { merge: true },
   );
+  if (!isActive) revokeOfficerRole(transaction, account.businessId);
 }
 
-export function updateBills(transaction, bills, changes) {
-  for (const bill of bills) transaction.saveRecord("bills", bill, { ...bill, ...changes });
+/** Deletes `account` and its directory entry. The caller handles its business's membership. */
+export function deleteMember(transaction, account) {
+  transaction.deleteRecord("members", account.id);
+  transaction.deleteRecord("memberAccounts", account.id);
+  transaction.updateOverview(applyAccountChange(transaction.overview, account, null));
 }
 
 /**
- * Ends the link between `account` and its business. An admitted member's record stays, with all
- * their `bills`; an applicant's is deleted.
+ * Ends the link between `previousAccount` and its business. An admitted member is saved as `account`
+ * and keeps their history; an applicant is deleted. `transaction` must have no writes yet.
  */
-export function unlinkAccount(transaction, account, bills) {
-  const { firestoreTransaction } = transaction;
-  firestoreTransaction.delete(getMembershipReference(transaction, account.businessId));
-  if (wasAdmitted(account)) {
-    const status = account.status === "removed" ? "removed" : "left";
-    saveMember(transaction, account, { ...account, status, businessId: null });
-    updateBills(transaction, bills, { businessId: null });
+export async function unlinkAccount(transaction, previousAccount, account = previousAccount) {
+  const { id, businessId } = previousAccount;
+  const bills = await transaction.findRecords("bills", "memberId", id);
+  transaction.firestoreTransaction.delete(getMembershipReference(transaction, businessId));
+  if (!wasAdmitted(account)) {
+    deleteMember(transaction, previousAccount);
     return;
   }
-  firestoreTransaction.delete(transaction.getReference("members", account.id));
-  firestoreTransaction.delete(transaction.getReference("memberAccounts", account.id));
-  transaction.updateOverview(applyAccountChange(transaction.overview, account, null));
+  revokeOfficerRole(transaction, businessId);
+  saveMember(transaction, previousAccount, {
+    ...account,
+    businessId: null,
+    businessName: null,
+    linkCandidates: [],
+  });
+  transaction.updateRecords("bills", bills, { businessId: null });
 }

@@ -6,7 +6,7 @@ function getJoinCodeReference(code) {
   return firestore.doc(`joinCodes/${code}`);
 }
 
-/** Returns a new code. With a `memberId`, it links a business to that member's record. */
+/** Returns a new code. With a `memberId`, a business applies with it for a link to that member. */
 export function createJoinCode(transaction, memberId = null) {
   const code = generateAccessCode();
   const fields = { communityId: transaction.reference.id, memberId };
@@ -27,8 +27,8 @@ export async function requireJoinCode(userId, code) {
 
 /** Returns the account that a personal code addresses. Only its redeemer may repeat a used code. */
 export async function requireLinkableAccount(transaction, joinCode, businessId) {
-  const account = await transaction.requireRecord("memberAccounts", joinCode.memberId);
-  if (account.joinCode !== joinCode.id && account.businessId !== businessId) {
+  const account = await transaction.readRecord("memberAccounts", joinCode.memberId);
+  if (account?.joinCode !== joinCode.id && account?.businessId !== businessId) {
     throw new DomainError("community/code-used", `code ${joinCode.id} has been redeemed`);
   }
   return account;

@@ -1,4 +1,3 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { groupBy } from "../../../../domain/collections.js";
 import { summarizeBills } from "../../../../domain/community/bill.js";
 import { CASH_BOOK_ID, postPaymentChanges } from "../../../../domain/community/cashBook.js";
@@ -9,13 +8,17 @@ export function listIds(records) {
   return records.map((record) => record.id);
 }
 
-export function saveLedger(transaction, previousLedger, ledger) {
+export function saveLedgerRecords(transaction, previousLedger, ledger) {
   for (const collectionName of ["bills", "payments"]) {
     for (const record of ledger[collectionName]) {
       const previousRecord = previousLedger[collectionName].find(({ id }) => id === record.id);
       transaction.saveRecord(collectionName, previousRecord, record);
     }
   }
+}
+
+export function saveLedger(transaction, previousLedger, ledger) {
+  saveLedgerRecords(transaction, previousLedger, ledger);
   saveAccount(transaction, previousLedger.account, ledger.account);
 }
 
@@ -23,12 +26,10 @@ export function saveLedger(transaction, previousLedger, ledger) {
 export function updateRunTotals(transaction, previousBills, bills) {
   for (const [runId, runBills] of groupBy(bills, (bill) => bill.runId)) {
     const previousTotals = summarizeBills(previousBills.filter((bill) => bill.runId === runId));
-    const increments = Object.entries(summarizeBills(runBills))
-      .filter(([field, total]) => total !== previousTotals[field])
-      .map(([field, total]) => [field, FieldValue.increment(total - previousTotals[field])]);
-    if (increments.length === 0) continue;
-    const reference = transaction.getReference("billingRuns", runId);
-    transaction.firestoreTransaction.update(reference, Object.fromEntries(increments));
+    transaction.incrementTotals("billingRuns", runId, {
+      previousTotals,
+      totals: summarizeBills(runBills),
+    });
   }
 }
 
@@ -63,6 +64,10 @@ export async function updateLedger(transaction, scope, applyChange) {
     timeZone: transaction.community.timeZone,
   });
   transaction.saveRecord("cashBook", cashBook, nextCashBook);
+}
+
+export function createVoidFields(transaction, reason, staff) {
+  return { voidReason: reason, voidedByName: staff.name, voidedAt: transaction.now };
 }
 
 /** Returns the fields that say for whom, by whom and when a payment or a refund is recorded. */
