@@ -4,6 +4,7 @@ import { MAX_PACKAGE_COUNT } from "../../domain/prepaid/catalogPackage.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 const RECENT_PACKAGE_COUNT = 30;
+const MAX_SESSION_ENTRY_COUNT = 500;
 
 export function queryPackages(client, { archived }) {
   return query(
@@ -35,6 +36,15 @@ export function queryCustomerPackages(client, customerId) {
 
 export function queryPrepaidLedger(client, customerId) {
   return queryByCustomer(client, "prepaidLedger", customerId);
+}
+
+export function querySessionPrepaidEntries(client, sessionId) {
+  return query(
+    getBusinessCollection(client, "prepaidLedger"),
+    where("sessionId", "==", sessionId),
+    orderBy("createdAt"),
+    limit(MAX_SESSION_ENTRY_COUNT),
+  );
 }
 
 export function getPrepaidEntryReference(client, entryId) {

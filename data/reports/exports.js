@@ -11,6 +11,7 @@ const PERIOD_FIELDS = {
   orders: { branchField: "originBranchId", dateField: "createdAt" },
   payments: { branchField: "branchId", dateField: "createdAt" },
   expenses: { branchField: "branchId", dateField: "date" },
+  prepaidLedger: { branchField: "branchId", dateField: "createdAt" },
 };
 
 function listExportQueries(client, { collection, period, branches }) {
@@ -29,12 +30,20 @@ function listExportQueries(client, { collection, period, branches }) {
   );
 }
 
+/** Sales include quantity packages, so their payments follow the orders. */
+function listPackageSaleQueries(client, filter) {
+  if (filter.collection !== "orders" || !filter.hasPrepaid) return [];
+  return listExportQueries(client, { ...filter, collection: "payments" }).map((paymentQuery) =>
+    query(paymentQuery, where("prepaidKind", "==", "packageSale")),
+  );
+}
+
 /**
- * Reads the records of `filter`, `{ collection, period, branches }`, one page at a time, and returns
- * `toRow(record)` for each. Returns null once `signal` is aborted.
+ * Reads the records of `filter`, `{ collection, period, branches, hasPrepaid }`, one page at a time,
+ * and returns `toRow(record)` for each. Returns null once `signal` is aborted.
  */
 export async function readExportRows(client, filter, { toRow, onProgress, signal }) {
-  const queries = listExportQueries(client, filter);
+  const queries = [...listExportQueries(client, filter), ...listPackageSaleQueries(client, filter)];
   const counts = await Promise.all(queries.map((recordQuery) => getCountFromServer(recordQuery)));
   const totalCount = sumBy(counts, (snapshot) => snapshot.data().count);
   if (totalCount === 0) {

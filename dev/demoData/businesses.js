@@ -30,6 +30,7 @@ function listBusinessDocuments(
     expenseCategories: { advertising: { name: "Iklan", isArchived: false } },
     gateway: null,
     hasChatChannel: false,
+    hasPrepaid: businessId === BUSINESSES[0].id,
     format: CURRENT_FORMAT,
     createdAt,
   };

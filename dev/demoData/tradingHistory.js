@@ -15,6 +15,7 @@ import {
   getHistoryDayCount,
   pickTradingTime,
 } from "./orderPlans.js";
+import { addExpiries, addPackageCatalog, addPrepaidEvent, createPrepaidEvents } from "./prepaid.js";
 import { addTime } from "./support.js";
 import {
   addCancellation,
@@ -161,8 +162,17 @@ export function createTradingHistory(now) {
   });
 
   customers.forEach((customer) => addRecord(records.customers, customer));
-  for (const plan of createOrderPlans({ random, now, branches, customers }))
-    playOrderPlan(records, random, plan, now);
+  addPackageCatalog(records, now);
+  const addOrderPlan = (plan) => playOrderPlan(records, random, plan, now);
+  const plans = [
+    ...createOrderPlans({ random, now, branches, customers }),
+    ...createPrepaidEvents({ random, now, branch: tebet, customers }),
+  ].sort((first, second) => first.createdAt - second.createdAt);
+  for (const plan of plans) {
+    if (plan.isPrepaid) addPrepaidEvent(records, plan, addOrderPlan);
+    else addOrderPlan(plan);
+  }
+  addExpiries(records, now);
   branches.forEach((branch) => addExpenses(records, random, branch, now));
 
   const orders = [...records.orders.values()];

@@ -10,7 +10,7 @@ import { planPayment } from "../../domain/payments/planPayment.js";
 import { planRefund } from "../../domain/payments/planRefund.js";
 import { applyWrites } from "./applyWrites.js";
 
-const BUSINESS = { pointsPerIdr: 0.01 };
+export const BUSINESS = { pointsPerIdr: 0.01, hasPrepaid: true };
 const DEFAULT_DETAILS = { pieceCount: null, fragrance: "", note: "" };
 const OPENING_IDR = 150_000;
 const COLLECTIONS = [
@@ -26,6 +26,10 @@ const COLLECTIONS = [
   "expenses",
   "orderCounters",
   "transfers",
+  "packages",
+  "customerPackages",
+  "prepaidLedger",
+  "prepaidCounters",
 ];
 
 /** Returns a Map of records, by id, for each collection. */
@@ -53,14 +57,20 @@ export function getCashSession(records, branch, at) {
   return cashSession;
 }
 
-function getCashier(branch) {
+export function getCashier(branch) {
   return { ...branch.cashier, role: "cashier", branchId: branch.id };
+}
+
+export function listCustomerPackages(records, customer) {
+  return [...records.customerPackages.values()].filter(
+    ({ customerId }) => customerId === customer.id,
+  );
 }
 
 /** Call in chronological order, so that codes follow `createdAt`. */
 export function addOrder(
   records,
-  { id, branch, customer, lines, discountIdr, details, dueAt, createdAt },
+  { id, branch, customer, lines, discountIdr, details, dueAt, createdAt, tenders = [] },
 ) {
   const counter = records.orderCounters.get(branch.id);
   const code = formatOrderCode(branch.codePrefix, (counter?.lastNumber ?? 0) + 1);
@@ -71,10 +81,17 @@ export function addOrder(
     branchId: branch.id,
     customerId: customer.id,
     pricing: calculateOrderPricing({ lines, discountIdr }),
-    tenders: [],
+    tenders,
     dueAt,
   };
-  const orderRecords = { business: BUSINESS, staff: getCashier(branch), branch, counter, customer };
+  const orderRecords = {
+    business: BUSINESS,
+    staff: getCashier(branch),
+    branch,
+    counter,
+    customer,
+    customerPackages: listCustomerPackages(records, customer),
+  };
   applyWrites(records, planOrderCreation(orderRecords, input, createdAt).writes);
   return records.orders.get(input.saveId);
 }

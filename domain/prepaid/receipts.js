@@ -27,6 +27,8 @@ const ENTRY_TITLES = {
   expiry: "Paket berakhir",
 };
 
+const SESSION_LABELS = { topUp: "Deposit", packageSale: "Paket", void: "Batal", payout: "Cair" };
+
 function formatValidThrough(validThrough) {
   return formatPeriod(validThrough, "date", "id");
 }
@@ -95,6 +97,18 @@ export function createPrepaidReceipt({ business, branch, settings, entry, voidEn
     entry.bonusDeltaIdr > 0 && createText("Bonus tidak dapat diuangkan."),
     ...createFooterBlocks(settings),
   ]);
+}
+
+/** Lists the ledger `entries` of a cash session, whose money its totals already include. */
+export function createSessionEntryBlocks(entries) {
+  if (entries.length === 0) return [];
+  return [
+    DIVIDER,
+    createText("Termasuk deposit dan paket", HEADING),
+    ...entries.map(({ kind, code, amountIdr }) =>
+      createAmountRow(`${SESSION_LABELS[kind]} ${code}`, amountIdr),
+    ),
+  ];
 }
 
 /** Returns the receipt of `entry` as a chat message. */

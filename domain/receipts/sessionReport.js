@@ -3,6 +3,7 @@ import { calculateExpectedCash } from "../cash/cashSession.js";
 import { sumBy } from "../collections.js";
 import { formatSignedRupiah } from "../money.js";
 import { PAYMENT_METHODS } from "../payments/payment.js";
+import { createSessionEntryBlocks } from "../prepaid/receipts.js";
 import {
   createAmountRow,
   createDateRow,
@@ -52,7 +53,7 @@ function createClosingBlocks({ closingCountIdr, remainderIdr, varianceIdr, closi
   ];
 }
 
-export function createSessionReport({ business, branch, cashSession }) {
+export function createSessionReport({ business, branch, cashSession, prepaidEntries = [] }) {
   const { status, staffId, staffName, openedAt, closedAt, closedById, closedByName } = cashSession;
   const isClosed = status === "closed";
   const businessDate = getBusinessDate(openedAt, branch.timeZone);
@@ -67,6 +68,7 @@ export function createSessionReport({ business, branch, cashSession }) {
     isClosed && closedById !== staffId && createRow("Ditutup oleh", closedByName),
     DIVIDER,
     ...createRevenueBlocks(cashSession),
+    ...createSessionEntryBlocks(prepaidEntries),
     DIVIDER,
     ...createExpectedCashBlocks(cashSession),
     ...(isClosed ? createClosingBlocks(cashSession) : []),

@@ -69,6 +69,7 @@ export function calculateReport({ period, summaries, cutoffSummaries = [], branc
   const currentSummaries = filterByPeriod(summaries, period);
   const totals = sumSummaries(currentSummaries);
   const figures = getFigures(totals);
+  const packageSalesIdr = totals.prepaid?.packageSale?.packageValueIdr ?? 0;
   const services = listServices(currentSummaries);
 
   return {
@@ -86,8 +87,10 @@ export function calculateReport({ period, summaries, cutoffSummaries = [], branc
     methods: listAmounts(totals.methodsIdr),
     categories: listAmounts(totals.categoriesIdr),
     services,
-    // Discounts, redemptions, fees, rounding and packages, so that the services add up to the sales.
-    salesAdjustmentIdr: figures.salesIdr - sumBy(services, ({ subtotalIdr }) => subtotalIdr),
+    packageSalesIdr,
+    // Discounts, redemptions, fees and rounding, so that the services add up to the sales.
+    salesAdjustmentIdr:
+      figures.salesIdr - packageSalesIdr - sumBy(services, ({ subtotalIdr }) => subtotalIdr),
     staff: listStaff(currentSummaries),
     branches: listBranches(currentSummaries, branches),
   };

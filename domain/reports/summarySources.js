@@ -2,6 +2,7 @@ import { listAuditContributions } from "../audit/contributions.js";
 import { listExpenseContributions } from "../expenses/contributions.js";
 import { listOrderContributions } from "../orders/contributions.js";
 import { listPaymentContributions } from "../payments/contributions.js";
+import { listPrepaidContributions } from "../prepaid/contributions.js";
 
 /** For each collection that summaries count, `(record, lookups) => contributions`. */
 const SUMMARY_SOURCES = {
@@ -9,6 +10,7 @@ const SUMMARY_SOURCES = {
   expenses: listExpenseContributions,
   orders: listOrderContributions,
   payments: listPaymentContributions,
+  prepaidLedger: listPrepaidContributions,
 };
 
 /** The collections from which `calculateSummaries` computes a business's summaries. */

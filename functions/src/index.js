@@ -8,6 +8,7 @@ export * from "./expenses/index.js";
 export * from "./marketplace/index.js";
 export * from "./messages/index.js";
 export * from "./orders/index.js";
+export * from "./prepaid/index.js";
 export * from "./reports/index.js";
 export * from "./scheduler/index.js";
 export * from "./staff/index.js";

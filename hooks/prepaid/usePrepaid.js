@@ -6,6 +6,7 @@ import {
   queryPackages,
   queryPrepaidCustomers,
   queryPrepaidLedger,
+  querySessionPrepaidEntries,
 } from "../../data/prepaid/queries.js";
 import { getBusinessDate, getPeriodRange } from "../../domain/businessDate.js";
 import { getExpiringLimit } from "../../domain/prepaid/customerPackage.js";
@@ -29,6 +30,11 @@ export function useCustomerPackages(customerId) {
 
 export function usePrepaidLedger(customerId) {
   return usePaginatedQuery("prepaidLedger", queryPrepaidLedger, customerId);
+}
+
+export function useSessionPrepaidEntries(sessionId) {
+  const params = useSession().business.hasPrepaid ? sessionId : null;
+  return useLiveQuery("sessionPrepaidEntries", querySessionPrepaidEntries, params);
 }
 
 export function usePrepaidEntry(entryId) {

@@ -6,13 +6,9 @@ import { useOrderPayments } from "../payments/useOrderPayments.js";
 import { useErrorToast } from "../useErrorMessage.js";
 import { combineResults } from "../useLiveData.js";
 import { useSession } from "../useSession.js";
+import { allowCacheMiss } from "./allowCacheMiss.js";
 import { usePrintReceipt } from "./useReceiptOutput.js";
 import { useReceiptSettings } from "./useReceiptSettings.js";
-
-/** A receipt's amounts come from the order, so offline it prints without an uncached `result`. */
-function allowCacheMiss(result) {
-  return result.error?.code === "network/no-data" ? { ...result, error: null } : result;
-}
 
 /** `data` is `{ receipt, bagLabel }`, or null for a missing order. */
 export function useOrderReceipt(orderId) {

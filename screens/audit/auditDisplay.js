@@ -1,6 +1,7 @@
 /** An event opens the route of the first of these id fields that it has, with that id. */
 const RECORD_ROUTES = {
   orderId: "OrderDetail",
+  prepaidEntryId: "PrepaidReceipt",
   expenseId: "ExpenseDetail",
   dropId: "CashDropDetail",
   sessionId: "CashSessionDetail",

@@ -4,6 +4,7 @@ import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
 import Text from "../../components/Text.js";
 import { formatSignedRupiah } from "../../domain/money.js";
+import { getSourceRoute } from "../prepaid/getSourceRoute.js";
 
 function getTile({ kind, method }) {
   if (kind !== "payment") return { icon: "arrow-undo-outline", tone: "danger" };
@@ -18,6 +19,7 @@ export default function SessionPaymentRow({ payment, time }) {
   const tile = getTile(payment);
   const lines = [
     `${time} · ${orderCode}`,
+    orderId === null && t(`prepaid.kinds.${payment.prepaidKind}`),
     kind !== "payment" && t(`cashLedger.reversals.${kind}`, { reason }),
   ];
 
@@ -33,7 +35,7 @@ export default function SessionPaymentRow({ payment, time }) {
           {t(`paymentMethods.${method}`)}
         </Text>
       }
-      onPress={() => navigation.navigate("OrderDetail", { orderId })}
+      onPress={() => navigation.navigate(...getSourceRoute(payment))}
     />
   );
 }

@@ -13,6 +13,7 @@ import { formatInteger, formatRupiah } from "../../domain/money.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import CustomerPickerSheet from "../customers/CustomerPickerSheet.js";
+import MergedBalanceRows from "../prepaid/MergedBalanceRows.js";
 
 function MergedTotals({ customers }) {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ function MergedTotals({ customers }) {
           value={formatInteger(sumField("points"))}
         />
         <DetailRow label={t("payments.balance")} value={formatRupiah(sumField("balanceIdr"))} />
+        <MergedBalanceRows customers={customers} />
       </Card>
     </Field>
   );

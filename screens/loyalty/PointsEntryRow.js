@@ -4,6 +4,7 @@ import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
 import { formatInteger } from "../../domain/money.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { getSourceRoute } from "../prepaid/getSourceRoute.js";
 
 const REASON_TILES = {
   earned: { icon: "star-outline", tone: "success" },
@@ -18,11 +19,7 @@ export default function PointsEntryRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-
-  function openSource() {
-    if (orderId) navigation.navigate("OrderDetail", { orderId });
-    else navigation.navigate("PrepaidReceipt", { prepaidEntryId });
-  }
+  const route = getSourceRoute({ orderId, prepaidEntryId });
 
   return (
     <ListRow
@@ -31,7 +28,7 @@ export default function PointsEntryRow({
       subtitle={`${orderCode} · ${formatDate(createdAt, "dayMonthTime")}`}
       value={`${delta > 0 ? "+" : ""}${formatInteger(delta)}`}
       valueTone={REASON_TILES[reason].tone}
-      onPress={openSource}
+      onPress={() => navigation.navigate(...route)}
     />
   );
 }

@@ -7,13 +7,16 @@ import ListCard from "../../components/ListCard.js";
 import SwitchField from "../../components/SwitchField.js";
 import Text from "../../components/Text.js";
 import { voidPayment } from "../../data/payments/commands.js";
+import { DEPOSIT_METHOD } from "../../domain/payments/payment.js";
 import { getAffectedSessionId } from "../../domain/payments/paymentReversal.js";
 import { voidFormSchema } from "../../domain/payments/paymentSchemas.js";
+import { getDepositPaid } from "../../domain/prepaid/orderChanges.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
+import PrepaidReturnNotice from "../prepaid/order/PrepaidReturnNotice.js";
 import ReplacementFields from "./ReplacementFields.js";
 
 function getTexts(t, { kind, isReplaced, values }) {
@@ -75,6 +78,12 @@ export default function VoidPaymentSheet({ order, payment, onClose }) {
       onClose={onClose}
     >
       <Text tone="secondary">{texts.message}</Text>
+      {method === DEPOSIT_METHOD && (
+        <PrepaidReturnNotice
+          customerName={order.customerName}
+          depositIdr={Math.min(amountIdr, getDepositPaid(order).depositPaidIdr)}
+        />
+      )}
       {cashSession?.status === "closed" && (
         <Banner
           tone="neutral"

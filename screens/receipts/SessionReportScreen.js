@@ -1,16 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { createSessionReport } from "../../domain/receipts/sessionReport.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
+import { useSessionPrepaidEntries } from "../../hooks/prepaid/usePrepaid.js";
+import { allowCacheMiss } from "../../hooks/receipts/allowCacheMiss.js";
+import { combineResults } from "../../hooks/useLiveData.js";
 import { useSession } from "../../hooks/useSession.js";
 import PrintPreviewScreen from "./PrintPreviewScreen.js";
 
 export default function SessionReportScreen({ route }) {
   const { t } = useTranslation();
   const { business, getBranch } = useSession();
-  const { data: cashSession, ...queryState } = useCashSession(route.params.sessionId);
+  const { sessionId } = route.params;
+  const { data, ...queryState } = combineResults({
+    cashSession: useCashSession(sessionId),
+    prepaidEntries: allowCacheMiss(useSessionPrepaidEntries(sessionId)),
+  });
   const report =
-    cashSession &&
-    createSessionReport({ business, branch: getBranch(cashSession.branchId), cashSession });
+    data?.cashSession &&
+    createSessionReport({ ...data, business, branch: getBranch(data.cashSession.branchId) });
 
   return (
     <PrintPreviewScreen

@@ -9,6 +9,7 @@ import Sheet from "../../components/Sheet.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
+import { useLiabilities } from "../../hooks/prepaid/usePrepaid.js";
 import { useCsvExport } from "../../hooks/reports/useCsvExport.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
@@ -26,6 +27,7 @@ const CSV_ICONS = {
   payments: "wallet-outline",
   expenses: "cash-outline",
   customers: "person-outline",
+  prepaidLedger: "ticket-outline",
 };
 
 export default function ExportSheet({ report, onClose }) {
@@ -37,7 +39,12 @@ export default function ExportSheet({ report, onClose }) {
   const branches = useSelectedBranches();
   const isOnline = useIsOnline();
   const csvExport = useCsvExport();
+  const liabilities = useLiabilities().data;
+  const { hasPrepaid } = business;
   const { period } = report;
+  const csvEntries = Object.entries(CSV_ICONS).filter(
+    ([collection]) => hasPrepaid || collection !== "prepaidLedger",
+  );
   const branchName = getBranch(selectedBranchId)?.name ?? t("common.allBranches");
   const scopeText = `${formatReportPeriod(period, formatPeriod)} · ${branchName}`;
   const csvTone = isOnline ? "success" : "neutral";
@@ -45,15 +52,15 @@ export default function ExportSheet({ report, onClose }) {
   function exportPdf() {
     const context = { t, formatPeriod, getCategoryName, businessName: business.name, scopeText };
     const title = `${t("reports.title")} ${branchName} ${period}`;
-    sharePdf({ title, ...createReportDocument(report, context) });
+    sharePdf({ title, ...createReportDocument(report, { ...context, liabilities }) });
   }
 
   function exportCsv(collection) {
     const name = t(`exports.collections.${collection}`);
     csvExport.start({
       title: collection === "customers" ? name : `${name} ${branchName} ${period}`,
-      filter: { collection, period, branches },
-      ...createCsvFormat(collection, { t, getBranch, getCategoryName }),
+      filter: { collection, period, branches, hasPrepaid },
+      ...createCsvFormat(collection, { t, getBranch, getCategoryName, hasPrepaid }),
     });
   }
 
@@ -79,7 +86,7 @@ export default function ExportSheet({ report, onClose }) {
             }
             onPress={exportPdf}
           />
-          {Object.entries(CSV_ICONS).map(([collection, icon]) => (
+          {csvEntries.map(([collection, icon]) => (
             <ListRow
               key={collection}
               leading={<IconTile icon={icon} tone={csvTone} />}

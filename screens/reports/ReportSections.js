@@ -4,6 +4,7 @@ import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
+import PrepaidReportSection from "../prepaid/PrepaidReportSection.js";
 import BranchComparison from "./BranchComparison.js";
 import BreakdownSection from "./BreakdownSection.js";
 import { describeBreakdowns } from "./reportLabels.js";
@@ -23,6 +24,7 @@ export default function ReportSections({ report }) {
       )}
       <BreakdownSection {...methods} tone="success" />
       <BreakdownSection {...categories} tone="warning" />
+      <PrepaidReportSection report={report} />
       {report.staff.length > 0 && <StaffPerformance staff={report.staff} />}
       <ListCard>
         <ListRow

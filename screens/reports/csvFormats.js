@@ -1,10 +1,12 @@
 // A column maps its name to `getCell(record, { t, getBranch, getCategoryName })`.
 import { toZonedMoment } from "../../domain/businessDate.js";
 import { sumBy } from "../../domain/collections.js";
+import { DEPOSIT_METHOD } from "../../domain/payments/payment.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { toHundredths } from "../../domain/quantity.js";
 import { isWellFormedLine } from "../../domain/reports/orderLines.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
+import { PREPAID_COLUMNS, toPackageSaleCells } from "../prepaid/prepaidCsv.js";
 
 function createOriginColumns(branchField, dateField) {
   function formatTime(record, { getBranch }, format) {
@@ -55,7 +57,7 @@ const COLUMNS = {
     kind: ({ kind }, { t }) =>
       kind === "payment" ? t("exports.payment") : t(`auditEvents.kinds.${kind}`),
     method: (payment, { t }) => t(`paymentMethods.${payment.method}`),
-    amount: (payment) => payment.amountIdr,
+    amount: ({ method, amountIdr }) => (method === DEPOSIT_METHOD ? 0 : amountIdr),
     staff: (payment) => payment.staffName,
     reason: (payment) => payment.reason,
   },
@@ -77,13 +79,26 @@ const COLUMNS = {
     points: (customer) => customer.points,
     balance: (customer) => customer.balanceIdr,
   },
+  prepaidLedger: createOriginColumns("branchId", "createdAt"),
 };
+
+function toPackageSaleRow(payment, columns, context) {
+  const cells = toPackageSaleCells(payment, context);
+  const originColumns = createOriginColumns("branchId", "createdAt");
+  return columns.map(([name]) => originColumns[name]?.(payment, context) ?? cells[name] ?? null);
+}
 
 /** Returns `{ headerRow, toRow }` for the records of `collection`. */
 export function createCsvFormat(collection, context) {
-  const columns = Object.entries(COLUMNS[collection]);
+  const columns = Object.entries({
+    ...COLUMNS[collection],
+    ...(context.hasPrepaid && PREPAID_COLUMNS[collection]),
+  });
   return {
     headerRow: columns.map(([name]) => context.t(`exports.columns.${name}`)),
-    toRow: (record) => columns.map(([, getCell]) => getCell(record, context)),
+    toRow: (record) =>
+      collection === "orders" && record.prepaidKind
+        ? toPackageSaleRow(record, columns, context)
+        : columns.map(([, getCell]) => getCell(record, context)),
   };
 }

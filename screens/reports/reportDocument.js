@@ -3,6 +3,7 @@ import { html, trustMarkup } from "../../domain/html.js";
 import { formatInteger, formatRupiah } from "../../domain/money.js";
 import { WORK_STAGES } from "../../domain/orders/workCredits.js";
 import { colors, tones } from "../../theme/index.js";
+import { listPrepaidTables } from "../prepaid/prepaidTables.js";
 import {
   describeBreakdowns,
   formatComparison,
@@ -46,7 +47,8 @@ function renderTable({ title, headers = [], rows }) {
   </section>`;
 }
 
-function listTables(report, { t, formatPeriod, getCategoryName }) {
+function listTables(report, context) {
+  const { t, formatPeriod, getCategoryName } = context;
   const unit = getPeriodUnit(report.period);
   const branchTable = {
     title: t("reports.branches"),
@@ -91,7 +93,13 @@ function listTables(report, { t, formatPeriod, getCategoryName }) {
         formatRupiah(revenueIdr),
       ]),
   };
-  return [branchTable, ...breakdownTables, staffTable, seriesTable];
+  return [
+    branchTable,
+    ...breakdownTables,
+    ...listPrepaidTables(report, context),
+    staffTable,
+    seriesTable,
+  ];
 }
 
 /** Returns `{ html, width, height }` for `sharePdf`. */

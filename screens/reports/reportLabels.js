@@ -17,7 +17,8 @@ export function formatComparison({ period, comparison: { isPartial, previousReve
 
 /** Returns the report's breakdowns as `{ title, rows }`, where a row is `{ label, amountIdr }`. */
 export function describeBreakdowns(report, { t, getCategoryName }) {
-  const { services, salesAdjustmentIdr, methods, categories } = report;
+  const { services, packageSalesIdr, salesAdjustmentIdr, methods, categories } = report;
+  const packageRow = { label: t("prepaid.report.rows.packageSale"), amountIdr: packageSalesIdr };
   const adjustmentRow = { label: t("reports.salesAdjustment"), amountIdr: salesAdjustmentIdr };
   return {
     services: {
@@ -27,6 +28,7 @@ export function describeBreakdowns(report, { t, getCategoryName }) {
           label: `${id === UNLISTED_SERVICE_ID ? t("reports.unlistedServices") : name} · ${formatQuantity(qty, unit)}`,
           amountIdr: subtotalIdr,
         })),
+        ...(packageSalesIdr === 0 ? [] : [packageRow]),
         ...(salesAdjustmentIdr === 0 ? [] : [adjustmentRow]),
       ],
     },

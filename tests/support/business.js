@@ -73,6 +73,7 @@ export async function createTestBusiness({
       expenseCategories: {},
       gateway: null,
       hasChatChannel: false,
+      hasPrepaid: false,
       format: CURRENT_FORMAT,
       createdAt: new Date(),
       ...fields,

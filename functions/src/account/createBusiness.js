@@ -16,6 +16,7 @@ const DEFAULT_SETTINGS = {
   expenseCategories: {},
   gateway: null,
   hasChatChannel: false,
+  hasPrepaid: false,
 };
 
 /** A user belongs to one business, so a repeated call returns the existing `businessId`. */

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 import DeductionsSheet from "../Deductions/DeductionsSheet.js";
 import { formatDeductions } from "../Deductions/formatDeductions.js";
 import OptionTile from "./OptionTile.js";
@@ -7,6 +8,7 @@ import OptionTile from "./OptionTile.js";
 /** The limits depend on the subtotal, so the sheet opens only once `form`'s lines are valid. */
 export default function DeductionsOption({ form, customer, deductions, onChange }) {
   const { t } = useTranslation();
+  const { applyPackages } = usePackageUse();
   const [validLines, setValidLines] = useState(null);
 
   return (
@@ -20,7 +22,7 @@ export default function DeductionsOption({ form, customer, deductions, onChange 
       />
       {validLines && (
         <DeductionsSheet
-          lines={validLines}
+          lines={applyPackages(validLines)}
           customer={customer}
           deductions={deductions}
           onChange={onChange}

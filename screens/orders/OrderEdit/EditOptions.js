@@ -9,6 +9,7 @@ import { createDeductions } from "../../../domain/orders/orderPricing.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useNow } from "../../../hooks/useNow.js";
 import { useSession } from "../../../hooks/useSession.js";
+import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 import DeductionsSheet from "../Deductions/DeductionsSheet.js";
 import { formatDeductions } from "../Deductions/formatDeductions.js";
 import DueDateSheet from "../NewOrder/DueDateSheet.js";
@@ -18,6 +19,7 @@ export default function EditOptions({ form, order, customer }) {
   const { t } = useTranslation();
   const originBranch = useSession().getBranch(order.originBranchId);
   const { formatDate } = useFormatters(originBranch.timeZone);
+  const { applyPackages } = usePackageUse();
   const now = useNow();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
@@ -57,7 +59,7 @@ export default function EditOptions({ form, order, customer }) {
       )}
       {sheet?.name === "deductions" && (
         <DeductionsSheet
-          lines={sheet.lines}
+          lines={applyPackages(sheet.lines)}
           order={order}
           customer={customer}
           deductions={deductions}

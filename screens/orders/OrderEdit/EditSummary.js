@@ -4,8 +4,10 @@ import DetailRow from "../../../components/DetailRow.js";
 import Divider from "../../../components/Divider.js";
 import { formatInteger, formatRupiah } from "../../../domain/money.js";
 import { calculateBalanceFields } from "../../../domain/orders/orderBalance.js";
+import { getDepositPaid } from "../../../domain/prepaid/orderChanges.js";
 import BalanceBanner from "../../payments/BalanceBanner.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
+import PrepaidReturnNotice from "../../prepaid/order/PrepaidReturnNotice.js";
 import DeductionRows from "../DeductionRows.js";
 import RewardSurplusNotice from "../Deductions/RewardSurplusNotice.js";
 
@@ -17,6 +19,7 @@ export default function EditSummary({ order, pricing }) {
     { ...order, ...pricing },
     order.pointsPerIdr,
   );
+  const returnedDepositIdr = Math.min(refundDueIdr, getDepositPaid(order).depositPaidIdr);
   const returnedPoints = order.pointsRedeemed - pricing.pointsRedeemed;
 
   return (
@@ -46,7 +49,8 @@ export default function EditSummary({ order, pricing }) {
       )}
       <RewardSurplusNotice pricing={pricing} />
       <BalanceBanner balanceIdr={balanceIdr} />
-      <RefundDueBanner refundDueIdr={refundDueIdr} />
+      <PrepaidReturnNotice customerName={order.customerName} depositIdr={returnedDepositIdr} />
+      <RefundDueBanner refundDueIdr={refundDueIdr - returnedDepositIdr} />
     </Card>
   );
 }

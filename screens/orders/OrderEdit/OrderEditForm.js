@@ -10,6 +10,8 @@ import { useOrderMutation } from "../../../hooks/orders/useOrderMutations.js";
 import { useFrozenValue } from "../../../hooks/useFrozenValue.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { formatLineSummary } from "../../../utils/orderDisplay.js";
+import PackageUseCard from "../../prepaid/order/PackageUseCard.js";
+import PackageUseProvider, { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 import LineEditor from "../LineEditor/LineEditor.js";
 import { useRepricing } from "../LineEditor/useRepricing.js";
 import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
@@ -19,16 +21,10 @@ import EditSummary from "./EditSummary.js";
 import { useEditedPricing } from "./useEditedPricing.js";
 import { useExpectedRevision } from "./useExpectedRevision.js";
 
-export default function OrderEditForm({ order: liveOrder, customer, services }) {
+function EditFields({ order, customer, services, mutation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const form = useSchemaForm(orderEditFormSchema, toEditFormValues(liveOrder));
-  const mutation = useOrderMutation(editOrder, liveOrder, {
-    getAmount: ({ expectedTotalIdr }) => expectedTotalIdr,
-    successMessage: t("corrections.edit.saved"),
-    onSuccess: () => navigation.goBack(),
-  });
-  const order = useFrozenValue(liveOrder, mutation.isPending || mutation.isSuccess);
+  const form = useSchemaForm(orderEditFormSchema, toEditFormValues(order));
+  const { getPackageInput } = usePackageUse();
   const { expectedRevision, isRebased } = useExpectedRevision(order, form, mutation.error);
   const { pricing, isRepriced, error } = useEditedPricing(form.control, order, customer);
   const weightConfirmation = useWeightConfirmation(saveEdit);
@@ -42,6 +38,7 @@ export default function OrderEditForm({ order: liveOrder, customer, services }) 
       expectedRevision,
       expectedTotalIdr: pricing.totalIdr,
       lines: lines.map(toLineInput),
+      ...getPackageInput(pricing.lines),
       deductions: toDeductionsInput(deductions),
       details,
       dueAt: dueAt?.toISOString() ?? null,
@@ -85,6 +82,7 @@ export default function OrderEditForm({ order: liveOrder, customer, services }) 
         branchId={order.originBranchId}
         savedLines={order.lines}
       />
+      <PackageUseCard control={form.control} />
       <EditOptions form={form} order={order} customer={customer} />
       {isRepriced && pricing && <EditSummary order={order} pricing={pricing} />}
       {isRepriced && (
@@ -100,5 +98,27 @@ export default function OrderEditForm({ order: liveOrder, customer, services }) 
       <EditDetailFields form={form} order={order} />
       {weightConfirmation.sheet}
     </FormScreen>
+  );
+}
+
+export default function OrderEditForm({ order: liveOrder, packages, ...fieldProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mutation = useOrderMutation(editOrder, liveOrder, {
+    getAmount: ({ expectedTotalIdr }) => expectedTotalIdr,
+    successMessage: t("corrections.edit.saved"),
+    onSuccess: () => navigation.goBack(),
+  });
+  const order = useFrozenValue(liveOrder, mutation.isPending || mutation.isSuccess);
+
+  return (
+    <PackageUseProvider
+      customerId={order.customerId}
+      packages={packages}
+      savedLines={order.lines}
+      mutation={mutation}
+    >
+      <EditFields order={order} mutation={mutation} {...fieldProps} />
+    </PackageUseProvider>
   );
 }

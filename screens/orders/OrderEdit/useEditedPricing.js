@@ -4,6 +4,7 @@ import { listValidLines } from "../../../domain/orders/lineDraft.js";
 import { assertEditedPricingAllowed, changesPricing } from "../../../domain/orders/orderEdit.js";
 import { calculateCorrectedPricing } from "../../../domain/orders/orderPricing.js";
 import { useSession } from "../../../hooks/useSession.js";
+import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 
 /**
  * Returns `{ pricing, isRepriced, error }` for the form's values. `pricing` is undefined while a line
@@ -12,7 +13,7 @@ import { useSession } from "../../../hooks/useSession.js";
 export function useEditedPricing(control, order, customer) {
   const { business, staff } = useSession();
   const [lineDrafts, deductions] = useWatch({ control, name: ["lines", "deductions"] });
-  const lines = listValidLines(lineDrafts);
+  const lines = usePackageUse().applyPackages(listValidLines(lineDrafts));
   if (lines.length === 0 || lines.length < lineDrafts.length) return { isRepriced: true };
 
   const { value: pricing, error: pricingError } = captureDomainError(() =>

@@ -6,6 +6,7 @@ import Text from "../../../components/Text.js";
 import { formatRupiah, formatSignedRupiah } from "../../../domain/money.js";
 import { formatQuantity, formatSignedQuantity } from "../../../domain/quantity.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
+import { getSourceRoute } from "../getSourceRoute.js";
 
 const KIND_TILES = {
   topUp: { icon: "wallet-outline", tone: "success" },
@@ -43,11 +44,7 @@ export default function PrepaidEntryRow({ entry }) {
   const { id, kind, code, orderId, orderCode, packageName, voidedEntryId, createdAt } = entry;
   const { isIncrease, change, balance } = formatChange(entry);
   const reference = [code ?? orderCode, formatDate(createdAt, "time")].filter(Boolean).join(" · ");
-
-  function openSource() {
-    if (orderId) navigation.navigate("OrderDetail", { orderId });
-    else navigation.navigate("PrepaidReceipt", { prepaidEntryId: voidedEntryId ?? id });
-  }
+  const route = getSourceRoute({ orderId, prepaidEntryId: voidedEntryId ?? id });
 
   return (
     <ListRow
@@ -61,7 +58,7 @@ export default function PrepaidEntryRow({ entry }) {
           {t("prepaid.history.balance", { balance })}
         </Text>
       }
-      onPress={openSource}
+      onPress={() => navigation.navigate(...route)}
     />
   );
 }

@@ -7,7 +7,7 @@ import {
 import { useFrozenValue } from "../../../hooks/useFrozenValue.js";
 import { useNow } from "../../../hooks/useNow.js";
 
-const PackageUseContext = createContext({ availablePackages: [] });
+const PackageUseContext = createContext(null);
 
 /**
  * Returns `{ availablePackages, usePackages, setUsePackages, applyPackages, getPackageInput }`
@@ -29,7 +29,7 @@ export default function PackageUseProvider({
   const [choice, setChoice] = useState(null);
   const [expiredIds, setExpiredIds] = useState([]);
   // A listener can deliver the reduced remainder before the save resolves.
-  const shownPackages = useFrozenValue(packages, mutation.isPending);
+  const shownPackages = useFrozenValue(packages, mutation.isPending || mutation.isSuccess);
 
   // The server's clock decides an expiry.
   const expiredId =

@@ -20,6 +20,7 @@ test("writes the business, its first branch and its owner", async () => {
     expenseCategories: {},
     gateway: null,
     hasChatChannel: false,
+    hasPrepaid: false,
     format: 2,
   });
   expect(branch).toMatchObject({

@@ -10,7 +10,8 @@ async function addCustomers({ owner }) {
   return { customerIds };
 }
 
-function compareCustomers({ customers, orders, pointsLedger, branches }) {
+function compareCustomers({ customers, orders, pointsLedger, prepaidLedger, branches }) {
+  const packageEntries = prepaidLedger.filter(({ packageChange }) => packageChange);
   const activeOrders = orders.filter((order) => order.status !== "cancelled");
   return customers.flatMap(
     ({ id: customerId, points, balanceIdr, branchBalancesIdr, orderCount, totalSpendIdr }) => [
@@ -22,7 +23,8 @@ function compareCustomers({ customers, orders, pointsLedger, branches }) {
       [
         `customer ${customerId} totalSpendIdr`,
         totalSpendIdr,
-        sumWhere(activeOrders, "totalIdr", { customerId }),
+        sumWhere(activeOrders, "totalIdr", { customerId }) +
+          sumWhere(packageEntries, "amountIdr", { customerId }),
       ],
       [
         `customer ${customerId} points by ledger`,
@@ -30,10 +32,11 @@ function compareCustomers({ customers, orders, pointsLedger, branches }) {
         sumWhere(pointsLedger, "delta", { customerId }),
       ],
       [
-        `customer ${customerId} points by orders`,
+        `customer ${customerId} points by sales`,
         points,
         sumWhere(activeOrders, "pointsEarned", { customerId }) -
-          sumWhere(activeOrders, "pointsRedeemed", { customerId }),
+          sumWhere(activeOrders, "pointsRedeemed", { customerId }) +
+          sumWhere(packageEntries, "points", { customerId }),
       ],
       [
         `customer ${customerId} balanceIdr`,
