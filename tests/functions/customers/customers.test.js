@@ -1,6 +1,6 @@
 import { deleteCustomer, updateCustomer } from "../../../data/customers/commands.js";
 import { createTestBusiness } from "../../support/business.js";
-import { addCustomer, addOrder } from "../../support/trading.js";
+import { addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 let business;
@@ -29,6 +29,8 @@ test("a renamed customer's orders match a search for the new name", async () => 
 });
 
 test("a deleted customer's orders keep the name and lose the phone", async () => {
+  await advanceToStatus(business.owner, orderId, "delivered");
+
   await deleteCustomer(business.owner, { customerId });
 
   await expectOrderFields({ customerName: "Rina Wulandari", customerPhone: null });

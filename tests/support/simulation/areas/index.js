@@ -1,5 +1,6 @@
 import { CASH_AREA } from "./cash.js";
 import { CASH_DROPS_AREA } from "./cashDrops.js";
+import { CORRECTIONS_AREA } from "./corrections.js";
 import { CUSTOMERS_AREA } from "./customers.js";
 import { EXPENSES_AREA } from "./expenses.js";
 import { ORDERS_AREA } from "./orders.js";
@@ -23,6 +24,7 @@ import { TRANSFERS_AREA } from "./transfers.js";
 export const AREAS = [
   CASH_AREA,
   CASH_DROPS_AREA,
+  CORRECTIONS_AREA,
   CUSTOMERS_AREA,
   EXPENSES_AREA,
   ORDERS_AREA,

@@ -1,13 +1,16 @@
 import { cancelOrder, createOrder, editOrder } from "../../../../data/orders/commands.js";
 import { SERVICES } from "../../../../dev/demoData/catalog.js";
-import { toLineInput } from "../../../../domain/orders/orderInputSchemas.js";
+import { changesPricing } from "../../../../domain/orders/orderEdit.js";
+import { toDeductionsInput, toLineInput } from "../../../../domain/orders/orderInputSchemas.js";
 import {
   calculateCorrectedPricing,
   calculateOrderPricing,
+  createDeductions,
   createOrderLine,
 } from "../../../../domain/orders/orderPricing.js";
 import { createTenders, pickOpenOrder, pickOrder, REASON } from "../choices.js";
 import { sumWhere } from "../sumWhere.js";
+import { listCorrectionEffects } from "./corrections.js";
 import { createPaymentEffect } from "./payments.js";
 
 // With these prices, many subtotals need rounding.
@@ -33,19 +36,24 @@ function createLines(random) {
   });
 }
 
+function pickDeductions(random) {
+  return createDeductions({
+    reward: random.nextBoolean(0.05) ? REWARD : null,
+    discountIdr: random.pickItem([0, 0, 0, 1000]),
+    discountPercent: random.nextBoolean(0.1) ? 12.5 : null,
+    pointsRedeemed: random.pickItem([0, 0, 0, 200]),
+  });
+}
+
 function createOrderInput({ random, branch, sessionId, customerIds }) {
   const lines = createLines(random);
-  const reward = random.nextBoolean(0.05) ? REWARD : null;
-  const discountIdr = random.pickItem([0, 0, 0, 1000]);
-  const pointsRedeemed = random.pickItem([0, 0, 0, 200]);
-  const { totalIdr } = calculateOrderPricing({ lines, discountIdr, pointsRedeemed, reward });
+  const deductions = pickDeductions(random);
+  const { totalIdr } = calculateOrderPricing({ lines, ...deductions });
   return {
     branchId: branch.id,
     customerId: random.pickItem(customerIds),
     lines: lines.map(toLineInput),
-    discountIdr,
-    pointsRedeemed,
-    rewardId: reward?.id ?? null,
+    ...toDeductionsInput(deductions),
     expectedTotalIdr: totalIdr,
     sessionId,
     tenders: totalIdr > 0 && random.nextBoolean(0.5) ? createTenders(random, totalIdr) : [],
@@ -53,14 +61,17 @@ function createOrderInput({ random, branch, sessionId, customerIds }) {
 }
 
 function createEditInput(context) {
-  const order = pickOrder(context, ({ status }) => status === "received");
+  const order = pickOrder(context, ({ status }) => status !== "cancelled");
   if (!order) return null;
-  const lines = createLines(context.random);
+  const deductions = pickDeductions(context.random);
+  const pricing = calculateCorrectedPricing({ ...order, deductions }, createLines(context.random));
+  if (!changesPricing(order, pricing)) return null;
   return {
     orderId: order.id,
-    lines: lines.map(toLineInput),
+    lines: pricing.lines.map(toLineInput),
+    deductions: toDeductionsInput(deductions),
     expectedRevision: order.revision,
-    expectedTotalIdr: calculateCorrectedPricing(order, lines).totalIdr,
+    expectedTotalIdr: pricing.totalIdr,
     reason: REASON,
   };
 }
@@ -73,7 +84,7 @@ function createCancellationInput(context) {
 function listOrderEffects({ id, code, corrections, status }) {
   return [
     [`order ${id} with code ${code}`, 1],
-    ...Object.keys(corrections).map((saveId) => [`edit ${saveId} of order ${id}`, 1]),
+    ...Object.keys(corrections).map((saveId) => [`correction ${saveId} of order ${id}`, 1]),
     [`cancellations of order ${id}`, status === "cancelled" ? 1 : 0],
   ];
 }
@@ -81,11 +92,13 @@ function listOrderEffects({ id, code, corrections, status }) {
 function compareOrders({ orders, payments }) {
   return orders.flatMap((order) => {
     const paidIdr = sumWhere(payments, "amountIdr", { orderId: order.id });
-    const totalIdr =
+    const payableIdr =
       sumWhere(order.lines, "subtotalIdr", {}) - order.discountIdr - order.redeemedValueIdr;
-    const owedIdr = order.status === "cancelled" ? 0 : totalIdr;
+    const totalIdr = payableIdr + order.deliveryFeeIdr + order.roundingIdr;
+    const owedIdr = (order.status === "cancelled" ? 0 : totalIdr) - order.writtenOffIdr;
     return [
       [`order ${order.code} paidIdr`, order.paidIdr, paidIdr],
+      [`order ${order.code} has a negative paidIdr`, paidIdr < 0, false],
       [`order ${order.code} totalIdr`, order.totalIdr, totalIdr],
       [`order ${order.code} balanceIdr`, order.balanceIdr, Math.max(owedIdr - paidIdr, 0)],
       [`order ${order.code} refundDueIdr`, order.refundDueIdr, Math.max(paidIdr - owedIdr, 0)],
@@ -128,7 +141,7 @@ export const ORDERS_AREA = {
       command: editOrder,
       weight: 3,
       createInput: createEditInput,
-      listEffects: ({ saveId, input }) => [[`edit ${saveId} of order ${input.orderId}`, 1]],
+      listEffects: listCorrectionEffects,
     },
     {
       command: cancelOrder,
