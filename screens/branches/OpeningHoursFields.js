@@ -11,7 +11,7 @@ import SwitchField from "../../components/SwitchField.js";
 import TextField from "../../components/TextField.js";
 import { WEEKDAYS } from "../../domain/branches/openingHours.js";
 import { spacing } from "../../theme/index.js";
-import { toggleItem } from "../community/shared/toggleItem.js";
+import { toggleItem } from "../../utils/toggleItem.js";
 
 const DEFAULT_HOURS = { opensAt: "08.00", closesAt: "21.00", closedWeekdays: [] };
 

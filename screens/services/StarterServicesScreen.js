@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import CheckboxIcon from "../../components/CheckboxIcon.js";
 import Column from "../../components/Column.js";
 import EmptyState from "../../components/EmptyState.js";
 import ErrorText from "../../components/ErrorText.js";
@@ -16,8 +17,7 @@ import { groupServices } from "../../domain/services/serviceGroups.js";
 import { STARTER_FAVORITE_IDS } from "../../domain/services/starterServices.js";
 import { useServices } from "../../hooks/services/useServices.js";
 import { useMutation } from "../../hooks/useMutation.js";
-import CheckboxIcon from "../community/shared/CheckboxIcon.js";
-import { toggleItem } from "../community/shared/toggleItem.js";
+import { toggleItem } from "../../utils/toggleItem.js";
 import ServiceGroupRow from "./ServiceGroupRow.js";
 
 export default function StarterServicesScreen({ navigation }) {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import RadioList from "../../../components/RadioList.js";
+import { toggleItem } from "../../../utils/toggleItem.js";
 import MemberPickerSheet from "../members/MemberPickerSheet.js";
-import { toggleItem } from "../shared/toggleItem.js";
 
 /** A form input whose `value` is a list of member ids, or null for every active member. */
 export default function RecipientField({ activeMemberCount, error, value, onChange }) {

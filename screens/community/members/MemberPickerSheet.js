@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
+import CheckboxIcon from "../../../components/CheckboxIcon.js";
 import Column from "../../../components/Column.js";
 import ListFooter from "../../../components/ListFooter.js";
 import NoMatchState from "../../../components/NoMatchState.js";
@@ -10,7 +11,6 @@ import Sheet from "../../../components/Sheet.js";
 import Text from "../../../components/Text.js";
 import TextButton from "../../../components/TextButton.js";
 import { useMemberAccounts } from "../../../hooks/community/useCommunityRecords.js";
-import CheckboxIcon from "../shared/CheckboxIcon.js";
 import MemberRow from "./MemberRow.js";
 
 function isAlwaysSelectable() {

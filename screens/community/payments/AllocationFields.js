@@ -7,7 +7,7 @@ import { sumBy } from "../../../domain/collections.js";
 import { getBillBalance } from "../../../domain/community/bill.js";
 import { rupiahSchema } from "../../../domain/fieldSchemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
-import { toggleItem } from "../shared/toggleItem.js";
+import { toggleItem } from "../../../utils/toggleItem.js";
 import AllocationList from "./AllocationList.js";
 
 const ADVANCE_MONTH_COUNTS = [3, 6, 12];

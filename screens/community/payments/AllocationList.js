@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import CheckboxIcon from "../../../components/CheckboxIcon.js";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
@@ -7,7 +8,6 @@ import { getBillBalance, planAllocation } from "../../../domain/community/bill.j
 import { formatRupiah } from "../../../domain/money.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
 import { BILL_KIND_TILES } from "../bills/billDisplay.js";
-import CheckboxIcon from "../shared/CheckboxIcon.js";
 
 /**
  * Previews how `amountIdr` settles `openBills`. With `onToggle(billId)` it lists every open bill

@@ -15,7 +15,7 @@ import { rupiahSchema } from "../../../domain/fieldSchemas.js";
 import { formatInteger } from "../../../domain/money.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { spacing } from "../../../theme/index.js";
-import { toggleItem } from "../../community/shared/toggleItem.js";
+import { toggleItem } from "../../../utils/toggleItem.js";
 
 function BranchPriceField({ form, index, speed, branch }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import Icon from "../../../components/Icon.js";
+import Icon from "./Icon.js";
 
 export default function CheckboxIcon({ isChecked }) {
   return (
