@@ -36,7 +36,7 @@ export default function DeliveryCard({ delivery, onAssign }) {
         {canChangeDelivery(staff, delivery) && (
           <Button
             size="small"
-            variant={delivery.needsDriver ? "primary" : "tonal"}
+            variant={delivery.needsDriver ? "tonal" : "outline"}
             label={delivery.needsDriver ? t("deliveries.assign") : t("deliveries.reassign")}
             onPress={() => onAssign(delivery)}
           />

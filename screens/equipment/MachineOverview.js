@@ -39,7 +39,7 @@ export default function MachineOverview({ machine }) {
               variant="caption"
               tone="inverse"
             >{`${t(`machines.kinds.${kind}`)} · ${branch.name}`}</Text>
-            <Text variant="headline" tone="inverse">
+            <Text variant="title" tone="inverse">
               {name}
             </Text>
           </Column>

@@ -30,7 +30,7 @@ export default function OwnBillSection({ account, latestBills }) {
       />
       {bills.length === 0 ? (
         <EmptySection
-          icon="calendar-outline"
+          illustration="calendar"
           title={t("community.history.bills.emptyTitle")}
           hint={t("community.history.bills.emptyHint")}
         />

@@ -31,7 +31,7 @@ export default function DuesPaymentListScreen({ route }) {
         result={payments}
         emptyState={
           <EmptyState
-            icon="receipt-outline"
+            illustration="receipt"
             title={t("community.history.payments.emptyTitle")}
             hint={t("community.history.payments.emptyHint")}
           />

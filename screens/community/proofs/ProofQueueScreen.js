@@ -15,7 +15,7 @@ export default function ProofQueueScreen() {
         result={proofs}
         emptyState={
           <EmptyState
-            icon="checkmark-done-outline"
+            illustration="shield"
             tone="success"
             title={t("community.proofs.emptyTitle")}
             hint={t("community.proofs.emptyHint")}
