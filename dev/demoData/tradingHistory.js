@@ -8,6 +8,7 @@ import { createRandom } from "../createRandom.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { closeEarlierSessions } from "./cash.js";
 import { BUSINESSES } from "./catalog.js";
+import { addCorrections } from "./corrections.js";
 import { createCustomers } from "./customers.js";
 import {
   createOrderPlans,
@@ -173,6 +174,7 @@ export function createTradingHistory(now) {
     else addOrderPlan(plan);
   }
   addExpiries(records, now);
+  addCorrections(records, { owner: findStaff("owner", "tebet"), now });
   branches.forEach((branch) => addExpenses(records, random, branch, now));
 
   const orders = [...records.orders.values()];
