@@ -14,6 +14,7 @@ import { getDepositPaid } from "../../domain/prepaid/orderChanges.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useFrozenValue } from "../../hooks/useFrozenValue.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import PrepaidReturnNotice from "../prepaid/order/PrepaidReturnNotice.js";
@@ -64,6 +65,8 @@ export default function VoidPaymentSheet({ order, payment, onClose }) {
     successMessage: texts.done,
     onSuccess: onClose,
   });
+  const paidIdr = useFrozenValue(order.paidIdr, mutation.isPending);
+  const isPartlyRefunded = kind === "payment" && paidIdr > 0 && paidIdr < amountIdr;
 
   return (
     <FormSheet
@@ -83,6 +86,9 @@ export default function VoidPaymentSheet({ order, payment, onClose }) {
           customerName={order.customerName}
           depositIdr={Math.min(amountIdr, getDepositPaid(order).depositPaidIdr)}
         />
+      )}
+      {isPartlyRefunded && !isReplaced && (
+        <Banner tone="warning" message={t("corrections.void.partlyRefunded", { paidIdr })} />
       )}
       {cashSession?.status === "closed" && (
         <Banner
