@@ -59,25 +59,27 @@ export default function CashSessionScreen({ navigation }) {
   }
 
   return (
-    <ScreenContainer
-      title={t("cashSession.title")}
-      isScrollable={showsOverview || !ownSession.data}
-      headerActions={
-        <IconButton
-          icon="time-outline"
-          label={t("cashSession.history")}
-          onPress={() => navigation.navigate("CashSessionHistory")}
-        />
-      }
-      toolbar={
-        isOwner &&
-        ownSession.data && (
-          <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
-        )
-      }
-      footer={isOwner && hasNoSession && <Button {...openAction} />}
-    >
-      {renderContent()}
+    <>
+      <ScreenContainer
+        title={t("cashSession.title")}
+        isScrollable={showsOverview || !ownSession.data}
+        headerActions={
+          <IconButton
+            icon="time-outline"
+            label={t("cashSession.history")}
+            onPress={() => navigation.navigate("CashSessionHistory")}
+          />
+        }
+        toolbar={
+          isOwner &&
+          ownSession.data && (
+            <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
+          )
+        }
+        footer={isOwner && hasNoSession && <Button {...openAction} />}
+      >
+        {renderContent()}
+      </ScreenContainer>
       {isOpening && (
         <OpenCashSessionSheet
           title={t("cashSession.open")}
@@ -87,6 +89,6 @@ export default function CashSessionScreen({ navigation }) {
           onClose={() => setIsOpening(false)}
         />
       )}
-    </ScreenContainer>
+    </>
   );
 }

@@ -1,26 +1,44 @@
-import { Fragment } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
 import EmptySection from "../../components/EmptySection.js";
+import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
+import ListRow from "../../components/ListRow.js";
 import QueryView from "../../components/QueryView.js";
 import SectionHeader from "../../components/SectionHeader.js";
+import { formatRupiah } from "../../domain/money.js";
+import { useCashRemainders } from "../../hooks/cash/useCashDrops.js";
 import { useOpenCashSessions } from "../../hooks/cash/useCashSessions.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useSession } from "../../hooks/useSession.js";
 import CashSessionRow from "./CashSessionRow.js";
 import ExpectedCashHero from "./ExpectedCashHero.js";
 
-function BranchSessions({ cashSessions }) {
+function BranchCash({ branch, cashSessions }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters(branch.timeZone);
+  const { data: remainders = [] } = useCashRemainders(branch.id);
 
-  if (cashSessions.length === 0) {
+  if (cashSessions.length === 0 && remainders.length === 0) {
     return <EmptySection illustration="cashRegister" title={t("cashSession.emptyTitle")} />;
   }
   return (
     <ListCard>
       {cashSessions.map((cashSession) => (
         <CashSessionRow key={cashSession.id} cashSession={cashSession} />
+      ))}
+      {remainders.map(({ id: sessionId, staffName, amountIdr, leftAt }) => (
+        <ListRow
+          key={`${sessionId}-remainder`}
+          leading={<IconTile icon="lock-closed-outline" tone="neutral" />}
+          title={t("cashRemainders.amount")}
+          subtitle={`${staffName} · ${formatDate(leftAt, "dayMonthTime")}`}
+          value={formatRupiah(amountIdr)}
+          onPress={() => navigation.navigate("CashSessionDetail", { sessionId })}
+        />
       ))}
     </ListCard>
   );
@@ -38,11 +56,12 @@ export default function OpenSessionOverview() {
       />
       <QueryView result={openSessions} skeletonHeights={[100, 100]}>
         {(cashSessions) =>
-          branches.map(({ id, name }) => (
-            <Fragment key={id}>
-              <SectionHeader title={name} />
-              <BranchSessions
-                cashSessions={cashSessions.filter(({ branchId }) => branchId === id)}
+          branches.map((branch) => (
+            <Fragment key={branch.id}>
+              <SectionHeader title={branch.name} />
+              <BranchCash
+                branch={branch}
+                cashSessions={cashSessions.filter(({ branchId }) => branchId === branch.id)}
               />
             </Fragment>
           ))
