@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
 import EmptySection from "../../components/EmptySection.js";
