@@ -7,5 +7,6 @@ const ZERO_TOTALS = { shortageIdr: 0, reversalIdr: 0, discountIdr: 0 };
 export function listStaffAuditTotals(summaries) {
   return listEntries(summaries, "staff", ZERO_TOTALS)
     .map((row) => ({ ...row, totalIdr: sumBy(Object.keys(ZERO_TOTALS), (field) => row[field]) }))
+    .filter(({ totalIdr }) => totalIdr > 0)
     .sort((first, second) => second.totalIdr - first.totalIdr);
 }

@@ -1,13 +1,16 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/Card.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
+import TextButton from "../../components/TextButton.js";
 import Touchable from "../../components/Touchable.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useStaffAuditTotals } from "../../hooks/audit/useAuditEvents.js";
 import { useResponsibleStaff } from "../../hooks/audit/useResponsibleStaff.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useSession } from "../../hooks/useSession.js";
 import { colors, radii, sizes, spacing } from "../../theme/index.js";
 
 const SEGMENT_COLORS = {
@@ -16,6 +19,7 @@ const SEGMENT_COLORS = {
   discountIdr: colors.chartViolet,
 };
 const FIELDS = Object.keys(SEGMENT_COLORS);
+const COLLAPSED_ROW_COUNT = 3;
 
 function StaffTotalsRow({ totals, maxIdr, onSelect }) {
   const { t } = useTranslation();
@@ -52,11 +56,15 @@ function StaffTotalsRow({ totals, maxIdr, onSelect }) {
   );
 }
 
-/** Shows each staff member's shortages, reversals and discounts in `month`, if there are any. */
+/** Shows the shortages, reversals and discounts in `month` of everyone but the owner who reviews. */
 export default function StaffTotalsCard({ month, onSelect }) {
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
-  const { data: rows = [] } = useStaffAuditTotals(month);
+  const { staff } = useSession();
+  const { data = [] } = useStaffAuditTotals(month);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rows = data.filter(({ id }) => id !== staff.id);
+  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   if (rows.length === 0) return null;
 
   return (
@@ -74,7 +82,7 @@ export default function StaffTotalsCard({ month, onSelect }) {
           </Row>
         ))}
       </Row>
-      {rows.map((totals) => (
+      {visibleRows.map((totals) => (
         <StaffTotalsRow
           key={totals.id}
           totals={totals}
@@ -82,13 +90,21 @@ export default function StaffTotalsCard({ month, onSelect }) {
           onSelect={onSelect}
         />
       ))}
+      {visibleRows.length < rows.length && (
+        <TextButton label={t("common.seeAll")} onPress={() => setIsExpanded(true)} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
-  row: { minHeight: sizes.touchTarget, justifyContent: "center", gap: spacing.xs },
+  row: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   name: { flex: 1 },
   segment: { minWidth: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 });

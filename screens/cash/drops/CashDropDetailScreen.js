@@ -53,7 +53,9 @@ function CashDropDetails({ cashDrop }) {
   return (
     <ScreenContainer
       title={t("cashDrops.singular")}
-      footer={isOwner && status === "pending" && <PendingDropActions cashDrop={cashDrop} />}
+      footer={
+        isOwner && status === "pending" && <PendingDropActions isPrimary cashDrop={cashDrop} />
+      }
     >
       <AmountHero
         label={t(`cashDrops.sources.${source}`)}

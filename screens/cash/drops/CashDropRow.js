@@ -18,7 +18,7 @@ export default function CashDropRow({ cashDrop, ...rowProps }) {
   return (
     <ListRow
       leading={<IconTile icon="cash-outline" tone={DROP_STATUS_TONES[status]} />}
-      subtitle={`${name} · ${branch.name} · ${formatDate(createdAt, "dayMonthTime")}`}
+      subtitle={`${name} · ${branch.name}\n${formatDate(createdAt, "dayMonthTime")}`}
       value={formatRupiah(amountIdr)}
       onPress={() => navigation.navigate("CashDropDetail", { dropId: id })}
       {...rowProps}

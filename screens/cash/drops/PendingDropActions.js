@@ -7,10 +7,11 @@ import SaveButton from "../../../components/SaveButton.js";
 import ReceivedAmountSheet from "./ReceivedAmountSheet.js";
 import { useDropConfirmation } from "./useDropConfirmation.js";
 
-export default function PendingDropActions({ cashDrop }) {
+export default function PendingDropActions({ cashDrop, isPrimary = false }) {
   const { t } = useTranslation();
   const [isEditingAmount, setIsEditingAmount] = useState(false);
   const mutation = useDropConfirmation(cashDrop);
+  const size = isPrimary ? "large" : "small";
 
   return (
     <>
@@ -18,15 +19,15 @@ export default function PendingDropActions({ cashDrop }) {
       <Row align="stretch">
         <Button
           fill
-          size="small"
+          size={size}
           variant="outline"
           label={t("cashDrops.differs")}
           onPress={() => setIsEditingAmount(true)}
         />
         <SaveButton
           fill
-          size="small"
-          variant="tonal"
+          size={size}
+          variant={isPrimary ? "primary" : "tonal"}
           mutation={mutation}
           label={t("cashDrops.confirm")}
           onPress={() => mutation.run({ receivedIdr: cashDrop.amountIdr })}
