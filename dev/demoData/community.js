@@ -211,7 +211,7 @@ function addMembersToResolve(builder, getTime) {
     linkCandidates: [{ memberId: "dahlia", reason: "phone" }],
   });
   for (const member of [
-    { id: "teratai-duplicate", name: "Teratai (Bu Wati)" },
+    { id: "teratai-duplicate", name: "Teratai Bu Wati" },
     { id: "kasturi", name: "Kasturi Laundry" },
   ]) {
     builder.addMember({ ...member, joinedAt });

@@ -7,6 +7,7 @@ import { projectOpenBills } from "../../../domain/community/paymentProof.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import BalanceFigure from "../members/BalanceFigure.js";
 import { useMemberDescription } from "../members/useMemberDescription.js";
+import { joinDetails } from "../shared/joinDetails.js";
 import CommunityHero from "./CommunityHero.js";
 
 export default function MemberHero({ account }) {
@@ -19,7 +20,12 @@ export default function MemberHero({ account }) {
   const canPay = (hasPayableBills || hasFutureDues) && !isCommunityClosed(community);
 
   return (
-    <CommunityHero subtitle={describeMember(account)}>
+    <CommunityHero
+      subtitle={joinDetails([
+        describeMember(account),
+        account.isExempt && t("community.standings.exempt"),
+      ])}
+    >
       <BalanceFigure account={account} label={t("community.home.ownBalance")} />
       {canPay && (
         <Button

@@ -82,7 +82,7 @@ test("a manager and a member go from creating a community to a receipt", async (
 test("only a new bill reaches the member as a notification and a tab badge", async () => {
   const community = await createTestCommunity();
   const { device } = await openCommunityTab(community.member);
-  await expectText("Belum ada tagihan");
+  await expectText("Belum ditagih");
 
   await seedDocuments({
     [`${community.path}/bills/linked`]: {
