@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { formatInteger } from "../domain/money.js";
 import { useInputFocus } from "../hooks/useInputFocus.js";
 import { colors, sizes, spacing } from "../theme/index.js";
-import { formatAmountText } from "../utils/formatAmountText.js";
+import { formatAmountText, toAmountText } from "../utils/formatAmountText.js";
 import ChipGroup from "./ChipGroup.js";
 import Column from "./Column.js";
 import Field from "./Field.js";
@@ -31,7 +31,7 @@ export default function AmountInput({
   ...inputProps
 }) {
   const { isFocused, focusProps } = useInputFocus(onBlur);
-  const text = typeof value === "number" ? formatInteger(value) : (value ?? "");
+  const text = toAmountText(value);
   const presetOptions = presets.map((preset) => ({
     value: formatInteger(preset.amountIdr),
     label: preset.label ?? formatInteger(preset.amountIdr),

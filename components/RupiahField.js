@@ -1,10 +1,9 @@
-import { formatInteger } from "../domain/money.js";
-import { formatAmountText } from "../utils/formatAmountText.js";
+import { formatAmountText, toAmountText } from "../utils/formatAmountText.js";
 import TextField from "./TextField.js";
 
 /** A rupiah input of ordinary size, for a form with several amounts. See AmountInput for `value`. */
 export default function RupiahField({ value, onChange, ...fieldProps }) {
-  const text = typeof value === "number" ? formatInteger(value) : (value ?? "");
+  const text = toAmountText(value);
 
   return (
     <TextField

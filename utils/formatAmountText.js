@@ -59,3 +59,8 @@ export function formatAmountText(text, previousText) {
     throw error;
   }
 }
+
+/** Returns the text of an amount input whose `value` is text, a number or unset. */
+export function toAmountText(value) {
+  return typeof value === "number" ? formatInteger(value) : (value ?? "");
+}

@@ -1,5 +1,9 @@
 import { serverTimestamp } from "firebase/firestore";
-import { branchSchema, toBranchFields } from "../../domain/branches/branch.js";
+import {
+  assertBranchUnchanged,
+  branchSchema,
+  toBranchFields,
+} from "../../domain/branches/branch.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../domain/idempotency.js";
@@ -8,7 +12,7 @@ import { getBusinessCollection, getBusinessDocument } from "../references.js";
 import { runLockedSave } from "../runLockedSave.js";
 
 /** Creates the branch `branchId`, or updates all but its codePrefix and timeZone when it exists. */
-export async function saveBranch(client, { branchId, ...input }) {
+export async function saveBranch(client, { branchId, expectedBranch, ...input }) {
   const { codePrefix, timeZone, ...settings } = toBranchFields(parseInput(branchSchema, input));
   const reference = getBusinessDocument(client, "branches", branchId);
   const lock = { lockId: "branches", query: getBusinessCollection(client, "branches") };
@@ -20,6 +24,7 @@ export async function saveBranch(client, { branchId, ...input }) {
     assertUniqueName(settings.name, takenNames, "branch/name-taken");
     if (branch) {
       assertSameInput(branch, { codePrefix, timeZone });
+      if (expectedBranch) assertBranchUnchanged(branch, expectedBranch, settings);
       transaction.update(reference, settings);
       return;
     }

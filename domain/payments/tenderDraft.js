@@ -52,7 +52,7 @@ function sumTenders(balanceIdr, tenders) {
 }
 
 /**
- * Returns `{ texts, fieldErrors, tenders, surplus, isBlank, typedIdr, payment, error }`. `texts` and
+ * Returns `{ texts, fieldErrors, tenders, hasTypedAmount, typedIdr, payment, error }`. `texts` and
  * `fieldErrors` are keyed by method. `payment` is `{ amountIdr, changeIdr }`, or undefined while
  * `draft` is invalid.
  */
@@ -79,6 +79,7 @@ export function evaluateTenderDraft(draft, balanceIdr) {
     tenders,
     surplus: split.surplus,
     isBlank: Object.values(texts).every((text) => optionalRupiahSchema.safeParse(text).data === 0),
+    hasTypedAmount: typedTexts.some((text) => /[1-9]/.test(text ?? "")),
     typedIdr: sumBy(typedTexts, toAmount),
     payment: errorEntries.length === 0 ? value : undefined,
     error,

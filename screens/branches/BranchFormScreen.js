@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
@@ -52,10 +53,16 @@ export default function BranchFormScreen({ navigation, route }) {
   const { branches, getBranch } = useSession();
   const branch = getBranch(route.params?.branchId);
   const newBranchId = useDocumentId();
+  const [expectedBranch, setExpectedBranch] = useState(branch);
   const form = useSchemaForm(branchSchema, branch ? toFormValues(branch) : BLANK_BRANCH);
   const mutation = useMutation(saveBranch, {
     successMessage: t("branches.saved"),
     onSuccess: () => navigation.goBack(),
+    onError({ code, details }) {
+      if (code !== "branch/changed") return;
+      setExpectedBranch(details.branch);
+      form.reset(toFormValues(details.branch));
+    },
   });
   const takenPrefixes = branches
     .filter(({ id }) => id !== newBranchId)
@@ -67,7 +74,9 @@ export default function BranchFormScreen({ navigation, route }) {
       form={form}
       mutation={mutation}
       submitLabel={t("branches.save")}
-      onSubmit={(values) => mutation.run({ branchId: branch?.id ?? newBranchId, ...values })}
+      onSubmit={(values) =>
+        mutation.run({ branchId: branch?.id ?? newBranchId, expectedBranch, ...values })
+      }
     >
       {branch ? (
         <>

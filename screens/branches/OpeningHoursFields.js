@@ -9,6 +9,7 @@ import ListCard from "../../components/ListCard.js";
 import Row from "../../components/Row.js";
 import SwitchField from "../../components/SwitchField.js";
 import TextField from "../../components/TextField.js";
+import TileGrid from "../../components/TileGrid.js";
 import { WEEKDAYS } from "../../domain/branches/openingHours.js";
 import { spacing } from "../../theme/index.js";
 import { toggleItem } from "../../utils/toggleItem.js";
@@ -20,17 +21,18 @@ function OpenDaysField({ label, error, value: closedWeekdays, onChange }) {
 
   return (
     <Field label={label} error={error}>
-      <Row wrap>
+      <TileGrid columnCount={4}>
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
+            fill
             label={t(`branches.weekdays.${weekday}`)}
             icon={closedWeekdays.includes(weekday) ? "close" : "checkmark"}
             isSelected={!closedWeekdays.includes(weekday)}
             onPress={() => onChange(toggleItem(closedWeekdays, weekday))}
           />
         ))}
-      </Row>
+      </TileGrid>
     </Field>
   );
 }

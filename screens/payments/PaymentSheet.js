@@ -47,7 +47,6 @@ export default function PaymentSheet({
   const balanceIdr = pendingPress?.balanceIdr ?? currentBalanceIdr;
   const form = usePaymentForm({ balanceIdr, customerId, isSaving: mutation.isPending });
   const { deposit, tenderForm, tenders, surplusToDeposit, payment } = form;
-  const hasTypedAmount = !form.isCovered && tenderForm.typedIdr > 0;
 
   function submitTenders() {
     if (!form.isDepositOnly && !tenderForm.validate()) return;
@@ -60,6 +59,13 @@ export default function PaymentSheet({
   function runSecondaryAction() {
     setLastPress({ buttonName: "secondary", balanceIdr });
     secondaryAction.onPress();
+  }
+
+  // A typed amount is never dropped: the user confirms it, or first corrects an invalid one.
+  function requestSecondaryAction() {
+    if (form.isCovered || !tenderForm.hasTypedAmount) runSecondaryAction();
+    else if (tenderForm.typedIdr > 0) setIsConfirmingAmount(true);
+    else tenderForm.validate();
   }
 
   function getButtonState(buttonName, isUnavailable = false) {
@@ -83,13 +89,13 @@ export default function PaymentSheet({
           {payment && <ChangeBanner changeIdr={payment.changeIdr} />}
           {payment && <BalanceBanner balanceIdr={balanceIdr - payment.amountIdr} />}
           <ErrorText error={mutation.error} />
-          <Row wrap align="stretch">
+          <Row align="stretch">
             {secondaryAction && (
               <Button
                 fill
                 variant="outline"
                 label={secondaryAction.label}
-                onPress={hasTypedAmount ? () => setIsConfirmingAmount(true) : runSecondaryAction}
+                onPress={requestSecondaryAction}
                 {...getButtonState("secondary")}
               />
             )}

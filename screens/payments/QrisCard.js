@@ -28,20 +28,23 @@ export default function QrisCard({ branchId, amountIdr }) {
     <Card>
       <Row wrap justify="center" gap={spacing.md}>
         <QrCode value={qris} size={CODE_SIZE} label={t("payments.qris.code", { merchantName })} />
-        <Column gap={spacing.xs} style={styles.details}>
-          <Text variant="captionStrong">{merchantName}</Text>
-          <Text variant="title" tone="primary" numberOfLines={1} adjustsFontSizeToFit>
-            {formatRupiah(amountIdr)}
+        <Column align="center" gap={spacing.xs}>
+          <Text variant="captionStrong" align="center" style={styles.merchant}>
+            {merchantName}
           </Text>
-          <Text variant="caption" tone="secondary">
-            {t("payments.qris.hint")}
+          <Text variant="title" tone="primary">
+            {formatRupiah(amountIdr)}
           </Text>
         </Column>
       </Row>
+      <Text variant="caption" tone="secondary" align="center">
+        {t("payments.qris.hint")}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { flexGrow: 1, flexBasis: 116 },
+  // Keeps a long name beside the code. Only a wide amount moves below it.
+  merchant: { maxWidth: 116 },
 });

@@ -57,6 +57,7 @@ function SplitTenderFields({ tenderForm, qrisCard }) {
             <RupiahField
               key={method}
               label={t(`paymentMethods.${method}`)}
+              variant="section"
               autoFocus={method === focusedMethod}
               value={texts[method]}
               error={fieldErrors[method]}

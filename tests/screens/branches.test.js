@@ -68,3 +68,14 @@ test("the owner gives a branch its phone, opening hours and QRIS", async () => {
     qris: DEMO_QRIS,
   });
 });
+
+test("a form shows the QRIS that another device saved, instead of erasing it", async () => {
+  await openScreen(business.owner, "BranchForm", { branchId: "depok" });
+  await fill("Radius absensi", "250");
+  await business.seed("branches/depok", { qris: DEMO_QRIS });
+
+  await press("Simpan cabang");
+
+  await expectText(/diubah di perangkat lain/);
+  await expectText("LAUNDRY CONTOH");
+});

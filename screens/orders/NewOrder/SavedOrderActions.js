@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import { usePrintOrderReceipt } from "../../../hooks/receipts/useOrderReceipt.js";
-import { spacing } from "../../../theme/index.js";
 import MessageSheet from "../../messages/MessageSheet.js";
 
 function HalfWidthButton(props) {
@@ -26,7 +25,7 @@ export default function SavedOrderActions({ orderId, order }) {
 
   return (
     <>
-      <Row wrap>
+      <Row align="stretch" gap={6}>
         <OutputButton
           icon="print-outline"
           label={t("orders.saved.print")}
@@ -61,6 +60,6 @@ export default function SavedOrderActions({ orderId, order }) {
 }
 
 const styles = StyleSheet.create({
-  output: { paddingHorizontal: spacing.sm },
+  output: { paddingHorizontal: 6 },
   half: { flexBasis: 0 },
 });

@@ -25,13 +25,10 @@ function TurnaroundField({ value, onChange, speedName, ...fieldProps }) {
     <TextField
       keyboardType="number-pad"
       selectTextOnFocus
-      suffix={t(`services.turnaroundUnits.${unit}`)}
+      suffix={t(`services.turnaroundUnits.${unit}`, { count: Number(count) || 0 })}
       action={{
         icon: "swap-vertical",
-        label: t("services.switchTurnaroundUnit", {
-          speed: speedName,
-          unit: t(`services.turnaroundUnits.${otherUnit}`),
-        }),
+        label: t(`services.switchTurnaroundUnit.${otherUnit}`, { speed: speedName }),
         onPress: () => onChange(`${count} ${otherUnit}`),
       }}
       value={count}

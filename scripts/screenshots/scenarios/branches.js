@@ -2,11 +2,13 @@ export const scenarios = [
   {
     name: "edit",
     login: "owner",
-    async run({ openRoute, press, fill, capture, waitForText }) {
+    async run({ openRoute, press, fill, capture, waitForText, scrollTo }) {
       await openRoute("BranchList");
       await capture("branches");
       await press("Tebet");
       await capture("branch-edit");
+      await scrollTo("Hari buka");
+      await capture("branch-hours");
       await press("Pindai stiker QRIS");
       await capture("branch-qris");
       await press("Tutup");

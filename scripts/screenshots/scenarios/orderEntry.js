@@ -51,7 +51,7 @@ export const scenarios = [
   {
     name: "options",
     login: "owner",
-    async run({ openRoute, press, fill, capture }) {
+    async run({ openRoute, press, fill, capture, scrollTo }) {
       await openRoute("NewOrder", { customerId: "rina" });
       await fill("Jumlah Kiloan", "3,5");
       await press(/^Siap \w{3},/);
@@ -61,6 +61,7 @@ export const scenarios = [
       await fill("Diskon", "2000");
       await capture("deductions");
       await press("Pakai potongan");
+      await scrollTo("Subtotal");
       await capture("form-owner");
       await press("Ganti pelanggan");
       await capture("change-customer");
@@ -100,19 +101,13 @@ export const scenarios = [
       await capture("saved-photo-failed");
       await page.unroute(COMMIT_URL_PATTERN);
       await press("Coba lagi");
-      await page.getByText("Menyimpan foto").waitFor({ state: "hidden" });
+      await page.getByText("Menyimpan foto").last().waitFor({ state: "hidden" });
       await capture("saved");
       await press("Selesai");
       await pressTab("Pesanan");
+      await fill("Nama, nomor HP, atau kode", "sekar");
       await press(LONG_NAME);
-      await press("Tindakan lain");
-      await press("Batalkan Tunai Rp24.500");
-      await fill("Alasan", "Salah metode bayar");
-      await capture("void");
-      await press("Batalkan pembayaran");
-      await press("Mulai cuci");
-      await waitForText(": Dicuci");
-      await press("Selesai cuci");
+      await press("Langsung siap");
       await press("Tandai siap");
       await fill("Rak", "B3");
       await capture("ready-prompt");
@@ -126,10 +121,28 @@ export const scenarios = [
       await page.unroute(COMMIT_URL_PATTERN);
       await press("Selesai");
       await press("Serahkan");
-      await waitForText(": Diserahkan");
-      await capture("delivered");
-      await scrollTo("Poin didapat");
-      await capture("delivered-notes");
+      await capture("handover-paid");
+    },
+  },
+  {
+    name: "rounding",
+    login: "member",
+    async run({ openRoute, press, fill, capture, waitForText }) {
+      await openRoute("PricingSettings");
+      await press("Rp500");
+      await press("Simpan pengaturan");
+      await waitForText("Pengaturan tersimpan");
+      await openRoute("NewOrder");
+      await fill("Cari nama atau nomor HP", "Wulan");
+      await press("Pelanggan baru");
+      await press("Simpan pelanggan");
+      await press("Kiloan");
+      await fill("Jumlah Kiloan", "3,27");
+      await capture("form-rounding");
+      await press("Lanjut bayar");
+      await press("Bayar nanti");
+      await waitForText("Pesanan tersimpan");
+      await capture("saved-rounding");
     },
   },
   {

@@ -24,7 +24,7 @@ async function addKiloanService() {
   await press("Layanan");
   await press("Tambah layanan");
   await fill("Nama layanan", "Kiloan");
-  await fill("Harga per kg", "7000");
+  await fill("Harga Reguler", "7000");
   await press("Simpan layanan");
   await expectNoText("Simpan layanan");
   await press("Kembali");

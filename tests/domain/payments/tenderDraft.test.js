@@ -43,6 +43,10 @@ test("an invalid amount blocks the payment, and is not counted as cash", () => {
   expect(Object.keys(fieldErrors)).toEqual(["qris"]);
 });
 
+test("an invalid amount counts as typed", () => {
+  expect(evaluateSplit({ qris: "10.000,5" }).hasTypedAmount).toBe(true);
+});
+
 test("a blank amount is required", () => {
   const { fieldErrors } = evaluateTenderDraft({ ...BLANK_TENDER_DRAFT, amountText: "" }, 24500);
 
