@@ -1,7 +1,9 @@
+import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness, KILOAN } from "../../support/business.js";
 import { seedDocuments } from "../../support/database.js";
+import { openScreen } from "../../support/openScreen.js";
 import { expectStoredOrder, openOrderDetail, openOrderList } from "../../support/orderScreens.js";
 import { addOrder, addOrderFor } from "../../support/trading.js";
 
@@ -61,6 +63,18 @@ test("the jump waits for the worker of a stage that has a piece rate", async () 
   await expectStoredOrder(business, orderId, {
     workCredits: { washing: { staffName: "Sari" }, packing: { staffName: "Joko" } },
   });
+});
+
+test("with piece rates, continuous scanning credits the chosen colleague", async () => {
+  await seedDocuments({ [business.path]: { pieceRateStages: ["ironing"] } });
+  const orderId = await addOrderFor(cashier, "Rina", "ironing");
+  const { scanCode } = await openScreen(cashier, "Scanner");
+  await press("Beruntun");
+
+  await press("Joko");
+  await scanCode(formatOrderLink(orderId));
+
+  await expectStoredOrder(business, orderId, { workCredits: { ironing: { staffName: "Joko" } } });
 });
 
 test("an order that becomes ready offers the rack and the message", async () => {

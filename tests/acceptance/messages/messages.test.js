@@ -108,13 +108,16 @@ test("when the channel rejects a message, the sheet offers WhatsApp", async () =
 test("a message that fails after its sheet has closed does not open WhatsApp", async () => {
   const { device, owner, openMessageSheet } = await renderAppWithOrder("cashier");
   await messages.connectChatChannel(owner, createChannelCredential());
-  const response = Promise.withResolvers();
-  jest.spyOn(messages, "sendChatNotification").mockReturnValueOnce(response.promise);
+  let rejectResponse;
+  const response = new Promise((_, reject) => {
+    rejectResponse = reject;
+  });
+  jest.spyOn(messages, "sendChatNotification").mockReturnValueOnce(response);
   await openMessageSheet();
   await press("Kirim pesan");
   await press("Tutup");
 
-  response.reject(new DomainError("network/unreachable", "the request timed out"));
+  rejectResponse(new DomainError("network/unreachable", "the request timed out"));
 
   await expectText(/^Pesan untuk Rina Wulandari \(TBT-0001\) tidak terkirim/);
   expect(device.linking.openUrl.calls).toEqual([]);
