@@ -42,8 +42,7 @@ export function useOrderTiming(order, dueStyle) {
   if (status === "ready") return describeReadyOrder(t, order, now);
   if (IN_PROGRESS_STATUSES.includes(status)) {
     const time = formatDate(dueAt, dueStyle);
-    const text = t("orders.due.summary", { time });
-    return { tone: "secondary", text, shortText: dueStyle === "time" ? time : text };
+    return { tone: "secondary", text: t("orders.due.summary", { time }), shortText: time };
   }
   return {
     tone: status === "cancelled" ? "danger" : "secondary",

@@ -2,7 +2,7 @@ export const scenarios = [
   {
     name: "list",
     login: "owner",
-    async run({ press, pressTab, fill, capture, waitForText }) {
+    async run({ press, pressTab, capture, waitForText }) {
       await pressTab("Pesanan");
       await press("Pilih cabang");
       await press("Tebet");
@@ -28,7 +28,13 @@ export const scenarios = [
       await press("Serahkan");
       await waitForText("satu per satu");
       await capture("list-selection-result");
-      await press("Selesai");
+    },
+  },
+  {
+    name: "search",
+    login: "cashier",
+    async run({ pressTab, fill, capture, waitForText }) {
+      await pressTab("Pesanan");
       await fill("Nama, nomor HP, atau kode", "0142");
       await waitForText("Masih di laundry");
       await capture("list-search");
