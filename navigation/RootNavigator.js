@@ -7,6 +7,7 @@ import { useOwnStaff, useUserRecord } from "../hooks/account/useSessionRecords.j
 import { useStoredDeviceCredential } from "../hooks/staff/useSharedDeviceStore.js";
 import { ClientContext, useClient } from "../hooks/useClient.js";
 import { setSignOutCode } from "../hooks/useSessionStore.js";
+import { hideToast } from "../hooks/useToastStore.js";
 import AccessRevokedScreen from "../screens/account/startup/AccessRevokedScreen.js";
 import StartupScreen from "../screens/account/startup/StartupScreen.js";
 import GuestNavigator from "./GuestNavigator.js";
@@ -22,6 +23,7 @@ function ForcedSignOut({ code }) {
 
   useEffect(() => {
     setSignOutCode(code);
+    hideToast();
     signOutUser(client);
   }, [client, code]);
 

@@ -52,6 +52,10 @@ export async function sendPasswordReset(client, { email, language }) {
   }
 }
 
+export function endRevokedSignIns(client) {
+  return callOperation(client, "account", "endRevokedSignIns");
+}
+
 export function endOtherSignIns(client) {
   return callOperation(client, "account", "endOtherSignIns");
 }

@@ -1,9 +1,13 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
-import { MAX_LOG_SHIFT_COUNT } from "../../domain/attendance/attendance.js";
+import { MAX_LOG_SHIFT_COUNT, MAX_SHIFT_DURATION_MS } from "../../domain/attendance/attendance.js";
 import { getPeriodRange } from "../../domain/businessDate.js";
+import { DAY_MS } from "../../domain/duration.js";
 import { callOperation } from "../callOperation.js";
 import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection } from "../references.js";
+
+const MISSED_CLOCK_OUT_LIMIT = 3;
+const MISSED_CLOCK_OUT_WINDOW_MS = 7 * DAY_MS;
 
 function queryShifts(client, ...constraints) {
   return query(
@@ -34,6 +38,19 @@ export function queryBranchShifts(client, { branchId, period, timeZones }) {
     where("at", ">=", new Date(Math.min(...ranges.map(({ start }) => start)))),
     where("at", "<", new Date(Math.max(...ranges.map(({ end }) => end)))),
     limit(MAX_LOG_SHIFT_COUNT + 1),
+  );
+}
+
+/** Returns the newest shifts of the week before `nowMs` that can no longer be clocked out. */
+export function queryMissedClockOuts(client, { branchId, nowMs }) {
+  return queryShifts(
+    client,
+    ...whereEqualUnlessNull("branchId", branchId),
+    where("clockOut", "==", null),
+    where("isVoided", "==", false),
+    where("at", ">=", new Date(nowMs - MISSED_CLOCK_OUT_WINDOW_MS)),
+    where("at", "<", new Date(nowMs - MAX_SHIFT_DURATION_MS)),
+    limit(MISSED_CLOCK_OUT_LIMIT),
   );
 }
 

@@ -14,6 +14,7 @@ import { HOUR_MS, MINUTE_MS } from "../duration.js";
 import { idSchema } from "../fieldSchemas.js";
 
 export const MAX_LOG_SHIFT_COUNT = 1500;
+export const MAX_SHIFT_DURATION_MS = 16 * HOUR_MS;
 export const INITIAL_SHIFT_FIELDS = {
   clockOut: null,
   isSuperseded: false,
@@ -22,7 +23,6 @@ export const INITIAL_SHIFT_FIELDS = {
 };
 
 const MAX_ACCURACY_M = 80;
-const MAX_SHIFT_DURATION_MS = 16 * HOUR_MS;
 const MIN_USUAL_DURATION_MS = 5 * MINUTE_MS;
 const MAX_USUAL_DURATION_MS = 12 * HOUR_MS;
 
@@ -53,6 +53,13 @@ export function isFromEarlierDate(shift, now, timeZone) {
 /** An open shift from an earlier date may be a night shift or a forgotten one, so both are allowed. */
 export function canClockIn(lastShift, now, timeZone) {
   return !canClockOut(lastShift, now) || isFromEarlierDate(lastShift, now, timeZone);
+}
+
+/** Returns false for staff who have clocked in today, or who are probably on a night shift. */
+export function shouldOfferClockIn(lastShift, now, timeZone) {
+  if (!lastShift) return true;
+  const isWorking = canClockOut(lastShift, now) && now - lastShift.at <= MAX_USUAL_DURATION_MS;
+  return !isWorking && isFromEarlierDate(lastShift, now, timeZone);
 }
 
 function assertInsideGeofence(branch, { distanceM, accuracyM }) {

@@ -2,18 +2,22 @@ import { useRef, useState } from "react";
 import {
   queryBranchShifts,
   queryLastOwnShift,
+  queryMissedClockOuts,
   queryOwnShifts,
   recordAttendance,
 } from "../../data/attendance/attendance.js";
 import { createDocumentId } from "../../data/references.js";
 import { MAX_LOG_SHIFT_COUNT } from "../../domain/attendance/attendance.js";
 import { getPeriodRange } from "../../domain/businessDate.js";
+import { HOUR_MS } from "../../domain/duration.js";
+import { OWNER_ROLES } from "../../domain/roles.js";
 import { readPosition } from "../../utils/readPosition.js";
 import { useDevice } from "../useDevice.js";
 import { useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
 import { useMutation } from "../useMutation.js";
+import { useNow } from "../useNow.js";
 import { useSelectedBranches } from "../useSelectedBranches.js";
-import { useSession } from "../useSession.js";
+import { useHasRole, useSession } from "../useSession.js";
 
 export function useOwnShifts() {
   return usePaginatedQuery("ownShifts", queryOwnShifts);
@@ -23,6 +27,14 @@ export function useOwnShifts() {
 export function useLastOwnShift() {
   const result = useLiveQuery("lastOwnShift", queryLastOwnShift);
   return { ...result, data: result.data && (result.data[0] ?? null) };
+}
+
+export function useMissedClockOuts() {
+  const { selectedBranchId: branchId } = useSession();
+  // Whole hours, so that the listener restarts only once an hour.
+  const nowMs = Math.floor(useNow() / HOUR_MS) * HOUR_MS;
+  const params = useHasRole(OWNER_ROLES) ? { branchId, nowMs } : null;
+  return useLiveQuery("missedClockOuts", queryMissedClockOuts, params, { cache: "none" });
 }
 
 /** Returns the selected branches' shifts that began in `period`, each by its branch's time zone. */

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
 import LocationError from "../../components/map/LocationError.js";
-import { isFromEarlierDate } from "../../domain/attendance/attendance.js";
+import { shouldOfferClockIn } from "../../domain/attendance/attendance.js";
 import { getCoordinates } from "../../domain/coordinates.js";
 import { useLastOwnShift, useRecordAttendance } from "../../hooks/attendance/useAttendance.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -19,7 +19,7 @@ export default function ClockInOffer({ onClose }) {
   });
 
   if (lastShift === undefined || !getCoordinates(activeBranch)) return null;
-  if (lastShift && !isFromEarlierDate(lastShift, now, activeBranch.timeZone)) return null;
+  if (!shouldOfferClockIn(lastShift, now, activeBranch.timeZone)) return null;
 
   return (
     <ConfirmSheet

@@ -1,4 +1,5 @@
 import ListCard from "../../components/ListCard.js";
+import MissedClockOutAttentionRow from "../attendance/MissedClockOutAttentionRow.js";
 import AuditAttentionRow from "../audit/AuditAttentionRow.js";
 import PendingDropAttentionRows from "../cash/drops/PendingDropAttentionRows.js";
 import LowStockAttentionRow from "../equipment/LowStockAttentionRow.js";
@@ -17,6 +18,7 @@ export default function AttentionCard({ receivables, lowStockItems, transfers })
       {transfers.length > 0 && <TransferAttentionRow transfers={transfers} />}
       {receivables && <ReceivableAttentionRow totals={receivables} />}
       {(lowStockItems.length > 0 || !receivables) && <LowStockAttentionRow items={lowStockItems} />}
+      <MissedClockOutAttentionRow />
     </ListCard>
   );
 }

@@ -3,7 +3,6 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Avatar from "../../components/Avatar.js";
 import Banner from "../../components/Banner.js";
-import Button from "../../components/Button.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import ListCard from "../../components/ListCard.js";
@@ -11,10 +10,16 @@ import ListRow from "../../components/ListRow.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
 import SwitchField from "../../components/SwitchField.js";
 import { updateStaff } from "../../data/staff/staff.js";
-import { getAccess, isActiveOwner, staffAccessSchema } from "../../domain/staff/staff.js";
+import {
+  getAccess,
+  hasSameAccess,
+  isActiveOwner,
+  staffAccessSchema,
+} from "../../domain/staff/staff.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
+import OpenSessionNotice from "../cash/OpenSessionNotice.js";
 import BranchSelectField from "./BranchSelectField.js";
 import { ROLE_STYLES } from "./roleStyles.js";
 import StaffPinSheet from "./StaffPinSheet.js";
@@ -51,22 +56,22 @@ export default function StaffAccessSheet({ staff, onClose }) {
       onSubmit={(values) => mutation.run({ staffId, expectedAccess, ...values })}
       onClose={onClose}
     >
+      {!hasSameAccess(expectedAccess, access) && (
+        <OpenSessionNotice staffId={staffId} onNavigate={onClose} />
+      )}
       <ListCard>
         <ListRow
           leading={<Avatar name={name} />}
           title={name}
           subtitle={email ?? t("pins.pinOnly")}
-          action={
-            staff.role !== "owner" && (
-              <Button
-                size="small"
-                variant="tonal"
-                label={hasPin ? t("pins.change") : t("pins.give")}
-                onPress={() => setIsSettingPin(true)}
-              />
-            )
-          }
         />
+        {staff.role !== "owner" && (
+          <ListRow
+            title={hasPin ? t("pins.change") : t("pins.give")}
+            subtitle={t("pins.changeHint")}
+            onPress={() => setIsSettingPin(true)}
+          />
+        )}
         <FormField
           form={form}
           name="active"

@@ -1,6 +1,7 @@
-import { expectText, press, renderApp } from "../support/app.js";
+import { expectText, fill, press, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
 import { openScreen } from "../support/openScreen.js";
+import { addCashSession } from "../support/trading.js";
 
 let business;
 
@@ -51,6 +52,41 @@ test("the owner changes a role and a branch", async () => {
     role: "driver",
     branchId: "depok",
   });
+});
+
+test("the owner is told when another owner has changed the access", async () => {
+  const cashier = await business.addStaff("cashier");
+  await openScreen(business.owner, "StaffList");
+  await press("Sari");
+  await press("Kurir");
+  await business.seed(`staff/${cashier.userId}`, { active: false });
+
+  await press("Simpan akses");
+
+  await expectText(/^Pemilik lain baru saja mengubah akses ini/);
+  expect((await business.read(`staff/${cashier.userId}`)).active).toBe(false);
+});
+
+test("changing a cashier's access offers to close their open cash session", async () => {
+  await addCashSession(await business.addStaff("cashier"));
+  await openScreen(business.owner, "StaffList");
+  await press("Sari");
+
+  await press("Kurir");
+
+  await expectText("Tutup kasir");
+});
+
+test("the owner gives a PIN to staff who have an email", async () => {
+  await business.addStaff("cashier");
+  await openScreen(business.owner, "StaffList");
+  await press("Sari");
+
+  await press("Beri PIN");
+  await fill("PIN baru", "730551");
+  await press("Simpan PIN");
+
+  await expectText("Ganti PIN");
 });
 
 test("deactivated staff leave for another business", async () => {

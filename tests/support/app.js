@@ -1,6 +1,13 @@
 // Drives the whole app through its native screens. Labels are Indonesian unless `language` is set.
 import { createNavigationContainerRef } from "@react-navigation/native";
-import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { disableNetwork } from "firebase/firestore";
 import App from "../../App.js";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
@@ -115,7 +122,7 @@ export async function renderApp(
   client,
   { device = createFakeDevice(), language = "id", isOnline = true, address } = {},
 ) {
-  cleanup();
+  await cleanupAsync();
   const { auth, firestore, functions } = client
     ? await createSecondClient(client, { address })
     : createTestFirebase({ address });

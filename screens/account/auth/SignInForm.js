@@ -8,8 +8,9 @@ import FormField from "../../../components/FormField.js";
 import PasswordField from "../../../components/PasswordField.js";
 import SaveButton from "../../../components/SaveButton.js";
 import TextButton from "../../../components/TextButton.js";
-import { signInUser } from "../../../data/account/auth.js";
+import { endRevokedSignIns, signInUser } from "../../../data/account/auth.js";
 import { signInSchema } from "../../../domain/account/account.js";
+import { useClient } from "../../../hooks/useClient.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { spacing } from "../../../theme/index.js";
@@ -22,9 +23,16 @@ function isCredentialError(error) {
 
 export default function SignInForm() {
   const { t } = useTranslation();
+  const client = useClient();
   const [isResettingPassword, setIsResettingPassword] = useState(false);
   const form = useSchemaForm(signInSchema, { email: "", password: "" });
   const mutation = useMutation(signInUser, {
+    onSuccess() {
+      // A failure does not concern this sign-in, and revoked ID tokens expire within an hour.
+      endRevokedSignIns(client).catch((error) =>
+        console.warn(`endRevokedSignIns failed with code ${error.code}`),
+      );
+    },
     onError(error) {
       if (isCredentialError(error)) form.setError("password", { message: error.code });
     },

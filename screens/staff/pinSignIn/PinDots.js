@@ -28,7 +28,7 @@ export default function PinDots({ digitCount, isLoading }) {
 }
 
 const styles = StyleSheet.create({
-  row: { height: 20, marginTop: -spacing.xs, marginBottom: spacing.xs },
+  row: { height: 20 },
   dot: { width: 16, height: 16, backgroundColor: colors.inputBorder, borderRadius: radii.pill },
   filled: { backgroundColor: colors.primary },
 });

@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Column from "../../../components/Column.js";
 import Text from "../../../components/Text.js";
 import { signInWithPin } from "../../../data/staff/sharedDevices.js";
 import { PIN_LENGTH } from "../../../domain/staff/pin.js";
@@ -12,6 +14,7 @@ import {
 import { useErrorMessage } from "../../../hooks/useErrorMessage.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { setSignOutCode } from "../../../hooks/useSessionStore.js";
+import { spacing } from "../../../theme/index.js";
 import PinDots from "./PinDots.js";
 import PinKeypad from "./PinKeypad.js";
 import StaffTiles from "./StaffTiles.js";
@@ -32,9 +35,15 @@ export default function PinSignInForm({ staffList, onOutdated }) {
   });
   const { error, isPending } = mutation;
   const staff = staffList.find(({ id }) => id === staffId);
-  const prompt = staff
-    ? t("pins.prompt", { name: getShortName(staff, staffList) })
-    : t("pins.selectName");
+
+  function getPrompt() {
+    if (mutation.isDisabled) return t("pins.offline");
+    // A sign-in saves nothing, so `mayHaveCommitted` does not apply.
+    if (error) return getErrorMessage({ code: error.code, details: error.details });
+    return staff
+      ? t("pins.prompt", { name: getShortName(staff, staffList) })
+      : t("pins.selectName");
+  }
 
   function selectStaff(id) {
     setStaffId(id);
@@ -60,11 +69,12 @@ export default function PinSignInForm({ staffList, onOutdated }) {
         disabled={isPending}
         onSelect={selectStaff}
       />
-      <Text aria-live="polite" tone={error ? "danger" : "secondary"} align="center">
-        {/* A sign-in saves nothing, so `mayHaveCommitted` does not apply. */}
-        {error ? getErrorMessage({ code: error.code, details: error.details }) : prompt}
-      </Text>
-      <PinDots digitCount={pin.length} isLoading={isPending} />
+      <Column gap={spacing.md} style={styles.prompt}>
+        <Text aria-live="polite" tone={error ? "danger" : "secondary"} align="center">
+          {getPrompt()}
+        </Text>
+        <PinDots digitCount={pin.length} isLoading={isPending} />
+      </Column>
       <PinKeypad
         value={pin}
         disabled={!staff || isPending || mutation.isDisabled}
@@ -76,3 +86,7 @@ export default function PinSignInForm({ staffList, onOutdated }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, justifyContent: "center" },
+});

@@ -2,6 +2,7 @@ import {
   addShift,
   editShift,
   queryBranchShifts,
+  queryMissedClockOuts,
   voidShift,
 } from "../../../data/attendance/attendance.js";
 import { createTestBusiness } from "../../support/business.js";
@@ -50,6 +51,19 @@ test("an added shift is in its staff member's branch", async () => {
     "Joko",
   ]);
 });
+
+test.each(["tebet", null])(
+  "only a shift without a clock-out is missed, for branchId %s",
+  async (branchId) => {
+    await addOperatorShift({ shiftId: "evening", times: createTimes("18:00", null) });
+
+    const params = { branchId, nowMs: Date.parse("2025-01-08") };
+
+    expect(await listFieldValues(queryMissedClockOuts(business.owner, params), "clockOut")).toEqual(
+      [null],
+    );
+  },
+);
 
 test("an edit keeps the previous times, and is an audit event", async () => {
   await editShift(business.owner, createCorrection({ correctionId: "edit" }));

@@ -1,5 +1,6 @@
 import {
   getShiftDuration,
+  shouldOfferClockIn,
   summarizeShifts,
   validateAttendance,
 } from "../../../domain/attendance/attendance.js";
@@ -67,6 +68,14 @@ test.each([
   ["23 hours after clock-in", { lastShift: FORGOTTEN_SHIFT }, "attendance/not-clocked-in"],
 ])("clock-out %s", (name, input, expected) => {
   expect(getOutcome({ kind: "out", ...input })).toBe(expected);
+});
+
+test.each([
+  ["a forgotten clock-out", true, AFTERNOON_SHIFT],
+  ["today's shift", false, OPEN_SHIFT],
+  ["a night shift", false, OVERNIGHT_SHIFT],
+])("the offer to clock in with %s is %s", (name, expected, lastShift) => {
+  expect(shouldOfferClockIn(lastShift, NOW, "WIB")).toBe(expected);
 });
 
 test("totals only closed shifts, for each staff member", () => {

@@ -8,6 +8,7 @@ import { createTestCommunity } from "../../support/community.js";
 import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
 import { expectRejection } from "../../support/errors.js";
 import { addProduct, createTestPhoto } from "../../support/marketplace.js";
+import { addPinStaff, createPinClient, registerTestDevice } from "../../support/sharedDevices.js";
 import { createInvite, runStaffOperation } from "../../support/staff.js";
 import { addOrder } from "../../support/trading.js";
 import { createOrganizer, publishCourse } from "../../support/training.js";
@@ -139,6 +140,7 @@ describe("the only owner's deletion", () => {
   let community;
   let business;
   let cashier;
+  let pinStaffId;
   let invite;
   let productId;
   let courseId;
@@ -148,6 +150,9 @@ describe("the only owner's deletion", () => {
     business = community.memberBusiness;
     cashier = await business.addStaff("cashier");
     await addOrder(cashier);
+    pinStaffId = await addPinStaff(business);
+    await createPinClient(await registerTestDevice(business), pinStaffId);
+    await addPinStaff(business, { name: "Budi" });
     invite = await createInvite(business.owner);
     await seedDocuments({ [business.path]: { gateway: "midtrans" } });
     productId = await addProduct(business, { photo: createTestPhoto() });
@@ -170,6 +175,11 @@ describe("the only owner's deletion", () => {
       businessId: null,
       deletedBusinessName: "Kenanga Laundry",
     });
+  });
+
+  test("deletes the accounts of its staff who have no email", async () => {
+    expect(await readDocument(`users/${pinStaffId}`)).toBeNull();
+    await expectRejection(getAuth().getUser(pinStaffId), "auth/user-not-found");
   });
 
   test("deletes its invites", async () => {
