@@ -1,10 +1,11 @@
 import { formatRupiah } from "../domain/money.js";
 import { formatDecimal } from "../domain/quantity.js";
 
+// An Indonesian reads "M" as a billion, so English does not use it for a million.
 const MAGNITUDES = [
-  { divisor: 1e9, suffixes: { id: "M", en: "B" } },
-  { divisor: 1e6, suffixes: { id: "jt", en: "M" } },
-  { divisor: 1e3, suffixes: { id: "rb", en: "K" } },
+  { divisor: 1e9, suffixes: { id: "M", en: "bn" } },
+  { divisor: 1e6, suffixes: { id: "jt", en: "mn" } },
+  { divisor: 1e3, suffixes: { id: "rb", en: "k" } },
 ];
 
 /** Returns a rounded amount for charts and captions: `Rp55,1 jt`. */

@@ -2,15 +2,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Avatar from "../../components/Avatar.js";
 import Column from "../../components/Column.js";
-import DetailRow from "../../components/DetailRow.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
+import Row from "../../components/Row.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
 import { WORK_STAGES } from "../../domain/orders/workCredits.js";
 import { spacing } from "../../theme/index.js";
-import { formatWorkQuantities } from "./reportLabels.js";
+import { listWorkQuantities } from "./reportLabels.js";
 
 function StaffRow({ staff: { name, orderCount, revenueIdr, work } }) {
   const { t } = useTranslation();
@@ -33,13 +33,16 @@ function StaffRow({ staff: { name, orderCount, revenueIdr, work } }) {
           )
         }
       />
-      {stages.map((stage) => (
-        <DetailRow
-          key={stage}
-          label={t(`reports.stages.${stage}`)}
-          value={formatWorkQuantities(work[stage])}
-        />
-      ))}
+      <Row wrap align="flex-start">
+        {stages.map((stage) => (
+          <Column key={stage} accessible style={styles.stage}>
+            <Text variant="caption" tone="secondary">
+              {t(`reports.stages.${stage}`)}
+            </Text>
+            <Text variant="label">{listWorkQuantities(work[stage]).join("\n")}</Text>
+          </Column>
+        ))}
+      </Row>
     </Column>
   );
 }
@@ -60,5 +63,6 @@ export default function StaffPerformance({ staff }) {
 }
 
 const styles = StyleSheet.create({
+  stage: { minWidth: "30%" },
   withStages: { paddingBottom: spacing.md },
 });

@@ -8,7 +8,7 @@ import {
   describeBreakdowns,
   formatComparison,
   formatSeriesKey,
-  formatWorkQuantities,
+  listWorkQuantities,
 } from "./reportLabels.js";
 
 const FIGURE_FIELDS = ["revenueIdr", "salesIdr", "expensesIdr", "netIdr"];
@@ -46,7 +46,7 @@ function listTables(report, context) {
     rows: report.staff.map(({ name, orderCount, work, revenueIdr }) => [
       name,
       formatInteger(orderCount),
-      ...WORK_STAGES.map((stage) => formatWorkQuantities(work[stage])),
+      ...WORK_STAGES.map((stage) => listWorkQuantities(work[stage]).join(" + ")),
       formatRupiah(revenueIdr),
     ]),
   };

@@ -52,9 +52,9 @@ export function formatSeriesKey(key, unit, formatPeriod) {
   return formatPeriod(key, unit === "month" ? "weekdayDate" : "monthYear");
 }
 
-/** Returns `812,5 kg + 49 pcs` for `{ kg: 812.5, pcs: 49 }`. */
-export function formatWorkQuantities(quantitiesByUnit = {}) {
-  return SERVICE_UNITS.filter((unit) => quantitiesByUnit[unit])
-    .map((unit) => formatQuantity(quantitiesByUnit[unit], unit))
-    .join(" + ");
+/** Returns `["812,5 kg", "49 pcs"]` for `{ kg: 812.5, pcs: 49 }`. */
+export function listWorkQuantities(quantitiesByUnit = {}) {
+  return SERVICE_UNITS.filter((unit) => quantitiesByUnit[unit]).map((unit) =>
+    formatQuantity(quantitiesByUnit[unit], unit),
+  );
 }
