@@ -47,7 +47,7 @@ function createReplacementEntry(records, { saveId, reason, replacement }, balanc
 }
 
 /** The deposit's share of `paidIdr` and that of the other methods never reverse each other. */
-function getReversibleAmount({ order, payment }) {
+export function getReversibleAmount({ order, payment }) {
   const { depositPaidIdr } = getDepositPaid(order);
   return payment.method === DEPOSIT_METHOD ? depositPaidIdr : order.paidIdr - depositPaidIdr;
 }

@@ -1,6 +1,7 @@
 import { planUpdate } from "../writes.js";
 import { createOrderPrepaid, getDepositPaid } from "./orderChanges.js";
 import { planTopUp } from "./planSale.js";
+import { getSurplusEntryId } from "./surplus.js";
 
 /**
  * Returns the writes that put the tender `surplus`, unless it is null, into the deposit, and show the
@@ -9,7 +10,7 @@ import { planTopUp } from "./planSale.js";
 export function planSurplusWrites(records, { saveId, surplus, orders }, at) {
   if (!surplus) return [];
   const input = {
-    saveId: `${saveId}-surplus`,
+    saveId: getSurplusEntryId(saveId),
     branchId: orders[0].branchId,
     amountIdr: surplus.tenderedIdr,
     tenders: [surplus],

@@ -26,3 +26,7 @@ export function splitSurplus(balanceIdr, { tenders, surplusToDeposit }) {
 export function toSurplusResult(surplus) {
   return surplus ? { surplusIdr: surplus.tenderedIdr } : {};
 }
+
+export function getSurplusEntryId(saveId) {
+  return `${saveId}-surplus`;
+}

@@ -10,7 +10,7 @@ import { voidPayment } from "../../data/payments/commands.js";
 import { DEPOSIT_METHOD } from "../../domain/payments/payment.js";
 import { getAffectedSessionId } from "../../domain/payments/paymentReversal.js";
 import { voidFormSchema } from "../../domain/payments/paymentSchemas.js";
-import { getDepositPaid } from "../../domain/prepaid/orderChanges.js";
+import { getReversibleAmount } from "../../domain/payments/planVoid.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -18,6 +18,7 @@ import { useFrozenValue } from "../../hooks/useFrozenValue.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import PrepaidReturnNotice from "../prepaid/order/PrepaidReturnNotice.js";
+import SurplusNotice from "../prepaid/order/SurplusNotice.js";
 import ReplacementFields from "./ReplacementFields.js";
 
 function getTexts(t, { kind, isReplaced, values }) {
@@ -65,7 +66,7 @@ export default function VoidPaymentSheet({ order, payment, onClose }) {
     successMessage: texts.done,
     onSuccess: onClose,
   });
-  const paidIdr = useFrozenValue(order.paidIdr, mutation.isPending);
+  const paidIdr = useFrozenValue(getReversibleAmount({ order, payment }), mutation.isPending);
   const isPartlyRefunded = kind === "payment" && paidIdr > 0 && paidIdr < amountIdr;
 
   return (
@@ -84,9 +85,10 @@ export default function VoidPaymentSheet({ order, payment, onClose }) {
       {method === DEPOSIT_METHOD && (
         <PrepaidReturnNotice
           customerName={order.customerName}
-          depositIdr={Math.min(amountIdr, getDepositPaid(order).depositPaidIdr)}
+          depositIdr={Math.min(amountIdr, paidIdr)}
         />
       )}
+      <SurplusNotice payment={payment} />
       {isPartlyRefunded && !isReplaced && (
         <Banner tone="warning" message={t("corrections.void.partlyRefunded", { paidIdr })} />
       )}

@@ -46,13 +46,15 @@ test.each([
   ["payments", "amountIdr", /^cash session .* paymentTotalsIdr/],
   ["payments", "amountIdr", /^summaries/],
   ["cashSessions", "openingIdr", /^cash /],
+  ["prepaidLedger", "depositDeltaIdr", /^customer .* depositIdr/],
   ["customers", "points", /^customer .* points/],
   ["customers", "balanceIdr", /^customer .* balanceIdr/],
 ])("an error of 1 in %s %s is reported as %s", (collection, field, expectedPattern) => {
-  const [record, ...otherRecords] = simulation.records[collection];
+  // Every record changes, because an invariant can apply to only some, such as an order's payments.
+  const addError = (record) => ({ ...record, [field]: record[field] + 1 });
   const records = {
     ...simulation.records,
-    [collection]: [{ ...record, [field]: record[field] + 1 }, ...otherRecords],
+    [collection]: simulation.records[collection].map(addError),
   };
 
   expect(findViolations(records)).toContainEqual(expect.stringMatching(expectedPattern));

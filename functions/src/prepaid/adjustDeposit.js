@@ -1,4 +1,3 @@
-import { assertCustomerUsable } from "../../../domain/customers/customer.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { toEntryResult } from "../../../domain/prepaid/entry.js";
 import { planDepositAdjustment } from "../../../domain/prepaid/planCorrections.js";
@@ -6,6 +5,7 @@ import { adjustDepositSchema } from "../../../domain/prepaid/prepaidSchemas.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { BUSINESS_PATH } from "../../../domain/writes.js";
 import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
+import { assertBalanceHolder } from "./readPrepaidRecords.js";
 
 export const adjustDeposit = defineOptimisticSave(
   { operation: "adjustDeposit", schema: adjustDepositSchema, roles: OWNER_ROLES },
@@ -19,7 +19,7 @@ export const adjustDeposit = defineOptimisticSave(
     if (!records.branch) {
       throw new DomainError("branch/not-found", `branchId ${branchId} does not exist`);
     }
-    assertCustomerUsable(records.customer, customerId);
+    assertBalanceHolder(records.customer, customerId);
     const { entry, writes } = planDepositAdjustment({ ...records, staff }, input, new Date());
     return { writes, result: toEntryResult(entry) };
   },

@@ -23,6 +23,11 @@ export async function readCustomerPackages(read, customers, packageUses = []) {
   );
 }
 
+/** A correction of an order can return a balance to a deleted customer, and the owner must reach it. */
+export function assertBalanceHolder(customer, customerId) {
+  if (!customer?.prepaid?.hasBalance) assertCustomerUsable(customer, customerId);
+}
+
 export function getReceiptPaths(branchId) {
   return { branch: `branches/${branchId}`, receiptCounter: getReceiptCounterPath(branchId) };
 }
@@ -37,7 +42,7 @@ export async function readReceiptRecords({ staff, read }, input, otherPaths) {
     customer: `customers/${customerId}`,
     cashSession: `cashSessions/${sessionId}`,
   });
-  assertCustomerUsable(records.customer, customerId);
+  assertBalanceHolder(records.customer, customerId);
   return { ...records, staff };
 }
 
@@ -55,6 +60,6 @@ export async function readPackageRecords({ staff, read }, customerPackageId) {
   }
   const { customerId } = customerPackage;
   const { customer } = await read({ customer: `customers/${customerId}` });
-  assertCustomerUsable(customer, customerId);
+  assertBalanceHolder(customer, customerId);
   return { business, staff, customer, customerPackages: [customerPackage] };
 }

@@ -27,9 +27,13 @@ const BLANK_VALUES = {
   validDayCount: "",
 };
 
-function toFormValues(storedPackage) {
-  const qty = storedPackage?.qty ? formatDecimal(storedPackage.qty) : "";
-  return { ...BLANK_VALUES, ...storedPackage, qty };
+/** Leaves out a service that the form cannot show, because it was archived or changed its unit. */
+function toFormValues(storedPackage, services) {
+  const values = { ...BLANK_VALUES, ...storedPackage };
+  const serviceIds = values.serviceIds.filter((serviceId) =>
+    services.some(({ id, unit }) => id === serviceId && unit === values.unit),
+  );
+  return { ...values, serviceIds, qty: values.qty ? formatDecimal(values.qty) : "" };
 }
 
 export default function PackageForm({ title, storedPackage, services }) {
@@ -37,7 +41,7 @@ export default function PackageForm({ title, storedPackage, services }) {
   const navigation = useNavigation();
   const newPackageId = useDocumentId();
   const [expectedRevision, setExpectedRevision] = useState(storedPackage?.revision ?? 0);
-  const form = useSchemaForm(packageTermsSchema, toFormValues(storedPackage));
+  const form = useSchemaForm(packageTermsSchema, toFormValues(storedPackage, services));
   const kind = useWatch({ control: form.control, name: "kind" });
   const mutation = useMutation(savePackage, {
     successMessage: t("packages.saved"),
@@ -46,7 +50,7 @@ export default function PackageForm({ title, storedPackage, services }) {
   const packageId = storedPackage?.id ?? newPackageId;
 
   function loadStoredPackage() {
-    form.reset(toFormValues(storedPackage));
+    form.reset(toFormValues(storedPackage, services));
     setExpectedRevision(storedPackage.revision);
     mutation.reset();
   }

@@ -2,14 +2,11 @@ import { useTranslation } from "react-i18next";
 import Chip from "../../../components/Chip.js";
 import Field from "../../../components/Field.js";
 import Row from "../../../components/Row.js";
+import { toggleItem } from "../../../utils/toggleItem.js";
 
 /** A multiple choice among `services`. `value` lists the chosen ids. */
 export default function ServiceChips({ services, value, error, onChange }) {
   const { t } = useTranslation();
-
-  function toggleService(id) {
-    onChange(value.includes(id) ? value.filter((otherId) => otherId !== id) : [...value, id]);
-  }
 
   return (
     <Field
@@ -24,7 +21,7 @@ export default function ServiceChips({ services, value, error, onChange }) {
             label={name}
             icon={value.includes(id) ? "checkmark-circle" : "ellipse-outline"}
             isSelected={value.includes(id)}
-            onPress={() => toggleService(id)}
+            onPress={() => onChange(toggleItem(value, id))}
           />
         ))}
       </Row>

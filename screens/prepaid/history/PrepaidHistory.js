@@ -28,7 +28,7 @@ export default function PrepaidHistory({ customer }) {
     <ScreenContainer
       title={t("prepaid.title")}
       isScrollable={false}
-      headerActions={isOwner && !customer.deleted && <DepositMenu customer={customer} />}
+      headerActions={isOwner && <DepositMenu customer={customer} />}
       footer={
         !customer.deleted && (
           <Row>

@@ -85,6 +85,14 @@ describe("a deposit of Rp200.000 with a bonus of Rp20.000", () => {
     await expectRejection(request, "prepaid/deposit-changed");
   });
 
+  test("that has returned to a deleted customer is still paid out", async () => {
+    await business.seed(`customers/${shop.customerId}`, { deleted: true });
+
+    await payOut(200000);
+
+    expect(await shop.readDeposit()).toBe(20000);
+  });
+
   test("prevents the deletion of its customer", async () => {
     await expectRejection(
       deleteCustomer(shop.cashier, { customerId: shop.customerId }),

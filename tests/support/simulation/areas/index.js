@@ -6,6 +6,7 @@ import { EXPENSES_AREA } from "./expenses.js";
 import { ORDERS_AREA } from "./orders.js";
 import { ORDER_STATUS_AREA } from "./orderStatus.js";
 import { PAYMENTS_AREA } from "./payments.js";
+import { PREPAID_AREA } from "./prepaid.js";
 import { TRANSFERS_AREA } from "./transfers.js";
 
 /**
@@ -30,5 +31,6 @@ export const AREAS = [
   ORDERS_AREA,
   ORDER_STATUS_AREA,
   PAYMENTS_AREA,
+  PREPAID_AREA,
   TRANSFERS_AREA,
 ];
