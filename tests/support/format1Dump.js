@@ -19,6 +19,11 @@ function listEntries(records, pattern) {
   return [...records].filter(([path]) => pathPattern.test(path));
 }
 
+/** The migration visits stored businesses only, and most demo community members have none. */
+function isOrphan(records, path) {
+  return path.startsWith("businesses/") && !records.has(path.split("/", 2).join("/"));
+}
+
 /**
  * Applies every step's transforms in memory, and returns `{ records, readRecord, listRecords }`.
  * Paths are full, and `listRecords(pattern, { field: value })` accepts "*" for an id.
@@ -34,6 +39,7 @@ export async function migrateDump(dump = readDump()) {
   };
   for (const { pattern, transforms } of MIGRATION_STEPS.flatMap((step) => step.collections)) {
     for (const [path, record] of listEntries(records, pattern)) {
+      if (isOrphan(records, path)) continue;
       records.set(path, await applyTransforms(transforms, { path, record }, source));
     }
   }
