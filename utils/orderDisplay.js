@@ -48,12 +48,17 @@ export function formatTotalQuantity(lines) {
 }
 
 /** Returns `{ tone, label }`, or null for a cancelled order with nothing to refund. */
-export function describePaymentState(t, { status, balanceIdr, refundDueIdr, writtenOffIdr }) {
+export function describePaymentState(t, order) {
+  const { status, isUnweighed, balanceIdr, refundDueIdr, driverHeldIdr, writtenOffIdr } = order;
   if (refundDueIdr > 0) {
     return { tone: "warning", label: t("orders.badges.refundDue", { refundDueIdr }) };
   }
   if (status === "cancelled") return null;
+  if (isUnweighed) return { tone: "violet", label: t("weighing.pending") };
   if (balanceIdr > 0) return { tone: "warning", label: t("orders.badges.balance", { balanceIdr }) };
+  if (driverHeldIdr > 0) return { tone: "aqua", label: t("driverCash.title") };
+  if (order.rewashOf && order.totalIdr === 0)
+    return { tone: "aqua", label: t("complaints.rewash.badge") };
   if (writtenOffIdr > 0) return { tone: "neutral", label: t("orderDetail.writtenOff") };
   return { tone: "success", label: t("orders.badges.paid") };
 }

@@ -6,6 +6,7 @@ import { MAX_ORDER_PHOTO_COUNT } from "../../domain/orders/order.js";
 import { assertOrderChangeable } from "../../domain/orders/orderAccess.js";
 import {
   assertNotCancelled,
+  assertWeighed,
   canAdvanceTo,
   getNextStatus,
 } from "../../domain/orders/orderStatus.js";
@@ -41,6 +42,7 @@ export function advanceOrder(client, { orderId, expectedStatus, targetStatus, wo
   return runSave(client, { order: reference }, async (transaction, { order }) => {
     assertOrderChangeable(client.staff, OPERATOR_ROLES, order);
     assertNotCancelled(order);
+    assertWeighed(order);
     const status = targetStatus ?? getNextStatus(order);
     if (order.status !== expectedStatus || !canAdvanceTo(order, status)) {
       return { status: order.status, didAdvance: false };

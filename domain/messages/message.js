@@ -10,6 +10,13 @@ import { formatQuantity } from "../quantity.js";
 export const MESSAGE_KINDS = ["received", "ready", "reminder", "uncollected"];
 
 const MAX_LISTED_LINE_COUNT = 5;
+const UNWEIGHED_VALUES = {
+  layanan: "Jemput cucian",
+  total: "dihitung setelah ditimbang",
+  sisa: "dihitung setelah ditimbang",
+  pembayaran: "setelah ditimbang",
+  estimasi: "dikabari setelah ditimbang",
+};
 
 // The Cloud API rejects a template that starts or ends with a placeholder.
 export const DEFAULT_TEMPLATES = {
@@ -66,6 +73,8 @@ export function resolveTemplates(settings) {
 }
 
 function describeLines(lines) {
+  // The Cloud API rejects an empty parameter.
+  if (lines.length === 0) return "-";
   const listedText = lines
     .slice(0, MAX_LISTED_LINE_COUNT)
     .map(({ name, qty, unit }) => `${name} ${formatQuantity(qty, unit)}`)
@@ -97,6 +106,7 @@ export function createMessageValues({ business, branch, order }) {
     }),
     usaha: business.name,
     cabang: branch.name,
+    ...(order.isUnweighed && UNWEIGHED_VALUES),
   };
 }
 

@@ -5,12 +5,13 @@ const CORRECTION_GROUPS = {
   writeOffReversal: "other",
 };
 
-function findDiscount(previousOrder, { discountIdr, timeline, note }) {
-  if (previousOrder || discountIdr === 0) return null;
+function findDiscount(previousOrder, { discountIdr, weighing, timeline, note }) {
+  const isFirstPricing = !previousOrder || previousOrder.isUnweighed;
+  if (!isFirstPricing || discountIdr === 0) return null;
   return {
     kind: "discount",
     group: "discount",
-    stamp: timeline.received,
+    stamp: weighing ?? timeline.received,
     amountIdr: discountIdr,
     reason: note,
   };

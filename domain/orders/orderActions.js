@@ -6,7 +6,7 @@ import { getEditableStatuses } from "./orderEdit.js";
 import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "./orderStatus.js";
 
 export function canAdvanceOrder(staff, order) {
-  return canChangeOrder(staff, order) && OPEN_STATUSES.includes(order.status);
+  return canChangeOrder(staff, order) && OPEN_STATUSES.includes(order.status) && !order.isUnweighed;
 }
 
 function canHandleOrderMoney(staff, order) {
@@ -22,8 +22,16 @@ export function getMoneyAction(staff, order) {
   return order.balanceIdr > 0 && canHandleOrderMoney(staff, order) ? "payment" : null;
 }
 
+export function canWeighOrder(staff, order) {
+  return canHandleOrderMoney(staff, order) && order.isUnweighed && order.status === "received";
+}
+
 export function canEditOrder(staff, order) {
-  return canHandleOrderMoney(staff, order) && getEditableStatuses(staff).includes(order.status);
+  return (
+    canHandleOrderMoney(staff, order) &&
+    !order.isUnweighed &&
+    getEditableStatuses(staff).includes(order.status)
+  );
 }
 
 /** Whether `staff` can move `order` to another customer, or change what is written off. */

@@ -45,11 +45,12 @@ function assertNoLateAddition(order, pricing, stage) {
 }
 
 function assertTotalAllowed({ staff, order }, { totalIdr }) {
-  if (staff.role === "owner" || totalIdr >= Math.min(order.paidIdr, order.totalIdr)) return;
+  const paidIdr = order.paidIdr + order.driverHeldIdr;
+  if (staff.role === "owner" || totalIdr >= Math.min(paidIdr, order.totalIdr)) return;
   throw new DomainError(
     "order/total-below-paid",
-    `totalIdr ${totalIdr} is below paidIdr ${order.paidIdr} for role ${staff.role}`,
-    { paidIdr: order.paidIdr },
+    `totalIdr ${totalIdr} is below paidIdr ${paidIdr} for role ${staff.role}`,
+    { paidIdr },
   );
 }
 
@@ -67,7 +68,8 @@ export function assertEditedPricingAllowed(records, pricing) {
 export function calculateEditedDueAt(order, lines, originBranch) {
   const isUnchanged =
     !order.hasManualDueAt && getTurnaroundHours(lines) === getTurnaroundHours(order.lines);
-  return isUnchanged ? order.dueAt : calculateDueAt(lines, order.createdAt, originBranch);
+  const startedAt = order.weighing?.at ?? order.createdAt;
+  return isUnchanged ? order.dueAt : calculateDueAt(lines, startedAt, originBranch);
 }
 
 export function getManualDueAt(order) {

@@ -60,3 +60,7 @@ export function assertOrderStatus(order, allowedStatuses, errorCode) {
 export function assertNotCancelled(order) {
   assertOrderStatus(order, FORWARD_STATUSES, "order/cancelled");
 }
+
+export function assertWeighed({ code, isUnweighed }) {
+  if (isUnweighed) throw new DomainError("order/unweighed", `order ${code} is not weighed`);
+}

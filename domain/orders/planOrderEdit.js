@@ -12,7 +12,7 @@ import {
   getEditableStatuses,
   getManualDueAt,
 } from "./orderEdit.js";
-import { assertOrderStatus } from "./orderStatus.js";
+import { assertOrderStatus, assertWeighed } from "./orderStatus.js";
 import { planOrderRevision } from "./planOrderRevision.js";
 
 function createCorrectedFields(records, input, { pricing, at }) {
@@ -33,6 +33,7 @@ export function planOrderEdit(records, input, at) {
   const { staff, order, originBranch } = records;
   assertOrderChangeable(staff, CASHIER_ROLES, order);
   assertOrderStatus(order, getEditableStatuses(staff), "order/not-editable");
+  assertWeighed(order);
   assertExpectedRevision(order, input.expectedRevision);
 
   const pricing = priceEditedOrder(records, input, at);

@@ -25,9 +25,11 @@ function createCodeBlocks(order) {
   ];
 }
 
-function createDetailBlocks({ dueAt, pieceCount, fragrance, rackCode, note }, timeZone) {
+function createDetailBlocks(order, timeZone) {
+  const { dueAt, rewashOf, pieceCount, fragrance, rackCode, note } = order;
   return [
-    createDateRow("Estimasi", dueAt, timeZone),
+    rewashOf && createRow("Cuci ulang", rewashOf.code),
+    !order.isUnweighed && createDateRow("Estimasi", dueAt, timeZone),
     pieceCount && createRow("Jumlah potong", formatInteger(pieceCount)),
     fragrance && createRow("Parfum", fragrance),
     rackCode && createRow("Rak", rackCode),
@@ -60,9 +62,11 @@ function createTotalBlocks(order) {
   const pointsText = `${formatInteger(pointsRedeemed)} poin`;
   const redemptionLabel = rewardName ? `${rewardName} (${pointsText})` : `Tukar ${pointsText}`;
   return [
-    (discountIdr > 0 || pointsRedeemed > 0) && createAmountRow("Subtotal", subtotalIdr),
+    subtotalIdr !== order.totalIdr && createAmountRow("Subtotal", subtotalIdr),
     discountIdr > 0 && createAmountRow("Diskon", -discountIdr),
     pointsRedeemed > 0 && createAmountRow(redemptionLabel, -redeemedValueIdr),
+    order.deliveryFeeIdr > 0 && createAmountRow("Ongkos antar jemput", order.deliveryFeeIdr),
+    order.roundingIdr !== 0 && createAmountRow("Pembulatan", order.roundingIdr),
     createAmountRow("Total", order.totalIdr, { isTotal: true }),
   ];
 }
@@ -86,6 +90,23 @@ function createBalanceRow({ status, balanceIdr, refundDueIdr }) {
   return createRow("Pembayaran", "LUNAS", { isTotal: true, tone: "success" });
 }
 
+function createBillBlocks(order, payments) {
+  if (order.isUnweighed) {
+    return [
+      createText("BELUM DITIMBANG", { variant: "strong" }),
+      createText("Total dihitung setelah cucian ditimbang."),
+    ];
+  }
+  return [
+    ...order.lines.flatMap(createLineBlocks),
+    order.lines.length > 0 && DIVIDER,
+    ...createTotalBlocks(order),
+    ...createPaymentBlocks(order, payments),
+    order.driverHeldIdr > 0 && createAmountRow("Dibayar ke kurir", order.driverHeldIdr),
+    createBalanceRow(order),
+  ];
+}
+
 /** `payments` and `customer` are undefined for a role that cannot read them. */
 export function createOrderReceipt({ business, branch, settings, order, payments = [], customer }) {
   return createReceipt(`Nota ${order.code}`, [
@@ -97,11 +118,7 @@ export function createOrderReceipt({ business, branch, settings, order, payments
     createDateRow("Diterima", order.createdAt, branch.timeZone),
     ...createDetailBlocks(order, branch.timeZone),
     DIVIDER,
-    ...order.lines.flatMap(createLineBlocks),
-    DIVIDER,
-    ...createTotalBlocks(order),
-    ...createPaymentBlocks(order, payments),
-    createBalanceRow(order),
+    ...createBillBlocks(order, payments),
     ...createRemainingRows(order),
     order.pointsEarned > 0 && createRow("Poin didapat", `+${formatInteger(order.pointsEarned)}`),
     customer?.points && createRow("Saldo poin", formatInteger(customer.points)),

@@ -43,6 +43,7 @@ function creditsCompletedStages(before, order) {
 function isAdvance(before, order) {
   return isOperatorOf(before.branchId)
     && changesOnly(['status', 'timeline', 'workCredits'])
+    && !before.isUnweighed
     && !(before.status in ['delivered', 'cancelled'])
     && order.status in [getNextOrderStatus(before), 'ready']
     && order.timeline.diff(before.timeline).affectedKeys().hasOnly([order.status])

@@ -17,7 +17,9 @@ match /orders/{orderId} {
 
   // As in calculateEarnedPoints, the last factor offsets the rounding error of the product.
   function getEarnedPoints(order) {
-    return order.hasBalance ? 0 : math.floor(float(order.paidIdr) * order.pointsPerIdr * 1.0000000000000004);
+    return order.hasBalance || order.driverHeldIdr > 0
+      ? 0
+      : math.floor(float(order.paidIdr) * order.pointsPerIdr * 1.0000000000000004);
   }
 
   // The rate follows the business's until the balance reaches 0.

@@ -4,7 +4,7 @@ import { describePaymentState } from "../../utils/orderDisplay.js";
 
 export default function OrderPaymentBadge({ order }) {
   const { t } = useTranslation();
-  if (order.balanceIdr > 0 && order.paidIdr === 0) {
+  if (order.balanceIdr > 0 && order.paidIdr + order.driverHeldIdr === 0) {
     return <StatusBadge tone="danger" label={t("orders.badges.unpaid")} />;
   }
   const paymentState = describePaymentState(t, order);

@@ -17,6 +17,7 @@ export default function OrderRowLayout({ order, title, details, leading, action,
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paymentState = describePaymentState(t, order);
+  const illustration = order.lines[0]?.illustration ?? (order.isUnweighed ? "scooter" : "receipt");
   const isPaid = paymentState?.tone === "success";
 
   return (
@@ -26,7 +27,7 @@ export default function OrderRowLayout({ order, title, details, leading, action,
         onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
         {...pressProps}
       >
-        {leading || <Illustration name={order.lines[0].illustration} size={40} />}
+        {leading || <Illustration name={illustration} size={40} />}
         <Column fill>
           <Row gap={4}>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>

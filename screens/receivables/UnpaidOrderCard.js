@@ -21,7 +21,7 @@ export default function UnpaidOrderCard({ order, onPay }) {
   const navigation = useNavigation();
   const { staff, activeBranch, getBranch } = useSession();
   const getOrderAge = useOrderAge();
-  const { id, code, status, lines, branchId, transferId, totalIdr, paidIdr, balanceIdr } = order;
+  const { id, code, status, lines, branchId, transferId, totalIdr, balanceIdr } = order;
 
   return (
     <ListCard>
@@ -31,7 +31,7 @@ export default function UnpaidOrderCard({ order, onPay }) {
         value={formatRupiah(balanceIdr)}
         valueTone="warning"
         trailing={
-          paidIdr > 0 && (
+          balanceIdr < totalIdr && (
             <Text variant="caption" tone="secondary">
               {t("receivables.ofTotal", { totalIdr })}
             </Text>

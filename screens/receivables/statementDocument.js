@@ -12,11 +12,12 @@ function formatDay(date, { timeZone }) {
 }
 
 function createOrderRow(order, branch) {
-  const { code, createdAt, lines, totalIdr, paidIdr, writtenOffIdr, balanceIdr } = order;
+  const { code, createdAt, lines, totalIdr, paidIdr, driverHeldIdr, writtenOffIdr, balanceIdr } =
+    order;
   const writeOffText = writtenOffIdr > 0 && ` (dibebaskan ${formatRupiah(writtenOffIdr)})`;
   return [
     html`<strong>${code}</strong> · ${formatDay(createdAt, branch)}<br />${formatLineSummary(lines)}${writeOffText}`,
-    ...[totalIdr, paidIdr, balanceIdr].map(formatRupiah),
+    ...[totalIdr, paidIdr + driverHeldIdr, balanceIdr].map(formatRupiah),
   ];
 }
 

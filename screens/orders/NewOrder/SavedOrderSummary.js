@@ -12,14 +12,25 @@ import DeductionRows from "../DeductionRows.js";
 import OrderPaymentBadge from "../OrderPaymentBadge.js";
 import OrderStatusBadge from "../OrderStatusBadge.js";
 import PointsEarnedRow from "../PointsEarnedRow.js";
+import UnweighedBanner from "../UnweighedBanner.js";
 
 export default function SavedOrderSummary({ order, payments }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
+  const customerRow = <DetailRow label={t("orders.customer.label")} value={order.customerName} />;
+
+  if (order.isUnweighed) {
+    return (
+      <>
+        {customerRow}
+        <UnweighedBanner order={order} />
+      </>
+    );
+  }
 
   return (
     <>
-      <DetailRow label={t("orders.customer.label")} value={order.customerName} />
+      {customerRow}
       {order.lines.map((line) => (
         <DetailRow
           key={line.serviceId}

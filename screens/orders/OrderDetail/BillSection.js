@@ -6,24 +6,29 @@ import { formatRupiah, formatSignedRupiah } from "../../../domain/money.js";
 import { isSettled } from "../../../domain/orders/handover.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
+import HeldCashBanner from "../../deliveries/driverCash/HeldCashBanner.js";
 import BalanceBanner from "../../payments/BalanceBanner.js";
 import RefundDueBanner from "../../payments/RefundDueBanner.js";
 import RemainingRows from "../../prepaid/order/RemainingRows.js";
 import DeductionRows from "../DeductionRows.js";
 import PointsEarnedRow from "../PointsEarnedRow.js";
+import UnweighedBanner from "../UnweighedBanner.js";
 
 /** `payments` is a query result. Without its data, as for an operator, one row shows `paidIdr`. */
 export default function BillSection({ order, payments }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
-  const { status, totalIdr, paidIdr, writtenOffIdr, balanceIdr, refundDueIdr } = order;
-  const isPaid = status !== "cancelled" && isSettled(order) && writtenOffIdr === 0;
+  const { status, totalIdr, paidIdr, writtenOffIdr, driverHeldIdr, balanceIdr, refundDueIdr } =
+    order;
+  const isPaid = status !== "cancelled" && isSettled(order) && writtenOffIdr + driverHeldIdr === 0;
 
   function describePayment({ kind, method, createdAt }) {
     const detail =
       kind === "payment" ? formatDate(createdAt, "dayMonthTime") : t(`orders.bill.${kind}`);
     return `${t(`paymentMethods.${method}`)} · ${detail}`;
   }
+
+  if (order.isUnweighed) return <UnweighedBanner order={order} />;
 
   return (
     <>
@@ -45,6 +50,7 @@ export default function BillSection({ order, payments }) {
       <ErrorText error={payments.error} />
       <RemainingRows order={order} />
       <PointsEarnedRow pointsEarned={order.pointsEarned} />
+      <HeldCashBanner heldIdr={driverHeldIdr} />
       <BalanceBanner balanceIdr={balanceIdr} />
       <RefundDueBanner refundDueIdr={refundDueIdr} />
       {isPaid && (

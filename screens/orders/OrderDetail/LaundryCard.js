@@ -41,7 +41,7 @@ export default function LaundryCard({ order, payments }) {
       {notes.length > 0 && (
         <Banner tone="neutral" icon="create-outline" message={notes.join(" · ")} />
       )}
-      <Divider isDashed />
+      {lines.length > 0 && <Divider isDashed />}
       <BillSection order={order} payments={payments} />
     </Card>
   );

@@ -5,6 +5,7 @@ export { transforms as cash } from "./cash.js";
 export { transforms as community } from "./community.js";
 export { transforms as corrections } from "./corrections.js";
 export { transforms as customers } from "./customers.js";
+export { transforms as deliveries } from "./deliveries.js";
 export { transforms as expenses } from "./expenses.js";
 export { transforms as orders } from "./orders.js";
 export { transforms as prepaid } from "./prepaid.js";
