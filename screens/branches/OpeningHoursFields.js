@@ -21,7 +21,7 @@ function OpenDaysField({ label, error, value: closedWeekdays, onChange }) {
 
   return (
     <Field label={label} error={error}>
-      <TileGrid columnCount={4}>
+      <TileGrid columnCount={3}>
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
