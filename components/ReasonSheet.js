@@ -8,11 +8,12 @@ import Text from "./Text.js";
 
 const reasonFormSchema = z.object({ reason: reasonSchema });
 
-/** A destructive confirmation that requires a reason. Calls `onConfirm(reason)`. */
+/** A confirmation that requires a reason. Calls `onConfirm(reason)`. */
 export default function ReasonSheet({
   title,
   message,
   confirmLabel,
+  isDestructive = true,
   mutation,
   onConfirm,
   onClose,
@@ -27,7 +28,7 @@ export default function ReasonSheet({
       form={form}
       mutation={mutation}
       submitLabel={confirmLabel}
-      submitVariant="danger"
+      submitVariant={isDestructive ? "danger" : "primary"}
       onSubmit={({ reason }) => onConfirm(reason)}
       onClose={onClose}
     >

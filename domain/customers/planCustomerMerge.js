@@ -17,7 +17,7 @@ function planPhoneLookupWrites({ customer, duplicate }) {
 }
 
 /** `customer` keeps their profile, and takes the phone number or address that they lack. */
-export function mergeProfiles(customer, duplicate) {
+function mergeProfiles(customer, duplicate) {
   return {
     name: customer.name,
     phone: customer.phone ?? duplicate.phone,

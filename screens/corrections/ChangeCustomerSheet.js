@@ -38,6 +38,7 @@ function ConfirmationSheet({ order: liveOrder, customerId, onClose }) {
 
   return (
     <ReasonSheet
+      isDestructive={false}
       title={t("corrections.customerChange.title", { code })}
       message={t("corrections.customerChange.message")}
       confirmLabel={t("corrections.customerChange.confirm")}

@@ -25,6 +25,7 @@ export default function WriteOffSheet({ kind, order, onClose }) {
 
   return (
     <ReasonSheet
+      isDestructive={!isReversal}
       title={t(`corrections.${kind}.title`, { code })}
       message={t(`corrections.${kind}.message`, { name })}
       confirmLabel={t(`corrections.${kind}.confirm`, { amountIdr })}

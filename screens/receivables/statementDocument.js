@@ -3,7 +3,7 @@ import { formatDate } from "../../domain/dateFormat.js";
 import { html } from "../../domain/html.js";
 import { formatRupiah } from "../../domain/money.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
-import { sumBalances } from "../../domain/receivables/receivables.js";
+import { MAX_UNPAID_ORDER_COUNT, sumBalances } from "../../domain/receivables/receivables.js";
 import { createA4Document, renderFigures, renderTable } from "../../utils/a4Document.js";
 import { formatLineSummary } from "../../utils/orderDisplay.js";
 
@@ -40,12 +40,18 @@ export function createStatementDocument({ business, branches, customer, orders, 
     { label: "Pesanan belum lunas", value: orders.length },
     { label: "Total tagihan", value: formatRupiah(sumBalances(orders)) },
   ]);
+  const truncationNote =
+    orders.length === MAX_UNPAID_ORDER_COUNT &&
+    html`<p>
+      Rincian ini hanya memuat ${orders.length} pesanan terlama. Seluruh tagihan:
+      ${formatRupiah(customer.balanceIdr)}.
+    </p>`;
   return {
     title: `Tagihan ${customer.name}`,
     ...createA4Document({
       heading: business.name,
       subheading: `Rincian tagihan per ${formatDay(now, issuingBranch)}`,
-      body: [figures, branches.map((branch) => renderBranch(branch, orders))],
+      body: [figures, truncationNote, branches.map((branch) => renderBranch(branch, orders))],
     }),
   };
 }

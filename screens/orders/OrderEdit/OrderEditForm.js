@@ -18,14 +18,14 @@ import { useWeightConfirmation } from "../LineEditor/useWeightConfirmation.js";
 import EditDetailFields from "./EditDetailFields.js";
 import EditOptions from "./EditOptions.js";
 import EditSummary from "./EditSummary.js";
+import { useBaseOrder } from "./useBaseOrder.js";
 import { useEditedPricing } from "./useEditedPricing.js";
-import { useExpectedRevision } from "./useExpectedRevision.js";
 
-function EditFields({ order, customer, services, mutation }) {
+function EditFields({ order: liveOrder, customer, services, mutation }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(orderEditFormSchema, toEditFormValues(order));
+  const form = useSchemaForm(orderEditFormSchema, toEditFormValues(liveOrder));
   const { getPackageInput } = usePackageUse();
-  const { expectedRevision, isRebased } = useExpectedRevision(order, form, mutation.error);
+  const { order, isRebased } = useBaseOrder(liveOrder, form, mutation.error);
   const { pricing, isRepriced, error } = useEditedPricing(form.control, order, customer);
   const weightConfirmation = useWeightConfirmation(saveEdit);
   useRepricing(form, mutation.error, ({ reward }) =>
@@ -35,7 +35,7 @@ function EditFields({ order, customer, services, mutation }) {
   function saveEdit({ lines, deductions, dueAt, reason, ...details }) {
     mutation.run({
       orderId: order.id,
-      expectedRevision,
+      expectedRevision: order.revision,
       expectedTotalIdr: pricing.totalIdr,
       lines: lines.map(toLineInput),
       ...getPackageInput(pricing.lines),
@@ -101,24 +101,24 @@ function EditFields({ order, customer, services, mutation }) {
   );
 }
 
-export default function OrderEditForm({ order: liveOrder, packages, ...fieldProps }) {
+export default function OrderEditForm({ order, customer, packages, services }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useOrderMutation(editOrder, liveOrder, {
+  const mutation = useOrderMutation(editOrder, order, {
     getAmount: ({ expectedTotalIdr }) => expectedTotalIdr,
     successMessage: t("corrections.edit.saved"),
     onSuccess: () => navigation.goBack(),
   });
-  const order = useFrozenValue(liveOrder, mutation.isPending || mutation.isSuccess);
+  const records = useFrozenValue({ order, customer }, mutation.isPending || mutation.isSuccess);
 
   return (
     <PackageUseProvider
       customerId={order.customerId}
       packages={packages}
-      savedLines={order.lines}
+      savedLines={records.order.lines}
       mutation={mutation}
     >
-      <EditFields order={order} mutation={mutation} {...fieldProps} />
+      <EditFields {...records} services={services} mutation={mutation} />
     </PackageUseProvider>
   );
 }

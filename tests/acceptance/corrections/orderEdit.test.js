@@ -83,3 +83,15 @@ test("the second of two phones is told, and keeps both its own change and the fi
 
   await business.expectRecord(`orders/${orderId}`, { totalIdr: 70000 });
 });
+
+test("a note that follows another phone's correction still needs no reason", async () => {
+  await openOrderEdit();
+  await fill("Catatan", "Kemeja dipisah");
+  await business.editWeight(business.owner, orderId, 5);
+
+  await press("Simpan perubahan");
+  await expectText(/^Isinya kini Kiloan 5 kg/);
+  await press("Simpan perubahan");
+
+  await business.expectRecord(`orders/${orderId}`, { totalIdr: 35000, note: "Kemeja dipisah" });
+});

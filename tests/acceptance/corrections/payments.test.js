@@ -149,7 +149,7 @@ test("a customer's unpaid orders are shared as one statement, with their name as
   await business.addUnpaidOrder({ customerId, discountIdr: 500 });
   const { device } = await openScreen(business.cashier, "CustomerBalance", { customerId });
 
-  await press("Bagikan rincian tagihan (PDF)");
+  await press("Bagikan tagihan (PDF)");
 
   const { html } = await waitForCall(device.printer.sharePdf);
   expect(html).toMatch(/Kos &lt;b&gt;Melati.*Rp48\.500.*TBT-0001.*TBT-0002/s);
