@@ -68,7 +68,7 @@ const FIXED_ORDERS = [
     customerId: "customer-5",
     serviceId: "kiloan",
     qty: 2.4,
-    ageHours: 30,
+    ageHours: 46,
     status: "ironed",
     paidIdr: Infinity,
   },
