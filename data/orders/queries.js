@@ -1,6 +1,5 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
 import { FILTER_STATUSES, getOrderSort } from "../../domain/orders/orderFilter.js";
-import { CLOSED_STATUSES, OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { whereEqualUnlessNull, whereInPeriod, whereSearchToken } from "../queryConstraints.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
@@ -35,11 +34,10 @@ export function queryWorkers(client, { branchId }) {
   );
 }
 
-export function queryOrdersBySearchToken(client, { searchToken, isOpen }) {
+export function queryOrdersBySearchToken(client, searchToken) {
   return query(
     getBusinessCollection(client, "orders"),
     ...whereSearchToken(searchToken),
-    where("status", "in", isOpen ? OPEN_STATUSES : CLOSED_STATUSES),
     orderBy("createdAt", "desc"),
   );
 }

@@ -69,3 +69,8 @@ export function meetsAgeThreshold(order, { filter, uncollectedDayCount, timeZone
   if (filter === "uncollected") return countUncollectedDays(order, now) >= uncollectedDayCount;
   return true;
 }
+
+export function sortOpenOrdersFirst(orders) {
+  const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
+  return [...orders.filter(isOpen), ...orders.filter((order) => !isOpen(order))];
+}

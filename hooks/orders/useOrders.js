@@ -4,13 +4,8 @@ import {
   queryOrders,
   queryOrdersBySearchToken,
 } from "../../data/orders/queries.js";
-import { meetsAgeThreshold } from "../../domain/orders/orderFilter.js";
-import {
-  combineResults,
-  useLiveDocument,
-  useLiveQuery,
-  usePaginatedQuery,
-} from "../useLiveData.js";
+import { meetsAgeThreshold, sortOpenOrdersFirst } from "../../domain/orders/orderFilter.js";
+import { useLiveDocument, useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
 import { useNow } from "../useNow.js";
 import { useSearchQuery } from "../useSearchQuery.js";
 import { useSession } from "../useSession.js";
@@ -34,23 +29,19 @@ export function useOrders(filters) {
   return { ...result, data, hasMore: false, loadMore: undefined };
 }
 
-function useOrderMatches(text, isOpen) {
-  return useSearchQuery("orderSearch", queryOrdersBySearchToken, text, (searchToken) =>
-    searchToken ? { searchToken, isOpen } : null,
-  );
-}
-
-/** Searches every branch by name, phone or code, open orders first. Returns null for blank `text`. */
+/**
+ * Searches every branch by name, phone or code. Matches load newest first, and the open ones among
+ * them are listed first. Returns null for blank `text`.
+ */
 export function useOrderSearch(text) {
-  const open = useOrderMatches(text, true);
-  const closed = useOrderMatches(text, false);
-  if (!open.isSearching) return null;
-  if (open.hasMore) return open;
-
-  const { data, ...state } = combineResults({ open, closed });
-  // An order that has just closed can be in both results, until the second listener fires.
-  const isStillOpen = ({ id }) => !data.closed.some((order) => order.id === id);
-  return { ...closed, ...state, data: data && [...data.open.filter(isStillOpen), ...data.closed] };
+  const result = useSearchQuery(
+    "orderSearch",
+    queryOrdersBySearchToken,
+    text,
+    (searchToken) => searchToken || null,
+  );
+  if (!result.isSearching) return null;
+  return { ...result, data: result.data && sortOpenOrdersFirst(result.data) };
 }
 
 export function useOrder(orderId) {
