@@ -7,12 +7,17 @@ import { findRecordViolations } from "../support/simulation/invariants.js";
 describe("the demo history a minute into a new year", () => {
   const now = new Date("2026-12-31T17:01Z");
   const records = toRecordArrays(createTradingHistory(now));
+  const { branches } = BUSINESSES[0];
+  const auditEvents = listDemoAuditEvents({ ...records, branches }, now);
 
   test("has totals that agree with its records", () => {
-    const { branches } = BUSINESSES[0];
-    const auditEvents = listDemoAuditEvents({ ...records, branches }, now);
-
     expect(findRecordViolations({ ...records, branches, auditEvents })).toEqual([]);
+  });
+
+  test("has unaccounted cash without its drops", () => {
+    expect(findRecordViolations({ ...records, branches, auditEvents, cashDrops: [] })).toEqual([
+      expect.stringMatching(/^cash in sessions/),
+    ]);
   });
 
   test("has orders in all eight statuses", () => {
