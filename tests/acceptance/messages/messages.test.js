@@ -1,4 +1,4 @@
-import { fireEvent } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as messages from "../../../data/messages/messages.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
@@ -114,7 +114,9 @@ test("a message that fails after its sheet has closed does not open WhatsApp", a
   });
   jest.spyOn(messages, "sendChatNotification").mockReturnValueOnce(response);
   await openMessageSheet();
-  await press("Kirim pesan");
+  await waitFor(() => expect(screen.getByLabelText("Kirim pesan")).toBeEnabled());
+  // `press` would wait for the response.
+  fireEvent.press(screen.getByLabelText("Kirim pesan"));
   await press("Tutup");
 
   rejectResponse(new DomainError("network/unreachable", "the request timed out"));
