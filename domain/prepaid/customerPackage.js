@@ -4,7 +4,7 @@ import { getBusinessDate, getPeriodRange, shiftPeriod } from "../businessDate.js
 import { DAY_MS } from "../duration.js";
 import { addQuantities, toHundredths } from "../quantity.js";
 
-export const EXPIRING_DAY_COUNT = 7;
+const EXPIRING_DAY_COUNT = 7;
 
 const NEARLY_USED_PERCENT = 20;
 

@@ -5,12 +5,7 @@ import { formatRupiah } from "../../../domain/money.js";
 import { formatQuantity } from "../../../domain/quantity.js";
 
 function describeTerms({ kind, priceIdr, bonusIdr, qty, unit, validDayCount }, t) {
-  if (kind === "deposit") {
-    const depositText = t("packages.depositGiven", { depositIdr: priceIdr + bonusIdr });
-    return bonusIdr > 0
-      ? `${depositText} · ${t("packages.bonusGiven", { bonusIdr })}`
-      : depositText;
-  }
+  if (kind === "deposit") return t("packages.depositGiven", { depositIdr: priceIdr + bonusIdr });
   const validity = validDayCount
     ? t("packages.dayCount", { count: validDayCount })
     : t("prepaid.noExpiry");

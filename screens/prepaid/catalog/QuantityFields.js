@@ -50,17 +50,17 @@ export default function QuantityFields({ form, services }) {
       />
       <FormField
         form={form}
-        name="serviceIds"
-        as={ServiceChips}
-        services={services.filter((service) => service.unit === unit)}
-      />
-      <FormField
-        form={form}
         name="validDayCount"
         label={t("packages.validity")}
         hint={t("packages.validityHint")}
         keyboardType="number-pad"
         suffix={t("packages.days")}
+      />
+      <FormField
+        form={form}
+        name="serviceIds"
+        as={ServiceChips}
+        services={services.filter((service) => service.unit === unit)}
       />
     </>
   );

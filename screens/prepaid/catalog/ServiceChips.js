@@ -12,7 +12,7 @@ export default function ServiceChips({ services, value, error, onChange }) {
     <Field
       label={t("packages.services")}
       hint={services.length === 0 && t("packages.noServices")}
-      error={error}
+      error={services.length > 0 && error}
     >
       <Row wrap>
         {services.map(({ id, name }) => (

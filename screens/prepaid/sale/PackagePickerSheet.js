@@ -5,12 +5,17 @@ import ListCard from "../../../components/ListCard.js";
 import QueryView from "../../../components/QueryView.js";
 import Sheet from "../../../components/Sheet.js";
 import Text from "../../../components/Text.js";
+import { PACKAGE_KINDS } from "../../../domain/prepaid/catalogPackage.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { usePackages } from "../../../hooks/prepaid/usePrepaid.js";
 import { useHasRole } from "../../../hooks/useSession.js";
 import PackageRow from "../catalog/PackageRow.js";
 
-export default function PackagePickerSheet({ customer, onChoose, onClose, children }) {
+function sortByKind(packages) {
+  return PACKAGE_KINDS.flatMap((kind) => packages.filter((other) => other.kind === kind));
+}
+
+export default function PackagePickerSheet({ customer, onChoose, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useHasRole(OWNER_ROLES);
@@ -38,7 +43,7 @@ export default function PackagePickerSheet({ customer, onChoose, onClose, childr
           <>
             <Text tone="secondary">{t("prepaid.sell.hint", { name: customer.name })}</Text>
             <ListCard>
-              {packages.map((catalogPackage) => (
+              {sortByKind(packages).map((catalogPackage) => (
                 <PackageRow
                   key={catalogPackage.id}
                   catalogPackage={catalogPackage}
@@ -49,7 +54,6 @@ export default function PackagePickerSheet({ customer, onChoose, onClose, childr
           </>
         )}
       </QueryView>
-      {children}
     </Sheet>
   );
 }

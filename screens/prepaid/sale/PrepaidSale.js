@@ -55,21 +55,20 @@ export default function PrepaidSale({ kind, customer, onClose }) {
     const title = t(`prepaid.${textKey}.done`);
     return <SaleResultSheet title={title} customer={customer} sale={sale} onClose={onClose} />;
   }
-  const ChoiceSheet = kind === "topUp" ? TopUpSheet : PackagePickerSheet;
+  if (!item) {
+    const ChoiceSheet = kind === "topUp" ? TopUpSheet : PackagePickerSheet;
+    return <ChoiceSheet customer={customer} onChoose={chooseItem} onClose={onClose} />;
+  }
   return (
-    <ChoiceSheet customer={customer} onChoose={chooseItem} onClose={onClose}>
-      {item && (
-        <PaymentSheet
-          title={item.name}
-          balanceIdr={item.priceIdr}
-          branchId={branchId}
-          mutation={mutation}
-          submitLabel={t(`prepaid.${textKey}.confirm`)}
-          renderPreview={renderShortfall}
-          onSubmit={submitSale}
-          onClose={mutation.pendingSave ? onClose : () => setItem(null)}
-        />
-      )}
-    </ChoiceSheet>
+    <PaymentSheet
+      title={item.name}
+      balanceIdr={item.priceIdr}
+      branchId={branchId}
+      mutation={mutation}
+      submitLabel={t(`prepaid.${textKey}.confirm`)}
+      renderPreview={renderShortfall}
+      onSubmit={submitSale}
+      onClose={mutation.pendingSave ? onClose : () => setItem(null)}
+    />
   );
 }

@@ -13,7 +13,7 @@ import PackageRow from "../catalog/PackageRow.js";
 
 const PRESETS = [50_000, 100_000, 200_000].map((amountIdr) => ({ amountIdr }));
 
-export default function TopUpSheet({ customer, onChoose, onClose, children }) {
+export default function TopUpSheet({ customer, onChoose, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(topUpFormSchema, { amountIdr: "" });
   const { data: packages = [] } = usePackages();
@@ -55,7 +55,6 @@ export default function TopUpSheet({ customer, onChoose, onClose, children }) {
           </ListCard>
         </>
       )}
-      {children}
     </Sheet>
   );
 }
