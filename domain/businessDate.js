@@ -72,3 +72,8 @@ export function getPeriodRange(period, timeZone) {
   const start = moment.utc(period, PERIOD_FORMATS[unit]).utcOffset(getUtcOffset(timeZone), true);
   return { start: start.toDate(), end: start.clone().add(1, unit).toDate() };
 }
+
+/** Noon stays on `businessDate` if a branch's time zone is corrected later. */
+export function getNoon(businessDate, timeZone) {
+  return moment.utc(getPeriodRange(businessDate, timeZone).start).add(12, "hours").toDate();
+}

@@ -1,6 +1,5 @@
 import { serverTimestamp } from "firebase/firestore";
-import { getPeriodRange } from "../../domain/businessDate.js";
-import { HOUR_MS } from "../../domain/duration.js";
+import { getNoon } from "../../domain/businessDate.js";
 import { createExpenseFields, expenseSchema } from "../../domain/expenses/expense.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
@@ -11,11 +10,6 @@ import { writePhoto } from "../photos.js";
 import { getBusinessDocument } from "../references.js";
 import { runRecoverableSave } from "../saves/saveRecords.js";
 import { getExpenseReference } from "./queries.js";
-
-/** Noon stays on `businessDate` if the branch's time zone is corrected later. */
-function getNoon(businessDate, { timeZone }) {
-  return new Date(getPeriodRange(businessDate, timeZone).start.getTime() + 12 * HOUR_MS);
-}
 
 /**
  * A null `sessionId` records an expense that was not paid from a cash session. The rules allow an
@@ -47,7 +41,7 @@ export function recordExpense(client, input) {
     const expenseReference = getExpenseReference(client, saveId);
     const at = serverTimestamp();
     const photoPath = photo && writePhoto(client, transaction, expenseReference, photo);
-    const date = earlierDate ? getNoon(earlierDate, branch) : at;
+    const date = earlierDate ? getNoon(earlierDate, branch.timeZone) : at;
     transaction.set(
       expenseReference,
       createExpenseFields(client.staff, { ...details, branchId, sessionId, photoPath, date }, at),

@@ -3,11 +3,13 @@ import {
   createContribution,
   createStaffActivity,
   listPeriodContributions,
+  listPrivateContributions,
 } from "../reports/contributions.js";
 import { getReportedServiceId, isWellFormedLine } from "../reports/orderLines.js";
 import { formatEntryKey } from "../reports/totals.js";
+import { listWorkContributions } from "../wages/contributions.js";
 import { OPEN_STATUSES } from "./orderStatus.js";
-import { listStageLines } from "./workCredits.js";
+import { listStageLines, WORK_STAGES } from "./workCredits.js";
 
 function listSalesActivities(order) {
   const { status, originBranchId: branchId, createdAt: at, lines, totalIdr } = order;
@@ -26,7 +28,8 @@ function listSalesActivities(order) {
 
 // Work that was done counts even if the order is cancelled afterwards.
 function listStageActivities({ lines, workCredits }) {
-  return Object.entries(workCredits).flatMap(([stage, credit]) =>
+  const stageCredits = Object.entries(workCredits).filter(([task]) => WORK_STAGES.includes(task));
+  return stageCredits.flatMap(([stage, credit]) =>
     listStageLines({ lines: lines.filter(isWellFormedLine) }, stage).map(({ unit, measuredQty }) =>
       createStaffActivity(credit.branchId, credit, {
         workHundredths: { [stage]: { [unit]: toHundredths(measuredQty) } },
@@ -45,9 +48,13 @@ function listOpenWorkContributions({ branchId, status, balanceIdr }) {
 }
 
 export function listOrderContributions(order, lookups) {
-  const activities = [...listSalesActivities(order), ...listStageActivities(order)];
   return [
-    ...activities.flatMap((activity) => listPeriodContributions(activity, lookups)),
+    ...listSalesActivities(order).flatMap((activity) => listPeriodContributions(activity, lookups)),
+    // A person's quantities determine their piece-rate pay.
+    ...listStageActivities(order).flatMap((activity) =>
+      listPrivateContributions(activity, lookups),
+    ),
+    ...listWorkContributions(order, lookups),
     ...listOpenWorkContributions(order),
   ];
 }

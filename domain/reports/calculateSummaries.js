@@ -4,13 +4,21 @@ import { isZero, mapTotals, sumTotals } from "./totals.js";
 
 /** The result names only its nonzero entries, each with the last name that `group` gives it. */
 function sumSummaryGroup(group) {
-  const { id, kind, branchId, period } = group[0];
+  const { id, kind, branchId, staffId, period } = group[0];
   const totals = sumTotals(group.map((summary) => summary.totals));
   const latestNames = new Map(group.flatMap(({ names = {} }) => Object.entries(names)));
-  const entryKeys = Object.keys({ ...totals.services, ...totals.staff });
+  const entryKeys = Object.keys({ ...totals.services, ...totals.staff, ...totals.orders });
   const names = Object.fromEntries(entryKeys.map((key) => [key, latestNames.get(key)]));
   // Merging an empty map into a stored summary would erase its names.
-  return { id, kind, branchId, period, totals, ...(entryKeys.length > 0 && { names }) };
+  return {
+    id,
+    kind,
+    branchId,
+    period,
+    totals,
+    ...(staffId && { staffId }),
+    ...(entryKeys.length > 0 && { names }),
+  };
 }
 
 export function negateSummary(summary) {

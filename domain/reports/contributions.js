@@ -34,6 +34,12 @@ export function listPeriodContributions(activity, lookups) {
   ];
 }
 
+/** Like listPeriodContributions, for owners only. Cashiers read day summaries, but no month summary. */
+export function listPrivateContributions(activity, lookups) {
+  const [day, month] = listPeriodContributions(activity, lookups);
+  return [createContribution("privateDay", day), month];
+}
+
 export function createStaffActivity(branchId, { staffId, staffName, at }, totals) {
   const key = formatEntryKey({ id: staffId });
   return { branchId, at, totals: { staff: { [key]: totals } }, names: { [key]: staffName } };

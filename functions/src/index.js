@@ -13,3 +13,4 @@ export * from "./reports/index.js";
 export * from "./scheduler/index.js";
 export * from "./staff/index.js";
 export * from "./training/index.js";
+export * from "./wages/index.js";

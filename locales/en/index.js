@@ -30,6 +30,7 @@ import services from "./services.json";
 import staff from "./staff.json";
 import training from "./training.json";
 import transfers from "./transfers.json";
+import wages from "./wages.json";
 
 export const catalogs = [
   account,
@@ -64,4 +65,5 @@ export const catalogs = [
   staff,
   training,
   transfers,
+  wages,
 ];

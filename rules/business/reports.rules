@@ -4,5 +4,9 @@ match /summaries/{summaryId} {
       || (summary.kind in ['day', 'receivables'] && isCashierOf(summary.branchId));
   }
 
-  allow read: if isOwner() || canReadBranchSummary(resource.data);
+  function isOwnWork(summary) {
+    return summary.kind == 'workDay' && isUser(summary.staffId) && isStaff();
+  }
+
+  allow read: if isOwner() || canReadBranchSummary(resource.data) || isOwnWork(resource.data);
 }

@@ -10,6 +10,7 @@ import { toRecord } from "../../../domain/record.js";
 import { createStaffStamp } from "../../../domain/stamp.js";
 import { writeAuditEvent } from "../audit/writeAuditEvents.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { writeRecheckDates } from "../wages/writeRecheckDates.js";
 
 const AUDIT_KINDS = { added: "shiftAddition", edited: "shiftEdit", voided: "shiftVoid" };
 
@@ -46,7 +47,10 @@ export async function writeCorrectedShift(
     getBusinessReference(businessId).collection("branches").doc(shift.branchId),
   );
   const stamp = createStaffStamp(owner, new Date());
+  const getDate = ({ at }) => getBusinessDate(at, branch.get("timeZone"));
+  const dates = [shift, correction.previousTimes].filter(Boolean).map(getDate);
 
+  writeRecheckDates(transaction, { businessId, staffId: shift.staffId, dates });
   transaction.set(getAttendanceCollection(businessId).doc(id), {
     ...shift,
     corrections: [...shift.corrections, { ...correction, ...stamp }],
@@ -59,7 +63,7 @@ export async function writeCorrectedShift(
     branchId: shift.branchId,
     reason: correction.reason,
     subject: shift.staffName,
-    attendanceDate: getBusinessDate(shift.at, branch.get("timeZone")),
+    attendanceDate: getDate(shift),
   });
 }
 

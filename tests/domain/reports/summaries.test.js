@@ -135,7 +135,7 @@ test("unlisted services of one unit share one entry", () => {
   });
 });
 
-test("a paid order costs 22 server writes through every status", () => {
+test("a paid order costs 28 server writes through every status", () => {
   let order = history.addSale(MONDAY);
   const payments = [...history.records.payments.values()];
   const eventDeltas = [calculateSummaryDeltas({}, { orders: [order], payments }, LOOKUPS)];
@@ -152,7 +152,7 @@ test("a paid order costs 22 server writes through every status", () => {
   }
 
   // Each event also writes its processedEvents document.
-  expect(sumBy(eventDeltas, (deltas) => deltas.length + 1)).toBe(22);
+  expect(sumBy(eventDeltas, (deltas) => deltas.length + 1)).toBe(28);
 });
 
 describe("audit events", () => {

@@ -1,0 +1,65 @@
+import { getEnclosingPeriod, shiftPeriod } from "../businessDate.js";
+import { DomainError } from "../DomainError.js";
+import { findUncoveredRange, getMonthRange, hasOverlap } from "./dateRange.js";
+
+const MAX_DAY_COUNT = 62;
+
+/** A month can be paid before it ends. Its remaining work then goes to the next payslip. */
+export function getLastPayableDate(today) {
+  return getMonthRange(getEnclosingPeriod(today, "month")).lastDate;
+}
+
+export function assertPayableRange(range, { account, today }) {
+  const { firstDate, lastDate } = range;
+  const description = `range ${firstDate} to ${lastDate}`;
+  if (lastDate < firstDate) {
+    throw new DomainError("wages/reversed-range", `${description} ends before it starts`);
+  }
+  if (firstDate > today || lastDate > getLastPayableDate(today)) {
+    throw new DomainError("wages/future-range", `${description} is in the future on ${today}`);
+  }
+  if (lastDate >= shiftPeriod(firstDate, MAX_DAY_COUNT)) {
+    throw new DomainError("wages/long-range", `${description} exceeds ${MAX_DAY_COUNT} days`, {
+      maxDayCount: MAX_DAY_COUNT,
+    });
+  }
+  const period = account.periods.find((candidate) => hasOverlap(candidate, range));
+  if (period) {
+    throw new DomainError("wages/overlap", `${description} overlaps payslip ${period.payslipId}`, {
+      firstDate: period.firstDate,
+      lastDate: period.lastDate,
+    });
+  }
+}
+
+function getDefaultFirstDate(month, { account, joinDate }) {
+  // Weekly pay continues across the end of a month.
+  const lastPaidDate = account.periods
+    .map(({ lastDate }) => lastDate)
+    .filter((date) => date.startsWith(shiftPeriod(month, -1)))
+    .sort()
+    .at(-1);
+  if (lastPaidDate) return shiftPeriod(lastPaidDate, 1);
+
+  const { firstDate } = getMonthRange(month);
+  const hasMonthlyBase = account.base.kind === "monthly" && account.base.amountIdr > 0;
+  return hasMonthlyBase && joinDate > firstDate ? joinDate : firstDate;
+}
+
+/** Returns the first unpaid dates of `month` up to `today`, or null. */
+export function findDefaultRange(month, context) {
+  const { account, today } = context;
+  const { lastDate } = getMonthRange(month);
+  const range = {
+    firstDate: getDefaultFirstDate(month, context),
+    lastDate: lastDate < today ? lastDate : today,
+  };
+  return findUncoveredRange(range, account.periods);
+}
+
+/** Returns the first unpaid dates between the earliest payslip and `range`, or null. */
+export function findSkippedRange(range, { periods }) {
+  const [firstDate] = periods.map((period) => period.firstDate).sort();
+  if (!firstDate) return null;
+  return findUncoveredRange({ firstDate, lastDate: shiftPeriod(range.firstDate, -1) }, periods);
+}

@@ -1,0 +1,10 @@
+export { addPayAdjustment } from "./addPayAdjustment.js";
+export { getPayslipDraft } from "./getPayslipDraft.js";
+export { giveCashAdvance } from "./giveCashAdvance.js";
+export { listPayslipDrafts } from "./listPayslipDrafts.js";
+export { payPayslip } from "./payPayslip.js";
+export { reassignWork } from "./reassignWork.js";
+export { removePayAdjustment } from "./removePayAdjustment.js";
+export { savePieceRates } from "./savePieceRates.js";
+export { saveWageBase } from "./saveWageBase.js";
+export { voidPayslip } from "./voidPayslip.js";
