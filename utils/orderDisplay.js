@@ -15,12 +15,7 @@ export const STATUS_STYLES = {
   cancelled: { tone: "danger", icon: "close-circle" },
 };
 
-/** Returns `Kiloan 3,5 kg, Jas 2 pcs`. */
-export function formatLineSummary(lines) {
-  return lines
-    .map(({ name, measuredQty, unit }) => `${name} ${formatQuantity(measuredQty, unit)}`)
-    .join(", ");
-}
+export { formatLineSummary } from "../domain/orders/lineSummary.js";
 
 /** Returns `3,5 kg × Rp7.000`, with the billed quantity, after what a package covers. */
 export function formatLinePrice(t, line) {

@@ -1,5 +1,5 @@
 import ReceiptPrinterEncoder from "@point-of-sale/receipt-printer-encoder";
-import { encodeBase64 } from "./base64.js";
+import { encodeBase64 } from "../base64.js";
 import { layOutReceipt } from "./layout.js";
 import { createQrBitmap, QR_SIZE_DOTS } from "./qrBitmap.js";
 import { PAPER_FORMATS } from "./settings.js";

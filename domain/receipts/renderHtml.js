@@ -1,6 +1,6 @@
+import { encodeBase64 } from "../base64.js";
 import { sumBy } from "../collections.js";
 import { html, trustMarkup } from "../html.js";
-import { encodeBase64 } from "./base64.js";
 import { layOutReceipt } from "./layout.js";
 import { encodePng } from "./png.js";
 import { createQrBitmap, QR_SIZE_DOTS } from "./qrBitmap.js";

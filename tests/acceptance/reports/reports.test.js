@@ -8,8 +8,8 @@ import { getBusinessMonth, toZonedMoment } from "../../../domain/businessDate.js
 import { formatCsv } from "../../../domain/csv.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { createWorkCredit } from "../../../domain/orders/workCredits.js";
+import { createCsvFormat } from "../../../domain/reports/exportFormats.js";
 import { i18n } from "../../../locales/index.js";
-import { createCsvFormat } from "../../../screens/reports/csvFormats.js";
 import { expectText, findText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK, KILOAN, TEBET } from "../../support/business.js";
 import { createId } from "../../support/clients.js";

@@ -1,8 +1,8 @@
 // Columns that the exports have only in a business with deposits or packages.
-import { DEPOSIT_METHOD } from "../../domain/payments/payment.js";
-import { getBalances } from "../../domain/prepaid/balances.js";
-import { getOriginalKind } from "../../domain/prepaid/entry.js";
-import { formatQuantity } from "../../domain/quantity.js";
+import { DEPOSIT_METHOD } from "../payments/payment.js";
+import { formatQuantity } from "../quantity.js";
+import { getBalances } from "./balances.js";
+import { getOriginalKind } from "./entry.js";
 
 function formatPackages(customer) {
   return getBalances(customer)

@@ -1,12 +1,12 @@
 // A column maps its name to `getCell(record, { t, getBranch, getCategoryName })`.
-import { toZonedMoment } from "../../domain/businessDate.js";
-import { sumBy } from "../../domain/collections.js";
-import { DEPOSIT_METHOD } from "../../domain/payments/payment.js";
-import { formatPhoneNumber } from "../../domain/phoneNumber.js";
-import { toHundredths } from "../../domain/quantity.js";
-import { isWellFormedLine } from "../../domain/reports/orderLines.js";
-import { formatLineSummary } from "../../utils/orderDisplay.js";
-import { PREPAID_COLUMNS, toPackageSaleCells } from "../prepaid/prepaidCsv.js";
+import { toZonedMoment } from "../businessDate.js";
+import { sumBy } from "../collections.js";
+import { formatLineSummary } from "../orders/lineSummary.js";
+import { DEPOSIT_METHOD } from "../payments/payment.js";
+import { formatPhoneNumber } from "../phoneNumber.js";
+import { PREPAID_COLUMNS, toPackageSaleCells } from "../prepaid/exportColumns.js";
+import { toHundredths } from "../quantity.js";
+import { isWellFormedLine } from "./orderLines.js";
 
 function createOriginColumns(branchField, dateField) {
   function formatTime(record, { getBranch }, format) {

@@ -1,6 +1,6 @@
 import { addCancellation } from "../../../dev/demoData/tradingRecords.js";
+import { createCsvFormat } from "../../../domain/reports/exportFormats.js";
 import { calculateReport } from "../../../domain/reports/report.js";
-import { createCsvFormat } from "../../../screens/reports/csvFormats.js";
 import { createHistory, SARI } from "../../support/history.js";
 
 test("the orders' CSV and the employee table leave out a cancelled order, as the report does", () => {
