@@ -42,6 +42,10 @@ match /communities/{communityId} {
     allow get: if isAdmin();
   }
 
+  match /imports/{importId} {
+    allow read: if isAdmin();
+  }
+
   match /billingRuns/{runId} {
     allow read: if isAdmin();
   }

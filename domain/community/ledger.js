@@ -128,6 +128,18 @@ export function addOpeningHistory(ledger, entries, paymentFields) {
   return settleOpenBills(allocations.reduce(moveFunds, { ...ledger, bills, payments }));
 }
 
+/** Returns `account` without the opening history `bills`, which no other payment may have paid. */
+export function removeOpeningHistory(account, bills) {
+  const isKept = ({ id }) => !findRecord(bills, id);
+  const duesEntries = Object.entries(account.duesByPeriod).filter(([, bill]) => isKept(bill));
+  const remainingAccount = {
+    ...account,
+    openBills: account.openBills.filter(isKept),
+    duesByPeriod: Object.fromEntries(duesEntries),
+  };
+  return summarizeLedger({ account: remainingAccount, bills: [], payments: [] });
+}
+
 /** Pays `fields.amountIdr` of credit back, as a record of kind "refund" with a negative amount. */
 export function refundLedgerCredit(ledger, fields) {
   const creditPayments = listCreditPayments(ledger);

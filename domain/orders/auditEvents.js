@@ -47,6 +47,7 @@ function findCancellation(previousOrder, order) {
 }
 
 function findUnpaidHandover(previousOrder, order) {
+  if (order.isOpeningDebt) return null;
   if (!hasEnteredStatus(previousOrder, order, "delivered") || order.balanceIdr === 0) return null;
   return {
     kind: "unpaidHandover",

@@ -13,7 +13,7 @@ import { listStageLines, WORK_STAGES } from "./workCredits.js";
 
 function listSalesActivities(order) {
   const { status, originBranchId: branchId, createdAt: at, lines, totalIdr } = order;
-  if (status === "cancelled") return [];
+  if (status === "cancelled" || order.isOpeningDebt) return [];
   const lineActivities = lines.filter(isWellFormedLine).map((line) => {
     const key = formatEntryKey({ id: getReportedServiceId(line), unit: line.unit });
     const totals = { qtyHundredths: toHundredths(line.qty), subtotalIdr: line.subtotalIdr };

@@ -30,6 +30,7 @@ export function canEditOrder(staff, order) {
   return (
     canHandleOrderMoney(staff, order) &&
     !order.isUnweighed &&
+    !order.isOpeningDebt &&
     getEditableStatuses(staff).includes(order.status)
   );
 }

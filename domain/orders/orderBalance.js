@@ -23,7 +23,7 @@ export function calculateBalanceFields(previousOrder, order, currentPointsPerIdr
     refundDueIdr: Math.max(order.paidIdr - owedIdr, 0),
     pointsPerIdr,
     pointsEarned:
-      unpaidIdr === writtenOffIdr
+      unpaidIdr === writtenOffIdr && !order.isOpeningDebt
         ? calculateEarnedPoints(owedIdr - writtenOffIdr, pointsPerIdr)
         : 0,
     revision: (previousOrder?.revision ?? 0) + 1,

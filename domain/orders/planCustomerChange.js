@@ -28,7 +28,10 @@ function assertRedemptionCovered(order, { name, points }) {
 }
 
 function planLastVisitWrites({ order, newCustomer, latestOrders }) {
-  const remainingOrder = latestOrders.find(({ id }) => id !== order.id);
+  if (order.isOpeningDebt) return [];
+  const remainingOrder = latestOrders.find(
+    ({ id, isOpeningDebt }) => id !== order.id && !isOpeningDebt,
+  );
   return [
     planUpdate(`customers/${order.customerId}`, createLastVisitFields(remainingOrder)),
     planLastVisit(newCustomer, order),

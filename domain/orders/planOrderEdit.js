@@ -34,6 +34,9 @@ export function planOrderEdit(records, input, at) {
   assertOrderChangeable(staff, CASHIER_ROLES, order);
   assertOrderStatus(order, getEditableStatuses(staff), "order/not-editable");
   assertWeighed(order);
+  if (order.isOpeningDebt) {
+    throw new DomainError("order/not-editable", `order ${order.code} is an opening debt`);
+  }
   assertExpectedRevision(order, input.expectedRevision);
 
   const pricing = priceEditedOrder(records, input, at);

@@ -6,11 +6,12 @@ import { createCustomerPackage } from "./customerPackage.js";
 import { planLedgerEntries } from "./ledger.js";
 import { describeVoid } from "./planSaleVoid.js";
 
-function describeOpening({ branch, customer }, { id, depositIdr, terms, validThrough = null }, at) {
+function describeOpening({ branch, customer }, opening, at) {
+  const { id, depositIdr, bonusIdr = 0, terms, validThrough = null } = opening;
   const change = { id, kind: "opening", branchId: branch.id };
   if (!terms) {
     assertPositiveRupiah(depositIdr);
-    return { ...change, depositDeltaIdr: depositIdr };
+    return { ...change, depositDeltaIdr: depositIdr, bonusDeltaIdr: bonusIdr };
   }
   assertQuantity(terms.qty, terms.unit);
   const customerPackage = createCustomerPackage({ id, customer, branch, terms, validThrough, at });
@@ -18,7 +19,8 @@ function describeOpening({ branch, customer }, { id, depositIdr, terms, validThr
 }
 
 /**
- * `records` is `{ business, staff, branch, customer }`. Each of `openings` is `{ id, depositIdr }` or
+ * `records` is `{ business, staff, branch, customer }`. Each of `openings` is a deposit,
+ * `{ id, depositIdr, bonusIdr }`, of which the bonus is a part, or a package,
  * `{ id, terms: { name, unit, serviceIds, qty, priceIdr }, validThrough }`, where `priceIdr` is the
  * value that reports give `qty`. Returns the plan of `planLedgerEntries`.
  */

@@ -50,7 +50,7 @@ export function splitTurnaround(hours) {
 }
 
 /** A number without a unit is in hours. */
-function parseTurnaroundHours(input) {
+export function parseTurnaroundHours(input) {
   const [, digits, dayUnit] =
     /^(\d+) ?(?:(hari|days?)|jam|h|hours?)?$/i.exec(normalizeText(input)) ?? [];
   const hours = Number(digits) * (dayUnit ? HOURS_PER_DAY : 1);
@@ -63,7 +63,7 @@ function parseTurnaroundHours(input) {
   return hours;
 }
 
-function parseMinimumQuantity(input) {
+export function parseMinimumQuantity(input) {
   const numberText = normalizeText(input).replace(/ ?(kg|pcs|m2|m²)$/i, "");
   return numberText === "0" ? 0 : parseQuantity(numberText);
 }

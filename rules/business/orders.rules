@@ -17,7 +17,7 @@ match /orders/{orderId} {
 
   // As in calculateEarnedPoints, the last factor offsets the rounding error of the product.
   function getEarnedPoints(order) {
-    return order.hasBalance || order.driverHeldIdr > 0
+    return order.hasBalance || order.driverHeldIdr > 0 || order.isOpeningDebt
       ? 0
       : math.floor(float(order.paidIdr) * order.pointsPerIdr * 1.0000000000000004);
   }

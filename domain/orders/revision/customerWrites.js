@@ -2,7 +2,7 @@ import { planUpdate } from "../../writes.js";
 
 /** Adds `order`'s share of its customer's totals, or subtracts it when `sign` is -1. */
 export function planTotalsChange(order, sign) {
-  const saleSign = order.status === "cancelled" ? 0 : sign;
+  const saleSign = order.status === "cancelled" || order.isOpeningDebt ? 0 : sign;
   const increments = {
     balanceIdr: sign * order.balanceIdr,
     [`branchBalancesIdr.${order.branchId}`]: sign * order.balanceIdr,

@@ -1,7 +1,5 @@
-import { createMemberAccount } from "../../../domain/community/memberAccount.js";
 import { memberRequestSchema, memberSchema } from "../../../domain/community/schemas.js";
-import { addStaffEvent, admitAccount, saveMember } from "./support/accounts.js";
-import { createJoinCode } from "./support/joinCodes.js";
+import { prepareMemberWithoutApp, saveMember } from "./support/accounts.js";
 import { defineAdminOperation } from "./support/operations.js";
 
 async function renameRecords(transaction, memberId, memberName) {
@@ -24,17 +22,10 @@ export const saveCommunityMember = defineAdminOperation(
       saveMember(transaction, savedAccount, { ...savedAccount, ...profile });
       return;
     }
-    const { community, now } = transaction;
-    const account = createMemberAccount(
-      { id: memberId, communityId: community.id, businessId: null, joinedAt: now },
-      profile,
-    );
-    const joinCode = createJoinCode(transaction, memberId);
-    const admittedAccount = admitAccount(transaction, { ...account, joinCode });
     saveMember(
       transaction,
       null,
-      addStaffEvent(transaction, admittedAccount, { kind: "added", staff }),
+      prepareMemberWithoutApp(transaction, { memberId, profile, staff }),
     );
   },
 );

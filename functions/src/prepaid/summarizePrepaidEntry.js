@@ -3,13 +3,18 @@ import { applyRecordChange } from "../reports/applyRecordChange.js";
 import { defineTrigger } from "../shared/defineTrigger.js";
 import { getBusinessReference } from "../shared/firebase.js";
 
+// An import updates the summaries itself, once for each chunk of rows.
+function isOpening(snapshot) {
+  return [snapshot.get("kind"), snapshot.get("voidedKind")].includes("opening");
+}
+
 /** Also counts the payments that the entry lists, which belong to no order. */
 export const summarizePrepaidEntry = defineTrigger(
   {
     eventType: "written",
     document: "prepaidLedger/{entryId}",
     // A customer merge is the only update, and it changes no total.
-    isRelevant: ({ before }) => !before.exists,
+    isRelevant: ({ before, after }) => !before.exists && !isOpening(after),
   },
   async (event) => {
     const entry = toRecord(event.data.after);

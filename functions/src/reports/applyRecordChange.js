@@ -1,10 +1,8 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
 import { calculateSummaryDeltas } from "../../../domain/reports/calculateSummaries.js";
-import { mapTotals } from "../../../domain/reports/totals.js";
 import { storeAuditEventOnce } from "../audit/writeAuditEvents.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
-import { runSummaryTransaction } from "./summaryTransaction.js";
+import { runSummaryTransaction, writeSummaryDeltas } from "./summaryTransaction.js";
 
 async function readLookups(businessReference, records) {
   const branchIds = records.flatMap(({ branchId, originBranchId = branchId }) => [
@@ -26,15 +24,7 @@ async function readLookups(businessReference, records) {
 function addSummaryDeltas(businessReference, event, deltas) {
   return runSummaryTransaction(businessReference, event.id, (transaction, rebuildTime) => {
     const isCountedByRebuild = rebuildTime && event.data.after.updateTime <= rebuildTime;
-    if (isCountedByRebuild) return;
-
-    for (const { id, totals, ...fields } of deltas) {
-      transaction.set(
-        businessReference.collection("summaries").doc(id),
-        { ...fields, totals: mapTotals(totals, (value) => FieldValue.increment(value)) },
-        { merge: true },
-      );
-    }
+    if (!isCountedByRebuild) writeSummaryDeltas(transaction, businessReference, deltas);
   });
 }
 

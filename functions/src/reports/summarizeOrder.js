@@ -13,14 +13,17 @@ async function readNewPayments(businessId, previousOrder, order) {
   return snapshots.map(toRecord).filter(Boolean);
 }
 
+// An import updates the summaries itself, once for each chunk of rows, and so does its undo. The
+// only other deletion of an order is the erasure of its business.
+function isRelevant({ before, after }) {
+  return after.exists && (before.exists || !after.get("isOpeningDebt"));
+}
+
 export const summarizeOrder = defineTrigger(
-  { eventType: "written", document: "orders/{orderId}" },
+  { eventType: "written", document: "orders/{orderId}", isRelevant },
   async (event) => {
     const previousOrder = toRecord(event.data.before);
     const order = toRecord(event.data.after);
-    // Only the erasure of a business deletes an order.
-    if (!order) return;
-
     const payments = await readNewPayments(event.params.businessId, previousOrder, order);
     await applyRecordChange(event, {
       previousRecords: { orders: previousOrder ? [previousOrder] : [] },

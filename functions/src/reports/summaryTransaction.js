@@ -1,5 +1,6 @@
-import { GrpcStatus } from "firebase-admin/firestore";
+import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { DAY_MS } from "../../../domain/duration.js";
+import { mapTotals } from "../../../domain/reports/totals.js";
 import { firestore } from "../shared/firebase.js";
 
 // Longer than the 24 hours for which Cloud Functions retries an event.
@@ -26,5 +27,15 @@ export async function runSummaryTransaction(businessReference, eventId, write) {
   } catch (error) {
     // `create` rejects the whole commit of a repeated `eventId`.
     if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+  }
+}
+
+export function writeSummaryDeltas(transaction, businessReference, deltas) {
+  for (const { id, totals, ...fields } of deltas) {
+    transaction.set(
+      businessReference.collection("summaries").doc(id),
+      { ...fields, totals: mapTotals(totals, (value) => FieldValue.increment(value)) },
+      { merge: true },
+    );
   }
 }

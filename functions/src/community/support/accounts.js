@@ -12,6 +12,7 @@ import { applyAccountChange } from "../../../../domain/community/overview.js";
 import { DomainError } from "../../../../domain/DomainError.js";
 import { toRecord } from "../../../../domain/record.js";
 import { getBusinessReference } from "../../shared/firebase.js";
+import { createJoinCode } from "./joinCodes.js";
 import { revokeOfficerRole } from "./roles.js";
 
 export function getMembershipCollection(businessId) {
@@ -74,6 +75,18 @@ export function admitAccount(transaction, account) {
 /** Returns `account` with `event` recorded in the name of `staff`. */
 export function addStaffEvent(transaction, account, { staff, ...event }) {
   return addMemberEvent(account, { ...event, staffName: staff.name, at: transaction.now });
+}
+
+/** Returns the unsaved, active account of a member that `staff` adds, and creates their code. */
+export function prepareMemberWithoutApp(transaction, { memberId, profile, staff }) {
+  const { community, now } = transaction;
+  const account = createMemberAccount(
+    { id: memberId, communityId: community.id, businessId: null, joinedAt: now },
+    profile,
+  );
+  const joinCode = createJoinCode(transaction, memberId);
+  const admittedAccount = admitAccount(transaction, { ...account, joinCode });
+  return addStaffEvent(transaction, admittedAccount, { kind: "added", staff });
 }
 
 /** Saves a change that leaves the directory entry and the membership as they are. */
