@@ -49,7 +49,7 @@ function convertOrder(order) {
 
 function convertPayment(paymentId, { id: orderId, code, customerName, balanceIdr }, tender) {
   return createSave(paymentId, "recordPayment", "payments", {
-    input: { ...tender, orderId },
+    input: { ...tender, orderId, expectedBalanceIdr: balanceIdr },
     summary: { code, subject: customerName, amountIdr: Math.min(tender.tenderedIdr, balanceIdr) },
   });
 }

@@ -111,7 +111,8 @@ function applyPaymentPlan(records, planChange, { order, branch, at, payments, ..
 
 /** Takes `{ order, branch, method, amountIdr, at }`. */
 export function addPayment(records, { amountIdr, ...payment }) {
-  applyPaymentPlan(records, planPayment, { ...payment, tenderedIdr: amountIdr });
+  const amounts = { tenderedIdr: amountIdr, expectedBalanceIdr: payment.order.balanceIdr };
+  applyPaymentPlan(records, planPayment, { ...payment, ...amounts });
 }
 
 /** Takes `{ order, branch, method, reason, at }`. */
@@ -125,8 +126,8 @@ export function addRefund(records, refund) {
 
 export function addCancellation(records, { order, owner, reason, at }) {
   const orderRecords = { business: BUSINESS, staff: { ...owner, role: "owner" }, order };
-  const plan = planOrderCancellation(orderRecords, { orderId: order.id, reason }, at);
-  applyWrites(records, plan.writes);
+  const input = { orderId: order.id, expectedRevision: order.revision, reason };
+  applyWrites(records, planOrderCancellation(orderRecords, input, at).writes);
 }
 
 /** The branch's cashier pays from the cash session; any other `staff` is an owner, and pays from elsewhere. */

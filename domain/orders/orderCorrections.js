@@ -29,3 +29,10 @@ export function assertExpectedRevision({ code, revision, totalIdr, paidIdr }, ex
     { revision, totalIdr, paidIdr },
   );
 }
+
+/** Whether `saveError` reports a revision after that of `order`. */
+export function isRevisionOutdated(order, saveError) {
+  return (
+    saveError?.code === "order/revision-changed" && order.revision < saveError.details.revision
+  );
+}

@@ -94,7 +94,7 @@ export const editOrderSchema = orderCorrectionSchema.extend({
   reason: noteSchema.default(""),
 });
 
-export const cancelOrderSchema = orderCorrectionSchema;
+export const cancelOrderSchema = orderCorrectionSchema.extend({ expectedRevision: revisionSchema });
 
 /** Without `expectedTotalIdr`, the total must stay as it is. */
 export const changeOrderCustomerSchema = orderCorrectionSchema.extend({

@@ -12,9 +12,8 @@ export function assertOrderPayable(staff, order) {
 /** Plans one tender as the payment `saveId`. `records` is `{ business, staff, order, cashSession }`. */
 export function planPayment(records, input, at) {
   const { staff, order } = records;
+  const { saveId, orderId, method, tenderedIdr, expectedBalanceIdr } = input;
   assertOrderPayable(staff, order);
-  // A pending save that version 1.0 persisted has no `expectedBalanceIdr`.
-  const { saveId, orderId, method, tenderedIdr, expectedBalanceIdr = order.balanceIdr } = input;
   assertExpectedBalance(order.balanceIdr, expectedBalanceIdr);
 
   const [payment] = calculateTenderPayments(order.balanceIdr, [{ method, tenderedIdr }]);

@@ -2,19 +2,21 @@ import { useTranslation } from "react-i18next";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import { cancelOrder } from "../../data/orders/commands.js";
 import { getDepositPaid } from "../../domain/prepaid/orderChanges.js";
+import { useConfirmedOrder } from "../../hooks/orders/useConfirmedOrder.js";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import RefundDueBanner from "../payments/RefundDueBanner.js";
 import PrepaidReturnNotice from "../prepaid/order/PrepaidReturnNotice.js";
 import NegativePointsNotice from "./NegativePointsNotice.js";
 
-export default function CancelOrderSheet({ order, onClose }) {
+export default function CancelOrderSheet({ order: liveOrder, onClose }) {
   const { t } = useTranslation();
-  const { depositPaidIdr } = getDepositPaid(order);
-  const mutation = useOrderMutation(cancelOrder, order, {
-    getAmount: () => order.totalIdr,
-    successMessage: t("orders.cancellation.done", { code: order.code }),
+  const mutation = useOrderMutation(cancelOrder, liveOrder, {
+    getAmount: () => liveOrder.totalIdr,
+    successMessage: t("orders.cancellation.done", { code: liveOrder.code }),
     onSuccess: onClose,
   });
+  const order = useConfirmedOrder(liveOrder, mutation.error);
+  const { depositPaidIdr } = getDepositPaid(order);
 
   return (
     <ReasonSheet
@@ -22,7 +24,9 @@ export default function CancelOrderSheet({ order, onClose }) {
       message={t("orders.cancellation.message", { name: order.customerName })}
       confirmLabel={t("orders.cancellation.action")}
       mutation={mutation}
-      onConfirm={(reason) => mutation.run({ orderId: order.id, reason })}
+      onConfirm={(reason) =>
+        mutation.run({ orderId: order.id, expectedRevision: order.revision, reason })
+      }
       onClose={onClose}
     >
       <PrepaidReturnNotice

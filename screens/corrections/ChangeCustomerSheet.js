@@ -11,6 +11,7 @@ import { formatRupiah } from "../../domain/money.js";
 import { priceMovedOrder } from "../../domain/orders/planCustomerChange.js";
 import { getDepositPaid } from "../../domain/prepaid/orderChanges.js";
 import { useCustomer } from "../../hooks/customers/useCustomers.js";
+import { useConfirmedOrder } from "../../hooks/orders/useConfirmedOrder.js";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutations.js";
 import { useFrozenValue } from "../../hooks/useFrozenValue.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -28,7 +29,7 @@ function ConfirmationSheet({ order: liveOrder, customerId, onClose }) {
     successMessage: t("corrections.customerChange.done", { code, name: newCustomer.data?.name }),
     onSuccess: onClose,
   });
-  const order = useFrozenValue(liveOrder, mutation.isPending);
+  const order = useConfirmedOrder(liveOrder, mutation.error);
   const now = useNow();
   const pricing = useFrozenValue(
     newCustomer.data && priceMovedOrder(order, newCustomer.data, now),

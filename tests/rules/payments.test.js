@@ -1,7 +1,5 @@
 import { increment } from "firebase/firestore";
-import { cancelOrder } from "../../data/orders/commands.js";
 import { getVoidId } from "../../domain/payments/payment.js";
-import { createId } from "../support/clients.js";
 import {
   commitWrites,
   omitCollection,
@@ -17,7 +15,7 @@ import {
   listActorsExcept,
   updateAs,
 } from "../support/rules.js";
-import { addCashSession, addOrder, addPayment } from "../support/trading.js";
+import { addCashSession, addOrder, addPayment, cancelStoredOrder } from "../support/trading.js";
 
 const FULL_PAYMENT = { amountIdr: 24500, tenderedIdr: 24500 };
 
@@ -166,7 +164,7 @@ describe("reversal", () => {
     ["refund", { kind: "refund", amountIdr: -10000, reason: "Batal" }],
     ["pay", { amountIdr: 500, tenderedIdr: 500 }],
   ])("a client cannot %s a cancelled order", async (_, payment) => {
-    await cancelOrder(actors.owner, { saveId: createId(), orderId, reason: "Batal" });
+    await cancelStoredOrder(actors.owner, orderId);
 
     await expectDenied(commitWrites(await recordPaymentWrites(payment)));
   });

@@ -1,12 +1,18 @@
 import { closeCashSession } from "../../data/cash/commands.js";
-import { cancelOrder, editOrder } from "../../data/orders/commands.js";
+import { editOrder } from "../../data/orders/commands.js";
 import { receiveTransfer, sendTransfer } from "../../data/transfers/commands.js";
 import { SERVICES } from "../../dev/demoData/catalog.js";
 import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { createOrderLine } from "../../domain/orders/orderPricing.js";
 import { createTestBusiness, DEPOK, KILOAN } from "./business.js";
 import { createId } from "./clients.js";
-import { addCashSession, addCustomer, addOrder, createEditInput } from "./trading.js";
+import {
+  addCashSession,
+  addCustomer,
+  addOrder,
+  cancelStoredOrder,
+  createEditInput,
+} from "./trading.js";
 import { waitUntil } from "./waitUntil.js";
 
 /** Rp35.000 each, with washing. */
@@ -78,7 +84,7 @@ export async function createTradingBusiness(fields) {
     readExpectedCash,
     closeSession,
     readCustomer: (id = customerId) => business.read(`customers/${id}`),
-    cancelOrder: (orderId) => runCorrection(cancelOrder, business.owner, { orderId }),
+    cancelOrder: (orderId) => cancelStoredOrder(business.owner, orderId),
     expectRecord: (path, expectedFields) =>
       waitUntil(async () => expect(await business.read(path)).toMatchObject(expectedFields)),
   };

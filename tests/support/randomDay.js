@@ -1,6 +1,6 @@
 // A seeded trading day that goes through the app's own commands.
 import { recordExpense, voidExpense } from "../../data/expenses/commands.js";
-import { cancelOrder, editOrder } from "../../data/orders/commands.js";
+import { editOrder } from "../../data/orders/commands.js";
 import { advanceOrHandOverOrder } from "../../data/orders/orderWorkflows.js";
 import { refundOrder, voidPayment } from "../../data/payments/commands.js";
 import { receiveTransfer, sendTransfer } from "../../data/transfers/commands.js";
@@ -12,7 +12,14 @@ import { IN_PROGRESS_STATUSES, OPEN_STATUSES } from "../../domain/orders/orderSt
 import { PAYMENT_METHODS } from "../../domain/payments/payment.js";
 import { DEPOK, TEBET } from "./business.js";
 import { createId } from "./clients.js";
-import { addCashSession, addCustomer, addOrder, addPayment, createEditInput } from "./trading.js";
+import {
+  addCashSession,
+  addCustomer,
+  addOrder,
+  addPayment,
+  cancelStoredOrder,
+  createEditInput,
+} from "./trading.js";
 
 const BRANCHES = [TEBET, DEPOK];
 const reason = "Salah catat";
@@ -57,7 +64,7 @@ function listOrderActions({ business, random, shifts }, order, payment) {
     cancel:
       IN_PROGRESS_STATUSES.includes(status) &&
       order.paidIdr > 0 &&
-      (() => cancelOrder(business.owner, { ...reversal, orderId })),
+      (() => cancelStoredOrder(business.owner, orderId)),
     send: OPEN_STATUSES.includes(status) && (() => sendTransfer(cashier, transfer)),
   };
   return Object.entries(actions).filter(([, action]) => action);

@@ -2,6 +2,7 @@
 import { applyWrites } from "../../data/applyWrites.js";
 import { openCashSession } from "../../data/cash/commands.js";
 import { createCustomer } from "../../data/customers/commands.js";
+import { cancelOrder } from "../../data/orders/commands.js";
 import { advanceOrder, handOverOrder } from "../../data/orders/orderUpdates.js";
 import { recordPayment } from "../../data/payments/commands.js";
 import { getBusinessDocument } from "../../data/references.js";
@@ -18,7 +19,7 @@ import { IN_PROGRESS_STATUSES } from "../../domain/orders/orderStatus.js";
 import { planOrderCreation } from "../../domain/orders/planOrderCreation.js";
 import { KILOAN, TEBET } from "./business.js";
 import { createId } from "./clients.js";
-import { getAdminFirestore } from "./database.js";
+import { getAdminFirestore, readDocument } from "./database.js";
 
 /** Returns the id of a new customer, Rina Wulandari without a phone by default. */
 export async function addCustomer(client, fields) {
@@ -94,9 +95,25 @@ export async function addOrder(client, fields = {}) {
   });
 }
 
+function readStoredOrder({ businessId }, orderId) {
+  return readDocument(`businesses/${businessId}/orders/${orderId}`);
+}
+
+/** Cancels the order at its current revision. */
+export async function cancelStoredOrder(client, orderId) {
+  const { revision: expectedRevision } = await readStoredOrder(client, orderId);
+  return cancelOrder(client, {
+    saveId: createId(),
+    orderId,
+    expectedRevision,
+    reason: "Salah catat",
+  });
+}
+
 /** Pays Rp24.500 in cash by default. Returns the result with its `paymentId`. */
 export async function addPayment(client, { paymentId = createId(), ...fields }) {
   const input = { saveId: paymentId, method: "cash", tenderedIdr: 24500, ...fields };
+  input.expectedBalanceIdr ??= (await readStoredOrder(client, input.orderId)).balanceIdr;
   return { ...(await recordPayment(client, input)), paymentId };
 }
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { isRevisionOutdated } from "../../../domain/orders/orderCorrections.js";
 import { isEditedSince, rebaseEditFormValues } from "../../../domain/orders/orderEditForm.js";
 import { useStableCallback } from "../../../hooks/useStableCallback.js";
 
@@ -9,9 +10,7 @@ import { useStableCallback } from "../../../hooks/useStableCallback.js";
 export function useBaseOrder(liveOrder, form, saveError) {
   const [base, setBase] = useState({ order: liveOrder, isRebased: false });
   const isStale = isEditedSince(base.order, liveOrder);
-  const isReported =
-    saveError?.code === "order/revision-changed" &&
-    base.order.revision < saveError.details.revision;
+  const isReported = isRevisionOutdated(base.order, saveError);
 
   const rebaseForm = useStableCallback(() => {
     const values = rebaseEditFormValues(form.getValues(), base.order, liveOrder);

@@ -143,6 +143,19 @@ test("the cancellation sheet says when the points become negative", async () => 
   await business.expectRecord(`customers/${business.customerId}`, { points: -200 });
 });
 
+test("a cancellation asks again after another device takes a payment", async () => {
+  const orderId = await business.addUnpaidOrder();
+  await pressOrderAction(business.owner, orderId, "Batalkan pesanan");
+  await fill("Alasan", "Tidak jadi");
+  await addPayment(business.cashier, { orderId, sessionId: business.sessionId });
+
+  await press("Batalkan pesanan");
+  await expectText(/^Pesanan ini diubah di perangkat lain.*sudah dibayar Rp24\.500/);
+  await press("Batalkan pesanan");
+
+  await business.expectRecord(`orders/${orderId}`, { status: "cancelled", refundDueIdr: 24500 });
+});
+
 test("a customer's unpaid orders are shared as one statement, with their name as text", async () => {
   const customerId = await addCustomer(business.owner, { name: "Kos <b>Melati</b>" });
   await business.addUnpaidOrder({ customerId });

@@ -1,7 +1,7 @@
 import { cancelOrder } from "../../../data/orders/commands.js";
 import { createTradingBusiness, runCorrection } from "../../support/corrections.js";
 import { expectRejection } from "../../support/errors.js";
-import { advanceToStatus } from "../../support/trading.js";
+import { addPayment, advanceToStatus } from "../../support/trading.js";
 
 let business;
 
@@ -38,4 +38,14 @@ test("rejects a ready order", async () => {
   await advanceToStatus(business.cashier, orderId, "ready");
 
   await expectRejection(business.cancelOrder(orderId), "order/not-cancellable");
+});
+
+test("rejects an order that was paid after its sheet opened", async () => {
+  const orderId = await business.addUnpaidOrder();
+  await addPayment(business.cashier, { orderId, sessionId: business.sessionId });
+
+  await expectRejection(
+    runCorrection(cancelOrder, business.owner, { orderId, expectedRevision: 1 }),
+    "order/revision-changed",
+  );
 });

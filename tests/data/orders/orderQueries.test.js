@@ -1,4 +1,3 @@
-import { cancelOrder } from "../../../data/orders/commands.js";
 import {
   queryOrders,
   queryOrdersBySearchToken,
@@ -7,10 +6,15 @@ import {
 import { subscribeToPages } from "../../../data/subscriptions.js";
 import { toSearchToken } from "../../../domain/search.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
-import { createId } from "../../support/clients.js";
 import { seedDocuments } from "../../support/database.js";
 import { listFieldValues } from "../../support/queries.js";
-import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
+import {
+  addCashSession,
+  addCustomer,
+  addOrder,
+  advanceToStatus,
+  cancelStoredOrder,
+} from "../../support/trading.js";
 
 const DATE = "2026-01-01";
 
@@ -29,11 +33,7 @@ beforeAll(async () => {
   await addOrder(owner, { customerId });
   await addOrder(owner, { customerId, branch: DEPOK });
   await advanceToStatus(owner, ready.orderId, "ready");
-  await cancelOrder(owner, {
-    saveId: createId(),
-    orderId: cancelled.orderId,
-    reason: "Tidak jadi",
-  });
+  await cancelStoredOrder(owner, cancelled.orderId);
   await business.seed(`orders/${ready.orderId}`, { createdAt: new Date("2025-12-31T23:30Z") });
 });
 

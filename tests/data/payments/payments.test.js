@@ -50,7 +50,7 @@ describe("recordPayment", () => {
   });
 
   test("records a double tap once", async () => {
-    const input = { paymentId: createId(), tenderedIdr: 10000 };
+    const input = { paymentId: createId(), tenderedIdr: 10000, expectedBalanceIdr: 24500 };
 
     await Promise.all([payOrder(input), payOrder(input)]);
 
@@ -63,11 +63,13 @@ describe("recordPayment", () => {
     const secondSessionId = await addCashSession(secondCashier);
 
     const results = await Promise.allSettled([
-      payOrder(),
-      addPayment(secondCashier, { orderId, sessionId: secondSessionId }),
+      payOrder({ expectedBalanceIdr: 24500 }),
+      addPayment(secondCashier, { orderId, sessionId: secondSessionId, expectedBalanceIdr: 24500 }),
     ]);
 
-    expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(["payment/no-balance"]);
+    expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual([
+      "payment/balance-changed",
+    ]);
     expect((await business.read(`orders/${orderId}`)).paidIdr).toBe(24500);
   });
 

@@ -1,5 +1,4 @@
 import { deleteCustomer, mergeCustomers } from "../../../data/customers/commands.js";
-import { cancelOrder } from "../../../data/orders/commands.js";
 import {
   adjustDeposit,
   adjustPackage,
@@ -9,11 +8,10 @@ import {
 } from "../../../data/prepaid/commands.js";
 import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
 import { expireBusinessPackages } from "../../../functions/src/prepaid/expirePackages.js";
-import { createId } from "../../support/clients.js";
 import { expectRejection } from "../../support/errors.js";
 import { DEPOSIT_TERMS, PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
 import { calculateTotals } from "../../support/prepaidTotals.js";
-import { addCashSession, addCustomer } from "../../support/trading.js";
+import { addCashSession, addCustomer, cancelStoredOrder } from "../../support/trading.js";
 
 const reason = "Pindah kota";
 
@@ -168,7 +166,7 @@ describe("after a merge", () => {
   });
 
   test("the duplicate's order and top-up are reversed against the remaining customer", async () => {
-    await cancelOrder(business.owner, { saveId: createId(), orderId: order.orderId, reason });
+    await cancelStoredOrder(business.owner, order.orderId);
     await runAsOwner(voidPrepaidSale, { entryId: topUp.entryId });
 
     expect(await shop.readBalances()).toMatchObject({

@@ -1,10 +1,10 @@
-import { cancelOrder, changeOrderCustomer, createOrder } from "../../../data/orders/commands.js";
+import { changeOrderCustomer, createOrder } from "../../../data/orders/commands.js";
 import { refundOrder, settleOrders, voidPayment } from "../../../data/payments/commands.js";
 import { createId } from "../../support/clients.js";
 import { expectRejection } from "../../support/errors.js";
 import { DEPOSIT_TERMS, fromDeposit, inCash, PrepaidShop } from "../../support/prepaid.js";
 import { calculateTotals } from "../../support/prepaidTotals.js";
-import { addCustomer, createOrderInput } from "../../support/trading.js";
+import { addCustomer, cancelStoredOrder, createOrderInput } from "../../support/trading.js";
 
 const reason = "Salah catat";
 
@@ -18,10 +18,6 @@ beforeEach(async () => {
 
 function savePaidOrder(...tenders) {
   return shop.saveOrder(3.5, 24500, { sessionId: shop.sessionId, tenders });
-}
-
-function cancelAsOwner(orderId) {
-  return cancelOrder(business.owner, { saveId: createId(), orderId, reason });
 }
 
 function voidAs(client, paymentId) {
@@ -61,7 +57,7 @@ test("only one of two branches spends the same deposit, and cancelling restores 
     ),
   );
   const errorCodes = outcomes.flatMap((outcome) => outcome.reason?.code ?? []);
-  await cancelAsOwner(outcomes.find(({ value }) => value).value.orderId);
+  await cancelStoredOrder(business.owner, outcomes.find(({ value }) => value).value.orderId);
 
   expect(errorCodes).toEqual(["prepaid/insufficient-deposit"]);
   expect(await shop.readDeposit()).toBe(30000);
@@ -124,7 +120,7 @@ describe("a reversal", () => {
     await shop.sellNewPackage({ ...DEPOSIT_TERMS, priceIdr: 20000 });
     const { orderId } = await savePaidOrder(fromDeposit(24500));
 
-    await cancelAsOwner(orderId);
+    await cancelStoredOrder(business.owner, orderId);
 
     expect(await shop.readBalances()).toMatchObject({ depositIdr: 40000, bonusIdr: 20000 });
   });
@@ -133,7 +129,7 @@ describe("a reversal", () => {
     await shop.topUp(10000);
     const { orderId } = await savePaidOrder(fromDeposit(10000), inCash(14500));
 
-    const { refundDueIdr } = await cancelAsOwner(orderId);
+    const { refundDueIdr } = await cancelStoredOrder(business.owner, orderId);
 
     expect(refundDueIdr).toBe(14500);
     expect(await shop.readDeposit()).toBe(10000);
@@ -201,7 +197,7 @@ describe("a reversal", () => {
   test("into the deposit cannot be voided", async () => {
     await shop.topUp(30000);
     const { orderId } = await savePaidOrder(fromDeposit(24500));
-    await cancelAsOwner(orderId);
+    await cancelStoredOrder(business.owner, orderId);
 
     await expectRejection(voidAs(business.owner, `${orderId}-2-deposit`), "payment/not-voidable");
   });

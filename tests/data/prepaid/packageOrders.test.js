@@ -1,10 +1,10 @@
-import { cancelOrder, changeOrderCustomer, createOrder } from "../../../data/orders/commands.js";
+import { changeOrderCustomer, createOrder } from "../../../data/orders/commands.js";
 import { expireBusinessPackages } from "../../../functions/src/prepaid/expirePackages.js";
 import { createId } from "../../support/clients.js";
 import { expectRejection } from "../../support/errors.js";
 import { PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
 import { calculateTotals } from "../../support/prepaidTotals.js";
-import { addCustomer, createOrderInput } from "../../support/trading.js";
+import { addCustomer, cancelStoredOrder, createOrderInput } from "../../support/trading.js";
 
 const reason = "Salah catat";
 
@@ -20,10 +20,6 @@ beforeEach(async () => {
 
 function readPackage() {
   return business.read(`customerPackages/${customerPackageId}`);
-}
-
-function cancelAsOwner(orderId) {
-  return cancelOrder(business.owner, { saveId: createId(), orderId, reason });
 }
 
 async function expirePackage() {
@@ -118,7 +114,7 @@ describe("a stored order", () => {
   test("returns its quantity to a used-up package when cancelled", async () => {
     await shop.saveOrder(44, 0);
 
-    await cancelAsOwner(orderId);
+    await cancelStoredOrder(business.owner, orderId);
 
     expect(await shop.readRemainingQuantities()).toEqual([6]);
   });
@@ -126,7 +122,7 @@ describe("a stored order", () => {
   test("cancelled after the expiry returns its quantity, which stays expired", async () => {
     await expirePackage();
 
-    const { refundDueIdr } = await cancelAsOwner(orderId);
+    const { refundDueIdr } = await cancelStoredOrder(business.owner, orderId);
 
     expect(refundDueIdr).toBe(0);
     expect(await readPackage()).toMatchObject({ remainingQty: 0, usedQty: 0, expiredQty: 50 });

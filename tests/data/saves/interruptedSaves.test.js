@@ -1,9 +1,15 @@
 // The entries have the shapes that version 1.0 persisted.
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { createTestBusiness, KILOAN, TEBET } from "../../support/business.js";
+import { expectRejection } from "../../support/errors.js";
 import { createDeviceStorage, launchStore } from "../../support/pendingSaves.js";
-import { addCashSession, addCustomer, addOrder, addPayment } from "../../support/trading.js";
-import { cancelOrder } from "../../../data/orders/commands.js";
+import {
+  addCashSession,
+  addCustomer,
+  addOrder,
+  addPayment,
+  cancelStoredOrder,
+} from "../../support/trading.js";
 
 let business;
 let owner;
@@ -106,10 +112,19 @@ test("an unsent payment keeps its tendered amount", async () => {
   ]);
 });
 
+test("an unsent payment is rejected once the balance has changed", async () => {
+  const order = await addUnpaidOrder();
+  const tender = { sessionId, method: "cash", tenderedIdr: 50000 };
+  await writeEntry("payments/rina", { paymentId: "old", orders: [order], tender });
+  await addPayment(owner, { orderId: order.id, sessionId, tenderedIdr: 10000 });
+
+  await expectRejection(resendUnsentSaves(), "payment/balance-changed");
+});
+
 test("an unsent refund can be sent", async () => {
   const { orderId } = await addOrder(owner);
   await addPayment(owner, { orderId, sessionId });
-  await cancelOrder(owner, { saveId: "cancellation", orderId, reason: "Batal" });
+  await cancelStoredOrder(owner, orderId);
   const refund = { orderId, sessionId, method: "cash", refundDueIdr: 24500, reason: "Batal" };
   await writeEntry(`refunds/${orderId}`, { paymentId: "old", ...refund });
 

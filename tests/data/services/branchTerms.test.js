@@ -1,9 +1,14 @@
-import { cancelOrder, createOrder } from "../../../data/orders/commands.js";
+import { createOrder } from "../../../data/orders/commands.js";
 import { refundOrder } from "../../../data/payments/commands.js";
 import { toZonedMoment } from "../../../domain/businessDate.js";
 import { createTestBusiness, KILOAN, TEBET } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { addCashSession, addCustomer, createOrderInput } from "../../support/trading.js";
+import {
+  addCashSession,
+  addCustomer,
+  cancelStoredOrder,
+  createOrderInput,
+} from "../../support/trading.js";
 
 async function takeOrder(businessFields, orderFields) {
   const business = await createTestBusiness(businessFields);
@@ -47,11 +52,11 @@ test("a rounded total is settled and refunded by its rounded amount", async () =
       tenders: [{ method: "cash", tenderedIdr: 22500 }],
     },
   );
-  const input = { orderId: order.id, reason: "Batal" };
-  await cancelOrder(owner, { ...input, saveId: createId() });
+  await cancelStoredOrder(owner, order.id);
 
   const refund = await refundOrder(owner, {
-    ...input,
+    orderId: order.id,
+    reason: "Batal",
     saveId: createId(),
     sessionId,
     method: "cash",

@@ -1,6 +1,5 @@
 import { Buffer } from "node:buffer";
 import { saveMessageTemplate } from "../../../data/messages/messages.js";
-import { cancelOrder } from "../../../data/orders/commands.js";
 import { LOST_RESPONSE_PHONE } from "../../../dev/servers/whatsApp/account.js";
 import {
   connectChatChannel,
@@ -15,7 +14,7 @@ import { createChannelCredential, listSentMessages } from "../../support/chatCha
 import { createId } from "../../support/clients.js";
 import { readDocument } from "../../support/database.js";
 import { expectRejection } from "../../support/errors.js";
-import { addCustomer, addOrder } from "../../support/trading.js";
+import { addCustomer, addOrder, cancelStoredOrder } from "../../support/trading.js";
 
 const PHONE = "+6281200000142";
 
@@ -181,11 +180,7 @@ describe("sendChatNotification refuses", () => {
 
   test("a cancelled order", async () => {
     const reminder = await createReminder(owner);
-    await cancelOrder(owner, {
-      saveId: createId(),
-      orderId: reminder.orderId,
-      reason: "Salah input",
-    });
+    await cancelStoredOrder(owner, reminder.orderId);
 
     await expectRejection(runAs(owner, sendChatNotification, reminder), "order/cancelled");
   });

@@ -78,7 +78,7 @@ function createEditInput(context) {
 
 function createCancellationInput(context) {
   const order = pickOpenOrder(context);
-  return order && { orderId: order.id, reason: REASON };
+  return order && { orderId: order.id, expectedRevision: order.revision, reason: REASON };
 }
 
 function listOrderEffects({ id, code, corrections, status }) {
