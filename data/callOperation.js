@@ -2,7 +2,7 @@ import { httpsCallable } from "firebase/functions";
 import { DomainError } from "../domain/DomainError.js";
 
 // Covers a cold start on a slow connection. The SDK's default is 70 seconds.
-const TIMEOUT_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 // The callable rejects these requests before it runs an operation.
 const REJECTION_CODES = [
   "functions/unauthenticated",
@@ -34,8 +34,14 @@ function toOperationError(error) {
  * An error whose outcome is unknown has `mayHaveCommitted`, and the code "server/fault" or, when no
  * response arrived, "network/unreachable".
  */
-export async function callOperation(client, area, operation, input = {}) {
-  const callable = httpsCallable(client.functions, area, { timeout: TIMEOUT_MS });
+export async function callOperation(
+  client,
+  area,
+  operation,
+  input = {},
+  { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
+) {
+  const callable = httpsCallable(client.functions, area, { timeout: timeoutMs });
   try {
     const response = await callable({ operation, input });
     return response.data;

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { decodeBase64 } from "../domain/base64.js";
 import { formatCsv } from "../domain/csv.js";
 import { useDevice } from "./useDevice.js";
 import { useErrorToast } from "./useErrorMessage.js";
@@ -56,6 +57,15 @@ export function useSharing() {
     return runExclusively(() => sharing.shareFile(file));
   }
 
+  function shareWorkbook({ title, base64 }) {
+    const file = {
+      fileName: toFileName(title, "xlsx"),
+      mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+      content: decodeBase64(base64),
+    };
+    return runExclusively(() => sharing.shareFile(file));
+  }
+
   /** `width` and `height` are in points, 72 to the inch. */
   function sharePdf({ title, html, width, height }) {
     const document = { fileName: toFileName(title, "pdf"), html: String(html), width, height };
@@ -66,5 +76,14 @@ export function useSharing() {
     return runExclusively(() => printer.printHtml({ html: String(html), width, height }));
   }
 
-  return { copyText, openWhatsApp, shareText, shareCsv, sharePdf, printHtml, isPending };
+  return {
+    copyText,
+    openWhatsApp,
+    shareText,
+    shareCsv,
+    shareWorkbook,
+    sharePdf,
+    printHtml,
+    isPending,
+  };
 }
