@@ -5,7 +5,6 @@ import { DAY_MS } from "../duration.js";
 import { addQuantities, toHundredths } from "../quantity.js";
 
 const EXPIRING_DAY_COUNT = 7;
-
 const NEARLY_USED_PERCENT = 20;
 
 /** `validThrough` is the last valid date in `timeZone`, or null. `expiresAt` is exclusive. */
