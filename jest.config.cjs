@@ -6,7 +6,13 @@ const NODE_PROJECT = {
   transform: {
     "\\.js$": [
       "babel-jest",
-      { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
+      {
+        configFile: false,
+        plugins: [
+          "@babel/plugin-transform-dynamic-import",
+          "@babel/plugin-transform-modules-commonjs",
+        ],
+      },
     ],
   },
   modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/dev/dist/", "<rootDir>/functions/dist/"],
