@@ -78,9 +78,12 @@ export function calculateDiscount(subtotalIdr, { discountIdr, discountPercent })
 }
 
 /** Applies as much of `deductions` as `lines` cover: first the discount, then the redemption. */
-function applyTerms(lines, { deductions, deliveryFeeIdr, rounding }) {
+function applyTerms(
+  lines,
+  { deductions, deliveryFeeIdr, rounding },
+  subtotalIdr = sumLines(lines),
+) {
   const { discountPercent, pointsRedeemed, reward } = deductions;
-  const subtotalIdr = sumLines(lines);
   const discountIdr = Math.min(calculateDiscount(subtotalIdr, deductions), subtotalIdr);
   const payableIdr = subtotalIdr - discountIdr;
   const redeemedValueIdr = Math.min(reward ? reward.discountIdr : pointsRedeemed, payableIdr);
@@ -118,6 +121,12 @@ export function createDeductions({ discountIdr = 0, discountPercent, pointsRedee
     pointsRedeemed: reward ? 0 : pointsRedeemed,
     reward: reward ? toRewardTerms(reward) : null,
   };
+}
+
+/** Returns price fields whose total is `totalIdr`, with no deductions, fee or rounding. */
+export function createPricingWithoutLines(totalIdr) {
+  const noTerms = { deductions: createDeductions({}), deliveryFeeIdr: 0, rounding: null };
+  return applyTerms([], noTerms, totalIdr);
 }
 
 function assertDeductionsCovered({ deductions, subtotalIdr, discountIdr }) {

@@ -5,6 +5,7 @@ export * from "./community/index.js";
 export * from "./customers/index.js";
 export * from "./deliveries/index.js";
 export * from "./expenses/index.js";
+export * from "./imports/index.js";
 export * from "./marketplace/index.js";
 export * from "./messages/index.js";
 export * from "./orders/index.js";

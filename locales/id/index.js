@@ -12,6 +12,7 @@ import dashboard from "./dashboard.json";
 import deliveries from "./deliveries.json";
 import equipment from "./equipment.json";
 import expenses from "./expenses.json";
+import imports from "./imports.json";
 import loyalty from "./loyalty.json";
 import marketplace from "./marketplace.json";
 import menu from "./menu.json";
@@ -47,6 +48,7 @@ export const catalogs = [
   deliveries,
   equipment,
   expenses,
+  imports,
   loyalty,
   marketplace,
   menu,

@@ -1,0 +1,25 @@
+// A resolution is the user's choice for a row that matches a stored record: "skip", "add" its
+// missing balances to that record, or "create" a separate one.
+import { isZero, sumTotals } from "../reports/totals.js";
+
+export function getResolution({ rowNumber, canAdd }, resolutions) {
+  const resolution = resolutions[rowNumber] ?? "skip";
+  // A newer preview can find that nothing is missing any more.
+  return resolution === "add" && !canAdd ? "skip" : resolution;
+}
+
+/** Returns the `rowCount` and `totals` to import, and the matches whose balances are left out. */
+export function summarizeSelection({ newCount, totals, matches }, resolutions) {
+  const [skipped, added, created] = ["skip", "add", "create"].map((resolution) =>
+    matches.filter((match) => getResolution(match, resolutions) === resolution),
+  );
+  return {
+    rowCount: newCount + added.length + created.length,
+    totals: sumTotals([
+      totals,
+      ...added.map((match) => match.missingTotals),
+      ...created.map((match) => match.totals),
+    ]),
+    omittedMatches: skipped.filter(({ missingTotals }) => !isZero(missingTotals)),
+  };
+}

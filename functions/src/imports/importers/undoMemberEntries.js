@@ -1,0 +1,106 @@
+import { removeOpeningHistory } from "../../../../domain/community/ledger.js";
+import { DomainError } from "../../../../domain/DomainError.js";
+import { deleteMember, saveAccount } from "../../community/support/accounts.js";
+import { deleteJoinCode } from "../../community/support/joinCodes.js";
+import { updateRunTotals } from "../../community/support/ledgers.js";
+import { processEntries } from "./processEntries.js";
+
+async function readMember(transaction, memberId) {
+  const [account, bills, payments, responses] = await Promise.all([
+    transaction.readRecord("memberAccounts", memberId),
+    ...["bills", "payments", "meetingResponses"].map((collectionName) =>
+      transaction.findRecords(collectionName, "memberId", memberId),
+    ),
+  ]);
+  return [memberId, { account, bills, payments, responses }];
+}
+
+function listImportedBills({ account, bills }, { balances: history }) {
+  const billIds = history.map(({ period }) => account.duesByPeriod[period].id);
+  return bills.filter(({ id }) => billIds.includes(id));
+}
+
+/** The opening payment has the entry's id, and must still pay exactly the imported bills. */
+function isHistoryUnchanged(member, entry) {
+  return listImportedBills(member, entry).every(
+    ({ period, isVoided, paidIdr, allocations }) =>
+      !isVoided &&
+      paidIdr === entry.balances.find((month) => month.period === period).paidIdr &&
+      allocations.every(({ paymentId }) => paymentId === entry.id),
+  );
+}
+
+/** A member without any use has one event, their addition. */
+function hasOtherRecords({ account, bills, payments, responses }, entry, applicants) {
+  return (
+    account.events.length > 1 ||
+    responses.length > 0 ||
+    bills.length > entry.balances.length ||
+    payments.some(({ id }) => id !== entry.id) ||
+    applicants.some(({ linkCandidates }) =>
+      linkCandidates.some(({ memberId }) => memberId === account.id),
+    )
+  );
+}
+
+function assertMemberUnused(member, entry, applicants) {
+  const isUsed =
+    !member.account ||
+    member.account.pendingProofs.length > 0 ||
+    !isHistoryUnchanged(member, entry) ||
+    (entry.action === "create" && hasOtherRecords(member, entry, applicants));
+  if (isUsed) throw new DomainError("import/record-used", `member ${entry.recordId} is in use`);
+}
+
+/** Deletes each run that only held imported history, and updates the totals of the others. */
+function removeFromRuns(transaction, runs, bills) {
+  const emptyRuns = runs.filter(
+    ({ id, period, billCount }) =>
+      !transaction.community.issuedDuesPeriods.includes(period) &&
+      billCount > 0 &&
+      billCount === bills.filter(({ runId }) => runId === id).length,
+  );
+  updateRunTotals(
+    transaction,
+    bills,
+    bills.map((bill) => ({ ...bill, isVoided: true })),
+  );
+  emptyRuns.forEach(({ id }) => transaction.deleteRecord("billingRuns", id));
+}
+
+export async function undoMemberEntries(transaction, _, entries) {
+  const [runs, voidedBills, applicants, ...memberPairs] = await Promise.all([
+    transaction.findRecords("billingRuns", "kind", "dues"),
+    transaction.findRecords("bills", "isVoided", true),
+    transaction.findRecords("memberAccounts", "status", "pending"),
+    ...entries.map(({ recordId }) => readMember(transaction, recordId)),
+  ]);
+  const members = new Map(memberPairs);
+  const removedBills = [];
+
+  const results = processEntries(entries, (entry) => {
+    const member = members.get(entry.recordId);
+    assertMemberUnused(member, entry, applicants);
+    const bills = listImportedBills(member, entry);
+    bills.forEach(({ id }) => transaction.deleteRecord("bills", id));
+    transaction.deleteRecord("payments", entry.id);
+    removedBills.push(...bills);
+
+    if (entry.action === "create") {
+      deleteJoinCode(transaction, member.account.joinCode);
+      deleteMember(transaction, member.account);
+      return;
+    }
+    const account = {
+      ...removeOpeningHistory(member.account, bills),
+      joinedPeriod: entry.previousJoinedPeriod,
+    };
+    saveAccount(transaction, member.account, account);
+    members.set(entry.recordId, { ...member, account });
+  });
+
+  // A run's totals omit its voided bills, which still need the run in order to be reissued.
+  const removableRuns = runs.filter(({ id }) => !voidedBills.some(({ runId }) => runId === id));
+  removeFromRuns(transaction, removableRuns, removedBills);
+  return results;
+}
