@@ -3,6 +3,7 @@ import { camera } from "./camera.js";
 import { connectivity } from "./connectivity.js";
 import { createPushService } from "./createPushService.js";
 import DateTimePicker from "./DateTimePicker.js";
+import { documents } from "./documents.js";
 import { files } from "./files.js";
 import { images } from "./images.js";
 import { location } from "./location.js";
@@ -20,6 +21,7 @@ export const device = {
   clipboard,
   connectivity,
   DateTimePicker,
+  documents,
   files,
   haptics,
   images,

@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from "../domain/collections.js";
 import { formatRupiah } from "../domain/money.js";
+import { formatLineSummary } from "../domain/orders/lineSummary.js";
 import { getNextStatus, ORDER_STATUSES } from "../domain/orders/orderStatus.js";
 import { getCoveredQty, getUncoveredQty } from "../domain/prepaid/packageUse.js";
 import { formatQuantity } from "../domain/quantity.js";
@@ -15,7 +16,12 @@ export const STATUS_STYLES = {
   cancelled: { tone: "danger", icon: "close-circle" },
 };
 
-export { formatLineSummary } from "../domain/orders/lineSummary.js";
+export { formatLineSummary };
+
+/** Like formatLineSummary, and names an opening debt, which has no lines. */
+export function formatOrderSummary(t, { isOpeningDebt, lines }) {
+  return isOpeningDebt ? t("imports.openingDebt.title") : formatLineSummary(lines);
+}
 
 /** Returns `3,5 kg × Rp7.000`, with the billed quantity, after what a package covers. */
 export function formatLinePrice(t, line) {

@@ -52,5 +52,7 @@ export function queryDashboardTransfers(client, { branchId }) {
 }
 
 export function queryAnyRecords(client, { collection, maxCount }) {
-  return query(getBusinessCollection(client, collection), limit(maxCount));
+  // Imported debts must not end the set-up, as the first sale does.
+  const constraints = collection === "orders" ? [where("isOpeningDebt", "==", false)] : [];
+  return query(getBusinessCollection(client, collection), ...constraints, limit(maxCount));
 }

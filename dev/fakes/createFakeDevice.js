@@ -1,5 +1,6 @@
 import { MINIMUM_APP_VERSION } from "../../domain/migration/appVersion.js";
 import { createFakeCamera } from "./createFakeCamera.js";
+import { createFakeDocuments } from "./createFakeDocuments.js";
 import { createFakeFiles } from "./createFakeFiles.js";
 import { createFakeLocation } from "./createFakeLocation.js";
 import { createFakePushService } from "./createFakePushService.js";
@@ -63,6 +64,7 @@ export function createFakeDevice() {
     clipboard: { copyText: createRecorder() },
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,
+    documents: createFakeDocuments(),
     errorReporter: { sendReport: createRecorder() },
     files: createFakeFiles(),
     haptics: { notifySuccess: createRecorder(), notifyError: createRecorder() },

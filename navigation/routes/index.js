@@ -12,6 +12,7 @@ import { dashboardRoutes } from "./dashboard.js";
 import { deliveryRoutes } from "./deliveries.js";
 import { equipmentRoutes } from "./equipment.js";
 import { expenseRoutes } from "./expenses.js";
+import { importRoutes } from "./imports.js";
 import { loyaltyRoutes } from "./loyalty.js";
 import { marketplaceRoutes } from "./marketplace.js";
 import { messageRoutes } from "./messages.js";
@@ -41,6 +42,7 @@ const routes = [
   ...deliveryRoutes,
   ...equipmentRoutes,
   ...expenseRoutes,
+  ...importRoutes,
   ...loyaltyRoutes,
   ...marketplaceRoutes,
   ...messageRoutes,

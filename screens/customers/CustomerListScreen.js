@@ -11,6 +11,7 @@ import ScreenContainer from "../../components/ScreenContainer.js";
 import SearchField from "../../components/SearchField.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
 import { useCustomerSearch } from "../../hooks/customers/useCustomers.js";
+import ImportButton from "../imports/ImportButton.js";
 import CustomerFormSheet from "./CustomerFormSheet.js";
 import CustomerVisitRow from "./CustomerVisitRow.js";
 
@@ -73,7 +74,9 @@ export default function CustomerListScreen({ navigation }) {
               title={t("customers.emptyTitle")}
               hint={t("customers.emptyHint")}
               action={addAction}
-            />
+            >
+              <ImportButton kind="customers" />
+            </EmptyState>
           )
         }
         renderRow={(customer) => (

@@ -10,6 +10,7 @@ import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { useSetupProgress } from "../../hooks/dashboard/useDashboard.js";
+import ImportButton from "../imports/ImportButton.js";
 
 const SETUP_STEPS = [
   { name: "services", icon: "pricetags-outline", routeName: "ServiceList" },
@@ -57,6 +58,7 @@ export default function SetupChecklist() {
               />
             ))}
           </Column>
+          <ImportButton kind="customers" />
         </Card>
       )}
     </QueryView>

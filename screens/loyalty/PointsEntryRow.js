@@ -8,6 +8,7 @@ import { getSourceRoute } from "../prepaid/getSourceRoute.js";
 
 const REASON_TILES = {
   earned: { icon: "star-outline", tone: "success" },
+  opening: { icon: "cloud-upload-outline", tone: "success" },
   redeemed: { icon: "gift-outline", tone: "violet" },
   returned: { icon: "arrow-undo-outline", tone: "aqua" },
   reversed: { icon: "close-circle-outline", tone: "danger" },
@@ -25,10 +26,10 @@ export default function PointsEntryRow({
     <ListRow
       leading={<IconTile {...REASON_TILES[reason]} />}
       title={t(`loyalty.reasons.${reason}`)}
-      subtitle={`${orderCode} · ${formatDate(createdAt, "dayMonthTime")}`}
+      subtitle={[orderCode, formatDate(createdAt, "dayMonthTime")].filter(Boolean).join(" · ")}
       value={`${delta > 0 ? "+" : ""}${formatInteger(delta)}`}
       valueTone={REASON_TILES[reason].tone}
-      onPress={() => navigation.navigate(...route)}
+      onPress={orderCode ? () => navigation.navigate(...route) : undefined}
     />
   );
 }

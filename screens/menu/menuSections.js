@@ -18,6 +18,7 @@ export const MENU_SECTIONS = [
       { routeName: "Prepaid", icon: "ticket-outline" },
       { routeName: "Loyalty", icon: "gift-outline" },
       { routeName: "ComplaintList", icon: "chatbox-ellipses-outline" },
+      { routeName: "Import", icon: "cloud-upload-outline" },
     ],
   },
   {

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
 import { useOrder } from "../../hooks/orders/useOrders.js";
 import { useOrderPayments } from "../../hooks/payments/useOrderPayments.js";
+import OpeningDebtDetail from "./OrderDetail/OpeningDebtDetail.js";
 import OrderDetail from "./OrderDetail/OrderDetail.js";
 
 export default function OrderDetailScreen({ route }) {
@@ -9,6 +10,7 @@ export default function OrderDetailScreen({ route }) {
   const { orderId } = route.params;
   const result = useOrder(orderId);
   const payments = useOrderPayments(orderId);
+  const Detail = result.data?.isOpeningDebt ? OpeningDebtDetail : OrderDetail;
 
   return (
     <RecordScreen
@@ -16,7 +18,7 @@ export default function OrderDetailScreen({ route }) {
       result={result}
       skeletonHeights={[212, 100, 184]}
     >
-      {(order) => <OrderDetail order={order} payments={payments} cachedAt={result.cachedAt} />}
+      {(order) => <Detail order={order} payments={payments} cachedAt={result.cachedAt} />}
     </RecordScreen>
   );
 }

@@ -40,7 +40,9 @@ export default function OrderRowLayout({ order, title, details, leading, action,
           </Text>
           <Text variant="caption" tone="secondary">
             <Text variant="captionStrong" tone={STATUS_STYLES[order.status].tone}>
-              {t(`orderStatuses.${order.status}`)}
+              {order.isOpeningDebt
+                ? t("imports.counts.imported")
+                : t(`orderStatuses.${order.status}`)}
             </Text>
             {paymentState && " · "}
             {paymentState && (

@@ -11,7 +11,7 @@ import { formatRupiah } from "../../domain/money.js";
 import { canChangeOrder } from "../../domain/orders/orderAccess.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
-import { formatLineSummary } from "../../utils/orderDisplay.js";
+import { formatOrderSummary } from "../../utils/orderDisplay.js";
 import OrderStatusBadge from "../orders/OrderStatusBadge.js";
 import AgeBadge from "./AgeBadge.js";
 import { useOrderAge } from "./useOrderAge.js";
@@ -21,13 +21,13 @@ export default function UnpaidOrderCard({ order, onPay }) {
   const navigation = useNavigation();
   const { staff, activeBranch, getBranch } = useSession();
   const getOrderAge = useOrderAge();
-  const { id, code, status, lines, branchId, transferId, totalIdr, balanceIdr } = order;
+  const { id, code, status, branchId, transferId, totalIdr, balanceIdr } = order;
 
   return (
     <ListCard>
       <ListRow
         title={code}
-        subtitle={formatLineSummary(lines)}
+        subtitle={formatOrderSummary(t, order)}
         value={formatRupiah(balanceIdr)}
         valueTone="warning"
         trailing={
@@ -43,7 +43,7 @@ export default function UnpaidOrderCard({ order, onPay }) {
         <Row wrap gap={6} style={styles.badges}>
           <AgeBadge age={getOrderAge(order)} />
           {transferId === null ? (
-            <OrderStatusBadge status={status} />
+            !order.isOpeningDebt && <OrderStatusBadge status={status} />
           ) : (
             <StatusBadge
               tone="violet"

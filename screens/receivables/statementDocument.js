@@ -14,9 +14,10 @@ function formatDay(date, { timeZone }) {
 function createOrderRow(order, branch) {
   const { code, createdAt, lines, totalIdr, paidIdr, driverHeldIdr, writtenOffIdr, balanceIdr } =
     order;
+  const summary = order.isOpeningDebt ? "Piutang lama" : formatLineSummary(lines);
   const writeOffText = writtenOffIdr > 0 && ` (dibebaskan ${formatRupiah(writtenOffIdr)})`;
   return [
-    html`<strong>${code}</strong> · ${formatDay(createdAt, branch)}<br />${formatLineSummary(lines)}${writeOffText}`,
+    html`<strong>${code}</strong> · ${formatDay(createdAt, branch)}<br />${summary}${writeOffText}`,
     ...[totalIdr, paidIdr + driverHeldIdr, balanceIdr].map(formatRupiah),
   ];
 }

@@ -4,6 +4,7 @@ import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useHasRole } from "../../hooks/useSession.js";
+import ImportButton from "../imports/ImportButton.js";
 
 export default function ServiceEmptyState() {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export default function ServiceEmptyState() {
         label={t("services.add")}
         onPress={() => navigation.navigate("ServiceForm")}
       />
+      <ImportButton kind="services" />
     </EmptyState>
   );
 }

@@ -26,6 +26,13 @@ const LINKS = [
     titleKey: "services.starter.title",
   },
   {
+    routeName: "Import",
+    params: { kind: "services" },
+    icon: "cloud-upload-outline",
+    tone: "aqua",
+    titleKey: "imports.kinds.services.open",
+  },
+  {
     routeName: "ArchivedServices",
     icon: "archive-outline",
     tone: "neutral",
@@ -46,10 +53,10 @@ export default function ServiceListMenu({ groups }) {
       label: t("services.favorites.title"),
       onPress: () => setSheetName("favorites"),
     },
-    ...LINKS.map(({ routeName, titleKey, ...link }) => ({
+    ...LINKS.map(({ routeName, params, titleKey, ...link }) => ({
       ...link,
       label: t(titleKey),
-      onPress: () => navigation.navigate(routeName),
+      onPress: () => navigation.navigate(routeName, params),
     })),
   ];
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import GroupedList from "../../../components/GroupedList.js";
 import IconButton from "../../../components/IconButton.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
+import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useMemberAccounts, useOverview } from "../../../hooks/community/useCommunityRecords.js";
 import AccountListEmptyState from "./AccountListEmptyState.js";
 import AccountListToolbar from "./AccountListToolbar.js";
@@ -14,6 +15,7 @@ export default function MemberListScreen({ navigation, route }) {
   const [filter, setFilter] = useState(route.params?.filter ?? "active");
   const [searchText, setSearchText] = useState("");
   const [isAdding, setIsAdding] = useState(false);
+  const { community } = useCommunity();
   const { data: overview } = useOverview();
   const accounts = useMemberAccounts(filter, searchText);
   const filterOptions = [
@@ -31,11 +33,20 @@ export default function MemberListScreen({ navigation, route }) {
       title={t("community.members.title")}
       isScrollable={false}
       headerActions={
-        <IconButton
-          icon="person-add-outline"
-          label={t("community.members.add")}
-          onPress={() => setIsAdding(true)}
-        />
+        <>
+          <IconButton
+            icon="cloud-upload-outline"
+            label={t("imports.kinds.members.open")}
+            onPress={() =>
+              navigation.navigate("Import", { kind: "members", communityId: community.id })
+            }
+          />
+          <IconButton
+            icon="person-add-outline"
+            label={t("community.members.add")}
+            onPress={() => setIsAdding(true)}
+          />
+        </>
       }
       toolbar={
         <AccountListToolbar
