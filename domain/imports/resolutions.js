@@ -8,6 +8,14 @@ export function getResolution({ rowNumber, canAdd }, resolutions) {
   return resolution === "add" && !canAdd ? "skip" : resolution;
 }
 
+/**
+ * Returns what skipping a match leaves out. A row with less than its earlier import has nothing to
+ * add, but it can be a namesake with balances of their own.
+ */
+export function getOmittedTotals({ isChanged, totals, missingTotals }) {
+  return isChanged && isZero(missingTotals) ? totals : missingTotals;
+}
+
 /** Returns the `rowCount` and `totals` to import, and the matches whose balances are left out. */
 export function summarizeSelection({ newCount, totals, matches }, resolutions) {
   const [skipped, added, created] = ["skip", "add", "create"].map((resolution) =>
@@ -20,6 +28,6 @@ export function summarizeSelection({ newCount, totals, matches }, resolutions) {
       ...added.map((match) => match.missingTotals),
       ...created.map((match) => match.totals),
     ]),
-    omittedMatches: skipped.filter(({ missingTotals }) => !isZero(missingTotals)),
+    omittedMatches: skipped.filter((match) => !isZero(getOmittedTotals(match))),
   };
 }

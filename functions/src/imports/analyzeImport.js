@@ -50,10 +50,11 @@ function describeRecord(importer, context, record) {
 }
 
 function describeMatch(importer, context, row, candidate) {
-  const { target, missingBalances } = importer.compareWithStored(context, row, candidate);
+  const comparison = importer.compareWithStored(context, row, candidate);
+  const { target, missingBalances, isChanged = false } = comparison;
   const missingTotals = sumTotals([importer.summarizeBalances(missingBalances)]);
   const { name, phone = null } = target ?? candidate.storedRecord;
-  return { targetId: target?.id ?? null, name, phone, missingBalances, missingTotals };
+  return { targetId: target?.id ?? null, name, phone, isChanged, missingBalances, missingTotals };
 }
 
 /** Changes whenever an import starts, ends or is undone. */

@@ -1,4 +1,5 @@
 import { previewImportSchema } from "../../../domain/imports/importSchemas.js";
+import { getOmittedTotals } from "../../../domain/imports/resolutions.js";
 import { isZero, sumTotals } from "../../../domain/reports/totals.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { defineOperation } from "../shared/defineOperation.js";
@@ -27,9 +28,10 @@ function listMatches(rows) {
       storedPhone: match.phone,
       totals,
       missingTotals: match.missingTotals,
+      isChanged: match.isChanged,
       canAdd: match.targetId !== null && !isZero(match.missingTotals),
     }))
-    .sort((first, second) => isZero(first.missingTotals) - isZero(second.missingTotals));
+    .sort((first, second) => isZero(getOmittedTotals(first)) - isZero(getOmittedTotals(second)));
 }
 
 export const previewImport = defineOperation(

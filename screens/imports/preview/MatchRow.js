@@ -28,9 +28,12 @@ export default function MatchRow({ kind, match, resolution, onChange }) {
     },
     { value: "create", label: t("imports.matches.options.create"), description: fullText },
   ].filter(Boolean);
+  const skippedText = match.isChanged
+    ? t("imports.matches.changed", { totals: fullText })
+    : missingText;
   const details = [
     t("imports.matches.storedAs", { name: storedText }),
-    resolution === "create" ? fullText : missingText,
+    { skip: skippedText, add: missingText, create: fullText }[resolution],
   ];
 
   return (

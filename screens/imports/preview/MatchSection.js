@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import Button from "../../../components/Button.js";
 import Text from "../../../components/Text.js";
-import { getResolution } from "../../../domain/imports/resolutions.js";
+import { getOmittedTotals, getResolution } from "../../../domain/imports/resolutions.js";
 import { sumTotals } from "../../../domain/reports/totals.js";
 import { formatTotals } from "../importDisplay.js";
 import RowSection from "../RowSection.js";
@@ -38,10 +38,7 @@ export default function MatchSection({ kind, matches, resolutions, omittedMatche
           tone="warning"
           icon="alert-circle-outline"
           title={t("imports.matches.omitted", { count: omittedMatches.length })}
-          message={formatTotals(
-            t,
-            sumTotals(omittedMatches.map(({ missingTotals }) => missingTotals)),
-          )}
+          message={formatTotals(t, sumTotals(omittedMatches.map(getOmittedTotals)))}
         />
       )}
       {addableMatches.length > 1 && (

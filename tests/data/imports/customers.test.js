@@ -1,5 +1,6 @@
 import { mergeCustomers } from "../../../data/customers/commands.js";
 import { completeImport, startImport } from "../../../data/imports/commands.js";
+import { getOmittedTotals } from "../../../domain/imports/resolutions.js";
 import { ImportScope } from "../../../functions/src/imports/ImportScope.js";
 import { processNextChunk } from "../../../functions/src/imports/processNextChunk.js";
 import { createTestBusiness } from "../../support/business.js";
@@ -156,6 +157,14 @@ describe("matches", () => {
       {},
       {},
     ]);
+  });
+
+  test("lists the smaller debt of a namesake in a later file as left out", async () => {
+    await importFile(owner, { lines: ["Nama;Hutang", "Ani;35000"] });
+
+    const { matches } = await previewFile(owner, { lines: ["Nama;Hutang", "Ani;20000"] });
+
+    expect(matches.map(getOmittedTotals)).toEqual([{ balanceIdr: 20000 }]);
   });
 
   test("matches customers who were renamed or merged after their import", async () => {

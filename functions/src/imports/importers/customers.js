@@ -72,6 +72,7 @@ export function compareWithStored({ branchId, customersById }, row, { storedReco
     .map(({ balances }) => balances);
   return {
     target: findSurvivor(customersById, storedRecord),
+    isChanged: importedBalances.length > 0 && !isRepeat && row.keys.values !== null,
     missingBalances: subtractImportedBalances(
       row.balances,
       isRepeat ? [row.balances] : importedBalances,

@@ -3,7 +3,7 @@
 // - `prepareRecord(context, record)` splits a parsed record into its `profile` and `balances`.
 // - `toNameKey(name)` is equal for the names that match.
 // - `compareWithStored(context, row, candidate)` returns the `missingBalances` of a match, and the
-//   `target` that can receive them.
+//   `target` that can receive them. `isChanged` marks a row that differs from its earlier import.
 // - `reserveRecord(context, row)`, if defined, rejects a new record that conflicts with earlier rows.
 // - `summarizeBalances(balances)` and `describeAssumptions(context, rows)` serve the preview.
 // - `commitEntries` and `undoEntries` take `(transaction, { importRecord, staff }, entries)` for up
