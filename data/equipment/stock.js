@@ -1,21 +1,45 @@
 import { orderBy, where } from "firebase/firestore";
+import { assertNotArchived } from "../../domain/equipment/archive.js";
 import {
+  assertUnitAllowed,
   createStockChange,
   createStockChangeSchema,
+  createStockExpense,
   createStockLevelFields,
+  createStockNameFields,
+  createStockReceivingSchema,
   stockItemSchema,
 } from "../../domain/equipment/stock.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
-import { queryEquipment, saveEquipment, saveLoggedChange } from "./equipment.js";
+import { assertSameInput } from "../../domain/idempotency.js";
+import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
+import { getCashSessionReference } from "../cash/queries.js";
+import { writeExpense } from "../expenses/commands.js";
+import { runSave } from "../runSave.js";
+import { runRecoverableSave } from "../saves/saveRecords.js";
+import {
+  getEquipmentReference,
+  queryEquipment,
+  saveLoggedChange,
+  writeArchiveChange,
+  writeLog,
+  writeLoggedChange,
+  writeNewEquipment,
+} from "./equipment.js";
 
 const collection = "stockItems";
+const OPENING_LOG_ID = "opening";
 
-export function queryStockItems(client, { branchId }) {
+function getItemReference(client, id) {
+  return getEquipmentReference(client, { collection, id });
+}
+
+export function queryStockItems(client, { branchId, archived }) {
   return queryEquipment(
     client,
-    { collection, branchId },
+    { collection, branchId, archived },
     orderBy("isLow", "desc"),
-    orderBy("name"),
+    orderBy("sortName"),
   );
 }
 
@@ -24,17 +48,46 @@ export function queryLowStockItems(client, { branchId }) {
   return queryEquipment(client, { collection, branchId }, where("isLow", "==", true));
 }
 
+function writeNewItem(client, transaction, itemId, { qty, lowAt, ...terms }) {
+  const logId = qty > 0 ? OPENING_LOG_ID : null;
+  const target = { collection, id: itemId, logId };
+  const { changes, logFields } = createStockChange(
+    { qty: 0, lowAt },
+    { kind: "opening", qty, note: "" },
+  );
+  writeNewEquipment(client, transaction, target, { ...terms, ...changes, lastLogId: logId });
+  if (logId) writeLog(client, transaction, target, logFields);
+}
+
 /** Creates the item with the opening `qty`, or updates its name, unit and threshold. */
 export async function saveStockItem(client, { itemId, ...input }) {
   const { branchId, name, unit, qty, lowAt } = parseInput(stockItemSchema, input);
-  const target = { collection, id: itemId };
-  await saveEquipment(client, target, {
-    newFields: { branchId, name, unit, ...createStockLevelFields({ qty, lowAt }) },
-    getChanges: (item) => ({ name, unit, ...createStockLevelFields({ qty: item.qty, lowAt }) }),
+  const reference = getItemReference(client, itemId);
+  const terms = { ...createStockNameFields(name), unit };
+  assertBranchAccess(client.staff, OPERATOR_ROLES, branchId);
+
+  await runSave(client, { item: reference }, (transaction, { item }) => {
+    if (!item) {
+      writeNewItem(client, transaction, itemId, { ...terms, branchId, qty, lowAt });
+      return;
+    }
+    // Only a retried creation has an opening quantity.
+    if (qty > 0) assertSameInput(item, { qty });
+    assertUnitAllowed(item, unit);
+    transaction.update(reference, {
+      ...terms,
+      ...createStockLevelFields({ qty: item.qty, lowAt }),
+    });
   });
 }
 
-/** `kind` is "receive", "use" or "correct"; `input` holds `qty` and `note`. */
+export function setStockItemArchived(client, { id, archived }) {
+  return runSave(client, { record: getItemReference(client, id) }, (transaction, { record }) =>
+    writeArchiveChange(client, transaction, { collection, record, archived }),
+  );
+}
+
+/** `kind` is "use" or "correct"; `input` holds `qty` and `note`. */
 export function changeStock(client, { logId, itemId, kind, ...input }) {
   const target = { collection, id: itemId, logId };
   const parseChange = (item) => parseInput(createStockChangeSchema(kind, item.unit), input);
@@ -43,7 +96,32 @@ export function changeStock(client, { logId, itemId, kind, ...input }) {
     createChange: (item) => createStockChange(item, { kind, ...parseChange(item) }),
     getInputFields(item) {
       const { qty } = parseChange(item);
-      return { receive: { deltaQty: qty }, use: { deltaQty: -qty }, correct: { qty } }[kind];
+      return kind === "use" ? { deltaQty: -qty } : { qty };
     },
+  });
+}
+
+/**
+ * Adds `qty` to the item. A positive `costIdr` becomes an expense in the same commit, paid from
+ * `sessionId` unless that is null. Returns `{ itemId, expenseId }`.
+ */
+export function receiveStock(client, input) {
+  const { saveId, itemId, sessionId = null } = input;
+  const request = { operation: "receiveStock", input };
+  const references = {
+    item: getItemReference(client, itemId),
+    cashSession: getCashSessionReference(client, sessionId),
+  };
+
+  return runRecoverableSave(client, request, references, (transaction, { item, cashSession }) => {
+    const values = parseInput(createStockReceivingSchema(item.unit), input);
+    assertNotArchived(item);
+    const change = createStockChange(item, { kind: "receive", ...values });
+    writeLoggedChange(client, transaction, { collection, id: itemId, logId: saveId }, change);
+    if (values.costIdr === 0) return { itemId, expenseId: null };
+
+    const expense = { ...createStockExpense(item, values), sessionId };
+    writeExpense(client, transaction, { expenseId: saveId, cashSession, ...expense });
+    return { itemId, expenseId: saveId };
   });
 }

@@ -11,6 +11,30 @@ import { getBusinessDocument } from "../references.js";
 import { runRecoverableSave } from "../saves/saveRecords.js";
 import { getExpenseReference } from "./queries.js";
 
+/** Writes an expense, and the totals of `cashSession` when `details.sessionId` names it. */
+export function writeExpense(client, transaction, { expenseId, cashSession, photo, ...details }) {
+  const { branchId, sessionId, amountIdr } = details;
+  assertBranchAccess(client.staff, CASHIER_ROLES, branchId);
+
+  if (sessionId) {
+    writeCashSessionTotals(client, transaction, {
+      cashSession,
+      branchId,
+      entryId: expenseId,
+      calculateTotals: ({ expensesIdr, expenseCount }) => ({
+        expensesIdr: expensesIdr + amountIdr,
+        expenseCount: expenseCount + 1,
+      }),
+    });
+  }
+  const reference = getExpenseReference(client, expenseId);
+  const photoPath = photo && writePhoto(client, transaction, reference, photo);
+  transaction.set(
+    reference,
+    createExpenseFields(client.staff, { ...details, photoPath }, serverTimestamp()),
+  );
+}
+
 /**
  * A null `sessionId` records an expense that was not paid from a cash session. The rules allow an
  * `earlierDate` only for such an expense, and only to an owner.
@@ -24,28 +48,16 @@ export function recordExpense(client, input) {
   };
 
   return runRecoverableSave(client, request, references, (transaction, { cashSession, branch }) => {
-    const { photo, earlierDate, ...details } = parseInput(expenseSchema, input);
-    assertBranchAccess(client.staff, CASHIER_ROLES, branchId);
-
-    if (sessionId) {
-      writeCashSessionTotals(client, transaction, {
-        cashSession,
-        branchId,
-        entryId: saveId,
-        calculateTotals: ({ expensesIdr, expenseCount }) => ({
-          expensesIdr: expensesIdr + details.amountIdr,
-          expenseCount: expenseCount + 1,
-        }),
-      });
-    }
-    const expenseReference = getExpenseReference(client, saveId);
-    const at = serverTimestamp();
-    const photoPath = photo && writePhoto(client, transaction, expenseReference, photo);
-    const date = earlierDate ? getNoon(earlierDate, branch.timeZone) : at;
-    transaction.set(
-      expenseReference,
-      createExpenseFields(client.staff, { ...details, branchId, sessionId, photoPath, date }, at),
-    );
+    const { earlierDate, ...details } = parseInput(expenseSchema, input);
+    const date = earlierDate ? getNoon(earlierDate, branch.timeZone) : undefined;
+    writeExpense(client, transaction, {
+      ...details,
+      expenseId: saveId,
+      branchId,
+      sessionId,
+      cashSession,
+      date,
+    });
   });
 }
 

@@ -8,6 +8,7 @@ import {
   submitPaymentProof,
 } from "../community/commands.js";
 import { createOrderDeliveries } from "../deliveries/deliveries.js";
+import { receiveStock } from "../equipment/stock.js";
 import { recordExpense } from "../expenses/commands.js";
 import { createCheckout } from "../marketplace/checkouts.js";
 import {
@@ -43,6 +44,7 @@ export const RECOVERABLE_COMMANDS = {
   extendPackage,
   issueOneOffBill,
   payOutDeposit,
+  receiveStock,
   recordCashMovement,
   recordDuesPayment,
   recordExpense,

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
 import { createMachineChange, createMachineFields } from "../../domain/equipment/machine.js";
-import { createStockChange } from "../../domain/equipment/stock.js";
+import { createStockChange, createStockNameFields } from "../../domain/equipment/stock.js";
 import { createStaffStamp } from "../../domain/stamp.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
@@ -18,11 +18,13 @@ const MACHINES = [
   { id: "washer-bekasi", name: "Mesin cuci 8 kg", kind: "washer", branchId: "bekasi", events: [] },
 ];
 
-/** The first of `quantities` is received, and the others are used. */
+/** The first of `quantities` is the opening stock, and the others are used. */
 const STOCK_ITEMS = [
   { id: "detergent", name: "Deterjen cair", unit: "liter", lowAt: 5, quantities: [20, 6, 5.5, 5] },
   { id: "gas", name: "Gas 3 kg", unit: "tabung", lowAt: 2, quantities: [6, 2, 2, 1] },
   { id: "fragrance", name: "Parfum Sakura", unit: "liter", lowAt: 2, quantities: [10, 1.25, 1.5] },
+  { id: "stain-remover", name: "Penghilang noda", unit: "ml", lowAt: 500, quantities: [5000, 250] },
+  { id: "bleach", name: "Pemutih", unit: "liter", lowAt: 1, quantities: [5, 3, 2], archived: true },
   { id: "bags", name: "Plastik kemasan", unit: "pak", lowAt: 5, quantities: [24, 3, 4] },
   { id: "hangers", name: "Gantungan baju", unit: "pcs", lowAt: 50, quantities: [300, 40] },
   {
@@ -46,7 +48,7 @@ const STOCK_ITEMS = [
 /** Returns the record and its log. `createChange(record, step, at)` gives `{ changes, logFields }`. */
 function listLoggedDocuments({ path, fields, steps, intervalMs, now, createChange }) {
   const login = DEMO_LOGINS.find(({ id }) => id === LOGIN_IDS[fields.branchId]);
-  const record = { ...fields, archived: false, lastLogId: null };
+  const record = { archived: false, ...fields, lastLogId: null };
   const logEntries = steps.map((step, index) => {
     const at = addTime(now, (index - steps.length) * intervalMs);
     const { changes, logFields } = createChange(record, step, at);
@@ -78,9 +80,9 @@ export function seedEquipment({ orders, now }) {
   const stockEntries = STOCK_ITEMS.flatMap(({ id, quantities, branchId = "tebet", ...terms }) =>
     listLoggedDocuments({
       path: `stockItems/${id}`,
-      fields: { ...terms, branchId, qty: 0, createdAt },
+      fields: { ...terms, ...createStockNameFields(terms.name), branchId, qty: 0, createdAt },
       steps: quantities.map((qty, index) => ({
-        kind: index === 0 ? "receive" : "use",
+        kind: index === 0 ? "opening" : "use",
         qty,
         note: "",
       })),

@@ -1,6 +1,9 @@
 import { z } from "zod";
 import { DomainError } from "../DomainError.js";
 import { idSchema, nameSchema, parseInput, reasonSchema } from "../fieldSchemas.js";
+import { assertNotInTransit } from "../orders/orderAccess.js";
+import { OPEN_STATUSES } from "../orders/orderStatus.js";
+import { assertUniqueName } from "../uniqueName.js";
 
 export const MACHINE_KINDS = ["washer", "dryer", "iron", "other"];
 
@@ -20,6 +23,26 @@ export const machineSchema = z.object({
 
 export function createMachineFields(terms, at) {
   return { ...terms, ...IDLE_FIELDS, status: "ok", statusChangedAt: at };
+}
+
+/** `machines` are those of one branch. A replacement may take the name of an archived machine. */
+export function assertUniqueMachineName({ id, name }, machines) {
+  const otherMachines = machines.filter((machine) => machine.id !== id && !machine.archived);
+  assertUniqueName(
+    name,
+    otherMachines.map((machine) => machine.name),
+    "machine/name-taken",
+  );
+}
+
+export function assertMachineAcceptsOrder({ branchId }, order) {
+  assertNotInTransit(order);
+  if (order.branchId !== branchId || !OPEN_STATUSES.includes(order.status)) {
+    throw new DomainError(
+      "machine/order-unavailable",
+      `order ${order.code} is not open in branchId ${branchId}`,
+    );
+  }
 }
 
 /**

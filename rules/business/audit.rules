@@ -1,4 +1,5 @@
-// A cash-out commits with its own event. The server writes every other one.
+// A cash-out commits with its own event, and so does archiving (equipment.rules). The server writes
+// every other one.
 match /auditEvents/{auditEventId} {
   function isCashOutEvent(auditEvent) {
     let movementId = getCommitted('cashSessions', auditEvent.sessionId).lastEntryId;

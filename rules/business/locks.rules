@@ -1,7 +1,7 @@
 // See data/runLockedSave.js.
 match /locks/{lockId} {
   function isLockHolder() {
-    return lockId in ['branches', 'services'] && isOwner();
+    return lockId == 'machines' ? isOperator() : lockId in ['branches', 'services'] && isOwner();
   }
 
   allow get: if isLockHolder();

@@ -3,6 +3,8 @@ const RECORD_ROUTES = {
   orderId: "OrderDetail",
   prepaidEntryId: "PrepaidReceipt",
   expenseId: "ExpenseDetail",
+  machineId: "MachineDetail",
+  itemId: "StockItemDetail",
   dropId: "CashDropDetail",
   sessionId: "CashSessionDetail",
   customerId: "CustomerDetail",

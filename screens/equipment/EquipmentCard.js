@@ -6,7 +6,7 @@ import ListRow from "../../components/ListRow.js";
 import Row from "../../components/Row.js";
 import { useSession } from "../../hooks/useSession.js";
 
-/** A row for `record`, a machine or stock item, above a line with `status` and `actions`. */
+/** A row for `record`, a machine or stock item, and unless it is archived, a line with `status` and `actions`. */
 export default function EquipmentCard({ record, subtitle, status, actions, ...rowProps }) {
   const { selectedBranchId, getBranch } = useSession();
   const branchPrefix = selectedBranchId === null ? `${getBranch(record.branchId).name} · ` : "";
@@ -14,18 +14,22 @@ export default function EquipmentCard({ record, subtitle, status, actions, ...ro
   return (
     <Card style={styles.card}>
       <ListRow title={record.name} subtitle={branchPrefix + subtitle} {...rowProps} />
-      <Divider />
-      <Row style={styles.footer}>
-        <Column fill align="flex-start">
-          {status}
-        </Column>
-        {actions}
-      </Row>
+      {!record.archived && (
+        <>
+          <Divider />
+          <Row style={styles.footer}>
+            <Column fill align="flex-start">
+              {status}
+            </Column>
+            {actions}
+          </Row>
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 4, paddingBottom: 0 },
-  footer: { paddingVertical: 10 },
+  card: { gap: 0, paddingVertical: 4 },
+  footer: { paddingTop: 10, paddingBottom: 6 },
 });

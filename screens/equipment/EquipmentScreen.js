@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
 import Column from "../../components/Column.js";
+import EmptyState from "../../components/EmptyState.js";
 import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
@@ -17,6 +18,7 @@ export default function EquipmentScreen({ navigation, route }) {
   const section = route.params?.section ?? "machines";
   const [List, AddSheet] =
     section === "machines" ? [MachineList, MachineFormSheet] : [StockList, StockItemFormSheet];
+  const addAction = { label: t(`${section}.add`), onPress: () => setIsAdding(true) };
   const sectionOptions = [
     { value: "machines", label: t("machines.title") },
     { value: "stock", label: t("stock.title") },
@@ -27,7 +29,14 @@ export default function EquipmentScreen({ navigation, route }) {
       title={t("equipment.title")}
       isScrollable={false}
       headerActions={
-        <IconButton icon="add" label={t(`${section}.add`)} onPress={() => setIsAdding(true)} />
+        <>
+          <IconButton
+            icon="archive-outline"
+            label={t(`${section}.archiveTitle`)}
+            onPress={() => navigation.navigate("EquipmentArchive", { section })}
+          />
+          <IconButton icon="add" {...addAction} />
+        </>
       }
       toolbar={
         <Row>
@@ -42,7 +51,16 @@ export default function EquipmentScreen({ navigation, route }) {
         </Row>
       }
     >
-      <List onAdd={() => setIsAdding(true)} />
+      <List
+        emptyState={
+          <EmptyState
+            illustration={section === "machines" ? "washer" : "supplies"}
+            title={t(`${section}.emptyTitle`)}
+            hint={t(`${section}.emptyHint`)}
+            action={addAction}
+          />
+        }
+      />
       {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
     </ScreenContainer>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
+import { setMachineArchived } from "../../data/equipment/machines.js";
 import { useEquipmentRecord } from "../../hooks/equipment/useEquipment.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
 import EquipmentDetail from "./EquipmentDetail.js";
@@ -36,6 +37,8 @@ export default function MachineDetailScreen({ route }) {
           record={machine}
           footer={<MachineActionButton machine={machine} />}
           describeLog={describeLog}
+          archiveCommand={setMachineArchived}
+          archiveWarning={machine.status === "in_use" && t("machines.inUseWarning")}
         >
           <MachineOverview machine={machine} />
         </EquipmentDetail>

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/EmptyState.js";
 import Illustration from "../../components/Illustration.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import StatusBadge from "../../components/StatusBadge.js";
@@ -11,10 +10,10 @@ import { MACHINE_ILLUSTRATIONS, MACHINE_STATUS_STYLES } from "./equipmentDisplay
 import MachineActionButton from "./MachineActionButton.js";
 import MachineActivity from "./MachineActivity.js";
 
-export default function MachineList({ onAdd }) {
+export default function MachineList({ archived = false, emptyState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const machines = useMachines(useSession().selectedBranchId);
+  const machines = useMachines(useSession().selectedBranchId, archived);
 
   function renderMachine({ item: machine }) {
     const statusStyle = MACHINE_STATUS_STYLES[machine.status];
@@ -40,14 +39,7 @@ export default function MachineList({ onAdd }) {
     <PaginatedList
       result={machines}
       skeletonHeights={[128, 128, 128, 128]}
-      emptyState={
-        <EmptyState
-          illustration="washer"
-          title={t("machines.emptyTitle")}
-          hint={t("machines.emptyHint")}
-          action={{ label: t("machines.add"), onPress: onAdd }}
-        />
-      }
+      emptyState={emptyState}
       renderItem={renderMachine}
     />
   );

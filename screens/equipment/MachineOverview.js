@@ -20,7 +20,7 @@ import MachineFormSheet from "./MachineFormSheet.js";
 export default function MachineOverview({ machine }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name, kind, status, orderId, branchId } = machine;
+  const { name, kind, status, orderId, branchId, archived } = machine;
   const branch = useSession().getBranch(branchId);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -52,36 +52,40 @@ export default function MachineOverview({ machine }) {
             />
           )}
         </Row>
-        <Row>
-          <StatusBadge
-            label={t(`machines.statuses.${status}`)}
-            {...MACHINE_STATUS_STYLES[status]}
-          />
-          <Column fill>
-            <MachineActivity machine={machine} variant="label" tone="inverse" />
-          </Column>
-        </Row>
+        {!archived && (
+          <Row>
+            <StatusBadge
+              label={t(`machines.statuses.${status}`)}
+              {...MACHINE_STATUS_STYLES[status]}
+            />
+            <Column fill>
+              <MachineActivity machine={machine} variant="label" tone="inverse" />
+            </Column>
+          </Row>
+        )}
       </HeroCard>
-      <Row>
-        <Button
-          fill
-          variant="tonal"
-          size="small"
-          icon="create-outline"
-          label={t("machines.edit")}
-          onPress={() => setOpenSheet("edit")}
-        />
-        {status !== "broken" && (
+      {!archived && (
+        <Row>
           <Button
             fill
-            variant="dangerTonal"
+            variant="tonal"
             size="small"
-            icon="warning-outline"
-            label={t("machines.actions.broken")}
-            onPress={() => setOpenSheet("fault")}
+            icon="create-outline"
+            label={t("machines.edit")}
+            onPress={() => setOpenSheet("edit")}
           />
-        )}
-      </Row>
+          {status !== "broken" && (
+            <Button
+              fill
+              variant="dangerTonal"
+              size="small"
+              icon="warning-outline"
+              label={t("machines.actions.broken")}
+              onPress={() => setOpenSheet("fault")}
+            />
+          )}
+        </Row>
+      )}
       {openSheet === "edit" && <MachineFormSheet machine={machine} onClose={closeSheet} />}
       {openSheet === "fault" && (
         <ReasonSheet

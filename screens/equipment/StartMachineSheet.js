@@ -25,7 +25,8 @@ export default function StartMachineSheet({ machine, onClose }) {
   const searchResult = useOrderSearch(searchText);
   const result = searchResult ?? ordersInProgress;
   const orders = result.data?.filter(
-    ({ branchId, status }) => branchId === machine.branchId && OPEN_STATUSES.includes(status),
+    ({ branchId, transferId, status }) =>
+      branchId === machine.branchId && transferId === null && OPEN_STATUSES.includes(status),
   );
   const start = useRecordMachineEvent(machine, {
     successMessage: t("machines.startedToast", { name: machine.name }),
@@ -76,7 +77,7 @@ export default function StartMachineSheet({ machine, onClose }) {
                 subtitle={`${order.code} · ${formatLineSummary(order.lines)}`}
                 trailing={<OrderStatusBadge status={order.status} />}
                 disabled={start.isDisabled}
-                onPress={() => start.run({ event: "started", order })}
+                onPress={() => start.run({ event: "started", orderId: order.id })}
               />
             ))}
           </ListCard>

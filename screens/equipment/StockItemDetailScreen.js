@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
 import Text from "../../components/Text.js";
-import { formatQuantity } from "../../domain/quantity.js";
+import { setStockItemArchived } from "../../data/equipment/stock.js";
+import { formatStockQuantity } from "../../domain/equipment/stockQuantity.js";
 import { useEquipmentRecord } from "../../hooks/equipment/useEquipment.js";
 import EquipmentDetail from "./EquipmentDetail.js";
 import { STOCK_CHANGE_STYLES } from "./equipmentDisplay.js";
@@ -17,11 +18,11 @@ export default function StockItemDetailScreen({ route }) {
     return {
       ...STOCK_CHANGE_STYLES[kind],
       title: t(`stock.logKinds.${kind}`),
-      value: (deltaQty < 0 ? "−" : "+") + formatQuantity(Math.abs(deltaQty), unit),
+      value: (deltaQty < 0 ? "−" : "+") + formatStockQuantity(Math.abs(deltaQty), unit),
       valueTone: deltaQty > 0 ? "success" : "default",
       trailing: (
         <Text variant="caption" tone="secondary">
-          {t("stock.remaining", { quantity: formatQuantity(qty, unit) })}
+          {t("stock.remaining", { quantity: formatStockQuantity(qty, unit) })}
         </Text>
       ),
     };
@@ -35,6 +36,11 @@ export default function StockItemDetailScreen({ route }) {
           target={target}
           record={item}
           describeLog={describeLog}
+          archiveCommand={setStockItemArchived}
+          archiveWarning={
+            item.qty > 0 &&
+            t("stock.onHandWarning", { quantity: formatStockQuantity(item.qty, item.unit) })
+          }
         >
           <StockItemOverview item={item} />
         </EquipmentDetail>

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import Banner from "../../components/Banner.js";
 import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import Row from "../../components/Row.js";
 import { saveStockItem } from "../../data/equipment/stock.js";
-import { stockItemSchema } from "../../domain/equipment/stock.js";
-import { formatDecimal } from "../../domain/quantity.js";
+import { isUnitLocked, stockItemSchema } from "../../domain/equipment/stock.js";
+import { formatStockDecimal } from "../../domain/equipment/stockQuantity.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
@@ -17,21 +18,25 @@ import BranchField from "./BranchField.js";
 const SUGGESTED_UNITS = ["liter", "kg", "pcs", "pak", "tabung"];
 const UNIT_OPTIONS = SUGGESTED_UNITS.map((unit) => ({ value: unit, label: unit }));
 
-export default function StockItemFormSheet({ item, onClose }) {
+/** `receivedName` starts an item for goods that are received next, so it has no opening stock. */
+export default function StockItemFormSheet({ item, receivedName = "", onSaved, onClose }) {
   const { t } = useTranslation();
   const { activeBranch } = useSession();
   const newItemId = useDocumentId();
   const {
     id = newItemId,
     branchId = activeBranch.id,
-    name = "",
+    name = receivedName,
     unit = SUGGESTED_UNITS[0],
   } = item ?? {};
-  const lowAt = item ? formatDecimal(item.lowAt) : "";
+  const lowAt = item ? formatStockDecimal(item.lowAt) : "";
   const form = useSchemaForm(stockItemSchema, { branchId, name, unit, qty: "", lowAt });
   const mutation = useMutation(saveStockItem, {
     successMessage: t("stock.saved"),
-    onSuccess: onClose,
+    onSuccess() {
+      onClose();
+      onSaved?.(id);
+    },
   });
   const quantityProps = {
     form,
@@ -55,17 +60,29 @@ export default function StockItemFormSheet({ item, onClose }) {
         label={t("stock.name")}
         placeholder={t("stock.namePlaceholder")}
       />
-      <FormField form={form} name="unit" label={t("stock.unit")} autoCapitalize="none" />
-      <FormField
-        form={form}
-        name="unit"
-        as={ChipGroup}
-        layout="fill"
-        options={UNIT_OPTIONS}
-        error={null}
-      />
+      {item && isUnitLocked(item) ? (
+        <Banner
+          tone="neutral"
+          icon="lock-closed-outline"
+          message={t("errors.stock/unit-locked", { unit })}
+        />
+      ) : (
+        <>
+          <FormField form={form} name="unit" label={t("stock.unit")} autoCapitalize="none" />
+          <FormField
+            form={form}
+            name="unit"
+            as={ChipGroup}
+            layout="fill"
+            options={UNIT_OPTIONS}
+            error={null}
+          />
+        </>
+      )}
       <Row align="flex-start" gap={spacing.md}>
-        {!item && <FormField name="qty" label={t("stock.openingQty")} {...quantityProps} />}
+        {!item && !receivedName && (
+          <FormField name="qty" label={t("stock.openingQty")} {...quantityProps} />
+        )}
         <FormField name="lowAt" label={t("stock.lowAt")} {...quantityProps} />
       </Row>
       {!item && <BranchField form={form} />}

@@ -5,7 +5,7 @@ import HeroCard from "../../components/HeroCard.js";
 import Row from "../../components/Row.js";
 import ShortcutGrid from "../../components/ShortcutGrid.js";
 import Text from "../../components/Text.js";
-import { formatQuantity } from "../../domain/quantity.js";
+import { formatStockQuantity } from "../../domain/equipment/stockQuantity.js";
 import { useSession } from "../../hooks/useSession.js";
 import { STOCK_CHANGE_STYLES } from "./equipmentDisplay.js";
 import StockChangeSheet from "./StockChangeSheet.js";
@@ -17,7 +17,9 @@ export default function StockItemOverview({ item }) {
   const branch = useSession().getBranch(item.branchId);
   const [changeKind, setChangeKind] = useState(null);
   const [isEditing, setIsEditing] = useState(false);
-  const thresholdText = t("stock.threshold", { quantity: formatQuantity(item.lowAt, item.unit) });
+  const thresholdText = t("stock.threshold", {
+    quantity: formatStockQuantity(item.lowAt, item.unit),
+  });
   const shortcuts = [
     ...Object.entries(STOCK_CHANGE_STYLES).map(([kind, style]) => ({
       ...style,
@@ -40,7 +42,7 @@ export default function StockItemOverview({ item }) {
             {item.name}
           </Text>
           <Text variant="display" tone="inverse">
-            {formatQuantity(item.qty, item.unit)}
+            {formatStockQuantity(item.qty, item.unit)}
           </Text>
         </Column>
         <Row wrap>
@@ -48,7 +50,7 @@ export default function StockItemOverview({ item }) {
           <Text variant="caption" tone="inverse">{`${branch.name} · ${thresholdText}`}</Text>
         </Row>
       </HeroCard>
-      <ShortcutGrid shortcuts={shortcuts} />
+      {!item.archived && <ShortcutGrid shortcuts={shortcuts} />}
       {changeKind && (
         <StockChangeSheet item={item} kind={changeKind} onClose={() => setChangeKind(null)} />
       )}

@@ -2,21 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import EmptyState from "../../components/EmptyState.js";
 import IconTile from "../../components/IconTile.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import Text from "../../components/Text.js";
-import { formatQuantity } from "../../domain/quantity.js";
+import { formatStockQuantity } from "../../domain/equipment/stockQuantity.js";
 import { useStockItems } from "../../hooks/equipment/useStock.js";
 import { useSession } from "../../hooks/useSession.js";
 import EquipmentCard from "./EquipmentCard.js";
 import StockChangeSheet from "./StockChangeSheet.js";
 import StockLevelBadge from "./StockLevelBadge.js";
 
-export default function StockList({ onAdd }) {
+export default function StockList({ archived = false, emptyState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const items = useStockItems(useSession().selectedBranchId);
+  const items = useStockItems(useSession().selectedBranchId, archived);
   const [change, setChange] = useState(null);
 
   function renderItem({ item }) {
@@ -24,10 +23,10 @@ export default function StockList({ onAdd }) {
       <EquipmentCard
         record={item}
         leading={<IconTile icon="cube-outline" tone={item.isLow ? "danger" : "violet"} />}
-        subtitle={t("stock.threshold", { quantity: formatQuantity(item.lowAt, item.unit) })}
+        subtitle={t("stock.threshold", { quantity: formatStockQuantity(item.lowAt, item.unit) })}
         trailing={
           <Text variant="section" tone={item.isLow ? "danger" : "primary"}>
-            {formatQuantity(item.qty, item.unit)}
+            {formatStockQuantity(item.qty, item.unit)}
           </Text>
         }
         status={<StockLevelBadge item={item} />}
@@ -51,14 +50,7 @@ export default function StockList({ onAdd }) {
       <PaginatedList
         result={items}
         skeletonHeights={[128, 128, 128, 128]}
-        emptyState={
-          <EmptyState
-            illustration="supplies"
-            title={t("stock.emptyTitle")}
-            hint={t("stock.emptyHint")}
-            action={{ label: t("stock.add"), onPress: onAdd }}
-          />
-        }
+        emptyState={emptyState}
         renderItem={renderItem}
       />
       {change && (

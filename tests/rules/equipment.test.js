@@ -1,5 +1,7 @@
 import { serverTimestamp } from "firebase/firestore";
 import { saveLoggedChange } from "../../data/equipment/equipment.js";
+import { setMachineArchived } from "../../data/equipment/machines.js";
+import { setStockItemArchived } from "../../data/equipment/stock.js";
 import { createId } from "../support/clients.js";
 import { addMachine, addStockItem } from "../support/equipment.js";
 import {
@@ -25,9 +27,14 @@ beforeAll(async () => {
 });
 
 describe.each([
-  ["machines", addMachine, { status: "in_use", statusChangedAt: serverTimestamp() }],
-  ["stockItems", addStockItem, { qty: 20 }],
-])("%s", (collection, addRecord, loggedFields) => {
+  [
+    "machines",
+    addMachine,
+    setMachineArchived,
+    { status: "in_use", statusChangedAt: serverTimestamp() },
+  ],
+  ["stockItems", addStockItem, setStockItemArchived, { qty: 20 }],
+])("%s", (collection, addRecord, setArchived, loggedFields) => {
   let path;
 
   beforeAll(async () => {
@@ -39,6 +46,7 @@ describe.each([
     return setAs(actors[name], `${business.path}/${collection}/${id}`, {
       ...fields,
       ...(fields.statusChangedAt && { statusChangedAt: serverTimestamp() }),
+      ...(fields.qty && { qty: 0, isLow: true, lastLogId: null }),
       createdAt: serverTimestamp(),
     });
   }
@@ -56,15 +64,35 @@ describe.each([
     );
   });
 
-  test.each([{ branchId: "depok" }, { name: "" }, { extra: 1 }])(
-    "cannot take %j",
-    async (fields) => {
-      await expectDenied(updateAs(actors.owner, path, fields));
-    },
-  );
+  test.each([
+    { branchId: "depok" },
+    { name: "" },
+    { extra: 1 },
+    { unit: "ml" },
+    { archived: true },
+  ])("cannot take %j", async (fields) => {
+    await expectDenied(updateAs(actors.owner, path, fields));
+  });
 
   test("cannot change state without a log entry", async () => {
     await expectDenied(updateAs(actors.owner, path, { ...loggedFields, lastLogId: "missing" }));
+  });
+
+  test("cannot be archived without an audit event", async () => {
+    const target = { collection, id: await addRecord(actors.owner), logId: createId() };
+    const createChange = () => ({
+      changes: { archived: true },
+      logFields: { archived: true, note: "" },
+    });
+
+    await expectDenied(saveLoggedChange(actors.owner, target, { createChange }));
+  });
+
+  test.each(["cashier", "operator"])("cannot be archived by %s", async (name) => {
+    const client = { ...actors[name], staff: { ...actors[name].staff, role: "owner" } };
+    const id = await addRecord(actors.owner);
+
+    await expectDenied(setArchived(client, { id, branchId: "tebet", archived: true }));
   });
 
   test("cannot have an oversized id", async () => {
@@ -98,17 +126,26 @@ describe("stock log", () => {
     ["adds stock", { qty: 11, deltaQty: 1 }],
     ["has an oversized id", { qty: 9, deltaQty: -1, logId: OVERSIZED_ID }],
     ["has an oversized note", { qty: 9, deltaQty: -1, note: "x".repeat(501) }],
-  ])("refuses a use that %s", async (name, change) => {
+  ])("denies a use that %s", async (name, change) => {
     await expectDenied(commitUse(change));
   });
 
-  test("refuses an edit of an entry", async () => {
+  test("denies an opening quantity without an entry", async () => {
+    const fields = (
+      await getAs(actors.owner, `${business.path}/stockItems/${await addStockItem(actors.owner)}`)
+    ).data();
+    const copy = { ...fields, lastLogId: null, createdAt: serverTimestamp() };
+
+    await expectDenied(setAs(actors.owner, `${business.path}/stockItems/${createId()}`, copy));
+  });
+
+  test("denies an edit of an entry", async () => {
     const logPath = await commitUse({ qty: 9, deltaQty: -1 });
 
     await expectDenied(updateAs(actors.owner, logPath, { note: "Diubah" }));
   });
 
-  test("refuses the deletion of an entry", async () => {
+  test("denies the deletion of an entry", async () => {
     const logPath = await commitUse({ qty: 9, deltaQty: -1 });
 
     await expectDenied(deleteAs(actors.owner, logPath));
@@ -142,7 +179,7 @@ describe("machine log", () => {
     ["names an order that the machine lacks", { orderCode: "TBT-0001" }],
     ["has the start time of an earlier run", { startedAt: new Date(0) }],
     ["has an oversized id", { logId: OVERSIZED_ID }],
-  ])("refuses a start that %s", async (_, overrides) => {
+  ])("denies a start that %s", async (_, overrides) => {
     await expectDenied(commitStart(overrides));
   });
 });

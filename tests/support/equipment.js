@@ -16,7 +16,7 @@ export async function addMachine(client, fields) {
   await saveMachine(client, {
     machineId,
     branchId: TEBET.id,
-    name: "Mesin 1",
+    name: `Mesin ${machineId}`,
     kind: "washer",
     ...fields,
   });

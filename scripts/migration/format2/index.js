@@ -6,6 +6,7 @@ export { transforms as community } from "./community.js";
 export { transforms as corrections } from "./corrections.js";
 export { transforms as customers } from "./customers.js";
 export { transforms as deliveries } from "./deliveries.js";
+export { transforms as equipment } from "./equipment.js";
 export { transforms as expenses } from "./expenses.js";
 export { transforms as imports } from "./imports.js";
 export { transforms as orders } from "./orders.js";

@@ -28,9 +28,12 @@ export const scenarios = [
       await press("Tutup");
       await press("Deterjen cair");
       await capture("stock-detail");
-      await press("Hapus");
-      await capture("delete");
+      await press("Arsipkan");
+      await capture("archive-confirmation");
       await press("Batal");
+      await press("Ubah");
+      await capture("stock-edit");
+      await press("Tutup");
       await press("Koreksi");
       await press("Perbarui stok");
       await capture("stock-correction");
@@ -40,6 +43,21 @@ export const scenarios = [
       await press("Perbarui stok");
       await waitForText("Stok hanya tersisa");
       await capture("stock-use");
+    },
+  },
+  {
+    name: "archive-and-receiving",
+    login: "owner",
+    async run({ openRoute, press, fill, capture }) {
+      await openRoute("EquipmentArchive", { section: "stock" });
+      await capture("archive");
+      await press("Pemutih");
+      await capture("archived-item");
+      await openRoute("StockItemDetail", { itemId: "detergent" });
+      await press("Terima");
+      await fill("Jumlah diterima", "20");
+      await fill("Total harga beli (opsional)", "240000");
+      await capture("stock-receiving");
     },
   },
   {
