@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
+import { createNavigationUrl } from "../../domain/mapLinks.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSharing } from "../../hooks/useSharing.js";
 import { DEFAULT_LANGUAGE } from "../../locales/index.js";
-import { createNavigationUrl } from "./mapLinks.js";
 import { useOpenUrl } from "./useOpenUrl.js";
 
 export default function ContactActions({ delivery }) {

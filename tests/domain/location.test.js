@@ -1,6 +1,6 @@
 import { createFakeLocation } from "../../dev/fakes/createFakeLocation.js";
 import { calculateDistance, formatDistance, parseCoordinates } from "../../domain/coordinates.js";
-import { createNavigationUrl } from "../../screens/deliveries/mapLinks.js";
+import { createNavigationUrl } from "../../domain/mapLinks.js";
 import { readPosition } from "../../utils/readPosition.js";
 
 test.each([
