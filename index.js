@@ -25,6 +25,7 @@ const firebase = createFirebase({
     ),
     appId: requireVariable("EXPO_PUBLIC_FIREBASE_APP_ID", process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
   },
+  webBaseUrl: requireVariable("EXPO_PUBLIC_WEB_BASE_URL", process.env.EXPO_PUBLIC_WEB_BASE_URL),
   persistence: getReactNativePersistence(AsyncStorage),
 });
 

@@ -4,6 +4,7 @@ process.env.TZ = "America/Los_Angeles";
 const NODE_PROJECT = {
   testEnvironment: "node",
   transform: {
+    "\\.svg$": "<rootDir>/tests/support/svgTransform.cjs",
     "\\.js$": [
       "babel-jest",
       {

@@ -2,7 +2,7 @@ import { connectAuthEmulator } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { createFirebase } from "../data/createFirebase.js";
-import { EMULATOR_PROJECT_ID } from "./emulatorConfig.js";
+import { EMULATOR_PROJECT_ID, getFunctionsBaseUrl } from "./emulatorConfig.js";
 
 /** Connects to the emulators at `{ host, ports }`. A `mockUserToken` of "owner" bypasses the rules. */
 export function createEmulatorFirebase(
@@ -13,6 +13,7 @@ export function createEmulatorFirebase(
     options: { projectId, apiKey: "emulator" },
     persistence,
     appName,
+    webBaseUrl: `${getFunctionsBaseUrl(host, ports)}/web`,
   });
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore, { mockUserToken });

@@ -1,4 +1,4 @@
-/** Opens `lipat://orders/<orderId>`, the content of an order's QR code. */
+/** Opens `lipat://orders/<orderId>`, the content of a bag label's QR code. */
 export const deepLinks = {
   prefixes: ["lipat://"],
   config: {

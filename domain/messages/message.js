@@ -18,16 +18,16 @@ const UNWEIGHED_VALUES = {
   estimasi: "dikabari setelah ditimbang",
 };
 
-// The Cloud API rejects a template that starts or ends with a placeholder.
+// Each must satisfy channelTemplateSchema.
 export const DEFAULT_TEMPLATES = {
   received:
-    "Halo {nama}, cucian Anda sudah diterima di {usaha}.\n\nNota: {kode}\nLayanan: {layanan}\nTotal: {total}\nPembayaran: {pembayaran}\nEstimasi siap: {estimasi}\n\nTerima kasih!",
+    "Halo {nama}, cucian Anda sudah diterima di {usaha}.\n\nNota: {kode}\nLayanan: {layanan}\nTotal: {total}\nPembayaran: {pembayaran}\nEstimasi siap: {estimasi}\n\nPantau cucian dan lihat nota Anda di sini:\n{tautan}\n\nTerima kasih!",
   ready:
-    "Halo {nama}, cucian Anda sudah siap diambil di {usaha} cabang {cabang}.\n\nNota: {kode}\nPembayaran: {pembayaran}\n\nKami tunggu kedatangannya!",
+    "Halo {nama}, cucian Anda sudah siap diambil di {usaha} cabang {cabang}.\n\nNota: {kode}\nPembayaran: {pembayaran}\nLihat nota: {tautan}\n\nKami tunggu kedatangannya!",
   reminder:
-    "Halo {nama}, kami dari {usaha} ingin mengingatkan bahwa nota {kode} masih memiliki sisa tagihan {sisa}.\n\nAbaikan pesan ini jika sudah membayar. Terima kasih!",
+    "Halo {nama}, kami dari {usaha} ingin mengingatkan bahwa nota {kode} masih memiliki sisa tagihan {sisa}.\n\nLihat nota: {tautan}\n\nAbaikan pesan ini jika sudah membayar. Terima kasih!",
   uncollected:
-    "Halo {nama}, cucian Anda masih kami simpan di {usaha} cabang {cabang}.\n\nNota: {kode}\nPembayaran: {pembayaran}\n\nMohon segera diambil, ya. Terima kasih!",
+    "Halo {nama}, cucian Anda masih kami simpan di {usaha} cabang {cabang}.\n\nNota: {kode}\nPembayaran: {pembayaran}\nLihat nota: {tautan}\n\nMohon segera diambil, ya. Terima kasih!",
 };
 
 /** For the template editor's preview, and for the examples that a Cloud API review requires. */
@@ -41,6 +41,7 @@ export const EXAMPLE_VALUES = {
   estimasi: "Min, 10 Jan · 14.00",
   usaha: "Laundry Bersih",
   cabang: "Pusat",
+  tautan: "https://example.com/nota",
 };
 export const PLACEHOLDER_NAMES = Object.keys(EXAMPLE_VALUES);
 
@@ -92,7 +93,7 @@ function describePayment(order) {
 }
 
 /** Returns the value of each placeholder. `branch` is the one that holds `order`. */
-export function createMessageValues({ business, branch, order }) {
+export function createMessageValues({ business, branch, order, receiptUrl }) {
   return {
     nama: order.customerName,
     kode: order.code,
@@ -106,6 +107,7 @@ export function createMessageValues({ business, branch, order }) {
     }),
     usaha: business.name,
     cabang: branch.name,
+    tautan: receiptUrl,
     ...(order.isUnweighed && UNWEIGHED_VALUES),
   };
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createParserSchema, noteSchema, optionalNameSchema } from "../fieldSchemas.js";
 import { parseQuantity } from "../quantity.js";
 import { createOrderSearchTokens } from "../search.js";
+import { createReceiptToken } from "../web/links.js";
 
 export const MAX_ORDER_PHOTO_COUNT = 10;
 
@@ -29,6 +30,7 @@ export function createOrderFields({ code, branchId, customer, pricing, details, 
     originBranchId: branchId,
     cashierId: stamp.staffId,
     ...createOrderCustomerFields(code, customer),
+    receiptToken: createReceiptToken(),
     isOpeningDebt: false,
     isUnweighed: false,
     requestedServiceIds: [],

@@ -9,6 +9,7 @@ import { getSpentPoints } from "../loyalty/points.js";
 import { getBalances } from "../prepaid/balances.js";
 import { coverLines, listAvailablePackages, listPackageUses } from "../prepaid/packageUse.js";
 import { OWNER_ROLES } from "../roles.js";
+import { createReceiptToken } from "../web/links.js";
 import { mergeWrites, planUpdate } from "../writes.js";
 import { assertExpectedPricing } from "./catalogPricing.js";
 import { createOrderCustomerFields } from "./order.js";
@@ -68,6 +69,8 @@ export function planCustomerChange(records, input, at) {
   const fields = {
     ...pricing,
     ...createOrderCustomerFields(order.code, newCustomer),
+    // The previous customer's link would show the new customer's balances.
+    receiptToken: createReceiptToken(),
     ...appendCorrection(records, input, {
       kind: "customerChange",
       amountIdr: order.totalIdr,

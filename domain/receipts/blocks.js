@@ -2,6 +2,7 @@
 // blocks. Its text is Indonesian, whatever the UI language.
 import { formatDate } from "../dateFormat.js";
 import { formatRupiah } from "../money.js";
+import { formatPhoneNumber } from "../phoneNumber.js";
 
 export const DIVIDER = { type: "divider" };
 
@@ -37,6 +38,7 @@ export function createHeaderBlocks({ business, branch, settings }) {
     createText(business.name, { variant: "title" }),
     createText(branch.name, { variant: "strong" }),
     branch.address && createText(branch.address),
+    branch.phone && createText(`Telp/WA ${formatPhoneNumber(branch.phone)}`),
     settings.header && createText(settings.header),
     DIVIDER,
   ];

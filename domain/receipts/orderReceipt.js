@@ -17,9 +17,9 @@ import {
 } from "./blocks.js";
 import { createPaymentRows } from "./paymentLabels.js";
 
-function createCodeBlocks(order) {
+function createCodeBlocks(order, qrContent) {
   return [
-    createQrCode(formatOrderLink(order.id)),
+    createQrCode(qrContent),
     createText(order.code, { variant: "title" }),
     order.status === "cancelled" && createText("DIBATALKAN", { variant: "title" }),
   ];
@@ -37,11 +37,10 @@ function createDetailBlocks(order, timeZone) {
   ];
 }
 
-function createLineBlocks(line) {
-  const { name, unit, qty, measuredQty, unitPriceIdr, subtotalIdr, packageUses } = line;
+export function createLineDetailBlocks(line) {
+  const { unit, qty, measuredQty, unitPriceIdr, subtotalIdr, packageUses } = line;
   const billedQty = getUncoveredQty(line);
   return [
-    createText(name, { variant: "strong", align: "left" }),
     ...packageUses.map((use) =>
       createAmountRow(`${formatQuantity(use.qty, unit)} dari ${use.name}`, 0),
     ),
@@ -54,10 +53,17 @@ function createLineBlocks(line) {
       createText(`(${formatQuantity(measuredQty, unit)}, minimal ${formatQuantity(qty, unit)})`, {
         align: "left",
       }),
+  ].filter(Boolean);
+}
+
+function createLineBlocks(line) {
+  return [
+    createText(line.name, { variant: "strong", align: "left" }),
+    ...createLineDetailBlocks(line),
   ];
 }
 
-function createTotalBlocks(order) {
+export function createTotalBlocks(order) {
   const { subtotalIdr, discountIdr, pointsRedeemed, redeemedValueIdr, rewardName } = order;
   const pointsText = `${formatInteger(pointsRedeemed)} poin`;
   const redemptionLabel = rewardName ? `${rewardName} (${pointsText})` : `Tukar ${pointsText}`;
@@ -68,7 +74,7 @@ function createTotalBlocks(order) {
     order.deliveryFeeIdr > 0 && createAmountRow("Ongkos antar jemput", order.deliveryFeeIdr),
     order.roundingIdr !== 0 && createAmountRow("Pembulatan", order.roundingIdr),
     createAmountRow("Total", order.totalIdr, { isTotal: true }),
-  ];
+  ].filter(Boolean);
 }
 
 function createPaymentBlocks({ paidIdr }, payments) {
@@ -108,10 +114,18 @@ function createBillBlocks(order, payments) {
 }
 
 /** `payments` and `customer` are undefined for a role that cannot read them. */
-export function createOrderReceipt({ business, branch, settings, order, payments = [], customer }) {
+export function createOrderReceipt({
+  business,
+  branch,
+  settings,
+  order,
+  payments = [],
+  customer,
+  receiptUrl,
+}) {
   return createReceipt(`Nota ${order.code}`, [
     ...createHeaderBlocks({ business, branch, settings }),
-    ...createCodeBlocks(order),
+    ...createCodeBlocks(order, receiptUrl),
     DIVIDER,
     createRow("Pelanggan", order.customerName),
     createRow("Kasir", order.timeline.received.staffName),
@@ -130,7 +144,7 @@ export function createOrderReceipt({ business, branch, settings, order, payments
 export function createBagLabel({ business, branch, order }) {
   return createReceipt(`Label ${order.code}`, [
     createText(`${business.name} · ${branch.name}`),
-    ...createCodeBlocks(order),
+    ...createCodeBlocks(order, formatOrderLink(order.id)),
     createText(order.customerName, { variant: "title" }),
     order.delivery && createText("ANTAR JEMPUT", { variant: "strong" }),
     DIVIDER,

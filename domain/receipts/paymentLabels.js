@@ -11,7 +11,7 @@ export const PAYMENT_METHOD_LABELS = {
 
 const KIND_PREFIXES = { payment: "", void: "Batal bayar ", refund: "Dikembalikan " };
 
-function formatPaymentLabel({ kind, method }) {
+export function formatPaymentLabel({ kind, method }) {
   return KIND_PREFIXES[kind] + PAYMENT_METHOD_LABELS[method];
 }
 

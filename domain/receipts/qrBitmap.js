@@ -1,7 +1,10 @@
 import { create as createQrSymbol } from "qrcode";
 
-/** 28 mm at a thermal printer's 8 dots a millimetre. A multiple of 8, as raster rows require. */
-export const QR_SIZE_DOTS = 224;
+/**
+ * 31 mm at a thermal printer's 8 dots a millimetre, which gives an address of up to 180 characters
+ * 4 dots a module. A multiple of 8, as raster rows require.
+ */
+export const QR_SIZE_DOTS = 248;
 const QUIET_ZONE_MODULES = 4;
 
 /** Returns QR_SIZE_DOTS rows of as many booleans, true for a black dot. */

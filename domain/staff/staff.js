@@ -1,11 +1,9 @@
 import { z } from "zod";
 import { ACCESS_CODE_LENGTH } from "../accessCode.js";
 import { codeSchema, idSchema, nameSchema } from "../fieldSchemas.js";
+import { getFirstName } from "../personName.js";
 import { ALL_ROLES } from "../roles.js";
 import { PIN_ROLES, pinSchema } from "./pin.js";
-
-// A title or an initial, as in "Mbak Sari" or "M. Rizki", stays with the name that follows it.
-const FIRST_NAME_PATTERN = /^((bu|ibu|pak|bapak|mbak|mas|bang|kak|teh|\S+\.|\w) )?\S+/i;
 
 export const assignmentSchema = z.object({
   role: z.enum(ALL_ROLES, "field/required"),
@@ -53,10 +51,9 @@ export function isFormerStaff(staff) {
 
 /** Returns the first name of `staff`, or the whole name when that would be ambiguous in `staffList`. */
 export function getShortName(staff, staffList) {
-  const getFirstName = ({ name }) => name.match(FIRST_NAME_PATTERN)[0];
-  const firstName = getFirstName(staff);
+  const firstName = getFirstName(staff.name);
   const namesakes = staffList.filter(
-    (other) => getFirstName(other).toLowerCase() === firstName.toLowerCase(),
+    (other) => getFirstName(other.name).toLowerCase() === firstName.toLowerCase(),
   );
   return namesakes.length > 1 ? staff.name : firstName;
 }

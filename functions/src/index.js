@@ -15,3 +15,4 @@ export * from "./scheduler/index.js";
 export * from "./staff/index.js";
 export * from "./training/index.js";
 export * from "./wages/index.js";
+export * from "./web/index.js";

@@ -6,6 +6,7 @@ import { useOrderPayments } from "../payments/useOrderPayments.js";
 import { useErrorToast } from "../useErrorMessage.js";
 import { combineResults } from "../useLiveData.js";
 import { useSession } from "../useSession.js";
+import { useReceiptUrl } from "../web/useReceiptUrl.js";
 import { allowCacheMiss } from "./allowCacheMiss.js";
 import { usePrintReceipt } from "./useReceiptOutput.js";
 import { useReceiptSettings } from "./useReceiptSettings.js";
@@ -14,6 +15,7 @@ import { useReceiptSettings } from "./useReceiptSettings.js";
 export function useOrderReceipt(orderId) {
   const { business, getBranch } = useSession();
   const order = useOrder(orderId);
+  const receiptUrl = useReceiptUrl(order.data);
   const result = combineResults({
     order,
     settings: useReceiptSettings(),
@@ -23,7 +25,12 @@ export function useOrderReceipt(orderId) {
   if (!result.data) return result;
   if (!order.data) return { ...result, data: null };
 
-  const records = { ...result.data, business, branch: getBranch(order.data.originBranchId) };
+  const records = {
+    ...result.data,
+    business,
+    receiptUrl,
+    branch: getBranch(order.data.originBranchId),
+  };
   const data = { receipt: createOrderReceipt(records), bagLabel: createBagLabel(records) };
   return { ...result, data };
 }

@@ -32,6 +32,7 @@ import staff from "./staff.json";
 import training from "./training.json";
 import transfers from "./transfers.json";
 import wages from "./wages.json";
+import web from "./web.json";
 
 export const catalogs = [
   account,
@@ -68,4 +69,5 @@ export const catalogs = [
   training,
   transfers,
   wages,
+  web,
 ];

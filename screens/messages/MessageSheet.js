@@ -12,6 +12,7 @@ import { fillTemplate } from "../../domain/text.js";
 import { useMessageTemplates } from "../../hooks/messages/useMessages.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useReceiptUrl } from "../../hooks/web/useReceiptUrl.js";
 import MessageActions from "./MessageActions.js";
 import MessageBubble from "./MessageBubble.js";
 
@@ -20,13 +21,19 @@ export default function MessageSheet({ order, kind: initialKind, onClose }) {
   const { t } = useTranslation();
   const { business, getBranch } = useSession();
   const templates = useMessageTemplates();
+  const receiptUrl = useReceiptUrl(order);
   const kinds = [...new Set([initialKind, ...listMessageKinds(order, useNow())])].filter(Boolean);
   const [selectedKind, setSelectedKind] = useState(null);
   // No template applies once the order is cancelled.
   if (kinds.length === 0) return null;
 
   const kind = kinds.includes(selectedKind) ? selectedKind : kinds[0];
-  const values = createMessageValues({ business, branch: getBranch(order.branchId), order });
+  const values = createMessageValues({
+    business,
+    branch: getBranch(order.branchId),
+    order,
+    receiptUrl,
+  });
   const text = fillTemplate(templates.data?.[kind] ?? "", values);
   const { code, customerName, customerPhone } = order;
 

@@ -6,6 +6,7 @@ import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { saveMessageTemplate } from "../../data/messages/messages.js";
+import { channelTemplateSchema } from "../../domain/messages/channelTemplate.js";
 import {
   DEFAULT_TEMPLATES,
   messageTemplateSchema,
@@ -22,7 +23,8 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { business } = useSession();
-  const form = useSchemaForm(messageTemplateSchema, { template: savedTemplate });
+  const schema = business.hasChatChannel ? channelTemplateSchema : messageTemplateSchema;
+  const form = useSchemaForm(schema, { template: savedTemplate });
   const template = useWatch({ control: form.control, name: "template" });
   const exampleMessage = useExampleMessage(template);
   const mutation = useMutation(saveMessageTemplate, {

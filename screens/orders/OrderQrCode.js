@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import QrCode from "../../components/QrCode.js";
-import { formatOrderLink } from "../../domain/orders/orderCode.js";
+import { useReceiptUrl } from "../../hooks/web/useReceiptUrl.js";
 
-export default function OrderQrCode({ orderId, code, size }) {
+/** Opens the web receipt for a customer, and the order for staff. Keeps its space while `order` loads. */
+export default function OrderQrCode({ order, size }) {
   const { t } = useTranslation();
-  return (
-    <QrCode value={formatOrderLink(orderId)} size={size} label={t("orders.qrCode", { code })} />
-  );
+  const receiptUrl = useReceiptUrl(order);
+  if (!order) return <View style={{ width: size, height: size }} />;
+  return <QrCode value={receiptUrl} size={size} label={t("orders.qrCode", { code: order.code })} />;
 }

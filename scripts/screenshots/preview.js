@@ -84,6 +84,23 @@ export async function openPreview({ browser, emulators, url, area }) {
     }
   }
 
+  /** Leaves the app for the server's page at `url`, and saves its whole length at 360 px. */
+  async function captureWebPage(name, pageUrl) {
+    await page.goto(pageUrl);
+    for (const [directory, fontSize] of [
+      ["360-web", "100%"],
+      ["large-text", "130%"],
+    ]) {
+      await page.setViewportSize(VIEWPORTS[0]);
+      const height = await page.evaluate((value) => {
+        document.documentElement.style.fontSize = value;
+        return document.documentElement.scrollHeight;
+      }, fontSize);
+      await page.setViewportSize({ ...VIEWPORTS[0], height });
+      await saveScreenshot(directory, name);
+    }
+  }
+
   async function openRoute(name, params) {
     await page.waitForFunction(() => globalThis.lipatAutomation.controls?.navigationRef.isReady());
     await runInApp((controls, route) => controls.navigationRef.navigate(route.name, route.params), {
@@ -107,6 +124,7 @@ export async function openPreview({ browser, emulators, url, area }) {
   return {
     page,
     capture,
+    captureWebPage,
     openRoute,
     runInApp,
     signIn: (login) => runInApp((controls, email) => controls.signIn(email), `${login}@lipat.test`),

@@ -4,8 +4,7 @@ import os from "node:os";
 import path from "node:path";
 import { execa } from "execa";
 import getPort from "get-port";
-import { EMULATOR_PROJECT_ID } from "../../dev/emulatorConfig.js";
-import { FUNCTIONS_REGION } from "../../domain/region.js";
+import { EMULATOR_PROJECT_ID, getFunctionsBaseUrl } from "../../dev/emulatorConfig.js";
 import { importDirectory } from "./importDirectory.js";
 import { resolveFromRoot } from "./paths.js";
 import { buildServer } from "./serverBuild.js";
@@ -111,7 +110,10 @@ async function startEmulators({
   for (const name of EMULATOR_NAMES) ports[name] = await getPort({ port: preferredPorts[name] });
   const functionsEnvironment = Object.assign(
     {
-      FUNCTIONS_BASE_URL: `http://${LOOPBACK_HOST}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`,
+      FUNCTIONS_BASE_URL: getFunctionsBaseUrl(LOOPBACK_HOST, ports),
+      WEB_BASE_URL: `${getFunctionsBaseUrl(publicHost, ports)}/web`,
+      CONTACT_NAME: "PT Contoh Lipat",
+      CONTACT_EMAIL: "privasi@lipat.test",
       // The CLI prompts for a parameter without a value, even one that has a default.
       ORDERS_MIN_INSTANCES: "0",
     },

@@ -35,6 +35,7 @@ ${await concatenateRules("rules/business")}
     platform: "node",
     format: "esm",
     packages: "external",
+    loader: { ".svg": "text" },
     sourcemap: true,
   });
 }

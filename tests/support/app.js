@@ -123,10 +123,10 @@ export async function renderApp(
   { device = createFakeDevice(), language = "id", isOnline = true, address } = {},
 ) {
   await cleanupAsync();
-  const { auth, firestore, functions } = client
+  const { auth, firestore, functions, webBaseUrl } = client
     ? await createSecondClient(client, { address })
     : createTestFirebase({ address });
-  const firebase = { auth, firestore, functions };
+  const firebase = { auth, firestore, functions, webBaseUrl };
   const navigationRef = createNavigationContainerRef();
 
   async function setOnline(value) {

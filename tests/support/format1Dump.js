@@ -68,6 +68,10 @@ export async function expectMigratedDocuments(firestore, paths) {
       format: 2,
       migratedAt: expect.any(Date),
     };
-    expect([path, toRecord(snapshot)]).toEqual([path, { ...records.get(path), ...formatFields }]);
+    const randomFields = parent.id === "orders" && {
+      receiptToken: expect.stringMatching(/^[0-9a-f]{32}$/),
+    };
+    const expectedRecord = { ...records.get(path), ...formatFields, ...randomFields };
+    expect([path, toRecord(snapshot)]).toEqual([path, expectedRecord]);
   }
 }

@@ -7,11 +7,15 @@ const RASTER_HEADER_LENGTH = 8;
 // Initialize, single-byte mode, font, code page, emphasis, alignment, size and cut.
 const FORMAT_COMMANDS = /\x1B@|\x1C\.|\x1B[MtEa][\x00-\x02]|\x1D![\x00\x11]|\x1DV\x00\n*$/g;
 
+export function decodePngQrCode(bytes) {
+  const { data, width, height } = PNG.sync.read(bytes);
+  return jsQR(Uint8ClampedArray.from(data), width, height).data;
+}
+
 /** Returns the content of the QR image that `html` embeds. */
 export function decodeHtmlQrCode(html) {
   const [, base64] = /src="data:image\/png;base64,([^"]+)"/.exec(html);
-  const { data, width, height } = PNG.sync.read(Buffer.from(base64, "base64"));
-  return jsQR(Uint8ClampedArray.from(data), width, height).data;
+  return decodePngQrCode(Buffer.from(base64, "base64"));
 }
 
 function decodeRasterQrCode(rasterBytes, width, height) {

@@ -5,12 +5,19 @@ export const LOST_RESPONSE_PHONE = "+6281200009999";
 
 const VARIABLE_PATTERN = /\{\{(\w+)\}\}/g;
 
-export function createApiError(code, message) {
-  return { error: { type: "OAuthException", code, message } };
+export function createApiError(code, message, subcode) {
+  return { error: { type: "OAuthException", code, error_subcode: subcode, message } };
 }
 
 function hasEveryVariable(text, names) {
   return [...text.matchAll(VARIABLE_PATTERN)].every(([, name]) => names.includes(name));
+}
+
+/** A template with x variables needs 2x + 1 other words. */
+function hasEnoughWords(text) {
+  const variableCount = [...text.matchAll(VARIABLE_PATTERN)].length;
+  const tokens = text.replace(VARIABLE_PATTERN, " ").split(/\s+/);
+  return tokens.filter((token) => /[\p{L}\d]/u.test(token)).length >= 2 * variableCount + 1;
 }
 
 /** Returns handlers by request line. Each returns a JSON body, or null to drop the connection. */
@@ -23,6 +30,7 @@ export function createAccount() {
     if (templatesByName.has(name)) return createApiError(100, `Template ${name} already exists`);
     if (!hasEveryVariable(text, exampleNames)) return createApiError(100, "Missing an example");
     if (/^\{\{|\}\}$/.test(text)) return createApiError(100, "Leading or trailing variable");
+    if (!hasEnoughWords(text)) return createApiError(100, "Too many variables", 2388293);
     templatesByName.set(name, { text, status: "PENDING" });
     return { id: String(templatesByName.size), status: "PENDING", category: "UTILITY" };
   }

@@ -5,8 +5,10 @@ import { createMessageValues } from "../../../domain/messages/message.js";
 import { assertNotCancelled } from "../../../domain/orders/orderStatus.js";
 import { toRecord } from "../../../domain/record.js";
 import { OPERATOR_ROLES } from "../../../domain/roles.js";
+import { formatReceiptUrl } from "../../../domain/web/links.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { webBaseUrl } from "../web/parameters.js";
 import { readTemplates, requireChannelCredential } from "./channel.js";
 import { sendTemplateMessage } from "./cloudTemplates.js";
 
@@ -26,7 +28,8 @@ async function composeMessage(businessId, { orderId, kind }) {
     readTemplates(businessId),
   ]);
   const [business, branch] = snapshots.map(toRecord);
-  const values = createMessageValues({ business, branch, order });
+  const receiptUrl = formatReceiptUrl(webBaseUrl.value(), businessId, order);
+  const values = createMessageValues({ business, branch, order, receiptUrl });
   return { phone: order.customerPhone, kind, template: templates[kind], values };
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import Column from "../../../components/Column.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
+import LegalLinks from "../LegalLinks.js";
 import BrandHeader from "./BrandHeader.js";
 import PromptLink from "./PromptLink.js";
 import SignInForm from "./SignInForm.js";
@@ -26,6 +27,7 @@ export default function SignInScreen({ navigation }) {
           label={t("auth.useInviteCode")}
           onPress={() => navigation.navigate("Register", { nextRouteName: "JoinBusiness" })}
         />
+        <LegalLinks />
       </Column>
     </ScreenContainer>
   );

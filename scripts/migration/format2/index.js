@@ -15,4 +15,5 @@ export { transforms as pricing } from "./pricing.js";
 export { transforms as search } from "./search.js";
 export { transforms as services } from "./services.js";
 export { transforms as staff } from "./staff.js";
+export { transforms as web } from "./web.js";
 export { transforms as workCredits } from "./workCredits.js";

@@ -81,6 +81,12 @@ test("a cancelled print dialog is reported, and printing works again", async () 
   expect(printAsync).toHaveBeenCalledTimes(2);
 });
 
+test("printing ignores the system font size", async () => {
+  await printer.printHtml({ html: "<p>Nota</p>", width: 164, height: 400 });
+
+  expect(printAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test("a closed session's report prints its variance", async () => {
   const { device, openRoute } = await renderApp(cashier);
   await openRoute("SessionReport", { sessionId });

@@ -7,7 +7,7 @@ import {
   PLACEHOLDER_NAMES,
 } from "../../../domain/messages/message.js";
 import { fillTemplate } from "../../../domain/text.js";
-import { createLine, createOrderRecords } from "../../support/orderRecords.js";
+import { createLine, createOrderRecords, RECEIPT_URL } from "../../support/orderRecords.js";
 
 function composeMessage(template, orderFields) {
   return fillTemplate(template, createMessageValues(createOrderRecords(orderFields)));
@@ -29,6 +29,9 @@ describe("message text", () => {
       "Total: Rp22.500",
       "Pembayaran: Sisa tagihan Rp22.500",
       "Estimasi siap: Min, 10 Jan · 14.00",
+      "",
+      "Pantau cucian dan lihat nota Anda di sini:",
+      RECEIPT_URL,
       "",
       "Terima kasih!",
     ]);

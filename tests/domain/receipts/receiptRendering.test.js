@@ -3,10 +3,9 @@ import { createOrderReceipt } from "../../../domain/receipts/orderReceipt.js";
 import { renderReceiptEscPos } from "../../../domain/receipts/renderEscPos.js";
 import { renderReceiptHtml } from "../../../domain/receipts/renderHtml.js";
 import { DEFAULT_RECEIPT_SETTINGS } from "../../../domain/receipts/settings.js";
-import { createLine, createOrderRecords } from "../../support/orderRecords.js";
+import { createLine, createOrderRecords, RECEIPT_URL } from "../../support/orderRecords.js";
 import { decodeHtmlQrCode, parseEscPos } from "../../support/receipts.js";
 
-const ORDER_LINK = "lipat://orders/Zx81kQ0aPLm3Tt7YcV2b";
 const LONG_LINE = createLine(25, {
   name: "Cuci kering jas wol premium plus setrika",
   unit: "pcs",
@@ -24,7 +23,7 @@ function printLines(orderFields, paperWidthMm = 58) {
 
 describe("ESC/POS", () => {
   test("holds the order link in a raster QR code", () => {
-    expect(parseEscPos(renderReceiptEscPos(createReceipt(), 58)).qrContent).toBe(ORDER_LINK);
+    expect(parseEscPos(renderReceiptEscPos(createReceipt(), 58)).qrContent).toBe(RECEIPT_URL);
   });
 
   test.each([
@@ -82,7 +81,7 @@ describe("HTML", () => {
   });
 
   test("holds the order link in an embedded QR image", () => {
-    expect(decodeHtmlQrCode(renderReceiptHtml(createReceipt(), 58).html)).toBe(ORDER_LINK);
+    expect(decodeHtmlQrCode(renderReceiptHtml(createReceipt(), 58).html)).toBe(RECEIPT_URL);
   });
 
   test("keeps markup, a placeholder and an emoji in a name as text", () => {

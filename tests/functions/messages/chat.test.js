@@ -108,7 +108,10 @@ test("a template that the API refuses is marked rejected, and the others stay ap
 describe("sendChatNotification", () => {
   test("composes the owner's template from stored records", async () => {
     const { business, owner, credential } = await createConnectedBusiness();
-    await saveMessageTemplate(owner, { kind: "reminder", template: "Hai {nama}, sisa {sisa}." });
+    await saveMessageTemplate(owner, {
+      kind: "reminder",
+      template: "Hai {nama}, sisa tagihan Anda masih {sisa}.",
+    });
     await runAs(owner, syncChatTemplates);
     await runAs(owner, syncChatTemplates);
     const reminder = await createReminder(owner, { name: "<b>Ani & {sisa} 🌸", phone: PHONE });
@@ -120,8 +123,21 @@ describe("sendChatNotification", () => {
     });
 
     expect(await listSentMessages(credential)).toEqual([
-      { to: PHONE, text: "Hai <b>Ani & {sisa} 🌸, sisa Rp24.500." },
+      { to: PHONE, text: "Hai <b>Ani & {sisa} 🌸, sisa tagihan Anda masih Rp24.500." },
     ]);
+  });
+
+  test("a default template carries the address of the web receipt", async () => {
+    const { business, owner, credential } = await createConnectedBusiness();
+    const reminder = await createReminder(owner);
+    const { id, receiptToken } = await business.read(`orders/${reminder.orderId}`);
+
+    await runAs(owner, sendChatNotification, reminder);
+
+    const [{ text }] = await listSentMessages(credential);
+    expect(text).toContain(
+      `Lihat nota: ${owner.webBaseUrl}/n/${business.id}/${id}/${receiptToken}\n`,
+    );
   });
 
   test("sends a repeated messageId once", async () => {
