@@ -52,6 +52,14 @@ function describeDueTime(order, { timeZone }, now) {
 
 function describeState({ order, branch, dropoff }, now) {
   const { status, timeline } = order;
+  if (order.isOpeningDebt && status !== "cancelled") {
+    return {
+      noun: "Tagihan",
+      phrase: "dari catatan lama",
+      illustration: "wallet",
+      detail: "Hubungi outlet untuk rinciannya",
+    };
+  }
   if (status === "cancelled" || status === "delivered") {
     const detail = formatReceiptTime(timeline[status].at, branch);
     return status === "cancelled"

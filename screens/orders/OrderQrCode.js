@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import QrCode from "../../components/QrCode.js";
+import { useOrder } from "../../hooks/orders/useOrders.js";
 import { useReceiptUrl } from "../../hooks/web/useReceiptUrl.js";
 
-/** Opens the web receipt for a customer, and the order for staff. Keeps its space while `order` loads. */
-export default function OrderQrCode({ order, size }) {
+/** Opens the web receipt for a customer, and the order for staff. Keeps its space while loading. */
+export default function OrderQrCode({ orderId, code, size }) {
   const { t } = useTranslation();
-  const receiptUrl = useReceiptUrl(order);
-  if (!order) return <View style={{ width: size, height: size }} />;
-  return <QrCode value={receiptUrl} size={size} label={t("orders.qrCode", { code: order.code })} />;
+  const receiptUrl = useReceiptUrl(useOrder(orderId).data);
+  if (!receiptUrl) return <View style={{ width: size, height: size }} />;
+  return <QrCode value={receiptUrl} size={size} label={t("orders.qrCode", { code })} />;
 }

@@ -44,7 +44,7 @@ export default function ProgressCard({ order, payments = [], children }) {
           aria-label={t("orders.detail.enlargeQrCode")}
           onPress={() => setSheetName("qrCode")}
         >
-          <OrderQrCode order={order} size={46} />
+          <OrderQrCode orderId={order.id} code={order.code} size={46} />
         </Touchable>
       </Row>
       <ProgressSteps order={order} />
@@ -67,7 +67,7 @@ export default function ProgressCard({ order, payments = [], children }) {
       {sheetName === "qrCode" && (
         <Sheet title={order.code} onClose={closeSheet}>
           <Column align="center" gap={spacing.lg} style={styles.enlargedQrCode}>
-            <OrderQrCode order={order} size={220} />
+            <OrderQrCode orderId={order.id} code={order.code} size={220} />
             <Text variant="section" align="center">
               {order.customerName}
             </Text>

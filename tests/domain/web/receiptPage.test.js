@@ -85,6 +85,12 @@ describe("the bill", () => {
     expect(text).not.toMatch(/Rp|Lunas|QRIS/);
   });
 
+  test("of an imported debt is one row, without progress", async () => {
+    expect(await renderText({ ...createStatusFields("delivered"), isOpeningDebt: true })).toMatch(
+      /Tagihan Kak Rina dari catatan lama(?!.*Diterima).*Piutang lama Rp24.500 Sisa tagihan/,
+    );
+  });
+
   test("lists each deduction", async () => {
     expect(await renderText({ discountIdr: 2000, pointsRedeemed: 500 })).toContain(
       "Subtotal Rp24.500 Diskon −Rp2.000 Tukar 500 poin −Rp500 Total Rp22.000",

@@ -38,6 +38,7 @@ function renderNonZeroAmount(label, amountIdr) {
 
 /** The total of a single line without adjustments would only repeat that line. */
 function renderTotals(order) {
+  if (order.isOpeningDebt) return renderNonZeroAmount("Piutang lama", order.totalIdr);
   const rows = createTotalBlocks(order);
   return (rows.length > 1 || order.lines.length !== 1) && rows.map(renderRow);
 }

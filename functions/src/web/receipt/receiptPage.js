@@ -23,7 +23,7 @@ const STEP_ICONS = {
 };
 
 function renderProgress(order) {
-  if (order.status === "cancelled") return null;
+  if (order.status === "cancelled" || order.isOpeningDebt) return null;
   const labels = {
     received: order.isUnweighed ? "Dipesan" : "Diterima",
     washing: "Cuci",
