@@ -28,7 +28,10 @@ module.exports = defineConfig([
         {
           zones: [
             { target: SHIPPED_CODE, from: ["./dev", "./tests", "./scripts"] },
-            { target: ["./domain", "./functions"], from: APP_LAYERS },
+            { target: "./domain", from: APP_LAYERS },
+            { target: "./functions", from: APP_LAYERS.filter((layer) => layer !== "./theme") },
+            // The server's pages use the app's palette, which imports nothing.
+            { target: "./functions", from: "./theme", except: ["./colors.js"] },
             { target: [...APP_LAYERS, "./domain"], from: "./functions" },
             { target: "./data", from: [...UI_LAYERS, "./hooks", "./device"] },
             { target: "./hooks", from: [...UI_LAYERS, "./device"] },
