@@ -8,6 +8,7 @@ const DATE_STYLES = {
   date: "D MMM YYYY",
   longDate: "D MMMM YYYY",
   weekday: "dddd",
+  weekdayDayMonth: "ddd, D MMM",
   weekdayDate: "dddd, D MMMM",
   dayMonthTime: "D MMM, HH.mm",
   dateTime: "D MMM YYYY, HH.mm",

@@ -6,6 +6,7 @@ export const OWNER_ROLES = ["owner"];
 export const CASHIER_ROLES = ["owner", "cashier"];
 /** Roles that handle orders, machines and stock. */
 export const OPERATOR_ROLES = ["owner", "cashier", "operator"];
+export const DRIVER_ROLES = ["driver"];
 
 /** An owner acts in every branch; other staff act only in their own. */
 export function canActInBranch(staff, branchId) {

@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next";
 import ErrorBoundary from "../components/errorBoundaries/ErrorBoundary.js";
-import { useOwnOpenDeliveries } from "../hooks/deliveries/useDeliveries.js";
+import {
+  useDriverNotifications,
+  useFailureNotifications,
+} from "../hooks/deliveries/useDeliveryNotifications.js";
 import { usePositionSharing } from "../hooks/deliveries/usePositionSharing.js";
 import { useRecoveredCheckouts } from "../hooks/marketplace/useCart.js";
 import { usePendingSaveChecks } from "../hooks/saves/usePendingSaves.js";
@@ -10,13 +13,13 @@ import { useSession } from "../hooks/useSession.js";
 import PointOfSaleListeners from "../screens/orders/NewOrder/PointOfSaleListeners.js";
 
 function DriverListener() {
-  const { t } = useTranslation();
-
   usePositionSharing();
-  useNewRecordNotification(useOwnOpenDeliveries(), ({ kind, customerName, address }) => ({
-    title: t(`notifications.${kind}`),
-    body: `${customerName} · ${address}`,
-  }));
+  useDriverNotifications();
+  return null;
+}
+
+function FailureListener() {
+  useFailureNotifications();
   return null;
 }
 
@@ -42,12 +45,13 @@ function TransferListener() {
 
 /** The subscriptions that run on every screen. */
 export default function StaffListeners() {
-  const { role } = useSession().staff;
+  const { staff, selectedBranchId } = useSession();
   usePendingSaveChecks();
   useRecoveredCheckouts();
   return (
     <ErrorBoundary source="app" sourceName="StaffListeners" renderFallback={() => null}>
-      {role === "driver" ? <DriverListener /> : <TransferListener />}
+      {staff.role === "driver" ? <DriverListener /> : <TransferListener />}
+      <FailureListener key={selectedBranchId} />
       <PointOfSaleListeners />
     </ErrorBoundary>
   );

@@ -1,5 +1,6 @@
 const MIN_SPAN_DEGREES = 0.008;
 const PADDING_FACTOR = 1.9;
+const MAX_OFFSET_FRACTION = 0.35;
 const INDONESIA_REGION = { lat: -2.5, lng: 118, latSpan: 20, lngSpan: 46 };
 
 function getAxisBounds(values) {
@@ -14,4 +15,12 @@ export function getBoundingRegion(points) {
   const [lat, latSpan] = getAxisBounds(points.map((point) => point.lat));
   const [lng, lngSpan] = getAxisBounds(points.map((point) => point.lng));
   return { lat, lng, latSpan, lngSpan };
+}
+
+/** Whether `point` is inside `region`, with a margin for its marker. */
+export function isInRegion(point, { lat, lng, latSpan, lngSpan }) {
+  return (
+    Math.abs(point.lat - lat) <= latSpan * MAX_OFFSET_FRACTION &&
+    Math.abs(point.lng - lng) <= lngSpan * MAX_OFFSET_FRACTION
+  );
 }

@@ -1,9 +1,17 @@
 import { limit, orderBy, query, serverTimestamp, where } from "firebase/firestore";
-import { complaintSchema, resolutionSchema } from "../../domain/complaints/complaint.js";
+import {
+  assertComplaintAccess,
+  assertUnresolved,
+  complaintSchema,
+  createRoundFields,
+  resolutionSchema,
+  UNRESOLVED_STATUSES,
+} from "../../domain/complaints/complaint.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../domain/idempotency.js";
-import { assertBranchAccess, CASHIER_ROLES } from "../../domain/roles.js";
+import { assertServesOrder } from "../../domain/orders/orderAccess.js";
+import { callOperation } from "../callOperation.js";
 import { getOrderReference } from "../orders/queries.js";
 import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
@@ -23,6 +31,15 @@ export function queryComplaints(client, { branchId, status }) {
     ...whereEqualUnlessNull("branchId", branchId),
     ...whereEqualUnlessNull("status", status),
     orderBy("createdAt", "desc"),
+  );
+}
+
+/** The newest unresolved complaint, and one more to tell whether there are others. */
+export function queryLatestUnresolvedComplaints(client, { branchId }) {
+  return query(
+    queryComplaints(client, { branchId, status: null }),
+    where("status", "in", UNRESOLVED_STATUSES),
+    limit(2),
   );
 }
 
@@ -48,17 +65,16 @@ export function createComplaint(client, { complaintId, orderId, ...input }) {
       return;
     }
     if (!order) throw new DomainError("order/not-found", `orderId ${orderId} does not exist`);
-    assertBranchAccess(client.staff, CASHIER_ROLES, order.branchId);
+    assertServesOrder(client.staff, order);
     transaction.set(references.savedComplaint, {
       ...fields,
       orderId,
       orderCode: order.code,
       customerName: order.customerName,
-      branchId: order.branchId,
+      branchId: order.originBranchId,
       status: "open",
-      timeline: { open: createStamp(client) },
-      outcome: null,
-      outcomeNote: "",
+      ...createRoundFields(createStamp(client)),
+      previousRounds: [],
       createdAt: serverTimestamp(),
     });
   });
@@ -67,12 +83,10 @@ export function createComplaint(client, { complaintId, orderId, ...input }) {
 function advanceComplaint(client, complaintId, changes) {
   const reference = getComplaintReference(client, complaintId);
   return runSave(client, { complaint: reference }, (transaction, { complaint }) => {
-    assertBranchAccess(client.staff, CASHIER_ROLES, complaint.branchId);
+    assertComplaintAccess(client.staff, complaint);
     const isRetry = Object.entries(changes).every(([field, value]) => complaint[field] === value);
     if (isRetry) return;
-    if (complaint.status === "resolved") {
-      throw new DomainError("complaint/already-resolved", `complaint ${complaintId} is resolved`);
-    }
+    assertUnresolved(complaint);
     transaction.update(reference, {
       ...changes,
       [`timeline.${changes.status}`]: createStamp(client),
@@ -84,7 +98,17 @@ export function startComplaint(client, { complaintId }) {
   return advanceComplaint(client, complaintId, { status: "in_progress" });
 }
 
+/** For every outcome except "rewashed", which createRewashOrder sets. */
 export function resolveComplaint(client, { complaintId, ...input }) {
   const resolution = parseInput(resolutionSchema, input);
   return advanceComplaint(client, complaintId, { status: "resolved", ...resolution });
+}
+
+/** Returns the new order's `{ orderId, code }`. */
+export function createRewashOrder(client, input) {
+  return callOperation(client, "orders", "createRewashOrder", input);
+}
+
+export function reopenComplaint(client, input) {
+  return callOperation(client, "orders", "reopenComplaint", input);
 }

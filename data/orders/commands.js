@@ -6,6 +6,11 @@ export function createOrder(client, input) {
   return callOperation(client, "orders", "createOrder", input);
 }
 
+/** Returns what createOrder does. */
+export function weighOrder(client, input) {
+  return callOperation(client, "orders", "weighOrder", input);
+}
+
 /** Returns `{ code, totalIdr }`. */
 export function editOrder(client, input) {
   return callOperation(client, "orders", "editOrder", input);

@@ -1,4 +1,3 @@
-import { DELIVERY_KINDS, getDeliveryId } from "../../domain/deliveries/delivery.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { optionalNameSchema, parseInput } from "../../domain/fieldSchemas.js";
 import { assertHandoverConfirmed, getHandoverWarnings } from "../../domain/orders/handover.js";
@@ -13,7 +12,7 @@ import {
 import { createWorkCredit, listCompletedStages } from "../../domain/orders/workCredits.js";
 import { getPhotoPath } from "../../domain/photo.js";
 import { toRecord } from "../../domain/record.js";
-import { CASHIER_ROLES, OPERATOR_ROLES } from "../../domain/roles.js";
+import { OPERATOR_ROLES } from "../../domain/roles.js";
 import { writePhoto } from "../photos.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
@@ -64,17 +63,6 @@ export function advanceOrder(client, { orderId, expectedStatus, targetStatus, wo
   });
 }
 
-/** Returns undefined for a role that cannot read deliveries, and for an order without any. */
-async function readDeliveries(client, transaction, order) {
-  if (!order.delivery || !CASHIER_ROLES.includes(client.staff.role)) return undefined;
-  const snapshots = await Promise.all(
-    DELIVERY_KINDS.map((kind) =>
-      transaction.get(getBusinessDocument(client, "deliveries", getDeliveryId(order.id, kind))),
-    ),
-  );
-  return snapshots.map(toRecord).filter(Boolean);
-}
-
 /**
  * Marks a ready order delivered, and returns `{ status, didAdvance }`. `confirmedWarnings` is the
  * result of getHandoverWarnings that the user accepted. Any other warning rejects the call.
@@ -82,13 +70,12 @@ async function readDeliveries(client, transaction, order) {
 export function handOverOrder(client, { orderId, confirmedWarnings }) {
   const reference = getOrderReference(client, orderId);
 
-  return runSave(client, { order: reference }, async (transaction, { order }) => {
+  return runSave(client, { order: reference }, (transaction, { order }) => {
     assertOrderChangeable(client.staff, OPERATOR_ROLES, order);
     assertNotCancelled(order);
     if (order.status !== "ready") return { status: order.status, didAdvance: false };
 
-    const deliveries = await readDeliveries(client, transaction, order);
-    assertHandoverConfirmed(getHandoverWarnings(order, deliveries), confirmedWarnings);
+    assertHandoverConfirmed(getHandoverWarnings(order), confirmedWarnings);
     transaction.update(reference, {
       status: "delivered",
       "timeline.delivered": createStamp(client),

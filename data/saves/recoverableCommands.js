@@ -7,7 +7,13 @@ import {
   refundMemberCredit,
   submitPaymentProof,
 } from "../community/commands.js";
-import { createOrderDeliveries } from "../deliveries/deliveries.js";
+import { createRewashOrder } from "../complaints/complaints.js";
+import {
+  acceptDriverCash,
+  completeDelivery,
+  correctDriverCash,
+  createOrderDeliveries,
+} from "../deliveries/commands.js";
 import { receiveStock } from "../equipment/stock.js";
 import { recordExpense } from "../expenses/commands.js";
 import { createCheckout } from "../marketplace/checkouts.js";
@@ -17,6 +23,7 @@ import {
   createOrder,
   editOrder,
   reverseWriteOff,
+  weighOrder,
   writeOffOrder,
 } from "../orders/commands.js";
 import { addOrderPhotos } from "../orders/orderWorkflows.js";
@@ -33,13 +40,17 @@ import {
 
 /** Commands that create a save record. Each has a title in `pendingSaves.operations`. */
 export const RECOVERABLE_COMMANDS = {
+  acceptDriverCash,
   addCashBookEntry,
   adjustDeposit,
   adjustPackage,
   cancelOrder,
   changeOrderCustomer,
+  completeDelivery,
+  correctDriverCash,
   createCheckout,
   createOrder,
+  createRewashOrder,
   editOrder,
   extendPackage,
   issueOneOffBill,
@@ -58,6 +69,7 @@ export const RECOVERABLE_COMMANDS = {
   topUpDeposit,
   voidPayment,
   voidPrepaidSale,
+  weighOrder,
   writeOffOrder,
 };
 

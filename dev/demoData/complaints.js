@@ -1,3 +1,4 @@
+import { createRoundFields } from "../../domain/complaints/complaint.js";
 import { HOUR_MS } from "../../domain/duration.js";
 import { createStaffStamp } from "../../domain/stamp.js";
 import { DEMO_LOGINS } from "../demoLogins.js";
@@ -32,10 +33,10 @@ const COMPLAINTS = [
   {
     id: "complaint-resolved",
     branchId: "tebet",
-    text: "Handuk masih lembap dan bau apek saat dibuka di rumah.",
+    text: "Satu handuk biru tidak ada saat kantong dibuka di rumah.",
     statuses: ["open", "in_progress", "resolved"],
-    outcome: "rewashed",
-    outcomeNote: "Dicuci ulang gratis dan diantar sore itu juga.",
+    outcome: "returned",
+    outcomeNote: "Ditemukan di pengering dan diantar sore itu juga.",
   },
   {
     id: "complaint-bekasi",
@@ -62,9 +63,9 @@ function createComplaintEntry({ id, statuses, ...fields }, order, now) {
     orderCode: order.code,
     customerName: order.customerName,
     status: statuses.at(-1),
+    ...createRoundFields(timeline.open),
     timeline,
-    outcome: null,
-    outcomeNote: "",
+    previousRounds: [],
     createdAt: timeline.open.at,
     ...fields,
   };

@@ -89,7 +89,6 @@ const FIXED_ORDERS = [
     ageHours: 50,
     status: "ready",
     paidIdr: 0,
-    delivery: true,
   },
   {
     id: "order-uncollected",

@@ -10,6 +10,7 @@ import { closeEarlierSessions } from "./cash.js";
 import { BUSINESSES } from "./catalog.js";
 import { addCorrections } from "./corrections.js";
 import { createCustomers } from "./customers.js";
+import { addDeliveries } from "./deliveryHistory.js";
 import {
   createOrderPlans,
   getDailyOrderRate,
@@ -88,7 +89,6 @@ function playOrderPlan(records, random, plan, now) {
     note: "",
   };
   const order = addOrder(records, { ...plan, details });
-  if (plan.delivery) order.delivery = true;
   const status = plan.status ?? pickStatus(random, order, now);
   const isPaid = status === "delivered" || random.nextBoolean(0.7);
   const amountIdr = Math.min(plan.paidIdr ?? (isPaid ? Infinity : 0), order.totalIdr);
@@ -175,6 +175,7 @@ export function createTradingHistory(now) {
   }
   addExpiries(records, now);
   addCorrections(records, { owner: findStaff("owner", "tebet"), now });
+  addDeliveries(records, { branch: tebet, now });
   branches.forEach((branch) => addExpenses(records, random, branch, now));
 
   const orders = [...records.orders.values()];

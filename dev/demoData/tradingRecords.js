@@ -26,6 +26,7 @@ const COLLECTIONS = [
   "expenses",
   "orderCounters",
   "transfers",
+  "deliveries",
   "packages",
   "customerPackages",
   "prepaidLedger",
@@ -70,7 +71,7 @@ export function listCustomerPackages(records, customer) {
 /** Call in chronological order, so that codes follow `createdAt`. */
 export function addOrder(
   records,
-  { id, branch, customer, lines, discountIdr, details, dueAt, createdAt, tenders = [] },
+  { id, branch, customer, lines, discountIdr, pricing, details, dueAt, createdAt, tenders = [] },
 ) {
   const counter = records.orderCounters.get(branch.id);
   const code = formatOrderCode(branch.codePrefix, (counter?.lastNumber ?? 0) + 1);
@@ -80,7 +81,7 @@ export function addOrder(
     saveId: id ?? code.toLowerCase(),
     branchId: branch.id,
     customerId: customer.id,
-    pricing: calculateOrderPricing({ lines, discountIdr }),
+    pricing: pricing ?? calculateOrderPricing({ lines, discountIdr }),
     tenders,
     dueAt,
   };

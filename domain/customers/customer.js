@@ -53,6 +53,7 @@ export function createCustomerFields({ businessId, profile, createdAt }) {
     totalSpendIdr: 0,
     ...createLastVisitFields(),
     lastGreetedAt: null,
+    lastDestination: null,
     prepaid: null,
     lastActiveAt: createdAt,
     deleted: false,

@@ -3,7 +3,13 @@ import { getBalances } from "../prepaid/balances.js";
 import { planDelete, planUpdate } from "../writes.js";
 
 /** A hidden customer keeps only the name, which past orders show. */
-export const HIDDEN_CUSTOMER_FIELDS = { deleted: true, phone: null, address: "", searchTokens: [] };
+export const HIDDEN_CUSTOMER_FIELDS = {
+  deleted: true,
+  phone: null,
+  address: "",
+  lastDestination: null,
+  searchTokens: [],
+};
 
 export function assertNotMerging({ id, name, mergingCustomerId }) {
   if (mergingCustomerId === null) return;

@@ -1,9 +1,7 @@
-import { z } from "zod";
-import { coordinatesSchema } from "../coordinates.js";
 import { DomainError } from "../DomainError.js";
-import { noteSchema, reasonSchema } from "../fieldSchemas.js";
-import { IN_PROGRESS_STATUSES } from "../orders/orderStatus.js";
+import { assertOrderStatus, IN_PROGRESS_STATUSES, OPEN_STATUSES } from "../orders/orderStatus.js";
 import { canActInBranch } from "../roles.js";
+import { compareSlots } from "./timeSlot.js";
 
 export const DELIVERY_KINDS = ["pickup", "dropoff"];
 /** Statuses in which a cashier must choose a driver. */
@@ -13,20 +11,14 @@ export const DRIVER_STATUSES = ["assigned", "en_route"];
 export const OPEN_DELIVERY_STATUSES = [...DISPATCH_STATUSES, ...DRIVER_STATUSES];
 export const CLOSED_DELIVERY_STATUSES = ["done", "cancelled"];
 
-export const destinationSchema = z.object({
-  address: reasonSchema,
-  coordinates: coordinatesSchema.nullable().default(null),
-  note: noteSchema.default(""),
-});
-
-export const deliveryRequestSchema = destinationSchema.extend({
-  pickup: z.boolean(),
-  dropoff: z.boolean(),
-});
-
 /** An order has at most one delivery of each kind, so a repeated request creates nothing. */
 export function getDeliveryId(orderId, kind) {
   return `${orderId}-${kind}`;
+}
+
+/** The inverse of getDeliveryId. */
+export function getDeliveryOrderId(deliveryId) {
+  return deliveryId.replace(/(.)-(pickup|dropoff)$/, "$1");
 }
 
 function getOrderState(order) {
@@ -39,15 +31,16 @@ export function createDeliveryOrderFields(order) {
   return {
     orderCode: order.code,
     orderState: getOrderState(order),
-    branchId: order.branchId,
+    orderBranchId: order.branchId,
+    isUnweighed: order.isUnweighed,
     customerName: order.customerName,
     customerPhone: order.customerPhone,
     balanceIdr: order.balanceIdr,
   };
 }
 
-export function createDestinationFields({ address, coordinates, note }) {
-  return { address, note, lat: null, lng: null, ...coordinates };
+export function createDestinationFields({ address, coordinates, note, slot }) {
+  return { address, note, slot, lat: null, lng: null, ...coordinates };
 }
 
 /** `needsDriver` is stored because the dispatch list sorts by it. */
@@ -62,11 +55,15 @@ export function createUnassignedFields(statusChangedAt) {
 export function createDeliveryFields({ order, kind, destination, createdAt }) {
   return {
     orderId: order.id,
+    branchId: order.originBranchId,
     kind,
     ...createDeliveryOrderFields(order),
     ...createDestinationFields(destination),
     ...createUnassignedFields(createdAt),
-    failureReason: null,
+    attempts: [],
+    attemptDriverIds: [],
+    heldIdr: 0,
+    acceptedIdr: 0,
     createdAt,
   };
 }
@@ -75,20 +72,22 @@ export function isDeliveryOpen(delivery) {
   return OPEN_DELIVERY_STATUSES.includes(delivery.status);
 }
 
-/** A cashier may mark an order delivered when handing it to the driver, so that does not block. */
 export function isBlockedByOrder({ kind, orderState }) {
   return kind === "dropoff" && !["ready", "delivered"].includes(orderState);
+}
+
+export function isActiveDriver(staff) {
+  return Boolean(staff?.active) && staff.role === "driver";
 }
 
 export function canChangeDelivery(staff, delivery) {
   return isDeliveryOpen(delivery) && canActInBranch(staff, delivery.branchId);
 }
 
-/** Returns whether the order has just been cancelled, or collected while no driver had `delivery`. */
-export function isDeliveryObsolete(delivery, nextOrderState) {
-  if (nextOrderState === delivery.orderState) return false;
-  if (nextOrderState === "cancelled") return isDeliveryOpen(delivery);
-  return nextOrderState === "delivered" && delivery.needsDriver;
+export function hasSameDestination(first, second) {
+  const serialize = ({ address, note, lat, lng, slot }) =>
+    JSON.stringify([address, note, lat, lng, slot?.date, slot?.startHour, slot?.endHour]);
+  return serialize(first) === serialize(second);
 }
 
 function getDriverSortRank(delivery) {
@@ -96,12 +95,18 @@ function getDriverSortRank(delivery) {
   return isBlockedByOrder(delivery) ? 2 : 1;
 }
 
-/** Puts deliveries that are en route first, and those that wait for their order last. */
-export function sortDriverDeliveries(deliveries) {
+/** Puts deliveries that are en route first and those that wait for their order last, then by slot. */
+export function sortDriverDeliveries(deliveries, today) {
   return [...deliveries].sort(
     (first, second) =>
-      getDriverSortRank(first) - getDriverSortRank(second) || first.createdAt - second.createdAt,
+      getDriverSortRank(first) - getDriverSortRank(second) ||
+      compareSlots(first.slot, second.slot, today) ||
+      first.createdAt - second.createdAt,
   );
+}
+
+export function assertOrderOpen(order) {
+  assertOrderStatus(order, OPEN_STATUSES, "delivery/order-delivered");
 }
 
 export function assertDeliveryStatus(delivery, allowedStatuses) {
@@ -109,18 +114,6 @@ export function assertDeliveryStatus(delivery, allowedStatuses) {
     throw new DomainError(
       "delivery/status-changed",
       `status "${delivery.status}" of delivery ${delivery.id} is not one of ${allowedStatuses}`,
-    );
-  }
-}
-
-/** Checks a driver's change of `delivery` to `status`: "en_route", "done" or "failed". */
-export function assertDriverTransition(delivery, status) {
-  const previousStatuses = { en_route: ["assigned"], done: ["en_route"], failed: DRIVER_STATUSES };
-  assertDeliveryStatus(delivery, previousStatuses[status]);
-  if (status !== "failed" && isBlockedByOrder(delivery)) {
-    throw new DomainError(
-      "delivery/order-not-ready",
-      `orderState of delivery ${delivery.id} is "${delivery.orderState}"`,
     );
   }
 }

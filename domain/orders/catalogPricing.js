@@ -10,6 +10,7 @@ import {
   calculateOrderPricing,
   createDeductions,
   createOrderLine,
+  createUnweighedPricing,
   measureOrderLine,
 } from "./orderPricing.js";
 
@@ -61,11 +62,12 @@ export function assertExpectedPricing(
 
 export function priceNewOrder(records, input, at) {
   const { rounding } = records.business;
+  const reward = getRewardTerms(records.reward, input.rewardId);
+  if (input.isUnweighed) return createUnweighedPricing({ ...input, reward });
   const measuredLines = input.lines.map((line, index) =>
     priceNewLine(records.services[index], line, input.branchId),
   );
   const lines = coverInputLines(records, measuredLines, input, at);
-  const reward = getRewardTerms(records.reward, input.rewardId);
   const pricing = calculateOrderPricing({ ...input, lines, reward, rounding });
   assertExpectedPricing(pricing, input);
   assertDiscountAllowed(records, pricing);

@@ -1,14 +1,9 @@
-import { isDeliveryOpen } from "../deliveries/delivery.js";
 import { DomainError } from "../DomainError.js";
 
 const NO_WARNINGS = { balanceIdr: 0, refundDueIdr: 0, hasOpenDelivery: false };
 
-/**
- * Returns what the user must confirm before handing `order` over. Without `deliveries`, which an
- * operator cannot read, any delivery of the order counts as open.
- */
-export function getHandoverWarnings({ balanceIdr, refundDueIdr, delivery }, deliveries) {
-  const hasOpenDelivery = deliveries ? deliveries.some(isDeliveryOpen) : delivery;
+/** Returns what the user must confirm before handing an order over. */
+export function getHandoverWarnings({ balanceIdr, refundDueIdr, hasOpenDelivery }) {
   return { balanceIdr, refundDueIdr, hasOpenDelivery };
 }
 

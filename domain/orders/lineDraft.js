@@ -24,6 +24,14 @@ export function replacesSuggestion(draft, firstDraft) {
   );
 }
 
+/** The default count of a suggested service does not count as typed. */
+export function hasTypedQuantity(lineDrafts) {
+  return lineDrafts.some(({ terms, quantityText, isSuggested }) => {
+    const isDefaultCount = isSuggested && terms.unit === "pcs" && quantityText === "1";
+    return quantityText.trim() !== "" && !isDefaultCount;
+  });
+}
+
 /** Returns the text one step up (`direction` 1) or down (-1), or null when that is out of range. */
 export function stepQuantityText({ terms: { unit }, quantityText }, direction) {
   const { value: qty = 0 } = captureDomainError(() => parseQuantity(quantityText, unit));

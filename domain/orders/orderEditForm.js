@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { noteSchema } from "../fieldSchemas.js";
+import { noteSchema, optionalRupiahSchema } from "../fieldSchemas.js";
 import { lineDraftsSchema, toLineDraft } from "./lineDraft.js";
 import { orderDetailsSchema } from "./order.js";
 import { changesPricing, getManualDueAt, serializeDeductions } from "./orderEdit.js";
@@ -7,6 +7,7 @@ import { changesPricing, getManualDueAt, serializeDeductions } from "./orderEdit
 export const orderEditFormSchema = orderDetailsSchema.extend({
   lines: lineDraftsSchema,
   deductions: z.any(),
+  deliveryFeeIdr: optionalRupiahSchema,
   dueAt: z.date().nullable(),
   reason: noteSchema,
 });
@@ -16,6 +17,7 @@ export function toEditFormValues(order) {
   return {
     lines: lines.map(toLineDraft),
     deductions,
+    deliveryFeeIdr: order.deliveryFeeIdr || "",
     pieceCount: String(pieceCount ?? ""),
     fragrance,
     note,
@@ -28,6 +30,7 @@ export function toEditFormValues(order) {
 function listChangedFields(baseOrder, order) {
   const [baseValues, values] = [baseOrder, order].map((revision) => ({
     deductions: serializeDeductions(revision.deductions),
+    deliveryFeeIdr: revision.deliveryFeeIdr,
     pieceCount: revision.pieceCount,
     fragrance: revision.fragrance,
     note: revision.note,

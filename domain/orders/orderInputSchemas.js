@@ -16,10 +16,10 @@ import { orderDetailsSchema } from "./order.js";
 import { MAX_LINE_COUNT } from "./orderPricing.js";
 
 // Pricing checks `measuredQty`, whose limits depend on the service's unit.
-const lineInputsSchema = z
+const optionalLineInputsSchema = z
   .array(z.strictObject({ serviceId: idSchema, measuredQty: z.number() }))
-  .min(1, "order/no-lines")
   .max(MAX_LINE_COUNT, "order/too-many-lines");
+export const lineInputsSchema = optionalLineInputsSchema.min(1, "order/no-lines");
 
 // A past time is valid, because a pending save can be sent long after it was entered.
 const dueAtSchema = z.iso.datetime().pipe(z.coerce.date().min(new Date(0)));
@@ -59,12 +59,10 @@ const packageFields = {
     .default([]),
 };
 
-export const createOrderSchema = orderDetailsSchema.extend({
+const saleSchema = orderDetailsSchema.extend({
   ...deductionsInputSchema.shape,
   ...packageFields,
   saveId: saveIdSchema,
-  branchId: idSchema,
-  customerId: idSchema,
   lines: lineInputsSchema,
   deliveryFeeIdr: optionalRupiahSchema,
   expectedTotalIdr: rupiahSchema,
@@ -73,6 +71,20 @@ export const createOrderSchema = orderDetailsSchema.extend({
   sessionId: idSchema.nullable().default(null),
   dueAt: dueAtSchema.nullable().default(null),
 });
+
+/** An unweighed order has no `lines`. `requestedServiceIds` are offered first when it is weighed. */
+export const createOrderSchema = saleSchema
+  .extend({
+    branchId: idSchema,
+    customerId: idSchema,
+    lines: optionalLineInputsSchema,
+    isUnweighed: z.boolean().default(false),
+    requestedServiceIds: z.array(idSchema).max(MAX_LINE_COUNT).default([]),
+  })
+  .refine(({ lines, isUnweighed }) => isUnweighed || lines.length > 0, "order/no-lines")
+  .refine(({ lines, isUnweighed }) => !isUnweighed || lines.length === 0);
+
+export const weighOrderSchema = saleSchema.extend({ orderId: idSchema, customerId: idSchema });
 
 const revisionSchema = z.int().positive();
 const orderCorrectionSchema = z.object({

@@ -11,6 +11,8 @@ import { calculateRounding } from "./rounding.js";
 export const MAX_LINE_COUNT = 50;
 
 const UNUSUAL_WEIGHT_KG = 20;
+// An order that stays unweighed for this long is listed as overdue.
+const WEIGHING_DEADLINE_HOURS = 72;
 
 /** Returns `qty` × `unitPriceIdr`, rounded half up. */
 export function calculateSubtotal(qty, unitPriceIdr) {
@@ -56,7 +58,7 @@ export function getTurnaroundHours(lines) {
 
 /** Adds the longest turnaround of `lines`, and moves the result into `branch`'s opening hours. */
 export function calculateDueAt(lines, receivedAt, branch) {
-  const turnaroundHours = getTurnaroundHours(lines);
+  const turnaroundHours = lines.length > 0 ? getTurnaroundHours(lines) : WEIGHING_DEADLINE_HOURS;
   return moveIntoOpeningHours(new Date(receivedAt.getTime() + turnaroundHours * HOUR_MS), branch);
 }
 
@@ -165,4 +167,16 @@ export function calculateOrderPricing({ lines, deliveryFeeIdr = 0, rounding = nu
  */
 export function calculateCorrectedPricing(order, lines) {
   return applyTerms(lines, order);
+}
+
+/** Returns price fields with a total of 0. The deductions and the fee are kept for the weighing. */
+export function createUnweighedPricing({ deliveryFeeIdr, requestedServiceIds, ...fields }) {
+  const noTerms = { deductions: createDeductions({}), deliveryFeeIdr: 0, rounding: null };
+  return {
+    ...applyTerms([], noTerms, 0),
+    deductions: createDeductions(fields),
+    deliveryFeeIdr,
+    isUnweighed: true,
+    requestedServiceIds,
+  };
 }

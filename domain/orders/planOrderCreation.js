@@ -1,17 +1,12 @@
 import { planNextNumber } from "../counter.js";
-import { assertCustomerUsable, createLastVisitFields } from "../customers/customer.js";
+import { assertCustomerUsable } from "../customers/customer.js";
 import { DomainError } from "../DomainError.js";
-import { assertRedeemable } from "../loyalty/points.js";
-import { calculateTenderPayments, getPaymentId } from "../payments/payment.js";
-import { planSurplusWrites } from "../prepaid/planSurplus.js";
-import { splitSurplus } from "../prepaid/surplus.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../roles.js";
 import { createStaffStamp } from "../stamp.js";
-import { mergeWrites, planUpdate } from "../writes.js";
 import { createOrderFields } from "./order.js";
 import { formatOrderCode } from "./orderCode.js";
 import { calculateDueAt } from "./orderPricing.js";
-import { planOrderRevision } from "./planOrderRevision.js";
+import { planSale } from "./planSale.js";
 
 /**
  * Plans the order `input.saveId` and its first payments. `input` is createOrder's, with `pricing`.
@@ -20,11 +15,19 @@ import { planOrderRevision } from "./planOrderRevision.js";
  */
 export function planOrderCreation(records, input, at) {
   const { staff, branch, counter, customer } = records;
-  const { saveId, branchId, customerId, pricing, pieceCount, fragrance, note } = input;
+  const {
+    saveId,
+    branchId,
+    customerId,
+    pricing,
+    pieceCount,
+    fragrance,
+    note,
+    rewashOf = null,
+  } = input;
   assertBranchAccess(staff, CASHIER_ROLES, branchId);
   if (!branch) throw new DomainError("branch/not-found", `branchId ${branchId} does not exist`);
   assertCustomerUsable(customer, customerId);
-  assertRedeemable(customer, pricing.pointsRedeemed);
 
   const { number, write: counterWrite } = planNextNumber(`orderCounters/${branchId}`, counter);
   const fields = createOrderFields({
@@ -32,26 +35,10 @@ export function planOrderCreation(records, input, at) {
     branchId,
     customer,
     pricing,
-    details: { pieceCount, fragrance, note, hasManualDueAt: Boolean(input.dueAt) },
+    details: { pieceCount, fragrance, note, rewashOf, hasManualDueAt: Boolean(input.dueAt) },
     dueAt: input.dueAt ?? calculateDueAt(pricing.lines, at, branch),
     stamp: createStaffStamp(staff, at),
   });
-  const { tenders, surplus } = splitSurplus(pricing.totalIdr, input);
-  const payments = calculateTenderPayments(pricing.totalIdr, tenders).map((payment, index) => ({
-    ...payment,
-    id: getPaymentId(saveId, index),
-  }));
-  const change = { orderId: saveId, fields, payments, at };
-  const plan = planOrderRevision({ ...records, order: null }, change);
-  const activityWrite = planUpdate(`customers/${customerId}`, {
-    ...createLastVisitFields(plan.order),
-    lastActiveAt: at,
-  });
-  const surplusWrites = planSurplusWrites(
-    { ...records, customer: plan.customer },
-    { saveId, surplus, orders: [plan.order] },
-    at,
-  );
-  const writes = mergeWrites([counterWrite, ...plan.writes, ...surplusWrites, activityWrite]);
-  return { ...plan, surplus, writes };
+  const plan = planSale({ ...records, order: null }, input, { orderId: saveId, fields, at });
+  return { ...plan, writes: [counterWrite, ...plan.writes] };
 }

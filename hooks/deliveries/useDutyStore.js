@@ -5,12 +5,20 @@ import { useClient } from "../useClient.js";
 
 /** Duty is state of this device, so that a driver can end it while offline. */
 export const useDutyStore = create(
-  persist(() => ({ onDutyDriverId: null, isRemovalPending: false, sharingError: null }), {
-    name: "duty",
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ onDutyDriverId, isRemovalPending }) => ({ onDutyDriverId, isRemovalPending }),
-  }),
+  persist(
+    () => ({
+      onDutyDriverId: null,
+      isPublished: false,
+      isRemovalPending: false,
+      sharingError: null,
+    }),
+    {
+      name: "duty",
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ onDutyDriverId, isRemovalPending }) => ({ onDutyDriverId, isRemovalPending }),
+    },
+  ),
 );
 
 export function useIsOnDuty() {
@@ -19,7 +27,12 @@ export function useIsOnDuty() {
 }
 
 export function startDuty(driverId) {
-  useDutyStore.setState({ onDutyDriverId: driverId, isRemovalPending: false, sharingError: null });
+  useDutyStore.setState({
+    onDutyDriverId: driverId,
+    isPublished: false,
+    isRemovalPending: false,
+    sharingError: null,
+  });
 }
 
 export function endDuty(sharingError = null) {
@@ -28,6 +41,10 @@ export function endDuty(sharingError = null) {
 
 export function clearDuty() {
   useDutyStore.setState({ onDutyDriverId: null, sharingError: null });
+}
+
+export function markPublished() {
+  useDutyStore.setState({ isPublished: true, sharingError: null });
 }
 
 export function setSharingError(sharingError) {

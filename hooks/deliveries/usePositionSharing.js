@@ -5,13 +5,19 @@ import { requireLocationAccess } from "../../utils/readPosition.js";
 import { useClient } from "../useClient.js";
 import { useDevice } from "../useDevice.js";
 import { useIsOnline } from "../useIsOnline.js";
-import { endDuty, setSharingError, useDutyStore, useIsOnDuty } from "./useDutyStore.js";
+import {
+  endDuty,
+  markPublished,
+  setSharingError,
+  useDutyStore,
+  useIsOnDuty,
+} from "./useDutyStore.js";
 
 function useTracking(isOnDuty, publisher) {
   const { t } = useTranslation();
   const { location } = useDevice();
   const title = t("drivers.serviceTitle");
-  const body = t("drivers.onDutyHint");
+  const body = t("drivers.serviceBody");
 
   useEffect(() => {
     if (!isOnDuty) return undefined;
@@ -20,7 +26,7 @@ function useTracking(isOnDuty, publisher) {
     function onPosition(position) {
       return publisher
         .publishPosition(position)
-        .then((didPublish) => didPublish && setSharingError(null), setSharingError);
+        .then((didPublish) => didPublish && markPublished(), setSharingError);
     }
 
     const options = { title, body, onPosition, onError: setSharingError };

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { createOrderDeliveries } from "../../data/deliveries/deliveries.js";
-import { createOrder } from "../../data/orders/commands.js";
+import { createOrderDeliveries } from "../../data/deliveries/commands.js";
+import { createOrder, weighOrder } from "../../data/orders/commands.js";
 import { addOrderPhotos } from "../../data/orders/orderWorkflows.js";
 import { getOrderScope } from "../../domain/saves/pendingSave.js";
 import { formatTenderMethods } from "../../utils/formatTenderMethods.js";
@@ -8,7 +8,7 @@ import { formatLineSummary } from "../../utils/orderDisplay.js";
 import { useRecoverableMutation } from "../saves/useRecoverableMutation.js";
 
 /** These follow the order's commit, so that their failure never loses the order. */
-function getOrderFollowUps({ saveId: orderId }, { photos, deliveryRequest }) {
+function getOrderFollowUps({ saveId, orderId = saveId }, { photos, deliveryRequest }) {
   return [
     deliveryRequest && {
       command: createOrderDeliveries,
@@ -44,5 +44,14 @@ export function useOrderMutation(command, { id, code, customerName }, { getAmoun
     ...options,
     scopes: [getOrderScope(id)],
     describeInput: (input) => ({ code, subject: customerName, amountIdr: getAmount(input) }),
+  });
+}
+
+/** The context of `run` is `{ photos }`. */
+export function useWeighOrder(order, options) {
+  return useOrderMutation(weighOrder, order, {
+    ...options,
+    getAmount: ({ expectedTotalIdr }) => expectedTotalIdr,
+    getFollowUps: getOrderFollowUps,
   });
 }

@@ -1,15 +1,20 @@
+// The server resolves a complaint with a rewash, and reopens one.
 match /complaints/{complaintId} {
-  function copiesComplaintOrder(complaint) {
+  function concernsServedOrder(complaint) {
     let order = getBefore('orders', complaint.orderId);
-    return complaint.orderCode == order.code
+    return (isCashierOf(order.originBranchId) || isCashierOf(order.branchId))
+      && complaint.orderCode == order.code
       && complaint.customerName == order.customerName
-      && complaint.branchId == order.branchId;
+      && complaint.branchId == order.originBranchId;
   }
 
   function isNewlyOpened(complaint) {
     return complaint.status == 'open'
       && complaint.outcome == null
       && complaint.outcomeNote == ''
+      && complaint.reopenReason == null
+      && complaint.rewashOrder == null
+      && complaint.previousRounds == []
       && hasExactly(complaint.timeline, ['open'])
       && isStamp(complaint.timeline.open)
       && complaint.createdAt == request.time;
@@ -17,10 +22,11 @@ match /complaints/{complaintId} {
 
   function isValidNewComplaint(complaint) {
     return hasExactly(complaint, ['orderId', 'orderCode', 'customerName', 'branchId', 'text',
-        'status', 'timeline', 'outcome', 'outcomeNote', 'createdAt'])
+        'status', 'timeline', 'outcome', 'outcomeNote', 'reopenReason', 'rewashOrder',
+        'previousRounds', 'createdAt'])
       && isId(complaintId)
       && isReason(complaint.text)
-      && copiesComplaintOrder(complaint)
+      && concernsServedOrder(complaint)
       && isNewlyOpened(complaint);
   }
 
@@ -34,7 +40,7 @@ match /complaints/{complaintId} {
     return before.status != 'resolved'
       && complaint.status == 'resolved'
       && changesOnly(['status', 'timeline', 'outcome', 'outcomeNote'])
-      && complaint.outcome in ['rewashed', 'returned', 'compensated', 'explained']
+      && complaint.outcome in ['returned', 'compensated', 'explained']
       && isText(complaint.outcomeNote, 500);
   }
 
@@ -49,6 +55,6 @@ match /complaints/{complaintId} {
   }
 
   allow read: if isCashier();
-  allow create: if isCashierOf(request.resource.data.branchId) && isValidNewComplaint(request.resource.data);
+  allow create: if isCashier() && isValidNewComplaint(request.resource.data);
   allow update: if isCashierOf(resource.data.branchId) && isValidUpdate(resource.data, request.resource.data);
 }

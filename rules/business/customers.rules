@@ -28,7 +28,7 @@ match /customers/{customerId} {
     return hasExactly(customer, ['businessId', 'name', 'phone', 'address', 'sortName', 'searchTokens',
         'points', 'balanceIdr', 'branchBalancesIdr', 'lastOrderId', 'lastOrderRevision', 'orderCount',
         'totalSpendIdr', 'lastServiceId', 'lastFragrance', 'lastVisitAt', 'lastActiveAt', 'deleted',
-        'mergedIntoId', 'mergingCustomerId', 'lastGreetedAt', 'prepaid', 'createdAt'])
+        'mergedIntoId', 'mergingCustomerId', 'lastGreetedAt', 'lastDestination', 'prepaid', 'createdAt'])
       && isId(customerId)
       && customer.businessId == businessId
       && hasValidProfile(customer)
@@ -37,6 +37,7 @@ match /customers/{customerId} {
       && customer.mergedIntoId == null
       && customer.mergingCustomerId == null
       && customer.lastGreetedAt == null
+      && customer.lastDestination == null
       && customer.prepaid == null
       && customer.lastActiveAt == request.time
       && customer.createdAt == request.time;

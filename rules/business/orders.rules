@@ -104,10 +104,9 @@ match /orders/{orderId} {
 
   function isDetailChange(before, order) {
     return isOperatorOf(before.branchId)
-      && changesOnly(['rackCode', 'photoPaths', 'delivery'])
+      && changesOnly(['rackCode', 'photoPaths'])
       && isText(order.rackCode, 80)
-      && (order.photoPaths == before.photoPaths || appendsPhotoPath(before, order))
-      && (order.delivery == before.delivery || (order.delivery is bool && isCashier()));
+      && (order.photoPaths == before.photoPaths || appendsPhotoPath(before, order));
   }
 
   // The changed field selects the one rule to evaluate.

@@ -6,13 +6,16 @@ import Row from "../../components/Row.js";
 import SaveButton from "../../components/SaveButton.js";
 import { startComplaint } from "../../data/complaints/complaints.js";
 import { useMutation } from "../../hooks/useMutation.js";
+import ReopenComplaintSheet from "./ReopenComplaintSheet.js";
 import ResolveComplaintSheet from "./ResolveComplaintSheet.js";
 
-export default function ComplaintActions({ complaint: { id: complaintId, status } }) {
+export default function ComplaintActions({ complaint }) {
   const { t } = useTranslation();
-  const [isResolving, setIsResolving] = useState(false);
+  const { id: complaintId, status } = complaint;
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
   const mutation = useMutation(startComplaint, { successMessage: t("complaints.started") });
-  const isOpen = status === "open";
+  const actionName = status === "resolved" ? "reopen" : "resolve";
 
   return (
     <>
@@ -20,11 +23,11 @@ export default function ComplaintActions({ complaint: { id: complaintId, status 
       <Row>
         <Button
           fill
-          variant={isOpen ? "outline" : "primary"}
-          label={t("complaints.resolve")}
-          onPress={() => setIsResolving(true)}
+          variant={status === "in_progress" ? "primary" : "outline"}
+          label={t(`complaints.${actionName}`)}
+          onPress={() => setSheetName(actionName)}
         />
-        {isOpen && (
+        {status === "open" && (
           <SaveButton
             fill
             mutation={mutation}
@@ -33,8 +36,11 @@ export default function ComplaintActions({ complaint: { id: complaintId, status 
           />
         )}
       </Row>
-      {isResolving && (
-        <ResolveComplaintSheet complaintId={complaintId} onClose={() => setIsResolving(false)} />
+      {sheetName === "resolve" && (
+        <ResolveComplaintSheet complaint={complaint} onClose={closeSheet} />
+      )}
+      {sheetName === "reopen" && (
+        <ReopenComplaintSheet complaintId={complaintId} onClose={closeSheet} />
       )}
     </>
   );

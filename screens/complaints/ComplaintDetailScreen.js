@@ -15,7 +15,7 @@ export default function ComplaintDetailScreen({ route }) {
   const result = useComplaint(route.params.complaintId);
   const complaint = result.data;
   const isOwnBranch = canActInBranch(staff, complaint?.branchId);
-  const hasActions = complaint && isOwnBranch && complaint.status !== "resolved";
+  const hasActions = complaint && isOwnBranch;
 
   return (
     <ScreenContainer

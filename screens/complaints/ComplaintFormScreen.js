@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { canActInBranch } from "../../domain/roles.js";
+import { servesOrder } from "../../domain/orders/orderAccess.js";
 import { useOrder } from "../../hooks/orders/useOrders.js";
 import { useSession } from "../../hooks/useSession.js";
 import ComplaintForm from "./ComplaintForm.js";
@@ -14,11 +14,11 @@ export default function ComplaintFormScreen({ route }) {
   const result = useOrder(route.params.orderId);
 
   function renderOrder(order) {
-    if (canActInBranch(staff, order.branchId)) return <ComplaintForm order={order} />;
+    if (servesOrder(staff, order)) return <ComplaintForm order={order} />;
     return (
       <ScreenContainer title={t("complaints.add")}>
         <OrderSummaryCard order={order} />
-        <OtherBranchBanner branchId={order.branchId} />
+        <OtherBranchBanner branchId={order.originBranchId} />
       </ScreenContainer>
     );
   }

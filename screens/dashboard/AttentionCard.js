@@ -2,6 +2,9 @@ import ListCard from "../../components/ListCard.js";
 import MissedClockOutAttentionRow from "../attendance/MissedClockOutAttentionRow.js";
 import AuditAttentionRow from "../audit/AuditAttentionRow.js";
 import PendingDropAttentionRows from "../cash/drops/PendingDropAttentionRows.js";
+import ComplaintAttentionRow from "../complaints/ComplaintAttentionRow.js";
+import HeldCashAttentionRow from "../deliveries/driverCash/HeldCashAttentionRow.js";
+import FailedDeliveryAttentionRow from "../deliveries/FailedDeliveryAttentionRow.js";
 import LowStockAttentionRow from "../equipment/LowStockAttentionRow.js";
 import ReceivableAttentionRow from "../receivables/ReceivableAttentionRow.js";
 import TransferAttentionRow from "../transfers/TransferAttentionRow.js";
@@ -15,6 +18,9 @@ export default function AttentionCard({ receivables, lowStockItems, transfers })
     <ListCard>
       <PendingDropAttentionRows />
       <AuditAttentionRow />
+      <FailedDeliveryAttentionRow />
+      <HeldCashAttentionRow />
+      <ComplaintAttentionRow />
       {transfers.length > 0 && <TransferAttentionRow transfers={transfers} />}
       {receivables && <ReceivableAttentionRow totals={receivables} />}
       {(lowStockItems.length > 0 || !receivables) && <LowStockAttentionRow items={lowStockItems} />}

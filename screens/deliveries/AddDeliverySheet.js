@@ -1,14 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { createOrderDeliveries } from "../../data/deliveries/deliveries.js";
-import { getCoordinates } from "../../domain/coordinates.js";
+import { createOrderDeliveries } from "../../data/deliveries/commands.js";
+import { getDefaultDestination } from "../../domain/deliveries/lastDestination.js";
 import { useCustomer } from "../../hooks/customers/useCustomers.js";
 import { useMutation } from "../../hooks/useMutation.js";
+import { useSession } from "../../hooks/useSession.js";
 import DeliveryRequestSheet from "./DeliveryRequestSheet.js";
 
-/** Adds deliveries to a saved order, starting from `previousDelivery`'s or the customer's address. */
-export default function AddDeliverySheet({ order, kinds, previousDelivery, onClose }) {
+/** Adds deliveries to a saved order, starting from the customer's remembered address. */
+export default function AddDeliverySheet({ order, kinds, onClose }) {
   const { t } = useTranslation();
   const customer = useCustomer(order.customerId);
+  const { timeZone } = useSession().getBranch(order.originBranchId);
   const mutation = useMutation(createOrderDeliveries, {
     successMessage: t("deliveries.saved"),
     onSuccess: onClose,
@@ -18,8 +20,8 @@ export default function AddDeliverySheet({ order, kinds, previousDelivery, onClo
   return (
     <DeliveryRequestSheet
       value={null}
-      defaultAddress={previousDelivery?.address ?? customer.data?.address}
-      defaultCoordinates={previousDelivery && getCoordinates(previousDelivery)}
+      defaultDestination={getDefaultDestination(customer.data ?? { address: "" })}
+      timeZone={timeZone}
       kinds={kinds}
       mutation={mutation}
       onChange={(request) => mutation.run({ orderId: order.id, request })}

@@ -6,7 +6,7 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import QueryView from "../../components/QueryView.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
-import { assignDelivery } from "../../data/deliveries/deliveries.js";
+import { assignDelivery } from "../../data/deliveries/commands.js";
 import { useDrivers } from "../../hooks/deliveries/useDrivers.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { colors } from "../../theme/index.js";
@@ -54,7 +54,7 @@ export default function AssignDriverSheet({ delivery, onClose }) {
                 key={driver.id}
                 driver={driver}
                 disabled={isDisabled}
-                onPress={() => mutation.run({ deliveryId: delivery.id, driver })}
+                onPress={() => mutation.run({ deliveryId: delivery.id, driverId: driver.id })}
               />
             ))}
           </ListCard>

@@ -9,16 +9,18 @@ import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
-import { cancelDelivery } from "../../data/deliveries/deliveries.js";
+import { cancelDelivery } from "../../data/deliveries/commands.js";
 import { canChangeDelivery } from "../../domain/deliveries/delivery.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSession } from "../../hooks/useSession.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
 import AssignDriverSheet from "./AssignDriverSheet.js";
+import AttemptList from "./AttemptList.js";
 import ContactActions from "./ContactActions.js";
 import DeliverySummary from "./DeliverySummary.js";
 import DeliveryTracking from "./DeliveryTracking.js";
 import DestinationSheet from "./DestinationSheet.js";
+import DeliveryCashCard from "./driverCash/DeliveryCashCard.js";
 
 export default function DeliveryDetail({ delivery, cachedAt }) {
   const { t } = useTranslation();
@@ -51,7 +53,9 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
         {delivery.status !== "cancelled" && <BalanceBanner balanceIdr={delivery.balanceIdr} />}
         <ContactActions delivery={delivery} />
       </Card>
+      {delivery.status === "done" && <DeliveryCashCard delivery={delivery} />}
       <DeliveryTracking delivery={delivery} />
+      <AttemptList delivery={delivery} />
       <ListCard>
         <ListRow
           leading={<IconTile icon="receipt-outline" />}
@@ -83,7 +87,7 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
           confirmLabel={t("deliveries.cancel")}
           cancelLabel={t("deliveries.keep")}
           mutation={mutation}
-          onConfirm={() => mutation.run({ orderId, kind })}
+          onConfirm={() => mutation.run({ deliveryId: delivery.id })}
           onClose={closeSheet}
         />
       )}

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BranchPicker from "../../components/BranchPicker.js";
+import Button from "../../components/Button.js";
+import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
 import { useBranchDeliveries } from "../../hooks/deliveries/useDeliveries.js";
@@ -9,7 +11,7 @@ import { useSession } from "../../hooks/useSession.js";
 import DispatchList from "./DispatchList.js";
 import DriverOverview from "./DriverOverview.js";
 
-export default function DeliveryListScreen() {
+export default function DeliveryListScreen({ navigation }) {
   const { t } = useTranslation();
   const { map } = useDevice();
   const { selectedBranchId } = useSession();
@@ -28,6 +30,24 @@ export default function DeliveryListScreen() {
       isScrollable={section === "drivers"}
       headerActions={<BranchPicker allowsAll />}
       toolbar={<SegmentedControl options={sectionOptions} value={section} onChange={setSection} />}
+      footer={
+        section === "open" && (
+          <Row align="stretch">
+            <Button
+              fill
+              variant="outline"
+              label={t("driverCash.title")}
+              onPress={() => navigation.navigate("DriverCash")}
+            />
+            <Button
+              fill
+              icon="add"
+              label={t("deliveries.newPickup")}
+              onPress={() => navigation.navigate("NewOrder", { isPickup: true })}
+            />
+          </Row>
+        )
+      }
     >
       {section === "drivers" ? (
         <DriverOverview key={selectedBranchId} deliveries={deliveries} />

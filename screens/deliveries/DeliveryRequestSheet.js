@@ -1,20 +1,30 @@
-import { useFormState } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import Button from "../../components/Button.js";
 import ErrorText from "../../components/ErrorText.js";
 import FormField from "../../components/FormField.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
+import RupiahField from "../../components/RupiahField.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
 import Sheet from "../../components/Sheet.js";
+import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
-import { DELIVERY_KINDS, destinationSchema } from "../../domain/deliveries/delivery.js";
+import { DELIVERY_KINDS } from "../../domain/deliveries/delivery.js";
+import { deliveryRequestSchema } from "../../domain/deliveries/deliverySchemas.js";
+import { optionalRupiahSchema } from "../../domain/fieldSchemas.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import DestinationFields from "./DestinationFields.js";
+import SlotField from "./SlotField.js";
 
-const requestFormSchema = destinationSchema.extend({
+const requestFormSchema = deliveryRequestSchema.omit({ pickup: true, dropoff: true }).extend({
+  feeIdr: optionalRupiahSchema,
   selection: z.enum([...DELIVERY_KINDS, "both"]),
 });
+
+function listKinds(selection) {
+  return selection === "both" ? DELIVERY_KINDS : [selection];
+}
 
 function getSelection({ pickup, dropoff }) {
   if (pickup && dropoff) return "both";
@@ -22,43 +32,46 @@ function getSelection({ pickup, dropoff }) {
 }
 
 /**
- * Edits the request `value`, `{ pickup, dropoff, address, coordinates, note }` or null, choosing
- * among `kinds`. Pass `mutation` when `onChange` saves; the caller then closes the sheet.
+ * Edits `value`, a deliveryRequestSchema or null, choosing among `kinds`, and calls
+ * `onChange(request, feeIdr)`. Without `feeIdr` it has no fee field. Pass `mutation` when `onChange`
+ * saves; the caller then closes the sheet.
  */
 export default function DeliveryRequestSheet({
   value,
-  defaultAddress,
-  defaultCoordinates = null,
+  feeIdr,
+  defaultDestination,
+  timeZone,
   kinds = DELIVERY_KINDS,
+  defaultSelection = kinds.at(-1),
   mutation,
   onChange,
   onClose,
 }) {
   const { t } = useTranslation();
   const form = useSchemaForm(requestFormSchema, {
-    address: defaultAddress ?? "",
-    coordinates: defaultCoordinates,
-    note: "",
+    ...defaultDestination,
+    pickupSlot: null,
+    dropoffSlot: null,
+    feeIdr: feeIdr || "",
     ...value,
-    selection: value ? getSelection(value) : kinds.at(-1),
+    selection: value ? getSelection(value) : defaultSelection,
   });
   const { isDirty } = useFormState({ control: form.control });
+  const selectedKinds = listKinds(useWatch({ control: form.control, name: "selection" }));
+  const hasFee = feeIdr !== undefined;
   const options = (kinds.length > 1 ? [...kinds, "both"] : kinds).map((selection) => ({
     value: selection,
     label: t(`deliveries.kinds.${selection}`),
   }));
 
-  function applyRequest(request) {
-    onChange(request);
+  function applyRequest(request, newFeeIdr) {
+    onChange(request, newFeeIdr);
     if (!mutation) onClose();
   }
 
-  function submitRequest({ selection, ...destination }) {
-    applyRequest({
-      ...destination,
-      pickup: selection !== "dropoff",
-      dropoff: selection !== "pickup",
-    });
+  function submitRequest({ selection, feeIdr: newFeeIdr, ...destination }) {
+    const kindFlags = { pickup: selection !== "dropoff", dropoff: selection !== "pickup" };
+    applyRequest({ ...destination, ...kindFlags }, newFeeIdr);
   }
 
   return (
@@ -66,7 +79,11 @@ export default function DeliveryRequestSheet({
       title={t("deliveries.title")}
       headerRight={
         value && (
-          <TextButton tone="danger" label={t("common.delete")} onPress={() => applyRequest(null)} />
+          <TextButton
+            tone="danger"
+            label={t("common.delete")}
+            onPress={() => applyRequest(null, 0)}
+          />
         )
       }
       hasUnsavedChanges={isDirty}
@@ -85,8 +102,33 @@ export default function DeliveryRequestSheet({
       }
     >
       {mutation && <OfflineBanner isForm />}
-      <FormField form={form} name="selection" as={SegmentedControl} options={options} />
-      <DestinationFields form={form} />
+      <FormField
+        form={form}
+        name="selection"
+        as={SegmentedControl}
+        options={options}
+        hint={hasFee && selectedKinds.includes("pickup") && t("weighing.requestHint")}
+      />
+      <DestinationFields form={form}>
+        {selectedKinds.map((kind) => (
+          <FormField
+            key={kind}
+            form={form}
+            name={`${kind}Slot`}
+            as={SlotField}
+            label={t(`deliveries.slots.${kind}`)}
+            timeZone={timeZone}
+          />
+        ))}
+        {hasFee && (
+          <FormField form={form} name="feeIdr" as={RupiahField} label={t("deliveries.fee")} />
+        )}
+      </DestinationFields>
+      {!hasFee && (
+        <Text variant="caption" tone="secondary">
+          {t("deliveries.feeHint")}
+        </Text>
+      )}
     </Sheet>
   );
 }

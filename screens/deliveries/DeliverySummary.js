@@ -5,11 +5,15 @@ import IconTile from "../../components/IconTile.js";
 import Row from "../../components/Row.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
+import { getFailureReason } from "../../domain/deliveries/attempts.js";
 import { isDeliveryOpen } from "../../domain/deliveries/delivery.js";
+import { hasSlotEnded } from "../../domain/deliveries/timeSlot.js";
+import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 import { KIND_STYLES } from "./deliveryDisplay.js";
 import DeliveryStatusBadge from "./DeliveryStatusBadge.js";
+import { useSlotFormatters } from "./useSlotFormatters.js";
 
 function DetailLine({ icon, tone = "secondary", text, lineCount }) {
   if (!text) return null;
@@ -29,7 +33,13 @@ function DetailLine({ icon, tone = "secondary", text, lineCount }) {
 export default function DeliverySummary({ delivery, lineCount }) {
   const { t } = useTranslation();
   const { selectedBranchId, getBranch } = useSession();
-  const { kind, orderCode, orderState, branchId, address, note, failureReason } = delivery;
+  const { kind, orderCode, orderState, branchId, orderBranchId, address, note, slot } = delivery;
+  const { timeZone } = getBranch(branchId);
+  const now = useNow();
+  const { formatSlot } = useSlotFormatters(now, timeZone);
+  const isOpen = isDeliveryOpen(delivery);
+  const isOpenDropoff = isOpen && kind === "dropoff";
+  const isLate = isOpen && slot !== null && hasSlotEnded(slot, now, timeZone);
   const captionParts = [
     t(`deliveries.kinds.${kind}`),
     orderCode,
@@ -51,19 +61,32 @@ export default function DeliverySummary({ delivery, lineCount }) {
       </Row>
       <Row wrap gap={6}>
         <DeliveryStatusBadge delivery={delivery} />
-        {kind === "dropoff" && isDeliveryOpen(delivery) && (
+        {isOpenDropoff && (
           <StatusBadge
             tone={orderState === "ready" ? "success" : "neutral"}
             label={t(`deliveries.orderStates.${orderState}`)}
           />
         )}
+        {isLate && <StatusBadge tone="danger" label={t("deliveries.late")} />}
       </Row>
+      <DetailLine
+        icon="time-outline"
+        tone={isLate ? "danger" : "primary"}
+        text={slot && formatSlot(slot)}
+      />
+      {isOpenDropoff && orderBranchId !== branchId && (
+        <DetailLine
+          icon="storefront-outline"
+          tone="warning"
+          text={t("deliveries.atOtherBranch", { name: getBranch(orderBranchId).name })}
+        />
+      )}
       <DetailLine icon="location-outline" tone="default" text={address} lineCount={lineCount} />
       <DetailLine icon="chatbubble-ellipses-outline" text={note} lineCount={lineCount} />
       <DetailLine
         icon="alert-circle-outline"
         tone="danger"
-        text={failureReason}
+        text={getFailureReason(delivery)}
         lineCount={lineCount}
       />
     </Column>

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card.js";
 import DetailRow from "../../components/DetailRow.js";
@@ -8,14 +8,14 @@ import { DRIVER_STATUSES } from "../../domain/deliveries/delivery.js";
 import { useDrivers } from "../../hooks/deliveries/useDrivers.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
-import { getBoundingRegion } from "../../utils/mapRegion.js";
+import { getBoundingRegion, isInRegion } from "../../utils/mapRegion.js";
 import { createBranchMarker, createDeliveryMarker, createDriverMarker } from "./deliveryDisplay.js";
 import DriverRow from "./DriverRow.js";
 import { usePositionDescription } from "./usePositionDescription.js";
 
 export default function DeliveryTracking({ delivery }) {
   const { t } = useTranslation();
-  const { lat, lng, status, driverId, driverName, statusChangedAt } = delivery;
+  const { status, driverId, driverName, statusChangedAt } = delivery;
   const branch = useSession().getBranch(delivery.branchId);
   const { formatDate } = useFormatters(branch.timeZone);
   const describePosition = usePositionDescription();
@@ -23,19 +23,21 @@ export default function DeliveryTracking({ delivery }) {
   const driver = DRIVER_STATUSES.includes(status)
     ? drivers.find(({ id }) => id === driverId)
     : null;
-  const region = useMemo(
-    () => getBoundingRegion([branch, { lat, lng }].filter(getCoordinates)),
-    [branch, lat, lng],
-  );
   const markers = [
     createBranchMarker(branch),
     createDeliveryMarker(delivery),
     ...(driver?.position ? [createDriverMarker(driver, describePosition(driver.position))] : []),
-  ];
+  ].filter(getCoordinates);
+  const hasMap = markers.some(({ id }) => id !== branch.id);
+  // A new region moves the map, so it changes only when a marker would be out of frame.
+  const [region, setRegion] = useState(null);
+  if (markers.some((marker) => !region || !isInRegion(marker, region))) {
+    setRegion(getBoundingRegion(markers));
+  }
 
   return (
     <>
-      {lat !== null && <MapCard region={region} markers={markers.filter(getCoordinates)} />}
+      {hasMap && <MapCard region={region} markers={markers} />}
       <Card>
         {driver ? (
           <DriverRow driver={driver} />

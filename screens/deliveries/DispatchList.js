@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
@@ -8,7 +7,6 @@ import DeliveryCard from "./DeliveryCard.js";
 
 export default function DispatchList({ deliveries, isOpen }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [deliveryToAssign, setDeliveryToAssign] = useState(null);
 
   const emptyState = isOpen ? (
@@ -16,7 +14,6 @@ export default function DispatchList({ deliveries, isOpen }) {
       illustration="scooter"
       title={t("deliveries.emptyTitle")}
       hint={t("deliveries.emptyHint")}
-      action={{ label: t("tabs.NewOrder"), onPress: () => navigation.navigate("NewOrder") }}
     />
   ) : (
     <EmptyState

@@ -1,30 +1,43 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import ErrorText from "../../components/ErrorText.js";
 import ListCard from "../../components/ListCard.js";
 import QueryView from "../../components/QueryView.js";
+import PendingSaveList from "../../components/saves/PendingSaveList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
+import { getBusinessDate } from "../../domain/businessDate.js";
 import { sortDriverDeliveries } from "../../domain/deliveries/delivery.js";
-import {
-  useOwnDeliveriesFinishedToday,
-  useOwnOpenDeliveries,
-} from "../../hooks/deliveries/useDeliveries.js";
+import { useOwnAttemptsToday, useOwnOpenDeliveries } from "../../hooks/deliveries/useDeliveries.js";
+import { useBlockTapsOnRowMove } from "../../hooks/useBlockTapsOnRowMove.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useSession } from "../../hooks/useSession.js";
+import CompleteDeliverySheet from "./CompleteDeliverySheet.js";
+import OwnHeldCashCard from "./driverCash/OwnHeldCashCard.js";
 import DriverDeliveryCard from "./DriverDeliveryCard.js";
 import DutyCard from "./DutyCard.js";
-import FinishedDeliveryRow from "./FinishedDeliveryRow.js";
+import FailDeliverySheet from "./FailDeliverySheet.js";
+import OwnAttemptRow from "./OwnAttemptRow.js";
 
 export default function DriverDeliveriesScreen() {
   const { t } = useTranslation();
+  const today = getBusinessDate(useNow(), useSession().activeBranch.timeZone);
   const openDeliveries = useOwnOpenDeliveries();
-  const finishedDeliveries = useOwnDeliveriesFinishedToday();
+  const attempts = useOwnAttemptsToday();
+  const deliveries = sortDriverDeliveries(openDeliveries.data ?? [], today);
+  // The screen holds the sheet, because its save removes the card before the answer arrives.
+  const [sheet, setSheet] = useState(null);
+  useBlockTapsOnRowMove(deliveries.map(({ id }) => id));
 
   return (
     <ScreenContainer title={t("tabs.DriverDeliveries")}>
+      <PendingSaveList />
       <DutyCard
         openCount={openDeliveries.data?.length}
-        doneCount={finishedDeliveries.data?.filter(({ status }) => status === "done").length}
+        doneCount={attempts.data?.filter(({ outcome }) => outcome === "done").length}
       />
+      <OwnHeldCashCard />
       <QueryView
         result={openDeliveries}
         skeletonHeights={[240, 240]}
@@ -36,22 +49,33 @@ export default function DriverDeliveriesScreen() {
           />
         }
       >
-        {(deliveries) =>
-          sortDriverDeliveries(deliveries).map((delivery) => (
-            <DriverDeliveryCard key={delivery.id} delivery={delivery} />
+        {() =>
+          deliveries.map((delivery) => (
+            <DriverDeliveryCard
+              key={delivery.id}
+              delivery={delivery}
+              onComplete={() => setSheet({ Sheet: CompleteDeliverySheet, delivery })}
+              onFail={() => setSheet({ Sheet: FailDeliverySheet, delivery })}
+            />
           ))
         }
       </QueryView>
-      <ErrorText error={finishedDeliveries.error} />
-      {finishedDeliveries.data?.length > 0 && (
+      <ErrorText error={attempts.error} />
+      {attempts.data?.length > 0 && (
         <>
           <SectionHeader title={t("drivers.finishedToday")} />
           <ListCard>
-            {finishedDeliveries.data.map((delivery) => (
-              <FinishedDeliveryRow key={delivery.id} delivery={delivery} />
+            {attempts.data.map((attempt) => (
+              <OwnAttemptRow key={attempt.id} attempt={attempt} />
             ))}
           </ListCard>
         </>
+      )}
+      {sheet && (
+        <sheet.Sheet
+          delivery={deliveries.find(({ id }) => id === sheet.delivery.id) ?? sheet.delivery}
+          onClose={() => setSheet(null)}
+        />
       )}
     </ScreenContainer>
   );

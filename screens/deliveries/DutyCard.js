@@ -13,7 +13,23 @@ import {
   useDutyStore,
   useIsOnDuty,
 } from "../../hooks/deliveries/useDutyStore.js";
+import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useSession } from "../../hooks/useSession.js";
+
+const SHARING_STYLES = {
+  shared: { icon: "radio", tone: "success" },
+  locating: { icon: "locate-outline", tone: "warning" },
+  offline: { icon: "cloud-offline-outline", tone: "warning" },
+  removing: { icon: "time-outline", tone: "warning" },
+  off: { icon: "moon-outline", tone: "neutral" },
+};
+
+/** Describes what cashiers can see, which lags behind the switch until a write succeeds. */
+function getSharingState({ isOnDuty, isOnline, isPublished, isRemovalPending, sharingError }) {
+  if (!isOnDuty) return isRemovalPending ? "removing" : "off";
+  if (!isOnline) return "offline";
+  return isPublished && !sharingError ? "shared" : "locating";
+}
 
 function Figure({ label, count = "–" }) {
   return (
@@ -32,7 +48,9 @@ export default function DutyCard({ openCount, doneCount }) {
   const { t } = useTranslation();
   const { staff } = useSession();
   const isOnDuty = useIsOnDuty();
-  const sharingError = useDutyStore((state) => state.sharingError);
+  const isOnline = useIsOnline();
+  const duty = useDutyStore();
+  const sharingState = getSharingState({ ...duty, isOnDuty, isOnline });
 
   return (
     <>
@@ -43,20 +61,15 @@ export default function DutyCard({ openCount, doneCount }) {
         </Row>
         <ListCard>
           <SwitchField
-            leading={
-              <IconTile
-                icon={isOnDuty ? "radio" : "moon-outline"}
-                tone={isOnDuty ? "success" : "neutral"}
-              />
-            }
+            leading={<IconTile {...SHARING_STYLES[sharingState]} />}
             label={t("drivers.onDuty")}
-            hint={isOnDuty ? t("drivers.onDutyHint") : t("drivers.offDutyHint")}
+            hint={t(`drivers.sharing.${sharingState}`)}
             value={isOnDuty}
             onChange={(isOn) => (isOn ? startDuty(staff.id) : endDuty())}
           />
         </ListCard>
       </HeroCard>
-      <LocationError error={sharingError} />
+      <LocationError error={isOnline && duty.sharingError} />
     </>
   );
 }

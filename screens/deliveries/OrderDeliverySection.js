@@ -8,7 +8,7 @@ import ListRow from "../../components/ListRow.js";
 import QueryView from "../../components/QueryView.js";
 import SectionHeader from "../../components/SectionHeader.js";
 import { DELIVERY_KINDS } from "../../domain/deliveries/delivery.js";
-import { canChangeOrder } from "../../domain/orders/orderAccess.js";
+import { servesOrder } from "../../domain/orders/orderAccess.js";
 import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
 import { useOrderDeliveries } from "../../hooks/deliveries/useDeliveries.js";
@@ -39,7 +39,10 @@ export default function OrderDeliverySection({ order }) {
       !deliveries.some((delivery) => delivery.kind === kind && delivery.status !== "cancelled"),
   );
   const canAdd =
-    missingKinds.length > 0 && canChangeOrder(staff, order) && OPEN_STATUSES.includes(order.status);
+    missingKinds.length > 0 &&
+    servesOrder(staff, order) &&
+    order.transferId === null &&
+    OPEN_STATUSES.includes(order.status);
   const isLoaded = !result.isLoading && !result.error;
   if (isLoaded && deliveries.length === 0 && !canAdd) return null;
 
@@ -71,12 +74,7 @@ export default function OrderDeliverySection({ order }) {
         <QueryView result={result} skeletonHeights={[72]} />
       )}
       {isAdding && (
-        <AddDeliverySheet
-          order={order}
-          kinds={missingKinds}
-          previousDelivery={deliveries[0]}
-          onClose={() => setIsAdding(false)}
-        />
+        <AddDeliverySheet order={order} kinds={missingKinds} onClose={() => setIsAdding(false)} />
       )}
     </>
   );

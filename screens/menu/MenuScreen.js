@@ -8,11 +8,13 @@ import ShortcutGrid from "../../components/ShortcutGrid.js";
 import { useCanOpenRoute } from "../../hooks/useCanOpenRoute.js";
 import { useSession } from "../../hooks/useSession.js";
 import { MENU_SECTIONS } from "./menuSections.js";
+import { useBadgedRouteNames } from "./useBadgedRouteNames.js";
 
 export default function MenuScreen({ navigation }) {
   const { t } = useTranslation();
   const { staff, business } = useSession();
   const canOpenRoute = useCanOpenRoute();
+  const badgedRouteNames = useBadgedRouteNames();
 
   const sections = MENU_SECTIONS.map(({ name, tone, entries }) => ({
     name,
@@ -22,6 +24,7 @@ export default function MenuScreen({ navigation }) {
         label: t(`menu.entries.${routeName}`),
         icon,
         tone,
+        badgeLabel: badgedRouteNames.includes(routeName) ? t("notifications.badge") : undefined,
         onPress: () => navigation.navigate(routeName),
       })),
   })).filter(({ shortcuts }) => shortcuts.length > 0);

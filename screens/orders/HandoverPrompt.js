@@ -2,10 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getHandoverWarnings } from "../../domain/orders/handover.js";
 import { getMoneyAction } from "../../domain/orders/orderActions.js";
-import { CASHIER_ROLES } from "../../domain/roles.js";
-import { useOrderDeliveries } from "../../hooks/deliveries/useDeliveries.js";
 import { useCurrentOrder } from "../../hooks/orders/useOrders.js";
-import { useHasRole, useSession } from "../../hooks/useSession.js";
+import { useSession } from "../../hooks/useSession.js";
 import OrderPaymentSheet from "../payments/OrderPaymentSheet.js";
 import RefundSheet from "../payments/RefundSheet.js";
 import HandoverSheet from "./HandoverSheet.js";
@@ -14,13 +12,9 @@ import HandoverSheet from "./HandoverSheet.js";
 export default function HandoverPrompt({ order: initialOrder, onConfirm, onClose }) {
   const { t } = useTranslation();
   const { staff } = useSession();
-  const isCashier = useHasRole(CASHIER_ROLES);
   const order = useCurrentOrder(initialOrder);
-  const deliveries = useOrderDeliveries(isCashier && order.delivery ? order.id : null);
   const [sheetName, setSheetName] = useState(null);
-  if (deliveries.isLoading) return null;
-
-  const warnings = getHandoverWarnings(order, deliveries.data);
+  const warnings = getHandoverWarnings(order);
   // With nothing else to confirm, the payment sheet is itself the question.
   const startsWithPayment =
     getMoneyAction(staff, initialOrder) === "payment" && !warnings.hasOpenDelivery;

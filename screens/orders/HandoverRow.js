@@ -15,7 +15,7 @@ export default function HandoverRow({ order: initialOrder, advanceFlow, onPress 
   const details = [
     t(`orderStatuses.${order.status}`),
     describePaymentState(t, order)?.label,
-    order.delivery && t("orders.badges.delivery"),
+    order.hasOpenDelivery && t("orders.badges.delivery"),
   ];
 
   return (

@@ -6,6 +6,7 @@ import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import { isSettled } from "../../domain/orders/handover.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
+import GiveToDriverButton from "../deliveries/GiveToDriverButton.js";
 import BalanceBanner from "../payments/BalanceBanner.js";
 import RefundDueBanner from "../payments/RefundDueBanner.js";
 import MoneyActionButton from "./MoneyActionButton.js";
@@ -43,7 +44,11 @@ export default function HandoverSheet({
             disabled={!isOnline}
             onPress={onConfirm}
           />
-          {!moneyAction && <Button variant="tonal" label={t("common.cancel")} onPress={onClose} />}
+          {warnings.hasOpenDelivery ? (
+            <GiveToDriverButton order={order} onDone={onClose} />
+          ) : (
+            !moneyAction && <Button variant="tonal" label={t("common.cancel")} onPress={onClose} />
+          )}
         </>
       }
     >

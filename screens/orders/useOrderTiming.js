@@ -41,6 +41,9 @@ export function useOrderTiming(order, dueStyle) {
   if (isOrderOverdue(order, now)) return describeOverdueOrder(t, order, now);
   if (status === "ready") return describeReadyOrder(t, order, now);
   if (IN_PROGRESS_STATUSES.includes(status)) {
+    if (order.isUnweighed && !order.hasManualDueAt) {
+      return { tone: "secondary", text: t("weighing.dueLater"), shortText: "" };
+    }
     const time = formatDate(dueAt, dueStyle);
     return { tone: "secondary", text: t("orders.due.summary", { time }), shortText: time };
   }

@@ -16,7 +16,7 @@ import { addOrder } from "../support/trading.js";
 
 const WRITERS = ["owner", "cashier"];
 const READERS = [...WRITERS, "otherBranchCashier"];
-const RESOLUTION = { status: "resolved", outcome: "rewashed", outcomeNote: "" };
+const RESOLUTION = { status: "resolved", outcome: "returned", outcomeNote: "" };
 
 let business;
 let actors;
@@ -40,6 +40,9 @@ async function createAs(client, { complaintId = createId(), ...overrides } = {})
     timeline: { open: createStamp(client) },
     outcome: null,
     outcomeNote: "",
+    reopenReason: null,
+    rewashOrder: null,
+    previousRounds: [],
     createdAt: serverTimestamp(),
     ...overrides,
   });
@@ -80,6 +83,8 @@ test.each([
   { text: "" },
   { status: "resolved" },
   { outcome: "rewashed" },
+  { previousRounds: [{}] },
+  { rewashOrder: { orderId: "other", code: "TBT-0002" } },
   { timeline: {} },
   { createdAt: new Date(0) },
   { extra: true },
@@ -90,6 +95,7 @@ test.each([
 test.each([
   { status: "resolved" },
   { ...RESOLUTION, outcome: "ignored" },
+  { ...RESOLUTION, outcome: "rewashed" },
   { ...RESOLUTION, text: "Tidak ada masalah" },
   { ...RESOLUTION, "timeline.open.staffName": "Joko" },
   { status: "in_progress", outcome: "rewashed" },

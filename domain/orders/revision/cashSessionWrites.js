@@ -7,14 +7,13 @@ import { planUpdate } from "../../writes.js";
 
 /**
  * Adds the payments that belong to a session to `cashSession`. For an ordinary payment, that must be
- * `staff`'s open one in the order's branch; the planner of a void or a refund checks its own.
+ * `staff`'s open one in the payment's branch; the planner of a void or a refund checks its own.
  */
 export function planCashSessionWrites({ staff, cashSession }, revision) {
   const payments = revision.payments.filter(({ sessionId }) => sessionId !== null);
   if (payments.length === 0) return [];
-  if (payments.some(({ recordedBy }) => !recordedBy)) {
-    assertOpenCashSession(cashSession, staff, revision.order.branchId);
-  }
+  const ordinaryPayment = payments.find(({ recordedBy }) => !recordedBy);
+  if (ordinaryPayment) assertOpenCashSession(cashSession, staff, ordinaryPayment.branchId);
   const totals = payments.reduce(calculatePaymentTotals, cashSession);
   assertSufficientCash(cashSession, totals);
 

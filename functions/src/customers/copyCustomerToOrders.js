@@ -4,17 +4,19 @@ import { toRecord } from "../../../domain/record.js";
 import { defineTrigger } from "../shared/defineTrigger.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
-const CHUNK_SIZE = 200;
+// Firestore's limit for an "in" filter.
+const CHUNK_SIZE = 30;
 
 function changesContact({ before, after }) {
   return ["name", "phone"].some((field) => before.get(field) !== after.get(field));
 }
 
-/** Keeps the name, phone and search tokens on a customer's orders equal to the customer's. */
+/** Keeps the copies of a customer's name and phone current, on their orders and complaints. */
 export const copyCustomerToOrders = defineTrigger(
   { eventType: "updated", document: "customers/{customerId}", isRelevant: changesContact },
   async ({ data: { after }, params }) => {
-    const orders = await getBusinessReference(params.businessId)
+    const business = getBusinessReference(params.businessId);
+    const orders = await business
       .collection("orders")
       .where("customerId", "==", params.customerId)
       .select()
@@ -26,10 +28,17 @@ export const copyCustomerToOrders = defineTrigger(
         const references = chunk.map(({ ref }) => ref);
         const [snapshot, ...currentOrders] = await transaction.getAll(after.ref, ...references);
         const customer = toRecord(snapshot);
+        const orderIds = chunk.map(({ id }) => id);
+        const complaints = await transaction.get(
+          business.collection("complaints").where("orderId", "in", orderIds),
+        );
         for (const order of currentOrders) {
           // An order can move to another customer after the query.
           if (order.get("customerId") !== customer.id) continue;
           transaction.update(order.ref, createOrderCustomerFields(order.get("code"), customer));
+          complaints.docs
+            .filter((complaint) => complaint.get("orderId") === order.id)
+            .forEach(({ ref }) => transaction.update(ref, { customerName: customer.name }));
         }
       });
     }

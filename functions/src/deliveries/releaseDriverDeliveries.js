@@ -1,18 +1,21 @@
-import { FieldValue } from "firebase-admin/firestore";
-import { createUnassignedFields, DRIVER_STATUSES } from "../../../domain/deliveries/delivery.js";
+import { endAttempt } from "../../../domain/deliveries/attempts.js";
+import {
+  createUnassignedFields,
+  DRIVER_STATUSES,
+  isActiveDriver,
+} from "../../../domain/deliveries/delivery.js";
+import { toRecord } from "../../../domain/record.js";
 import { defineTrigger } from "../shared/defineTrigger.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 
-function isActiveDriver(staffSnapshot) {
-  return staffSnapshot.get("active") && staffSnapshot.get("role") === "driver";
+function removesDriver({ before, after }) {
+  return isActiveDriver(before.data()) && !isActiveDriver(after.data());
 }
 
 /** Unassigns the open deliveries of a driver who leaves, is deactivated or changes role. */
 export const releaseDriverDeliveries = defineTrigger(
-  { eventType: "updated", document: "staff/{staffId}" },
-  async ({ data: { before, after }, params: { businessId, staffId } }) => {
-    if (!isActiveDriver(before) || isActiveDriver(after)) return;
-
+  { eventType: "updated", document: "staff/{staffId}", isRelevant: removesDriver },
+  async ({ data: { after }, params: { businessId, staffId } }) => {
     const deliveryQuery = getBusinessReference(businessId)
       .collection("deliveries")
       .where("driverId", "==", staffId)
@@ -20,10 +23,15 @@ export const releaseDriverDeliveries = defineTrigger(
 
     await firestore.runTransaction(async (transaction) => {
       // The event can arrive after a reactivation.
-      if (isActiveDriver(await transaction.get(after.ref))) return;
+      if (isActiveDriver(toRecord(await transaction.get(after.ref)))) return;
       const { docs } = await transaction.get(deliveryQuery);
-      const fields = createUnassignedFields(FieldValue.serverTimestamp());
-      docs.forEach(({ ref }) => transaction.update(ref, fields));
+      const at = new Date();
+      for (const snapshot of docs) {
+        transaction.update(snapshot.ref, {
+          ...endAttempt(toRecord(snapshot), { outcome: "released", at }),
+          ...createUnassignedFields(at),
+        });
+      }
     });
   },
 );

@@ -1,8 +1,7 @@
 import { priceNewOrder } from "../../../domain/orders/catalogPricing.js";
 import { createOrderSchema } from "../../../domain/orders/orderInputSchemas.js";
 import { planOrderCreation } from "../../../domain/orders/planOrderCreation.js";
-import { sumPayments } from "../../../domain/payments/payment.js";
-import { toSurplusResult } from "../../../domain/prepaid/surplus.js";
+import { toSaleResult } from "../../../domain/orders/planSale.js";
 import { CASHIER_ROLES } from "../../../domain/roles.js";
 import { BUSINESS_PATH } from "../../../domain/writes.js";
 import { getReceiptPaths, readCustomerPackages } from "../prepaid/readPrepaidRecords.js";
@@ -37,10 +36,6 @@ export const createOrder = defineOptimisticSave(
     const at = new Date();
     const pricing = priceNewOrder(records, input, at);
     const plan = planOrderCreation(records, { ...input, pricing }, at);
-
-    const { id: orderId, code, totalIdr } = plan.order;
-    const { changeIdr } = sumPayments(plan.payments);
-    const result = { orderId, code, totalIdr, changeIdr, ...toSurplusResult(plan.surplus) };
-    return { writes: plan.writes, result };
+    return { writes: plan.writes, result: toSaleResult(plan) };
   },
 );

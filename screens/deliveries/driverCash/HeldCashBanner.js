@@ -3,7 +3,7 @@ import Banner from "../../../components/Banner.js";
 import { formatRupiah } from "../../../domain/money.js";
 
 /** Renders nothing when `heldIdr` is 0. */
-export default function HeldCashBanner({ heldIdr, ...bannerProps }) {
+export default function HeldCashBanner({ heldIdr }) {
   const { t } = useTranslation();
   if (heldIdr === 0) return null;
 
@@ -13,7 +13,6 @@ export default function HeldCashBanner({ heldIdr, ...bannerProps }) {
       icon="cash-outline"
       title={t("driverCash.title")}
       value={formatRupiah(heldIdr)}
-      {...bannerProps}
     />
   );
 }

@@ -6,11 +6,18 @@ import NoteOption from "./NoteOption.js";
 import PhotosOption from "./PhotosOption.js";
 
 /** Each option opens a sheet that calls `onChange` with its part of `options`. */
-export default function OrderOptions({ form, customer, branch, options, onChange }) {
+export default function OrderOptions({
+  form,
+  customer,
+  branch,
+  options,
+  hasDelivery = true,
+  onChange,
+}) {
   return (
     <>
       <DueDateOption form={form} branch={branch} dueAt={options.dueAt} onChange={onChange} />
-      <TileGrid columnCount={4}>
+      <TileGrid columnCount={hasDelivery ? 4 : 3}>
         <PhotosOption photos={options.photos} onChange={onChange} />
         <NoteOption note={options.note} onChange={onChange} />
         <DeductionsOption
@@ -19,7 +26,15 @@ export default function OrderOptions({ form, customer, branch, options, onChange
           deductions={options}
           onChange={onChange}
         />
-        <DeliveryOption customer={customer} request={options.deliveryRequest} onChange={onChange} />
+        {hasDelivery && (
+          <DeliveryOption
+            customer={customer}
+            branch={branch}
+            request={options.deliveryRequest}
+            feeIdr={options.deliveryFeeIdr}
+            onChange={onChange}
+          />
+        )}
       </TileGrid>
     </>
   );

@@ -22,7 +22,7 @@ export default function OrderSaved({ savedOrder: { orderId, code, changeIdr, sur
   const { t } = useTranslation();
   const order = useOrder(orderId);
   const payments = useOrderPayments(orderId);
-  const followUps = useFollowUps().filter(({ saveId }) => saveId === orderId);
+  const followUps = useFollowUps().filter(({ input }) => input.orderId === orderId);
 
   return (
     <ScreenContainer footer={<SavedOrderActions orderId={orderId} order={order.data} />}>

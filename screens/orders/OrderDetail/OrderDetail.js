@@ -3,16 +3,22 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import CachedNotice from "../../../components/CachedNotice.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
-import { canAdvanceOrder, getMoneyAction } from "../../../domain/orders/orderActions.js";
+import {
+  canAdvanceOrder,
+  canWeighOrder,
+  getMoneyAction,
+} from "../../../domain/orders/orderActions.js";
 import { canActInBranch } from "../../../domain/roles.js";
 import { useSession } from "../../../hooks/useSession.js";
 import OrderComplaintSection from "../../complaints/OrderComplaintSection.js";
+import RewashOriginCard from "../../complaints/RewashOriginCard.js";
 import OrderDeliverySection from "../../deliveries/OrderDeliverySection.js";
 import OrderPaymentSheet from "../../payments/OrderPaymentSheet.js";
 import RefundSheet from "../../payments/RefundSheet.js";
 import OrderTransferSection from "../../transfers/OrderTransferSection.js";
 import AdvanceOptions from "../AdvanceOptions.js";
 import { useAdvanceFlow } from "../useAdvanceFlow.js";
+import WeighButton from "../WeighButton.js";
 import LaundryCard from "./LaundryCard.js";
 import LocationCard from "./LocationCard.js";
 import OrderFooter from "./OrderFooter.js";
@@ -35,13 +41,17 @@ export default function OrderDetail({ order, payments, cachedAt }) {
       title={order.code}
       headerActions={<OrderMenuButton order={order} payments={payments.data} />}
       footer={
-        (canAdvance || moneyAction) && (
-          <OrderFooter
-            order={order}
-            moneyAction={moneyAction}
-            advanceFlow={canAdvance ? advanceFlow : null}
-            onMoneyAction={setSheetName}
-          />
+        canWeighOrder(staff, order) ? (
+          <WeighButton icon="scale-outline" order={order} />
+        ) : (
+          (canAdvance || moneyAction) && (
+            <OrderFooter
+              order={order}
+              moneyAction={moneyAction}
+              advanceFlow={canAdvance ? advanceFlow : null}
+              onMoneyAction={setSheetName}
+            />
+          )
         )
       }
     >
@@ -64,6 +74,7 @@ export default function OrderDetail({ order, payments, cachedAt }) {
           />
         )}
       </ProgressCard>
+      {order.rewashOf && <RewashOriginCard rewashOf={order.rewashOf} />}
       <LaundryCard order={order} payments={payments} />
       <OrderShortcuts order={order} />
       <LocationCard order={order} />

@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { canActInBranch } from "../../../domain/roles.js";
+import { servesOrder } from "../../../domain/orders/orderAccess.js";
 import { useCanOpenRoute } from "../../../hooks/useCanOpenRoute.js";
 import { useSession } from "../../../hooks/useSession.js";
 
 /** Returns `{ label, icon, tone, onPress }` for each related screen that the role can open. */
-export function useOrderLinks({ id: orderId, customerId, branchId }) {
+export function useOrderLinks(order) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
   const { staff } = useSession();
+  const { id: orderId, customerId } = order;
 
   return [
     {
@@ -25,7 +26,7 @@ export function useOrderLinks({ id: orderId, customerId, branchId }) {
       onPress: () => navigation.navigate("CustomerDetail", { customerId }),
     },
     canOpenRoute("ComplaintForm") &&
-      canActInBranch(staff, branchId) && {
+      servesOrder(staff, order) && {
         label: t("orders.detail.complain"),
         icon: "chatbox-ellipses-outline",
         tone: "warning",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
+import RupiahField from "../../../components/RupiahField.js";
 import { editOrder } from "../../../data/orders/commands.js";
 import { orderEditFormSchema, toEditFormValues } from "../../../domain/orders/orderEditForm.js";
 import { toDeductionsInput, toLineInput } from "../../../domain/orders/orderInputSchemas.js";
@@ -32,7 +33,7 @@ function EditFields({ order: liveOrder, customer, services, mutation }) {
     form.setValue("deductions", { ...form.getValues("deductions"), reward }),
   );
 
-  function saveEdit({ lines, deductions, dueAt, reason, ...details }) {
+  function saveEdit({ lines, deductions, deliveryFeeIdr, dueAt, reason, ...details }) {
     mutation.run({
       orderId: order.id,
       expectedRevision: order.revision,
@@ -40,6 +41,7 @@ function EditFields({ order: liveOrder, customer, services, mutation }) {
       lines: lines.map(toLineInput),
       ...getPackageInput(pricing.lines),
       deductions: toDeductionsInput(deductions),
+      deliveryFeeIdr,
       details,
       dueAt: dueAt?.toISOString() ?? null,
       reason,
@@ -84,6 +86,9 @@ function EditFields({ order: liveOrder, customer, services, mutation }) {
       />
       <PackageUseCard control={form.control} />
       <EditOptions form={form} order={order} customer={customer} />
+      {(order.delivery || order.deliveryFeeIdr > 0) && (
+        <FormField form={form} name="deliveryFeeIdr" as={RupiahField} label={t("deliveries.fee")} />
+      )}
       {isRepriced && pricing && <EditSummary order={order} pricing={pricing} />}
       {isRepriced && (
         <FormField

@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { captureDomainError } from "../../../domain/captureDomainError.js";
+import { optionalRupiahSchema, parseInput } from "../../../domain/fieldSchemas.js";
 import { listValidLines } from "../../../domain/orders/lineDraft.js";
 import { assertEditedPricingAllowed, changesPricing } from "../../../domain/orders/orderEdit.js";
 import { calculateCorrectedPricing } from "../../../domain/orders/orderPricing.js";
@@ -12,12 +13,18 @@ import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
  */
 export function useEditedPricing(control, order, customer) {
   const { business, staff } = useSession();
-  const [lineDrafts, deductions] = useWatch({ control, name: ["lines", "deductions"] });
+  const [lineDrafts, deductions, feeText] = useWatch({
+    control,
+    name: ["lines", "deductions", "deliveryFeeIdr"],
+  });
   const lines = usePackageUse().applyPackages(listValidLines(lineDrafts));
   if (lines.length === 0 || lines.length < lineDrafts.length) return { isRepriced: true };
 
   const { value: pricing, error: pricingError } = captureDomainError(() =>
-    calculateCorrectedPricing({ ...order, deductions }, lines),
+    calculateCorrectedPricing(
+      { ...order, deductions, deliveryFeeIdr: parseInput(optionalRupiahSchema, feeText) },
+      lines,
+    ),
   );
   if (pricingError) return { isRepriced: true, error: pricingError };
   if (!changesPricing(order, pricing)) return { pricing, isRepriced: false };

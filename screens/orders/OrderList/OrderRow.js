@@ -4,13 +4,14 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions } from "react-native
 import Column from "../../../components/Column.js";
 import Icon from "../../../components/Icon.js";
 import { MAX_FONT_SCALE } from "../../../components/Text.js";
-import { canAdvanceOrder } from "../../../domain/orders/orderActions.js";
+import { canAdvanceOrder, canWeighOrder } from "../../../domain/orders/orderActions.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { colors, radii, spacing } from "../../../theme/index.js";
 import { formatTotalQuantity } from "../../../utils/orderDisplay.js";
 import AdvanceButton from "../AdvanceButton.js";
 import OrderRowLayout from "../OrderRowLayout.js";
 import { useOrderTiming } from "../useOrderTiming.js";
+import WeighButton from "../WeighButton.js";
 
 // One word of the label fits on each line.
 const BUTTON_WIDTH = 76;
@@ -61,16 +62,15 @@ function OrderRow({ order, dueStyle, isAdvancing, isSelecting, isSelected, onAdv
   }
 
   const width = BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const buttonProps = { variant: "tonal", size: "small", order, style: [styles.button, { width }] };
+  if (canWeighOrder(staff, order)) {
+    return <OrderRowLayout {...rowProps} action={<WeighButton {...buttonProps} />} />;
+  }
+
   const action = isAdvancing ? (
     <ActivityIndicator color={colors.primary} style={{ width }} />
   ) : (
-    <AdvanceButton
-      variant="tonal"
-      size="small"
-      order={order}
-      onAdvance={onAdvance}
-      style={[styles.button, { width }]}
-    />
+    <AdvanceButton {...buttonProps} onAdvance={onAdvance} />
   );
 
   return <OrderRowLayout {...rowProps} action={canAdvance && action} onLongPress={toggleOrder} />;

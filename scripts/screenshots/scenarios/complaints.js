@@ -20,6 +20,16 @@ export const scenarios = [
     },
   },
   {
+    name: "rewash",
+    login: "cashier",
+    async run({ openRoute, press, capture }) {
+      await openRoute("ComplaintDetail", { complaintId: "complaint-open" });
+      await press("Tuntaskan");
+      await press("Dicuci ulang");
+      await capture("rewash");
+    },
+  },
+  {
     name: "form",
     login: "cashier",
     async run({ openRoute, press, capture }) {

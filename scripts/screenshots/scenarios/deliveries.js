@@ -25,7 +25,7 @@ export const scenarios = [
       await press("Batalkan tugas");
       await capture("cancel");
       await press("Tetap lanjutkan");
-      await press("Ubah alamat");
+      await press("Ubah alamat atau jadwal");
       await scrollTo("Lokasi saya");
       await capture("address");
       await press("Pilih di peta");
@@ -84,8 +84,10 @@ export const scenarios = [
   {
     name: "completion",
     login: "driver",
-    async run({ page, capture }) {
+    async run({ page, press, capture }) {
+      await capture("driver-home");
       await page.getByRole("button", { name: "Sudah diantar" }).click();
+      await press("Bayar tunai ke saya");
       await capture("driver-done");
     },
   },
@@ -108,12 +110,13 @@ export const scenarios = [
         customerName: "Raden Ayu Siti Nurhaliza Kusumawardhanie",
         balanceIdr: 125_000_000,
         statusChangedAt: new Date(),
+        attempts: [{ driverId: "driver-2", outcome: "done", reason: null, at: new Date() }],
+        attemptDriverIds: ["driver-2"],
       };
-      const statuses = ["en_route", "done"];
-      for (const status of statuses) await deliveries.doc(status).set({ ...fields, status });
+      await deliveries.doc("long-values").set(fields);
       await waitForText("Sisa Rp125.000.000");
       await capture("driver-long-values");
-      for (const status of statuses) await deliveries.doc(status).delete();
+      await deliveries.doc("long-values").delete();
     },
   },
   {

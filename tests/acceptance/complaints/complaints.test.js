@@ -1,3 +1,4 @@
+import { createComplaint } from "../../../data/complaints/complaints.js";
 import { expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { addOrder } from "../../support/trading.js";
@@ -44,4 +45,23 @@ test("a complaint logged from an order appears on that order", async () => {
 
   await expectText("Mulai cuci");
   await expectText("Bau apek.");
+});
+
+test("a complaint ends in a free rewash, and is then reopened", async () => {
+  await createComplaint(cashier, { complaintId: "odor", orderId, text: "Bau apek" });
+  await renderApp(cashier);
+  await press("Komplain belum tuntas");
+
+  await press("Tuntaskan");
+  await press("Dicuci ulang");
+  await fill("Kiloan (dari 3,5 kg)", "1,5");
+  await press("Buat pesanan cuci ulang");
+  await expectText("Pesanan cuci ulang TBT-0002 dibuat");
+  await press("Buka lagi");
+  await fill("Alasan", "Masih bau");
+  await press("Buka lagi komplain");
+  await expectText("Komplain dibuka lagi");
+
+  await press("TBT-0002");
+  await expectText("Cuci ulang dari TBT-0001");
 });

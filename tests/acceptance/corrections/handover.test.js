@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { createOrderDeliveries } from "../../../data/deliveries/deliveries.js";
+import { createOrderDeliveries } from "../../../data/deliveries/commands.js";
 import { editOrder } from "../../../data/orders/commands.js";
 import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
@@ -64,8 +64,8 @@ test("a paid order with an open delivery asks first", async () => {
   await openOrderDetail(cashier, orderId);
 
   await press("Serahkan");
-  await expectText("Pesanan ini memakai antar jemput");
-  await press("Serahkan di outlet");
+  await expectText("Tugas kurir belum tuntas");
+  await press("Diambil pelanggan");
 
   await expectStoredOrder(business, orderId, { status: "delivered" });
 });

@@ -51,6 +51,7 @@ async function renderDriverOnDuty() {
   const app = await renderApp(driver);
   await setOnDuty(true);
   await expectSharedLatitudes([-6.22631]);
+  await expectText("Posisi terlihat oleh kasir");
   return app;
 }
 
@@ -73,6 +74,7 @@ test("a drop-off goes from its request to a delivered order, with the position s
   await advanceToStatus(cashier, orderId, "ready");
   await press("Berangkat");
   await press("Sudah diantar");
+  await press("Tidak ada uang tunai");
   await press("Ya, sudah diantar");
 
   await expectText("Riwayat hari ini");
@@ -172,9 +174,34 @@ test("going off duty while offline stops tracking, and removes the position on r
 
   await setOnDuty(false);
   await waitUntil(() => expect(device.location.isTracking()).toBe(false));
+  await expectText("Posisi terakhir masih di peta sampai HP tersambung");
   await setOnline(true);
 
   await expectSharedLatitudes([]);
+  await expectText("Posisi tidak dibagikan");
+});
+
+test("going on duty while offline does not claim that the position is shared", async () => {
+  const { setOnline } = await renderApp(driver);
+  await expectText("Belum ada tugas");
+  await setOnline(false);
+
+  await setOnDuty(true);
+
+  await expectText("Posisi dikirim setelah internet kembali");
+});
+
+test("a delivery's map includes a driver who is 2.6 km away", async () => {
+  const { deliveryId } = await addDelivery(cashier, { driver });
+  await business.seed(`deliveries/${deliveryId}`, DISTANT_COORDINATES);
+  await createPositionPublisher(driver).publishPosition({ lat: -6.2496, lng: 106.8543 });
+  const { device, openRoute } = await renderApp(cashier);
+
+  await openRoute("DeliveryDetail", { deliveryId });
+  await expectText("2,6 km dari Tebet");
+
+  const { region } = screen.UNSAFE_getByType(device.map.MapView).props;
+  expect(region.lat - region.latSpan / 2).toBeLessThan(-6.2496);
 });
 
 test("signing out stops tracking and removes the position", async () => {

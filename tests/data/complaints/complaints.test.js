@@ -2,6 +2,7 @@ import { getDocsFromServer } from "firebase/firestore";
 import {
   createComplaint,
   queryComplaints,
+  queryLatestUnresolvedComplaints,
   resolveComplaint,
   startComplaint,
 } from "../../../data/complaints/complaints.js";
@@ -20,7 +21,7 @@ beforeAll(async () => {
   await createComplaint(owner, { complaintId: "resolved", orderId, text: "Bau apek" });
   await createComplaint(owner, { complaintId: "open", orderId, text: "Noda" });
   await createComplaint(owner, { complaintId: "depok", orderId: depokOrder.orderId, text: "Noda" });
-  await resolveComplaint(owner, { complaintId: "resolved", outcome: "rewashed" });
+  await resolveComplaint(owner, { complaintId: "resolved", outcome: "returned" });
 });
 
 test.each([
@@ -34,11 +35,20 @@ test.each([
   expect(docs.map(({ id }) => id)).toEqual(expectedIds);
 });
 
+test.each([
+  [null, ["depok", "open"]],
+  ["tebet", ["open"]],
+])("lists the latest unresolved complaints of branchId %s", async (branchId, expectedIds) => {
+  const { docs } = await getDocsFromServer(queryLatestUnresolvedComplaints(owner, { branchId }));
+
+  expect(docs.map(({ id }) => id)).toEqual(expectedIds);
+});
+
 test("retried saves leave a complaint unchanged", async () => {
   const savedComplaint = await business.read("complaints/resolved");
 
   await createComplaint(owner, { complaintId: "resolved", orderId, text: "Bau apek" });
-  await resolveComplaint(owner, { complaintId: "resolved", outcome: "rewashed" });
+  await resolveComplaint(owner, { complaintId: "resolved", outcome: "returned" });
 
   expect(await business.read("complaints/resolved")).toEqual(savedComplaint);
 });

@@ -2,14 +2,20 @@ import {
   assignDelivery,
   cancelDelivery,
   createOrderDeliveries,
-  queryBranchDeliveries,
+  failDelivery,
   setDeliveryDestination,
-  setDeliveryStatus,
-} from "../../../data/deliveries/deliveries.js";
+  startDelivery,
+} from "../../../data/deliveries/commands.js";
 import { createPositionPublisher } from "../../../data/deliveries/drivers.js";
+import {
+  queryBranchDeliveries,
+  queryLatestFailedDeliveries,
+} from "../../../data/deliveries/queries.js";
 import { createTestBusiness } from "../../support/business.js";
-import { addDelivery, ADDRESS, completeDelivery } from "../../support/deliveries.js";
+import { addDelivery, ADDRESS, finishDelivery } from "../../support/deliveries.js";
+import { expectRejection } from "../../support/errors.js";
 import { listFieldValues } from "../../support/queries.js";
+import { addOrder, confirmHandover } from "../../support/trading.js";
 
 const PICKUP_REQUEST = { pickup: true, dropoff: false, address: ADDRESS };
 
@@ -37,7 +43,7 @@ test("a repeated request keeps the assigned delivery", async () => {
   expect(await readDelivery(deliveryId)).toMatchObject({ status: "assigned", balanceIdr: 24500 });
 });
 
-test("a repeated request with another address is refused", async () => {
+test("a repeated request with another address is rejected", async () => {
   const { orderId } = await addDelivery(cashier);
   const request = { ...PICKUP_REQUEST, address: "Jl. Baru 1" };
 
@@ -51,10 +57,13 @@ test("cancelling an order's only delivery clears its flag", async () => {
 
   await cancelDelivery(cashier, delivery);
 
-  expect(await business.read(`orders/${delivery.orderId}`)).toMatchObject({ delivery: false });
+  expect(await business.read(`orders/${delivery.orderId}`)).toMatchObject({
+    delivery: false,
+    hasOpenDelivery: false,
+  });
 });
 
-test("a cancelled delivery can be requested again", async () => {
+test("a cancelled delivery can be requested again, and keeps its attempts", async () => {
   const delivery = await addDelivery(cashier, { driver });
   await cancelDelivery(cashier, delivery);
 
@@ -63,6 +72,7 @@ test("a cancelled delivery can be requested again", async () => {
   expect(await readDelivery(delivery.deliveryId)).toMatchObject({
     status: "unassigned",
     driverId: null,
+    attempts: [{ driverName: "Agus", outcome: "cancelled" }],
   });
 });
 
@@ -78,31 +88,156 @@ test("a cashier corrects the destination", async () => {
   expect(await readDelivery(deliveryId)).toMatchObject({ address: "Jl. Baru 1", lat: -6.2 });
 });
 
-test("a failed delivery can be assigned to the same driver again", async () => {
+test("reassigning a failed delivery keeps the attempt and its reason", async () => {
   const { deliveryId } = await addDelivery(cashier, { driver });
-  await setDeliveryStatus(driver, { deliveryId, status: "failed", reason: "Rumah kosong" });
+  await failDelivery(driver, { deliveryId, reason: "Rumah kosong" });
 
-  await assignDelivery(cashier, { deliveryId, driver: driver.staff });
+  await assignDelivery(cashier, { deliveryId, driverId: driver.userId });
 
-  expect(await readDelivery(deliveryId)).toMatchObject({ status: "assigned", failureReason: null });
+  expect(await readDelivery(deliveryId)).toMatchObject({
+    status: "assigned",
+    attempts: [{ driverName: "Agus", outcome: "failed", reason: "Rumah kosong" }],
+  });
 });
 
 test("reassigning a delivery that is en route restarts it for the new driver", async () => {
   const { deliveryId } = await addDelivery(cashier, { driver });
   const otherDriver = await business.addStaff("driver", { name: "Rudi" });
-  await setDeliveryStatus(driver, { deliveryId, status: "en_route" });
+  await startDelivery(driver, { deliveryId });
 
-  await assignDelivery(cashier, { deliveryId, driver: otherDriver.staff });
+  await assignDelivery(cashier, { deliveryId, driverId: otherDriver.userId });
 
-  expect(await readDelivery(deliveryId)).toMatchObject({ status: "assigned", driverName: "Rudi" });
+  expect(await readDelivery(deliveryId)).toMatchObject({
+    status: "assigned",
+    driverName: "Rudi",
+    attempts: [{ driverName: "Agus", outcome: "reassigned" }],
+  });
+  await expectRejection(finishDelivery(driver, deliveryId), "delivery/reassigned");
 });
 
 test("a drop-off cannot depart before its order is ready", async () => {
   const { deliveryId } = await addDelivery(cashier, { kind: "dropoff", driver });
 
-  await expect(setDeliveryStatus(driver, { deliveryId, status: "en_route" })).rejects.toMatchObject(
-    { code: "delivery/order-not-ready" },
+  await expect(startDelivery(driver, { deliveryId })).rejects.toMatchObject({
+    code: "delivery/order-not-ready",
+  });
+});
+
+test("an order stays ready when the driver who took its bag reports a failure", async () => {
+  const { orderId, deliveryId } = await addDelivery(cashier, {
+    kind: "dropoff",
+    orderStatus: "ready",
+    driver,
+  });
+  await startDelivery(driver, { deliveryId });
+
+  await failDelivery(driver, { deliveryId, reason: "Rumah kosong" });
+
+  expect(await business.read(`orders/${orderId}`)).toMatchObject({
+    status: "ready",
+    hasOpenDelivery: true,
+  });
+});
+
+test.each([
+  ["dropoff", "delivered"],
+  ["pickup", "ready"],
+])("a finished %s leaves a ready order %s, and credits its driver", async (kind, status) => {
+  const { orderId, deliveryId } = await addDelivery(cashier, {
+    kind,
+    orderStatus: "ready",
+    driver,
+  });
+
+  await finishDelivery(driver, deliveryId);
+
+  expect(await business.read(`orders/${orderId}`)).toMatchObject({
+    status,
+    workCredits: { [kind]: { staffName: "Agus", branchId: "tebet" } },
+    hasOpenDelivery: false,
+  });
+});
+
+test.each(["pickup", "dropoff"])(
+  "a %s cannot depart after a handover, even before its trigger",
+  async (kind) => {
+    const { orderId, deliveryId } = await addDelivery(cashier, {
+      kind,
+      orderStatus: "ready",
+      driver,
+    });
+
+    await confirmHandover(cashier, orderId);
+
+    await expectRejection(startDelivery(driver, { deliveryId }), "delivery/order-delivered");
+  },
+);
+
+test("a request stores each kind's slot, and the customer remembers its address and point", async () => {
+  const { orderId, customerId } = await addOrder(cashier);
+  const coordinates = { lat: -6.2, lng: 106.8 };
+  const pickupSlot = { date: "2027-01-10", startHour: 8, endHour: 10 };
+  const request = { ...PICKUP_REQUEST, dropoff: true, coordinates, pickupSlot };
+
+  await createOrderDeliveries(cashier, { orderId, request });
+
+  expect((await readDelivery(`${orderId}-pickup`)).slot).toEqual(pickupSlot);
+  expect((await readDelivery(`${orderId}-dropoff`)).slot).toBeNull();
+  expect(await business.read(`customers/${customerId}`)).toMatchObject({
+    address: ADDRESS,
+    lastDestination: { address: ADDRESS, coordinates },
+  });
+});
+
+test.each([null, "tebet"])("the latest failure of branch %s is listed first", async (branchId) => {
+  const { orderId, deliveryId } = await addDelivery(cashier, { driver });
+  await failDelivery(driver, { deliveryId, reason: "Banjir" });
+
+  const [latestId] = await listFieldValues(
+    queryLatestFailedDeliveries(cashier, { branchId }),
+    "orderId",
   );
+
+  expect(latestId).toBe(orderId);
+});
+
+describe("access", () => {
+  let input;
+  let depokCashier;
+
+  beforeAll(async () => {
+    depokCashier = await business.addStaff("cashier", { branchId: "depok" });
+    input = {
+      ...(await addDelivery(cashier, { driver })),
+      request: PICKUP_REQUEST,
+      address: ADDRESS,
+      driverId: driver.userId,
+    };
+  });
+
+  describe.each([createOrderDeliveries, setDeliveryDestination, assignDelivery, cancelDelivery])(
+    "%p",
+    (command) => {
+      test("is denied to another branch's cashier", async () => {
+        await expectRejection(command(depokCashier, input), "access/branch");
+      });
+
+      test("is denied to a driver", async () => {
+        await expectRejection(command(driver, input), "access/role");
+      });
+    },
+  );
+
+  test("a cashier cannot act for the driver", async () => {
+    await expectRejection(startDelivery(cashier, input), "access/role");
+  });
+
+  test("only a driver can be assigned", async () => {
+    await expectRejection(
+      assignDelivery(cashier, { ...input, driverId: cashier.userId }),
+      "delivery/driver-inactive",
+    );
+  });
 });
 
 describe("with an assigned, an unassigned and a finished delivery", () => {
@@ -118,7 +253,7 @@ describe("with an assigned, an unassigned and a finished delivery", () => {
     assigned = await addDelivery(owner, { driver: assignee });
     unassigned = await addDelivery(owner);
     finished = await addDelivery(owner, { driver: assignee });
-    await completeDelivery(assignee, finished.deliveryId);
+    await finishDelivery(assignee, finished.deliveryId);
   });
 
   test.each([null, "tebet"])(

@@ -1,6 +1,7 @@
-import { createOrderDeliveries } from "../../../data/deliveries/deliveries.js";
+import { assignDelivery, createOrderDeliveries } from "../../../data/deliveries/commands.js";
 import { handOverOrder } from "../../../data/orders/orderUpdates.js";
 import { createTestBusiness } from "../../support/business.js";
+import { finishDelivery } from "../../support/deliveries.js";
 import { addCashSession, addReadyOrder } from "../../support/trading.js";
 
 const DELIVERED = { status: "delivered", didAdvance: true };
@@ -64,11 +65,13 @@ describe.each(["owner", "operator"])("the %s must confirm", (role) => {
   });
 });
 
-test("a finished pickup needs no confirmation", async () => {
+test.each(["owner", "operator"])("the %s need not confirm a finished pickup", async (role) => {
   const orderId = await addOrderWithPickup();
-  await business.seed(`deliveries/${orderId}-pickup`, { status: "done" });
+  const driver = await business.addStaff("driver");
+  await assignDelivery(clients.owner, { deliveryId: `${orderId}-pickup`, driverId: driver.userId });
+  await finishDelivery(driver, `${orderId}-pickup`);
 
-  expect(await handOverOrder(clients.owner, { orderId })).toEqual(DELIVERED);
+  expect(await handOverOrder(clients[role], { orderId })).toEqual(DELIVERED);
 });
 
 test("a confirmed balance is handed over", async () => {

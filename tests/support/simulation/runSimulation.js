@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { RECOVERABLE_COMMANDS } from "../../../data/saves/recoverableCommands.js";
 import { createRandom } from "../../../dev/createRandom.js";
 import { BUSINESSES } from "../../../dev/demoData/catalog.js";
@@ -13,6 +14,7 @@ import { runRetriedOperation } from "./runRetriedOperation.js";
 import { SimulatedDevice } from "./SimulatedDevice.js";
 
 const ROLES = ["owner", "cashier"];
+const IDLE_INTERVAL_MS = 250;
 
 async function sendOperation(device, operation, random, pool) {
   if (!Object.values(RECOVERABLE_COMMANDS).includes(operation.command)) {
@@ -24,9 +26,8 @@ async function sendOperation(device, operation, random, pool) {
   return outcome;
 }
 
-async function runOperation(device, context, pool) {
-  const { command, input, listEffects } = chooseOperation(context);
-  const outcome = await sendOperation(device, { command, input }, context.random, pool);
+async function runOperation(device, { command, input, listEffects }, random, pool) {
+  const outcome = await sendOperation(device, { command, input }, random, pool);
   const { saveId } = input;
   const effects =
     saveId && outcome.status === "confirmed"
@@ -36,8 +37,8 @@ async function runOperation(device, context, pool) {
 }
 
 /**
- * Runs `operationCount` random operations on six concurrent devices in three branches. `seed` fixes
- * each device's random numbers; how the devices interleave varies. Returns
+ * Runs `operationCount` random operations on six concurrent devices in three branches, and a
+ * driver's. `seed` fixes each device's random numbers; how the devices interleave varies. Returns
  * `{ outcomes, records, violations }`. An outcome's `status` is "confirmed", "refused" or "discarded".
  */
 export async function runSimulation({ seed, operationCount }) {
@@ -47,12 +48,14 @@ export async function runSimulation({ seed, operationCount }) {
     {},
     ...(await Promise.all(AREAS.map((area) => area.setUp?.(business)))),
   );
-  const devices = await Promise.all(
+  const clients = await Promise.all(
     branches.flatMap(({ id: branchId }) =>
-      ROLES.map(async (role) => {
-        const client = await business.addStaff(role, { branchId });
-        return new SimulatedDevice(await createProxiedClient(client));
-      }),
+      ROLES.map((role) => business.addStaff(role, { branchId })),
+    ),
+  );
+  const devices = await Promise.all(
+    [...clients, areaFields.driver].map(
+      async (client) => new SimulatedDevice(await createProxiedClient(client)),
     ),
   );
 
@@ -65,11 +68,16 @@ export async function runSimulation({ seed, operationCount }) {
     const random = createRandom(seed * devices.length + index);
     const branch = branches.find(({ id }) => id === client.staff.branchId);
     while (startedCount < operationCount) {
-      startedCount += 1;
       const records = await readView();
       const sessionId = await readOpenSessionId(business, client.userId);
       const context = { ...areaFields, client, random, branch, branches, records, sessionId };
-      outcomes.push(await runOperation(device, context, pool));
+      const operation = startedCount < operationCount && chooseOperation(context);
+      if (operation) {
+        startedCount += 1;
+        outcomes.push(await runOperation(device, operation, random, pool));
+      } else {
+        await delay(IDLE_INTERVAL_MS);
+      }
     }
   }
 

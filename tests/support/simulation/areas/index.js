@@ -2,6 +2,7 @@ import { CASH_AREA } from "./cash.js";
 import { CASH_DROPS_AREA } from "./cashDrops.js";
 import { CORRECTIONS_AREA } from "./corrections.js";
 import { CUSTOMERS_AREA } from "./customers.js";
+import { DRIVER_CASH_AREA } from "./driverCash.js";
 import { EXPENSES_AREA } from "./expenses.js";
 import { ORDERS_AREA } from "./orders.js";
 import { ORDER_STATUS_AREA } from "./orderStatus.js";
@@ -17,6 +18,7 @@ import { TRANSFERS_AREA } from "./transfers.js";
  * - `operations`: a list of `{ command, weight, createInput, listEffects }`. `createInput(context)`
  *   returns nothing when the device sees no record to act on. A command with a save record needs
  *   `listEffects({ saveId, input, result })`: what one confirmed save stores, as `[key, amount]`.
+ * - `driverOperations`: the same for the driver's device, without weights. It runs the first possible one.
  * - `listStoredEffects(records)`: what is stored, in the same form. The sums of each key must agree.
  * - `compareRecords(records)`: its invariants, as `[description, actual, expected]`.
  *
@@ -27,6 +29,7 @@ export const AREAS = [
   CASH_DROPS_AREA,
   CORRECTIONS_AREA,
   CUSTOMERS_AREA,
+  DRIVER_CASH_AREA,
   EXPENSES_AREA,
   ORDERS_AREA,
   ORDER_STATUS_AREA,

@@ -94,13 +94,17 @@ function compareOrders({ orders, payments }) {
     const paidIdr = sumWhere(payments, "amountIdr", { orderId: order.id });
     const payableIdr =
       sumWhere(order.lines, "subtotalIdr", {}) - order.discountIdr - order.redeemedValueIdr;
-    const totalIdr = payableIdr + order.deliveryFeeIdr + order.roundingIdr;
+    const totalIdr = order.isUnweighed ? 0 : payableIdr + order.deliveryFeeIdr + order.roundingIdr;
     const owedIdr = (order.status === "cancelled" ? 0 : totalIdr) - order.writtenOffIdr;
     return [
       [`order ${order.code} paidIdr`, order.paidIdr, paidIdr],
       [`order ${order.code} has a negative paidIdr`, paidIdr < 0, false],
       [`order ${order.code} totalIdr`, order.totalIdr, totalIdr],
-      [`order ${order.code} balanceIdr`, order.balanceIdr, Math.max(owedIdr - paidIdr, 0)],
+      [
+        `order ${order.code} balanceIdr`,
+        order.balanceIdr,
+        Math.max(owedIdr - paidIdr - order.driverHeldIdr, 0),
+      ],
       [`order ${order.code} refundDueIdr`, order.refundDueIdr, Math.max(paidIdr - owedIdr, 0)],
       [
         `order ${order.code} pointsEarned`,

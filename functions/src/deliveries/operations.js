@@ -1,0 +1,9 @@
+export { acceptDriverCash } from "./acceptDriverCash.js";
+export { assignDelivery } from "./assignDelivery.js";
+export { cancelDelivery } from "./cancelDelivery.js";
+export { completeDelivery } from "./completeDelivery.js";
+export { correctDriverCash } from "./correctDriverCash.js";
+export { createOrderDeliveries } from "./createOrderDeliveries.js";
+export { failDelivery } from "./failDelivery.js";
+export { setDeliveryDestination } from "./setDeliveryDestination.js";
+export { startDelivery } from "./startDelivery.js";

@@ -1,0 +1,173 @@
+import {
+  assignDelivery,
+  cancelDelivery,
+  failDelivery,
+  setDeliveryDestination,
+  startDelivery,
+} from "../../../data/deliveries/commands.js";
+import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
+import { createTradingBusiness } from "../../support/corrections.js";
+import { addDelivery, ADDRESS, finishDelivery } from "../../support/deliveries.js";
+import { openScreen } from "../../support/openScreen.js";
+
+let business;
+let cashier;
+let driver;
+
+beforeEach(async () => {
+  business = await createTradingBusiness();
+  ({ cashier } = business);
+  driver = await business.addStaff("driver");
+});
+
+test("a pickup is saved without a weight, and then weighed and paid with its fee", async () => {
+  await openScreen(cashier, "DeliveryList");
+  await press("Jemput baru");
+  await press("Rina Wulandari");
+  await press("Jemput");
+  await fill("Alamat", ADDRESS);
+  await press("Besok");
+  await press("10.00–12.00");
+  await fill("Ongkos antar jemput", "5000");
+  await press("Simpan antar jemput");
+  await expectNoText("Simpan antar jemput");
+  await press("Kiloan");
+  await press("Simpan jemputan");
+  await expectText("Belum ditimbang");
+  const [{ id: orderId }] = await business.list("orders");
+  await business.expectRecord(`deliveries/${orderId}-pickup`, {
+    slot: { startHour: 10, endHour: 12 },
+  });
+
+  await openScreen(cashier, "OrderList");
+  await press("Timbang");
+  await fill("Jumlah Kiloan", "3,5");
+  await press("Lanjut bayar");
+  await press("Terima dan simpan");
+
+  await expectText("Lunas");
+  expect(await business.readOrder(orderId)).toMatchObject({
+    isUnweighed: false,
+    totalIdr: 29500,
+    paidIdr: 29500,
+  });
+});
+
+test("a driver records cash, and the cashier accepts it with a shortfall", async () => {
+  const { orderId, deliveryId } = await addDelivery(cashier, {
+    kind: "dropoff",
+    orderStatus: "ready",
+    driver,
+  });
+  await startDelivery(driver, { deliveryId });
+  await renderApp(driver);
+  await press("Sudah diantar");
+  await press("Ya, sudah diantar");
+  await expectText("Pilih salah satu.");
+  await press("Bayar tunai ke saya");
+  await press("Ya, sudah diantar");
+  await expectText("Tugas tuntas");
+  await expectText("Setor ke kasir");
+
+  await renderApp(cashier);
+  await press("Ada uang di kurir");
+  await press("Terima uang dari Agus");
+  await fill("Uang yang disetor", "20000");
+  await expectText("Kurang Rp4.500");
+  await press("Masukkan ke laci");
+
+  await expectText("Tidak ada uang di kurir");
+  expect(await business.readOrder(orderId)).toMatchObject({ status: "delivered", paidIdr: 24500 });
+  expect(await business.readExpectedCash()).toBe(120000);
+});
+
+test("a cashier corrects the cash that a driver entered", async () => {
+  const { orderId, deliveryId } = await addDelivery(cashier, { driver });
+  await finishDelivery(driver, deliveryId, 24500);
+  await openScreen(cashier, "DeliveryDetail", { deliveryId });
+
+  await press("Koreksi jumlah");
+  await fill("Yang dibayar pelanggan", "0");
+  await fill("Alasan", "Salah pencet");
+  await press("Simpan koreksi");
+
+  await business.expectRecord(`orders/${orderId}`, { driverHeldIdr: 0, balanceIdr: 24500 });
+});
+
+test("giving the bag to a driver assigns the drop-off, and leaves the order ready", async () => {
+  const { orderId, deliveryId } = await addDelivery(cashier, {
+    kind: "dropoff",
+    orderStatus: "ready",
+  });
+  await openScreen(cashier, "OrderDetail", { orderId });
+
+  await press("Serahkan");
+  await press("Dibawa kurir");
+  await press("Agus");
+
+  await business.expectRecord(`deliveries/${deliveryId}`, { status: "assigned" });
+  expect(await business.readOrder(orderId)).toMatchObject({ status: "ready" });
+});
+
+test.each([
+  ["is cleared", [], null],
+  ["stays when confirmed", ["Tetap pakai"], -6.23],
+])("after a change of address, the map point %s", async (_, labels, expectedLat) => {
+  const { deliveryId } = await addDelivery(cashier);
+  await business.seed(`deliveries/${deliveryId}`, { lat: -6.23, lng: 106.85 });
+  await openScreen(cashier, "DeliveryDetail", { deliveryId });
+
+  await press("Ubah alamat atau jadwal");
+  await fill("Alamat", "Jl. Baru 1");
+  for (const label of [...labels, "Simpan perubahan"]) await press(label);
+
+  await business.expectRecord(`deliveries/${deliveryId}`, {
+    address: "Jl. Baru 1",
+    lat: expectedLat,
+  });
+});
+
+test("an edit adds a delivery fee", async () => {
+  const { orderId } = await addDelivery(cashier);
+  await openScreen(cashier, "OrderEdit", { orderId });
+
+  await fill("Ongkos antar jemput", "5000");
+  await fill("Alasan", "Minta dijemput");
+  await press("Simpan perubahan");
+
+  await business.expectRecord(`orders/${orderId}`, { deliveryFeeIdr: 5000, totalIdr: 29500 });
+});
+
+test("the driver is told of a new address, a reassignment and a cancellation", async () => {
+  const [first, second] = [
+    await addDelivery(cashier, { driver }),
+    await addDelivery(cashier, { driver }),
+  ];
+  const otherDriver = await business.addStaff("driver", { name: "Rudi" });
+  await renderApp(driver);
+  await expectText(ADDRESS);
+
+  await setDeliveryDestination(cashier, { ...first, address: "Jl. Baru 1" });
+  await expectText("Alamat atau jadwal berubah");
+  await assignDelivery(cashier, { ...first, driverId: otherDriver.userId });
+  await expectText("Tugas dialihkan ke kurir lain");
+  await cancelDelivery(cashier, second);
+  await expectText("Tugas dibatalkan");
+});
+
+test("the cashier is told of a new failure only", async () => {
+  const [first, second] = [
+    await addDelivery(cashier, { driver }),
+    await addDelivery(cashier, { driver }),
+  ];
+  await failDelivery(driver, { ...first, reason: "Banjir" });
+  const { device } = await renderApp(cashier);
+  await expectText("Rina Wulandari · Banjir");
+
+  await failDelivery(driver, { ...second, reason: "Rumah kosong" });
+
+  await expectText("Beberapa antar jemput gagal");
+  expect(device.pushService.log).toEqual([
+    { title: "Penjemputan gagal", body: "Rina Wulandari · Rumah kosong" },
+  ]);
+});
