@@ -1,7 +1,7 @@
 import { DomainError } from "../../domain/DomainError.js";
 import { findSaveInScopes } from "../../domain/saves/pendingSave.js";
-import { parseSaveResult } from "../../domain/saves/saveRecord.js";
 import { createDocumentId } from "../references.js";
+import { discardSave, readSave } from "./commands.js";
 import { PendingSaveStorage } from "./PendingSaveStorage.js";
 import { deletePhotoFiles, readPhotoFiles, writePhotoFiles } from "./photoFiles.js";
 import {
@@ -9,7 +9,6 @@ import {
   getOperationName,
   RECOVERABLE_COMMANDS,
 } from "./recoverableCommands.js";
-import { discardSave, readSave } from "./saveRecords.js";
 
 /**
  * One device's saves that have no definite answer yet. A pending save is
@@ -76,7 +75,7 @@ export class PendingSaveStore {
   /** Asks the server whether the save is stored. It never sends the save. */
   async check(client, saveId) {
     const save = this.getPendingSave(client, saveId);
-    await this.applySaveRecord(client, save, await readSave(client, save));
+    await this.applyOutcome(client, save, await readSave(client, save));
   }
 
   /** Checks every unresolved save and sends every unsent follow-up. A failure changes nothing. */
@@ -102,9 +101,9 @@ export class PendingSaveStore {
   async discard(client, saveId) {
     const save = this.getPendingSave(client, saveId);
     try {
-      const saveRecord = await discardSave(client, save);
-      await this.applySaveRecord(client, save, saveRecord);
-      return { status: saveRecord.status };
+      const outcome = await discardSave(client, save);
+      await this.applyOutcome(client, save, outcome);
+      return { status: outcome.status };
     } catch (error) {
       if (error.mayHaveCommitted) await this.setStatus(client, saveId, "unconfirmed");
       throw error;
@@ -172,11 +171,10 @@ export class PendingSaveStore {
     }
   }
 
-  applySaveRecord(client, save, saveRecord) {
-    if (!saveRecord) return this.setStatus(client, save.saveId, "unsent");
-    if (saveRecord.status === "discarded") return this.removeSave(client, save);
-    const result = parseSaveResult(saveRecord);
-    return this.completeSave(client, save.saveId, result, { isAcknowledged: false });
+  applyOutcome(client, save, outcome) {
+    if (!outcome) return this.setStatus(client, save.saveId, "unsent");
+    if (outcome.status === "discarded") return this.removeSave(client, save);
+    return this.completeSave(client, save.saveId, outcome.result, { isAcknowledged: false });
   }
 
   /** Records `result` and queues the follow-ups in one write, so that a restart loses neither. */

@@ -1,5 +1,5 @@
 // Converts the `interruptedSaves` store of version 1.0 to pending saves. Its commits created no save
-// record, so each pending save has a `recordPath`, whose existence shows that it is stored.
+// record, so each pending save has the `collectionName` in which its id shows that it is stored.
 import { calculateOrderPricing } from "../../domain/orders/orderPricing.js";
 import { allocatePayment } from "../../domain/payments/payment.js";
 import { getOrderScope } from "../../domain/saves/pendingSave.js";
@@ -11,7 +11,7 @@ function createSave(saveId, operation, collectionName, { input, ...fields }) {
     saveId,
     operation,
     input: { ...input, saveId },
-    recordPath: `${collectionName}/${saveId}`,
+    collectionName,
     status: "unconfirmed",
     scopes: input.orderId ? [getOrderScope(input.orderId)] : [operation],
     followUps: [],

@@ -33,19 +33,25 @@ export function createSaveFields({ userId, operation, input, result = null, crea
   };
 }
 
-export function createDiscardedSaveFields({ userId, operation, input, createdAt }) {
-  return { ...createSaveFields({ userId, operation, input, createdAt }), status: "discarded" };
+export function createDiscardedSaveFields({ userId, operation, createdAt }) {
+  return {
+    ...createSaveFields({ userId, operation, input: null, createdAt }),
+    status: "discarded",
+  };
 }
 
 export function parseSaveResult(save) {
   return JSON.parse(save.result);
 }
 
+export function assertSaveAuthor(save, userId) {
+  if (save.userId === userId) return;
+  throw new DomainError("access/denied", `save ${save.id} does not belong to userId ${userId}`);
+}
+
 /** Returns the result for a request that repeats `save`, or throws if the request must not succeed. */
 export function getStoredResult(save, { userId, operation, input }) {
-  if (save.userId !== userId) {
-    throw new DomainError("access/denied", `save ${save.id} does not belong to userId ${userId}`);
-  }
+  assertSaveAuthor(save, userId);
   if (save.status === "discarded") {
     throw new DomainError("save/discarded", `save ${save.id} was discarded`);
   }

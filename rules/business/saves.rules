@@ -5,7 +5,7 @@ match /saves/{saveId} {
       && isUser(save.userId)
       && isName(save.operation)
       && isText(save.inputHash, 8)
-      && save.status in ['stored', 'discarded']
+      && save.status == 'stored'
       && isText(save.result, 2000)
       && save.createdAt == request.time;
   }

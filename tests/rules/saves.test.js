@@ -53,7 +53,7 @@ test.each(["inactiveCashier", "otherBusinessOwner", "signedOut"])(
 
 test.each([
   ["another userId", { userId: "other-user" }],
-  ["an unknown status", { status: "sending" }],
+  ["a status that only the server writes", { status: "discarded" }],
   ["an unknown field", { amountIdr: 1 }],
   ["a long operation", { operation: "x".repeat(81) }],
   ["a long inputHash", { inputHash: "123456789" }],

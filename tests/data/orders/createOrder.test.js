@@ -1,5 +1,5 @@
 import { createOrder } from "../../../data/orders/commands.js";
-import { discardSave } from "../../../data/saves/saveRecords.js";
+import { discardSave } from "../../../data/saves/commands.js";
 import { HOUR_MS } from "../../../domain/duration.js";
 import { createTestBusiness } from "../../support/business.js";
 import { expectRejection } from "../../support/errors.js";
@@ -214,7 +214,7 @@ describe("a refused order", () => {
 
   test("arrives after its save was discarded", async () => {
     const input = createOrderInput({ customerId });
-    await discardSave(cashier, { operation: "createOrder", input });
+    await discardSave(cashier, { operation: "createOrder", saveId: input.saveId });
 
     await expectRejection(createOrder(cashier, input), "save/discarded");
   });

@@ -1,6 +1,7 @@
 import { recordExpense } from "../../../data/expenses/commands.js";
 import { createOrder } from "../../../data/orders/commands.js";
 import { addOrderPhotos } from "../../../data/orders/orderWorkflows.js";
+import { discardSave, readSave } from "../../../data/saves/commands.js";
 import { PendingSaveStore } from "../../../data/saves/PendingSaveStore.js";
 import { createTestBusiness } from "../../support/business.js";
 import { expectRejection } from "../../support/errors.js";
@@ -61,7 +62,7 @@ describe.each([
     expect(store.getPendingSaves(client)).toMatchObject([{ saveId: "first", status: "stored" }]);
   });
 
-  test("a second entry is refused", async () => {
+  test("a second entry is rejected", async () => {
     const store = new PendingSaveStore(deviceStorage);
 
     await expectRejection(store.submit(client, command, input), "save/unresolved");
@@ -95,6 +96,36 @@ describe.each([
   });
 });
 
+describe("while the SDK's own commit hangs", () => {
+  let request;
+  let store;
+
+  beforeEach(async () => {
+    request = await startSave(recordExpense, EXPENSE);
+    store = new PendingSaveStore(deviceStorage);
+    await store.load(killedClient);
+  });
+
+  test("a check finds the stored save", async () => {
+    await request.deliver();
+
+    await store.check(killedClient, "first");
+
+    expect(store.getPendingSaves(killedClient)).toMatchObject([{ status: "stored" }]);
+  });
+
+  test("the save can be discarded", async () => {
+    expect(await store.discard(killedClient, "first")).toEqual({ status: "discarded" });
+  });
+});
+
+test.each([readSave, discardSave])("%p denies another user's save", async (command) => {
+  await recordExpense(client, { ...EXPENSE, saveId: "first" });
+  const save = { saveId: "first", operation: "recordExpense" };
+
+  await expectRejection(command(await business.addStaff("cashier"), save), "access/denied");
+});
+
 test("an answered save leaves no pending save and no file", async () => {
   await new PendingSaveStore(deviceStorage).submit(client, recordExpense, {
     ...EXPENSE,
@@ -107,7 +138,7 @@ test("an answered save leaves no pending save and no file", async () => {
   expect(deviceStorage.files.listFileNames()).toEqual([]);
 });
 
-test("a refused save is not pending", async () => {
+test("a rejected save is not pending", async () => {
   const store = new PendingSaveStore(deviceStorage);
 
   await expectRejection(
