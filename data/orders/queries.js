@@ -34,10 +34,12 @@ export function queryWorkers(client, { branchId }) {
   );
 }
 
+/** Open orders load first, because "cancelled" and "delivered" sort before every other status. */
 export function queryOrdersBySearchToken(client, searchToken) {
   return query(
     getBusinessCollection(client, "orders"),
     ...whereSearchToken(searchToken),
+    orderBy("status", "desc"),
     orderBy("createdAt", "desc"),
   );
 }

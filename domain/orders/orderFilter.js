@@ -70,7 +70,11 @@ export function meetsAgeThreshold(order, { filter, uncollectedDayCount, timeZone
   return true;
 }
 
+/** Lists the open orders newest first, so that an advance moves no row, and then the closed ones. */
 export function sortOpenOrdersFirst(orders) {
   const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
-  return [...orders.filter(isOpen), ...orders.filter((order) => !isOpen(order))];
+  const openOrders = orders
+    .filter(isOpen)
+    .sort((first, second) => second.createdAt - first.createdAt);
+  return [...openOrders, ...orders.filter((order) => !isOpen(order))];
 }

@@ -29,10 +29,7 @@ export function useOrders(filters) {
   return { ...result, data, hasMore: false, loadMore: undefined };
 }
 
-/**
- * Searches every branch by name, phone or code. Matches load newest first, and the open ones among
- * them are listed first. Returns null for blank `text`.
- */
+/** Searches every branch by name, phone or code, open orders first. Returns null for blank `text`. */
 export function useOrderSearch(text) {
   const result = useSearchQuery(
     "orderSearch",

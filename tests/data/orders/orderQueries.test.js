@@ -4,6 +4,7 @@ import {
   queryWorkers,
 } from "../../../data/orders/queries.js";
 import { subscribeToPages } from "../../../data/subscriptions.js";
+import { OPEN_STATUSES, ORDER_STATUSES } from "../../../domain/orders/orderStatus.js";
 import { toSearchToken } from "../../../domain/search.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { seedDocuments } from "../../support/database.js";
@@ -76,6 +77,22 @@ test.each([
   const orderQuery = queryOrdersBySearchToken(owner, toSearchToken(text));
 
   expect(await listFieldValues(orderQuery, "code")).toEqual(expected);
+});
+
+test("a search loads every open order before the newer closed ones", async () => {
+  const business = await createTestBusiness();
+  const entries = ORDER_STATUSES.map((status, index) => [
+    `${business.path}/orders/${status}`,
+    { status, searchTokens: ["rina"], createdAt: new Date(index) },
+  ]);
+  await seedDocuments(Object.fromEntries(entries));
+
+  const statuses = await listFieldValues(
+    queryOrdersBySearchToken(business.owner, "rina"),
+    "status",
+  );
+
+  expect(statuses.slice(OPEN_STATUSES.length)).toEqual(["delivered", "cancelled"]);
 });
 
 test.each([
