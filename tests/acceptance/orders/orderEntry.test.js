@@ -203,22 +203,41 @@ test("moving the order to another branch applies that branch's prices", async ()
   await expectSavedOrder({ code: "DPK-0001", totalIdr: 21000 });
 });
 
-test("a failed photo upload keeps the order and can be retried", async () => {
-  jest.spyOn(orderUpdates, "addOrderPhoto").mockRejectedValueOnce({ code: "unavailable" });
-  await startOrder();
-  await press("Foto kondisi");
-  await press("Tambah foto");
-  await press("Ambil foto");
-  await findLabel("Lihat foto 1");
-  await press("Selesai");
-  await expectText("1 foto");
+describe("a failed photo upload", () => {
+  let device;
 
-  await saveUnpaidOrder();
-  await expectText("Foto belum tersimpan");
-  await expectSavedOrder({ photoPaths: [] });
-  await press("Coba lagi");
+  beforeEach(async () => {
+    jest.spyOn(orderUpdates, "addOrderPhoto").mockRejectedValueOnce({ code: "unavailable" });
+    ({ device } = await startOrder());
+    await press("Foto kondisi");
+    await press("Tambah foto");
+    await press("Ambil foto");
+    await findLabel("Lihat foto 1");
+    await press("Selesai");
+    await expectText("1 foto");
 
-  await expectSavedOrder({ photoPaths: [expect.stringContaining("/photos/")] });
+    await saveUnpaidOrder();
+    await expectText("Foto belum tersimpan");
+  });
+
+  test("keeps the order and can be retried", async () => {
+    await expectSavedOrder({ photoPaths: [] });
+    await press("Coba lagi");
+
+    await expectSavedOrder({ photoPaths: [expect.stringContaining("/photos/")] });
+  });
+
+  test("can be discarded, which deletes the photo's file and keeps the order", async () => {
+    expect(device.files.listFileNames()).toHaveLength(1);
+
+    await press("Buang");
+    await expectText("Fotonya dihapus dari ponsel ini. Pesanan TBT-0001 tetap tersimpan.");
+    await press("Buang");
+
+    await expectNoText("Foto belum tersimpan");
+    await waitUntil(() => expect(device.files.listFileNames()).toEqual([]));
+    await expectSavedOrder({ photoPaths: [] });
+  });
 });
 
 test("leaving a filled order asks before discarding it", async () => {

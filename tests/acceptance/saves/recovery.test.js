@@ -1,13 +1,17 @@
 import { screen } from "@testing-library/react-native";
+import { setLineQuantity } from "../../../domain/marketplace/cart.js";
+import { updateCart } from "../../../hooks/marketplace/useCartStore.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createTestCommunity, TWO_OVERDUE_MONTHS } from "../../support/community.js";
+import { readDocument } from "../../support/database.js";
 import {
   disconnectDuringSave,
   killAppDuringSave,
   renderProxiedApp,
   setNetworkOnline,
 } from "../../support/interruptions.js";
+import { addProduct, createSeller } from "../../support/marketplace.js";
 import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -150,6 +154,19 @@ test("a dues payment whose response was lost is announced when its form is reope
 
   await expectText("Isian ini sudah tercatat");
   expect(await community.list("payments")).toMatchObject([{ amountIdr: 50000 }]);
+});
+
+test("a checkout that was stored while the app was killed leaves the cart", async () => {
+  const product = await readDocument(`products/${await addProduct(await createSeller())}`);
+  updateCart(business.owner.userId, (lines) => setLineQuantity(lines, product, 2));
+  const app = await openProxiedRoute(business.owner, "Cart");
+  await press("Lanjut bayar ke Kenanga Laundry");
+  await fill("Nomor HP penerima", "0812 0000 0142");
+  await killAppDuringSave(app, "Bayar Rp170.000", { isCommitted: true });
+
+  await (await renderApp(business.owner)).openRoute("Cart");
+
+  await expectText("Keranjang masih kosong");
 });
 
 test("an expense that did not reach the server can be discarded and edited in its form", async () => {

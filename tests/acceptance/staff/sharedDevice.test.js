@@ -24,7 +24,7 @@ import {
   waitForLaterAuthTime,
 } from "../../support/sharedDevices.js";
 import { createSharedDevice, enterPin } from "../../support/sharedDeviceScreens.js";
-import { addCashSession } from "../../support/trading.js";
+import { addCashSession, addCustomer } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 const STAFF_LIST_TITLE = "Siapa yang bertugas?";
@@ -51,6 +51,17 @@ async function renderSignedInDevice() {
   const app = await renderApp(null, { device });
   await startWork("Wati");
   return app;
+}
+
+async function addPinSession() {
+  const client = await createPinClient(credential, staffId);
+  return addCashSession({ ...client, staff: await business.read(`staff/${staffId}`) });
+}
+
+/** Moves the clock past the device's idle time, and returns its spy. */
+function skipIdleTime() {
+  const getRealTime = Date.now;
+  return jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 5 * 60_000);
 }
 
 test("an owner adds staff and shares the phone, and the first PIN of the day clocks in", async () => {
@@ -102,8 +113,7 @@ test("a switch leaves nothing of the previous user, and applies the next one's r
 
 test("a pending save waits for its author while a colleague uses the device", async () => {
   await addPinStaff(business, { name: "Sari" });
-  const author = await createPinClient(credential, staffId);
-  await addCashSession({ ...author, staff: await business.read(`staff/${staffId}`) });
+  await addPinSession();
   const app = await renderProxiedApp(null, { device });
   await enterPin("Wati");
   await app.openRoute("CashSession");
@@ -121,11 +131,42 @@ test("a pending save waits for its author while a colleague uses the device", as
   await expectText("Belum tersimpan");
 });
 
+test("a half-filled order waits for its author while a colleague uses the device", async () => {
+  await addPinStaff(business, { name: "Sari" });
+  const customerId = await addCustomer(business.owner);
+  const { openRoute } = await renderSignedInDevice();
+  await openRoute("NewOrder", { customerId });
+  await press("Kiloan");
+  await fill("Jumlah Kiloan", "3,5");
+
+  const clock = skipIdleTime();
+  await expectText(STAFF_LIST_TITLE);
+  clock.mockRestore();
+  await startWork("Sari");
+  await expectNoText("Rina Wulandari");
+  await press("Ganti petugas");
+  await enterPin("Wati");
+
+  await expectText("Ini pesanan Anda yang tadi belum disimpan.");
+  expect(await findLabel("Jumlah Kiloan")).toHaveDisplayValue("3,5");
+});
+
+test("a cashier who has closed their session hands the device to the next shift", async () => {
+  const sessionId = await addPinSession();
+  const { openRoute } = await renderSignedInDevice();
+  await openRoute("CloseCashSession", { sessionId });
+  await fill("Hasil hitung", "100000");
+  await press("Tutup kasir");
+
+  await press("Serahkan ke petugas berikutnya");
+
+  await expectText(STAFF_LIST_TITLE);
+});
+
 test("the device returns to the staff list after its idle time", async () => {
   await renderSignedInDevice();
-  const getRealTime = Date.now;
 
-  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 5 * 60_000);
+  skipIdleTime();
 
   await expectText(STAFF_LIST_TITLE);
 });
