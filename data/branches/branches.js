@@ -1,10 +1,7 @@
 import { serverTimestamp } from "firebase/firestore";
-import {
-  assertBranchUnchanged,
-  branchSchema,
-  toBranchFields,
-} from "../../domain/branches/branch.js";
+import { branchSchema, toBranchFields } from "../../domain/branches/branch.js";
 import { DomainError } from "../../domain/DomainError.js";
+import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../domain/idempotency.js";
 import { assertUniqueName } from "../../domain/uniqueName.js";
@@ -12,7 +9,7 @@ import { getBusinessCollection, getBusinessDocument } from "../references.js";
 import { runLockedSave } from "../runLockedSave.js";
 
 /** Creates the branch `branchId`, or updates all but its codePrefix and timeZone when it exists. */
-export async function saveBranch(client, { branchId, expectedBranch, ...input }) {
+export async function saveBranch(client, { branchId, expectedRecord, ...input }) {
   const { codePrefix, timeZone, ...settings } = toBranchFields(parseInput(branchSchema, input));
   const reference = getBusinessDocument(client, "branches", branchId);
   const lock = { lockId: "branches", query: getBusinessCollection(client, "branches") };
@@ -24,7 +21,7 @@ export async function saveBranch(client, { branchId, expectedBranch, ...input })
     assertUniqueName(settings.name, takenNames, "branch/name-taken");
     if (branch) {
       assertSameInput(branch, { codePrefix, timeZone });
-      if (expectedBranch) assertBranchUnchanged(branch, expectedBranch, settings);
+      assertExpectedRecord(branch, expectedRecord, settings);
       transaction.update(reference, settings);
       return;
     }

@@ -6,6 +6,7 @@ import {
   customerSchema,
 } from "../../domain/customers/customer.js";
 import { DomainError } from "../../domain/DomainError.js";
+import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { callOperation } from "../callOperation.js";
 import { getBusinessDocument } from "../references.js";
@@ -56,12 +57,13 @@ export async function createCustomer(client, { customerId, ...input }) {
   });
 }
 
-export async function updateCustomer(client, { customerId, ...input }) {
+export async function updateCustomer(client, { customerId, expectedRecord, ...input }) {
   const profile = parseInput(customerSchema, input);
   const references = getReferences(client, customerId, profile.phone);
 
   return runSave(client, references, (transaction, { customer, phoneLookup }) => {
     assertCustomerUsable(customer, customerId);
+    assertExpectedRecord(customer, expectedRecord, profile);
     if (phoneLookup && phoneLookup.customerId !== customerId) {
       throw new DomainError(
         "customer/phone-taken",

@@ -1,4 +1,6 @@
 import { limit, orderBy, query, serverTimestamp } from "firebase/firestore";
+import { DomainError } from "../../domain/DomainError.js";
+import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { MAX_REWARD_COUNT, rewardSchema } from "../../domain/loyalty/reward.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
@@ -17,14 +19,20 @@ export function queryRewards(client) {
 }
 
 /** Creates the reward `rewardId`, or updates it when it exists. */
-export function saveReward(client, { rewardId, ...input }) {
+export function saveReward(client, { rewardId, expectedRecord, ...input }) {
   const reference = getRewardReference(client, rewardId);
 
   return runSave(client, { reward: reference }, (transaction, { reward }) => {
     const terms = parseInput(rewardSchema, input);
     const { businessId } = client;
-    if (reward) transaction.update(reference, terms);
-    else transaction.set(reference, { ...terms, businessId, createdAt: serverTimestamp() });
+    if (reward) {
+      assertExpectedRecord(reward, expectedRecord, terms);
+      transaction.update(reference, terms);
+    } else if (expectedRecord) {
+      throw new DomainError("points/reward-not-found", `rewardId ${rewardId} was deleted`);
+    } else {
+      transaction.set(reference, { ...terms, businessId, createdAt: serverTimestamp() });
+    }
   });
 }
 

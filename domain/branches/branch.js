@@ -8,7 +8,6 @@ import {
   optionalPhoneSchema,
   timeZoneSchema,
 } from "../fieldSchemas.js";
-import { isDeepEqual } from "../idempotency.js";
 import { normalizeCode, normalizeText } from "../text.js";
 import { openingHoursSchema } from "./openingHours.js";
 import { qrisSchema } from "./qris.js";
@@ -75,17 +74,4 @@ export const branchSchema = branchIdentitySchema.extend({
 /** Converts the output of `branchSchema` to a Branch's fields. */
 export function toBranchFields({ location, ...fields }) {
   return { ...fields, lat: location?.lat ?? null, lng: location?.lng ?? null };
-}
-
-/**
- * Throws when the stored `branch` differs from `expectedBranch`, which its form opened with. A branch
- * that already has `settings` is a repeat of this save, and no conflict.
- */
-export function assertBranchUnchanged(branch, expectedBranch, settings) {
-  const matchesBranch = (record) =>
-    Object.keys(settings).every((field) => isDeepEqual(branch[field], record[field]));
-  if (matchesBranch(expectedBranch) || matchesBranch(settings)) return;
-  throw new DomainError("branch/changed", `branch ${branch.id} differs from expectedBranch`, {
-    branch,
-  });
 }

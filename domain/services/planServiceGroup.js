@@ -1,7 +1,7 @@
 // Each planner takes `catalog`, every stored service, and returns the services to write.
 import { DomainError } from "../DomainError.js";
+import { assertExpectedRecord } from "../expectedRecord.js";
 import { parseInput } from "../fieldSchemas.js";
-import { isDeepEqual } from "../idempotency.js";
 import { assertUniqueName, isSameName } from "../uniqueName.js";
 import { createServices, MAX_SERVICE_COUNT, serviceGroupSchema } from "./service.js";
 import { getGroupTerms, getNextFavoriteRank, groupServices } from "./serviceGroups.js";
@@ -25,15 +25,10 @@ function assertFitsCatalog(services, catalog) {
   }
 }
 
-/** A group that already has `newTerms` is a repeat of this save, and no conflict. */
-function assertUnchanged(savedServices, expectedTerms, newTerms) {
+function getSavedTerms(savedServices) {
   const activeServices = savedServices.filter(({ archived }) => !archived);
   const [group] = groupServices(activeServices.length > 0 ? activeServices : savedServices);
-  const terms = getGroupTerms(group);
-  if (isDeepEqual(terms, expectedTerms) || isDeepEqual(terms, newTerms)) return;
-  throw new DomainError("service/changed", `group ${group.id} differs from expectedTerms`, {
-    terms,
-  });
+  return getGroupTerms(group);
 }
 
 /**
@@ -43,7 +38,7 @@ function assertUnchanged(savedServices, expectedTerms, newTerms) {
 export function planServiceGroup(catalog, { groupId, expectedTerms, ...input }) {
   const terms = parseInput(serviceGroupSchema, input);
   const savedServices = catalog.filter((service) => service.groupId === groupId);
-  if (expectedTerms) assertUnchanged(savedServices, expectedTerms, terms);
+  if (expectedTerms) assertExpectedRecord(getSavedTerms(savedServices), expectedTerms, terms);
 
   const findSpeed = (services, { speed }) => services.find((service) => service.speed === speed);
   const services = createServices(terms, {

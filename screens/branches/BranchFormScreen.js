@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
@@ -10,6 +9,7 @@ import { formatTimeOfDay } from "../../domain/branches/openingHours.js";
 import { getCoordinates } from "../../domain/coordinates.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -53,16 +53,12 @@ export default function BranchFormScreen({ navigation, route }) {
   const { branches, getBranch } = useSession();
   const branch = getBranch(route.params?.branchId);
   const newBranchId = useDocumentId();
-  const [expectedBranch, setExpectedBranch] = useState(branch);
   const form = useSchemaForm(branchSchema, branch ? toFormValues(branch) : BLANK_BRANCH);
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(branch, form, toFormValues);
   const mutation = useMutation(saveBranch, {
     successMessage: t("branches.saved"),
     onSuccess: () => navigation.goBack(),
-    onError({ code, details }) {
-      if (code !== "branch/changed") return;
-      setExpectedBranch(details.branch);
-      form.reset(toFormValues(details.branch));
-    },
+    onError: showStoredRecord,
   });
   const takenPrefixes = branches
     .filter(({ id }) => id !== newBranchId)
@@ -75,7 +71,7 @@ export default function BranchFormScreen({ navigation, route }) {
       mutation={mutation}
       submitLabel={t("branches.save")}
       onSubmit={(values) =>
-        mutation.run({ branchId: branch?.id ?? newBranchId, expectedBranch, ...values })
+        mutation.run({ branchId: branch?.id ?? newBranchId, expectedRecord, ...values })
       }
     >
       {branch ? (

@@ -8,6 +8,7 @@ import { customerSchema } from "../../domain/customers/customer.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { parseSearchWords } from "../../domain/search.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { showToast } from "../../hooks/useToastStore.js";
@@ -32,6 +33,7 @@ export default function CustomerFormSheet({ customer, initialText = "", onSaved,
   const newCustomerId = useDocumentId();
   const defaultValues = getDefaultValues(customer, initialText);
   const form = useSchemaForm(customerSchema, defaultValues);
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(customer, form, getDefaultValues);
   const [namesakeCheck, setNamesakeCheck] = useState(null);
   const createMutation = useMutation(createDistinctCustomer, {
     onSuccess({ namesakes, customerId, isExisting }, input) {
@@ -48,12 +50,13 @@ export default function CustomerFormSheet({ customer, initialText = "", onSaved,
   const updateMutation = useMutation(updateCustomer, {
     successMessage: t("customers.saved"),
     onSuccess: (_, { customerId }) => onSaved(customerId),
+    onError: showStoredRecord,
   });
   const isUpdating = Boolean(customer || updateMutation.isPending || updateMutation.error);
 
   function saveProfile(profile) {
     if (customer) {
-      updateMutation.run({ customerId: customer.id, ...profile });
+      updateMutation.run({ customerId: customer.id, expectedRecord, ...profile });
     } else {
       updateMutation.reset();
       createMutation.run({ customerId: newCustomerId, ...profile });

@@ -6,23 +6,32 @@ import FormSheet from "../../components/FormSheet.js";
 import SwitchField from "../../components/SwitchField.js";
 import { savePointsRate } from "../../data/loyalty/pointsRate.js";
 import { pointsRateSchema, toIdrPerPoint } from "../../domain/loyalty/pointsRate.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import PointsExample from "./PointsExample.js";
 
 const RATE_PRESETS = [50, 100, 1000, 10000].map((amountIdr) => ({ amountIdr }));
 
+function toFormValues({ pointsPerIdr }) {
+  const isEnabled = pointsPerIdr > 0;
+  return { isEnabled, idrPerPoint: isEnabled ? toIdrPerPoint(pointsPerIdr) : "" };
+}
+
 export default function PointsRateSheet({ pointsPerIdr, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(pointsRateSchema, {
-    isEnabled: pointsPerIdr > 0,
-    idrPerPoint: pointsPerIdr > 0 ? toIdrPerPoint(pointsPerIdr) : "",
-  });
+  const form = useSchemaForm(pointsRateSchema, toFormValues({ pointsPerIdr }));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(
+    { pointsPerIdr },
+    form,
+    toFormValues,
+  );
   const values = useWatch({ control: form.control });
   const draftRate = pointsRateSchema.safeParse(values).data?.pointsPerIdr;
   const mutation = useMutation(savePointsRate, {
     successMessage: t("loyalty.rateSaved"),
     onSuccess: onClose,
+    onError: showStoredRecord,
   });
 
   return (
@@ -31,6 +40,7 @@ export default function PointsRateSheet({ pointsPerIdr, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("loyalty.saveRate")}
+      onSubmit={(rate) => mutation.run({ ...rate, expectedRecord })}
       onClose={onClose}
     >
       <FormField

@@ -7,6 +7,7 @@ import { saveReward } from "../../data/loyalty/rewards.js";
 import { toIdrPerPoint } from "../../domain/loyalty/pointsRate.js";
 import { rewardSchema } from "../../domain/loyalty/reward.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -19,10 +20,12 @@ export default function RewardFormSheet({ reward, onClose }) {
   const { pointsPerIdr } = useSession().business;
   const newRewardId = useDocumentId();
   const form = useSchemaForm(rewardSchema, reward ?? BLANK_REWARD);
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(reward, form, (terms) => terms);
   const costText = useWatch({ control: form.control, name: "costPoints" });
   const mutation = useMutation(saveReward, {
     successMessage: t("rewards.saved"),
     onSuccess: onClose,
+    onError: showStoredRecord,
   });
 
   function getCostHint() {
@@ -38,7 +41,9 @@ export default function RewardFormSheet({ reward, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("rewards.save")}
-      onSubmit={(terms) => mutation.run({ rewardId: reward?.id ?? newRewardId, ...terms })}
+      onSubmit={(terms) =>
+        mutation.run({ rewardId: reward?.id ?? newRewardId, expectedRecord, ...terms })
+      }
       onClose={onClose}
     >
       <FormField

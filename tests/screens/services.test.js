@@ -3,7 +3,7 @@ import { SERVICES } from "../../dev/demoData/catalog.js";
 import { expectNoText, expectText, fill, findLabel, press } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
 import { openScreen } from "../support/openScreen.js";
-import { readDocument } from "../support/database.js";
+import { readDocument, seedDocuments } from "../support/database.js";
 
 let business;
 
@@ -150,5 +150,24 @@ test("the owner sets the rounding and the discount limit", async () => {
   expect(await readDocument(business.path)).toMatchObject({
     rounding: { stepIdr: 500, mode: "nearest" },
     maxDiscountPercent: 12.5,
+  });
+});
+
+test("the rounding form shows another device's change instead of overwriting it", async () => {
+  await openServiceList();
+  await pressMenuItem("Pembulatan dan diskon");
+  await press("Rp500");
+  await seedDocuments({ [business.path]: { maxDiscountPercent: 10 } });
+
+  await press("Simpan pengaturan");
+  await expectText(/^Data ini baru saja diubah di perangkat lain/);
+  expect(await findLabel("Batas diskon kasir")).toHaveDisplayValue("10");
+  await press("Rp500");
+  await press("Simpan pengaturan");
+
+  await expectText("Pengaturan tersimpan");
+  expect(await readDocument(business.path)).toMatchObject({
+    rounding: { stepIdr: 500 },
+    maxDiscountPercent: 10,
   });
 });

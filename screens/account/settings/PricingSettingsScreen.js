@@ -16,6 +16,7 @@ import {
   ROUNDING_STEPS_IDR,
 } from "../../../domain/orders/rounding.js";
 import { formatDecimal } from "../../../domain/quantity.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
@@ -32,11 +33,14 @@ function toFormValues({ rounding, maxDiscountPercent }) {
 
 export default function PricingSettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(pricingSettingsSchema, toFormValues(useSession().business));
+  const { business } = useSession();
+  const form = useSchemaForm(pricingSettingsSchema, toFormValues(business));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(business, form, toFormValues);
   const [stepIdr, mode] = useWatch({ control: form.control, name: ["stepIdr", "mode"] });
   const mutation = useMutation(savePricingSettings, {
     successMessage: t("pricingSettings.saved"),
     onSuccess: () => navigation.goBack(),
+    onError: showStoredRecord,
   });
   const stepOptions = [
     { value: null, label: t("pricingSettings.noRounding") },
@@ -54,6 +58,7 @@ export default function PricingSettingsScreen({ navigation }) {
       form={form}
       mutation={mutation}
       submitLabel={t("pricingSettings.save")}
+      onSubmit={(values) => mutation.run({ ...values, expectedRecord })}
     >
       <FormField
         form={form}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Column from "../../../components/Column.js";
@@ -15,6 +14,7 @@ import { SERVICE_UNITS, UNIT_SYMBOLS } from "../../../domain/quantity.js";
 import { SERVICE_CATEGORIES, serviceGroupSchema } from "../../../domain/services/service.js";
 import { getGroupTerms } from "../../../domain/services/serviceGroups.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
@@ -32,25 +32,24 @@ export default function ServiceForm({ group, template }) {
   const navigation = useNavigation();
   const { branches } = useSession();
   const newGroupId = useDocumentId();
-  const [expectedTerms, setExpectedTerms] = useState(group && getGroupTerms(group));
+  const savedTerms = group && getGroupTerms(group);
   const copiedTerms = template && {
     ...getGroupTerms(template),
     name: t("services.copyName", { name: template.name }),
   };
   const form = useSchemaForm(
     serviceGroupSchema,
-    toFormValues(expectedTerms ?? copiedTerms ?? BLANK_TERMS, branches),
+    toFormValues(savedTerms ?? copiedTerms ?? BLANK_TERMS, branches),
   );
   const unitSymbol = UNIT_SYMBOLS[useWatch({ control: form.control, name: "unit" })];
   const speedArray = useFieldArray({ control: form.control, name: "speeds" });
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(savedTerms, form, (terms) =>
+    toFormValues(terms, branches),
+  );
   const mutation = useMutation(saveServiceGroup, {
     successMessage: t("services.saved"),
     onSuccess: () => navigation.goBack(),
-    onError({ code, details }) {
-      if (code !== "service/changed") return;
-      setExpectedTerms(details.terms);
-      form.reset(toFormValues(details.terms, branches));
-    },
+    onError: showStoredRecord,
   });
   useSuggestedTerms(form, { isEnabled: !group });
 
@@ -66,7 +65,7 @@ export default function ServiceForm({ group, template }) {
       mutation={mutation}
       submitLabel={group?.archived ? t("services.restore") : t("services.save")}
       onSubmit={(terms) =>
-        mutation.run({ groupId: group?.id ?? newGroupId, expectedTerms, ...terms })
+        mutation.run({ groupId: group?.id ?? newGroupId, expectedTerms: expectedRecord, ...terms })
       }
     >
       <Row align="flex-start" gap={spacing.md}>

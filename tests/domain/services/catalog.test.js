@@ -82,7 +82,7 @@ describe("an edit whose form opened with other terms", () => {
 
   test("is rejected", () => {
     expect(getErrorCode(() => planKiloan({ expectedTerms, minimumQty: 4 }))).toBe(
-      "service/changed",
+      "save/record-changed",
     );
   });
 
