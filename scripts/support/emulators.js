@@ -1,9 +1,10 @@
+import { randomInt } from "node:crypto";
 import { createWriteStream } from "node:fs";
 import { copyFile, mkdtemp, readFile, rm, symlink, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { execa } from "execa";
-import getPort from "get-port";
+import getPort, { portNumbers } from "get-port";
 import { EMULATOR_PROJECT_ID, getFunctionsBaseUrl } from "../../dev/emulatorConfig.js";
 import { importDirectory } from "./importDirectory.js";
 import { resolveFromRoot } from "./paths.js";
@@ -12,6 +13,13 @@ import { buildServer } from "./serverBuild.js";
 const LOOPBACK_HOST = "127.0.0.1";
 const EMULATOR_NAMES = ["auth", "firestore", "functions", "hub", "logging", "eventarc", "tasks"];
 const FUNCTIONS_SECRETS = { CREDENTIALS_KEY: "emulator-only-credentials-key" };
+
+// An emulator binds its port many seconds after it is chosen. Until then any connection can take a
+// port of the system's ephemeral range, which starts at 32768.
+function findFreePort(preferredPort) {
+  const ports = [...portNumbers(randomInt(20_000, 32_000), 32_767)];
+  return getPort({ port: preferredPort ? [preferredPort, ...ports] : ports });
+}
 
 function formatDotenv(variables) {
   return Object.entries(variables)
@@ -25,7 +33,7 @@ async function writeProject(directory, { bindHost, ports, functionsEnvironment }
   const emulators = Object.fromEntries(
     EMULATOR_NAMES.map((name) => [name, { host: bindHost, port: ports[name] }]),
   );
-  emulators.firestore.websocketPort = await getPort();
+  emulators.firestore.websocketPort = await findFreePort();
   const config = {
     firestore: { rules: "firestore.rules" },
     functions: { source: "functions", runtime: functions.runtime },
@@ -107,7 +115,7 @@ async function startEmulators({
     serverModules.map(({ exports }) => exports.startServer({ bindHost, publicHost })),
   );
   const ports = {};
-  for (const name of EMULATOR_NAMES) ports[name] = await getPort({ port: preferredPorts[name] });
+  for (const name of EMULATOR_NAMES) ports[name] = await findFreePort(preferredPorts[name]);
   const functionsEnvironment = Object.assign(
     {
       FUNCTIONS_BASE_URL: getFunctionsBaseUrl(LOOPBACK_HOST, ports),
