@@ -1,7 +1,7 @@
 // A reversal, and a payment that is recorded again, count against the branch and the staff member
 // that received the original. `recordedBy` names who entered them.
 import { DomainError } from "../DomainError.js";
-import { DEPOSIT_METHOD, getVoidId } from "./payment.js";
+import { DEPOSIT_METHOD, getVoidId, sumPayments } from "./payment.js";
 
 /** Returns the id of the cash session that `payment` is in, or that it corrects after closing. */
 export function getAffectedSessionId(payment) {
@@ -37,6 +37,17 @@ export function assertPaymentVoidable({ staff, payment, cashSession, existingVoi
 export function listUnvoidedPayments(payments) {
   const voidedIds = payments.map(({ voidedPaymentId }) => voidedPaymentId);
   return payments.filter(({ id, kind }) => kind !== "void" && !voidedIds.includes(id));
+}
+
+/** Returns the payments of one order that brought money in, each with its `unrefundedIdr`. */
+export function listRefundablePayments(orderPayments) {
+  const payments = listUnvoidedPayments(orderPayments);
+  return payments
+    .filter(({ kind, method }) => kind === "payment" && method !== DEPOSIT_METHOD)
+    .map((payment) => {
+      const refunds = payments.filter(({ refundedPaymentId }) => refundedPaymentId === payment.id);
+      return { ...payment, unrefundedIdr: sumPayments([payment, ...refunds]).amountIdr };
+    });
 }
 
 export function createAttributionFields(staff, { branchId, staffId, staffName }) {

@@ -1,11 +1,10 @@
 import { assertOpenCashSession } from "../cash/cashSession.js";
-import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
 import { assertNotInTransit, getRefundBranchId } from "../orders/orderAccess.js";
 import { planOrderRevision } from "../orders/planOrderRevision.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../roles.js";
-import { allocatePayment, getPaymentId, PAYMENT_METHODS } from "./payment.js";
-import { createAttributionFields, listUnvoidedPayments } from "./paymentReversal.js";
+import { allocatePayment, getPaymentId } from "./payment.js";
+import { createAttributionFields, listRefundablePayments } from "./paymentReversal.js";
 
 function assertExpectedRefundDue({ code, refundDueIdr }, expectedRefundDueIdr) {
   if (refundDueIdr === 0) {
@@ -22,14 +21,10 @@ function assertExpectedRefundDue({ code, refundDueIdr }, expectedRefundDueIdr) {
 
 /** Returns `{ payment, amountIdr }` for each payment that `refundDueIdr` reverses, newest first. */
 function allocateRefund(refundDueIdr, orderPayments) {
-  const unvoidedPayments = listUnvoidedPayments(orderPayments);
-  const payments = unvoidedPayments
-    .filter(({ kind, method }) => kind === "payment" && PAYMENT_METHODS.includes(method))
-    .sort((first, second) => second.orderRevision - first.orderRevision);
-  const unrefundedAmountsIdr = payments.map(({ id, amountIdr }) => {
-    const refunds = unvoidedPayments.filter(({ refundedPaymentId }) => refundedPaymentId === id);
-    return amountIdr + sumBy(refunds, (refund) => refund.amountIdr);
-  });
+  const payments = listRefundablePayments(orderPayments).sort(
+    (first, second) => second.orderRevision - first.orderRevision,
+  );
+  const unrefundedAmountsIdr = payments.map(({ unrefundedIdr }) => unrefundedIdr);
   return allocatePayment(refundDueIdr, unrefundedAmountsIdr)
     .allocationsIdr.map((amountIdr, index) => ({ payment: payments[index], amountIdr }))
     .filter(({ amountIdr }) => amountIdr > 0);

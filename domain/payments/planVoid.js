@@ -1,4 +1,5 @@
 import { calculatePaymentTotals } from "../cash/cashSession.js";
+import { sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
 import { assertNotInTransit } from "../orders/orderAccess.js";
 import { planOrderRevision } from "../orders/planOrderRevision.js";
@@ -9,6 +10,7 @@ import {
   assertPaymentVoidable,
   createCorrectionFields,
   createVoidEntry,
+  listRefundablePayments,
 } from "./paymentReversal.js";
 import { assertOrderPayable } from "./planPayment.js";
 
@@ -60,6 +62,26 @@ function planVoidRevision(records, { reason, replacementEntry }, at) {
   return planOrderRevision(records, { orderId: order.id, payments, at });
 }
 
+/**
+ * The void of a refunded payment can already have taken the refund into account. That part is not
+ * restored, so `paidIdr` never exceeds the payments that stand.
+ */
+function planRefundVoid(records, { reason }, at) {
+  const voidEntry = createVoidEntry(records, reason);
+  const payments = listRefundablePayments([...records.payments, voidEntry]);
+  const restorableIdr =
+    sumBy(payments, ({ unrefundedIdr }) => unrefundedIdr) - getReversibleAmount(records);
+  if (restorableIdr <= 0) {
+    throw new DomainError(
+      "payment/refund-netted",
+      `refund ${records.payment.id} is netted in the void of its payment`,
+    );
+  }
+  const amountIdr = Math.min(voidEntry.amountIdr, restorableIdr);
+  const change = { orderId: records.order.id, payments: [{ ...voidEntry, amountIdr }], at };
+  return planOrderRevision(records, change);
+}
+
 function planReplacementOnOtherOrder(records, input, at) {
   const { staff, cashSession, replacementOrder } = records;
   assertOrderPayable(staff, replacementOrder);
@@ -77,13 +99,14 @@ function planReplacementOnOtherOrder(records, input, at) {
 /**
  * Reverses a payment or a refund, and records `input.replacement`, if any, in the same commit.
  * `records` is `{ business, staff, order, payment, cashSession, existingVoid, replacementOrder }`,
- * where `cashSession` is the payment's.
+ * where `cashSession` is the payment's. A refund also needs the order's `payments`.
  */
 export function planVoid(records, input, at) {
   const { order, payment } = records;
   const { reason, replacement } = input;
   assertNotInTransit(order);
   assertPaymentVoidable(records);
+  if (payment.kind === "refund" && !replacement) return planRefundVoid(records, input, at);
   if (replacement && replacement.orderId !== order.id) {
     return planReplacementOnOtherOrder(records, input, at);
   }

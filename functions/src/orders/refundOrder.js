@@ -3,6 +3,7 @@ import { refundOrderSchema } from "../../../domain/payments/paymentSchemas.js";
 import { planRefund } from "../../../domain/payments/planRefund.js";
 import { CASHIER_ROLES } from "../../../domain/roles.js";
 import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
+import { listOrderPayments } from "./listOrderPayments.js";
 import { readOrderRecords } from "./readOrderRecords.js";
 
 export const refundOrder = defineOptimisticSave(
@@ -11,11 +12,7 @@ export const refundOrder = defineOptimisticSave(
     const records = await readOrderRecords(context, input.orderId, {
       cashSession: `cashSessions/${input.sessionId}`,
     });
-    const payments = await context.list("payments", (collection) =>
-      collection
-        .where("orderId", "==", input.orderId)
-        .where("orderRevision", "<=", records.order.revision),
-    );
+    const payments = await listOrderPayments(context.list, records.order);
     const plan = planRefund({ ...records, payments }, input, new Date());
     return { writes: plan.writes, result: toPaymentResult(plan) };
   },

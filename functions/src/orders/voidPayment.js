@@ -5,6 +5,7 @@ import { voidPaymentSchema } from "../../../domain/payments/paymentSchemas.js";
 import { planVoid } from "../../../domain/payments/planVoid.js";
 import { CASHIER_ROLES } from "../../../domain/roles.js";
 import { defineOptimisticSave } from "../shared/defineOptimisticSave.js";
+import { listOrderPayments } from "./listOrderPayments.js";
 import { readRecordsOfOrders } from "./readOrderRecords.js";
 
 export const voidPayment = defineOptimisticSave(
@@ -28,8 +29,9 @@ export const voidPayment = defineOptimisticSave(
       cashSession: sessionId && `cashSessions/${sessionId}`,
       existingVoid: `payments/${getVoidId(paymentId)}`,
     });
+    const payments = payment.kind === "refund" ? await listOrderPayments(context.list, order) : [];
     const plan = planVoid(
-      { ...records, payment, order, customer, replacementOrder, replacementCustomer },
+      { ...records, payment, payments, order, customer, replacementOrder, replacementCustomer },
       input,
       new Date(),
     );

@@ -171,6 +171,24 @@ describe("after a refund", () => {
     await expectRejection(voidAs(owner), "payment/order-refunded");
   });
 
+  test("a refund that the payment's void has netted cannot be voided", async () => {
+    await business.editWeight(owner, orderId, 3);
+    await refundInCash(3500);
+    await voidAs(owner);
+
+    await expectRejection(voidAs(owner, { paymentId: "refund-1" }), "payment/refund-netted");
+  });
+
+  test("a refund can be voided after its payment was recorded again", async () => {
+    await business.editWeight(owner, orderId, 3);
+    await refundInCash(3500);
+    await replaceAs(owner, { method: "qris" });
+
+    await voidAs(owner, { paymentId: "refund-1" });
+
+    expect((await business.readOrder(orderId)).refundDueIdr).toBe(3500);
+  });
+
   test("voiding the refund makes it due again", async () => {
     await business.cancelOrder(orderId);
     await refundInCash(24500);
