@@ -62,8 +62,8 @@ export function planCustomerChange(records, input, at) {
   if (newCustomer.id === order.customerId) {
     throw new DomainError("customer/same", `order ${order.code} has customerId ${newCustomer.id}`);
   }
-  assertRedemptionCovered(order, newCustomer);
   const pricing = priceMovedOrder(order, newCustomer, at);
+  assertRedemptionCovered({ ...order, ...pricing }, newCustomer);
   if (pricing) assertExpectedPricing(pricing, { expectedTotalIdr: order.totalIdr, ...input });
 
   const fields = {

@@ -164,6 +164,12 @@ describe("a stored order", () => {
       expect(await shop.readRemainingQuantities(customerId)).toEqual([4]);
     });
 
+    test("is rejected when its points would then apply, and that customer lacks them", async () => {
+      await business.seed(`orders/${orderId}`, { deductions: { pointsRedeemed: 500 } });
+
+      await expectRejection(moveOrder(41500), "order/new-customer-lacks-points");
+    });
+
     test("is rejected at a total that the owner did not see", async () => {
       await expectRejection(moveOrder(0), "order/total-changed");
     });
