@@ -1,5 +1,5 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
-import { getBusinessCollection, getBusinessDocument } from "../references.js";
+import { getBusinessCollection } from "../references.js";
 
 const MAX_ORDER_PAYMENT_COUNT = 200;
 
@@ -10,8 +10,4 @@ export function queryOrderPayments(client, orderId) {
     orderBy("orderRevision"),
     limit(MAX_ORDER_PAYMENT_COUNT),
   );
-}
-
-export function getPaymentReference(client, paymentId) {
-  return getBusinessDocument(client, "payments", paymentId);
 }
