@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { calculateSummaries, mergeSummaries } from "../../../domain/reports/calculateSummaries.js";
 import { AREAS } from "./areas/index.js";
 
-function describeMismatches(comparisons) {
+export function describeMismatches(comparisons) {
   return comparisons
     .filter(([, actual, expected]) => !isDeepStrictEqual(actual, expected))
     .map(

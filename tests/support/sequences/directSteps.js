@@ -1,0 +1,70 @@
+// The steps that no callable runs. Each returns its writes, or nothing without a record to act on.
+import { calculateExpectedCash } from "../../../domain/cash/cashSession.js";
+import { planOrderRevision } from "../../../domain/orders/planOrderRevision.js";
+import { ROUNDING_MODES, ROUNDING_STEPS_IDR } from "../../../domain/orders/rounding.js";
+import { planPayment } from "../../../domain/payments/planPayment.js";
+import { planExpiry } from "../../../domain/prepaid/planExpiry.js";
+import { BUSINESS_PATH, planCreate, planUpdate } from "../../../domain/writes.js";
+import { pickAmount, pickCustomer, pickRecord } from "./choices.js";
+import { createSessionFields } from "./createShop.js";
+
+function recordPayment(context) {
+  const { random, store, staff, cashSession, saveId } = context;
+  const order = pickRecord(context, "orders", ({ hasBalance }) => hasBalance);
+  if (!order) return null;
+  const input = {
+    saveId,
+    orderId: order.id,
+    method: "cash",
+    tenderedIdr: pickAmount(random, order.balanceIdr),
+    expectedBalanceIdr: order.balanceIdr,
+  };
+  const records = { business: store.getRecord(), staff, order, cashSession };
+  return planPayment(records, input, new Date()).writes;
+}
+
+function receiveTransfer(context) {
+  const { store, staff } = context;
+  const order = pickRecord(context, "orders", ({ status }) => status !== "cancelled");
+  if (!order) return null;
+  const change = { orderId: order.id, fields: { branchId: staff.branchId }, at: new Date() };
+  return planOrderRevision({ business: store.getRecord(), staff, order }, change).writes;
+}
+
+function replaceCashSession({ staff, cashSession, saveId }) {
+  const closingCountIdr = calculateExpectedCash(cashSession);
+  return [
+    planUpdate(`cashSessions/${cashSession.id}`, {
+      status: "closed",
+      closingCountIdr,
+      varianceIdr: 0,
+    }),
+    planCreate(`cashSessions/${saveId}`, createSessionFields(staff, new Date())),
+  ];
+}
+
+function changeRounding({ random }) {
+  const rounding = {
+    stepIdr: random.pickItem(ROUNDING_STEPS_IDR),
+    mode: random.pickItem(ROUNDING_MODES),
+  };
+  return [planUpdate(BUSINESS_PATH, { rounding })];
+}
+
+function expirePackages(context) {
+  const { store } = context;
+  const customer = pickCustomer(context);
+  const customerPackages = store
+    .listRecords("customerPackages")
+    .filter(({ customerId }) => customerId === customer.id);
+  return planExpiry({ business: store.getRecord(), customer, customerPackages }, new Date()).writes;
+}
+
+/** `[weight, listWrites]` for each step. */
+export const DIRECT_STEPS = {
+  recordPayment: [6, recordPayment],
+  receiveTransfer: [2, receiveTransfer],
+  replaceCashSession: [3, replaceCashSession],
+  changeRounding: [1, changeRounding],
+  expirePackages: [1, expirePackages],
+};
