@@ -24,6 +24,10 @@ test.each([
   expect(interruptions).toContainEqual(expect.objectContaining(expectedInterruption));
 });
 
+test("the run includes a rounded total", () => {
+  expect(simulation.records.orders.some(({ roundingIdr }) => roundingIdr !== 0)).toBe(true);
+});
+
 test("a stored order that no device confirmed is reported", () => {
   const { records, outcomes } = simulation;
   const copy = { id: "copy", code: "TBT-9999", status: "received", corrections: {} };

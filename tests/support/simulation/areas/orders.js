@@ -8,6 +8,7 @@ import {
   createDeductions,
   createOrderLine,
 } from "../../../../domain/orders/orderPricing.js";
+import { seedDocuments } from "../../database.js";
 import { createTenders, pickOpenOrder, pickOrder, REASON } from "../choices.js";
 import { sumWhere } from "../sumWhere.js";
 import { listCorrectionEffects } from "./corrections.js";
@@ -16,11 +17,13 @@ import { createPaymentEffect } from "./payments.js";
 // With these prices, many subtotals need rounding.
 const CATALOG = SERVICES.map((service) => ({ ...service, priceIdr: service.priceIdr + 250 }));
 const REWARD = { id: "voucher", name: "Voucher", costPoints: 300, discountIdr: 20000 };
+export const ROUNDING = { stepIdr: 500, mode: "nearest" };
 
 async function seedCatalog(business) {
   const seedRecord = (collection, { id, ...fields }) =>
     business.seed(`${collection}/${id}`, fields);
   await Promise.all([
+    seedDocuments({ [business.path]: { rounding: ROUNDING } }),
     seedRecord("rewards", REWARD),
     ...CATALOG.map((service) => seedRecord("services", service)),
   ]);
@@ -48,7 +51,7 @@ function pickDeductions(random) {
 function createOrderInput({ random, branch, sessionId, customerIds }) {
   const lines = createLines(random);
   const deductions = pickDeductions(random);
-  const { totalIdr } = calculateOrderPricing({ lines, ...deductions });
+  const { totalIdr } = calculateOrderPricing({ lines, ...deductions, rounding: ROUNDING });
   return {
     branchId: branch.id,
     customerId: random.pickItem(customerIds),

@@ -11,6 +11,7 @@ import { sumBy } from "../../../../domain/collections.js";
 import { toLineInput } from "../../../../domain/orders/orderInputSchemas.js";
 import {
   calculateCorrectedPricing,
+  calculateOrderPricing,
   createOrderLine,
 } from "../../../../domain/orders/orderPricing.js";
 import { getBalances, getPaidDeposit } from "../../../../domain/prepaid/balances.js";
@@ -24,7 +25,7 @@ import { KILOAN } from "../../business.js";
 import { DEPOSIT_TERMS, fromDeposit, inCash, QUANTITY_TERMS } from "../../prepaid.js";
 import { addCustomer } from "../../trading.js";
 import { pickOrder, pickRecent, REASON } from "../choices.js";
-import { ORDERS_AREA } from "./orders.js";
+import { ORDERS_AREA, ROUNDING } from "./orders.js";
 import { createPaymentEffect, PAYMENTS_AREA } from "./payments.js";
 import { comparePrepaidRecords } from "./prepaidInvariants.js";
 
@@ -87,7 +88,10 @@ function createDepositPayment(random, { depositIdr }, balanceIdr) {
 function createOrderInput(context) {
   const { balances, input } = pickCustomer(context);
   const { coveredLines, input: linesInput } = createCoveredLines(context.random, balances.packages);
-  const expectedTotalIdr = coveredLines[0].subtotalIdr;
+  const expectedTotalIdr = calculateOrderPricing({
+    lines: coveredLines,
+    rounding: ROUNDING,
+  }).totalIdr;
   const payment = createDepositPayment(context.random, balances, expectedTotalIdr);
   return { ...input, ...linesInput, ...payment, expectedTotalIdr };
 }
