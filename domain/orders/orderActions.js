@@ -1,5 +1,7 @@
 // What the UI offers. The transactions and the rules enforce the same conditions.
+import { DEPOSIT_METHOD } from "../payments/payment.js";
 import { canVoidPayment, listUnvoidedPayments } from "../payments/paymentReversal.js";
+import { getDepositPaid } from "../prepaid/orderChanges.js";
 import { CASHIER_ROLES } from "../roles.js";
 import { canChangeOrder, getRefundBranchId } from "./orderAccess.js";
 import { getEditableStatuses } from "./orderEdit.js";
@@ -47,7 +49,11 @@ export function canCancelOrder(staff, order) {
 /** `ownSession` is `staff`'s open cash session, if any. */
 export function listVoidablePayments({ staff, order, payments, ownSession }) {
   if (order.transferId !== null) return [];
-  return listUnvoidedPayments(payments).filter((payment) =>
-    canVoidPayment(staff, payment, payment.sessionId === ownSession?.id ? ownSession : null),
-  );
+  // An edit, a cancellation or a change of customer can have returned all that the deposit paid.
+  const holdsDeposit = getDepositPaid(order).depositPaidIdr > 0;
+  return listUnvoidedPayments(payments)
+    .filter(({ method }) => method !== DEPOSIT_METHOD || holdsDeposit)
+    .filter((payment) =>
+      canVoidPayment(staff, payment, payment.sessionId === ownSession?.id ? ownSession : null),
+    );
 }

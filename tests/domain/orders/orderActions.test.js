@@ -66,3 +66,16 @@ test.each([
 
   expect(payments.map(({ id }) => id)).toEqual(expected);
 });
+
+test.each([
+  [24500, ["deposit"]],
+  [0, []],
+])("with Rp%d left of a deposit payment, the voidable ones are %j", (depositPaidIdr, expected) => {
+  const payments = listVoidablePayments({
+    staff: { role: "owner" },
+    order: { ...ORDER, prepaid: { depositPaidIdr } },
+    payments: [{ id: "deposit", kind: "payment", method: "deposit", sessionId: null }],
+  });
+
+  expect(payments.map(({ id }) => id)).toEqual(expected);
+});
