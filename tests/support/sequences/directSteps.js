@@ -1,5 +1,7 @@
-// The steps that no callable runs. Each returns its writes, or nothing without a record to act on.
+// The steps that call a planner directly. Each returns its writes, or nothing without a record to act on.
 import { calculateExpectedCash } from "../../../domain/cash/cashSession.js";
+import { getDeliveryId } from "../../../domain/deliveries/delivery.js";
+import { planHeldCashRevision } from "../../../domain/deliveries/driverCash.js";
 import { planOrderRevision } from "../../../domain/orders/planOrderRevision.js";
 import { ROUNDING_MODES, ROUNDING_STEPS_IDR } from "../../../domain/orders/rounding.js";
 import { planPayment } from "../../../domain/payments/planPayment.js";
@@ -29,6 +31,24 @@ function receiveTransfer(context) {
   if (!order) return null;
   const change = { orderId: order.id, fields: { branchId: staff.branchId }, at: new Date() };
   return planOrderRevision({ business: store.getRecord(), staff, order }, change).writes;
+}
+
+function collectDriverCash(context) {
+  const { random, store, staff } = context;
+  const getDeliveryPath = ({ id }) => `deliveries/${getDeliveryId(id, "pickup")}`;
+  const order = pickRecord(
+    context,
+    "orders",
+    (record) => record.hasBalance && !store.getRecord(getDeliveryPath(record)),
+  );
+  if (!order) return null;
+  const heldIdr = pickAmount(random, order.balanceIdr);
+  const delivery = { orderId: order.id, branchId: order.branchId, driverName: "Agus", heldIdr: 0 };
+  const records = { business: store.getRecord(), staff, order, delivery };
+  return [
+    planCreate(getDeliveryPath(order), { ...delivery, heldIdr }),
+    ...planHeldCashRevision(records, heldIdr, new Date()).writes,
+  ];
 }
 
 function replaceCashSession({ staff, cashSession, saveId }) {
@@ -64,6 +84,7 @@ function expirePackages(context) {
 export const DIRECT_STEPS = {
   recordPayment: [6, recordPayment],
   receiveTransfer: [2, receiveTransfer],
+  collectDriverCash: [4, collectDriverCash],
   replaceCashSession: [3, replaceCashSession],
   changeRounding: [1, changeRounding],
   expirePackages: [1, expirePackages],

@@ -46,13 +46,10 @@ function pickDeductions({ random, store, staff }) {
   });
 }
 
-function createOrderInput(context) {
-  const { random, store, staff } = context;
-  const customer = pickCustomer(context);
-  const { lines, input } = pickLines(context, {
-    customerId: customer.id,
-    originBranchId: staff.branchId,
-  });
+function createSaleFields(context, { customerId, originBranchId }) {
+  const { random, store } = context;
+  const customer = store.getRecord(`customers/${customerId}`);
+  const { lines, input } = pickLines(context, { customerId, originBranchId });
   const deductions = pickDeductions(context);
   const deliveryFeeIdr = random.pickItem([0, 0, 4250]);
   const { rounding } = store.getRecord();
@@ -61,10 +58,25 @@ function createOrderInput(context) {
     ...input,
     ...toDeductionsInput(deductions),
     ...pickPayment(random, customer, totalIdr),
-    customerId: customer.id,
+    customerId,
     deliveryFeeIdr,
     expectedTotalIdr: totalIdr,
   };
+}
+
+function createOrderInput(context) {
+  const customerId = pickCustomer(context).id;
+  return context.random.nextBoolean(0.15)
+    ? { customerId, isUnweighed: true, lines: [], deliveryFeeIdr: 4250, expectedTotalIdr: 0 }
+    : createSaleFields(context, { customerId, originBranchId: context.staff.branchId });
+}
+
+function createAcceptanceInput(context) {
+  const delivery = pickRecord(context, "deliveries", ({ heldIdr }) => heldIdr > 0);
+  if (!delivery) return null;
+  const { id, heldIdr } = delivery;
+  const receivedIdr = context.random.pickItem([heldIdr, heldIdr - 1]);
+  return { deliveryIds: [id], expectedHeldIdr: heldIdr, receivedIdr };
 }
 
 function createEditFields(context, order) {
@@ -140,9 +152,11 @@ const isAnyOrder = () => true;
 const isActive = ({ status }) => status !== "cancelled";
 const hasBalance = ({ balanceIdr }) => balanceIdr > 0;
 
-/** `[weight, createInput]` for each operation of the orders callable. */
+/** `[weight, createInput]` for each operation that creates or revises an order. */
 export const ORDER_INPUTS = {
-  createOrder: [4, createOrderInput],
+  createOrder: [5, createOrderInput],
+  weighOrder: [6, defineOrderInput(({ isUnweighed }) => isUnweighed, createSaleFields)],
+  acceptDriverCash: [4, createAcceptanceInput],
   editOrder: [10, defineOrderInput(isActive, createEditFields)],
   cancelOrder: [2, defineOrderInput(isActive)],
   changeOrderCustomer: [5, defineOrderInput(isAnyOrder, createCustomerChangeFields)],

@@ -3,11 +3,13 @@ import { createRandom } from "../../../dev/createRandom.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { HOUR_MS } from "../../../domain/duration.js";
 import * as customerOperations from "../../../functions/src/customers/operations.js";
+import { acceptDriverCash } from "../../../functions/src/deliveries/acceptDriverCash.js";
 import * as orderOperations from "../../../functions/src/orders/operations.js";
 import * as prepaidOperations from "../../../functions/src/prepaid/operations.js";
 import { CASH_AREA } from "../simulation/areas/cash.js";
 import { CORRECTIONS_AREA } from "../simulation/areas/corrections.js";
 import { CUSTOMERS_AREA } from "../simulation/areas/customers.js";
+import { DRIVER_CASH_AREA } from "../simulation/areas/driverCash.js";
 import { ORDERS_AREA } from "../simulation/areas/orders.js";
 import { PREPAID_AREA } from "../simulation/areas/prepaid.js";
 import { describeMismatches } from "../simulation/invariants.js";
@@ -34,8 +36,20 @@ jest.mock("../../../functions/src/shared/defineOperation.js", () => {
   };
 });
 
-const OPERATIONS = { ...customerOperations, ...orderOperations, ...prepaidOperations };
-const AREAS = [CASH_AREA, CORRECTIONS_AREA, CUSTOMERS_AREA, ORDERS_AREA, PREPAID_AREA];
+const OPERATIONS = {
+  ...customerOperations,
+  ...orderOperations,
+  ...prepaidOperations,
+  acceptDriverCash,
+};
+const AREAS = [
+  CASH_AREA,
+  CORRECTIONS_AREA,
+  CUSTOMERS_AREA,
+  DRIVER_CASH_AREA,
+  ORDERS_AREA,
+  PREPAID_AREA,
+];
 const COLLECTIONS = [
   "expenses",
   "payments",

@@ -32,7 +32,8 @@ function compareClientRevision(name, previousOrder, order) {
       !CLIENT_ORDER_FIELDS[name].includes(field) &&
       !isDeepStrictEqual(order[field], previousOrder[field]),
   );
-  const paidPoints = order.hasBalance ? 0 : Math.floor(order.paidIdr / 100);
+  const paidPoints =
+    order.hasBalance || order.driverHeldIdr > 0 ? 0 : Math.floor(order.paidIdr / 100);
   return [
     ["fields that the rules deny", deniedFields, []],
     ...(name === "recordPayment"
@@ -63,11 +64,12 @@ function exceedsDiscountLimit(previousOrder, { discountIdr, subtotalIdr }) {
 }
 
 function compareOrderChange(step, [previousOrder, order]) {
+  if (order.isUnweighed) return [];
   const { name, staff } = step;
   const { totalIdr, rounding, writtenOffIdr, refundDueIdr } = order;
   return [
     ["remainder of the rounded total", totalIdr % rounding.stepIdr, 0],
-    ["rounding terms", rounding, (previousOrder ?? order).rounding],
+    ["rounding terms", rounding, previousOrder?.rounding ?? rounding],
     ["a write-off beside a refund due", Math.min(writtenOffIdr, refundDueIdr), 0],
     ["refundDueIdr after a refund", name === "refundOrder" ? refundDueIdr : 0, 0],
     [
