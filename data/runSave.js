@@ -74,7 +74,7 @@ export async function runSave(client, references, write) {
     } catch (error) {
       if (!CONFLICT_CODES.includes(error.code) || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
       if (error.code === "permission-denied") {
-        // A denied read, or a second denial with unchanged records, is a refusal and not a race.
+        // A denied read, or a second denial with unchanged records, is a rejection and not a race.
         if (readState === null || readState === deniedState) throw error;
         deniedState = readState;
       }

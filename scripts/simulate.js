@@ -16,7 +16,7 @@ function countBy(outcomes, getKey) {
 function printStatusCounts(outcomes, getKey) {
   const groups = [...groupBy(outcomes, getKey)];
   const rows = groups.map(([key, group]) => [key, countBy(group, ({ status }) => status)]);
-  console.table(Object.fromEntries(rows.sort()), ["confirmed", "refused", "discarded"]);
+  console.table(Object.fromEntries(rows.sort()), ["confirmed", "rejected", "discarded"]);
 }
 
 function describeFault({ fault, interruption }) {

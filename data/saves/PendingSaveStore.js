@@ -90,7 +90,7 @@ export class PendingSaveStore {
     ]);
   }
 
-  /** Sends the save again. A refusal keeps it pending, because a delayed request can still commit. */
+  /** Sends the save again. A rejection keeps it pending, because a delayed request can still commit. */
   async resend(client, saveId) {
     const result = await this.sendSave(client, this.getPendingSave(client, saveId));
     await this.completeSave(client, saveId, result, { isAcknowledged: false });

@@ -95,7 +95,7 @@ export function recallTransfer(client, { transferId, orderId }) {
   });
 }
 
-/** Saves each of `inputs` in its own transaction, so that one refusal does not block the others. */
+/** Saves each of `inputs` in its own transaction, so that one rejection does not block the others. */
 async function saveBatch(client, save, inputs) {
   const outcomes = await Promise.allSettled(inputs.map((input) => save(client, input)));
   const firstError = outcomes.find(({ status }) => status === "rejected")?.reason;

@@ -21,7 +21,7 @@ export default function ConfirmDeletionSheet({ businessName, onClose }) {
   const mutation = useMutation(deleteAccount, {
     successMessage: t("account.deletion.done"),
     onError(error) {
-      // Unlike a refusal, a failure can arrive after the loss of access has unmounted this sheet.
+      // Unlike a rejection, a failure can arrive after the loss of access has unmounted this sheet.
       if (!(error instanceof DomainError)) showErrorToast(error);
     },
   });

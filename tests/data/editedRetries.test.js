@@ -40,7 +40,7 @@ test.each([
   ["another weight", () => ({ lines: HEAVIER_LINES })],
   ["a discount", () => ({ discountIdr: 2000 })],
   ["another customer", async () => ({ customerId: await addCustomer(owner) })],
-])("an unpaid order that is retried with %s is refused", async (_, createChanges) => {
+])("an unpaid order that is retried with %s is rejected", async (_, createChanges) => {
   const input = createOrderInput({ customerId });
 
   const retry = retryWithChanges(createOrder, input, await createChanges());
@@ -58,7 +58,7 @@ test.each([
     { sessionId: null },
   ],
   ["complaint", createComplaint, { complaintId: "complaint", text: "Noda" }, { text: "Sobek" }],
-])("a %s that is retried with other values is refused", async (_, save, input, changes) => {
+])("a %s that is retried with other values is rejected", async (_, save, input, changes) => {
   const retry = retryWithChanges(
     save,
     { orderId, sessionId, reason: "Koreksi", ...input },
@@ -68,7 +68,7 @@ test.each([
   await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
 });
 
-test("an edit that is retried with other lines is refused", async () => {
+test("an edit that is retried with other lines is rejected", async () => {
   const order = await business.read(`orders/${orderId}`);
   const input = createEditInput(order, [createOrderLine(KILOAN, 4)]);
 
@@ -77,7 +77,7 @@ test("an edit that is retried with other lines is refused", async () => {
   await expect(retry).rejects.toMatchObject(INPUT_CHANGED);
 });
 
-test("an opening that is retried with another openingIdr is refused", async () => {
+test("an opening that is retried with another openingIdr is rejected", async () => {
   const retry = addCashSession(owner, { sessionId, openingIdr: 50000 });
 
   await expect(retry).rejects.toMatchObject(INPUT_CHANGED);

@@ -35,7 +35,7 @@ test("saving a paid order takes two round trips", async () => {
   expect(await countRoundTrips(() => addOrder(owner, { customerId, tender }))).toBe(2);
 });
 
-test("a write that the rules refuse fails after two attempts", async () => {
+test("a write that the rules reject fails after two attempts", async () => {
   const { owner } = await createTestBusiness();
   const reference = getBusinessDocument(owner);
   const write = jest.fn((transaction) => transaction.update(reference, { ownerId: "other" }));

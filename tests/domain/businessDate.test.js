@@ -10,7 +10,7 @@ test.each([
   expect(getBusinessDate(new Date(instant), timeZone)).toBe(expected);
 });
 
-test("getBusinessDate refuses an unknown time zone", () => {
+test("getBusinessDate rejects an unknown time zone", () => {
   expect(getErrorCode(() => getBusinessDate(new Date(), "UTC"))).toBe("date/invalid");
 });
 

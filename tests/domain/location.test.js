@@ -16,7 +16,7 @@ test.each([
   expect(parseCoordinates(text)).toEqual({ lat: -6.2262, lng: 106.8543 });
 });
 
-test.each(["Jl. Tebet Raya", "106.8543, -6.2262"])("refuses the coordinates %j", (text) => {
+test.each(["Jl. Tebet Raya", "106.8543, -6.2262"])("rejects the coordinates %j", (text) => {
   expect(() => parseCoordinates(text)).toThrow("holds no valid coordinates");
 });
 

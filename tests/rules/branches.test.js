@@ -77,7 +77,7 @@ test("a retried save succeeds", async () => {
   await expectAllowed(saveBranch(actors.owner, BOGOR));
 });
 
-test("a retry with another time zone is refused", async () => {
+test("a retry with another time zone is rejected", async () => {
   await expect(saveBranch(actors.owner, { ...BOGOR, timeZone: "WIT" })).rejects.toMatchObject({
     code: "save/input-changed",
   });

@@ -134,7 +134,7 @@ test("another cashier of the branch cannot close the session", async () => {
 test.each([
   { closingCountIdr: 100000, varianceIdr: 0, closedAt: serverTimestamp() },
   { status: "open" },
-])("a closed session refuses change %#", async (fields) => {
+])("a closed session rejects change %#", async (fields) => {
   const closedSessionId = await addCashSession(actors.owner);
   await closeCashSession(actors.owner, { sessionId: closedSessionId, closingCountIdr: 90000 });
 

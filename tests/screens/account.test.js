@@ -99,7 +99,7 @@ describe("the account", () => {
     expect(user.uid).toBe(driver.userId);
   });
 
-  test("deletion refuses a wrong password", async () => {
+  test("deletion rejects a wrong password", async () => {
     await renderApp(await business.addStaff("driver", { active: false }));
     await press("Hapus akun");
 

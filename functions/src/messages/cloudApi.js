@@ -27,7 +27,7 @@ async function fetchJson({ accessToken }, path, body) {
 
 /**
  * Sends a POST with `body`, or else a GET. After "chat/unreachable" the request may still have
- * taken effect; every other DomainError is a definite refusal.
+ * taken effect; every other DomainError is a definite rejection.
  */
 export async function requestCloudApi(credential, path, body) {
   const { isOk, json } = await fetchJson(credential, path, body).catch((error) => {

@@ -57,7 +57,7 @@ export async function registerTemplates(credential, templates) {
 
 /** Returns the Cloud API's id of the accepted message. */
 export async function sendTemplateMessage(credential, { phone, kind, template, values }) {
-  // The API refuses a parameter that holds a newline, a tab or a run of spaces.
+  // The API rejects a parameter that holds a newline, a tab or a run of spaces.
   const parameters = listPlaceholderNames(template).map((name) => ({
     type: "text",
     parameter_name: name,

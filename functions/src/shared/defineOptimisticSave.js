@@ -17,7 +17,7 @@ async function commitSaveOnce(businessId, request, plan) {
 
   async function planWithSaveRecord(read, list) {
     // Every read includes the save record. Otherwise `plan` could see the writes of a concurrent
-    // repeat, and refuse a save that is stored.
+    // repeat, and reject a save that is stored.
     const { writes, result } = await plan(async (pathsByName) => {
       const { save, ...records } = await read({ ...pathsByName, save: savePath });
       if (save) throw new ExistingSaveError(save);

@@ -21,7 +21,7 @@ export const scenarios = [
       await fill("Kata sandi", "kata-sandi");
       await press("Masuk");
       await waitForText("Email atau kata sandi salah.");
-      await capture("sign-in-refused");
+      await capture("sign-in-rejected");
       await press("Lupa kata sandi?");
       await capture("password-reset");
       await press("Kirim tautan");

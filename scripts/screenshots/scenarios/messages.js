@@ -50,7 +50,7 @@ export const scenarios = [
       await fill("Token akses permanen", "expired-token");
       await press("Hubungkan dan ajukan templat");
       await waitForText("Token WhatsApp salah");
-      await capture("channel-refused");
+      await capture("channel-rejected");
       await fill("Token akses permanen", `EAA${Date.now()}`);
       await press("Hubungkan dan ajukan templat");
       await waitForText("Ditinjau Meta");

@@ -101,7 +101,7 @@ export const scenarios = [
       await fill("Nama Anda", "Budi Hartono");
       await press("Gabung");
       await waitForText("Kode tidak dikenal");
-      await capture("join-refused");
+      await capture("join-rejected");
       await fill("Kode undangan", code);
       await press("Gabung");
       await openRoute("Settings");

@@ -22,7 +22,7 @@ function seedShift(business, fields) {
   return business.seed("attendance/shift", { ...defaults, ...fields });
 }
 
-test("a clock-in 500 m from the branch is refused with the distance", async () => {
+test("a clock-in 500 m from the branch is rejected with the distance", async () => {
   const { business, device } = await openAttendance();
   device.location.setPosition(DISTANT_COORDINATES);
 

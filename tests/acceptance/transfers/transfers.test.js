@@ -82,7 +82,7 @@ test("a scan made during another order's lookup keeps both orders", async () => 
   await expectText("Kirim 2 pesanan");
 });
 
-test("a partly sent batch keeps only the refused order", async () => {
+test("a partly sent batch keeps only the rejected order", async () => {
   const secondOrder = await addOrder(business.owner);
   const app = await openScreen(sender, "TransferBatch");
   await app.scanCode(formatOrderLink(orderId));

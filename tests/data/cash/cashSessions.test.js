@@ -48,7 +48,7 @@ test("the variance is the count less opening cash, cash payments and cash expens
   expect((await business.read(`cashSessions/${sessionId}`)).varianceIdr).toBe(-500);
 });
 
-test("a second open session is refused", async () => {
+test("a second open session is rejected", async () => {
   await expect(addCashSession(cashier)).rejects.toMatchObject({
     code: "cash-session/already-open",
   });
@@ -63,7 +63,7 @@ test("an owner closes a session that was left open", async () => {
   });
 });
 
-test("a different count for a closed session is refused", async () => {
+test("a different count for a closed session is rejected", async () => {
   await closeCashSession(cashier, { sessionId, closingCountIdr: 100000 });
 
   await expect(
@@ -78,7 +78,7 @@ test("movements change the expected cash", async () => {
   expect(await readExpectedCash()).toBe(130000);
 });
 
-test("a payout above the expected cash is refused", async () => {
+test("a payout above the expected cash is rejected", async () => {
   await expect(addMovement(-100001)).rejects.toMatchObject({
     code: "cash-session/insufficient-cash",
   });

@@ -33,7 +33,7 @@ test("changing a phone releases the previous one", async () => {
   expect((await addWithSamePhone()).isExisting).toBe(false);
 });
 
-test("changing to another customer's phone is refused", async () => {
+test("changing to another customer's phone is rejected", async () => {
   const input = { customerId: await addCustomer(owner), name: "Budi", phone: "081200000142" };
 
   await expect(updateCustomer(owner, input)).rejects.toMatchObject({
@@ -47,7 +47,7 @@ test("deleting a customer releases the phone", async () => {
   expect((await addWithSamePhone()).isExisting).toBe(false);
 });
 
-test("deleting a customer with an unpaid order is refused", async () => {
+test("deleting a customer with an unpaid order is rejected", async () => {
   await addOrder(owner, { customerId });
 
   await expect(deleteCustomer(owner, { customerId })).rejects.toMatchObject({

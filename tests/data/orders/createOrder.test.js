@@ -140,7 +140,7 @@ describe("a stored order", () => {
   });
 });
 
-describe("a refused order", () => {
+describe("a rejected order", () => {
   beforeAll(async () => {
     await setUpBusiness();
     await business.seed("services/archived", { name: "Jas", archived: true });

@@ -59,6 +59,6 @@ test("a cancelled export reads no further page and returns null", async () => {
   expect(onProgress).toHaveBeenCalledTimes(1);
 });
 
-test("a period without records is refused", async () => {
+test("a period without records is rejected", async () => {
   await expect(readPaymentIds("2025")).rejects.toMatchObject({ code: "export/empty" });
 });

@@ -20,7 +20,7 @@ test("a retried batch records each transfer once", async () => {
   expect(await business.list("transfers")).toHaveLength(2);
 });
 
-test("a batch names the refused order and sends the other", async () => {
+test("a batch names the rejected order and sends the other", async () => {
   const { business, batch } = await createBatch();
   await advanceToStatus(business.owner, batch.orders[0].id, "delivered");
 

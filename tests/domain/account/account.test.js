@@ -11,7 +11,7 @@ test("registration normalizes the email and keeps the password as typed", () => 
   });
 });
 
-test("registration refuses a 7-character password", () => {
+test("registration rejects a 7-character password", () => {
   expect(
     getErrorCode(() =>
       parseInput(registrationSchema, { email: "sari@example.com", password: "1234567" }),

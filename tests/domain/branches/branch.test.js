@@ -43,6 +43,6 @@ test.each([
   [{ geofenceM: "5001" }, "branch/invalid-geofence"],
   [{ geofenceM: "50,5" }, "branch/invalid-geofence"],
   [{ timeZone: null }, "field/required"],
-])("refuses %j with %s", (fields, code) => {
+])("rejects %j with %s", (fields, code) => {
   expect(getErrorCode(() => parseBranch(fields))).toBe(code);
 });

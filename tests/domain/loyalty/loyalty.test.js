@@ -51,7 +51,7 @@ test.each([
   ["", "field/required"],
   ["0", "rupiah/zero"],
   ["100.001", "points/rate-too-low"],
-])("an idrPerPoint of %j is refused as %s", (idrPerPoint, code) => {
+])("an idrPerPoint of %j is rejected as %s", (idrPerPoint, code) => {
   expect(getIssueCode(pointsRateSchema, { isEnabled: true, idrPerPoint })).toBe(code);
 });
 
@@ -64,7 +64,7 @@ test.each(["2500", "2.500", " 2.500 ", 2500])("a costPoints of %j is 2500", (cos
 });
 
 test.each(["0", "-5", "2,5", "seribu", "10.000.001"])(
-  "a costPoints of %j is refused",
+  "a costPoints of %j is rejected",
   (costPoints) => {
     expect(getIssueCode(rewardSchema, { name: "Tas", costPoints })).toBe("reward/invalid-cost");
   },

@@ -89,7 +89,7 @@ describe("template input", () => {
     ["Halo {nama", "message/unknown-placeholder"],
     ["Halo {nama pelanggan}", "message/unknown-placeholder"],
     ["  ", "field/required"],
-  ])("refuses %j with %s", (template, expectedCode) => {
+  ])("rejects %j with %s", (template, expectedCode) => {
     expect(getIssueCode(messageTemplateSchema, { template })).toBe(expectedCode);
   });
 });
@@ -104,7 +104,7 @@ describe("chat channel", () => {
   });
 
   test.each(["081200000142", "+6281200000142", "200001/messages"])(
-    "refuses the phone number id %s",
+    "rejects the phone number id %s",
     (phoneNumberId) => {
       expect(getIssueCode(chatChannelSchema, { ...credential, phoneNumberId })).toBe(
         "chat/invalid-id",

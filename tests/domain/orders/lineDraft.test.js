@@ -25,7 +25,7 @@ test.each([
   ["kiloan", " ", "field/required"],
   ["kiloan", "0", "quantity/not-positive"],
   ["jas", "1,5", "quantity/not-whole"],
-])("a %s draft of %j is refused with %s", (serviceId, text, expected) => {
+])("a %s draft of %j is rejected with %s", (serviceId, text, expected) => {
   const { error } = lineDraftSchema.safeParse(createDraft(serviceId, text));
 
   expect(error.issues).toMatchObject([{ path: ["quantityText"], message: expected }]);

@@ -49,13 +49,13 @@ test("the total subtracts the discount and redeemed points", () => {
   );
 });
 
-test("a discount above the subtotal is refused", () => {
+test("a discount above the subtotal is rejected", () => {
   expect(getErrorCode(() => calculateOrderPricing({ lines, discountIdr: 24501 }))).toBe(
     "order/discount-exceeds-subtotal",
   );
 });
 
-test("points above what is left to pay are refused", () => {
+test("points above what is left to pay are rejected", () => {
   expect(
     getErrorCode(() => calculateOrderPricing({ lines, discountIdr: 24000, pointsRedeemed: 501 })),
   ).toBe("order/points-exceed-total");

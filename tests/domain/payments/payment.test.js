@@ -16,7 +16,7 @@ test.each([
   [{ balanceIdr: 24500, method: "qris", tenderedIdr: 25000 }, "payment/exceeds-balance"],
   [{ balanceIdr: 24500, method: "cash", tenderedIdr: 0 }, "rupiah/zero"],
   [{ balanceIdr: 0, method: "cash", tenderedIdr: 1000 }, "payment/no-balance"],
-])("refuses %j with %s", (input, expectedCode) => {
+])("rejects %j with %s", (input, expectedCode) => {
   expect(getErrorCode(() => calculatePayment(input))).toBe(expectedCode);
 });
 

@@ -23,7 +23,7 @@ test.each([
   ["input", { saveId: "gas", amountIdr: 500 }, "save/input-changed"],
   ["operation", "recordCashMovement", "save/input-changed"],
   ["userId", "dewi", "access/denied"],
-])("a repeat with another %s is refused", (field, value, expectedCode) => {
+])("a repeat with another %s is rejected", (field, value, expectedCode) => {
   expect(getErrorCode(() => getStoredResult(SAVE, { ...REQUEST, [field]: value }))).toBe(
     expectedCode,
   );

@@ -14,6 +14,6 @@ test.each([
   expect(parseTypedOrderCode(text, "TBT")).toBe(expectedCode);
 });
 
-test.each(["", "  ", "TBT", "412TBT", "TBT-04I2", "TBT/412"])("refuses %j", (text) => {
+test.each(["", "  ", "TBT", "412TBT", "TBT-04I2", "TBT/412"])("rejects %j", (text) => {
   expect(getErrorCode(() => parseTypedOrderCode(text, "TBT"))).toBe("scan/invalid-code");
 });

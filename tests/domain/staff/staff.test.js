@@ -12,7 +12,7 @@ test("takes the invite code from a pasted message", () => {
   expect(parseInput(inviteRedemptionSchema, { code, name: "Sari" }).code).toBe("ABCD2345");
 });
 
-test("refuses an invite code with a missing character", () => {
+test("rejects an invite code with a missing character", () => {
   expect(
     getErrorCode(() => parseInput(inviteRedemptionSchema, { code: "ABCD-234", name: "Sari" })),
   ).toBe("invite/invalid-length");

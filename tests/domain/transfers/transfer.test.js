@@ -25,7 +25,7 @@ test.each([
   [{ status: "delivered" }, "transfer/order-delivered"],
   [{ status: "cancelled" }, "order/cancelled"],
   [{ branchId: "depok" }, "transfer/mixed-branches"],
-])("a batch refuses an order with %j", (fields, code) => {
+])("a batch rejects an order with %j", (fields, code) => {
   expect(
     getErrorCode(() => addOrderToBatch(OWNER, [createOrder("a")], createOrder("b", fields))),
   ).toBe(code);

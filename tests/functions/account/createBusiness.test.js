@@ -44,7 +44,7 @@ test("a repeated call returns the same business", async () => {
   expect(await runAccountOperation(user, "createBusiness", NEW_BUSINESS)).toEqual(firstResult);
 });
 
-test("refuses the token of a deleted account", async () => {
+test("rejects the token of a deleted account", async () => {
   const user = await createUserClient();
   await runAccountOperation(user, "deleteAccount", { businessName: null });
 

@@ -30,7 +30,7 @@ describe("deleteAccount", () => {
     owner = business.owner;
   });
 
-  test("refuses a sign-in older than 5 minutes", async () => {
+  test("rejects a sign-in older than 5 minutes", async () => {
     const request = runAccountOperation(owner, "deleteAccount", ERASE_BUSINESS, {
       signInAgeSeconds: 301,
     });
@@ -59,7 +59,7 @@ describe("deleteAccount", () => {
   test.each([
     [KEEP_BUSINESS, "account/owners-changed"],
     [{ businessName: "Melati" }, "account/confirmation-mismatch"],
-  ])("refuses %j from the only owner", async (input, code) => {
+  ])("rejects %j from the only owner", async (input, code) => {
     await expectRejection(runAccountOperation(owner, "deleteAccount", input), code);
   });
 
@@ -102,7 +102,7 @@ describe("deleteAccount", () => {
   });
 
   test.each(["buyerBusinessId", "sellerBusinessId"])(
-    "refuses to erase the %s of a pending checkout",
+    "rejects to erase the %s of a pending checkout",
     async (partyField) => {
       await seedDocuments({
         [`checkouts/${createId()}`]: { [partyField]: business.id, status: "pending" },

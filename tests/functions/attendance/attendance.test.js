@@ -62,7 +62,7 @@ test("a retried clock-in is recorded once", async () => {
   expect(await listOwnRecords()).toHaveLength(1);
 });
 
-test("a second clock-in is refused", async () => {
+test("a second clock-in is rejected", async () => {
   await sendAttendance();
 
   await expect(sendAttendance()).rejects.toMatchObject({ code: "attendance/already-clocked-in" });

@@ -26,7 +26,7 @@ describe("createInvite", () => {
     await expectRejection(createInvite(await business.addStaff("cashier")), "access/role");
   });
 
-  test("refuses an unknown branch", async () => {
+  test("rejects an unknown branch", async () => {
     await expectRejection(createInvite(owner, { branchId: "bogor" }), "branch/not-found");
   });
 
@@ -82,13 +82,13 @@ describe("redeemInvite", () => {
     expect((await readStaff(user)).active).toBe(false);
   });
 
-  test("refuses an expired code", async () => {
+  test("rejects an expired code", async () => {
     await seedDocuments({ [`invites/${code}`]: { expiresAt: new Date(Date.now() - 1000) } });
 
     await expectRejection(redeemInvite(user, code), "invite/expired");
   });
 
-  test("refuses a code that a removed owner could read", async () => {
+  test("rejects a code that a removed owner could read", async () => {
     await updateStaff(owner, await business.addStaff("owner"), { role: "driver" });
 
     await expectRejection(redeemInvite(user, code), "invite/expired");
@@ -100,7 +100,7 @@ describe("redeemInvite", () => {
     expect(await business.list("pendingInvites")).toEqual([]);
   });
 
-  test("refuses a user who has a business", async () => {
+  test("rejects a user who has a business", async () => {
     await expectRejection(redeemInvite(owner, code), "account/has-business");
   });
 
@@ -135,7 +135,7 @@ describe("revokeInvite", () => {
     });
   });
 
-  test("refuses a cashier", async () => {
+  test("rejects a cashier", async () => {
     const cashier = await business.addStaff("cashier");
 
     await expectRejection(runStaffOperation(cashier, "revokeInvite", { code }), "access/role");
@@ -165,7 +165,7 @@ describe("updateStaff", () => {
   });
 
   test.each([{ role: "cashier" }, { active: false }])(
-    "refuses %j for the only active owner",
+    "rejects %j for the only active owner",
     async (changes) => {
       await business.addStaff("owner", { active: false });
 
@@ -238,7 +238,7 @@ test("updateProfile changes only the name", async () => {
 });
 
 describe("leaveBusiness", () => {
-  test("refuses active staff", async () => {
+  test("rejects active staff", async () => {
     await expectRejection(runStaffOperation(owner, "leaveBusiness"), "staff/still-active");
   });
 

@@ -19,7 +19,7 @@ function sumEffects(effects) {
 
 /**
  * Compares what is stored with the `outcomes` that devices reported. A confirmed save must be
- * stored exactly once, and a discarded or refused one not at all.
+ * stored exactly once, and a discarded or rejected one not at all.
  */
 export function findSaveViolations(records, outcomes) {
   const storedSums = sumEffects([

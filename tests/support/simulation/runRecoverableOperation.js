@@ -1,6 +1,6 @@
 import { getOutcome } from "./getOutcome.js";
 
-/** Resends or discards an unsent save. One that is refused when resent can only be discarded. */
+/** Resends or discards an unsent save. One that is rejected when resent can only be discarded. */
 async function applyChoice({ store, client }, saveId, choice) {
   if (store.getPendingSave(client, saveId).status === "stored") return;
   if (choice === "resend") {
@@ -32,7 +32,7 @@ async function recoverSave(device, { saveId, request, deliveryTime, choice }) {
 
 /**
  * Submits a save through the device's PendingSaveStore, and returns the outcome that its user sees.
- * The outcome has `interruption` unless the device refused the save before sending a request.
+ * The outcome has `interruption` unless the device rejected the save before sending a request.
  */
 export async function runRecoverableOperation(device, { command, input }, interruption) {
   const { store, client, proxy } = device;

@@ -39,7 +39,7 @@ async function runOperation(device, { command, input, listEffects }, random, poo
 /**
  * Runs `operationCount` random operations on six concurrent devices in three branches, and a
  * driver's. `seed` fixes each device's random numbers; how the devices interleave varies. Returns
- * `{ outcomes, records, violations }`. An outcome's `status` is "confirmed", "refused" or "discarded".
+ * `{ outcomes, records, violations }`. An outcome's `status` is "confirmed", "rejected" or "discarded".
  */
 export async function runSimulation({ seed, operationCount }) {
   const { branches } = BUSINESSES[0];
