@@ -1,5 +1,5 @@
 // Interrupts the saves of the rendered app, through a proxy between it and the emulators.
-import { cleanup } from "@testing-library/react-native";
+import { cleanupAsync } from "@testing-library/react-native";
 import { press, renderApp } from "./app.js";
 import { startNetworkProxy } from "./networkProxy.js";
 
@@ -23,7 +23,7 @@ async function holdSave({ proxy }, label, { isCommitted }) {
 /** Presses `label`, and unmounts the app while its save is in flight. Returns the held request. */
 export async function killAppDuringSave(app, label, options) {
   const request = await holdSave(app, label, options);
-  cleanup();
+  await cleanupAsync();
   return request;
 }
 
