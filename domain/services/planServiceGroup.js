@@ -31,6 +31,17 @@ function getSavedTerms(savedServices) {
   return getGroupTerms(group);
 }
 
+function findSpeed(services, { speed }) {
+  return services.find((service) => service.speed === speed);
+}
+
+/** A migrated group has the id of its oldest service, which need not be the regular one. */
+function getServiceId(service, savedServices) {
+  const isTaken = savedServices.some(({ id }) => id === service.id);
+  const newId = isTaken ? `${service.groupId}-${service.speed}` : service.id;
+  return findSpeed(savedServices, service)?.id ?? newId;
+}
+
 /**
  * A speed keeps its stored id, and a stored speed that `input` omits is archived. An edit passes
  * `expectedTerms`, the terms that its form opened with.
@@ -40,11 +51,10 @@ export function planServiceGroup(catalog, { groupId, expectedTerms, ...input }) 
   const savedServices = catalog.filter((service) => service.groupId === groupId);
   if (expectedTerms) assertExpectedRecord(getSavedTerms(savedServices), expectedTerms, terms);
 
-  const findSpeed = (services, { speed }) => services.find((service) => service.speed === speed);
   const services = createServices(terms, {
     groupId,
     favoriteRank: savedServices.find(({ archived }) => !archived)?.favoriteRank,
-  }).map((service) => ({ ...service, id: findSpeed(savedServices, service)?.id ?? service.id }));
+  }).map((service) => ({ ...service, id: getServiceId(service, savedServices) }));
   assertFitsCatalog(services, catalog);
 
   const removedServices = savedServices

@@ -53,6 +53,15 @@ test("a renamed group keeps its services' ids, and archives a removed speed", ()
   ]);
 });
 
+test("a regular speed gets its own id in a migrated group whose id is that of its express one", () => {
+  const catalog = [{ ...SERVICES[0], speed: "express" }];
+
+  expect(planKiloan({ speeds: [REGULAR, EXPRESS] }, catalog)).toMatchObject([
+    { id: "kiloan-regular", speed: "regular" },
+    { id: "kiloan", speed: "express" },
+  ]);
+});
+
 test("a new base price leaves a branch's price alone, and a blank one follows the base", () => {
   const branchPricesIdr = { tebet: "", bekasi: "6.500" };
   const [service] = planKiloan({ speeds: [{ ...REGULAR, priceIdr: "8.000", branchPricesIdr }] });
