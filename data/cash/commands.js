@@ -107,3 +107,7 @@ export function confirmCashDrop(client, input) {
 export function voidCashDrop(client, input) {
   return callOperation(client, "cash", "voidCashDrop", input);
 }
+
+export function correctCashCount(client, input) {
+  return callOperation(client, "cash", "correctCashCount", input);
+}

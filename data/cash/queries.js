@@ -24,13 +24,25 @@ export function queryStaffCashSession(client, { staffId }) {
   );
 }
 
-export function queryCashSessionHistory(client, { branchId, period, timeZone }) {
+function queryByOpeningTime(client, collection, { branchId, period, timeZone }) {
   return query(
-    getBusinessCollection(client, "cashSessions"),
+    getBusinessCollection(client, collection),
     ...whereEqualUnlessNull("branchId", branchId),
     ...whereInPeriod("openedAt", period, timeZone),
     orderBy("openedAt", "desc"),
   );
+}
+
+export function queryCashSessionHistory(client, filter) {
+  return queryByOpeningTime(client, "cashSessions", filter);
+}
+
+export function queryCashCorrections(client, filter) {
+  return query(queryByOpeningTime(client, "cashCorrections", filter), limit(MAX_CORRECTION_COUNT));
+}
+
+export function getCashCorrectionReference(client, sessionId) {
+  return getBusinessDocument(client, "cashCorrections", sessionId);
 }
 
 export function querySessionPayments(client, { sessionId }) {

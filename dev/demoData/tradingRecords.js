@@ -19,6 +19,7 @@ const COLLECTIONS = [
   "payments",
   "pointsLedger",
   "cashSessions",
+  "cashCorrections",
   "cashMovements",
   "cashDrops",
   "cashRemainders",

@@ -20,6 +20,8 @@ export function isMoneyGroup(group) {
  * - `stamp` names the responsible staff member. Its `at` may be a server timestamp.
  * - `details` holds `branchId`, any of `amountIdr`, `reason` and `subject` (such as an order's
  *   code), and the id of the record to open, under a field that screens/audit/auditDisplay.js lists.
+ * - An event that corrects a difference also has `previousIdr`, the difference until then, and
+ *   `countedAt`, a time in the month whose staff totals hold that difference.
  */
 export function createAuditEvent({ sourceId, kind, group, stamp, ...details }) {
   const { staffId, staffName, at } = stamp;

@@ -17,8 +17,8 @@ function getStaffTotals({ group, amountIdr, previousIdr = 0 }) {
 }
 
 export function listAuditContributions(auditEvent, lookups) {
-  const { branchId, at, isReviewed } = auditEvent;
-  const period = getBusinessMonth(at, lookups.getTimeZone(branchId));
+  const { branchId, at, countedAt = at, isReviewed } = auditEvent;
+  const period = getBusinessMonth(countedAt, lookups.getTimeZone(branchId));
   const activity = createStaffActivity(branchId, auditEvent, getStaffTotals(auditEvent));
   return [
     createContribution("auditMonth", { ...activity, period }),

@@ -1,4 +1,5 @@
 // The staff member of a session answers for its cash, whoever closes it or confirms its drops.
+import { getNetOpeningDifference, getNetVariance } from "./cashCorrection.js";
 
 function describeEvent({ id, branchId, staffId, staffName }, at, details) {
   return { sourceId: id, stamp: { staffId, staffName, at }, branchId, ...details };
@@ -31,6 +32,38 @@ export function describeCashSessionEvents(cashSession) {
   return events;
 }
 
+/** An opening from separate cash has no difference, so its correction is an edit. */
+export function describeOpeningCorrection({ cashSession, correction }, change) {
+  const { sourceId, deltaIdr, reason, at } = change;
+  return describeEvent(cashSession, at, {
+    sourceId,
+    kind: "openingCorrection",
+    group: "edit",
+    amountIdr: deltaIdr,
+    reason,
+    sessionId: cashSession.id,
+    ...(cashSession.claimedRemainder && {
+      group: "difference",
+      previousIdr: getNetOpeningDifference(cashSession, correction),
+      countedAt: cashSession.openedAt,
+    }),
+  });
+}
+
+export function describeVarianceCorrection({ cashSession, correction }, change) {
+  const { sourceId, deltaIdr, reason, at } = change;
+  return describeEvent(cashSession, at, {
+    sourceId,
+    kind: "varianceCorrection",
+    group: "difference",
+    amountIdr: deltaIdr,
+    previousIdr: getNetVariance(cashSession, correction),
+    countedAt: cashSession.closedAt,
+    reason,
+    sessionId: cashSession.id,
+  });
+}
+
 export function describeCashOut(movement) {
   const { sessionId, amountIdr, reason, createdAt } = movement;
   const details = { kind: "cashOut", group: "cashOut", amountIdr: -amountIdr, reason, sessionId };
@@ -50,18 +83,32 @@ export function describeDropDifference(cashDrop, { sourceId, receivedIdr, reason
     group: "difference",
     amountIdr: receivedIdr - previousReceivedIdr,
     previousIdr: previousReceivedIdr - cashDrop.amountIdr,
+    countedAt: cashDrop.createdAt,
     reason,
     dropId: cashDrop.id,
   });
 }
 
-export function describeDropVoid(cashDrop, { reason, at }) {
-  const { id: dropId, amountIdr } = cashDrop;
+/** Adding `deltaIdr` to the amount of a confirmed drop is like receiving that much less. */
+export function describeDropAmountChange(cashDrop, { sourceId, deltaIdr, reason, at }) {
+  return describeDropDifference(cashDrop, {
+    sourceId: `${sourceId}-${cashDrop.source}`,
+    receivedIdr: cashDrop.receivedIdr - deltaIdr,
+    reason,
+    at,
+  });
+}
+
+/** Drops have no trigger, so the event's `correctedSessionId` starts the reconciliation. */
+export function describeDropVoid(cashDrop) {
+  const { id: dropId, amountIdr, correctedSessionId, resolution } = cashDrop;
+  const { reason, at } = resolution;
   return describeEvent(cashDrop, at, {
     kind: "dropVoid",
     group: "other",
     amountIdr,
     reason,
     dropId,
+    correctedSessionId,
   });
 }

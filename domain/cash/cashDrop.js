@@ -38,6 +38,10 @@ export function planCashDrop(cashSession, { source, sourceId, amountIdr, note = 
   });
 }
 
+export function planCashRemainder({ id, branchId, staffId, staffName }, amountIdr, leftAt) {
+  return planCreate(`cashRemainders/${id}`, { branchId, staffId, staffName, amountIdr, leftAt });
+}
+
 /** An owner voids any drop. A cashier voids their own pending one while its session is open. */
 export function isDropVoidable(cashDrop, cashSession, staff) {
   if (cashDrop.status === "voided") return false;

@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { noteSchema, positiveRupiahSchema, rupiahSchema } from "../fieldSchemas.js";
+import {
+  idSchema,
+  noteSchema,
+  positiveRupiahSchema,
+  reasonSchema,
+  rupiahSchema,
+} from "../fieldSchemas.js";
+import { COUNT_FIELDS } from "./cashCorrection.js";
 
 export const sessionOpeningSchema = z.object({ openingIdr: rupiahSchema });
 
@@ -24,4 +31,18 @@ export const cashMovementSchema = z
   .refine(({ isDrop, reason }) => isDrop || reason !== "", {
     path: ["reason"],
     error: "field/required",
+  });
+
+/** `expectedIdr` is the amount of `field` that the user saw. */
+export const countCorrectionSchema = z
+  .object({
+    sessionId: idSchema,
+    field: z.enum(COUNT_FIELDS),
+    expectedIdr: rupiahSchema,
+    amountIdr: rupiahSchema,
+    reason: reasonSchema,
+  })
+  .refine(({ expectedIdr, amountIdr }) => amountIdr !== expectedIdr, {
+    path: ["amountIdr"],
+    error: "cash-session/count-unchanged",
   });

@@ -6,6 +6,23 @@ import { describeCashOut } from "./auditEvents.js";
 import { formatDropId, planCashDrop } from "./cashDrop.js";
 import { assertOpenCashSession, assertSufficientCash } from "./cashSession.js";
 
+function createMovement({ id: sessionId, branchId, staffId, staffName }, movement) {
+  return { branchId, sessionId, staffId, staffName, ...movement };
+}
+
+/** Adds `movement`, `{ id, amountIdr, reason, dropId, createdAt }`, to `cashSession` without checks. */
+export function planMovementWrites(cashSession, movement) {
+  const { id, ...fields } = createMovement(cashSession, movement);
+  return [
+    planUpdate(
+      `cashSessions/${cashSession.id}`,
+      { lastEntryId: id },
+      { movementsIdr: fields.amountIdr },
+    ),
+    planCreate(`cashMovements/${id}`, fields),
+  ];
+}
+
 /**
  * Returns the writes of a movement in `staff`'s open `cashSession`. `amountIdr` is negative for cash
  * out, which is a cash drop with `isDrop`, and otherwise an audit event.
@@ -17,25 +34,14 @@ export function planCashMovement({ cashSession, staff }, input, at) {
   assertOpenCashSession(cashSession, staff, cashSession?.branchId);
   assertSufficientCash(cashSession, { movementsIdr: cashSession.movementsIdr + amountIdr });
 
-  const movement = {
-    branchId: cashSession.branchId,
-    sessionId: cashSession.id,
-    staffId: staff.id,
-    staffName: staff.name,
-    amountIdr,
-    reason,
-    dropId: isDrop ? formatDropId("movement", id) : null,
-    createdAt: at,
-  };
-  const writes = [
-    planUpdate(`cashSessions/${cashSession.id}`, { lastEntryId: id }, { movementsIdr: amountIdr }),
-    planCreate(`cashMovements/${id}`, movement),
-  ];
+  const dropId = isDrop ? formatDropId("movement", id) : null;
+  const movement = { id, staffName: staff.name, amountIdr, reason, dropId, createdAt: at };
+  const writes = planMovementWrites(cashSession, movement);
   if (isDrop) {
     const drop = { source: "movement", sourceId: id, amountIdr: -amountIdr, note: reason, at };
     writes.push(planCashDrop(cashSession, drop));
   } else if (amountIdr < 0) {
-    writes.push(planAuditEvent(describeCashOut({ ...movement, id })));
+    writes.push(planAuditEvent(describeCashOut(createMovement(cashSession, movement))));
   }
   return writes;
 }

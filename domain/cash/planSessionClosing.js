@@ -1,6 +1,6 @@
 import { DomainError } from "../DomainError.js";
-import { planCreate, planUpdate } from "../writes.js";
-import { planCashDrop } from "./cashDrop.js";
+import { planUpdate } from "../writes.js";
+import { planCashDrop, planCashRemainder } from "./cashDrop.js";
 import { calculateVariance } from "./cashSession.js";
 
 /**
@@ -9,7 +9,7 @@ import { calculateVariance } from "./cashSession.js";
  */
 export function planSessionClosing({ cashSession, staff }, input, at) {
   const { closingCountIdr, remainderIdr, closingNote, expectedVarianceIdr } = input;
-  const { id, branchId, staffId, staffName } = cashSession;
+  const { id } = cashSession;
   const varianceIdr = calculateVariance(cashSession, closingCountIdr);
   if (varianceIdr !== (expectedVarianceIdr ?? varianceIdr)) {
     throw new DomainError(
@@ -30,10 +30,7 @@ export function planSessionClosing({ cashSession, staff }, input, at) {
       closedAt: at,
     }),
   ];
-  if (remainderIdr > 0) {
-    const remainder = { branchId, staffId, staffName, amountIdr: remainderIdr, leftAt: at };
-    writes.push(planCreate(`cashRemainders/${id}`, remainder));
-  }
+  if (remainderIdr > 0) writes.push(planCashRemainder(cashSession, remainderIdr, at));
   if (remainderIdr < closingCountIdr) {
     const amountIdr = closingCountIdr - remainderIdr;
     writes.push(planCashDrop(cashSession, { source: "closing", sourceId: id, amountIdr, at }));

@@ -171,3 +171,9 @@ match /cashMovements/{movementId} {
   allow read: if isOwner() || canReadCashRecord(resource.data);
   allow create: if isValidMovement(request.resource.data);
 }
+
+// Only the server writes a session's corrections.
+match /cashCorrections/{sessionId} {
+  allow get: if isMissingDocument();
+  allow read: if isOwner() || canReadCashRecord(resource.data);
+}

@@ -6,8 +6,9 @@ import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useSession } from "../../hooks/useSession.js";
 import CashLedger from "./CashLedger.js";
 import ClosingDetailsCard from "./ClosingDetailsCard.js";
+import CountCorrectionButtons from "./corrections/CountCorrectionButtons.js";
+import SessionCorrections from "./corrections/SessionCorrections.js";
 import ExpectedCashCard from "./ExpectedCashCard.js";
-import LaterCorrections from "./LaterCorrections.js";
 import NonCashCard from "./NonCashCard.js";
 import OwnCashSession from "./OwnCashSession.js";
 import SessionReportButton from "./SessionReportButton.js";
@@ -22,7 +23,8 @@ function ReadOnlyCashSession({ cashSession }) {
       <SessionStaffCard cashSession={cashSession} />
       <ExpectedCashCard cashSession={cashSession} />
       {isClosed && <VarianceBanner varianceIdr={cashSession.varianceIdr} />}
-      {isClosed && <LaterCorrections cashSession={cashSession} />}
+      {isClosed && <SessionCorrections cashSession={cashSession} />}
+      <CountCorrectionButtons cashSession={cashSession} />
       {isClosed && <ClosingDetailsCard cashSession={cashSession} />}
       <NonCashCard cashSession={cashSession} />
     </CashLedger>

@@ -8,6 +8,7 @@ import PeriodStepper from "../../components/PeriodStepper.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
 import { getBusinessMonth } from "../../domain/businessDate.js";
+import { useCashCorrections } from "../../hooks/cash/useCashCorrections.js";
 import { useCashSessionHistory } from "../../hooks/cash/useCashSessions.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -22,6 +23,7 @@ function SessionHistory({ filter }) {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
   const cashSessions = useCashSessionHistory(filter);
+  const { data: corrections = [] } = useCashCorrections(filter);
 
   return (
     <GroupedList
@@ -34,7 +36,12 @@ function SessionHistory({ filter }) {
         />
       }
       getGroupTitle={({ openedAt }) => formatRelativeDay(openedAt)}
-      renderRow={(cashSession) => <CashSessionRow cashSession={cashSession} />}
+      renderRow={(cashSession) => (
+        <CashSessionRow
+          cashSession={cashSession}
+          correction={corrections.find(({ id }) => id === cashSession.id)}
+        />
+      )}
     />
   );
 }

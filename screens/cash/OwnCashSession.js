@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import CashLedger from "./CashLedger.js";
 import CashSessionActions from "./CashSessionActions.js";
+import CountCorrectionButtons from "./corrections/CountCorrectionButtons.js";
 import ExpectedCashHero from "./ExpectedCashHero.js";
 import { useSessionOpening } from "./useSessionOpening.js";
 
@@ -21,6 +22,7 @@ export default function OwnCashSession({ cashSession }) {
       )}
       <ExpectedCashHero cashSessions={[cashSession]} caption={`${branch.name} · ${openedText}`} />
       <CashSessionActions cashSession={cashSession} />
+      <CountCorrectionButtons cashSession={cashSession} />
     </CashLedger>
   );
 }

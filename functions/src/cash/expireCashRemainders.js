@@ -1,6 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { planCashDrop, REMAINDER_TTL_MS } from "../../../domain/cash/cashDrop.js";
 import { toRecord } from "../../../domain/record.js";
+import { applyWrites } from "../shared/applyWrites.js";
 import { firestore } from "../shared/firebase.js";
 import { runEach } from "../shared/runEach.js";
 
@@ -12,13 +13,13 @@ function expireRemainder(remainderPath) {
     if (isClaimed) return;
 
     // A remainder has the id, the branch and the staff member of its session.
-    const { path, fields } = planCashDrop(remainder, {
+    const dropWrite = planCashDrop(remainder, {
       source: "remainder",
       sourceId: remainder.id,
       amountIdr: remainder.amountIdr,
       at: FieldValue.serverTimestamp(),
     });
-    transaction.create(firestore.doc(`${reference.parent.parent.path}/${path}`), fields);
+    applyWrites(transaction, reference.parent.parent.id, [dropWrite]);
     transaction.delete(reference);
   });
 }

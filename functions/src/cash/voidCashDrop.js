@@ -1,12 +1,14 @@
-import { FieldValue } from "firebase-admin/firestore";
+import { randomUUID } from "node:crypto";
 import { z } from "zod";
 import { describeDropVoid } from "../../../domain/cash/auditEvents.js";
 import { assertDropUnchanged, isDropVoidable } from "../../../domain/cash/cashDrop.js";
+import { planMovementWrites } from "../../../domain/cash/planCashMovement.js";
+import { planRemainderChange } from "../../../domain/cash/planCountedCashChange.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { reasonSchema } from "../../../domain/fieldSchemas.js";
-import { toRecord } from "../../../domain/record.js";
 import { assertBranchAccess, CASHIER_ROLES } from "../../../domain/roles.js";
 import { writeAuditEvent } from "../audit/writeAuditEvents.js";
+import { applyWrites } from "../shared/applyWrites.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import {
@@ -16,22 +18,12 @@ import {
   readCashDrop,
   writeDropDifference,
 } from "./cashDrops.js";
-
-function returnToSession(transaction, businessReference, cashDrop, { reason, at }) {
-  const { id: dropId, branchId, sessionId, staffId, staffName, amountIdr } = cashDrop;
-  const movementReference = businessReference.collection("cashMovements").doc();
-  const movement = { branchId, sessionId, staffId, staffName, amountIdr, reason, dropId };
-  transaction.create(movementReference, { ...movement, createdAt: at });
-  transaction.update(businessReference.collection("cashSessions").doc(sessionId), {
-    movementsIdr: FieldValue.increment(amountIdr),
-    lastEntryId: movementReference.id,
-  });
-}
+import { readCountedCash, readSessionRecords } from "./sessionRecords.js";
 
 /**
  * Voids a drop whose cash never left. The amount returns to its session while that is open, and
- * afterwards corrects the session's variance. A drop from closing joins the unclaimed remainder;
- * once that is claimed, the next opening has counted the cash. A repeat does nothing.
+ * afterwards corrects the session's variance. A drop from closing joins the cash that the session
+ * left. A repeat does nothing.
  */
 export const voidCashDrop = defineOperation(
   { schema: z.object({ ...DROP_INPUT_FIELDS, reason: reasonSchema }), roles: CASHIER_ROLES },
@@ -45,11 +37,7 @@ export const voidCashDrop = defineOperation(
       assertDropUnchanged(cashDrop, expectedReceivedIdr);
 
       const businessReference = getBusinessReference(businessId);
-      const [sessionSnapshot, remainderSnapshot] = await transaction.getAll(
-        businessReference.collection("cashSessions").doc(sessionId),
-        businessReference.collection("cashRemainders").doc(sessionId),
-      );
-      const cashSession = toRecord(sessionSnapshot);
+      const { cashSession } = await readSessionRecords(transaction, businessReference, sessionId);
       if (!isDropVoidable(cashDrop, cashSession, staff)) {
         throw new DomainError("cash-drop/not-voidable", `only an owner can void dropId ${dropId}`);
       }
@@ -57,15 +45,22 @@ export const voidCashDrop = defineOperation(
       const resolution = createResolution(staff, reason);
       const fields = { status: "voided", receivedIdr: null, resolution };
       if (cashSession.status === "open") {
-        returnToSession(transaction, businessReference, cashDrop, resolution);
+        const movement = { id: randomUUID(), amountIdr, reason, dropId, createdAt: resolution.at };
+        applyWrites(transaction, businessId, planMovementWrites(cashSession, movement));
       } else if (source === "movement") {
         fields.correctedSessionId = sessionId;
-      } else if (remainderSnapshot.exists) {
-        transaction.update(remainderSnapshot.ref, { amountIdr: FieldValue.increment(amountIdr) });
+      } else if (source === "closing") {
+        const records = await readCountedCash(transaction, businessReference, sessionId);
+        const change = { sourceId: dropId, deltaIdr: amountIdr, reason, at: resolution.at };
+        applyWrites(
+          transaction,
+          businessId,
+          planRemainderChange({ ...records, cashSession }, change),
+        );
       }
       transaction.update(getDropReference(businessId, dropId), fields);
       // A voided drop has no difference, so this reverses one that a confirmation recorded.
       writeDropDifference(transaction, businessId, cashDrop, { receivedIdr: amountIdr, reason });
-      writeAuditEvent(transaction, businessId, describeDropVoid(cashDrop, resolution));
+      writeAuditEvent(transaction, businessId, describeDropVoid({ ...cashDrop, ...fields }));
     }),
 );

@@ -1,6 +1,7 @@
 import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
 import { calculateSummaryDeltas } from "../../../domain/reports/calculateSummaries.js";
 import { storeAuditEventOnce } from "../audit/writeAuditEvents.js";
+import { reconcileVariance } from "../cash/reconcileVariance.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { runSummaryTransaction, writeSummaryDeltas } from "./summaryTransaction.js";
 
@@ -30,7 +31,8 @@ function addSummaryDeltas(businessReference, event, deltas) {
 
 /**
  * Writes the audit events and updates the summaries for `previousRecords` becoming `records`, once
- * for each `event.id`. Both map collection names to lists of records.
+ * for each `event.id`. Both map collection names to lists of records. It also updates the net
+ * variance of each closed session that a record corrects.
  */
 export async function applyRecordChange(event, { previousRecords = {}, records }) {
   const { businessId } = event.params;
@@ -43,4 +45,9 @@ export async function applyRecordChange(event, { previousRecords = {}, records }
 
   const deltas = calculateSummaryDeltas(previousRecords, records, lookups);
   if (deltas.length > 0) await addSummaryDeltas(businessReference, event, deltas);
+
+  const sessionIds = newestFirst
+    .map(({ correctedSessionId }) => correctedSessionId)
+    .filter(Boolean);
+  for (const sessionId of new Set(sessionIds)) await reconcileVariance(businessId, sessionId);
 }

@@ -1,3 +1,4 @@
+import { getBusinessDate } from "../../../domain/businessDate.js";
 import { DAY_MS } from "../../../domain/duration.js";
 
 export const scenarios = [
@@ -66,6 +67,22 @@ export const scenarios = [
       await press("Sebelumnya");
       await press("Kas sesuai");
       await capture("detail-closed");
+    },
+  },
+  {
+    name: "correction",
+    login: "owner",
+    async run({ openRoute, press, fill, capture, scrollTo }) {
+      await openRoute("CashSession");
+      await scrollTo("Ditinggal di laci");
+      await capture("overview-remainder");
+      const yesterday = getBusinessDate(Date.now() - DAY_MS, "WIB");
+      await openRoute("CashSessionDetail", { sessionId: `tebet-${yesterday}` });
+      await scrollTo("Hasil hitung dikoreksi");
+      await capture("net-variance");
+      await press("Koreksi hasil hitung");
+      await fill("Jumlah yang benar", "585000");
+      await capture("count-correction");
     },
   },
   {

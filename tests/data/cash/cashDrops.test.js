@@ -172,6 +172,23 @@ describe("voiding", () => {
 
     expect(await business.list("cashRemainders")).toMatchObject([{ amountIdr: 70000 }]);
   });
+
+  test("a drop of the whole count leaves it as a remainder", async () => {
+    await closeCashSession(cashier, { sessionId, closingCountIdr: 70000, remainderIdr: 0 });
+
+    await voidDrop(business.owner, { dropId: `${sessionId}-closing` });
+
+    expect(await business.list("cashRemainders")).toMatchObject([{ amountIdr: 70000 }]);
+  });
+
+  test("a drop from closing that the next opening did not count makes that opening short", async () => {
+    await closeCashSession(cashier, { sessionId, closingCountIdr: 70000, remainderIdr: 7000 });
+    await addCashSession(cashier, { remainderId: sessionId, openingIdr: 7000 });
+
+    await voidDrop(business.owner, { dropId: `${sessionId}-closing` });
+
+    expect(await listStaffTotals()).toMatchObject([{ shortageIdr: 63000 }]);
+  });
 });
 
 test.each([null, "tebet"])("the owner lists the drops of branchId %s", async (branchId) => {

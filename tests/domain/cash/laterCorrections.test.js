@@ -14,12 +14,14 @@ test.each([
   ["a voided expense", 50000, { expenses: [{ amountIdr: 50000, voided: { at } }] }, 0],
   ["a voided drop", 31000, { cashDrops: [{ amountIdr: 30000, resolution: { at } }] }, 1000],
 ])("%s corrects a variance of %i", (_, varianceIdr, records, expectedIdr) => {
-  const corrections = listLaterCorrections({
+  const laterCorrections = listLaterCorrections({
     payments: [],
     expenses: [],
     cashDrops: [],
     ...records,
   });
 
-  expect(calculateNetVariance({ varianceIdr }, corrections)).toBe(expectedIdr);
+  expect(calculateNetVariance({ varianceIdr }, { countEntries: [], laterCorrections })).toBe(
+    expectedIdr,
+  );
 });

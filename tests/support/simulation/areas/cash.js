@@ -1,5 +1,6 @@
 import {
   closeCashSession,
+  correctCashCount,
   openCashSession,
   recordCashMovement,
 } from "../../../../data/cash/commands.js";
@@ -27,6 +28,18 @@ function createClosingInput({ random, sessionId }) {
   const closingCountIdr = random.nextInteger(0, 900) * 500;
   const remainderIdr = random.pickItem([null, 0, Math.min(closingCountIdr, 100000)]);
   return { sessionId, closingCountIdr, remainderIdr };
+}
+
+function createCountCorrectionInput(context) {
+  const cashSession = pickRecent(context, "cashSessions", ({ status }) => status === "closed");
+  if (!cashSession || context.client.staff.role !== "owner") return null;
+  return {
+    sessionId: cashSession.id,
+    field: "closingCountIdr",
+    expectedIdr: cashSession.closingCountIdr,
+    amountIdr: context.random.nextInteger(0, 900) * 500,
+    reason: REASON,
+  };
 }
 
 function compareCashSessions({ cashSessions, payments, expenses, cashMovements }) {
@@ -58,7 +71,7 @@ function compareCashSessions({ cashSessions, payments, expenses, cashMovements }
 
 export const CASH_AREA = {
   collections: ["cashSessions", "cashMovements"],
-  visibleCollections: { cashRemainders: "leftAt" },
+  visibleCollections: { cashRemainders: "leftAt", cashSessions: "closedAt" },
   operations: [
     {
       command: recordCashMovement,
@@ -67,6 +80,7 @@ export const CASH_AREA = {
       listEffects: ({ saveId, input }) => [[`cash movement ${saveId}`, input.amountIdr]],
     },
     { command: closeCashSession, weight: 1, createInput: createClosingInput },
+    { command: correctCashCount, weight: 1, createInput: createCountCorrectionInput },
   ],
   listStoredEffects: ({ cashMovements }) =>
     cashMovements.map(({ id, amountIdr }) => [`cash movement ${id}`, amountIdr]),
