@@ -1,18 +1,12 @@
 import { getCountFromServer, orderBy, query, where } from "firebase/firestore";
 import { sumBy } from "../../domain/collections.js";
 import { DomainError } from "../../domain/DomainError.js";
+import { PERIOD_FIELDS } from "../../domain/reports/exportFormats.js";
 import { whereInPeriod } from "../queryConstraints.js";
 import { readPages } from "../readPages.js";
 import { getBusinessCollection } from "../references.js";
 
 const EXPORT_PAGE_SIZE = 250;
-// The fields by which the summaries attribute a record, so that an export adds up to its report.
-const PERIOD_FIELDS = {
-  orders: { branchField: "originBranchId", dateField: "createdAt" },
-  payments: { branchField: "branchId", dateField: "createdAt" },
-  expenses: { branchField: "branchId", dateField: "date" },
-  prepaidLedger: { branchField: "branchId", dateField: "createdAt" },
-};
 
 function listExportQueries(client, { collection, period, branches }) {
   const records = getBusinessCollection(client, collection);

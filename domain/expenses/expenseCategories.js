@@ -28,3 +28,7 @@ export function listCustomCategories({ expenseCategories }) {
     .map(([id, category]) => ({ ...category, id }))
     .sort((first, second) => first.name.localeCompare(second.name));
 }
+
+export function getCategoryName(category, { expenseCategories }, t) {
+  return expenseCategories[category]?.name ?? t(`expenseCategories.${category}`);
+}

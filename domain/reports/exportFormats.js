@@ -1,4 +1,6 @@
-// A column maps its name to `getCell(record, { t, getBranch, getCategoryName })`.
+// The tables that the CSV files and the workbook share. A column maps its name to
+// `getCell(record, context)`, where `context` is `{ t, getBranch, getCategoryName, hasPrepaid }`.
+// With `context.createTimeCell`, dates and times are its cells instead of text.
 import { toZonedMoment } from "../businessDate.js";
 import { sumBy } from "../collections.js";
 import { formatLineSummary } from "../orders/lineSummary.js";
@@ -8,13 +10,31 @@ import { PREPAID_COLUMNS, toPackageSaleCells } from "../prepaid/exportColumns.js
 import { toHundredths } from "../quantity.js";
 import { isWellFormedLine } from "./orderLines.js";
 
-function createOriginColumns(branchField, dateField) {
-  function formatTime(record, { getBranch }, format) {
-    return toZonedMoment(record[dateField], getBranch(record[branchField]).timeZone).format(format);
+/** The fields by which the summaries attribute a record, so that an export adds up to its report. */
+export const PERIOD_FIELDS = {
+  orders: { branchField: "originBranchId", dateField: "createdAt" },
+  payments: { branchField: "branchId", dateField: "createdAt" },
+  expenses: { branchField: "branchId", dateField: "date" },
+  prepaidLedger: { branchField: "branchId", dateField: "createdAt" },
+  cashSessions: { branchField: "branchId", dateField: "openedAt" },
+  cashCorrections: { branchField: "branchId", dateField: "openedAt" },
+  payslips: { branchField: "branchId", dateField: "paid.at" },
+};
+
+const TEXT_FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
+
+function formatTime(at, timeZone, style) {
+  return toZonedMoment(at, timeZone).format(TEXT_FORMATS[style]);
+}
+
+export function createOriginColumns(branchField, dateField) {
+  function createTimeColumn(style) {
+    return (record, { getBranch, createTimeCell = formatTime }) =>
+      createTimeCell(record[dateField], getBranch(record[branchField]).timeZone, style);
   }
   return {
-    date: (record, context) => formatTime(record, context, "YYYY-MM-DD"),
-    time: (record, context) => formatTime(record, context, "HH:mm"),
+    date: createTimeColumn("date"),
+    time: createTimeColumn("time"),
     branch: (record, { getBranch }) => getBranch(record[branchField]).name,
   };
 }
@@ -24,10 +44,24 @@ function sumWeight({ lines }) {
   return sumBy(weighedLines, ({ measuredQty }) => toHundredths(measuredQty)) / 100;
 }
 
-/** A cancelled order stays in the file, but adds nothing to a column that the report sums. */
-function excludeCancelled(getValue) {
-  return (order) => (order.status === "cancelled" ? 0 : getValue(order));
+/** A cancelled order or an opening debt stays in the file, but adds nothing to the sales. */
+function createSalesColumn(getValue) {
+  return (order) => (order.status === "cancelled" || order.isOpeningDebt ? 0 : getValue(order));
 }
+
+export const VOIDABLE_AMOUNT_COLUMNS = {
+  amount: ({ voided, amountIdr }) => (voided ? 0 : amountIdr),
+  voidedAmount: ({ voided, amountIdr }) => (voided ? amountIdr : null),
+  reason: ({ voidReason }) => voidReason,
+};
+
+export const CUSTOMER_COLUMNS = {
+  customer: (customer) => customer.name,
+  phone: ({ phone }) => phone && formatPhoneNumber(phone),
+  address: (customer) => customer.address,
+  points: (customer) => customer.points,
+  balance: (customer) => customer.balanceIdr,
+};
 
 const COLUMNS = {
   orders: {
@@ -35,20 +69,23 @@ const COLUMNS = {
     code: (order) => order.code,
     customer: (order) => order.customerName,
     services: (order) => formatLineSummary(order.lines.filter(isWellFormedLine)),
-    weight: excludeCancelled(sumWeight),
+    weight: createSalesColumn(sumWeight),
     status: (order, { t }) => t(`orderStatuses.${order.status}`),
-    subtotal: excludeCancelled((order) => order.subtotalIdr),
-    discount: excludeCancelled((order) => order.discountIdr),
-    redeemedValue: excludeCancelled((order) => order.redeemedValueIdr),
-    total: excludeCancelled((order) => order.totalIdr),
+    subtotal: createSalesColumn((order) => order.subtotalIdr),
+    discount: createSalesColumn((order) => order.discountIdr),
+    redeemedValue: createSalesColumn((order) => order.redeemedValueIdr),
+    total: createSalesColumn((order) => order.totalIdr),
     paid: (order) => order.paidIdr,
     balance: (order) => order.balanceIdr,
     staff: (order) => order.timeline.received.staffName,
     note: (order) => order.note,
-    deliveryFee: excludeCancelled((order) => order.deliveryFeeIdr),
-    rounding: excludeCancelled((order) => order.roundingIdr),
-    writtenOff: excludeCancelled((order) => order.writtenOffIdr),
+    deliveryFee: createSalesColumn((order) => order.deliveryFeeIdr),
+    rounding: createSalesColumn((order) => order.roundingIdr),
+    writtenOff: (order) => (order.status === "cancelled" ? 0 : order.writtenOffIdr),
     voidedAmount: (order) => (order.status === "cancelled" ? order.totalIdr : null),
+    heldByDriver: (order) => order.driverHeldIdr,
+    openingDebt: ({ isOpeningDebt, status, totalIdr }) =>
+      isOpeningDebt && status !== "cancelled" ? totalIdr : null,
   },
   payments: {
     ...createOriginColumns("branchId", "createdAt"),
@@ -64,41 +101,51 @@ const COLUMNS = {
   expenses: {
     ...createOriginColumns("branchId", "date"),
     category: (expense, { getCategoryName }) => getCategoryName(expense.category),
-    amount: (expense) => (expense.voided ? 0 : expense.amountIdr),
+    amount: VOIDABLE_AMOUNT_COLUMNS.amount,
     source: ({ sessionId }, { t }) =>
       sessionId ? t("exports.fromCashSession") : t("exports.fromElsewhere"),
     staff: (expense) => expense.staffName,
     note: (expense) => expense.note,
-    voidedAmount: (expense) => (expense.voided ? expense.amountIdr : null),
-    reason: (expense) => expense.voidReason,
+    voidedAmount: VOIDABLE_AMOUNT_COLUMNS.voidedAmount,
+    reason: VOIDABLE_AMOUNT_COLUMNS.reason,
   },
-  customers: {
-    customer: (customer) => customer.name,
-    phone: ({ phone }) => phone && formatPhoneNumber(phone),
-    address: (customer) => customer.address,
-    points: (customer) => customer.points,
-    balance: (customer) => customer.balanceIdr,
-  },
+  customers: CUSTOMER_COLUMNS,
   prepaidLedger: createOriginColumns("branchId", "createdAt"),
 };
 
 function toPackageSaleRow(payment, columns, context) {
   const cells = toPackageSaleCells(payment, context);
   const originColumns = createOriginColumns("branchId", "createdAt");
-  return columns.map(([name]) => originColumns[name]?.(payment, context) ?? cells[name] ?? null);
+  return Object.keys(columns).map(
+    (name) => originColumns[name]?.(payment, context) ?? cells[name] ?? null,
+  );
 }
 
-/** Returns `{ headerRow, toRow }` for the records of `collection`. */
-export function createCsvFormat(collection, context) {
-  const columns = Object.entries({
+/** Returns `{ headerRow, toRow }`. */
+export function createTableFormat(columns, context) {
+  return {
+    headerRow: Object.keys(columns).map((name) => context.t(`exports.columns.${name}`)),
+    toRow: (record) => Object.values(columns).map((getCell) => getCell(record, context)),
+  };
+}
+
+export function listTableRows(columns, records, context) {
+  const { headerRow, toRow } = createTableFormat(columns, context);
+  return [headerRow, ...records.map(toRow)];
+}
+
+/** Returns the table format of `collection`. That of orders also takes a package sale's payment. */
+export function createExportFormat(collection, context) {
+  const columns = {
     ...COLUMNS[collection],
     ...(context.hasPrepaid && PREPAID_COLUMNS[collection]),
-  });
+  };
+  const { headerRow, toRow } = createTableFormat(columns, context);
   return {
-    headerRow: columns.map(([name]) => context.t(`exports.columns.${name}`)),
+    headerRow,
     toRow: (record) =>
       collection === "orders" && record.prepaidKind
         ? toPackageSaleRow(record, columns, context)
-        : columns.map(([, getCell]) => getCell(record, context)),
+        : toRow(record),
   };
 }

@@ -5,7 +5,7 @@ import { listEntries } from "./entries.js";
 import { calculateRevenueSeries } from "./revenueSeries.js";
 import { isZero, mapTotals, parseEntryKey, sumTotals } from "./totals.js";
 
-function sumSummaries(summaries) {
+export function sumSummaries(summaries) {
   return sumTotals(summaries.map(({ totals }) => totals));
 }
 
@@ -21,8 +21,12 @@ function sortDescending(rows, field) {
   return [...rows].sort((first, second) => second[field] - first[field]);
 }
 
-function getFigures({ revenueIdr = 0, salesIdr = 0, orderCount = 0, expensesIdr = 0 }) {
+export function getFigures({ revenueIdr = 0, salesIdr = 0, orderCount = 0, expensesIdr = 0 }) {
   return { revenueIdr, salesIdr, orderCount, expensesIdr, netIdr: revenueIdr - expensesIdr };
+}
+
+export function getPackageSales({ prepaid }) {
+  return prepaid?.packageSale?.packageValueIdr ?? 0;
 }
 
 function listAmounts(amountsIdr = {}) {
@@ -69,7 +73,7 @@ export function calculateReport({ period, summaries, cutoffSummaries = [], branc
   const currentSummaries = filterByPeriod(summaries, period);
   const totals = sumSummaries(currentSummaries);
   const figures = getFigures(totals);
-  const packageSalesIdr = totals.prepaid?.packageSale?.packageValueIdr ?? 0;
+  const packageSalesIdr = getPackageSales(totals);
   const services = listServices(currentSummaries);
 
   return {

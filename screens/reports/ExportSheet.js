@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import Column from "../../components/Column.js";
@@ -8,7 +9,7 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import Sheet from "../../components/Sheet.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { createCsvFormat } from "../../domain/reports/exportFormats.js";
+import { createExportFormat } from "../../domain/reports/exportFormats.js";
 import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useLiabilities } from "../../hooks/prepaid/usePrepaid.js";
 import { useCsvExport } from "../../hooks/reports/useCsvExport.js";
@@ -32,6 +33,7 @@ const CSV_ICONS = {
 
 export default function ExportSheet({ report, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { business, selectedBranchId, getBranch } = useSession();
   const { formatPeriod } = useFormatters();
   const getCategoryName = useCategoryName();
@@ -47,7 +49,7 @@ export default function ExportSheet({ report, onClose }) {
   );
   const branchName = getBranch(selectedBranchId)?.name ?? t("common.allBranches");
   const scopeText = `${formatReportPeriod(period, formatPeriod)} · ${branchName}`;
-  const csvTone = isOnline ? "success" : "neutral";
+  const tableTone = isOnline ? "success" : "neutral";
 
   function exportPdf() {
     const context = { t, formatPeriod, getCategoryName, businessName: business.name, scopeText };
@@ -55,12 +57,17 @@ export default function ExportSheet({ report, onClose }) {
     sharePdf({ title, ...createReportDocument(report, { ...context, liabilities }) });
   }
 
+  function openWorkbookExport() {
+    onClose();
+    navigation.navigate("WorkbookExport", { period });
+  }
+
   function exportCsv(collection) {
     const name = t(`exports.collections.${collection}`);
     csvExport.start({
       title: collection === "customers" ? name : `${name} ${branchName} ${period}`,
       filter: { collection, period, branches, hasPrepaid },
-      ...createCsvFormat(collection, { t, getBranch, getCategoryName, hasPrepaid }),
+      ...createExportFormat(collection, { t, getBranch, getCategoryName, hasPrepaid }),
     });
   }
 
@@ -86,13 +93,21 @@ export default function ExportSheet({ report, onClose }) {
             }
             onPress={exportPdf}
           />
+          <ListRow
+            leading={<IconTile icon="grid-outline" tone={tableTone} />}
+            title={t("workbook.title")}
+            subtitle={t("exports.hints.workbook")}
+            trailing={<StatusBadge tone={tableTone} label="Excel" />}
+            disabled={!isOnline || isPdfPending}
+            onPress={openWorkbookExport}
+          />
           {csvEntries.map(([collection, icon]) => (
             <ListRow
               key={collection}
-              leading={<IconTile icon={icon} tone={csvTone} />}
+              leading={<IconTile icon={icon} tone={tableTone} />}
               title={t(`exports.collections.${collection}`)}
               subtitle={t(`exports.hints.${collection}`)}
-              trailing={<StatusBadge tone={csvTone} label="CSV" />}
+              trailing={<StatusBadge tone={tableTone} label="CSV" />}
               disabled={!isOnline || isPdfPending}
               onPress={() => exportCsv(collection)}
             />

@@ -5,6 +5,26 @@ const SECTIONS = {
   staff: "Kinerja karyawan",
 };
 
+const SPLIT_PARTS = [
+  { range: { firstDate: "2025-01-01", lastDate: "2025-06-30" }, hasCustomers: false },
+  { range: { firstDate: "2025-07-01", lastDate: "2025-12-31" }, hasCustomers: false },
+  { range: null, hasCustomers: true },
+];
+
+/** The demo is too small to split, so this answers the plan. Resolves to the second file's request. */
+function interceptSplitExport(page) {
+  return new Promise((resolve) => {
+    page.route(/\/reports$/, (route) => {
+      const { operation, input } = route.request().postDataJSON().data;
+      if (operation === "planWorkbook") {
+        return route.fulfill({ json: { result: { parts: SPLIT_PARTS } } });
+      }
+      const isSecondFile = input.part.range?.firstDate === SPLIT_PARTS[1].range.firstDate;
+      return isSecondFile ? resolve(route) : route.continue();
+    });
+  });
+}
+
 export const scenarios = [
   {
     name: "periods",
@@ -43,6 +63,25 @@ export const scenarios = [
       await press("Batalkan ekspor");
       await setOnline(false);
       await capture("export-offline");
+    },
+  },
+  {
+    name: "workbook",
+    login: "owner",
+    async run({ page, openRoute, press, capture, waitForText }) {
+      await openRoute("Reports");
+      await press("Ekspor");
+      await press("Pembukuan");
+      await capture("workbook-range");
+      await press("Buat berkas Excel");
+      await waitForText("Berkas siap dibagikan");
+      await capture("workbook-ready");
+      await press("Pilih tanggal lain");
+      const [route] = await Promise.all([interceptSplitExport(page), press("Buat berkas Excel")]);
+      await capture("workbook-progress", { isLoading: true });
+      await route.abort();
+      await waitForText("Ekspor terhenti");
+      await capture("workbook-error");
     },
   },
   {

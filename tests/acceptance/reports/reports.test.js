@@ -8,7 +8,7 @@ import { getBusinessMonth, toZonedMoment } from "../../../domain/businessDate.js
 import { formatCsv } from "../../../domain/csv.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { createWorkCredit } from "../../../domain/orders/workCredits.js";
-import { createCsvFormat } from "../../../domain/reports/exportFormats.js";
+import { createExportFormat } from "../../../domain/reports/exportFormats.js";
 import { i18n } from "../../../locales/index.js";
 import { expectText, findText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK, KILOAN, TEBET } from "../../support/business.js";
@@ -204,7 +204,7 @@ describe("today's trading", () => {
     ["expenses", ";Tebet;Gas;0;Di luar laci;Sari;'=1+1;22000;Dobel"],
     ["customers", "Rina, S.Pd;0812-0000-0142;;0;19500"],
   ])("the CSV of %s holds the record", async (collection, expectedRow) => {
-    const { toRow } = createCsvFormat(collection, {
+    const { toRow } = createExportFormat(collection, {
       t: i18n.getFixedT("id"),
       getBranch: () => TEBET,
       getCategoryName: () => "Gas",

@@ -1,5 +1,5 @@
 import { addCancellation } from "../../../dev/demoData/tradingRecords.js";
-import { createCsvFormat } from "../../../domain/reports/exportFormats.js";
+import { createExportFormat } from "../../../domain/reports/exportFormats.js";
 import { calculateReport } from "../../../domain/reports/report.js";
 import { createHistory, SARI } from "../../support/history.js";
 
@@ -16,7 +16,7 @@ test("the orders' CSV and the employee table leave out a cancelled order, as the
     branches: [branch],
     now: at,
   });
-  const { headerRow, toRow } = createCsvFormat("orders", {
+  const { headerRow, toRow } = createExportFormat("orders", {
     t: (key) => key,
     getBranch: () => branch,
   });

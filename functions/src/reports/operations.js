@@ -1,0 +1,2 @@
+export { createWorkbook } from "./createWorkbook.js";
+export { planWorkbook } from "./planWorkbook.js";
