@@ -9,7 +9,7 @@ import { formatReceiptUrl } from "../../../domain/web/links.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { webBaseUrl } from "../web/parameters.js";
-import { readTemplates, requireChannelCredential } from "./channel.js";
+import { readTemplates, requireChannelCredential, updateTemplateReviews } from "./channel.js";
 import { sendTemplateMessage } from "./cloudTemplates.js";
 
 /** The recipient and the text come from stored records, so a client can choose neither. */
@@ -71,6 +71,9 @@ export const sendChatNotification = defineOperation(
       if (error.code === "chat/unreachable") throw createUnconfirmedError(messageId);
       // A refused message was not sent, so a retry may send it.
       await reference.delete();
+      // A release can change a template without its owner knowing that it needs a new review.
+      if (error.code === "chat/template-not-approved")
+        await updateTemplateReviews(businessId, credential);
       throw error;
     }
     await reference.update({ providerMessageId });

@@ -140,6 +140,22 @@ describe("sendChatNotification", () => {
     );
   });
 
+  test("submits a template for review when it was never submitted", async () => {
+    const { business, owner } = await createConnectedBusiness();
+    const template = "Buka {tautan} untuk melihat nota.";
+    await business.seed("settings/messages", { reminder: template });
+
+    await expectRejection(
+      runAs(owner, sendChatNotification, await createReminder(owner)),
+      "chat/template-not-approved",
+    );
+
+    expect((await business.read("settings/chatChannel")).reviews.reminder).toEqual({
+      template,
+      status: "pending",
+    });
+  });
+
   test("sends a repeated messageId once", async () => {
     const { owner, credential } = await createConnectedBusiness();
     const reminder = await createReminder(owner);
