@@ -1,7 +1,8 @@
 // The headline of a web receipt. Text for customers is Indonesian.
 import { findOpeningPeriod } from "../branches/openingHours.js";
 import { getBusinessDate, shiftPeriod } from "../businessDate.js";
-import { formatDate } from "../dateFormat.js";
+import { formatDate, formatPeriod } from "../dateFormat.js";
+import { formatSlotHours } from "../deliveries/timeSlot.js";
 import { DAY_MS } from "../duration.js";
 import { isOrderOverdue } from "../orders/orderStatus.js";
 import { getFirstName, hasHonorific } from "../personName.js";
@@ -50,6 +51,13 @@ function describeDueTime(order, { timeZone }, now) {
     : `Estimasi siap ${dueText}`;
 }
 
+function describeWaitingDropoff({ status, slot }) {
+  if (status === "failed")
+    return "Pengantaran terakhir belum berhasil. Hubungi outlet untuk menjadwalkan ulang";
+  if (!slot) return "Menunggu kurir berangkat";
+  return `Jadwal antar ${formatPeriod(slot.date, "weekdayDate", "id")}, ${formatSlotHours(slot)}`;
+}
+
 function describeState({ order, branch, dropoff }, now) {
   const { status, timeline } = order;
   if (order.isOpeningDebt && status !== "cancelled") {
@@ -83,7 +91,7 @@ function describeState({ order, branch, dropoff }, now) {
   if (status === "ready" && order.transferId === null) {
     const illustration = "foldedClothes";
     return dropoff
-      ? { phrase: "siap diantar", illustration, detail: "Menunggu kurir berangkat" }
+      ? { phrase: "siap diantar", illustration, detail: describeWaitingDropoff(dropoff) }
       : { phrase: "siap diambil", illustration, detail: describeOpeningHours(branch, now) };
   }
   return { ...PROGRESS_DISPLAYS[status], detail: describeDueTime(order, branch, now) };

@@ -5,7 +5,7 @@ import { getBusinessReference } from "../../../functions/src/shared/firebase.js"
 const BUSINESS_ID = "melati";
 const ORDER_IDS = {
   "in-progress": "order-washing",
-  ready: "order-ready-unpaid",
+  ready: "order-uncollected",
   "handed-over": "order-delivered",
   cancelled: "order-cancelled",
 };

@@ -47,10 +47,15 @@ describe("the headline", () => {
   });
 
   test.each([
-    ["assigned", "siap diantar"],
+    ["assigned", "siap diantar Jadwal antar Sabtu, 9 Januari, 15.00"],
+    ["failed", "siap diantar Pengantaran terakhir belum berhasil"],
     ["en_route", "sedang diantar Kurir berangkat 9 Jan 2027, 14.20 WIB"],
   ])("of a ready order whose drop-off is %s", async (status, expected) => {
-    const dropoff = { status, statusChangedAt: NOW, slot: null };
+    const dropoff = {
+      status,
+      statusChangedAt: NOW,
+      slot: { date: "2027-01-09", startHour: 15, endHour: 18 },
+    };
 
     expect(await renderText(createStatusFields("ready"), { dropoff })).toContain(expected);
   });
