@@ -6,6 +6,7 @@ import {
   createMachineFields,
   machineSchema,
 } from "../../domain/equipment/machine.js";
+import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
 import { getOrderReference } from "../orders/queries.js";
@@ -30,7 +31,7 @@ function createNameLock(client, branchId) {
   return { lockId: "machines", query: query(machines, where("branchId", "==", branchId)) };
 }
 
-export async function saveMachine(client, { machineId, ...input }) {
+export async function saveMachine(client, { machineId, expectedRecord, ...input }) {
   const terms = parseInput(machineSchema, input);
   const { branchId, name, kind } = terms;
   const target = { collection, id: machineId };
@@ -38,7 +39,9 @@ export async function saveMachine(client, { machineId, ...input }) {
 
   await runLockedSave(client, createNameLock(client, branchId), (transaction, machines) => {
     assertUniqueMachineName({ id: machineId, name }, machines);
-    if (machines.some(({ id }) => id === machineId)) {
+    const machine = machines.find(({ id }) => id === machineId);
+    if (machine) {
+      assertExpectedRecord(machine, expectedRecord, { name, kind });
       transaction.update(getEquipmentReference(client, target), { name, kind });
     } else {
       writeNewEquipment(client, transaction, target, createMachineFields(terms, serverTimestamp()));

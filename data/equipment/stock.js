@@ -10,6 +10,7 @@ import {
   createStockReceivingSchema,
   stockItemSchema,
 } from "../../domain/equipment/stock.js";
+import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
 import { assertSameInput } from "../../domain/idempotency.js";
 import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
@@ -60,7 +61,7 @@ function writeNewItem(client, transaction, itemId, { qty, lowAt, ...terms }) {
 }
 
 /** Creates the item with the opening `qty`, or updates its name, unit and threshold. */
-export async function saveStockItem(client, { itemId, ...input }) {
+export async function saveStockItem(client, { itemId, expectedRecord, ...input }) {
   const { branchId, name, unit, qty, lowAt } = parseInput(stockItemSchema, input);
   const reference = getItemReference(client, itemId);
   const terms = { ...createStockNameFields(name), unit };
@@ -73,6 +74,7 @@ export async function saveStockItem(client, { itemId, ...input }) {
     }
     // Only a retried creation has an opening quantity.
     if (qty > 0) assertSameInput(item, { qty });
+    assertExpectedRecord(item, expectedRecord, { name, unit, lowAt });
     assertUnitAllowed(item, unit);
     transaction.update(reference, {
       ...terms,

@@ -4,6 +4,7 @@ import FormSheet from "../../components/FormSheet.js";
 import { saveMachine } from "../../data/equipment/machines.js";
 import { machineSchema } from "../../domain/equipment/machine.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -21,9 +22,11 @@ export default function MachineFormSheet({ machine, onClose }) {
     kind = "washer",
   } = machine ?? {};
   const form = useSchemaForm(machineSchema, { branchId, name, kind });
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(machine, form, (terms) => terms);
   const mutation = useMutation(saveMachine, {
     successMessage: t("machines.saved"),
     onSuccess: onClose,
+    onError: showStoredRecord,
   });
 
   return (
@@ -32,7 +35,7 @@ export default function MachineFormSheet({ machine, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("machines.save")}
-      onSubmit={(values) => mutation.run({ machineId: id, ...values })}
+      onSubmit={(values) => mutation.run({ machineId: id, expectedRecord, ...values })}
       onClose={onClose}
     >
       <FormField

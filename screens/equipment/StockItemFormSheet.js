@@ -9,6 +9,7 @@ import { saveStockItem } from "../../data/equipment/stock.js";
 import { isUnitLocked, stockItemSchema } from "../../domain/equipment/stock.js";
 import { formatStockDecimal } from "../../domain/equipment/stockQuantity.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -18,21 +19,28 @@ import BranchField from "./BranchField.js";
 const SUGGESTED_UNITS = ["liter", "kg", "pcs", "pak", "tabung"];
 const UNIT_OPTIONS = SUGGESTED_UNITS.map((unit) => ({ value: unit, label: unit }));
 
+function toFormValues({ branchId, name, unit, lowAt }) {
+  return { branchId, name, unit, qty: "", lowAt: formatStockDecimal(lowAt) };
+}
+
 /** `receivedName` starts an item for goods that are received next, so it has no opening stock. */
 export default function StockItemFormSheet({ item, receivedName = "", onSaved, onClose }) {
   const { t } = useTranslation();
   const { activeBranch } = useSession();
   const newItemId = useDocumentId();
-  const {
-    id = newItemId,
-    branchId = activeBranch.id,
-    name = receivedName,
-    unit = SUGGESTED_UNITS[0],
-  } = item ?? {};
-  const lowAt = item ? formatStockDecimal(item.lowAt) : "";
-  const form = useSchemaForm(stockItemSchema, { branchId, name, unit, qty: "", lowAt });
+  const id = item?.id ?? newItemId;
+  const blankValues = {
+    branchId: activeBranch.id,
+    name: receivedName,
+    unit: SUGGESTED_UNITS[0],
+    qty: "",
+    lowAt: "",
+  };
+  const form = useSchemaForm(stockItemSchema, item ? toFormValues(item) : blankValues);
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(item, form, toFormValues);
   const mutation = useMutation(saveStockItem, {
     successMessage: t("stock.saved"),
+    onError: showStoredRecord,
     onSuccess() {
       onClose();
       onSaved?.(id);
@@ -51,7 +59,7 @@ export default function StockItemFormSheet({ item, receivedName = "", onSaved, o
       form={form}
       mutation={mutation}
       submitLabel={t("stock.save")}
-      onSubmit={(values) => mutation.run({ itemId: id, ...values })}
+      onSubmit={(values) => mutation.run({ itemId: id, expectedRecord, ...values })}
       onClose={onClose}
     >
       <FormField
@@ -64,7 +72,7 @@ export default function StockItemFormSheet({ item, receivedName = "", onSaved, o
         <Banner
           tone="neutral"
           icon="lock-closed-outline"
-          message={t("errors.stock/unit-locked", { unit })}
+          message={t("errors.stock/unit-locked", { unit: item.unit })}
         />
       ) : (
         <>

@@ -235,6 +235,23 @@ describe("machines", () => {
   });
 });
 
+test.each([
+  ["machines", "machineId", addMachine],
+  ["stockItems", "itemId", addStockItem],
+])("rejects an edit in %s after another device's edit", async (collection, idField, saveRecord) => {
+  const id = await saveRecord(operator);
+  const input = {
+    [idField]: id,
+    qty: "",
+    expectedRecord: await business.read(`${collection}/${id}`),
+  };
+  await saveRecord(business.owner, { ...input, name: "Pertama" });
+
+  await expect(saveRecord(operator, { ...input, name: "Kedua" })).rejects.toMatchObject({
+    code: "save/record-changed",
+  });
+});
+
 describe.each([
   ["machines", addMachine, setMachineArchived, queryMachines],
   ["stockItems", addStockItem, setStockItemArchived, queryStockItems],
@@ -248,7 +265,7 @@ describe.each([
 
   test("is rejected for an operator", async () => {
     await expect(setArchived(operator, { ...record, archived: true })).rejects.toMatchObject({
-      code: expect.stringMatching(/^access\//),
+      code: "access/role",
     });
   });
 

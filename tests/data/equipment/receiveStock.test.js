@@ -66,7 +66,7 @@ test("rejects an operator's cost, and stores nothing", async () => {
   const operator = await business.addStaff("operator");
 
   await expect(receiveStock(operator, { ...input, costIdr: 45000 })).rejects.toMatchObject({
-    code: expect.stringMatching(/^access\//),
+    code: "access/role",
   });
   expect(await readOutcome()).toEqual({ qty: 10, expense: null });
 });
