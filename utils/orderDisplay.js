@@ -16,8 +16,6 @@ export const STATUS_STYLES = {
   cancelled: { tone: "danger", icon: "close-circle" },
 };
 
-export { formatLineSummary };
-
 /** Like formatLineSummary, and names an opening debt, which has no lines. */
 export function formatOrderSummary(t, { isOpeningDebt, lines }) {
   return isOpeningDebt ? t("imports.openingDebt.title") : formatLineSummary(lines);

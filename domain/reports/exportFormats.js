@@ -68,7 +68,10 @@ const COLUMNS = {
     ...createOriginColumns("originBranchId", "createdAt"),
     code: (order) => order.code,
     customer: (order) => order.customerName,
-    services: (order) => formatLineSummary(order.lines.filter(isWellFormedLine)),
+    services: ({ isOpeningDebt, lines }, { t }) =>
+      isOpeningDebt
+        ? t("imports.openingDebt.title")
+        : formatLineSummary(lines.filter(isWellFormedLine)),
     weight: createSalesColumn(sumWeight),
     status: (order, { t }) => t(`orderStatuses.${order.status}`),
     subtotal: createSalesColumn((order) => order.subtotalIdr),

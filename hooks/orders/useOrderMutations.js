@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { createOrderDeliveries } from "../../data/deliveries/commands.js";
 import { createOrder, weighOrder } from "../../data/orders/commands.js";
 import { addOrderPhotos } from "../../data/orders/orderWorkflows.js";
+import { formatLineSummary } from "../../domain/orders/lineSummary.js";
 import { getOrderScope } from "../../domain/saves/pendingSave.js";
 import { formatTenderMethods } from "../../utils/formatTenderMethods.js";
-import { formatLineSummary } from "../../utils/orderDisplay.js";
 import { useRecoverableMutation } from "../saves/useRecoverableMutation.js";
 
 /** These follow the order's commit, so that their failure never loses the order. */

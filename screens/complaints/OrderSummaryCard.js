@@ -1,8 +1,8 @@
 import Avatar from "../../components/Avatar.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
+import { formatLineSummary } from "../../domain/orders/lineSummary.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
-import { formatLineSummary } from "../../utils/orderDisplay.js";
 import OrderStatusBadge from "../orders/OrderStatusBadge.js";
 
 export default function OrderSummaryCard({ order, onPress }) {

@@ -12,10 +12,10 @@ import SearchField from "../../components/SearchField.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
+import { formatLineSummary } from "../../domain/orders/lineSummary.js";
 import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { useOrdersInProgress, useRecordMachineEvent } from "../../hooks/equipment/useMachines.js";
 import { useOrderSearch } from "../../hooks/orders/useOrders.js";
-import { formatLineSummary } from "../../utils/orderDisplay.js";
 import OrderStatusBadge from "../orders/OrderStatusBadge.js";
 
 export default function StartMachineSheet({ machine, onClose }) {

@@ -2,10 +2,10 @@
 import { formatDate } from "../../domain/dateFormat.js";
 import { html } from "../../domain/html.js";
 import { formatRupiah } from "../../domain/money.js";
+import { formatLineSummary } from "../../domain/orders/lineSummary.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { MAX_UNPAID_ORDER_COUNT, sumBalances } from "../../domain/receivables/receivables.js";
 import { createA4Document, renderFigures, renderTable } from "../../utils/a4Document.js";
-import { formatLineSummary } from "../../utils/orderDisplay.js";
 
 function formatDay(date, { timeZone }) {
   return formatDate(date, "date", { timeZone, language: "id" });
