@@ -153,7 +153,8 @@ test("a half-filled order waits for its author while a colleague uses the device
 
 test("a cashier who has closed their session hands the device to the next shift", async () => {
   const sessionId = await addPinSession();
-  const { openRoute } = await renderSignedInDevice();
+  const { openRoute } = await renderApp(null, { device });
+  await enterPin("Wati");
   await openRoute("CloseCashSession", { sessionId });
   await fill("Hasil hitung", "100000");
   await press("Tutup kasir");
