@@ -97,7 +97,7 @@ describe("opening balances", () => {
     const cashier = await business.addStaff("cashier");
 
     await expect(previewFile(cashier, { lines: LINES })).rejects.toMatchObject({
-      code: "access/denied",
+      code: "access/role",
     });
   });
 });

@@ -176,6 +176,14 @@ describe("members", () => {
     expect(paidIdrByPeriod).toEqual({ "2025-11": "paid", "2025-12": 20000, "2026-01": 0 });
   });
 
+  test("reads a grid whose newest month comes first", async () => {
+    const lines = ["Iuran 2026", "Nama;Feb;Jan;Des", "Soka;;;"];
+
+    const [{ paidIdrByPeriod }] = await parseLines("members", lines);
+
+    expect(Object.keys(paidIdrByPeriod)).toEqual(["2025-12", "2026-01", "2026-02"]);
+  });
+
   test("rejects a grid without a year until one is chosen", async () => {
     const lines = ["Nama;Jan", "Soka;50000"];
 

@@ -6,6 +6,8 @@ import { detectFields } from "./headers.js";
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 const MAX_COLUMN_COUNT = 200;
+// A full date above a table is when it was printed, and not the year that it covers.
+const FULL_DATE_PATTERN = /\d[/.-]\d{1,2}[/.-]\d/;
 const SHEET_NAME_PATTERNS = {
   customers: /pelanggan|konsumen|customer/,
   services: /layanan|harga|service|price/,
@@ -53,18 +55,29 @@ function hasMonthSubheader(kind, headers, nextCells = []) {
 
 /** Returns the year that the titles agree on, or null. A title such as `2026/2027` names its first. */
 function findTitleYear(titles) {
-  const years = new Set(titles.map(findYear).filter(Boolean));
+  const years = new Set(
+    titles
+      .filter((title) => !FULL_DATE_PATTERN.test(title))
+      .map(findYear)
+      .filter(Boolean),
+  );
   return years.size === 1 ? [...years][0] : null;
 }
 
-/** A month without a year follows the month before it, and the first one is in `firstYear`. */
+/** A grid crosses into another year from a late month to an early one, or from January to December. */
+function getYearChange(previousMonth, month) {
+  if (previousMonth - month > 6) return 1;
+  return previousMonth === 1 && month === 12 ? -1 : 0;
+}
+
+/** A month without a year takes it from the column before, and the first one is in `firstYear`. */
 function listColumnPeriods(headers, fields, firstYear) {
   let previous = { year: firstYear, month: 0 };
   return headers.map((header, index) => {
     const date = fields[index] === "month" && parseMonth(header);
     if (!date) return null;
-    const followingYear = previous.year && previous.year + (date.month < previous.month ? 1 : 0);
-    previous = { year: date.year ?? followingYear, month: date.month };
+    const impliedYear = previous.year && previous.year + getYearChange(previous.month, date.month);
+    previous = { year: date.year ?? impliedYear, month: date.month };
     return previous.year && toPeriod(previous.year, date.month);
   });
 }

@@ -31,7 +31,7 @@ function readPayments(row, dateOptions) {
     }
     paidIdrByPeriod[period] = row.readColumn(column, parsePaymentCell) ?? 0;
   }
-  return paidIdrByPeriod;
+  return Object.fromEntries(Object.entries(paidIdrByPeriod).sort());
 }
 
 export function parseMember(row, dateOptions) {
