@@ -116,6 +116,7 @@ export function createMessageValues({ business, branch, order, receiptUrl }) {
 export function listMessageKinds(order, now) {
   if (order.status === "cancelled") return [];
   const reminderKinds = order.balanceIdr > 0 ? ["reminder"] : [];
+  if (order.isOpeningDebt) return ["reminder"];
   if (order.status === "delivered") return [...reminderKinds, "received"];
   if (order.status !== "ready") return ["received", ...reminderKinds];
   const isUncollected = countUncollectedDays(order, now) >= UNCOLLECTED_DAY_COUNTS[0];

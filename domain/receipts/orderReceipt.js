@@ -29,7 +29,7 @@ function createDetailBlocks(order, timeZone) {
   const { dueAt, rewashOf, pieceCount, fragrance, rackCode, note } = order;
   return [
     rewashOf && createRow("Cuci ulang", rewashOf.code),
-    !order.isUnweighed && createDateRow("Estimasi", dueAt, timeZone),
+    !order.isUnweighed && !order.isOpeningDebt && createDateRow("Estimasi", dueAt, timeZone),
     pieceCount && createRow("Jumlah potong", formatInteger(pieceCount)),
     fragrance && createRow("Parfum", fragrance),
     rackCode && createRow("Rak", rackCode),
@@ -104,6 +104,7 @@ function createBillBlocks(order, payments) {
     ];
   }
   return [
+    order.isOpeningDebt && createAmountRow("Piutang lama", order.totalIdr),
     ...order.lines.flatMap(createLineBlocks),
     order.lines.length > 0 && DIVIDER,
     ...createTotalBlocks(order),
@@ -129,7 +130,7 @@ export function createOrderReceipt({
     DIVIDER,
     createRow("Pelanggan", order.customerName),
     createRow("Kasir", order.timeline.received.staffName),
-    createDateRow("Diterima", order.createdAt, branch.timeZone),
+    createDateRow(order.isOpeningDebt ? "Dicatat" : "Diterima", order.createdAt, branch.timeZone),
     ...createDetailBlocks(order, branch.timeZone),
     DIVIDER,
     ...createBillBlocks(order, payments),

@@ -32,7 +32,7 @@ export default function OrderShortcuts({ order }) {
       onPress: printReceipt.print,
     },
     isOwnBranch &&
-      order.status !== "cancelled" && {
+      (order.isOpeningDebt ? order.hasBalance : order.status !== "cancelled") && {
         label: t("orders.detail.notify"),
         icon: "logo-whatsapp",
         tone: "success",
