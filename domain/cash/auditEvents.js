@@ -32,36 +32,31 @@ export function describeCashSessionEvents(cashSession) {
   return events;
 }
 
+function describeSessionChange(cashSession, { sourceId, deltaIdr, subject = "", reason, at }) {
+  const details = { sourceId, amountIdr: deltaIdr, subject, reason, sessionId: cashSession.id };
+  return describeEvent(cashSession, at, details);
+}
+
 /** An opening from separate cash has no difference, so its correction is an edit. */
 export function describeOpeningCorrection({ cashSession, correction }, change) {
-  const { sourceId, deltaIdr, reason, at } = change;
-  return describeEvent(cashSession, at, {
-    sourceId,
-    kind: "openingCorrection",
-    group: "edit",
-    amountIdr: deltaIdr,
-    reason,
-    sessionId: cashSession.id,
-    ...(cashSession.claimedRemainder && {
-      group: "difference",
-      previousIdr: getNetOpeningDifference(cashSession, correction),
-      countedAt: cashSession.openedAt,
-    }),
-  });
+  const description = { ...describeSessionChange(cashSession, change), kind: "openingCorrection" };
+  if (!cashSession.claimedRemainder) return { ...description, group: "edit" };
+  return {
+    ...description,
+    group: "difference",
+    previousIdr: getNetOpeningDifference(cashSession, correction),
+    countedAt: cashSession.openedAt,
+  };
 }
 
 export function describeVarianceCorrection({ cashSession, correction }, change) {
-  const { sourceId, deltaIdr, reason, at } = change;
-  return describeEvent(cashSession, at, {
-    sourceId,
+  return {
+    ...describeSessionChange(cashSession, change),
     kind: "varianceCorrection",
     group: "difference",
-    amountIdr: deltaIdr,
     previousIdr: getNetVariance(cashSession, correction),
     countedAt: cashSession.closedAt,
-    reason,
-    sessionId: cashSession.id,
-  });
+  };
 }
 
 export function describeCashOut(movement) {

@@ -1,5 +1,6 @@
 import { planAuditEvent } from "../audit/auditEvent.js";
 import { DomainError } from "../DomainError.js";
+import { formatRupiah } from "../money.js";
 import { createStaffStamp } from "../stamp.js";
 import { describeOpeningCorrection, describeVarianceCorrection } from "./auditEvents.js";
 import {
@@ -59,7 +60,9 @@ export function planCountCorrection(records, input, { sourceId, at }) {
   const countEntries = [
     { ...createStaffStamp(staff, at), field, previousIdr, amountIdr, isAfterClosing, reason },
   ];
-  const change = { sourceId, previousIdr, deltaIdr: amountIdr - previousIdr, reason, at };
+  // The events name the session's staff member, so their subject names the correction's author.
+  const subject = `${formatRupiah(previousIdr)} → ${formatRupiah(amountIdr)} · ${staff.name}`;
+  const change = { sourceId, previousIdr, deltaIdr: amountIdr - previousIdr, subject, reason, at };
   const planChange = field === "openingIdr" ? planOpeningChange : planClosingChange;
   return [
     planCorrectionWrite(records, {

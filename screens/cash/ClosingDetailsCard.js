@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card.js";
 import DetailRow from "../../components/DetailRow.js";
+import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
 import { formatDropId } from "../../domain/cash/cashDrop.js";
 import { formatRupiah } from "../../domain/money.js";
@@ -20,6 +21,9 @@ export default function ClosingDetailsCard({ cashSession }) {
 
   return (
     <Card>
+      <Text role="heading" variant="section">
+        {t("cashSession.closingRecord")}
+      </Text>
       {hasRemainder && (
         <DetailRow label={t("cashRemainders.amount")} value={formatRupiah(remainderIdr)} />
       )}

@@ -6,6 +6,7 @@ import DateTimeField from "../../../components/DateTimeField.js";
 import Illustration from "../../../components/Illustration.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
+import Row from "../../../components/Row.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import Text from "../../../components/Text.js";
 import {
@@ -43,7 +44,6 @@ export default function WorkbookRangeForm({ range, today, onChange, onSubmit }) 
   return (
     <ScreenContainer
       title={t("workbook.title")}
-      headerActions={<BranchPicker allowsAll />}
       footer={<Button label={t("workbook.create")} disabled={!isOnline} onPress={onSubmit} />}
     >
       <ListCard>
@@ -53,7 +53,11 @@ export default function WorkbookRangeForm({ range, today, onChange, onSubmit }) 
           subtitle={t("workbook.introHint")}
         />
       </ListCard>
+      <Row>
+        <BranchPicker allowsAll />
+      </Row>
       <ChipGroup
+        layout="scroll"
         options={options}
         value={selectedOption?.value}
         onChange={(value) => onChange(options.find((option) => option.value === value).range)}
