@@ -19,7 +19,7 @@ export default function DeliveryOption({ customer, branch, request, feeIdr, onCh
     <>
       <OptionTile
         icon="bicycle-outline"
-        title={t("orders.form.options.delivery")}
+        title={request?.pickup ? t("deliveries.kinds.pickup") : t("orders.form.options.delivery")}
         accessibilityLabel={t("orders.delivery.title")}
         summary={summary}
         onPress={() => setIsOpen(true)}

@@ -10,7 +10,7 @@ import { useNow } from "../../../hooks/useNow.js";
 import DueDateSheet from "./DueDateSheet.js";
 
 /** A null `dueAt` follows the longest turnaround among `form`'s lines. */
-export default function DueDateOption({ form, branch, dueAt, onChange }) {
+export default function DueDateOption({ form, branch, dueAt, isUnweighed, onChange }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters(branch.timeZone);
   const now = useNow();
@@ -21,7 +21,10 @@ export default function DueDateOption({ form, branch, dueAt, onChange }) {
     compute: (lineDrafts) => lineDrafts.map((draft) => draft.terms),
   });
   const effectiveDueAt = dueAt ?? calculateDueAt(lineTerms, now, branch);
-  const summary = t("orders.due.summary", { time: formatDate(effectiveDueAt, "weekdayDateTime") });
+  const summary =
+    isUnweighed && !dueAt
+      ? t("weighing.dueLater")
+      : t("orders.due.summary", { time: formatDate(effectiveDueAt, "weekdayDateTime") });
 
   return (
     <>

@@ -48,6 +48,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
   const { control } = form;
   const { getPackageInput } = usePackageUse();
   const hasQuantity = useWatch({ control, name: "lines", compute: hasTypedQuantity });
+  const isUnweighed = Boolean(options.deliveryRequest?.pickup) && !hasQuantity;
 
   function updateOptions(changes) {
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
@@ -78,7 +79,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
       isForm
       title={t("orders.form.title")}
       footer={
-        options.deliveryRequest?.pickup && !hasQuantity ? (
+        isUnweighed ? (
           <UnweighedFooter
             mutation={createOrder}
             onSave={() => saveOrder(toUnweighedInput(form.getValues(), options), [])}
@@ -110,6 +111,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
         customer={customer}
         branch={branch}
         options={options}
+        isUnweighed={isUnweighed}
         onChange={updateOptions}
       />
       <OrderDraftGuard

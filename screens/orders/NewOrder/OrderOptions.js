@@ -12,11 +12,18 @@ export default function OrderOptions({
   branch,
   options,
   hasDelivery = true,
+  isUnweighed = false,
   onChange,
 }) {
   return (
     <>
-      <DueDateOption form={form} branch={branch} dueAt={options.dueAt} onChange={onChange} />
+      <DueDateOption
+        form={form}
+        branch={branch}
+        dueAt={options.dueAt}
+        isUnweighed={isUnweighed}
+        onChange={onChange}
+      />
       <TileGrid columnCount={hasDelivery ? 4 : 3}>
         <PhotosOption photos={options.photos} onChange={onChange} />
         <NoteOption note={options.note} onChange={onChange} />
