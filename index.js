@@ -4,6 +4,7 @@ import { getReactNativePersistence } from "firebase/auth";
 import App from "./App.js";
 import { createErrorReporter } from "./data/account/createErrorReporter.js";
 import { createFirebase } from "./data/createFirebase.js";
+import { createServerClock } from "./data/orders/serverClock.js";
 import { device } from "./device/index.js";
 import { deepLinks } from "./navigation/deepLinks.js";
 
@@ -30,7 +31,7 @@ const firebase = createFirebase({
 });
 
 const errorReporter = createErrorReporter(firebase, device.application.getVersion());
-const adapters = { ...device, errorReporter };
+const adapters = { ...device, errorReporter, serverClock: createServerClock(firebase) };
 
 function ProductionApp() {
   return <App firebase={firebase} device={adapters} navigationProps={{ linking: deepLinks }} />;

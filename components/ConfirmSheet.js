@@ -43,7 +43,7 @@ export default function ConfirmSheet({
         </>
       }
     >
-      {mutation && <OfflineBanner />}
+      {mutation && <OfflineBanner hasSave />}
       <Text tone="secondary">{message}</Text>
       {children}
     </Sheet>

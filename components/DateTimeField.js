@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDevice } from "../hooks/useDevice.js";
 import { useFormatters } from "../hooks/useFormatters.js";
+import { getServerTime } from "../utils/serverTime.js";
 import PickerField from "./PickerField.js";
 
 /** Edits the date or the time (`mode`) of the Date `value`, in `timeZone` or the active branch's. */
@@ -37,7 +38,7 @@ export default function DateTimeField({
         <DateTimePicker
           title={fieldProps.label}
           mode={mode}
-          value={value ?? new Date()}
+          value={value ?? getServerTime()}
           timeZone={formatters.timeZone}
           minimumDate={minimumDate}
           maximumDate={maximumDate}

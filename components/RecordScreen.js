@@ -1,3 +1,4 @@
+import { ScreenCachedAtContext } from "./CachedNotice.js";
 import QueryView from "./QueryView.js";
 import ScreenContainer from "./ScreenContainer.js";
 
@@ -8,11 +9,15 @@ export default function RecordScreen({
   skeletonHeights = [100, 190, 130],
   children,
 }) {
-  if (result.data) return children(result.data);
-
   return (
-    <ScreenContainer title={title}>
-      <QueryView result={result} skeletonHeights={skeletonHeights} />
-    </ScreenContainer>
+    <ScreenCachedAtContext value={result.cachedAt}>
+      {result.data ? (
+        children(result.data)
+      ) : (
+        <ScreenContainer title={title}>
+          <QueryView result={result} skeletonHeights={skeletonHeights} />
+        </ScreenContainer>
+      )}
+    </ScreenCachedAtContext>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, spacing } from "../theme/index.js";
+import { ScreenCachedNotice } from "./CachedNotice.js";
 import DiscardGuard from "./DiscardGuard.js";
 import OfflineBanner from "./OfflineBanner.js";
 import PageBackground from "./PageBackground.js";
@@ -35,6 +36,7 @@ export default function ScreenContainer({
     <PageBackground style={{ paddingTop: insets.top }}>
       {title !== undefined && <ScreenHeader title={title} actions={headerActions} />}
       <OfflineBanner isForm={isForm} style={styles.banner} />
+      <ScreenCachedNotice style={styles.banner} />
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView

@@ -1,9 +1,11 @@
 // A subscription emits only results that the server has confirmed. It calls
 // `options.onUnconfirmed(isUnconfirmed)` when it starts or stops waiting for that confirmation.
-import { limit, onSnapshot, query, startAfter } from "firebase/firestore";
+import { endAt, limit, onSnapshot, query, startAfter } from "firebase/firestore";
 import { toRecord } from "../domain/record.js";
 
 export const PAGE_SIZE = 25;
+// A page with a fixed end can gain this many records before the pages after it close.
+const MAX_RANGE_GROWTH = 200;
 
 // Metadata changes report the moment that the server confirms a cached result.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -17,7 +19,7 @@ function subscribeToSnapshots(target, handleSnapshot, onError, onUnconfirmed) {
   return onSnapshot(target, LISTEN_OPTIONS, handleNext, onError);
 }
 
-/** Emits `{ data }`: the record, or null once the server confirms that the document is missing. */
+/** Emits `{ data, collectionPath }`. `data` is the record, or null for a missing document. */
 export function subscribeToDocument(reference, onResult, onError, { onUnconfirmed } = {}) {
   let emittedJson;
   function handleSnapshot(snapshot) {
@@ -26,9 +28,15 @@ export function subscribeToDocument(reference, onResult, onError, { onUnconfirme
     const json = JSON.stringify(record);
     if (json === emittedJson) return;
     emittedJson = json;
-    onResult({ data: record });
+    onResult({ data: record, collectionPath: reference.parent.path });
   }
   return subscribeToSnapshots(reference, handleSnapshot, onError, onUnconfirmed);
+}
+
+/** Returns null for no documents, and for a collection group's documents of several parents. */
+function getCollectionPath(documents) {
+  const paths = new Set(documents.map(({ ref }) => ref.parent.path));
+  return paths.size === 1 ? [...paths][0] : null;
 }
 
 function subscribeToRecords(recordQuery, onRecords, onError, onUnconfirmed) {
@@ -46,32 +54,46 @@ function subscribeToRecords(recordQuery, onRecords, onError, onUnconfirmed) {
     if (snapshot.metadata.fromCache || !hasPendingChanges) return;
     hasPendingChanges = false;
     const documents = snapshot.docs;
-    onRecords(
-      documents.map(({ ref }) => recordsByPath.get(ref.path)),
-      documents.at(-1),
-    );
+    onRecords({
+      records: documents.map(({ ref }) => recordsByPath.get(ref.path)),
+      collectionPath: getCollectionPath(documents),
+      lastDocument: documents.at(-1),
+    });
   }
   return subscribeToSnapshots(recordQuery, handleSnapshot, onError, onUnconfirmed);
 }
 
-/** Emits `{ data }`: the records of `boundedQuery`, which must have its own limit. */
+/** Emits `{ data, collectionPath }`: the records of `boundedQuery`, which must have its own limit. */
 export function subscribeToQuery(boundedQuery, onResult, onError, { onUnconfirmed } = {}) {
-  return subscribeToRecords(boundedQuery, (data) => onResult({ data }), onError, onUnconfirmed);
+  function handleRecords({ records, collectionPath }) {
+    onResult({ data: records, collectionPath });
+  }
+  return subscribeToRecords(boundedQuery, handleRecords, onError, onUnconfirmed);
+}
+
+/** A record that moves up is in two pages until the later one has reloaded. */
+function joinPages(pages) {
+  const recordsById = new Map();
+  for (const record of pages.flatMap((page) => page.records)) {
+    if (!recordsById.has(record.id)) recordsById.set(record.id, record);
+  }
+  return [...recordsById.values()];
 }
 
 /**
- * Emits `{ data, hasMore, loadMore }` for `orderedQuery`, with one listener for each page. When a
- * page's last document changes, the next page restarts after it, so no record is skipped.
+ * Emits `{ data, collectionPath, hasMore, loadMore }` for `orderedQuery`, with one listener for each
+ * page. A page's start never moves. When its last document changes, the page reloads as the range
+ * that ends where the next page starts. A new record therefore changes one page, and none is skipped.
  */
 export function subscribeToPages(orderedQuery, onResult, onError, options = {}) {
   const { pageSize = PAGE_SIZE, onUnconfirmed } = options;
   const pages = [];
 
   function emitResult() {
-    const records = pages.flatMap((page) => page.records);
-    const data = [...new Map(records.map((record) => [record.id, record])).values()];
-    const lastPage = pages.at(-1);
-    onResult({ data, hasMore: !lastPage.isLoaded || lastPage.cursor !== null, loadMore });
+    const { isLoaded, cursor } = pages.at(-1);
+    const { collectionPath } = pages[0];
+    const hasMore = !isLoaded || cursor !== null;
+    onResult({ data: joinPages(pages), collectionPath, hasMore, loadMore });
   }
 
   function emitUnconfirmed() {
@@ -82,18 +104,24 @@ export function subscribeToPages(orderedQuery, onResult, onError, options = {}) 
     pages.splice(pageIndex).forEach((page) => page.unsubscribe());
   }
 
-  function openPage(pageIndex) {
-    pages[pageIndex]?.unsubscribe();
-    const page = { records: pages[pageIndex]?.records ?? [], cursor: null, isLoaded: false };
-    pages[pageIndex] = page;
+  /** Replaces the page's listener. The page keeps its records until the new listener's result. */
+  function listenToPage(pageIndex, endCursor) {
+    const page = pages[pageIndex];
+    const maxCount = endCursor ? page.records.length + MAX_RANGE_GROWTH : pageSize;
 
-    function handleRecords(records, lastDocument) {
-      const hasNewCursor = records.at(-1) !== page.records.at(-1);
-      page.records = records;
-      page.cursor = records.length === pageSize ? lastDocument : null;
-      page.isLoaded = true;
-      if (!page.cursor) closePagesFrom(pageIndex + 1);
-      else if (hasNewCursor && pages[pageIndex + 1]) openPage(pageIndex + 1);
+    function handleRecords({ records, collectionPath, lastDocument }) {
+      const nextPage = pages[pageIndex + 1];
+      const isFull = records.length === maxCount;
+      if (nextPage && records.at(-1) !== page.records.at(-1)) {
+        if (endCursor !== nextPage.startCursor) {
+          listenToPage(pageIndex, nextPage.startCursor);
+          return;
+        }
+        // A range that has outgrown its limit no longer reaches the next page.
+        if (isFull) closePagesFrom(pageIndex + 1);
+      }
+      const cursor = isFull ? lastDocument : endCursor;
+      Object.assign(page, { records, collectionPath, cursor, isLoaded: true });
       emitUnconfirmed();
       emitResult();
     }
@@ -103,15 +131,29 @@ export function subscribeToPages(orderedQuery, onResult, onError, options = {}) 
       emitUnconfirmed();
     }
 
-    const start = pageIndex === 0 ? [] : [startAfter(pages[pageIndex - 1].cursor)];
-    const pageQuery = query(orderedQuery, ...start, limit(pageSize));
+    const pageQuery = query(
+      orderedQuery,
+      ...(page.startCursor ? [startAfter(page.startCursor)] : []),
+      ...(endCursor ? [endAt(endCursor)] : []),
+      limit(maxCount),
+    );
+    page.unsubscribe?.();
     page.unsubscribe = subscribeToRecords(pageQuery, handleRecords, onError, handleUnconfirmed);
   }
 
-  function loadMore() {
-    if (pages.at(-1)?.cursor) openPage(pages.length);
+  function addPage(startCursor) {
+    pages.push({ startCursor, records: [], cursor: null, isLoaded: false });
+    listenToPage(pages.length - 1, null);
   }
 
-  openPage(0);
+  function loadMore() {
+    const cursor = pages.at(-1)?.cursor;
+    if (!cursor) return;
+    // Most new records enter the first page, so it becomes a range before the first of them.
+    if (pages.length === 1) listenToPage(0, cursor);
+    addPage(cursor);
+  }
+
+  addPage(null);
   return () => closePagesFrom(0);
 }

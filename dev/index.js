@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import App from "../App.js";
 import { signInUser } from "../data/account/auth.js";
 import { createErrorReporter } from "../data/account/createErrorReporter.js";
+import { createServerClock } from "../data/orders/serverClock.js";
 import { startSharingDevice } from "../hooks/staff/useSharedDeviceStore.js";
 import { setLanguage } from "../hooks/usePreferenceStore.js";
 import { hideToast, useToastStore } from "../hooks/useToastStore.js";
@@ -31,7 +32,9 @@ const firebase = createEmulatorFirebase(
 );
 const fakeDevice = createFakeDevice();
 const errorReporter = createErrorReporter(firebase, fakeDevice.application.getVersion());
-const device = automation ? fakeDevice : { ...createDevDevice(fakeDevice), errorReporter };
+const device = automation
+  ? fakeDevice
+  : { ...createDevDevice(fakeDevice), errorReporter, serverClock: createServerClock(firebase) };
 
 const controls = {
   device: fakeDevice,

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useOnCacheRefresh } from "./useCacheScope.js";
 
 /**
  * For a `form` that edits `record`. Returns the `expectedRecord` for its command to pass to
@@ -6,6 +7,7 @@ import { useState } from "react";
  */
 export function useExpectedRecord(record, form, toFormValues) {
   const [expectedRecord, setExpectedRecord] = useState(record);
+  useOnCacheRefresh(() => setExpectedRecord(record));
 
   function showStoredRecord({ code, details }) {
     if (code !== "save/record-changed") return;

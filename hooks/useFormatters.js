@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { getBusinessDate, shiftPeriod } from "../domain/businessDate.js";
 import { formatDate, formatPeriod, includesTime } from "../domain/dateFormat.js";
 import { formatCompactRupiah } from "../utils/formatCompactRupiah.js";
+import { getServerTime } from "../utils/serverTime.js";
 import { useSession } from "./useSession.js";
 
 /** Returns formatters for the UI language, in `timeZoneOverride` or the active branch's zone. */
@@ -20,7 +21,7 @@ export function useFormatters(timeZoneOverride) {
 
   /** Returns "Today", "Yesterday" or the date. */
   function formatRelativeDay(date) {
-    const today = getBusinessDate(new Date(), timeZone);
+    const today = getBusinessDate(getServerTime(), timeZone);
     const businessDate = getBusinessDate(date, timeZone);
     if (businessDate === today) return t("common.today");
     if (businessDate === shiftPeriod(today, -1)) return t("common.yesterday");

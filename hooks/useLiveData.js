@@ -1,38 +1,47 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { reconnectListeners } from "../data/connection.js";
 import { subscribeToDocument, subscribeToPages, subscribeToQuery } from "../data/subscriptions.js";
 import { DomainError } from "../domain/DomainError.js";
-import { readCacheEntry, writeCacheEntry } from "../utils/offlineCache.js";
+import { findCachedRecord, readCacheEntry, writeCacheEntry } from "../utils/offlineCache.js";
+import { getServerTime } from "../utils/serverTime.js";
+import { useCacheScope } from "./useCacheScope.js";
 import { useClient } from "./useClient.js";
 import { useErrorReporter } from "./useErrorReporter.js";
+import { useStreamStallTime } from "./useHeartbeat.js";
 import { useIsOnline } from "./useIsOnline.js";
+import { useStableCallback } from "./useStableCallback.js";
 import { useStallRecovery } from "./useStallRecovery.js";
 
 const LOAD_TIMEOUT_MS = 15_000;
-// Start-up loads pinned records in sequence, so on a stalled connection their timeouts would add up.
-const PINNED_CACHE_DELAY_MS = 2000;
+const MAX_CACHED_ROW_COUNT = 200;
 
 /** The options of a subscription that the first screen needs: its offline copy is never evicted. */
 export const PINNED = { cache: "pinned" };
 
-/** Reads after `delayMs`. Returns undefined until then, and `{ data, cachedAt }` or null after. */
-function useCacheEntry(userId, key, { isEnabled, delayMs }) {
+/** Returns undefined until `readEntry()` resolves for `key`, and `{ data, cachedAt }` or null after. */
+function useCacheEntry(key, readEntry, { isWaiting, allowsRead }) {
   const [state, setState] = useState({});
+  const isEnabled = isWaiting && allowsRead;
+  const readLatestEntry = useStableCallback(readEntry);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
     let isCurrent = true;
-    const timeoutId = setTimeout(async () => {
-      const entry = await readCacheEntry(userId, key);
-      if (isCurrent) setState({ key, entry });
-    }, delayMs);
+    readLatestEntry().then((entry) => isCurrent && setState({ key, entry }));
     return () => {
       isCurrent = false;
-      clearTimeout(timeoutId);
     };
-  }, [userId, key, isEnabled, delayMs]);
+  }, [key, readLatestEntry, isEnabled]);
 
+  // The entry outlives `allowsRead`, so that a form stays mounted while the network returns.
+  if (!isWaiting && state.key) setState({});
   return state.key === key ? state.entry : undefined;
+}
+
+function writeResult(userId, key, { data, collectionPath, loadMore }, isPinned) {
+  // Only a paginated list is still correct without its last records.
+  const cachedData = loadMore ? data.slice(0, MAX_CACHED_ROW_COUNT) : data;
+  writeCacheEntry(userId, key, cachedData, { isPinned, collectionPath });
 }
 
 function useSubscription(subscribe, name, getTarget, params, options = {}) {
@@ -40,14 +49,16 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
   const client = useClient();
   const isOnline = useIsOnline();
   const reportError = useErrorReporter();
-  const { stalledSince, setIsUnconfirmed } = useStallRecovery();
+  const { isCacheFirst, isSuspended, registerCachedResult } = useCacheScope();
+  const { stalledSince: listenerStallTime, setIsUnconfirmed } = useStallRecovery();
+  const stalledSince = useStreamStallTime() ?? listenerStallTime;
   const [state, setState] = useState({});
   const [retryCount, setRetryCount] = useState(0);
   const paramsJson = JSON.stringify({ params });
   const key = params === null ? null : `${name}:${paramsJson}`;
 
   useEffect(() => {
-    if (key === null) return undefined;
+    if (key === null || isSuspended) return undefined;
     const timeoutId = setTimeout(() => {
       setState((previous) => ({ ...(previous.key === key && previous), key, hasTimedOut: true }));
     }, LOAD_TIMEOUT_MS);
@@ -55,9 +66,7 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
     function handleResult(result) {
       clearTimeout(timeoutId);
       setState({ key, result });
-      if (cache !== "none") {
-        writeCacheEntry(client.userId, key, result.data, { isPinned: cache === "pinned" });
-      }
+      if (cache !== "none") writeResult(client.userId, key, result, cache === "pinned");
     }
 
     function handleError(error) {
@@ -89,18 +98,40 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
     paramsJson,
     cache,
     pageSize,
+    isSuspended,
     retryCount,
     reportError,
     setIsUnconfirmed,
   ]);
 
-  const { result, error = null, hasTimedOut } = state.key === key ? state : {};
+  const { result, suspendedEntry, error = null, hasTimedOut } = state.key === key ? state : {};
+  if (isSuspended && result) {
+    const cachedAt = stalledSince ?? getServerTime();
+    setState({ key, suspendedEntry: { data: result.data, cachedAt } });
+  }
+
+  async function readEntry() {
+    if (cache === "none") return null;
+    if (cache === "evictable" && subscribe === subscribeToDocument) {
+      const { id, parent } = getTarget(client, params);
+      const criteria = { collectionPath: parent.path, field: "id", value: id };
+      const entry = await findCachedRecord(client.userId, criteria);
+      if (entry) return entry;
+    }
+    return readCacheEntry(client.userId, key);
+  }
+
   const isWaiting = key !== null && !result && !error;
   const isUnreachable = !isOnline || Boolean(hasTimedOut);
-  const cacheEntry = useCacheEntry(client.userId, key, {
-    isEnabled: isWaiting && (isUnreachable || cache === "pinned"),
-    delayMs: isUnreachable ? 0 : PINNED_CACHE_DELAY_MS,
-  });
+  const allowsRead = !suspendedEntry && (isCacheFirst || isUnreachable || cache === "pinned");
+  const storedEntry = useCacheEntry(key, readEntry, { isWaiting, allowsRead });
+  const cacheEntry = suspendedEntry ?? storedEntry;
+  const isCached = isWaiting && Boolean(cacheEntry);
+
+  useLayoutEffect(
+    () => (isCached ? registerCachedResult() : undefined),
+    [isCached, registerCachedResult],
+  );
 
   function retry() {
     if (isOnline) reconnectListeners(client.firestore);
@@ -108,10 +139,18 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
     setRetryCount((count) => count + 1);
   }
 
-  const defaults = { data: undefined, isLoading: false, error, cachedAt: null, retry };
+  const defaults = {
+    data: undefined,
+    isLoading: false,
+    isRefreshing: false,
+    error,
+    cachedAt: null,
+    retry,
+  };
   if (result) return { ...defaults, ...result, cachedAt: stalledSince };
   if (!isWaiting) return defaults;
-  if (cacheEntry) return { ...defaults, ...cacheEntry };
+  if (isCached && (isUnreachable || stalledSince)) return { ...defaults, ...cacheEntry };
+  if (isCached) return { ...defaults, data: cacheEntry.data, isRefreshing: true };
   if (cacheEntry === null && isUnreachable) {
     return { ...defaults, error: new DomainError("network/no-data", `no result for key ${key}`) };
   }
@@ -120,8 +159,9 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
 
 /**
  * Subscribes to `getReference(client, params)`, and returns
- * `{ data, isLoading, error, cachedAt, retry }`. `data` is null for a missing document.
- * `cachedAt` is the time of data that is not live: the offline copy, or a stalled listener's result.
+ * `{ data, isLoading, isRefreshing, error, cachedAt, retry }`. `data` is null for a missing document.
+ * `isRefreshing` marks an offline copy during the first seconds of waiting for the server. After
+ * those, while offline, and for a stalled listener's result, `cachedAt` is the time of the data.
  *
  * `name` and the JSON-serializable `params` form the offline cache key; null `params` disables the
  * subscription. `getReference` must be a module-level function. `options.cache` is "evictable",
@@ -153,6 +193,7 @@ export function combineResults(resultsByName) {
   return {
     data: error || isLoading ? undefined : Object.fromEntries(entries),
     isLoading,
+    isRefreshing: results.some((result) => result.isRefreshing),
     error,
     cachedAt: results.find((result) => result.cachedAt)?.cachedAt ?? null,
     retry: () => results.filter((result) => result.error).forEach((result) => result.retry()),

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { isUnexpectedError } from "../domain/account/errorReport.js";
+import { useHasCachedResult } from "./useCacheScope.js";
 import { useClient } from "./useClient.js";
 import { useDevice } from "./useDevice.js";
 import { blockTaps } from "./useDoubleTapGuard.js";
@@ -13,7 +14,8 @@ const IDLE_STATE = { isPending: false, isSuccess: false, error: null };
  * Wraps `save(client, input)`. Returns `{ run, reset, isPending, isSuccess, isDisabled, error }`.
  * `run(input)` never rejects, and ignores a call made while another is pending. On success it shows
  * `successMessage` and calls `onSuccess(result, input)`; on failure, `onError(error, input)`.
- * It reports an unexpected error under `sourceName`.
+ * It reports an unexpected error under `sourceName`. `isDisabled` is true while offline, and while
+ * the screen shows an offline copy.
  */
 export function useMutation(
   save,
@@ -21,6 +23,7 @@ export function useMutation(
 ) {
   const client = useClient();
   const isOnline = useIsOnline();
+  const hasCachedResult = useHasCachedResult();
   const { haptics } = useDevice();
   const reportError = useErrorReporter();
   const [state, setState] = useState(IDLE_STATE);
@@ -53,5 +56,6 @@ export function useMutation(
     onSuccess?.(result, input);
   }
 
-  return { ...state, isDisabled: !isOnline, run, reset: () => setState(IDLE_STATE) };
+  const isDisabled = !isOnline || hasCachedResult;
+  return { ...state, isDisabled, run, reset: () => setState(IDLE_STATE) };
 }

@@ -12,10 +12,11 @@ function isAbsentFrom(record, previousRecords) {
 export function useNewRecordNotification(result, describeRecord, isNew = isAbsentFrom) {
   const { pushService } = useDevice();
   const previousRecordsRef = useRef(null);
-  const { data: records, cachedAt } = result;
+  const records = result.data;
+  const isLive = !result.isRefreshing && !result.cachedAt;
 
   useEffect(() => {
-    if (cachedAt) return;
+    if (!isLive) return;
     const previousRecords = previousRecordsRef.current;
     previousRecordsRef.current = records;
     if (!records || !previousRecords) return;
@@ -23,5 +24,5 @@ export function useNewRecordNotification(result, describeRecord, isNew = isAbsen
       .filter((record) => isNew(record, previousRecords))
       .map(describeRecord)
       .forEach(({ title, body }) => pushService.show(title, body));
-  }, [records, cachedAt, describeRecord, isNew, pushService]);
+  }, [records, isLive, describeRecord, isNew, pushService]);
 }

@@ -1,13 +1,16 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { useStore } from "zustand";
+import { clockStore } from "../utils/serverTime.js";
 
-/** Returns the current time, refreshed every `intervalMs`. For display only. */
+/** Returns the current time by the server's clock, refreshed every `intervalMs`. */
 export function useNow(intervalMs = 60_000) {
-  const [now, setNow] = useState(() => new Date());
+  const offsetMs = useStore(clockStore, (state) => state.offsetMs);
+  const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
 
   useEffect(() => {
-    const intervalId = setInterval(() => setNow(new Date()), intervalMs);
+    const intervalId = setInterval(() => setDeviceTimeMs(Date.now()), intervalMs);
     return () => clearInterval(intervalId);
   }, [intervalMs]);
 
-  return now;
+  return useMemo(() => new Date(deviceTimeMs + offsetMs), [deviceTimeMs, offsetMs]);
 }

@@ -12,7 +12,9 @@ export const useSessionStore = create(() => ({
 }));
 
 export function setUser(user) {
-  useSessionStore.setState({ user, selectedBranchId: null });
+  // A branch can be selected from the offline copy before Auth has restored its user.
+  if (useSessionStore.getState().user !== undefined) selectBranch(null);
+  useSessionStore.setState({ user });
   if (user !== null) setSignOutCode(null);
 }
 

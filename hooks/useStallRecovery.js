@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { reconnectListeners } from "../data/connection.js";
+import { getServerTime } from "../utils/serverTime.js";
 import { useClient } from "./useClient.js";
 import { useIsOnline } from "./useIsOnline.js";
 
@@ -22,7 +23,7 @@ export function useStallRecovery() {
 
   const setIsUnconfirmed = useCallback((isUnconfirmed) => {
     if (isUnconfirmed) {
-      const waitStartedAt = new Date();
+      const waitStartedAt = getServerTime();
       stallTimeoutRef.current ??= setTimeout(
         () => setStalledSince(waitStartedAt),
         STALL_TIMEOUT_MS,

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from "react";
 import { signOutUser } from "../data/account/auth.js";
 import { findSignInError } from "../domain/staff/signIn.js";
 import { useAuthUser, useToken } from "../hooks/account/useAuthUser.js";
+import { useCachedUser } from "../hooks/account/useCachedUser.js";
 import { useOwnStaff, useUserRecord } from "../hooks/account/useSessionRecords.js";
 import { useStoredDeviceCredential } from "../hooks/staff/useSharedDeviceStore.js";
 import { ClientContext, useClient } from "../hooks/useClient.js";
@@ -36,7 +37,7 @@ function BusinessGate({ user, children }) {
   const ownStaff = useOwnStaff();
   const staff = ownStaff.data;
   const isLoaded = staff !== undefined;
-  const signOutCode = isLoaded && token && findSignInError(staff, token);
+  const signOutCode = isLoaded && !ownStaff.isRefreshing && token && findSignInError(staff, token);
 
   if (signOutCode) return <ForcedSignOut code={signOutCode} />;
   if (isLoaded && !staff?.active) return <AccessRevokedScreen />;
@@ -77,7 +78,7 @@ function AuthGate({ user, credential, navigationProps }) {
 
 /** Selects the navigator. Each gate loads one record and adds it to the client. */
 export default function RootNavigator({ firebase, navigationProps }) {
-  const user = useAuthUser(firebase.auth);
+  const user = useCachedUser(useAuthUser(firebase.auth));
   const credential = useStoredDeviceCredential(firebase);
   const userId = user?.uid;
   const client = useMemo(() => ({ ...firebase, userId }), [firebase, userId]);

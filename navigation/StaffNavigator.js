@@ -1,7 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
-import ScreenErrorBoundary from "../components/errorBoundaries/ScreenErrorBoundary.js";
 import { getOrderDraft } from "../hooks/orders/useOrderDraftStore.js";
 import { RouteNamesContext } from "../hooks/useCanOpenRoute.js";
 import { useClient } from "../hooks/useClient.js";
@@ -10,6 +9,7 @@ import { ignoreStaleActions } from "./ignoreStaleActions.js";
 import { navigationTheme } from "./navigationTheme.js";
 import { getRoleRoutes } from "./routes/index.js";
 import { stackListeners } from "./stackListeners.js";
+import StaffScreenLayout from "./StaffScreenLayout.js";
 import TabNavigator from "./TabNavigator.js";
 
 const Stack = createNativeStackNavigator();
@@ -32,7 +32,7 @@ export default function StaffNavigator({ navigationProps }) {
       >
         <Stack.Navigator
           UNSTABLE_router={ignoreStaleActions}
-          screenLayout={ScreenErrorBoundary}
+          screenLayout={StaffScreenLayout}
           screenListeners={stackListeners}
           screenOptions={{ headerShown: false }}
         >

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import ScreenErrorBoundary from "../components/errorBoundaries/ScreenErrorBoundary.js";
 import { useSession } from "../hooks/useSession.js";
 import SharedDeviceFrame from "../screens/staff/pinSignIn/SharedDeviceFrame.js";
 import { getRoleRoutes } from "./routes/index.js";
 import StaffListeners from "./StaffListeners.js";
+import StaffScreenLayout from "./StaffScreenLayout.js";
 import TabBar from "./TabBar.js";
 import { ROLE_TABS } from "./tabs.js";
 
@@ -19,7 +19,7 @@ export default function TabNavigator() {
     <SharedDeviceFrame>
       <StaffListeners />
       <Tab.Navigator
-        screenLayout={ScreenErrorBoundary}
+        screenLayout={StaffScreenLayout}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} routes={routes} centerAction={centerAction} />}
       >

@@ -2,3 +2,8 @@
 match /deployment/current {
   allow get: if true;
 }
+
+// Never written. The app reads it to check that its connection is alive.
+match /deployment/heartbeat {
+  allow get: if request.auth != null;
+}

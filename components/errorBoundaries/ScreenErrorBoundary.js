@@ -16,7 +16,7 @@ function ScreenFallback({ onRetry }) {
   );
 }
 
-/** The `screenLayout` of every navigator, which calls it as a function: it can use no hook. */
+/** A `screenLayout`, which a navigator calls as a function: it can use no hook. */
 export default function ScreenErrorBoundary({ route, children }) {
   return (
     <ErrorBoundary

@@ -20,10 +20,10 @@ export function queryTwoActiveOwners(client) {
   );
 }
 
-export function queryPendingInvites(client) {
+export function queryPendingInvites(client, now) {
   return query(
     getBusinessCollection(client, "pendingInvites"),
-    where("expiresAt", ">", new Date()),
+    where("expiresAt", ">", now),
     orderBy("expiresAt", "desc"),
   );
 }

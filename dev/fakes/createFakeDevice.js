@@ -82,6 +82,7 @@ export function createFakeDevice() {
     printer: { printHtml: createRecorder(), sharePdf: createRecorder() },
     pushService: createFakePushService(),
     secureStorage: createFakeSecureStorage(),
+    serverClock: { readTimeMs: async () => Date.now() },
     sharing: { shareText: createRecorder(), shareFile: createRecorder() },
   };
 }

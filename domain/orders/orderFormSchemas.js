@@ -36,6 +36,6 @@ export const orderDeductionsSchema = z.object({
   reward: z.any(),
 });
 
-export const orderDueDateSchema = z.object({
-  dueAt: z.date().refine((dueAt) => dueAt > new Date(), "order/due-in-past"),
-});
+export function createDueDateSchema(getNow) {
+  return z.object({ dueAt: z.date().refine((dueAt) => dueAt > getNow(), "order/due-in-past") });
+}

@@ -8,6 +8,7 @@ import {
 import { sumBy } from "../../domain/collections.js";
 import { getBillBalance, isBillOpen } from "../../domain/community/bill.js";
 import { projectOpenBills } from "../../domain/community/paymentProof.js";
+import { getServerTime } from "../../utils/serverTime.js";
 import { useLiveQuery } from "../useLiveData.js";
 import { useNewRecordNotification } from "../useNewRecordNotification.js";
 import { useBillTitleFormatter } from "./useCommunityFormatters.js";
@@ -61,7 +62,7 @@ function useAnnouncementNotification() {
 function useNewBillNotification() {
   const { t } = useTranslation();
   const formatBillTitle = useBillTitleFormatter();
-  const [mountedAt] = useState(() => new Date());
+  const [mountedAt] = useState(getServerTime);
 
   function describeBill(bill) {
     return {

@@ -8,7 +8,9 @@ import {
   queryDashboardTransfers,
 } from "../../data/dashboard/dashboard.js";
 import { getDashboardSessionLimit } from "../../domain/dashboard/dashboard.js";
+import { countFilteredOrders } from "../../domain/orders/orderFilter.js";
 import { CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
+import { getServerTime } from "../../utils/serverTime.js";
 import { useReceivableTotals, useStatusCounts } from "../reports/useSummaries.js";
 import { useClient } from "../useClient.js";
 import { useIsOnline } from "../useIsOnline.js";
@@ -19,13 +21,14 @@ import { useHasRole, useSession } from "../useSession.js";
 
 /**
  * Returns `{ counts, error }` for countDueOrders. A count has no listener, so it repeats each minute
- * and when `statusCounts` change.
+ * and when an order enters or leaves the unfinished ones of `statusCounts`.
  */
 export function useDueCounts(statusCounts) {
   const client = useClient();
   const { selectedBranchId: branchId, activeBranch } = useSession();
   const { timeZone } = activeBranch;
-  const refreshKey = JSON.stringify([useNow(), statusCounts]);
+  const unfinishedCount = statusCounts && countFilteredOrders("inProgress", statusCounts);
+  const refreshKey = JSON.stringify([useNow(), unfinishedCount]);
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const [state, setState] = useState({});
@@ -33,7 +36,7 @@ export function useDueCounts(statusCounts) {
   useEffect(() => {
     if (!isOnline || !isFocused) return undefined;
     let isCurrent = true;
-    countDueOrders(client, { branchId, timeZone, now: new Date() }).then(
+    countDueOrders(client, { branchId, timeZone, now: getServerTime() }).then(
       (counts) => isCurrent && setState({ branchId, counts }),
       (error) => isCurrent && setState({ branchId, error }),
     );

@@ -40,15 +40,16 @@ export function useOrderReceipt(orderId) {
  * loads prints once it has loaded.
  */
 export function usePrintOrderReceipt(orderId, kind = "receipt") {
-  const { data, error, isLoading } = useOrderReceipt(orderId);
+  const { data, error, isLoading, isRefreshing } = useOrderReceipt(orderId);
   const printReceipt = usePrintReceipt();
   const showErrorToast = useErrorToast();
   const isQueuedRef = useRef(false);
 
   function print() {
-    isQueuedRef.current = isLoading;
+    isQueuedRef.current = isLoading || isRefreshing;
+    if (isQueuedRef.current) return;
     if (data) printReceipt.run(data[kind]);
-    else if (!isLoading) showErrorToast(error ?? { code: "order/not-found" });
+    else showErrorToast(error ?? { code: "order/not-found" });
   }
 
   useEffect(() => {

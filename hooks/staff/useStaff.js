@@ -1,5 +1,6 @@
 import { querySharedDevices } from "../../data/staff/sharedDevices.js";
 import { queryPendingInvites, queryStaff, queryTwoActiveOwners } from "../../data/staff/staff.js";
+import { getServerTime } from "../../utils/serverTime.js";
 import { useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
 
 const PICKER_PAGE_SIZE = 300;
@@ -22,8 +23,12 @@ export function useTwoActiveOwners() {
   return useLiveQuery("twoActiveOwners", queryTwoActiveOwners);
 }
 
+function queryCurrentInvites(client) {
+  return queryPendingInvites(client, getServerTime());
+}
+
 export function usePendingInvites() {
-  return usePaginatedQuery("pendingInvites", queryPendingInvites);
+  return usePaginatedQuery("pendingInvites", queryCurrentInvites);
 }
 
 export function useSharedDevices() {

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { countElapsedDays } from "../../domain/businessDate.js";
 import { useSession } from "../../hooks/useSession.js";
+import { getServerTime } from "../../utils/serverTime.js";
 
 /** Returns `formatElapsedDays(date)`: "Today", "Yesterday" or "3 days ago". */
 export function useElapsedDayFormatter() {
@@ -8,7 +9,7 @@ export function useElapsedDayFormatter() {
   const { timeZone } = useSession().activeBranch;
 
   return (date) => {
-    const count = countElapsedDays(date, new Date(), timeZone);
+    const count = countElapsedDays(date, getServerTime(), timeZone);
     if (count === 0) return t("common.today");
     return count === 1 ? t("common.yesterday") : t("customers.daysAgo", { dayCount: count });
   };

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import CachedNotice from "../../components/CachedNotice.js";
 import Card from "../../components/Card.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
 import IconTile from "../../components/IconTile.js";
@@ -22,7 +21,7 @@ import DeliveryTracking from "./DeliveryTracking.js";
 import DestinationSheet from "./DestinationSheet.js";
 import DeliveryCashCard from "./driverCash/DeliveryCashCard.js";
 
-export default function DeliveryDetail({ delivery, cachedAt }) {
+export default function DeliveryDetail({ delivery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canChange = canChangeDelivery(useSession().staff, delivery);
@@ -47,7 +46,6 @@ export default function DeliveryDetail({ delivery, cachedAt }) {
         )
       }
     >
-      <CachedNotice cachedAt={cachedAt} />
       <Card>
         <DeliverySummary delivery={delivery} />
         {delivery.status !== "cancelled" && <BalanceBanner balanceIdr={delivery.balanceIdr} />}

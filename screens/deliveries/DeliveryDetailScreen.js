@@ -9,7 +9,7 @@ export default function DeliveryDetailScreen({ route }) {
 
   return (
     <RecordScreen title={t("deliveries.title")} result={result}>
-      {(delivery) => <DeliveryDetail delivery={delivery} cachedAt={result.cachedAt} />}
+      {(delivery) => <DeliveryDetail delivery={delivery} />}
     </RecordScreen>
   );
 }

@@ -18,7 +18,7 @@ export default function OrderDetailScreen({ route }) {
       result={result}
       skeletonHeights={[212, 100, 184]}
     >
-      {(order) => <Detail order={order} payments={payments} cachedAt={result.cachedAt} />}
+      {(order) => <Detail order={order} payments={payments} />}
     </RecordScreen>
   );
 }

@@ -3,6 +3,7 @@ import { getBalances, listValidPackages } from "../../domain/prepaid/balances.js
 import { isExpired } from "../../domain/prepaid/customerPackage.js";
 import { formatQuantity } from "../../domain/quantity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { getServerTime } from "../../utils/serverTime.js";
 
 export function usePrepaidText() {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function usePrepaidText() {
   function formatValidity(customerPackage) {
     if (customerPackage.validThrough === null) return t("prepaid.noExpiry");
     const date = formatPeriod(customerPackage.validThrough, "date");
-    return isExpired(customerPackage, new Date())
+    return isExpired(customerPackage, getServerTime())
       ? t("prepaid.expiredAfter", { date })
       : t("prepaid.validThrough", { date });
   }
@@ -24,7 +25,7 @@ export function usePrepaidText() {
   function listBalanceTexts(customer) {
     const { depositIdr } = getBalances(customer);
     return [
-      ...listValidPackages(customer, new Date()).map(({ remainingQty, unit }) =>
+      ...listValidPackages(customer, getServerTime()).map(({ remainingQty, unit }) =>
         t("prepaid.packageQuantity", { quantity: formatQuantity(remainingQty, unit) }),
       ),
       ...(depositIdr > 0 ? [t("prepaid.deposit", { depositIdr })] : []),

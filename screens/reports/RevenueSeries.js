@@ -8,6 +8,7 @@ import { getBusinessDate } from "../../domain/businessDate.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { radii, sizes, spacing, tones } from "../../theme/index.js";
+import { getServerTime } from "../../utils/serverTime.js";
 import { formatSeriesKey } from "./reportLabels.js";
 import RevenueChart from "./RevenueChart.js";
 
@@ -32,7 +33,7 @@ export default function RevenueSeries({ unit, series, onOpenPeriod }) {
     axisLabel: index % AXIS_LABEL_STEPS[unit] === 0 ? formatAxisLabel(key) : null,
   }));
   const selectedBar = bars[selectedIndex];
-  const hasStarted = selectedBar.key <= getBusinessDate(new Date(), timeZone);
+  const hasStarted = selectedBar.key <= getBusinessDate(getServerTime(), timeZone);
 
   return (
     <>

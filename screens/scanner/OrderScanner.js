@@ -13,18 +13,20 @@ import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 
-/** Calls `onOrder(order)` for each scanned or typed order of this business. */
-export default function OrderScanner({ hint, onOrder }) {
+/** Calls `onOrder(order)` for each scanned or typed order of this business. See useOrderLookup. */
+export default function OrderScanner({ hint, allowsCache = false, onOrder }) {
   const { t } = useTranslation();
   const { activeBranch } = useSession();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const [codeText, setCodeText] = useState("");
-  const lookup = useOrderLookup((order) => {
+  const lookup = useOrderLookup(handleOrder, { allowsCache });
+  const submitCode = () => lookup.lookUpTypedCode(codeText);
+
+  function handleOrder(order) {
     setCodeText("");
     onOrder(order);
-  });
-  const submitCode = () => lookup.lookUpTypedCode(codeText);
+  }
 
   return (
     <Column gap={spacing.md}>
@@ -50,7 +52,7 @@ export default function OrderScanner({ hint, onOrder }) {
         <Button
           label={t("scanner.find")}
           isLoading={lookup.isPending}
-          disabled={!isOnline}
+          disabled={!isOnline && !allowsCache}
           onPress={submitCode}
         />
       </Row>

@@ -23,7 +23,7 @@ export default function ScannerScreen({ navigation }) {
       title={t("scanner.title")}
       toolbar={<SegmentedControl options={modeOptions} value={isBatch} onChange={setIsBatch} />}
     >
-      {isBatch ? <BatchScanner /> : <OrderScanner onOrder={openOrder} />}
+      {isBatch ? <BatchScanner /> : <OrderScanner allowsCache onOrder={openOrder} />}
     </ScreenContainer>
   );
 }

@@ -26,6 +26,10 @@ describe("deployment/current", () => {
     expect((await getAs(actors[name], path)).get("minimumAppVersion")).toBe("2.0.0");
   });
 
+  test("a signed-in user reads the missing heartbeat document beside it", async () => {
+    expect((await getAs(actors.driver, "deployment/heartbeat")).exists()).toBe(false);
+  });
+
   test.each(ACTOR_NAMES)("%s cannot write it", async (name) => {
     await expectDenied(setAs(actors[name], path, { minimumAppVersion: "9.0.0" }));
     await expectDenied(deleteAs(actors[name], path));

@@ -77,7 +77,9 @@ describe("pendingInvites", () => {
   });
 
   test("the owner lists the unexpired ones", async () => {
-    expect(await listFieldValues(queryPendingInvites(actors.owner), "role")).toEqual(["driver"]);
+    expect(await listFieldValues(queryPendingInvites(actors.owner, new Date()), "role")).toEqual([
+      "driver",
+    ]);
   });
 
   test.each(listActorsExcept("owner"))("%s cannot list them", async (name) => {

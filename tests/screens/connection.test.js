@@ -6,11 +6,13 @@ import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { ClientContext } from "../../hooks/useClient.js";
 import { useConnection } from "../../hooks/useConnection.js";
 import { DeviceContext } from "../../hooks/useDevice.js";
+import { useHeartbeat } from "../../hooks/useHeartbeat.js";
 import { OnlineContext } from "../../hooks/useIsOnline.js";
 import { useLiveQuery } from "../../hooks/useLiveData.js";
 
 jest.mock("firebase/firestore", () => ({
   disableNetwork: jest.fn(),
+  doc: () => ({ parent: { path: "deployment" } }),
   enableNetwork: jest.fn(),
   onSnapshot: jest.fn(() => jest.fn()),
 }));
@@ -40,7 +42,7 @@ function renderSubscriptions() {
 }
 
 function emitSnapshots(metadata) {
-  const snapshot = { metadata, docs: [], docChanges: () => [] };
+  const snapshot = { metadata, docs: [], docChanges: () => [], data: () => undefined };
   act(() => onSnapshot.mock.calls.forEach(([, , onNext]) => onNext(snapshot)));
 }
 
@@ -171,6 +173,43 @@ describe("a result that the server stops confirming", () => {
 
   test("is live again once the server confirms it unchanged", async () => {
     await advanceSeconds(5);
+
+    emitSnapshots({ fromCache: false });
+
+    expect(result.current.cachedAt).toBeNull();
+  });
+});
+
+describe("a stream that dies without an error", () => {
+  let result;
+
+  function useMonitoredQuery() {
+    useHeartbeat();
+    return useLiveQuery("orders", buildQuery, {});
+  }
+
+  beforeEach(() => {
+    jest.setSystemTime(new Date("2027-01-08T07:00:00Z"));
+    ({ result } = renderHook(useMonitoredQuery, { wrapper: Providers }));
+    emitSnapshots({ fromCache: false });
+  });
+
+  test("has its results labelled 5 seconds after an unanswered heartbeat", async () => {
+    await advanceSeconds(65);
+
+    expect(result.current.cachedAt).toEqual(new Date("2027-01-08T07:00:00Z"));
+  });
+
+  test("reconnects 10 seconds after a return to the foreground", async () => {
+    act(() => setAppState("active"));
+
+    await advanceSeconds(10);
+
+    expect(enableNetwork).toHaveBeenCalledTimes(1);
+  });
+
+  test("is live again once a heartbeat is answered", async () => {
+    await advanceSeconds(65);
 
     emitSnapshots({ fromCache: false });
 

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { disableNetwork } from "firebase/firestore";
 import { signOutUser } from "../../data/account/auth.js";
+import * as session from "../../data/account/session.js";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { expectText, pressTab, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
@@ -50,6 +51,15 @@ test("starts from the cached session when the connection stalls", async () => {
   const connectivity = { subscribe: () => jest.fn(), setOnline: jest.fn() };
 
   await openMenu({ device: { ...createFakeDevice(), connectivity }, isOnline: false });
+
+  await expectText("Kurir · Melati Laundry");
+});
+
+test("starts from the cached session while Auth has not restored its user", async () => {
+  await openMenu();
+  jest.spyOn(session, "subscribeToUser").mockReturnValueOnce(jest.fn());
+
+  await openMenu({ isOnline: false });
 
   await expectText("Kurir · Melati Laundry");
 });

@@ -11,6 +11,7 @@ export { voidPayment } from "./voidPayment.js";
 export { weighOrder } from "./weighOrder.js";
 export { writeOffOrder } from "./writeOffOrder.js";
 
-// These serve the saves of every area. They are in this callable because it stays warm.
+// These serve every area. They are in this callable because it stays warm.
 export { discardSave } from "../saves/discardSave.js";
 export { readSave } from "../saves/readSave.js";
+export { readServerTimeMs } from "./readServerTimeMs.js";

@@ -12,6 +12,7 @@ import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { getServerTime } from "../../../utils/serverTime.js";
 import MeetingFields from "./MeetingFields.js";
 
 const DEFAULT_LEAD_DAYS = 7;
@@ -19,7 +20,7 @@ const DEFAULT_HOUR = 10;
 const BLANK_ANNOUNCEMENT = { title: "", text: "", isPinned: false, meeting: null };
 
 function getDefaultStart(timeZone) {
-  return toZonedMoment(new Date(), timeZone)
+  return toZonedMoment(getServerTime(), timeZone)
     .add(DEFAULT_LEAD_DAYS, "days")
     .startOf("day")
     .hour(DEFAULT_HOUR);

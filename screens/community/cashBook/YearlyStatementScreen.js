@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
-import CachedNotice from "../../../components/CachedNotice.js";
 import Card from "../../../components/Card.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
@@ -61,7 +60,6 @@ export default function YearlyStatementScreen({ route }) {
           />
         }
       >
-        <CachedNotice cachedAt={result.cachedAt} />
         <Card>
           <PeriodStepper
             value={year}

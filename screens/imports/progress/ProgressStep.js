@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
-import CachedNotice from "../../../components/CachedNotice.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import SaveButton from "../../../components/SaveButton.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
@@ -70,7 +69,6 @@ export default function ProgressStep({ communityId, importId, preview }) {
           title={t(`imports.kinds.${importRecord.kind}.title`)}
           footer={renderFooter(importRecord)}
         >
-          <CachedNotice cachedAt={result.cachedAt} />
           {isImportRunning(importRecord) ? (
             <RunningCard importRecord={importRecord} mutation={runMutation} />
           ) : (

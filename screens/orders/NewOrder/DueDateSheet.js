@@ -2,8 +2,9 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import DateTimeField from "../../../components/DateTimeField.js";
-import { orderDueDateSchema } from "../../../domain/orders/orderFormSchemas.js";
+import { createDueDateSchema } from "../../../domain/orders/orderFormSchemas.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
+import { getServerTime } from "../../../utils/serverTime.js";
 import DraftSheet from "./DraftSheet.js";
 
 export default function DueDateSheet({
@@ -15,7 +16,7 @@ export default function DueDateSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(orderDueDateSchema, { dueAt });
+  const form = useSchemaForm(createDueDateSchema(getServerTime), { dueAt });
   const { field, fieldState } = useController({ control: form.control, name: "dueAt" });
   const pickerProps = { timeZone, value: field.value, onChange: field.onChange };
 

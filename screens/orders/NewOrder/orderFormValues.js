@@ -3,10 +3,11 @@ import { newOrderFormSchema } from "../../../domain/orders/orderFormSchemas.js";
 import { toDeductionsInput, toLineInput } from "../../../domain/orders/orderInputSchemas.js";
 import { listValidPackages } from "../../../domain/prepaid/balances.js";
 import { findLastFragrance } from "../../../domain/services/fragrances.js";
+import { getServerTime } from "../../../utils/serverTime.js";
 
 /** Prefers a service that a package covers, and among several the customer's last one. */
 function findUsualService(customer, services) {
-  const coveredIds = listValidPackages(customer, new Date()).flatMap(
+  const coveredIds = listValidPackages(customer, getServerTime()).flatMap(
     ({ serviceIds }) => serviceIds,
   );
   const coveredServices = services.filter(({ id }) => coveredIds.includes(id));

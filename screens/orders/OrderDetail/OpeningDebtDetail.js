@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Avatar from "../../../components/Avatar.js";
 import Banner from "../../../components/Banner.js";
-import CachedNotice from "../../../components/CachedNotice.js";
 import Card from "../../../components/Card.js";
 import ListRow from "../../../components/ListRow.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
@@ -16,7 +15,7 @@ import OrderMenuButton from "./OrderMenuButton.js";
 import OrderShortcuts from "./OrderShortcuts.js";
 
 /** An opening debt has no laundry, progress, rack or delivery. */
-export default function OpeningDebtDetail({ order, payments, cachedAt }) {
+export default function OpeningDebtDetail({ order, payments }) {
   const { t } = useTranslation();
   const { staff, getBranch } = useSession();
   const branch = getBranch(order.branchId);
@@ -43,7 +42,6 @@ export default function OpeningDebtDetail({ order, payments, cachedAt }) {
         )
       }
     >
-      <CachedNotice cachedAt={cachedAt} />
       <Card>
         <ListRow
           leading={<Avatar name={order.customerName} />}

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
-import CachedNotice from "../../../components/CachedNotice.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import {
   canAdvanceOrder,
@@ -26,7 +25,7 @@ import OrderMenuButton from "./OrderMenuButton.js";
 import OrderShortcuts from "./OrderShortcuts.js";
 import ProgressCard from "./ProgressCard.js";
 
-export default function OrderDetail({ order, payments, cachedAt }) {
+export default function OrderDetail({ order, payments }) {
   const { t } = useTranslation();
   const { staff, getBranch } = useSession();
   const advanceFlow = useAdvanceFlow();
@@ -55,7 +54,6 @@ export default function OrderDetail({ order, payments, cachedAt }) {
         )
       }
     >
-      <CachedNotice cachedAt={cachedAt} />
       {isInTransit && <OrderTransferSection order={order} />}
       {!isInTransit && !canActInBranch(staff, order.branchId) && (
         <Banner

@@ -63,7 +63,9 @@ describe("a trading business", () => {
   test("the offline copy of the dashboard survives a full cache", async () => {
     await renderApp(cashier);
     await expectText("Piutang Rp14.500");
-    await writeCacheEntry(cashier.userId, "large", "x".repeat(1_999_900));
+    for (const key of ["first", "second", "third"]) {
+      await writeCacheEntry(cashier.userId, key, "x".repeat(999_900));
+    }
 
     await renderApp(cashier, { isOnline: false });
 
