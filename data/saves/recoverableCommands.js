@@ -37,11 +37,13 @@ import {
   topUpDeposit,
   voidPrepaidSale,
 } from "../prepaid/commands.js";
+import { addPayAdjustment, giveCashAdvance, payPayslip } from "../wages/commands.js";
 
 /** Commands that create a save record. Each has a title in `pendingSaves.operations`. */
 export const RECOVERABLE_COMMANDS = {
   acceptDriverCash,
   addCashBookEntry,
+  addPayAdjustment,
   adjustDeposit,
   adjustPackage,
   cancelOrder,
@@ -53,9 +55,11 @@ export const RECOVERABLE_COMMANDS = {
   createRewashOrder,
   editOrder,
   extendPackage,
+  giveCashAdvance,
   issueOneOffBill,
   payOutDeposit,
   receiveStock,
+  payPayslip,
   recordCashMovement,
   recordDuesPayment,
   recordExpense,

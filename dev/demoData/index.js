@@ -9,6 +9,7 @@ import { seedStaff } from "./staff.js";
 import { seedSummaries } from "./summaries.js";
 import { seedTrading } from "./trading.js";
 import { seedTraining } from "./training.js";
+import { seedWages } from "./wages.js";
 
 /** Writes the demo data, dated relative to now. Firestore triggers must be off. */
 export async function seedDemoData() {
@@ -27,4 +28,5 @@ export async function seedDemoData() {
     seedSummaries,
   ];
   await Promise.all(seedFunctions.map((seed) => seed(context)));
+  await seedWages(context);
 }

@@ -5,7 +5,7 @@ import { findUncoveredRange, getMonthRange, hasOverlap } from "./dateRange.js";
 const MAX_DAY_COUNT = 62;
 
 /** A month can be paid before it ends. Its remaining work then goes to the next payslip. */
-export function getLastPayableDate(today) {
+function getLastPayableDate(today) {
   return getMonthRange(getEnclosingPeriod(today, "month")).lastDate;
 }
 

@@ -15,6 +15,15 @@ export function useActiveStaff() {
   );
 }
 
+export function useInactiveStaff() {
+  return usePaginatedQuery(
+    "inactiveStaff",
+    queryStaff,
+    { active: false },
+    { pageSize: PICKER_PAGE_SIZE },
+  );
+}
+
 export function useStaffList({ active }) {
   return usePaginatedQuery("staffList", queryStaff, { active });
 }

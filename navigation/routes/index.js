@@ -26,6 +26,7 @@ import { serviceRoutes } from "./services.js";
 import { staffRoutes } from "./staff.js";
 import { trainingRoutes } from "./training.js";
 import { transferRoutes } from "./transfers.js";
+import { wageRoutes } from "./wages.js";
 
 // A route is `{ name, component, roles }`. A tab route may add the hook `useBadgeCount`.
 const routes = [
@@ -56,6 +57,7 @@ const routes = [
   ...staffRoutes,
   ...trainingRoutes,
   ...transferRoutes,
+  ...wageRoutes,
 ];
 
 export function getRoleRoutes(role) {

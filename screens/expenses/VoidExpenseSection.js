@@ -1,8 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
+import TextButton from "../../components/TextButton.js";
 import { voidExpense } from "../../data/expenses/commands.js";
 import { isExpenseVoidable } from "../../domain/expenses/expense.js";
 import { useCashSession } from "../../hooks/cash/useCashSessions.js";
@@ -12,6 +14,7 @@ import { useSession } from "../../hooks/useSession.js";
 
 export default function VoidExpenseSection({ expense }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const getCategoryName = useCategoryName();
   const { staff } = useSession();
   const cashSession = useCashSession(expense.sessionId);
@@ -22,12 +25,24 @@ export default function VoidExpenseSection({ expense }) {
   });
 
   if (cashSession.isLoading) return null;
+  if (expense.payslipId) {
+    const openPayslip = () =>
+      navigation.navigate("PayslipDetail", { payslipId: expense.payslipId });
+    return (
+      <Banner
+        tone="neutral"
+        icon="lock-closed-outline"
+        message={t("expenses.payslipHint")}
+        action={<TextButton label={t("wages.payslip.title")} onPress={openPayslip} />}
+      />
+    );
+  }
   if (!isExpenseVoidable(expense, cashSession.data, staff)) {
     return (
       <Banner
         tone="neutral"
         icon="lock-closed-outline"
-        message={expense.payslipId ? t("expenses.payslipHint") : t("errors.expense/not-voidable")}
+        message={t("errors.expense/not-voidable")}
       />
     );
   }

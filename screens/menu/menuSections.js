@@ -7,6 +7,8 @@ export const MENU_SECTIONS = [
       { routeName: "ReceivableList", icon: "wallet-outline" },
       { routeName: "ExpenseList", icon: "cash-outline" },
       { routeName: "Reports", icon: "bar-chart-outline" },
+      { routeName: "PayslipList", icon: "people-outline" },
+      { routeName: "OwnWages", icon: "receipt-outline" },
     ],
   },
   {

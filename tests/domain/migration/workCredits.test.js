@@ -32,3 +32,14 @@ test("a credit copies the timeline's stamp, and names the branch that held the o
 test("a migrated business has no piece rates", async () => {
   expect((await migrateDump()).readRecord("businesses/melati").pieceRateStages).toEqual([]);
 });
+
+test("a finished delivery is credited to its driver", async () => {
+  const { workCredits } = (await migrateDump()).readRecord(`${ORDERS_PATH}/order-delivered`);
+
+  expect(workCredits.dropoff).toEqual({
+    staffId: "driver",
+    staffName: "Agus Setiawan",
+    branchId: "tebet",
+    at: new Date("2027-01-03T22:49:48.629Z"),
+  });
+});
