@@ -57,9 +57,14 @@ export function findDefaultRange(month, context) {
   return findUncoveredRange(range, account.periods);
 }
 
-/** Returns the first unpaid dates between the earliest payslip and `range`, or null. */
+/**
+ * Returns the first unpaid dates between the earliest payslip and `range`, or null. It looks back
+ * only MAX_DAY_COUNT days, because the dates of an unpaid leave never get a payslip.
+ */
 export function findSkippedRange(range, { periods }) {
-  const [firstDate] = periods.map((period) => period.firstDate).sort();
-  if (!firstDate) return null;
+  const [firstPaidDate] = periods.map((period) => period.firstDate).sort();
+  if (!firstPaidDate) return null;
+  const earliestDate = shiftPeriod(range.firstDate, -MAX_DAY_COUNT);
+  const firstDate = firstPaidDate > earliestDate ? firstPaidDate : earliestDate;
   return findUncoveredRange({ firstDate, lastDate: shiftPeriod(range.firstDate, -1) }, periods);
 }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import AmountHero from "../../components/AmountHero.js";
 import EmptySection from "../../components/EmptySection.js";
@@ -5,6 +6,7 @@ import GroupedList from "../../components/GroupedList.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
+import PeriodStepper from "../../components/PeriodStepper.js";
 import QueryView from "../../components/QueryView.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
@@ -18,7 +20,9 @@ import { useCurrentMonth, useOwnPayslips } from "../../hooks/wages/useWages.js";
 export default function OwnWagesScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatRange, formatStatus } = useWageFormatters();
-  const params = { staffId: useSession().staff.id, month: useCurrentMonth() };
+  const currentMonth = useCurrentMonth();
+  const [month, setMonth] = useState(currentMonth);
+  const params = { staffId: useSession().staff.id, month };
   const draftResult = useOperationResult(getPayslipDraft, params);
   const payslips = useOwnPayslips();
 
@@ -48,6 +52,7 @@ export default function OwnWagesScreen({ navigation }) {
 
   const header = (
     <>
+      <PeriodStepper value={month} max={currentMonth} onChange={setMonth} />
       <QueryView result={draftResult} skeletonHeights={[110]}>
         {renderEarnings}
       </QueryView>
