@@ -9,6 +9,7 @@ import { ORDER_STATUS_AREA } from "./orderStatus.js";
 import { PAYMENTS_AREA } from "./payments.js";
 import { PREPAID_AREA } from "./prepaid.js";
 import { TRANSFERS_AREA } from "./transfers.js";
+import { WAGES_AREA } from "./wages.js";
 
 /**
  * An area has any of these fields:
@@ -36,4 +37,5 @@ export const AREAS = [
   PAYMENTS_AREA,
   PREPAID_AREA,
   TRANSFERS_AREA,
+  WAGES_AREA,
 ];
