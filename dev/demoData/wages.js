@@ -17,6 +17,7 @@ const BASES = {
   "cashier-bekasi": { kind: "monthly", amountIdr: 1_200_000 },
   ironer: { kind: "monthly", amountIdr: 1_800_000 },
   operator: { kind: "daily", amountIdr: 50_000 },
+  "driver-2": { kind: "monthly", amountIdr: 1_500_000 },
   driver: { kind: "daily", amountIdr: 60_000 },
 };
 const PAID_STAFF_IDS = ["cashier", "driver"];

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Avatar from "../../components/Avatar.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
@@ -8,7 +7,6 @@ import { useWageFormatters } from "../../hooks/wages/useWageFormatters.js";
 
 /** A titled card of drafts or payslips. Renders nothing without any. */
 export default function PayslipSection({ title, payslips, onOpen }) {
-  const { t } = useTranslation();
   const { formatRange } = useWageFormatters();
   if (payslips.length === 0) return null;
 
@@ -21,7 +19,7 @@ export default function PayslipSection({ title, payslips, onOpen }) {
             key={payslip.id ?? payslip.staffId}
             leading={<Avatar name={payslip.staffName} />}
             title={payslip.staffName}
-            subtitle={`${t(`roles.${payslip.role}`)}\n${formatRange(payslip)}`}
+            subtitle={formatRange(payslip)}
             value={formatRupiah(payslip.netIdr)}
             valueTone={payslip.status === "voided" ? "secondary" : "default"}
             onPress={() => onOpen(payslip)}

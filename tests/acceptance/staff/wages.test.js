@@ -103,6 +103,26 @@ test("the owner adds a deduction and removes it", async () => {
   await expectNoText("Rp135.000");
 });
 
+test("a period that overlaps a paid payslip is rejected until it is corrected", async () => {
+  async function selectFirstDate(date) {
+    await press("Dari tanggal");
+    await fill(/^YYYY-MM-DD/, `${date} 12:00`);
+    await press("Pilih");
+    await press("Hitung slip");
+  }
+  await seedDailyWage(business, joko, 3);
+  await payMonth(business, joko);
+  await openScreen(owner, "PayslipDraft", { ...november, month: "2025-12" });
+  await press("Ubah periode");
+
+  await selectFirstDate("2025-11-30");
+  await expectText("1 November 2025 sampai 30 November 2025 sudah dibayar di slip lain.");
+  await selectFirstDate("2025-12-10");
+
+  await expectText("Produksi · 10–31 Desember 2025");
+  await expectText("1–9 Desember 2025 belum dibayar");
+});
+
 test("an amount that changes during the confirmation is confirmed again", async () => {
   await seedDailyWage(business, joko, 3);
   await openScreen(owner, "PayslipDraft", november);

@@ -13,6 +13,7 @@ import {
 import { createTestBusiness, TEBET } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
 import { expectRejection } from "../../support/errors.js";
+import { payAndCountReads } from "../../support/payslipReads.js";
 import {
   addAdvance,
   addWork,
@@ -79,6 +80,13 @@ describe("payPayslip", () => {
     await expectRejection(payPayslip(owner, input), "wages/amount-changed");
     expect(await business.list("payslips")).toEqual([]);
   });
+});
+
+test("drafting and paying 30 shifts and an advance takes 82 reads", async () => {
+  await seedDailyWage(business, joko, 30);
+  await addAdvance(business, joko, 20000);
+
+  expect(await payAndCountReads(owner, joko.userId, "2025-11")).toBe(82);
 });
 
 describe("attendance", () => {
