@@ -9,13 +9,17 @@ export default function PayslipPaymentSheet({ draft, mutation, onClose }) {
   const { formatRange } = useWageFormatters();
   const { staffId, staffName: name, firstDate, lastDate, netIdr, carryOverIdr } = draft;
   const textValues = { name, range: formatRange(draft), netIdr, carryOverIdr };
-  const input = {
-    staffId,
-    range: { firstDate, lastDate },
-    expectedNetIdr: netIdr,
-    expectedCarryOverIdr: carryOverIdr,
-    expenseNote: t("wages.payment.expenseNote", textValues),
-  };
+
+  function confirmPayment() {
+    const input = {
+      staffId,
+      range: { firstDate, lastDate },
+      expectedNetIdr: netIdr,
+      expectedCarryOverIdr: carryOverIdr,
+      expenseNote: t("wages.payment.expenseNote", textValues),
+    };
+    mutation.run(input, draft);
+  }
 
   return (
     <ConfirmSheet
@@ -27,7 +31,7 @@ export default function PayslipPaymentSheet({ draft, mutation, onClose }) {
       }
       confirmLabel={t("wages.payment.confirm", textValues)}
       mutation={mutation}
-      onConfirm={() => mutation.run(input, draft)}
+      onConfirm={confirmPayment}
       onClose={onClose}
     >
       {mutation.pendingSave && <PendingSaveSheet save={mutation.pendingSave} onClose={onClose} />}
