@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { DomainError } from "../domain/DomainError.js";
+import { getServerTime } from "../utils/serverTime.js";
 import { useClient } from "./useClient.js";
 import { useIsOnline } from "./useIsOnline.js";
 
@@ -20,7 +21,7 @@ export function useOperationResult(operation, input) {
     if (!isOnline || !isFocused) return undefined;
     let isCurrent = true;
     operation(client, JSON.parse(key)).then(
-      (data) => isCurrent && setState({ key, data, loadedAt: new Date() }),
+      (data) => isCurrent && setState({ key, data, loadedAt: getServerTime() }),
       (error) => isCurrent && setState({ key, error }),
     );
     return () => {

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
-import CachedNotice from "../../components/CachedNotice.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
@@ -29,7 +28,6 @@ export default function PayslipDetailScreen({ route }) {
     <RecordScreen title={title} result={result}>
       {(payslip) => (
         <ScreenContainer title={title} headerActions={<SharePayslipButton payslip={payslip} />}>
-          <CachedNotice cachedAt={result.cachedAt} />
           <PayslipHero payslip={payslip} />
           <Banner
             {...STATUS_STYLES[payslip.status]}
