@@ -33,14 +33,10 @@ function pickLines({ random, store }, { customerId, originBranchId, lines: saved
   return { lines, input: { ...toPackageInput(lines, usePackages), lines: lines.map(toLineInput) } };
 }
 
-/** Only a cashier gives a discount, so every stored one must be within the limit. */
-function pickDeductions({ random, store, staff }) {
-  const discount = {
+function pickDeductions({ random, store }) {
+  return createDeductions({
     discountIdr: random.pickItem([0, 0, 3333, 9000]),
     discountPercent: random.pickItem([null, null, null, null, 12.5, 50]),
-  };
-  return createDeductions({
-    ...(staff.role === "cashier" && discount),
     pointsRedeemed: random.pickItem([0, 0, 350]),
     reward: random.nextBoolean(0.1) ? store.getRecord("rewards/voucher") : null,
   });

@@ -72,8 +72,9 @@ function readRecords(store) {
 /** Returns "stored", "skipped", or the code of the DomainError that rejected the step. */
 async function runStep(name, context) {
   const { store, staff, cashSession, saveId } = context;
+  const [, createValue] = STEPS[name];
   try {
-    const value = STEPS[name][1](context);
+    const value = createValue(context);
     if (!value) return "skipped";
     if (name in DIRECT_STEPS) {
       store.applyWrites(value);

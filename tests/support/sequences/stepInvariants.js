@@ -50,16 +50,16 @@ function countUncoveredPoints({ name, before }, previousOrder, order) {
   return Math.max(pointsRedeemed - spentPoints - Math.max(points, 0), 0);
 }
 
+function getDiscountShare(order) {
+  if (!order?.discountIdr) return 0;
+  return order.discountPercent === null
+    ? order.discountIdr / order.subtotalIdr
+    : order.discountPercent / 100;
+}
+
 /** An owner's edit can raise the discount's share. A cashier's can keep that share, to the rupiah. */
 function exceedsDiscountLimit(previousOrder, { discountIdr, subtotalIdr }) {
-  const previousShare = previousOrder?.discountIdr
-    ? previousOrder.discountIdr / previousOrder.subtotalIdr
-    : 0;
-  const share = Math.max(
-    MAX_DISCOUNT_PERCENT / 100,
-    previousShare,
-    (previousShare && previousOrder.discountPercent) / 100,
-  );
+  const share = Math.max(MAX_DISCOUNT_PERCENT / 100, getDiscountShare(previousOrder));
   return discountIdr > Math.ceil(subtotalIdr * share);
 }
 
