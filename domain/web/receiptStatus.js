@@ -24,7 +24,7 @@ function formatSalutation(customerName) {
 }
 
 export function formatReceiptTime(date, { timeZone }) {
-  return `${formatDate(date, "dateTime", { timeZone, language: "id" })} ${timeZone}`;
+  return `${formatDate(date, "dateTime", { timeZone, language: "id" })}\u00a0${timeZone}`;
 }
 
 function describeOpeningHours(branch, now) {
@@ -45,7 +45,7 @@ function describeOpeningHours(branch, now) {
 
 function describeDueTime(order, { timeZone }, now) {
   if (order.status === "ready") return "Sudah selesai, dan bisa diambil setelah tiba";
-  const dueText = `${formatDate(order.dueAt, "weekdayDateTime", { timeZone, language: "id" })} ${timeZone}`;
+  const dueText = `${formatDate(order.dueAt, "weekdayDateTime", { timeZone, language: "id" })}\u00a0${timeZone}`;
   return isOrderOverdue(order, now)
     ? `Maaf, lewat dari estimasi ${dueText}`
     : `Estimasi siap ${dueText}`;
@@ -71,7 +71,7 @@ function describeState({ order, branch, dropoff }, now) {
   if (status === "cancelled" || status === "delivered") {
     const detail = formatReceiptTime(timeline[status].at, branch);
     return status === "cancelled"
-      ? { noun: "Pesanan", phrase: "dibatalkan", illustration: "receipt", detail }
+      ? { noun: "Pesanan", phrase: "dibatalkan", illustration: "basket", detail }
       : { phrase: "sudah diserahkan", illustration: "shirt", detail: `${detail} · Terima kasih!` };
   }
   if (order.isUnweighed) {

@@ -11,7 +11,7 @@ body { display: flex; flex-direction: column; min-height: 100vh; min-height: 100
   font: 0.875rem/1.45 system-ui, sans-serif; overflow-wrap: anywhere;
   background: radial-gradient(circle at calc(100% - 40px) 10px, ${colors.accentCircle} 130px, transparent 131px) no-repeat ${colors.page}; }
 main { flex: 1; display: flex; flex-direction: column; gap: 12px; width: 100%; max-width: 32rem; margin: 0 auto; padding: 16px; }
-h1 { font-size: 1.4rem; font-weight: 800; line-height: 1.22; letter-spacing: -0.01em; }
+h1 { font-size: min(1.4rem, 6.4vw); font-weight: 800; line-height: 1.22; letter-spacing: -0.01em; }
 h2 { font-size: 1rem; }
 a { color: ${colors.primary}; font-weight: 700; text-decoration: none; }
 a:active { opacity: 0.7; }
@@ -41,12 +41,12 @@ ${TONE_RULES.join("\n")}
 .steps [aria-current="step"] { font-weight: 700; color: ${colors.primary}; }
 .banner { display: flex; flex-wrap: wrap; align-items: center; gap: 0 10px; min-height: 50px; padding: 10px 14px; border-radius: 16px; }
 .banner .value { margin-left: auto; font-size: 1.25rem; }
-.qris { flex-flow: row wrap; align-items: center; justify-content: center; gap: 4px 8px; padding: 8px 16px 8px 8px; }
+.qris { flex-flow: row wrap; align-items: center; justify-content: center; gap: 0; padding: 8px; }
 .qris img { border-radius: 8px; }
-.qris div { flex: 1 8rem; }
+.qris div { flex: 1 9rem; padding: 8px 4px 0 8px; }
 .actions { position: sticky; bottom: 0; display: flex; gap: 10px; border-top: 1px solid ${colors.border}; background: ${colors.card};
   padding: 12px max(16px, 50% - 15rem) calc(12px + env(safe-area-inset-bottom)); }
-.button { display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 52px; padding: 0 18px; border: 1.5px solid ${colors.primary};
+.button { display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 52px; padding: 0 14px; border: 1.5px solid ${colors.primary};
   border-radius: 26px; font-size: 0.9375rem; white-space: nowrap; color: ${colors.onPrimary}; background: ${colors.primary}; }
 .actions .button:last-child { flex: 1; }
 .button.outline { color: ${colors.primary}; background: ${colors.card}; }

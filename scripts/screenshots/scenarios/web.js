@@ -5,7 +5,8 @@ import { getBusinessReference } from "../../../functions/src/shared/firebase.js"
 const BUSINESS_ID = "melati";
 const ORDER_IDS = {
   "in-progress": "order-washing",
-  ready: "order-uncollected",
+  ready: "order-ready",
+  "failed-dropoff": "order-uncollected",
   "handed-over": "order-delivered",
   cancelled: "order-cancelled",
 };

@@ -131,6 +131,6 @@ test("shows the customer's deposit and valid packages", async () => {
   const customer = { points: 0, prepaid: { depositIdr: 120000, packages } };
 
   expect(await renderText({ paidIdr: 24500 }, { customer })).toContain(
-    "Lunas Sisa Paket 50 kg 31,5 kg Berlaku sampai 31 Jan 2027 Sisa deposit Rp120.000",
+    "Lunas Sisa paket 31,5 kg Paket 50 kg Berlaku sampai 31 Jan 2027 Sisa deposit Rp120.000",
   );
 });

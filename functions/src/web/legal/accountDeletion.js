@@ -47,7 +47,7 @@ export const ACCOUNT_DELETION = {
         steps: [
           "Sign in to Lipat with your email.",
           "Open Menu, then Settings, then My account.",
-          "Tap Delete account, and enter your password. An only owner also types the name of the business.",
+          "Tap Delete account, and enter your password. A sole owner also types the name of the business.",
         ],
       },
       {

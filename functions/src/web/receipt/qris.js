@@ -14,7 +14,7 @@ export async function renderQrisCard({ order: { balanceIdr }, branch: { qris } }
   if (!qris || balanceIdr === 0) return null;
   const imageUrl = await QRCode.toDataURL(qris, { scale: 6 });
   return html`<section class="card qris">
-    <img src="${imageUrl}" width="148" height="148" alt="Kode QRIS outlet" />
+    <img src="${imageUrl}" width="132" height="132" alt="Kode QRIS outlet" />
     <div>
       <b>Bayar dengan QRIS</b>
       <p class="caption">

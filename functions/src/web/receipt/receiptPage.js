@@ -47,8 +47,8 @@ function renderBalancesCard({ order, customer }, now) {
   const items = [
     ...listValidPackages(customer, now).map(({ name, remainingQty, unit, validThrough }) => ({
       illustration: "package",
-      title: `Sisa ${name}`,
-      details: [validThrough && `Berlaku sampai ${formatPeriod(validThrough, "date", "id")}`],
+      title: "Sisa paket",
+      details: [name, validThrough && `Berlaku sampai ${formatPeriod(validThrough, "date", "id")}`],
       value: formatQuantity(remainingQty, unit),
     })),
     depositIdr > 0 && {
