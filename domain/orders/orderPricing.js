@@ -171,9 +171,8 @@ export function calculateCorrectedPricing(order, lines) {
 
 /** Returns price fields with a total of 0. The deductions and the fee are kept for the weighing. */
 export function createUnweighedPricing({ deliveryFeeIdr, requestedServiceIds, ...fields }) {
-  const noTerms = { deductions: createDeductions({}), deliveryFeeIdr: 0, rounding: null };
   return {
-    ...applyTerms([], noTerms, 0),
+    ...createPricingWithoutLines(0),
     deductions: createDeductions(fields),
     deliveryFeeIdr,
     isUnweighed: true,

@@ -6,7 +6,7 @@ import { useErrorMessage } from "../../hooks/useErrorMessage.js";
 import RowNumber from "./RowNumber.js";
 import RowSection from "./RowSection.js";
 
-export default function RejectedRows({ preview: { layout, errors } }) {
+export default function RejectedRows({ title, preview: { layout, errors } }) {
   const { t, i18n } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const fileMutation = useImportFile(t("imports.rejected.fileName"));
@@ -32,7 +32,7 @@ export default function RejectedRows({ preview: { layout, errors } }) {
   return (
     <>
       <RowSection
-        title={t("imports.rejected.title")}
+        title={title}
         rows={errors}
         renderRow={(error) => (
           <ListRow

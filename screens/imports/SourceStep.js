@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
@@ -77,7 +78,7 @@ export default function SourceStep({ kind, communityId, previewMutation, onChang
         />
       )}
       <Card>
-        <Column align="center" gap={spacing.sm}>
+        <Column align="center" gap={spacing.sm} style={styles.introduction}>
           <Illustration name="spreadsheet" size={88} />
           <Text role="heading" variant="section" align="center">
             {t(`imports.kinds.${kind}.headline`)}
@@ -117,3 +118,7 @@ export default function SourceStep({ kind, communityId, previewMutation, onChang
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingBottom: spacing.sm },
+});

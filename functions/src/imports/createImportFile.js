@@ -1,8 +1,7 @@
 import { createImportFileSchema } from "../../../domain/imports/importSchemas.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
+import { writeWorkbook } from "../reports/workbook/writeWorkbook.js";
 import { defineOperation } from "../shared/defineOperation.js";
-
-const COLUMN_WIDTH = 22;
 
 /**
  * Returns `rows`, a template or the rejected rows, as an .xlsx file. Excel would cut the phones of
@@ -10,12 +9,8 @@ const COLUMN_WIDTH = 22;
  */
 export const createImportFile = defineOperation(
   { schema: createImportFileSchema, roles: OWNER_ROLES },
-  async ({ rows: [headers, ...rows] }) => {
-    const { default: writeExcelFile } = await import("write-excel-file/universal");
-    const blob = await writeExcelFile(
-      [headers.map((value) => ({ value, fontWeight: "bold" })), ...rows],
-      { columns: headers.map(() => ({ width: COLUMN_WIDTH })), stickyRowsCount: 1 },
-    ).toBlob();
-    return { base64: Buffer.from(await blob.arrayBuffer()).toString("base64") };
+  async ({ rows }) => {
+    const buffer = await writeWorkbook([{ name: "Data", rows, hasHeaderRow: true }]);
+    return { base64: buffer.toString("base64") };
   },
 );

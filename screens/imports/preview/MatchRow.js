@@ -13,7 +13,7 @@ export default function MatchRow({ kind, match, resolution, onChange }) {
   const { rowNumber, name, storedName, storedPhone, canAdd } = match;
   const storedText = [storedName, storedPhone && formatPhoneNumber(storedPhone)]
     .filter(Boolean)
-    .join(" · ");
+    .join("\n");
   const [missingText, fullText] = [match.missingTotals, match.totals].map(
     (totals) => formatTotals(t, totals) || undefined,
   );

@@ -92,7 +92,7 @@ export default function PreviewStep({
       />
       <ColumnSection {...sectionProps} />
       <AssumptionSection {...sectionProps} totals={selection.totals} />
-      <RejectedRows preview={preview} />
+      <RejectedRows title={t("imports.rejected.title")} preview={preview} />
       <RowSection
         title={t("imports.samples")}
         rows={preview.sampleRows}

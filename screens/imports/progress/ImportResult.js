@@ -27,11 +27,11 @@ export default function ImportResult({ importRecord }) {
   const { formatDate } = useFormatters();
   const { status, totals, failures, staffName, createdAt } = importRecord;
   const isUndone = status === "undone";
-  const details = [formatSourceName(t, importRecord), staffName, formatDate(createdAt, "dateTime")];
+  const details = `${formatSourceName(t, importRecord)}\n${staffName} · ${formatDate(createdAt, "dateTime")}`;
 
   return (
     <>
-      <SuccessHeader title={t(`imports.result.${status}.title`)} message={details.join(" · ")} />
+      <SuccessHeader title={t(`imports.result.${status}.title`)} message={details} />
       {isUndone ? (
         <ImportSummary counts={listUndoCounts(importRecord)} />
       ) : (

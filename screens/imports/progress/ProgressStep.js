@@ -74,7 +74,9 @@ export default function ProgressStep({ communityId, importId, preview }) {
           ) : (
             <ImportResult importRecord={importRecord} />
           )}
-          {preview && importRecord.status === "imported" && <RejectedRows preview={preview} />}
+          {preview && importRecord.status === "imported" && (
+            <RejectedRows title={t("imports.rejected.resultTitle")} preview={preview} />
+          )}
           {canUndoImport(importRecord) && !runMutation.isPending && (
             <TextButton
               tone="danger"

@@ -26,6 +26,7 @@ export function useOrderLinks(order) {
       onPress: () => navigation.navigate("CustomerDetail", { customerId }),
     },
     canOpenRoute("ComplaintForm") &&
+      !order.isOpeningDebt &&
       servesOrder(staff, order) && {
         label: t("orders.detail.complain"),
         icon: "chatbox-ellipses-outline",

@@ -1,11 +1,7 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { toRecord } from "../../../../domain/record.js";
-import { mergeWrites, toDocumentData } from "../../../../domain/writes.js";
+import { mergeWrites } from "../../../../domain/writes.js";
+import { applyWrites } from "../../shared/applyWrites.js";
 import { firestore } from "../../shared/firebase.js";
-
-function getReference({ reference }, path) {
-  return firestore.doc(`${reference.path}/${path}`);
-}
 
 export async function listRecords(query) {
   return (await query.get()).docs.map(toRecord);
@@ -14,22 +10,16 @@ export async function listRecords(query) {
 /** Returns a Map from each of `paths`, relative to the business, to its record or null. */
 export async function readRecords(transaction, paths) {
   const distinctPaths = [...new Set(paths)];
-  const references = distinctPaths.map((path) => getReference(transaction, path));
+  const references = distinctPaths.map((path) =>
+    firestore.doc(`${transaction.reference.path}/${path}`),
+  );
   const snapshots = await transaction.firestoreTransaction.getAll(...references);
   return new Map(distinctPaths.map((path, index) => [path, toRecord(snapshots[index])]));
 }
 
 /** A creation stays apart from the updates of its document, because it cannot hold a field path. */
-export function applyWrites(transaction, writes) {
+export function applyMergedWrites({ firestoreTransaction, reference }, writes) {
   const creations = writes.filter(({ method }) => method === "create");
   const changes = mergeWrites(writes.filter(({ method }) => method !== "create"));
-  for (const write of [...creations, ...changes]) {
-    const reference = getReference(transaction, write.path);
-    if (write.method === "delete") transaction.firestoreTransaction.delete(reference);
-    else
-      transaction.firestoreTransaction[write.method](
-        reference,
-        toDocumentData(write, FieldValue.increment),
-      );
-  }
+  applyWrites(firestoreTransaction, reference.id, [...creations, ...changes]);
 }

@@ -17,7 +17,7 @@ import {
 import { BUSINESS_PATH, planCreate, planUpdate } from "../../../../domain/writes.js";
 import { writeSummaryDeltas } from "../../reports/summaryTransaction.js";
 import { toWords } from "../parsing/cells.js";
-import { applyWrites, listRecords, readRecords } from "./businessRecords.js";
+import { applyMergedWrites, listRecords, readRecords } from "./businessRecords.js";
 import { processEntries } from "./processEntries.js";
 
 export { summarizeCustomerBalances as summarizeBalances } from "../../../../domain/imports/customerBalances.js";
@@ -144,7 +144,7 @@ export async function commitEntries(transaction, context, entries) {
   const counterWrite = (counter ? planUpdate : planCreate)(OPENING_DEBT_COUNTER_PATH, {
     lastNumber,
   });
-  applyWrites(transaction, [counterWrite, ...plans.flatMap(({ writes }) => writes)]);
+  applyMergedWrites(transaction, [counterWrite, ...plans.flatMap(({ writes }) => writes)]);
   updateSummaries(transaction, records.branch, {
     records: {
       orders: plans.flatMap(({ orders }) => orders),
@@ -191,7 +191,7 @@ export async function undoEntries(transaction, context, entries) {
     plans.push({ ...plan, orders });
   });
 
-  applyWrites(
+  applyMergedWrites(
     transaction,
     plans.flatMap(({ writes }) => writes),
   );

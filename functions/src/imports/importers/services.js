@@ -5,7 +5,7 @@ import { planServiceEntry } from "../../../../domain/imports/planServiceEntry.js
 import { toRecord } from "../../../../domain/record.js";
 import { parseEntryKey } from "../../../../domain/reports/totals.js";
 import { planCreate, planUpdate } from "../../../../domain/writes.js";
-import { applyWrites, listRecords } from "./businessRecords.js";
+import { applyMergedWrites, listRecords } from "./businessRecords.js";
 import { processEntries } from "./processEntries.js";
 
 export { toServiceKey as toNameKey } from "../../../../domain/imports/planServiceEntry.js";
@@ -58,7 +58,7 @@ export async function commitEntries(transaction, _, entries) {
     const write = catalog.some((service) => service.id === id)
       ? planUpdate(`services/${id}`, fields)
       : planCreate(`services/${id}`, { ...fields, businessId: reference.id, createdAt: now });
-    applyWrites(transaction, [write]);
+    applyMergedWrites(transaction, [write]);
     catalog = plan.catalog;
     return { recordId: id };
   });
@@ -93,6 +93,6 @@ export async function undoEntries(transaction, { importRecord }, entries) {
     if (usedServiceIds.has(recordId)) {
       throw new DomainError("import/record-used", `service ${recordId} is in use`);
     }
-    applyWrites(transaction, [planUpdate(`services/${recordId}`, { archived: true })]);
+    applyMergedWrites(transaction, [planUpdate(`services/${recordId}`, { archived: true })]);
   });
 }

@@ -98,7 +98,8 @@ function describeLayout(kind, { sheets, sheet, layout, dataRows }) {
       .filter((cell) => cell !== "")
       .join(" · ")
       .slice(0, SAMPLE_LENGTH);
-  const findFirstValue = (index) => dataRows.find(({ cells }) => cells[index])?.cells[index] ?? "";
+  const findFirstValue = (index) =>
+    dataRows.find(({ cells }) => !isBlank(cells[index] ?? ""))?.cells[index] ?? "";
   return {
     ...layout,
     sheetNames: sheets.map(({ name }) => name),
