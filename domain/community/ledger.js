@@ -128,6 +128,17 @@ export function addOpeningHistory(ledger, entries, paymentFields) {
   return settleOpenBills(allocations.reduce(moveFunds, { ...ledger, bills, payments }));
 }
 
+/** Subtracts `allocation.amountIdr` from a bill and from its opening payment, so it leaves no credit. */
+export function reduceOpeningPayment(ledger, allocation) {
+  return updatePayment(
+    reverseAllocation(ledger, allocation),
+    allocation.paymentId,
+    ({ amountIdr }) => ({
+      amountIdr: amountIdr - allocation.amountIdr,
+    }),
+  );
+}
+
 /** Returns `account` without the opening history `bills`, which no other payment may have paid. */
 export function removeOpeningHistory(account, bills) {
   const isKept = ({ id }) => !findRecord(bills, id);

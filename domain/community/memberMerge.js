@@ -1,8 +1,8 @@
 // A merge moves the `source` member's business and history to the `target` member, who keeps their
 // name and number. Confirming a link is the merge of an applicant, who has no history.
-import { groupBy } from "../collections.js";
+import { groupBy, sumBy } from "../collections.js";
 import { DomainError } from "../DomainError.js";
-import { settleOpenBills, voidLedgerBill } from "./ledger.js";
+import { reduceOpeningPayment, settleOpenBills, voidLedgerBill } from "./ledger.js";
 import { addMemberEvent, wasAdmitted } from "./memberAccount.js";
 
 /** Two businesses are two members, so at most one of the accounts can use the app. */
@@ -12,6 +12,36 @@ export function canMergeAccounts(target, source) {
     wasAdmitted(target) &&
     (target.businessId === null || source.businessId === null)
   );
+}
+
+/** Returns what the other member had paid in the run of `billId` when `openingPayment` was imported. */
+function sumEarlierAllocations({ bills, payments }, billId, openingPayment) {
+  const { runId } = bills.find(({ id }) => id === billId);
+  const otherBill = bills.find(
+    (bill) => bill.runId === runId && bill.id !== billId && !bill.isVoided,
+  );
+  const allocations = payments
+    .filter(({ createdAt }) => createdAt <= openingPayment.createdAt)
+    .flatMap((payment) => payment.allocations)
+    .filter((allocation) => allocation.billId === otherBill?.id);
+  return sumBy(allocations, ({ amountIdr }) => amountIdr);
+}
+
+/** An imported month states all that had been paid for it, so it includes the earlier payments. */
+function deduplicateOpeningPayments(ledger) {
+  let nextLedger = ledger;
+  for (const payment of ledger.payments.filter(({ kind }) => kind === "opening")) {
+    for (const { billId, amountIdr } of payment.allocations) {
+      const repeatedIdr = Math.min(amountIdr, sumEarlierAllocations(nextLedger, billId, payment));
+      if (repeatedIdr === 0) continue;
+      nextLedger = reduceOpeningPayment(nextLedger, {
+        paymentId: payment.id,
+        billId,
+        amountIdr: repeatedIdr,
+      });
+    }
+  }
+  return nextLedger;
 }
 
 function getBillPriority(bill) {
@@ -37,7 +67,11 @@ function mapDuplicateBillIds(bills) {
 /** Returns the account whose membership continues: the active one that joined first, or `target`. */
 function selectMembership(target, source) {
   if (source.status !== "active") return target;
-  return target.status === "active" && target.joinedAt <= source.joinedAt ? target : source;
+  if (target.status !== "active") return source;
+  // Opening history puts `joinedPeriod` before `joinedAt`.
+  const order =
+    target.joinedPeriod.localeCompare(source.joinedPeriod) || target.joinedAt - source.joinedAt;
+  return order <= 0 ? target : source;
 }
 
 function mergeAccounts(target, source, keptBillIdsByDuplicateId) {
@@ -73,8 +107,11 @@ export function mergeLedgers(target, source, { staffName, at }) {
       `member ${source.account.id} cannot be merged into member ${memberId}`,
     );
   }
-  const allBills = [...target.bills, ...source.bills];
-  const keptBillIdsByDuplicateId = mapDuplicateBillIds(allBills);
+  const history = deduplicateOpeningPayments({
+    bills: [...target.bills, ...source.bills],
+    payments: [...target.payments, ...source.payments],
+  });
+  const keptBillIdsByDuplicateId = mapDuplicateBillIds(history.bills);
   const account = addMemberEvent(
     mergeAccounts(target.account, source.account, keptBillIdsByDuplicateId),
     {
@@ -85,7 +122,7 @@ export function mergeLedgers(target, source, { staffName, at }) {
       at,
     },
   );
-  const bills = allBills.map((bill) => ({
+  const bills = history.bills.map((bill) => ({
     ...bill,
     memberId,
     memberName,
@@ -93,7 +130,7 @@ export function mergeLedgers(target, source, { staffName, at }) {
     isDuplicate: bill.isDuplicate || keptBillIdsByDuplicateId.has(bill.id),
   }));
   // A receipt keeps the name and the member number under which it was issued.
-  const payments = [...target.payments, ...source.payments].map((payment) => ({
+  const payments = history.payments.map((payment) => ({
     ...payment,
     memberId,
   }));

@@ -1,6 +1,6 @@
 import { createBill } from "../../../domain/community/bill.js";
 import { createDuesTerms } from "../../../domain/community/billingRun.js";
-import { addBill, addPayment } from "../../../domain/community/ledger.js";
+import { addBill, addOpeningHistory, addPayment } from "../../../domain/community/ledger.js";
 import { activateAccount, createMemberAccount } from "../../../domain/community/memberAccount.js";
 
 const CREATED_AT = new Date("2027-01-08T10:00:00+07:00");
@@ -24,12 +24,20 @@ export function createEmptyLedger(id = "kenanga", businessId = null) {
   };
 }
 
-export function addDuesBill(ledger, period, amountIdr = 50000) {
+function createDuesBill({ account }, period, amountIdr) {
   const terms = createDuesTerms({ amountIdr, dueDay: 10 }, period);
-  return addBill(
-    ledger,
-    createBill(terms, ledger.account, { staffName: "Dewi", createdAt: CREATED_AT }),
-  );
+  return createBill(terms, account, { staffName: "Dewi", createdAt: CREATED_AT });
+}
+
+export function addDuesBill(ledger, period, amountIdr = 50000) {
+  return addBill(ledger, createDuesBill(ledger, period, amountIdr));
+}
+
+/** Adds a bill of Rp50.000 as opening history, with the payment `opening-<memberId>`. */
+export function addImportedMonth(ledger, period, paidIdr = 50000) {
+  const bill = createDuesBill(ledger, period, 50000);
+  const paymentFields = { id: `opening-${ledger.account.id}`, createdAt: CREATED_AT };
+  return addOpeningHistory(ledger, [{ bill, paidIdr }], paymentFields);
 }
 
 /** Returns a ledger with unpaid bills of Rp50.000 for January and February 2027. */

@@ -1,9 +1,10 @@
-import { reissueLedgerBill, voidLedgerBill } from "../../../domain/community/ledger.js";
+import { addPayment, reissueLedgerBill, voidLedgerBill } from "../../../domain/community/ledger.js";
 import { toNameKey } from "../../../domain/community/linkCandidates.js";
 import { mergeLedgers } from "../../../domain/community/memberMerge.js";
 import { getErrorCode } from "../../support/errors.js";
 import {
   addDuesBill,
+  addImportedMonth,
   addNextPayment,
   createEmptyLedger,
   createTwoBillLedger,
@@ -45,6 +46,38 @@ test("a bill whose duplicate was already voided stays open", () => {
   );
 
   expect(account.balanceIdr).toBe(100000);
+});
+
+describe("an imported member who has paid February", () => {
+  const imported = addImportedMonth(createEmptyLedger("imported"), "2027-02");
+
+  function createPaidLedger(amountIdr, createdAt) {
+    const payment = { id: "payment", receiptNumber: 1, amountIdr, createdAt };
+    return addPayment(addDuesBill(createEmptyLedger(), "2027-02"), payment, []);
+  }
+
+  test.each([
+    ["another import", addImportedMonth(createEmptyLedger(), "2027-02")],
+    ["an earlier payment", createPaidLedger(50000, new Date("2027-01-01"))],
+    ["an earlier partial payment", createPaidLedger(20000, new Date("2027-01-01"))],
+  ])("gains no credit from %s of that month", (_, other) => {
+    const expected = { balanceIdr: 0, creditIdr: 0 };
+
+    expect(mergeLedgers(imported, other, STAMP).account).toMatchObject(expected);
+    expect(mergeLedgers(other, imported, STAMP).account).toMatchObject(expected);
+  });
+
+  test("gains credit from a payment that follows the import", () => {
+    const other = createPaidLedger(50000, new Date("2027-02-01"));
+
+    expect(mergeLedgers(imported, other, STAMP).account.creditIdr).toBe(50000);
+  });
+
+  test("keeps the first month of their history", () => {
+    const source = { ...imported, account: { ...imported.account, joinedPeriod: "2025-11" } };
+
+    expect(mergeLedgers(target, source, STAMP).account.joinedPeriod).toBe("2025-11");
+  });
 });
 
 test("a duplicate bill cannot be reissued", () => {
