@@ -1,5 +1,5 @@
 import { removeOpeningHistory } from "../../../../domain/community/ledger.js";
-import { DomainError } from "../../../../domain/DomainError.js";
+import { assertMemberUnused, listImportedBills } from "../../../../domain/imports/memberUndo.js";
 import { deleteMember, saveAccount } from "../../community/support/accounts.js";
 import { deleteJoinCode } from "../../community/support/joinCodes.js";
 import { updateRunTotals } from "../../community/support/ledgers.js";
@@ -13,43 +13,6 @@ async function readMember(transaction, memberId) {
     ),
   ]);
   return [memberId, { account, bills, payments, responses }];
-}
-
-function listImportedBills({ account, bills }, { balances: history }) {
-  const billIds = history.map(({ period }) => account.duesByPeriod[period].id);
-  return bills.filter(({ id }) => billIds.includes(id));
-}
-
-/** The opening payment has the entry's id, and must still pay exactly the imported bills. */
-function isHistoryUnchanged(member, entry) {
-  return listImportedBills(member, entry).every(
-    ({ period, isVoided, paidIdr, allocations }) =>
-      !isVoided &&
-      paidIdr === entry.balances.find((month) => month.period === period).paidIdr &&
-      allocations.every(({ paymentId }) => paymentId === entry.id),
-  );
-}
-
-/** A member without any use has one event, their addition. */
-function hasOtherRecords({ account, bills, payments, responses }, entry, applicants) {
-  return (
-    account.events.length > 1 ||
-    responses.length > 0 ||
-    bills.length > entry.balances.length ||
-    payments.some(({ id }) => id !== entry.id) ||
-    applicants.some(({ linkCandidates }) =>
-      linkCandidates.some(({ memberId }) => memberId === account.id),
-    )
-  );
-}
-
-function assertMemberUnused(member, entry, applicants) {
-  const isUsed =
-    !member.account ||
-    member.account.pendingProofs.length > 0 ||
-    !isHistoryUnchanged(member, entry) ||
-    (entry.action === "create" && hasOtherRecords(member, entry, applicants));
-  if (isUsed) throw new DomainError("import/record-used", `member ${entry.recordId} is in use`);
 }
 
 /** Deletes each run that only held imported history, and updates the totals of the others. */
@@ -69,8 +32,9 @@ function removeFromRuns(transaction, runs, bills) {
 }
 
 export async function undoMemberEntries(transaction, _, entries) {
-  const [runs, voidedBills, applicants, ...memberPairs] = await Promise.all([
+  const [runs, incompleteRuns, voidedBills, applicants, ...memberPairs] = await Promise.all([
     transaction.findRecords("billingRuns", "kind", "dues"),
+    transaction.findRecords("billingRuns", "isComplete", false),
     transaction.findRecords("bills", "isVoided", true),
     transaction.findRecords("memberAccounts", "status", "pending"),
     ...entries.map(({ recordId }) => readMember(transaction, recordId)),
@@ -80,7 +44,7 @@ export async function undoMemberEntries(transaction, _, entries) {
 
   const results = processEntries(entries, (entry) => {
     const member = members.get(entry.recordId);
-    assertMemberUnused(member, entry, applicants);
+    assertMemberUnused(member, entry, { applicants, incompleteRuns });
     const bills = listImportedBills(member, entry);
     bills.forEach(({ id }) => transaction.deleteRecord("bills", id));
     transaction.deleteRecord("payments", entry.id);
