@@ -21,8 +21,12 @@ module.exports = {
     package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: PRIMARY_COLOR },
-    // expo-task-manager delivers positions through persisted jobs, which require this permission.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    permissions: [
+      // Android 13 and later hide the on-duty notification without this permission.
+      "android.permission.POST_NOTIFICATIONS",
+      // expo-task-manager delivers positions through persisted jobs, which require this permission.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+    ],
     blockedPermissions: [
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -63,7 +67,8 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission:
           permissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // iOS builds link the motion API, and App Store Connect rejects one without this text.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
       },

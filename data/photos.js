@@ -20,8 +20,3 @@ export function writePhoto(client, transaction, parentReference, photo) {
   });
   return photoPath;
 }
-
-export function deletePhoto(client, transaction, photoPath) {
-  transaction.delete(getPhotoReference(client, photoPath));
-  transaction.delete(getThumbnailReference(client, photoPath));
-}

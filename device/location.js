@@ -1,10 +1,12 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { PermissionsAndroid, Platform } from "react-native";
 import { DomainError } from "../domain/DomainError.js";
 import { colors } from "../theme/index.js";
 
 const TRACKING_TASK_NAME = "driver-position";
 const TRACKING_INTERVAL_MS = 5000;
+const ANDROID_13_API_LEVEL = 33;
 
 let trackingHandlers = null;
 
@@ -50,11 +52,18 @@ defineTask(TRACKING_TASK_NAME, async ({ data, error }) => {
   else await trackingHandlers.onPosition(toPosition(data.locations.at(-1)));
 });
 
+/** A denial only hides the tracking notification, so it does not prevent tracking. */
+async function requestNotificationPermission() {
+  if (Platform.OS !== "android" || Platform.Version < ANDROID_13_API_LEVEL) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+}
+
 export const location = {
   requestPermission: () => Location.requestForegroundPermissionsAsync(),
   hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
   getCurrentPosition: () =>
     Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(toPosition),
+  requestNotificationPermission,
   startTracking,
   stopTracking,
 };

@@ -10,7 +10,9 @@ import { usePendingSaveChecks } from "../hooks/saves/usePendingSaves.js";
 import { useIncomingTransfers } from "../hooks/transfers/useTransfers.js";
 import { useNewRecordNotification } from "../hooks/useNewRecordNotification.js";
 import { useSession } from "../hooks/useSession.js";
+import SaleListener from "../screens/marketplace/SaleListener.js";
 import PointOfSaleListeners from "../screens/orders/NewOrder/PointOfSaleListeners.js";
+import CourseNoticeListener from "../screens/training/CourseNoticeListener.js";
 
 function DriverListener() {
   usePositionSharing();
@@ -53,6 +55,8 @@ export default function StaffListeners() {
       {staff.role === "driver" ? <DriverListener /> : <TransferListener />}
       <FailureListener key={selectedBranchId} />
       <PointOfSaleListeners />
+      <SaleListener />
+      <CourseNoticeListener />
     </ErrorBoundary>
   );
 }

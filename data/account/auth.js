@@ -2,11 +2,13 @@ import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
   reauthenticateWithCredential,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
   updatePassword,
 } from "firebase/auth";
+import { assertVerifiedEmail } from "../../domain/account/emailVerification.js";
 import { DomainError } from "../../domain/DomainError.js";
 import { callOperation } from "../callOperation.js";
 
@@ -21,8 +23,8 @@ function rethrowCredentialError(error, code) {
   throw CREDENTIAL_ERROR_CODES.includes(error.code) ? new DomainError(code, error.message) : error;
 }
 
-function verifyPassword({ auth: { currentUser } }, password) {
-  const credential = EmailAuthProvider.credential(currentUser.email, password);
+function verifyPassword({ auth: { currentUser } }, password, email = currentUser.email) {
+  const credential = EmailAuthProvider.credential(email, password);
   return reauthenticateWithCredential(currentUser, credential).catch((error) =>
     rethrowCredentialError(error, "account/wrong-password"),
   );
@@ -50,6 +52,28 @@ export async function sendPasswordReset(client, { email, language }) {
   } catch (error) {
     if (error.code !== "auth/user-not-found") throw error;
   }
+}
+
+export function sendVerificationEmail(client, { language }) {
+  client.auth.languageCode = language;
+  return sendEmailVerification(client.auth.currentUser);
+}
+
+/** Refreshes the ID token, and throws unless the user has opened the verification link. */
+export async function confirmEmailVerification({ auth: { currentUser } }) {
+  await currentUser.reload();
+  assertVerifiedEmail((await currentUser.getIdTokenResult(true)).claims);
+}
+
+export async function correctEmail(client, { email, password }) {
+  await verifyPassword(client, password).catch((error) => {
+    if (error.code !== "account/wrong-password") throw error;
+    // After a lost response, the account already has the new `email`.
+    return verifyPassword(client, password, email);
+  });
+  await callOperation(client, "account", "correctEmail", { email });
+  // A change of email revokes the refresh token.
+  await verifyPassword(client, password, email);
 }
 
 export function endRevokedSignIns(client) {

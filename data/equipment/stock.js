@@ -16,6 +16,10 @@ import { assertSameInput } from "../../domain/idempotency.js";
 import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
 import { getCashSessionReference } from "../cash/queries.js";
 import { writeExpense } from "../expenses/commands.js";
+import {
+  getStockedPurchaseReference,
+  writeStockedPurchase,
+} from "../marketplace/stockedPurchases.js";
 import { runSave } from "../runSave.js";
 import { runRecoverableSave } from "../saves/saveRecords.js";
 import {
@@ -105,21 +109,27 @@ export function changeStock(client, { logId, itemId, kind, ...input }) {
 
 /**
  * Adds `qty` to the item. A positive `costIdr` becomes an expense in the same commit, paid from
- * `sessionId` unless that is null. Returns `{ itemId, expenseId }`.
+ * `sessionId` unless that is null. A marketplace `purchaseId` is accepted once.
+ * Returns `{ itemId, expenseId }`.
  */
 export function receiveStock(client, input) {
-  const { saveId, itemId, sessionId = null } = input;
+  const { saveId, itemId, sessionId = null, purchaseId = null } = input;
   const request = { operation: "receiveStock", input };
   const references = {
     item: getItemReference(client, itemId),
     cashSession: getCashSessionReference(client, sessionId),
+    stockedPurchase: purchaseId && getStockedPurchaseReference(client, purchaseId),
   };
 
-  return runRecoverableSave(client, request, references, (transaction, { item, cashSession }) => {
+  return runRecoverableSave(client, request, references, (transaction, records) => {
+    const { item, cashSession, stockedPurchase: savedRecord } = records;
     const values = parseInput(createStockReceivingSchema(item.unit), input);
     assertNotArchived(item);
     const change = createStockChange(item, { kind: "receive", ...values });
     writeLoggedChange(client, transaction, { collection, id: itemId, logId: saveId }, change);
+    if (purchaseId) {
+      writeStockedPurchase(client, transaction, { purchaseId, savedRecord, itemId, logId: saveId });
+    }
     if (values.costIdr === 0) return { itemId, expenseId: null };
 
     const expense = { ...createStockExpense(item, values), sessionId };

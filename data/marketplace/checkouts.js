@@ -3,12 +3,16 @@ import { collection, doc, limit, orderBy, query, where } from "firebase/firestor
 import { MAX_CART_LINE_COUNT } from "../../domain/marketplace/cart.js";
 import { callOperation } from "../callOperation.js";
 
+// A badge shows "9+" for more.
+const MAX_BADGE_SALE_COUNT = 10;
+
 function whereParty(client, party) {
   return where(`${party}BusinessId`, "==", client.businessId);
 }
 
 function createFilterConstraints(filter) {
   if (filter === "all") return [];
+  if (filter === "unshipped") return [where("awaitsShipment", "==", true)];
   return [filter === "flagged" ? where("hasOpenFlag", "==", true) : where("status", "==", filter)];
 }
 
@@ -16,7 +20,7 @@ export function getCheckoutReference(client, checkoutId) {
   return doc(client.firestore, "checkouts", checkoutId);
 }
 
-/** `filter` is "all", "flagged" or a status. */
+/** `filter` is "all", "unshipped", "flagged" or a status. */
 export function queryCheckouts(client, { party, filter }) {
   return query(
     collection(client.firestore, "checkouts"),
@@ -28,6 +32,13 @@ export function queryCheckouts(client, { party, filter }) {
 
 export function queryLatestCheckout(client, params) {
   return query(queryCheckouts(client, params), limit(1));
+}
+
+export function queryUnshippedSales(client) {
+  return query(
+    queryCheckouts(client, { party: "seller", filter: "unshipped" }),
+    limit(MAX_BADGE_SALE_COUNT),
+  );
 }
 
 export function queryCheckoutPurchases(client, { party, checkoutId }) {
@@ -61,4 +72,12 @@ export function cancelPurchase(client, checkoutId) {
 
 export function resolveCheckoutFlag(client, checkoutId) {
   return callOperation(client, "marketplace", "resolveCheckoutFlag", { checkoutId });
+}
+
+export function setCheckoutShipment(client, input) {
+  return callOperation(client, "marketplace", "setCheckoutShipment", input);
+}
+
+export function setCheckoutReceived(client, input) {
+  return callOperation(client, "marketplace", "setCheckoutReceived", input);
 }

@@ -1,20 +1,6 @@
-import {
-  collection,
-  doc,
-  documentId,
-  orderBy,
-  query,
-  serverTimestamp,
-  where,
-} from "firebase/firestore";
-import { DomainError } from "../../domain/DomainError.js";
-import { parseInput } from "../../domain/fieldSchemas.js";
-import { createProductFields, productSchema } from "../../domain/marketplace/product.js";
-import { getPhotoPath } from "../../domain/photo.js";
-import { deletePhoto, writePhoto } from "../photos.js";
+import { collection, doc, documentId, orderBy, query, where } from "firebase/firestore";
+import { callOperation } from "../callOperation.js";
 import { whereSearchToken } from "../queryConstraints.js";
-import { getBusinessDocument } from "../references.js";
-import { runSave } from "../runSave.js";
 
 function getProductCollection(client) {
   return collection(client.firestore, "products");
@@ -41,45 +27,18 @@ export function queryProductsById(client, productIds) {
   return query(getProductCollection(client), where(documentId(), "in", productIds));
 }
 
-/** Makes `photo` (stored, unsaved or null) the only photo under `reference`, and returns its path. */
-function replacePhoto(client, transaction, { reference, savedPath, photo }) {
-  const photoPath = photo && (photo.path ?? getPhotoPath(reference.path, photo.id));
-  // A stored photo is one that the form did not change.
-  if (photo?.path || photoPath === savedPath) return savedPath;
-  if (savedPath) deletePhoto(client, transaction, savedPath);
-  return photo && writePhoto(client, transaction, reference, photo);
-}
-
-/**
- * Creates the product `productId`, or updates it when it exists. A `stock` equal to the form's
- * `initialStock` is not written, so that an edit never restores units sold in the meantime.
- */
-export function saveProduct(client, { productId, initialStock, ...input }) {
-  const reference = getProductReference(client, productId);
-  const references = { product: reference, business: getBusinessDocument(client) };
-
-  return runSave(client, references, (transaction, { product, business }) => {
-    const { photo, ...terms } = parseInput(productSchema, input);
-    if (!business.gateway) {
-      throw new DomainError("gateway/not-connected", `business ${business.id} has no gateway`);
-    }
-    const savedPath = product?.photoPath ?? null;
-    const fields = createProductFields(business, {
-      ...terms,
-      stock: product && terms.stock === initialStock ? product.stock : terms.stock,
-      photoPath: replacePhoto(client, transaction, { reference, savedPath, photo }),
-    });
-    if (product) transaction.update(reference, fields);
-    else transaction.set(reference, { ...fields, createdAt: serverTimestamp() });
-  });
+export function saveProduct(client, input) {
+  return callOperation(client, "marketplace", "saveProduct", input);
 }
 
 export function deleteProduct(client, productId) {
-  const reference = getProductReference(client, productId);
+  return callOperation(client, "marketplace", "deleteProduct", { productId });
+}
 
-  return runSave(client, { product: reference }, (transaction, { product }) => {
-    if (!product) return;
-    if (product.photoPath) deletePhoto(client, transaction, product.photoPath);
-    transaction.delete(reference);
-  });
+export function getSellerContact(client, productId) {
+  return callOperation(client, "marketplace", "getSellerContact", { productId });
+}
+
+export function reportListing(client, report) {
+  return callOperation(client, "marketplace", "reportListing", report);
 }

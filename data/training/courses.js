@@ -12,8 +12,10 @@ export function getOwnOrganizerReference(client) {
 export function queryUpcomingCourses(client, { today }) {
   return query(
     collection(client.firestore, "courses"),
+    where("cancellation", "==", null),
     where("date", ">=", today),
     orderBy("date"),
+    orderBy("startsAt"),
   );
 }
 
@@ -21,7 +23,7 @@ export function queryOrganizedCourses(client) {
   return query(
     collection(client.firestore, "courses"),
     where("organizerId", "==", client.userId),
-    orderBy("date", "desc"),
+    orderBy("startsAt", "desc"),
   );
 }
 
@@ -30,6 +32,10 @@ export function saveCourse(client, { startsAt, ...input }) {
     ...input,
     startsAt: startsAt.toISOString(),
   });
+}
+
+export function cancelCourse(client, { courseId, reason }) {
+  return callOperation(client, "training", "cancelCourse", { courseId, reason });
 }
 
 export function deleteCourse(client, courseId) {

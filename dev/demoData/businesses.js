@@ -55,7 +55,7 @@ export async function seedBusinesses({ now }) {
   const createdAt = addTime(now, -BUSINESS_AGE_DAYS * DAY_MS);
   await Promise.all(
     DEMO_LOGINS.map(({ id, email }) =>
-      getAuth().createUser({ uid: id, email, password: DEMO_PASSWORD }),
+      getAuth().createUser({ uid: id, email, emailVerified: true, password: DEMO_PASSWORD }),
     ),
   );
   await writeDocuments([

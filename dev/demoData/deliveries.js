@@ -20,7 +20,7 @@ function createPositionEntry({ id }, offset, at) {
 async function seedSecondDriver(now) {
   const { id, name, email } = SECOND_DRIVER;
   const createdAt = addTime(now, -90 * DAY_MS);
-  await getAuth().createUser({ uid: id, email, password: DEMO_PASSWORD });
+  await getAuth().createUser({ uid: id, email, emailVerified: true, password: DEMO_PASSWORD });
   await writeDocuments([
     [`users/${id}`, { businessId }],
     [

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/duration.js";
 import { createCheckoutRecords } from "../../domain/marketplace/checkout.js";
+import { createCheckoutChanges } from "../../domain/marketplace/fulfillment.js";
 import { createProductFields } from "../../domain/marketplace/product.js";
 import { writeCredential } from "../../functions/src/shared/credentials.js";
 import { firestore, getBusinessReference } from "../../functions/src/shared/firebase.js";
@@ -25,6 +26,7 @@ const CHECKOUTS = [
     quantities: { detergent: 4, fragrance: 2 },
     status: "paid",
     ageHours: 50,
+    shipment: { courier: "JNE Trucking", trackingNumber: "JT0000428813" },
   },
   {
     id: "purchase-failed",
@@ -62,7 +64,15 @@ function findById(records, recordId) {
 }
 
 function createSeller({ id, name, city }, sellerPhone) {
-  return { id, name, city, sellerPhone, gateway: "midtrans", gatewayMode: "sandbox" };
+  return {
+    id,
+    name,
+    city,
+    sellerPhone,
+    gateway: "midtrans",
+    gatewayMode: "sandbox",
+    isGatewayKeyRejected: false,
+  };
 }
 
 const SELLERS = [
@@ -102,7 +112,7 @@ function createShipping(buyerId) {
 }
 
 function writeCheckout(batch, plan, { products, now }) {
-  const { id, buyerId, quantities, status, flag = null, ageHours } = plan;
+  const { id, buyerId, quantities, status, flag = null, shipment = null, ageHours } = plan;
   const createdAt = addTime(now, -ageHours * HOUR_MS);
   const lines = Object.entries(quantities).map(([productId, qty]) => ({
     product: findById(products, productId),
@@ -123,13 +133,15 @@ function writeCheckout(batch, plan, { products, now }) {
     recordedAt: addTime(createdAt, 4 * MINUTE_MS),
   };
 
-  batch.set(firestore.doc(`checkouts/${id}`), {
-    ...checkout,
+  const changes = createCheckoutChanges(checkout, {
     status,
     flag,
     hasOpenFlag: flag !== null,
     payment: status === "paid" ? payment : null,
+    shipment: shipment && { ...shipment, shippedAt: addTime(createdAt, 20 * HOUR_MS) },
   });
+
+  batch.set(firestore.doc(`checkouts/${id}`), { ...checkout, ...changes });
   purchases.forEach((purchase, index) => {
     batch.set(firestore.doc(`purchases/${id}-${index}`), { ...purchase, status, flag });
   });

@@ -9,7 +9,11 @@ import { DEMO_LOGINS } from "../demoLogins.js";
 import { BUSINESSES } from "./catalog.js";
 import { addTime, writeDocuments } from "./support.js";
 
-const ORGANIZER = { organizerId: "organizer", organizerName: "Akademi Binatu" };
+const ORGANIZER = {
+  organizerId: "organizer",
+  organizerName: "Akademi Binatu",
+  contactPhone: "+6281200000904",
+};
 
 // `statuses` maps each enrolled login to its enrollment's status.
 const COURSES = [
@@ -43,6 +47,8 @@ const COURSES = [
     location: "Gedung UMKM, Jl. Margonda Raya, Depok",
     dayOffset: 9,
     seats: 20,
+    seatsPerBusiness: 3,
+    feeIdr: 150000,
     statuses: { cashier: "registered", "cashier-bekasi": "registered" },
   },
   {
@@ -53,6 +59,7 @@ const COURSES = [
     location: "Bengkel Sentosa, Tangerang",
     dayOffset: 16,
     seats: 2,
+    feeIdr: 450000,
     statuses: { operator: "registered", member: "registered" },
   },
   {
@@ -63,13 +70,28 @@ const COURSES = [
     location: "Akademi Binatu, Jl. Riau No. 88, Bandung",
     dayOffset: 30,
     seats: 15,
+    feeIdr: 250000,
     statuses: {},
+  },
+  {
+    id: "course-cancelled",
+    title: "Cuci karpet dan sofa",
+    description: "Mesin ekstraktor, takaran sampo, dan pengeringan di musim hujan.",
+    instructorName: "Yusuf Maulana",
+    location: "Bengkel Sentosa, Tangerang",
+    dayOffset: 12,
+    seats: 10,
+    cancellation: { reason: "Instruktur berhalangan. Jadwal baru menyusul." },
+    statuses: { operator: "registered" },
   },
 ];
 
 function createCourseFields({ dayOffset, statuses, ...terms }, now) {
   const startsAt = toZonedMoment(now, "WIB").add(dayOffset, "days").startOf("day").hour(9).toDate();
   return {
+    feeIdr: 0,
+    seatsPerBusiness: null,
+    cancellation: null,
     ...terms,
     ...ORGANIZER,
     startsAt,
@@ -95,6 +117,7 @@ function addEnrollment(documents, course, [loginId, status]) {
   documents.set(`businesses/${business.id}/enrollments/${getEnrollmentId(course.id, loginId)}`, {
     ...createEnrollmentFields({ course, business, staff: login, createdAt: course.createdAt }),
     status,
+    hasStaffNotice: course.cancellation !== null,
     certificateNo: status === "passed" ? issueCertificateNumber(documents, course) : null,
   });
 }

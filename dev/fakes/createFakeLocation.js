@@ -12,6 +12,7 @@ export function createFakeLocation() {
     requestPermission: async () => ({ granted: location.isGranted }),
     hasServicesEnabled: async () => location.isEnabled,
     getCurrentPosition: async () => position,
+    async requestNotificationPermission() {},
     async startTracking({ onPosition }) {
       handlePosition = onPosition;
       onPosition(position);

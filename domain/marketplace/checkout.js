@@ -28,23 +28,27 @@ export const checkoutSchema = z.object({
   shipping: shippingSchema,
 });
 
+/** Throws unless `product`, which is null once deleted, can supply `qty`. */
+export function assertInStock({ productId, product, qty }) {
+  if (!product) {
+    throw new DomainError("checkout/unlisted", `productId ${productId} does not exist`);
+  }
+  const { title, stock } = product;
+  if (qty > stock) {
+    const code = stock === 0 ? "checkout/sold-out" : "checkout/stock-short";
+    throw new DomainError(code, `qty ${qty} exceeds stock ${stock}`, { title, stock });
+  }
+}
+
 /** Throws unless `lines`, `{ productId, product, qty }`, can be bought for `expectedTotalIdr`. */
 export function assertCanCheckOut({ lines, buyerBusinessId, expectedTotalIdr }) {
   for (const { productId, product, qty } of lines) {
-    if (!product) {
-      throw new DomainError("checkout/unlisted", `productId ${productId} does not exist`);
-    }
+    assertInStock({ productId, product, qty });
     if (product.sellerBusinessId === buyerBusinessId) {
       throw new DomainError("checkout/own-product", `productId ${productId} is the buyer's own`);
     }
     if (product.sellerBusinessId !== lines[0].product.sellerBusinessId) {
       throw new DomainError("input/invalid", "lines name more than one sellerBusinessId");
-    }
-    if (qty > product.stock) {
-      throw new DomainError("checkout/stock-short", `qty ${qty} exceeds stock ${product.stock}`, {
-        title: product.title,
-        stock: product.stock,
-      });
     }
   }
   const totalIdr = calculateCartTotal(lines);
@@ -92,6 +96,10 @@ export function createCheckoutRecords({
       paymentPage: null,
       payment: null,
       hasOpenFlag: false,
+      gatewayTransactionIds: [],
+      awaitsShipment: false,
+      shipment: null,
+      receivedAt: null,
       expiresAt: new Date(createdAt.getTime() + PAYMENT_WINDOW_HOURS * HOUR_MS),
     },
     purchases: lines.map(({ product, qty }) => ({

@@ -12,9 +12,10 @@ const serverKeySchema = z
   .refine((key) => !/-client-/i.test(key), "gateway/client-key")
   .regex(/^[\w-]{8,200}$/, "gateway/invalid-key");
 
+/** A blank `serverKey` keeps the saved key. */
 export const gatewayConnectionSchema = z.object({
   gateway: z.literal("midtrans"),
   mode: z.enum(GATEWAY_MODES, "field/required"),
-  serverKey: serverKeySchema,
+  serverKey: z.preprocess((key) => key || null, serverKeySchema.nullable()),
   sellerPhone: phoneSchema,
 });

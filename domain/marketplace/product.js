@@ -1,9 +1,19 @@
 import { z } from "zod";
 import { createCountSchema } from "../count.js";
-import { nameSchema, noteSchema, photoSchema, positiveRupiahSchema } from "../fieldSchemas.js";
+import { DomainError } from "../DomainError.js";
+import {
+  idSchema,
+  nameSchema,
+  noteSchema,
+  photoSchema,
+  positiveRupiahSchema,
+} from "../fieldSchemas.js";
 import { createTextSearchTokens } from "../search.js";
 
 export const MAX_STOCK = 99_999;
+export const MAX_LISTING_COUNT = 100;
+
+export const productIdSchema = z.object({ productId: idSchema });
 
 export const productSchema = z.object({
   title: nameSchema,
@@ -27,4 +37,14 @@ export function createProductFields(business, { title, description, priceIdr, st
     photoPath,
     searchTokens: createTextSearchTokens(title),
   };
+}
+
+/** Throws when `product` sold since its form showed `expectedStock`, unless `stock` agrees. */
+export function assertStockUnchanged(product, { expectedStock, stock }) {
+  if (product.stock === expectedStock || product.stock === stock) return;
+  throw new DomainError(
+    "product/stock-changed",
+    `stock ${product.stock} differs from expectedStock ${expectedStock}`,
+    { expectedStock, stock: product.stock },
+  );
 }

@@ -35,3 +35,8 @@ export function useAuthUser(auth) {
 export function useToken() {
   return useSessionStore(({ user, token }) => (user && token?.sub === user.uid ? token : null));
 }
+
+/** Returns false while the token is unknown, and for a PIN sign-in without an email. */
+export function useNeedsEmailVerification() {
+  return useToken()?.email_verified === false;
+}

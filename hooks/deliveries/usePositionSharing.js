@@ -31,6 +31,7 @@ function useTracking(isOnDuty, publisher) {
 
     const options = { title, body, onPosition, onError: setSharingError };
     requireLocationAccess(location)
+      .then(() => isCurrent && location.requestNotificationPermission())
       .then(() => isCurrent && location.startTracking(options))
       .catch(endDuty);
     return () => {

@@ -1,14 +1,38 @@
+import { useEffect } from "react";
+import { queryHiddenSellers } from "../../data/marketplace/hiddenSellers.js";
 import {
   getProductReference,
   queryOwnProducts,
   queryProducts,
 } from "../../data/marketplace/products.js";
-import { useLiveDocument, usePaginatedQuery } from "../useLiveData.js";
+import { useLiveDocument, useLiveQuery, usePaginatedQuery } from "../useLiveData.js";
 import { useSearchQuery } from "../useSearchQuery.js";
 
-/** Blank `text` gives the newest products. */
+// Fewer products do not fill the screen, so scrolling would not load the next page.
+const MIN_VISIBLE_PRODUCT_COUNT = 8;
+
+export function useHiddenSellers() {
+  return useLiveQuery("hiddenSellers", queryHiddenSellers);
+}
+
+/** Omits the products of hidden sellers. Blank `text` gives the newest products. */
 export function useProductSearch(text) {
-  return useSearchQuery("products", queryProducts, text, (searchToken) => ({ searchToken }));
+  const hiddenSellers = useHiddenSellers();
+  const products = useSearchQuery("products", queryProducts, text, (searchToken) => ({
+    searchToken,
+  }));
+  const { data: records, hasMore, loadMore } = products;
+  const hiddenIds = new Set(hiddenSellers.data?.map(({ id }) => id));
+  const data = records?.filter(({ sellerBusinessId }) => !hiddenIds.has(sellerBusinessId));
+  const needsMore = Boolean(hasMore && loadMore) && data.length < MIN_VISIBLE_PRODUCT_COUNT;
+
+  useEffect(() => {
+    if (needsMore) loadMore();
+  }, [needsMore, records, loadMore]);
+
+  if (!hiddenSellers.data) return hiddenSellers;
+  if (needsMore && data.length === 0) return { ...products, data: undefined, isLoading: true };
+  return { ...products, data };
 }
 
 export function useOwnProducts() {

@@ -1,5 +1,6 @@
 import { ALL_ROLES } from "../../domain/roles.js";
 import MenuScreen from "../../screens/menu/MenuScreen.js";
+import { useMenuBadgeCount } from "../../screens/menu/useMenuBadgeCount.js";
 import { accountRoutes } from "./account.js";
 import { attendanceRoutes } from "./attendance.js";
 import { auditRoutes } from "./audit.js";
@@ -30,7 +31,7 @@ import { wageRoutes } from "./wages.js";
 
 // A route is `{ name, component, roles }`. A tab route may add the hook `useBadgeCount`.
 const routes = [
-  { name: "Menu", component: MenuScreen, roles: ALL_ROLES },
+  { name: "Menu", component: MenuScreen, roles: ALL_ROLES, useBadgeCount: useMenuBadgeCount },
   ...accountRoutes,
   ...attendanceRoutes,
   ...auditRoutes,

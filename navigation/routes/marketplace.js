@@ -8,6 +8,7 @@ import ListingFormScreen from "../../screens/marketplace/listings/ListingFormScr
 import ListingListScreen from "../../screens/marketplace/listings/ListingListScreen.js";
 import MarketplaceScreen from "../../screens/marketplace/MarketplaceScreen.js";
 import ProductDetailScreen from "../../screens/marketplace/ProductDetailScreen.js";
+import HiddenSellerListScreen from "../../screens/marketplace/sellers/HiddenSellerListScreen.js";
 
 export const marketplaceRoutes = [
   { name: "Marketplace", component: MarketplaceScreen, roles: OWNER_ROLES },
@@ -18,5 +19,6 @@ export const marketplaceRoutes = [
   { name: "CheckoutDetail", component: CheckoutDetailScreen, roles: OWNER_ROLES },
   { name: "ListingList", component: ListingListScreen, roles: OWNER_ROLES },
   { name: "ListingForm", component: ListingFormScreen, roles: OWNER_ROLES },
+  { name: "HiddenSellerList", component: HiddenSellerListScreen, roles: OWNER_ROLES },
   { name: "Gateway", component: GatewayScreen, roles: OWNER_ROLES },
 ];

@@ -20,8 +20,10 @@ import { ROLE_STYLES } from "../staff/roleStyles.js";
 import ChangePasswordSheet from "./ChangePasswordSheet.js";
 import ChangePinSheet from "./ChangePinSheet.js";
 import DeleteAccountSheet from "./DeleteAccountSheet.js";
+import LegalLinks from "./LegalLinks.js";
 import ProfileSheet from "./ProfileSheet.js";
 import SignOutSheet from "./SignOutSheet.js";
+import EmailVerificationRow from "./verification/EmailVerificationRow.js";
 
 export default function AccountScreen() {
   const { t } = useTranslation();
@@ -69,6 +71,7 @@ export default function AccountScreen() {
         </Row>
       </HeroCard>
       <ListCard>
+        <EmailVerificationRow />
         <ListRow
           leading={<IconTile icon="person-outline" />}
           title={t("account.changeName")}
@@ -102,6 +105,7 @@ export default function AccountScreen() {
           />
         </ListCard>
       )}
+      <LegalLinks />
       {sheetName === "pin" && <ChangePinSheet onClose={closeSheet} />}
       {sheetName === "profile" && <ProfileSheet onClose={closeSheet} />}
       {sheetName === "password" && <ChangePasswordSheet onClose={closeSheet} />}

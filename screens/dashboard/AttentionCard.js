@@ -6,6 +6,7 @@ import ComplaintAttentionRow from "../complaints/ComplaintAttentionRow.js";
 import HeldCashAttentionRow from "../deliveries/driverCash/HeldCashAttentionRow.js";
 import FailedDeliveryAttentionRow from "../deliveries/FailedDeliveryAttentionRow.js";
 import LowStockAttentionRow from "../equipment/LowStockAttentionRow.js";
+import RejectedKeyAttentionRow from "../marketplace/listings/RejectedKeyAttentionRow.js";
 import ReceivableAttentionRow from "../receivables/ReceivableAttentionRow.js";
 import TransferAttentionRow from "../transfers/TransferAttentionRow.js";
 
@@ -21,6 +22,7 @@ export default function AttentionCard({ receivables, lowStockItems, transfers })
       <FailedDeliveryAttentionRow />
       <HeldCashAttentionRow />
       <ComplaintAttentionRow />
+      <RejectedKeyAttentionRow />
       {transfers.length > 0 && <TransferAttentionRow transfers={transfers} />}
       {receivables && <ReceivableAttentionRow totals={receivables} />}
       {(lowStockItems.length > 0 || !receivables) && <LowStockAttentionRow items={lowStockItems} />}

@@ -20,11 +20,11 @@ import ReceiveStockSheet from "./ReceiveStockSheet.js";
 import StockItemFormSheet from "./StockItemFormSheet.js";
 
 /**
- * Receives purchased `goods`, `{ name, qty, costIdr, note }`, into a stock item that the user
- * chooses or creates. `onSaved` receives the result of receiveStock.
+ * Receives purchased `goods`, `{ name, qty, costIdr, note, purchaseId }`, into a stock item that
+ * the user chooses or creates. `onSaved` receives the result of receiveStock.
  */
 export default function ReceiveGoodsSheet({
-  goods: { name, qty, costIdr, note },
+  goods: { name, qty, costIdr, note, purchaseId },
   onSaved,
   onClose,
 }) {
@@ -84,6 +84,7 @@ export default function ReceiveGoodsSheet({
       {item && !isAdding && (
         <ReceiveStockSheet
           item={item}
+          purchaseId={purchaseId}
           // A count of packages says nothing about the litres or kilograms in them.
           initialValues={{
             qty: isMeasuredUnit(item.unit) ? "" : formatStockDecimal(qty),

@@ -17,13 +17,20 @@ import { useRequiredCashSession } from "../payments/useRequiredCashSession.js";
 import StockQuantityFields from "./StockQuantityFields.js";
 
 /** `onSaved` receives the result of receiveStock. */
-export default function ReceiveStockSheet({ item, initialValues, onClose, onSaved = onClose }) {
+export default function ReceiveStockSheet({
+  item,
+  initialValues,
+  purchaseId = null,
+  onClose,
+  onSaved = onClose,
+}) {
   const { t } = useTranslation();
   const { id: itemId, branchId, name, unit } = item;
   const canBookExpense = useHasRole(CASHIER_ROLES);
   const { data: ownSession } = useOwnCashSession();
   const cashSession = useRequiredCashSession(branchId);
-  const [sourceChoice, setSourceChoice] = useState(null);
+  // A marketplace purchase was paid through the gateway.
+  const [sourceChoice, setSourceChoice] = useState(purchaseId ? false : null);
   const isFromCashSession = sourceChoice ?? ownSession?.branchId === branchId;
   const form = useSchemaForm(createStockReceivingSchema(unit), {
     qty: "",
@@ -42,7 +49,8 @@ export default function ReceiveStockSheet({ item, initialValues, onClose, onSave
   });
 
   function saveReceiving(values) {
-    const runWithSession = (sessionId) => mutation.run({ itemId, ...values, sessionId });
+    const runWithSession = (sessionId) =>
+      mutation.run({ itemId, ...values, sessionId, purchaseId });
     if (values.costIdr > 0 && isFromCashSession) cashSession.runInSession(runWithSession);
     else runWithSession(null);
   }

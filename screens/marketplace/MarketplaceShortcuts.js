@@ -2,14 +2,21 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Banner from "../../components/Banner.js";
+import ListCard from "../../components/ListCard.js";
 import ShortcutGrid from "../../components/ShortcutGrid.js";
 import TextButton from "../../components/TextButton.js";
-import { useLatestCheckout } from "../../hooks/marketplace/useCheckouts.js";
+import { useLatestCheckout, useUnshippedSales } from "../../hooks/marketplace/useCheckouts.js";
+import { useHiddenSellers } from "../../hooks/marketplace/useProducts.js";
+import { useSession } from "../../hooks/useSession.js";
+import RejectedKeyAttentionRow from "./listings/RejectedKeyAttentionRow.js";
 
 export default function MarketplaceShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const flaggedSale = useLatestCheckout("seller", "flagged");
+  const unshippedCount = useUnshippedSales().data?.length ?? 0;
+  const hiddenSellerCount = useHiddenSellers().data?.length ?? 0;
+  const { isGatewayKeyRejected } = useSession().business;
   const shortcuts = [
     {
       label: t("checkouts.buyer.title"),
@@ -27,6 +34,7 @@ export default function MarketplaceShortcuts() {
       label: t("checkouts.seller.title"),
       icon: "receipt-outline",
       tone: "success",
+      badgeLabel: unshippedCount > 0 ? t("checkouts.filters.unshipped") : undefined,
       onPress: () => navigation.navigate("CheckoutList", { party: "seller" }),
     },
     {
@@ -37,24 +45,47 @@ export default function MarketplaceShortcuts() {
     },
   ];
 
-  function openFlaggedSales() {
-    navigation.navigate("CheckoutList", { party: "seller", initialFilter: "flagged" });
+  function renderBanner({ tone, icon, title, actionLabel, onPress }) {
+    const action = <TextButton tone={tone} label={actionLabel} onPress={onPress} />;
+    return <Banner tone={tone} icon={icon} title={title} action={action} style={styles.banner} />;
+  }
+
+  function openSales(initialFilter) {
+    navigation.navigate("CheckoutList", { party: "seller", initialFilter });
   }
 
   return (
     <>
       <ShortcutGrid shortcuts={shortcuts} />
-      {flaggedSale.data && (
-        <Banner
-          tone="warning"
-          icon="flag-outline"
-          title={t("marketplace.flaggedSales")}
-          action={
-            <TextButton tone="warning" label={t("marketplace.review")} onPress={openFlaggedSales} />
-          }
-          style={styles.banner}
-        />
+      {isGatewayKeyRejected && (
+        <ListCard>
+          <RejectedKeyAttentionRow />
+        </ListCard>
       )}
+      {unshippedCount > 0 &&
+        renderBanner({
+          tone: "success",
+          icon: "cube-outline",
+          title: t("fulfillment.unshippedSales"),
+          actionLabel: t("fulfillment.openSales"),
+          onPress: () => openSales("unshipped"),
+        })}
+      {flaggedSale.data &&
+        renderBanner({
+          tone: "warning",
+          icon: "flag-outline",
+          title: t("marketplace.flaggedSales"),
+          actionLabel: t("marketplace.review"),
+          onPress: () => openSales("flagged"),
+        })}
+      {hiddenSellerCount > 0 &&
+        renderBanner({
+          tone: "neutral",
+          icon: "eye-off-outline",
+          title: t("hiddenSellers.count", { count: hiddenSellerCount }),
+          actionLabel: t("hiddenSellers.manage"),
+          onPress: () => navigation.navigate("HiddenSellerList"),
+        })}
     </>
   );
 }

@@ -15,6 +15,8 @@ import { useSession } from "../../hooks/useSession.js";
 import AddToCartBar from "./cart/AddToCartBar.js";
 import CartButton from "./cart/CartButton.js";
 import ProductPhoto from "./ProductPhoto.js";
+import ContactSellerButton from "./sellers/ContactSellerButton.js";
+import ProductMenuButton from "./sellers/ProductMenuButton.js";
 import StockBadge from "./StockBadge.js";
 
 export default function ProductDetailScreen({ navigation, route }) {
@@ -22,6 +24,7 @@ export default function ProductDetailScreen({ navigation, route }) {
   const { business } = useSession();
   const { productId } = route.params;
   const result = useProduct(productId);
+  const isOwn = result.data?.sellerBusinessId === business.id;
   const editButton = (
     <Button
       icon="create-outline"
@@ -39,14 +42,13 @@ export default function ProductDetailScreen({ navigation, route }) {
       {(product) => (
         <ScreenContainer
           title={t("marketplace.product")}
-          headerActions={<CartButton />}
-          footer={
-            product.sellerBusinessId === business.id ? (
-              editButton
-            ) : (
-              <AddToCartBar product={product} />
-            )
+          headerActions={
+            <>
+              <CartButton />
+              {!isOwn && <ProductMenuButton product={product} />}
+            </>
           }
+          footer={isOwn ? editButton : <AddToCartBar product={product} />}
         >
           {product.photoPath && <ProductPhoto photoPath={product.photoPath} />}
           <Card>
@@ -71,6 +73,7 @@ export default function ProductDetailScreen({ navigation, route }) {
               leading={<IconTile icon="storefront-outline" tone="violet" />}
               title={product.sellerName}
               subtitle={product.sellerCity}
+              action={!isOwn && <ContactSellerButton product={product} />}
             />
             <ListRow
               leading={<IconTile icon="shield-checkmark-outline" tone="success" />}

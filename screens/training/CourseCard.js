@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
@@ -9,10 +10,12 @@ import Text from "../../components/Text.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { spacing } from "../../theme/index.js";
 import DateTile from "./DateTile.js";
+import { formatCourseFee } from "./formatCourseFee.js";
 import SeatBadge from "./SeatBadge.js";
 
 /** Opens the route `routeName` with the course's id. */
 export default function CourseCard({ course, routeName }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters(course.timeZone);
 
@@ -24,6 +27,9 @@ export default function CourseCard({ course, routeName }) {
           <Text variant="section">{course.title}</Text>
           <Text variant="caption" tone="secondary">
             {`${formatDate(course.startsAt, "time")} ${course.timeZone} · ${course.organizerName}`}
+          </Text>
+          <Text variant="label" tone="primary">
+            {formatCourseFee(t, course)}
           </Text>
         </Column>
       </Row>

@@ -6,15 +6,19 @@ import ListRow from "../../components/ListRow.js";
 import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import Text from "../../components/Text.js";
+import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { hasCourseEnded } from "../../domain/training/course.js";
 import { useCourse } from "../../hooks/training/useCourses.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useHasRole } from "../../hooks/useSession.js";
+import { useSharing } from "../../hooks/useSharing.js";
 import CourseEnrollmentSection from "./CourseEnrollmentSection.js";
 import CourseHero from "./CourseHero.js";
+import CourseNoticeBanner from "./CourseNoticeBanner.js";
 import EnrollStaffButton from "./EnrollStaffButton.js";
+import { formatCourseFee } from "./formatCourseFee.js";
 
 export default function CourseDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -22,14 +26,18 @@ export default function CourseDetailScreen({ route }) {
   const now = useNow();
   const result = useCourse(route.params.courseId);
   const { formatDate } = useFormatters(result.data?.timeZone);
+  const { openWhatsApp } = useSharing();
+  const canChangeSeats = (course) =>
+    isOwner && !course.cancellation && !hasCourseEnded(course, now);
 
   return (
     <RecordScreen title={t("courses.detailTitle")} result={result}>
       {(course) => (
         <ScreenContainer
           title={t("courses.detailTitle")}
-          footer={isOwner && !hasCourseEnded(course, now) && <EnrollStaffButton course={course} />}
+          footer={canChangeSeats(course) && <EnrollStaffButton course={course} />}
         >
+          <CourseNoticeBanner course={course} />
           <CourseHero course={course} />
           <ListCard>
             <ListRow
@@ -49,8 +57,26 @@ export default function CourseDetailScreen({ route }) {
               title={t("courses.instructor")}
               subtitle={course.instructorName}
             />
+            <ListRow
+              leading={<IconTile icon="wallet-outline" tone="warning" />}
+              title={formatCourseFee(t, course)}
+              subtitle={course.feeIdr > 0 && t("courses.feeHint")}
+            />
+            {course.contactPhone && (
+              <ListRow
+                leading={<IconTile icon="logo-whatsapp" tone="success" />}
+                title={t("courses.contact")}
+                subtitle={formatPhoneNumber(course.contactPhone)}
+                onPress={() =>
+                  openWhatsApp({
+                    phone: course.contactPhone,
+                    text: t("courses.chatDraft", { title: course.title }),
+                  })
+                }
+              />
+            )}
           </ListCard>
-          <CourseEnrollmentSection courseId={course.id} />
+          <CourseEnrollmentSection courseId={course.id} canWithdraw={canChangeSeats(course)} />
           {course.description !== "" && (
             <Card>
               <Text role="heading" variant="section">

@@ -14,7 +14,7 @@ import { useHasRole } from "../../hooks/useSession.js";
 import EnrollmentStatusBadge from "./EnrollmentStatusBadge.js";
 import WithdrawStaffSheet from "./WithdrawStaffSheet.js";
 
-export default function CourseEnrollmentSection({ courseId }) {
+export default function CourseEnrollmentSection({ courseId, canWithdraw }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useHasRole(OWNER_ROLES);
@@ -32,7 +32,7 @@ export default function CourseEnrollmentSection({ courseId }) {
         />
       );
     }
-    if (!isOwner || status !== "registered") return null;
+    if (!canWithdraw || status !== "registered") return null;
     return (
       <IconButton
         icon="close"
@@ -49,10 +49,14 @@ export default function CourseEnrollmentSection({ courseId }) {
         result={enrollments}
         skeletonHeights={[72]}
         emptyState={
-          <Banner
-            icon="ribbon-outline"
-            message={isOwner ? t("enrollments.noTeamHint") : t("enrollments.notEnrolledHint")}
-          />
+          canWithdraw || !isOwner ? (
+            <Banner
+              icon="ribbon-outline"
+              message={isOwner ? t("enrollments.noTeamHint") : t("enrollments.notEnrolledHint")}
+            />
+          ) : (
+            <Banner tone="neutral" message={t("enrollments.noParticipants")} />
+          )
         }
       >
         {(records) => (
@@ -62,7 +66,7 @@ export default function CourseEnrollmentSection({ courseId }) {
                 key={enrollment.id}
                 leading={<Avatar name={enrollment.staffName} />}
                 title={enrollment.staffName}
-                trailing={<EnrollmentStatusBadge status={enrollment.status} />}
+                trailing={<EnrollmentStatusBadge enrollment={enrollment} />}
                 action={renderAction(enrollment)}
               />
             ))}

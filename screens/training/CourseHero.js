@@ -1,9 +1,12 @@
 import { useTranslation } from "react-i18next";
+import Column from "../../components/Column.js";
 import HeroCard from "../../components/HeroCard.js";
+import IllustrationTile from "../../components/IllustrationTile.js";
 import ProgressBar from "../../components/ProgressBar.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { spacing } from "../../theme/index.js";
 import SeatBadge from "./SeatBadge.js";
 
 export default function CourseHero({ course }) {
@@ -14,12 +17,17 @@ export default function CourseHero({ course }) {
 
   return (
     <HeroCard>
-      <Text variant="caption" tone="inverse">
-        {`${course.organizerName} · ${formatPeriod(course.date, "date")}`}
-      </Text>
-      <Text role="heading" variant="title" tone="inverse">
-        {course.title}
-      </Text>
+      <Row gap={spacing.md}>
+        <Column fill gap={2}>
+          <Text variant="caption" tone="inverse">
+            {`${course.organizerName} · ${formatPeriod(course.date, "date")}`}
+          </Text>
+          <Text role="heading" variant="title" tone="inverse">
+            {course.title}
+          </Text>
+        </Column>
+        <IllustrationTile name="certificate" />
+      </Row>
       <ProgressBar tone="inverse" value={enrolledCount} max={seats} label={occupancy} />
       <Row wrap justify="space-between">
         <Text variant="caption" tone="inverse">

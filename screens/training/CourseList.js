@@ -3,6 +3,7 @@ import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import { useCourses } from "../../hooks/training/useCourses.js";
 import CourseCard from "./CourseCard.js";
+import CourseListHeader from "./CourseListHeader.js";
 
 /** `scope` is "upcoming", or "organized" for the organizer's own courses. */
 export default function CourseList({ scope }) {
@@ -13,6 +14,7 @@ export default function CourseList({ scope }) {
   return (
     <PaginatedList
       result={courses}
+      header={isUpcoming && <CourseListHeader />}
       skeletonHeights={[140, 140, 140]}
       emptyState={
         <EmptyState

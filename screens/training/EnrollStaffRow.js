@@ -22,7 +22,7 @@ export default function EnrollStaffRow({ course, staff, enrollment }) {
         subtitle={`${t(`roles.${staff.role}`)} · ${getBranch(staff.branchId).name}`}
         action={
           enrollment ? (
-            <EnrollmentStatusBadge status={enrollment.status} />
+            <EnrollmentStatusBadge enrollment={enrollment} />
           ) : (
             <SaveButton
               mutation={mutation}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import Column from "../../components/Column.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
@@ -27,6 +28,9 @@ export default function EnrollStaffSheet({ course, onClose }) {
       onClose={onClose}
     >
       <OfflineBanner />
+      {course.seatsPerBusiness !== null && (
+        <Banner message={t("courses.seatLimit", { count: course.seatsPerBusiness })} />
+      )}
       <QueryView result={result} skeletonHeights={[72, 72, 72]}>
         {({ staffMembers, enrollments }) => (
           <Column>

@@ -24,7 +24,7 @@ export default function EnrollmentCard({ enrollment }) {
       <ListRow
         leading={<Avatar name={staffName} />}
         title={staffName}
-        trailing={<EnrollmentStatusBadge status={enrollment.status} />}
+        trailing={<EnrollmentStatusBadge enrollment={enrollment} />}
       />
       {certificateNo && (
         <ListRow

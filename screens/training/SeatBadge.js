@@ -10,6 +10,8 @@ export default function SeatBadge({ course }) {
   const hasEnded = hasCourseEnded(course, useNow());
   const freeSeatCount = getFreeSeatCount(course);
 
+  if (course.cancellation)
+    return <StatusBadge tone="danger" label={t("enrollments.statuses.cancelled")} />;
   if (hasEnded) return <StatusBadge label={t("courses.ended")} />;
   if (freeSeatCount === 0) return <StatusBadge tone="danger" label={t("courses.full")} />;
   return (

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { PermissionsAndroid, Platform } from "react-native";
 import { location } from "../../device/location.js";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -8,6 +9,13 @@ jest.mock("expo-location", () => ({
   hasStartedLocationUpdatesAsync: async () => true,
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
+}));
+jest.mock("react-native", () => ({
+  Platform: {},
+  PermissionsAndroid: {
+    PERMISSIONS: { POST_NOTIFICATIONS: "android.permission.POST_NOTIFICATIONS" },
+    request: jest.fn(),
+  },
 }));
 // The theme's index imports font files.
 jest.mock("../../theme/index.js", () => require("../../theme/colors.js"));
@@ -48,4 +56,16 @@ test("a restart during a pending stop keeps the task running", async () => {
   await Promise.all([location.stopTracking(), location.startTracking({ onPosition: jest.fn() })]);
 
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["android", 33, [["android.permission.POST_NOTIFICATIONS"]]],
+  ["android", 32, []],
+  ["ios", "18.0", []],
+])("on %s %s the notification permission requests are %j", async (OS, Version, expectedCalls) => {
+  Object.assign(Platform, { OS, Version });
+
+  await location.requestNotificationPermission();
+
+  expect(PermissionsAndroid.request.mock.calls).toEqual(expectedCalls);
 });

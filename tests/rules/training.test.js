@@ -1,6 +1,10 @@
 import { getDocs } from "firebase/firestore";
 import { queryOrganizedCourses } from "../../data/training/courses.js";
-import { queryCourseEnrollments, queryEnrollments } from "../../data/training/enrollments.js";
+import {
+  queryCourseEnrollments,
+  queryEnrollments,
+  queryOwnCertificates,
+} from "../../data/training/enrollments.js";
 import { createId } from "../support/clients.js";
 import { seedDocuments } from "../support/database.js";
 import {
@@ -27,7 +31,7 @@ beforeAll(async () => {
   enrollmentPath = `${business.path}/enrollments/${courseId}_operator`;
   await seedDocuments({
     [`organizers/${actors.owner.userId}`]: { name: "Akademi Binatu" },
-    [`courses/${courseId}`]: { organizerId: actors.owner.userId, date: "2020-03-14" },
+    [`courses/${courseId}`]: { organizerId: actors.owner.userId, startsAt: new Date(0) },
     [enrollmentPath]: { courseId, courseDate: "2020-03-14", staffId: actors.operator.userId },
   });
 });
@@ -96,4 +100,33 @@ test("an organizer reads their own role", async () => {
 
 test.each(listActorsExcept("owner"))("%s cannot read another user's role", async (name) => {
   await expectDenied(getAs(actors[name], `organizers/${actors.owner.userId}`));
+});
+
+describe("a certificate from an erased business", () => {
+  const path = `courses/${courseId}/enrollments/LPT-2020-00001`;
+
+  beforeAll(() =>
+    seedDocuments({
+      [path]: {
+        staffId: actors.inactiveCashier.userId,
+        status: "passed",
+        courseDate: "2020-03-14",
+      },
+    }),
+  );
+
+  test("is listed by its holder, who is no longer active staff", async () => {
+    expect((await getDocs(queryOwnCertificates(actors.inactiveCashier))).size).toBe(1);
+  });
+
+  test.each(listActorsExcept("inactiveCashier"))("cannot be read by %s", async (name) => {
+    const { userId } = actors.inactiveCashier;
+
+    await expectDenied(getAs(actors[name], path));
+    await expectDenied(getDocs(queryOwnCertificates({ ...actors[name], userId })));
+  });
+
+  test("cannot be changed by its holder", async () => {
+    await expectDenied(updateAs(actors.inactiveCashier, path, { staffName: "Sari" }));
+  });
 });

@@ -31,6 +31,7 @@ function toDocuments(collectionPath, records, businessId) {
 export async function createTestBusiness({
   branches = [TEBET, DEPOK],
   services = [KILOAN],
+  isEmailVerified = true,
   ...fields
 } = {}) {
   const id = createId();
@@ -38,7 +39,7 @@ export async function createTestBusiness({
 
   /** Returns the signed-in client of a new staff member, in the first branch by default. */
   async function addStaff(role, overrides) {
-    const client = await createUserClient();
+    const client = await createUserClient({ isEmailVerified });
     const { userId, email } = client;
     const staff = {
       userId,

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { env } from "node:process";
 import { deleteApp } from "firebase/app";
-import { createUserWithEmailAndPassword } from "firebase/auth";
 import { signInUser } from "../../data/account/auth.js";
 import { createEmulatorFirebase } from "../../dev/createEmulatorFirebase.js";
 import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_ID } from "../../dev/emulatorConfig.js";
@@ -29,12 +28,25 @@ export function createTestFirebase({
   return firebase;
 }
 
+/** Uses the Auth emulator's admin API, because no client can set `emailVerified`. */
+async function createAuthUser({ host, port }, fields) {
+  const path = `identitytoolkit.googleapis.com/v1/projects/${EMULATOR_PROJECT_ID}/accounts`;
+  const response = await fetch(`http://${host}:${port}/${path}`, {
+    method: "POST",
+    headers: { Authorization: "Bearer owner", "Content-Type": "application/json" },
+    body: JSON.stringify(fields),
+  });
+  const body = await response.text();
+  if (!response.ok) throw new Error(`POST /${path} failed: ${body}`);
+}
+
 /** Registers a user who has no business, and returns their client. */
-export async function createUserClient() {
+export async function createUserClient({ isEmailVerified = true } = {}) {
   const firebase = createTestFirebase();
-  const email = `${createId()}@lipat.test`;
-  const { user } = await createUserWithEmailAndPassword(firebase.auth, email, TEST_PASSWORD);
-  return { ...firebase, userId: user.uid, email };
+  const login = { email: `${createId()}@lipat.test`, password: TEST_PASSWORD };
+  await createAuthUser(firebase.auth.emulatorConfig, { ...login, emailVerified: isEmailVerified });
+  const { user } = await signInUser(firebase, login);
+  return { ...firebase, userId: user.uid, email: login.email, isEmailVerified };
 }
 
 /** Signs `client`'s user in on another device. `options` go to createTestFirebase. */

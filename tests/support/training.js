@@ -11,6 +11,9 @@ export const IRONING_COURSE = {
   startsAt: new Date("2099-03-14T02:00:00Z"),
   timeZone: "WIB",
   seats: 10,
+  seatsPerBusiness: null,
+  feeIdr: 150000,
+  contactPhone: "0812 0000 0904",
 };
 
 /** Returns the client of a business owner who holds the organizer role. */
@@ -28,5 +31,7 @@ export async function publishCourse(organizer, overrides) {
 }
 
 export function moveCourseToPast(courseId) {
-  return seedDocuments({ [`courses/${courseId}`]: { date: "2020-03-14" } });
+  return seedDocuments({
+    [`courses/${courseId}`]: { date: "2020-03-14", startsAt: new Date("2020-03-14T02:00:00Z") },
+  });
 }

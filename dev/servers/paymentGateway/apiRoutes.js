@@ -30,6 +30,7 @@ const snapRequestSchema = z
       start_time: z.string().regex(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d \+0700$/),
     }),
     page_expiry: durationSchema,
+    credit_card: z.object({ secure: z.boolean() }).optional(),
     callbacks: z.object({ finish: z.string().max(255) }),
     // The fake can listen on the local network, so it posts only to this machine.
     notificationUrl: z.url({ hostname: /^127\.0\.0\.1$/ }),
@@ -75,6 +76,25 @@ function findStartedOrder(gateway, serverKey, orderId) {
   );
 }
 
+/** `id` is a transaction_id, or the order_id of a transaction whose method accepts one. */
+function findAddressedOrder(gateway, serverKey, id) {
+  return [...gateway.ordersByToken.values()]
+    .filter((order) => order.serverKey === serverKey && order.transaction)
+    .find(
+      ({ orderId, transaction }) =>
+        transaction.transaction_id === id ||
+        (orderId === id && transaction.payment_type !== "dana"),
+    );
+}
+
+/** Answers HTTP 500 while the request's key has `fault`. */
+function injectFault(fault, handler) {
+  return (gateway, request) =>
+    gateway.faultsByServerKey.get(request.serverKey) === fault
+      ? createSnapError(500, "Internal server error")
+      : handler(gateway, request);
+}
+
 function createOrder(gateway, { serverKey, headers, body }) {
   const notificationUrl = headers["x-override-notification"];
   const { error } = snapRequestSchema.safeParse({ ...body, notificationUrl });
@@ -92,6 +112,7 @@ function createOrder(gateway, { serverKey, headers, body }) {
     items: body.item_details,
     finishUrl: body.callbacks.finish,
     notificationUrl,
+    isCardSecure: body.credit_card?.secure === true,
     isTokenCancelled: false,
     transaction: null,
   });
@@ -111,12 +132,12 @@ function cancelToken(gateway, { serverKey, params }) {
 }
 
 function getStatus(gateway, { serverKey, params }) {
-  const order = findStartedOrder(gateway, serverKey, params.orderId);
+  const order = findAddressedOrder(gateway, serverKey, params.id);
   return order ? { json: order.transaction } : createApiError(404, "Transaction doesn't exist.");
 }
 
-function endTransaction(gateway, { serverKey, params: { orderId, status } }) {
-  const order = findStartedOrder(gateway, serverKey, orderId);
+function endTransaction(gateway, { serverKey, params: { id, status } }) {
+  const order = findAddressedOrder(gateway, serverKey, id);
   if (!order) return createApiError(404, "Transaction doesn't exist.");
   if (!canChangeStatus(order, status)) {
     return createApiError(412, "Merchant cannot modify the status of the transaction");
@@ -131,11 +152,11 @@ export const apiRoutes = [
   [/^POST \/snap\/v1\/transactions$/, requireServerKey(createOrder)],
   [
     /^POST \/snap\/v1\/transactions\/(?<token>[^/]+)\/cancel$/,
-    requireServerKey(cancelToken, (bareKey) => bareKey),
+    requireServerKey(injectFault("token-cancel-error", cancelToken), (bareKey) => bareKey),
   ],
-  [/^GET \/api\/v2\/(?<orderId>[^/]+)\/status$/, requireServerKey(getStatus)],
+  [/^GET \/api\/v2\/(?<id>[^/]+)\/status$/, requireServerKey(getStatus)],
   [
-    /^POST \/api\/v2\/(?<orderId>[^/]+)\/(?<status>cancel|expire)$/,
-    requireServerKey(endTransaction),
+    /^POST \/api\/v2\/(?<id>[^/]+)\/(?<status>cancel|expire)$/,
+    requireServerKey(injectFault("transaction-end-error", endTransaction)),
   ],
 ];

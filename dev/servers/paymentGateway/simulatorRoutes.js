@@ -21,13 +21,13 @@ async function submitPage(order, { status }) {
   return showPage(order);
 }
 
-/** Applies `{ status, fraudStatus?, grossAmount? }`, and returns the notification without sending it. */
+/** Applies `{ status, fraudStatus?, grossAmount?, paymentType? }`, and returns the notification without sending it. */
 function simulateTransaction(order, change) {
   changeStatus(order, change);
   return { json: order.transaction };
 }
 
-/** `fault` is "unavailable", "unresponsive", "revoked" or null. */
+/** `fault` is "unavailable", "unresponsive", "revoked", "token-cancel-error", "transaction-end-error" or null. */
 function setFault(gateway, { body: { serverKey, fault } }) {
   gateway.faultsByServerKey.set(serverKey, fault);
   return { json: { fault } };

@@ -20,15 +20,18 @@ export function hasOpenTransaction({ transaction }) {
   return Object.hasOwn(SUCCESSORS, transaction?.transaction_status);
 }
 
-function startAttempt(order, status) {
+function startAttempt(order, status, paymentType) {
   if (hasOpenTransaction(order) || !INITIAL_STATUSES.includes(status)) {
     throw new Error(`status "${status}" cannot follow "${order.transaction?.transaction_status}"`);
   }
+  const isCard = ["authorize", "capture"].includes(status);
   return {
     order_id: order.orderId,
     transaction_id: randomUUID(),
     transaction_time: toZonedMoment(new Date(), "WIB").format("YYYY-MM-DD HH:mm:ss"),
-    payment_type: ["authorize", "capture"].includes(status) ? "credit_card" : "bank_transfer",
+    payment_type: isCard ? "credit_card" : paymentType,
+    // The Electronic Commerce Indicator of a cardholder whom 3-D Secure authenticated.
+    ...(isCard && order.isCardSecure && { eci: "05" }),
     currency: "IDR",
   };
 }
@@ -36,9 +39,16 @@ function startAttempt(order, status) {
 /** Advances the order's attempt to `status`, or starts another attempt when it has ended. */
 export function changeStatus(
   order,
-  { status, fraudStatus = "accept", grossAmount = order.grossAmount },
+  {
+    status,
+    fraudStatus = "accept",
+    grossAmount = order.grossAmount,
+    paymentType = "bank_transfer",
+  },
 ) {
-  const attempt = canChangeStatus(order, status) ? order.transaction : startAttempt(order, status);
+  const attempt = canChangeStatus(order, status)
+    ? order.transaction
+    : startAttempt(order, status, paymentType);
   const statusCode = fraudStatus === "challenge" ? "201" : (STATUS_CODES[status] ?? "200");
   const amountText = grossAmount.toFixed(2);
   order.transaction = {

@@ -18,6 +18,8 @@ import {
   writeDeparture,
   writeOwnerRemoval,
 } from "../staff/staffRecords.js";
+import { cancelOrganizerCourses } from "../training/cancellations.js";
+import { releaseStaffSeats } from "../training/seats.js";
 import { assertRecentSignIn } from "./assertRecentSignIn.js";
 
 /** Returns `{ staff, nextOwnerId, erasesBusiness }`, or throws when the consent does not fit it. */
@@ -87,6 +89,7 @@ export const deleteAccount = defineOperation(
       const plan = await readDeletionPlan(transaction, userId, businessName);
       await writeDeletion(transaction, userId, plan);
     });
+    await Promise.all([releaseStaffSeats(userId), cancelOrganizerCourses(userId)]);
     // Last, so that the user can still sign in and retry after a failure above.
     await getAuth(app).deleteUser(userId);
   },

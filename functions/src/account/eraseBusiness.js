@@ -4,7 +4,7 @@ import { detachBusinessFromCommunities } from "../community/businessDeletion.js"
 import { deleteBusinessProducts } from "../marketplace/businessDeletion.js";
 import { app, firestore, getBusinessReference } from "../shared/firebase.js";
 import { inviteCollection } from "../staff/invites.js";
-import { releaseBusinessSeats } from "../training/businessDeletion.js";
+import { detachBusinessEnrollments } from "../training/businessDeletion.js";
 
 async function deleteInvites(businessId) {
   const invites = await inviteCollection.where("businessId", "==", businessId).get();
@@ -26,7 +26,7 @@ export const eraseBusiness = onDocumentCreated(
   async ({ data: deletion, params: { businessId } }) => {
     await deleteBusinessProducts(businessId);
     await detachBusinessFromCommunities(businessId);
-    await releaseBusinessSeats(businessId);
+    await detachBusinessEnrollments(businessId);
     await deleteInvites(businessId);
     await Promise.all(deletion.get("pinOnlyUserIds").map(deleteAuthUser));
     // First, because triggers skip the records of a missing business.

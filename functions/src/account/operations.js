@@ -1,3 +1,4 @@
+export { correctEmail } from "./correctEmail.js";
 export { createBusiness } from "./createBusiness.js";
 export { deleteAccount } from "./deleteAccount.js";
 export { endOtherSignIns } from "./endOtherSignIns.js";

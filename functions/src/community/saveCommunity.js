@@ -1,3 +1,4 @@
+import { assertVerifiedEmail } from "../../../domain/account/emailVerification.js";
 import { EMPTY_CASH_BOOK } from "../../../domain/community/cashBook.js";
 import { createCommunity } from "../../../domain/community/community.js";
 import { createOverview } from "../../../domain/community/overview.js";
@@ -29,11 +30,12 @@ async function writeNewCommunity(transaction, profile, staff) {
 /** Creates the community with the caller as its manager, or updates its profile when it exists. */
 export const saveCommunity = defineOwnerOperation(
   communitySchema.safeExtend({ communityId: idSchema }),
-  ({ communityId, ...profile }, { staff }) =>
+  ({ communityId, ...profile }, { staff, token }) =>
     firestore.runTransaction(async (firestoreTransaction) => {
       const transaction = new CommunityTransaction(firestoreTransaction, communityId);
       await transaction.loadCommunity();
       if (!transaction.community) {
+        assertVerifiedEmail(token);
         await writeNewCommunity(transaction, profile, staff);
         return;
       }

@@ -1,6 +1,7 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { firestore } from "../shared/firebase.js";
-import { productCollection, queryPendingCheckout } from "./collections.js";
+import { queryPendingCheckout, querySellerProducts } from "./collections.js";
+import { deleteListingReports } from "./moderation.js";
 
 export async function assertNoPendingCheckout(transaction, businessId) {
   const [purchases, sales] = await Promise.all([
@@ -15,11 +16,10 @@ export async function assertNoPendingCheckout(transaction, businessId) {
   }
 }
 
-/** Deletes the products with their photos. Closed checkouts remain as the other party's records. */
+/** Deletes products, photos and reports. Closed checkouts remain as the other party's records. */
 export async function deleteBusinessProducts(businessId) {
-  const products = await productCollection
-    .where("sellerBusinessId", "==", businessId)
-    .select()
-    .get();
+  const products = await querySellerProducts(businessId).select().get();
   await Promise.all(products.docs.map((product) => firestore.recursiveDelete(product.ref)));
+  await deleteListingReports("sellerBusinessId", businessId);
+  await deleteListingReports("reporterBusinessId", businessId);
 }

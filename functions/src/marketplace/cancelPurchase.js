@@ -17,7 +17,7 @@ export const cancelPurchase = defineOperation(
     }
     if (status === "pending") {
       throw new DomainError(
-        "checkout/cancel-refused",
+        "checkout/cancel-rejected",
         `the gateway did not cancel checkout ${checkoutId}`,
       );
     }

@@ -3,6 +3,7 @@ import { firestore } from "../shared/firebase.js";
 export const productCollection = firestore.collection("products");
 export const checkoutCollection = firestore.collection("checkouts");
 export const purchaseCollection = firestore.collection("purchases");
+export const listingReportCollection = firestore.collection("listingReports");
 
 /** `partyField` is "buyerBusinessId" or "sellerBusinessId". */
 export function queryPendingCheckout(partyField, businessId) {
@@ -10,4 +11,8 @@ export function queryPendingCheckout(partyField, businessId) {
     .where(partyField, "==", businessId)
     .where("status", "==", "pending")
     .limit(1);
+}
+
+export function querySellerProducts(businessId) {
+  return productCollection.where("sellerBusinessId", "==", businessId);
 }

@@ -29,10 +29,22 @@ async function assertCanReplaceKey(businessId, gateway, serverKey) {
   }
 }
 
+async function readSavedKey(businessId, gateway) {
+  const credential = await readCredential(businessId, gateway);
+  if (!credential) {
+    throw new DomainError(
+      "gateway/key-required",
+      `businessId ${businessId} has no saved serverKey`,
+    );
+  }
+  return credential.serverKey;
+}
+
 /** Verifies the seller's server key with the gateway, and stores it encrypted. */
 export const connectGateway = defineOperation(
   { schema: gatewayConnectionSchema, roles: OWNER_ROLES },
-  async ({ gateway, mode, serverKey, sellerPhone }, { staff: { businessId } }) => {
+  async ({ gateway, mode, serverKey: newKey, sellerPhone }, { staff: { businessId } }) => {
+    const serverKey = newKey ?? (await readSavedKey(businessId, gateway));
     const credential = { serverKey, mode };
     await createGatewayClient(gateway, credential)
       .verifyKey()
@@ -45,7 +57,12 @@ export const connectGateway = defineOperation(
 
     const batch = firestore.batch();
     writeCredential(batch, businessId, gateway, credential);
-    batch.update(getBusinessReference(businessId), { gateway, gatewayMode: mode, sellerPhone });
+    batch.update(getBusinessReference(businessId), {
+      gateway,
+      gatewayMode: mode,
+      sellerPhone,
+      isGatewayKeyRejected: false,
+    });
     await batch.commit();
   },
 );

@@ -11,9 +11,10 @@ import { OWNER_ROLES } from "../../../domain/roles.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { writeSaveOnce } from "../shared/saves.js";
-import { obtainPaymentUrl, readOwnCheckout } from "./checkouts.js";
+import { readOwnCheckout } from "./checkouts.js";
 import { checkoutCollection, productCollection, purchaseCollection } from "./collections.js";
-import { canAcceptPayments } from "./gateways.js";
+import { assertCanAcceptPayments } from "./gateways.js";
+import { obtainPaymentUrl } from "./obtainPaymentUrl.js";
 
 // A buyer who could choose this id could name an order that the seller was already paid for.
 function generateGatewayOrderId() {
@@ -41,12 +42,7 @@ async function writeCheckout(transaction, input, buyerBusinessId) {
     getBusinessReference(sellerBusinessId),
   );
   const [buyer, seller] = businesses.map(toRecord);
-  if (!canAcceptPayments(seller, gateway)) {
-    throw new DomainError(
-      "checkout/seller-unavailable",
-      `sellerBusinessId ${sellerBusinessId} has no usable account at gateway "${gateway}"`,
-    );
-  }
+  assertCanAcceptPayments(seller, gateway);
 
   const { checkout, purchases } = createCheckoutRecords({
     checkoutId,
@@ -65,7 +61,7 @@ async function writeCheckout(transaction, input, buyerBusinessId) {
   });
 }
 
-/** Writes pending purchases, and returns `{ paymentUrl }`, which is null when the gateway fails. */
+/** Writes pending purchases, and returns `{ paymentUrl }`, or `{ pageError }` without a page. */
 export const createCheckout = defineOperation(
   { schema: checkoutSchema, roles: OWNER_ROLES },
   async (input, { staff }) => {
@@ -80,7 +76,7 @@ export const createCheckout = defineOperation(
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
       warn(`checkout ${checkout.id} has no payment page: ${error.message}`);
-      return { paymentUrl: null };
+      return { pageError: { code: error.code, details: error.details } };
     }
   },
 );

@@ -6,3 +6,4 @@ export const marketplace = defineCallable(operations, { secrets: [credentialsKey
 
 export { expirePurchases } from "./expirePurchases.js";
 export { handleGatewayWebhook } from "./handleGatewayWebhook.js";
+export { updateSellerListings } from "./updateSellerListings.js";

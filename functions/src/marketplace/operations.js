@@ -1,6 +1,12 @@
 export { cancelPurchase } from "./cancelPurchase.js";
 export { connectGateway } from "./connectGateway.js";
 export { createCheckout } from "./createCheckout.js";
+export { deleteProduct } from "./deleteProduct.js";
+export { getSellerContact } from "./getSellerContact.js";
 export { refreshCheckout } from "./refreshCheckout.js";
+export { reportListing } from "./reportListing.js";
 export { resolveCheckoutFlag } from "./resolveCheckoutFlag.js";
 export { resumeCheckout } from "./resumeCheckout.js";
+export { saveProduct } from "./saveProduct.js";
+export { setCheckoutReceived } from "./setCheckoutReceived.js";
+export { setCheckoutShipment } from "./setCheckoutShipment.js";

@@ -29,8 +29,9 @@ async function isCurrentFormatWrite(businessId, writeTime) {
 }
 
 /**
- * Defines a retried trigger on `document`, a path under `businesses/{businessId}`. `handler(event)`
- * never runs for a migration's write or for an erased business, so it sees only the current format.
+ * Defines a retried trigger on `document`, a path under `businesses/{businessId}`, or by default on
+ * the business itself. `handler(event)` never runs for a migration's write or for an erased
+ * business, so it sees only the current format.
  *
  * That check costs one read. `isRelevant(event.data)` avoids it; it can receive snapshots of an
  * older format, so it must read them with `snapshot.get`. `options` go to the trigger.
@@ -39,8 +40,9 @@ export function defineTrigger(
   { eventType, document, isRelevant = () => true, ...options },
   handler,
 ) {
+  const path = ["businesses/{businessId}", document].filter(Boolean).join("/");
   return TRIGGER_FACTORIES[eventType](
-    { document: `businesses/{businessId}/${document}`, retry: true, ...options },
+    { document: path, retry: true, ...options },
     async (event) => {
       if (!isRelevant(event.data)) return;
       const writeTime = getWriteTime(eventType, event);

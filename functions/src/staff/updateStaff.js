@@ -9,6 +9,7 @@ import {
 } from "../../../domain/staff/staff.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
+import { releaseStaffSeats } from "../training/seats.js";
 import {
   assertActiveOwner,
   assertBranchExists,
@@ -50,8 +51,8 @@ export const updateStaff = defineOperation(
     schema: staffAccessSchema.extend({ staffId: idSchema, expectedAccess: staffAccessSchema }),
     roles: OWNER_ROLES,
   },
-  ({ staffId, expectedAccess, ...access }, { userId, staff: { businessId } }) =>
-    firestore.runTransaction(async (transaction) => {
+  async ({ staffId, expectedAccess, ...access }, { userId, staff: { businessId } }) => {
+    await firestore.runTransaction(async (transaction) => {
       await assertActiveOwner(transaction, businessId, userId);
       const staff = await readCurrentStaff(transaction, businessId, staffId);
       if (hasSameAccess(staff, access)) return;
@@ -73,5 +74,7 @@ export const updateStaff = defineOperation(
         ...(!keepsPinSignIns && { pinSignIns: {} }),
       });
       if (access.role === "owner") writePinRemoval(transaction, staff);
-    }),
+    });
+    if (!access.active) await releaseStaffSeats(staffId);
+  },
 );

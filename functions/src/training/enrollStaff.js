@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { assertVerifiedEmail } from "../../../domain/account/emailVerification.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
@@ -10,11 +11,16 @@ import {
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { assertHasOrganizer } from "./organizers.js";
-import { getCourseReference, getEnrollmentReference } from "./references.js";
+import {
+  getCourseReference,
+  getEnrollmentCollection,
+  getEnrollmentReference,
+} from "./references.js";
 
 export const enrollStaff = defineOperation(
   { schema: enrollmentKeySchema, roles: OWNER_ROLES },
-  ({ courseId, staffId }, { staff: { businessId } }) => {
+  ({ courseId, staffId }, { token, staff: { businessId } }) => {
+    assertVerifiedEmail(token);
     const courseReference = getCourseReference(courseId);
     const enrollmentReference = getEnrollmentReference({ businessId, courseId, staffId });
     const businessReference = getBusinessReference(businessId);
@@ -29,9 +35,12 @@ export const enrollStaff = defineOperation(
       const [course, savedEnrollment, business, staff] = snapshots.map(toRecord);
       if (savedEnrollment) return;
       if (!course) throw new DomainError("course/missing", `courseId ${courseId} does not exist`);
-      const now = new Date();
-      assertCanEnroll({ course, staff, now });
       await assertHasOrganizer(transaction, course);
+      const businessSeats = await transaction.get(
+        getEnrollmentCollection(businessId).where("courseId", "==", courseId).select(),
+      );
+      const now = new Date();
+      assertCanEnroll({ course, staff, businessSeatCount: businessSeats.size, now });
 
       transaction.create(
         enrollmentReference,

@@ -2,6 +2,7 @@ import { toRecord } from "../../../domain/record.js";
 import { courseIdSchema } from "../../../domain/training/course.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
+import { readParticipantName } from "./readParticipantName.js";
 import { getCourseReference, queryCourseEnrollments } from "./references.js";
 
 /** Returns a course's enrollments, from every business, to its organizer. */
@@ -12,10 +13,22 @@ export const getCourseRoster = defineOperation(
     assertOwnCourse(toRecord(await getCourseReference(courseId).get()), organizer);
 
     const enrollments = await queryCourseEnrollments(courseId)
-      .select("businessId", "businessName", "staffId", "staffName", "status", "certificateNo")
+      .select(
+        "businessId",
+        "businessName",
+        "staffId",
+        "staffName",
+        "status",
+        "certificateNo",
+        "isCourseCancelled",
+      )
       .get();
-    return enrollments.docs
-      .map(toRecord)
-      .sort((first, second) => first.staffName.localeCompare(second.staffName, "id"));
+    const roster = await Promise.all(
+      enrollments.docs.map(toRecord).map(async (enrollment) => ({
+        ...enrollment,
+        staffName: await readParticipantName(enrollment),
+      })),
+    );
+    return roster.sort((first, second) => first.staffName.localeCompare(second.staffName, "id"));
   },
 );

@@ -1,4 +1,7 @@
+export { cancelCourse } from "./cancelCourse.js";
+export { correctCertificateName } from "./correctCertificateName.js";
 export { deleteCourse } from "./deleteCourse.js";
+export { dismissCourseNotice } from "./dismissCourseNotice.js";
 export { enrollStaff } from "./enrollStaff.js";
 export { getCourseRoster } from "./getCourseRoster.js";
 export { recordCourseResult } from "./recordCourseResult.js";

@@ -3,6 +3,7 @@ import { DomainError } from "../../../domain/DomainError.js";
 import { emailSchema, nameSchema, parseInput } from "../../../domain/fieldSchemas.js";
 import { toRecord } from "../../../domain/record.js";
 import { app, firestore } from "../shared/firebase.js";
+import { cancelOrganizerCourses } from "./cancellations.js";
 
 const organizerCollection = firestore.collection("organizers");
 
@@ -18,7 +19,9 @@ export async function grantOrganizerRole(email, name) {
 }
 
 export async function revokeOrganizerRole(email) {
-  await (await findOrganizerReference(email)).delete();
+  const reference = await findOrganizerReference(email);
+  await reference.delete();
+  await cancelOrganizerCourses(reference.id);
 }
 
 export async function requireOrganizer(userId) {

@@ -1,6 +1,6 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { toRecord } from "../../../domain/record.js";
-import { canRecordResults } from "../../../domain/training/course.js";
+import { assertNotCancelled, hasCourseStarted } from "../../../domain/training/course.js";
 import {
   courseResultSchema,
   formatCertificateNumber,
@@ -8,6 +8,7 @@ import {
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
+import { readParticipantName } from "./readParticipantName.js";
 import { getCourseReference, getEnrollmentReference } from "./references.js";
 
 async function issueCertificateNumber(transaction, course) {
@@ -22,8 +23,12 @@ function assertCanRecordResult(course, enrollment) {
   if (!enrollment) {
     throw new DomainError("enrollment/missing", `staffId is not enrolled in course ${course.id}`);
   }
-  if (!canRecordResults(course, new Date())) {
-    throw new DomainError("course/not-started", `course ${course.id} has date ${course.date}`);
+  assertNotCancelled(course);
+  if (!hasCourseStarted(course, new Date())) {
+    throw new DomainError(
+      "course/not-started",
+      `course ${course.id} has startsAt ${course.startsAt.toISOString()}`,
+    );
   }
   if (enrollment.certificateNo) {
     throw new DomainError(
@@ -48,9 +53,10 @@ export const recordCourseResult = defineOperation(
       if (enrollment?.status === status) return;
       assertCanRecordResult(course, enrollment);
 
+      const staffName = await readParticipantName(enrollment);
       const certificateNo =
         status === "passed" ? await issueCertificateNumber(transaction, course) : null;
-      transaction.update(enrollmentReference, { status, certificateNo });
+      transaction.update(enrollmentReference, { status, certificateNo, staffName });
       transaction.update(courseReference, { hasResults: true });
     });
   },

@@ -5,10 +5,12 @@ export function getCourseReference(courseId) {
   return firestore.doc(`courses/${courseId}`);
 }
 
+export function getEnrollmentCollection(businessId) {
+  return getBusinessReference(businessId).collection("enrollments");
+}
+
 export function getEnrollmentReference({ businessId, courseId, staffId }) {
-  return getBusinessReference(businessId)
-    .collection("enrollments")
-    .doc(getEnrollmentId(courseId, staffId));
+  return getEnrollmentCollection(businessId).doc(getEnrollmentId(courseId, staffId));
 }
 
 export function queryCourseEnrollments(courseId) {

@@ -3,16 +3,20 @@ import { getBusinessDate } from "../../../domain/businessDate.js";
 import { toRecord } from "../../../domain/record.js";
 import {
   assertValidCourseChange,
+  changesSchedule,
   courseIdSchema,
   courseSchema,
 } from "../../../domain/training/course.js";
-import { createEnrollmentCourseFields } from "../../../domain/training/enrollment.js";
+import {
+  createEnrollmentCourseFields,
+  UNREAD_NOTICE_FIELDS,
+} from "../../../domain/training/enrollment.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { assertOwnCourse, requireOrganizer } from "./organizers.js";
 import { getCourseReference, queryCourseEnrollments } from "./references.js";
 
-/** Publishes the course `courseId`, or updates it and its enrollments when it exists. */
+/** Publishes the course `courseId`, or updates and reinstates it, with its enrollments. */
 export const saveCourse = defineOperation(
   { schema: courseSchema.extend(courseIdSchema.shape) },
   async ({ courseId, ...input }, { userId }) => {
@@ -23,6 +27,7 @@ export const saveCourse = defineOperation(
       date: getBusinessDate(input.startsAt, input.timeZone),
       organizerId: organizer.id,
       organizerName: organizer.name,
+      cancellation: null,
     };
 
     await firestore.runTransaction(async (transaction) => {
@@ -36,9 +41,11 @@ export const saveCourse = defineOperation(
       }
       const enrollments = await transaction.get(queryCourseEnrollments(courseId));
       transaction.update(reference, terms);
-      enrollments.forEach(({ ref }) =>
-        transaction.update(ref, createEnrollmentCourseFields(terms)),
-      );
+      const enrollmentFields = {
+        ...createEnrollmentCourseFields(terms),
+        ...(changesSchedule(savedCourse, terms) && UNREAD_NOTICE_FIELDS),
+      };
+      enrollments.forEach(({ ref }) => transaction.update(ref, enrollmentFields));
     });
   },
 );

@@ -1,9 +1,9 @@
-import { DomainError } from "../../../domain/DomainError.js";
+import { toRecord } from "../../../domain/record.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
-import { enrollmentKeySchema } from "../../../domain/training/enrollment.js";
+import { assertCanWithdraw, enrollmentKeySchema } from "../../../domain/training/enrollment.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
-import { getEnrollmentReference } from "./references.js";
+import { getCourseReference, getEnrollmentReference } from "./references.js";
 import { releaseSeat } from "./seats.js";
 
 export const withdrawStaff = defineOperation(
@@ -12,11 +12,16 @@ export const withdrawStaff = defineOperation(
     const reference = getEnrollmentReference({ ...enrollmentKey, businessId });
 
     return firestore.runTransaction(async (transaction) => {
-      const enrollment = await transaction.get(reference);
+      const [enrollment, course] = await transaction.getAll(
+        reference,
+        getCourseReference(enrollmentKey.courseId),
+      );
       if (!enrollment.exists) return;
-      if (enrollment.get("status") !== "registered") {
-        throw new DomainError("enrollment/has-result", `enrollment ${reference.id} has a result`);
-      }
+      assertCanWithdraw({
+        course: toRecord(course),
+        enrollment: toRecord(enrollment),
+        now: new Date(),
+      });
       releaseSeat(transaction, enrollment);
     });
   },

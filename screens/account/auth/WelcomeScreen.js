@@ -10,6 +10,8 @@ import {
   useOnboardingStore,
 } from "../../../hooks/account/useOnboardingStore.js";
 import { useUserRecord } from "../../../hooks/account/useSessionRecords.js";
+import { useOwnCertificates } from "../../../hooks/training/useEnrollments.js";
+import OwnCertificatesRow from "../../training/certificate/OwnCertificatesRow.js";
 import AccountLinks from "../AccountLinks.js";
 import BrandHeader from "./BrandHeader.js";
 
@@ -18,6 +20,7 @@ export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const nextRouteName = useOnboardingStore((state) => state.nextRouteName);
   const businessName = useUserRecord().data?.deletedBusinessName;
+  const hasCertificates = useOwnCertificates().data?.length > 0;
 
   useEffect(() => {
     if (!nextRouteName) return;
@@ -52,6 +55,11 @@ export default function WelcomeScreen({ navigation }) {
           onPress={() => navigation.navigate("JoinBusiness")}
         />
       </ListCard>
+      {hasCertificates && (
+        <ListCard>
+          <OwnCertificatesRow iconSize={56} />
+        </ListCard>
+      )}
       <AccountLinks />
     </ScreenContainer>
   );

@@ -12,9 +12,9 @@ import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 import { useCart } from "../../../hooks/marketplace/useCart.js";
 import { useOpenPaymentPage } from "../../../hooks/marketplace/useCheckouts.js";
 import { useRecoverableMutation } from "../../../hooks/saves/useRecoverableMutation.js";
+import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
-import { showToast } from "../../../hooks/useToastStore.js";
 import PurchaseRow from "../PurchaseRow.js";
 
 function toFormValues(lastShipping, { staff, activeBranch }) {
@@ -31,6 +31,7 @@ export default function CheckoutForm({
   const navigation = useNavigation();
   const { removeLines } = useCart();
   const openPaymentPage = useOpenPaymentPage();
+  const showErrorToast = useErrorToast();
   const form = useSchemaForm(shippingSchema, toFormValues(lastShipping, useSession()));
   const mutation = useRecoverableMutation(createCheckout, {
     describeInput: () => ({ subject: sellerName, amountIdr: totalIdr }),
@@ -50,7 +51,7 @@ export default function CheckoutForm({
     // A recovered checkout has no result. Its detail screen opens the payment page.
     if (!result) return;
     if (result.paymentUrl) openPaymentPage(checkoutId, result.paymentUrl);
-    else showToast(t("checkouts.pageUnavailable"), "danger");
+    else showErrorToast(result.pageError);
   }
 
   return (

@@ -7,6 +7,7 @@ import Divider from "../../../components/Divider.js";
 import Row from "../../../components/Row.js";
 import StatusBadge from "../../../components/StatusBadge.js";
 import Text from "../../../components/Text.js";
+import { getCheckoutStage } from "../../../domain/marketplace/fulfillment.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import ProductThumbnail from "../ProductThumbnail.js";
@@ -16,7 +17,8 @@ export default function CheckoutCard({ checkout, party }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { id, title, purchaseCount, status, flag } = checkout;
+  const { id, title, purchaseCount, flag } = checkout;
+  const stage = getCheckoutStage(checkout);
   const otherPartyName = party === "buyer" ? checkout.sellerName : checkout.buyerName;
 
   return (
@@ -40,10 +42,7 @@ export default function CheckoutCard({ checkout, party }) {
       <Divider />
       <Row>
         <Row wrap gap={6} style={styles.badges}>
-          <StatusBadge
-            tone={STATUS_STYLES[status].tone}
-            label={t(`checkouts.statuses.${status}`)}
-          />
+          <StatusBadge tone={STATUS_STYLES[stage].tone} label={t(`checkouts.statuses.${stage}`)} />
           {flag && (
             <StatusBadge
               tone={checkout.hasOpenFlag ? "warning" : "neutral"}

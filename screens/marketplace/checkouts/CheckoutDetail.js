@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import CachedNotice from "../../../components/CachedNotice.js";
+import Column from "../../../components/Column.js";
 import ListCard from "../../../components/ListCard.js";
 import QueryView from "../../../components/QueryView.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
@@ -10,8 +11,10 @@ import PurchaseRow from "../PurchaseRow.js";
 import CheckoutHero from "./CheckoutHero.js";
 import CheckoutStatusBanner from "./CheckoutStatusBanner.js";
 import FulfillmentActions from "./FulfillmentActions.js";
+import FulfillmentCard from "./FulfillmentCard.js";
 import PendingPaymentActions from "./PendingPaymentActions.js";
 import ShippingSection from "./ShippingSection.js";
+import StockPurchaseBanner from "./StockPurchaseBanner.js";
 
 export default function CheckoutDetail({ checkout, cachedAt }) {
   const { t } = useTranslation();
@@ -22,7 +25,14 @@ export default function CheckoutDetail({ checkout, cachedAt }) {
     const badge = purchase.flag && (
       <StatusBadge tone="warning" label={t(`checkouts.flags.${purchase.flag}.label`)} />
     );
-    return <PurchaseRow key={purchase.id} purchase={purchase} badge={badge} />;
+    return (
+      <Column key={purchase.id}>
+        <PurchaseRow purchase={purchase} badge={badge} />
+        {party === "buyer" && checkout.receivedAt && (
+          <StockPurchaseBanner purchase={purchase} sellerName={checkout.sellerName} />
+        )}
+      </Column>
+    );
   }
 
   return (
@@ -42,6 +52,7 @@ export default function CheckoutDetail({ checkout, cachedAt }) {
       <QueryView result={purchases} skeletonHeights={[84]}>
         {(records) => <ListCard>{records.map(renderPurchase)}</ListCard>}
       </QueryView>
+      {checkout.status === "paid" && <FulfillmentCard checkout={checkout} />}
       <ShippingSection shipping={checkout.shipping} />
     </ScreenContainer>
   );

@@ -5,6 +5,7 @@ import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
 import StatusBadge from "../../../components/StatusBadge.js";
 import Text from "../../../components/Text.js";
+import { getCheckoutStage } from "../../../domain/marketplace/fulfillment.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSharing } from "../../../hooks/useSharing.js";
@@ -14,7 +15,8 @@ export default function CheckoutHero({ checkout, party }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { copyText } = useSharing();
-  const { status, buyerName, sellerName, gatewayOrderId } = checkout;
+  const { buyerName, sellerName, gatewayOrderId } = checkout;
+  const stage = getCheckoutStage(checkout);
 
   return (
     <HeroCard>
@@ -27,7 +29,7 @@ export default function CheckoutHero({ checkout, party }) {
             {formatDate(checkout.createdAt, "dateTime")}
           </Text>
         </Column>
-        <StatusBadge tone={STATUS_STYLES[status].tone} label={t(`checkouts.statuses.${status}`)} />
+        <StatusBadge tone={STATUS_STYLES[stage].tone} label={t(`checkouts.statuses.${stage}`)} />
       </Row>
       <Row align="flex-end">
         <Column fill>

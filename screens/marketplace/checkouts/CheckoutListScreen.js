@@ -8,7 +8,10 @@ import SegmentedControl from "../../../components/SegmentedControl.js";
 import { useCheckouts } from "../../../hooks/marketplace/useCheckouts.js";
 import CheckoutCard from "./CheckoutCard.js";
 
-const PARTY_FILTERS = { buyer: ["all", "pending", "paid"], seller: ["all", "paid", "flagged"] };
+const PARTY_FILTERS = {
+  buyer: ["all", "pending", "paid"],
+  seller: ["all", "unshipped", "flagged"],
+};
 
 /** Purchase history for the `party` "buyer", and the sales list for "seller". */
 export default function CheckoutListScreen({ navigation, route }) {

@@ -1,16 +1,17 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
+import { getCheckoutStage } from "../../../domain/marketplace/fulfillment.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { STATUS_STYLES } from "./statusStyles.js";
 
-/** Says what the checkout's flag or status means for `party`. */
+/** Says what the checkout's flag or stage means for `party`. */
 export default function CheckoutStatusBanner({ checkout, party }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { status, flag, hasOpenFlag, payment } = checkout;
+  const { flag, hasOpenFlag, payment } = checkout;
+  const stage = getCheckoutStage(checkout);
   const values = {
     deadline: formatDate(checkout.expiresAt, "dayMonthTime"),
-    paidAt: payment && formatDate(payment.recordedAt, "dayMonthTime"),
     amountIdr: payment?.amountIdr,
   };
 
@@ -26,9 +27,9 @@ export default function CheckoutStatusBanner({ checkout, party }) {
   }
   return (
     <Banner
-      {...STATUS_STYLES[status]}
-      title={t(`checkouts.statusTitles.${status}`)}
-      message={t(`checkouts.${party}.statusHints.${status}`, values)}
+      {...STATUS_STYLES[stage]}
+      title={t(`checkouts.statusTitles.${stage}`)}
+      message={t(`checkouts.${party}.statusHints.${stage}`, values)}
     />
   );
 }

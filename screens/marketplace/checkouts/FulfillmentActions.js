@@ -5,6 +5,8 @@ import { resolveCheckoutFlag } from "../../../data/marketplace/checkouts.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSharing } from "../../../hooks/useSharing.js";
+import ReceivedButton from "./ReceivedButton.js";
+import ShipmentButton from "./ShipmentButton.js";
 
 export default function FulfillmentActions({ checkout, party }) {
   const { t } = useTranslation();
@@ -12,6 +14,8 @@ export default function FulfillmentActions({ checkout, party }) {
   const mutation = useMutation(resolveCheckoutFlag, { onError: useErrorToast() });
   const { id, title, gatewayOrderId, sellerPhone, shipping } = checkout;
   const canResolveFlag = party === "seller" && checkout.hasOpenFlag;
+  const isPaid = checkout.status === "paid";
+  const StageButton = party === "seller" ? ShipmentButton : ReceivedButton;
 
   function contactOtherParty() {
     openWhatsApp({
@@ -22,7 +26,10 @@ export default function FulfillmentActions({ checkout, party }) {
 
   return (
     <>
+      {isPaid && <StageButton checkout={checkout} />}
       <Button
+        variant="tonal"
+        size="small"
         icon="logo-whatsapp"
         label={t(`checkouts.${party}.contact`)}
         onPress={contactOtherParty}

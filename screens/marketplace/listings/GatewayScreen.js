@@ -14,9 +14,23 @@ import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 
+function ConnectionBadge() {
+  const { t } = useTranslation();
+  const { gateway, isGatewayKeyRejected } = useSession().business;
+
+  if (!gateway) return <StatusBadge tone="inverse" label={t("gateway.notConnected")} />;
+  if (isGatewayKeyRejected) return <StatusBadge tone="danger" label={t("gateway.rejected")} />;
+  return <StatusBadge tone="success" icon="checkmark-circle" label={t("gateway.connected")} />;
+}
+
 export default function GatewayScreen({ navigation }) {
   const { t } = useTranslation();
-  const { gateway, gatewayMode = "production", sellerPhone } = useSession().business;
+  const {
+    gateway,
+    gatewayMode = "production",
+    sellerPhone,
+    isGatewayKeyRejected,
+  } = useSession().business;
   const form = useSchemaForm(gatewayConnectionSchema, {
     gateway: "midtrans",
     mode: gatewayMode,
@@ -41,14 +55,18 @@ export default function GatewayScreen({ navigation }) {
           <Text variant="title" tone="inverse">
             {t("gateway.names.midtrans")}
           </Text>
-          {gateway ? (
-            <StatusBadge tone="success" icon="checkmark-circle" label={t("gateway.connected")} />
-          ) : (
-            <StatusBadge tone="inverse" label={t("gateway.notConnected")} />
-          )}
+          <ConnectionBadge />
         </Row>
         <Text tone="inverse">{t("gateway.intro")}</Text>
       </HeroCard>
+      {isGatewayKeyRejected && (
+        <Banner
+          tone="danger"
+          icon="key-outline"
+          title={t("gateway.rejectedTitle")}
+          message={t("gateway.rejectedHint")}
+        />
+      )}
       <FormField
         form={form}
         name="mode"
@@ -61,7 +79,9 @@ export default function GatewayScreen({ navigation }) {
         name="serverKey"
         icon="key-outline"
         label={t("gateway.serverKey")}
-        hint={t("gateway.serverKeyHint")}
+        hint={
+          gateway && !isGatewayKeyRejected ? t("gateway.savedKeyHint") : t("gateway.serverKeyHint")
+        }
         secureTextEntry
         autoCapitalize="none"
         autoComplete="off"

@@ -23,13 +23,21 @@ export default function ListingForm({ title, product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const newProductId = useDocumentId();
-  const [initialStock] = useState(product?.stock);
+  const [expectedStock, setExpectedStock] = useState(product?.stock ?? null);
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm(productSchema, toFormValues(product ?? BLANK_PRODUCT));
   const mutation = useMutation(saveProduct, {
     successMessage: t("listings.saved"),
     onSuccess: () => navigation.goBack(),
+    onError: adoptChangedStock,
   });
+
+  // The error tells the seller the new stock. A stock that they typed stays in the field.
+  function adoptChangedStock({ code, details }, input) {
+    if (code !== "product/stock-changed") return;
+    if (input.stock === input.expectedStock) form.setValue("stock", details.stock);
+    setExpectedStock(details.stock);
+  }
 
   function discardForm() {
     setIsDeleting(false);
@@ -44,7 +52,7 @@ export default function ListingForm({ title, product }) {
       mutation={mutation}
       submitLabel={t("listings.save")}
       onSubmit={(terms) =>
-        mutation.run({ productId: product?.id ?? newProductId, initialStock, ...terms })
+        mutation.run({ productId: product?.id ?? newProductId, expectedStock, ...terms })
       }
       headerActions={
         product && (

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
 import FormScreen from "../../../components/FormScreen.js";
 import IconButton from "../../../components/IconButton.js";
+import RupiahField from "../../../components/RupiahField.js";
 import { saveCourse } from "../../../data/training/courses.js";
 import { toZonedMoment } from "../../../domain/businessDate.js";
+import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 import { courseSchema } from "../../../domain/training/course.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useMutation } from "../../../hooks/useMutation.js";
@@ -26,8 +29,20 @@ function createBlankValues(timeZone) {
     instructorName: "",
     location: "",
     seats: "",
+    seatsPerBusiness: "",
+    feeIdr: "",
+    contactPhone: "",
     startsAt,
     timeZone,
+  };
+}
+
+function toFormValues(course) {
+  return {
+    ...course,
+    seatsPerBusiness: course.seatsPerBusiness ?? "",
+    feeIdr: course.feeIdr ?? "",
+    contactPhone: course.contactPhone ? formatPhoneNumber(course.contactPhone) : "",
   };
 }
 
@@ -37,7 +52,10 @@ export default function CourseForm({ title, course }) {
   const { activeBranch } = useSession();
   const newCourseId = useDocumentId();
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useSchemaForm(courseSchema, course ?? createBlankValues(activeBranch.timeZone));
+  const form = useSchemaForm(
+    courseSchema,
+    course ? toFormValues(course) : createBlankValues(activeBranch.timeZone),
+  );
   const mutation = useMutation(saveCourse, {
     successMessage: t("organizer.saved"),
     onSuccess: () => navigation.goBack(),
@@ -66,6 +84,8 @@ export default function CourseForm({ title, course }) {
         )
       }
     >
+      {course?.cancellation && <Banner tone="warning" message={t("organizer.reinstateHint")} />}
+      {course?.enrolledCount > 0 && <Banner message={t("organizer.moveHint")} />}
       <FormField form={form} name="title" label={t("organizer.courseTitle")} />
       <CourseScheduleFields form={form} />
       <FormField form={form} name="location" label={t("courses.location")} multiline />
@@ -83,6 +103,29 @@ export default function CourseForm({ title, course }) {
         icon="people-outline"
         label={t("organizer.seats")}
         keyboardType="number-pad"
+      />
+      <FormField
+        form={form}
+        name="seatsPerBusiness"
+        icon="storefront-outline"
+        label={t("organizer.seatsPerBusiness")}
+        hint={t("organizer.seatsPerBusinessHint")}
+        keyboardType="number-pad"
+      />
+      <FormField
+        form={form}
+        name="feeIdr"
+        as={RupiahField}
+        label={t("organizer.fee")}
+        hint={t("organizer.feeHint")}
+      />
+      <FormField
+        form={form}
+        name="contactPhone"
+        icon="logo-whatsapp"
+        label={t("organizer.contactPhone")}
+        hint={t("organizer.contactPhoneHint")}
+        keyboardType="phone-pad"
       />
       <FormField form={form} name="description" label={t("courses.description")} multiline />
       {isDeleting && (

@@ -6,31 +6,34 @@ import EmptyState from "../../../components/EmptyState.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import PaginatedList from "../../../components/PaginatedList.js";
-import { canRecordResults } from "../../../domain/training/course.js";
+import { hasCourseStarted } from "../../../domain/training/course.js";
 import { useCourseRoster } from "../../../hooks/training/useCourseRoster.js";
 import { useNow } from "../../../hooks/useNow.js";
 import CourseHero from "../CourseHero.js";
 import EnrollmentStatusBadge from "../EnrollmentStatusBadge.js";
+import CertificateNameSheet from "./CertificateNameSheet.js";
 import CourseResultSheet from "./CourseResultSheet.js";
 
 export default function CourseRoster({ course }) {
   const { t } = useTranslation();
   const roster = useCourseRoster(course);
-  const areResultsOpen = canRecordResults(course, useNow());
+  const areResultsOpen = hasCourseStarted(course, useNow()) && !course.cancellation;
   const [selectedEnrollment, setSelectedEnrollment] = useState(null);
   const hint = areResultsOpen ? t("organizer.resultsOpen") : t("organizer.resultsClosed");
+  const EnrollmentSheet = selectedEnrollment?.certificateNo
+    ? CertificateNameSheet
+    : CourseResultSheet;
 
   function renderEnrollment({ item: enrollment }) {
-    const { staffName, businessName, status, certificateNo } = enrollment;
-    const canRecordResult = areResultsOpen && status !== "passed";
+    const { staffName, businessName, certificateNo } = enrollment;
     return (
       <ListCard>
         <ListRow
           leading={<Avatar name={staffName} />}
           title={staffName}
           subtitle={certificateNo ? `${businessName}\n${certificateNo}` : businessName}
-          trailing={<EnrollmentStatusBadge status={status} />}
-          onPress={canRecordResult ? () => setSelectedEnrollment(enrollment) : null}
+          trailing={<EnrollmentStatusBadge enrollment={enrollment} />}
+          onPress={areResultsOpen ? () => setSelectedEnrollment(enrollment) : null}
         />
       </ListCard>
     );
@@ -43,7 +46,14 @@ export default function CourseRoster({ course }) {
         header={
           <>
             <CourseHero course={course} />
-            {course.enrolledCount > 0 && <Banner message={hint} />}
+            {course.cancellation && (
+              <Banner
+                tone="danger"
+                title={t("courseNotices.cancelled")}
+                message={t("organizer.cancelledHint")}
+              />
+            )}
+            {!course.cancellation && course.enrolledCount > 0 && <Banner message={hint} />}
           </>
         }
         emptyState={
@@ -56,7 +66,7 @@ export default function CourseRoster({ course }) {
         renderItem={renderEnrollment}
       />
       {selectedEnrollment && (
-        <CourseResultSheet
+        <EnrollmentSheet
           courseId={course.id}
           enrollment={selectedEnrollment}
           onSaved={roster.retry}

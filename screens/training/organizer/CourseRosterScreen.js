@@ -3,6 +3,7 @@ import IconButton from "../../../components/IconButton.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { useCourse } from "../../../hooks/training/useCourses.js";
+import CancelCourseButton from "./CancelCourseButton.js";
 import CourseRoster from "./CourseRoster.js";
 
 export default function CourseRosterScreen({ navigation, route }) {
@@ -24,6 +25,11 @@ export default function CourseRosterScreen({ navigation, route }) {
           title={t("organizer.roster")}
           isScrollable={false}
           headerActions={!course.hasResults && editButton}
+          footer={
+            course.enrolledCount > 0 &&
+            !course.hasResults &&
+            !course.cancellation && <CancelCourseButton course={course} />
+          }
         >
           <CourseRoster course={course} />
         </ScreenContainer>

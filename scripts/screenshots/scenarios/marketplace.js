@@ -104,6 +104,45 @@ export const scenarios = [
     },
   },
   {
+    name: "fulfillment",
+    login: "owner",
+    async run({ openRoute, press, fill, capture, waitForText }) {
+      await openRoute("Marketplace");
+      await capture("sales-to-ship");
+      await openRoute("CheckoutDetail", { checkoutId: "sale-paid" });
+      await press("Tandai dikirim");
+      await fill("Kurir", "JNE");
+      await fill("Nomor resi", "JT0000519204");
+      await capture("shipment-form");
+      await press("Simpan pengiriman");
+      await waitForText("Barang dalam perjalanan");
+      await capture("sale-shipped");
+      await press("Kembali");
+      await openRoute("CheckoutDetail", { checkoutId: "purchase-paid" });
+      await press("Barang sudah diterima");
+      await waitForText("Barang sudah sampai");
+      await capture("purchase-received");
+    },
+  },
+  {
+    name: "moderation",
+    login: "member",
+    async run({ openRoute, press, capture, waitForText }) {
+      await openRoute("ProductDetail", { productId: "basket" });
+      await capture("product-seller");
+      await press("Menu barang");
+      await press("Laporkan barang");
+      await capture("report");
+      await press("Tutup");
+      await press("Menu barang");
+      await press("Sembunyikan penjual");
+      await press("Sembunyikan");
+      await waitForText("Melati Laundry disembunyikan");
+      await openRoute("HiddenSellerList");
+      await capture("hidden-sellers");
+    },
+  },
+  {
     name: "sell",
     login: "owner",
     async run({ openRoute, press, fill, capture, waitForText }) {
@@ -122,7 +161,7 @@ export const scenarios = [
       await fill("Server Key", "Mid-server-unknown");
       await press("Perbarui akun");
       await waitForText("Server Key tidak dikenali");
-      await capture("gateway-refused");
+      await capture("gateway-rejected");
     },
   },
   {

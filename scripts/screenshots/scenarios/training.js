@@ -35,6 +35,19 @@ export const scenarios = [
     },
   },
   {
+    name: "notice",
+    login: "operator",
+    async run({ openRoute, press, capture }) {
+      await openRoute("CourseList");
+      await capture("notice");
+      await press("Pelatihan dibatalkan");
+      await capture("course-cancelled");
+      await press("Kembali");
+      await press("Sertifikat saya");
+      await capture("own-certificates");
+    },
+  },
+  {
     name: "organize",
     login: "organizer",
     async run({ openRoute, press, capture }) {
@@ -56,6 +69,9 @@ export const scenarios = [
       await press("Kembali");
       await press("Penanganan noda dan kain halus");
       await capture("roster");
+      await press("Joko Susilo");
+      await capture("certificate-name");
+      await press("Tutup");
       await press("Kembali");
       await press("Cuci sepatu dan tas");
       await capture("roster-empty");

@@ -1,7 +1,13 @@
-import { expectText, fill, press } from "../../support/app.js";
+import { deleteAccount } from "../../../data/account/auth.js";
+import { getCourseRoster } from "../../../data/training/courses.js";
+import { enrollStaff, recordCourseResult } from "../../../data/training/enrollments.js";
+import { expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
+import { TEST_PASSWORD } from "../../support/clients.js";
+import { readDocument } from "../../support/database.js";
 import { openScreen } from "../../support/openScreen.js";
 import { createOrganizer, moveCourseToPast, publishCourse } from "../../support/training.js";
+import { waitUntil } from "../../support/waitUntil.js";
 
 async function enrollThroughApp(owner, courseId, staffName) {
   await openScreen(owner, "CourseDetail", { courseId });
@@ -72,8 +78,55 @@ test("an organizer publishes a course in another time zone", async () => {
   await fill("Tempat", "Denpasar");
   await fill("Instruktur", "Maya");
   await fill("Jumlah kursi", "12");
+  await fill("Biaya per orang", "250000");
+  await fill("WhatsApp penyelenggara", "0812 0000 0904");
   await press("Terbitkan pelatihan");
 
+  await expectText("Rp250.000 per orang");
   await expectText("Sisa 12 kursi");
   await expectText("09.00 WITA · Akademi Binatu");
+});
+
+test("an enrolled business reads why a course was called off, and dismisses the notice", async () => {
+  const [organizer, business] = await Promise.all([createOrganizer(), createTestBusiness()]);
+  const courseId = await publishCourse(organizer);
+  await enrollStaff(business.owner, { courseId, staffId: business.owner.userId });
+  await openScreen(organizer, "CourseRoster", { courseId });
+  await press("Batalkan pelatihan");
+  await fill("Alasan", "Gedung kebanjiran");
+  await press("Batalkan dan beri tahu");
+  await expectText("Peserta diberi tahu di aplikasi");
+
+  await openScreen(business.owner, "CourseList");
+  await press("Pelatihan dibatalkan");
+  await expectText("Gedung kebanjiran");
+  await expectText("0812-0000-0904");
+  await press("Mengerti");
+
+  await waitUntil(async () =>
+    expect(await business.list("enrollments")).toMatchObject([{ hasOwnerNotice: false }]),
+  );
+});
+
+test("a certificate outlasts the business, for its holder and on the roster", async () => {
+  const [organizer, business] = await Promise.all([createOrganizer(), createTestBusiness()]);
+  const operator = await business.addStaff("operator");
+  const courseId = await publishCourse(organizer);
+  const enrollmentKey = { courseId, businessId: business.id, staffId: operator.userId };
+  await enrollStaff(business.owner, enrollmentKey);
+  await moveCourseToPast(courseId);
+  await recordCourseResult(organizer, { ...enrollmentKey, status: "passed" });
+  await deleteAccount(business.owner, { password: TEST_PASSWORD, businessName: "Melati Laundry" });
+  await waitUntil(async () =>
+    expect(await readDocument(`businessDeletions/${business.id}`)).toBeNull(),
+  );
+
+  await renderApp({ ...operator, businessId: undefined, staff: undefined });
+  await press("Sertifikat saya");
+  await press("Teknik setrika uap");
+
+  await expectText("Sertifikat Kompetensi");
+  expect(await getCourseRoster(organizer, courseId)).toMatchObject([
+    { staffName: "Joko", status: "passed" },
+  ]);
 });

@@ -9,6 +9,7 @@ import { toSearchToken } from "../../../domain/search.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
 import { readCollection, readDocument, seedDocuments } from "../../support/database.js";
+import { expectRejection } from "../../support/errors.js";
 import { addProduct, createTestPhoto, DETERGENT } from "../../support/marketplace.js";
 
 let seller;
@@ -44,16 +45,61 @@ test("a seller's list omits other sellers' products", async () => {
   expect(await listIds(queryOwnProducts(otherSeller.owner))).toEqual([productId]);
 });
 
-test.each([
-  [5, 3],
-  [20, 20],
-])("saving stock %i in a form opened before a sale gives %i", async (stock, expectedStock) => {
-  const productId = await addProduct(seller, { stock: 5 });
-  await seedDocuments({ [`products/${productId}`]: { stock: 3 } });
+test.each([12, 20])("rejects stock %i from a form that was opened before a sale", async (stock) => {
+  const productId = await addProduct(seller, { stock: 10 });
 
-  await saveProduct(seller.owner, { ...DETERGENT, productId, initialStock: 5, stock });
+  const save = saveProduct(seller.owner, { ...DETERGENT, productId, expectedStock: 12, stock });
 
-  expect((await readDocument(`products/${productId}`)).stock).toBe(expectedStock);
+  await expectRejection(save, "product/stock-changed");
+});
+
+test("a retried change of stock succeeds", async () => {
+  const input = { ...DETERGENT, productId: await addProduct(seller), expectedStock: 5, stock: 20 };
+
+  await saveProduct(seller.owner, input);
+  await saveProduct(seller.owner, input);
+
+  expect((await readDocument(`products/${input.productId}`)).stock).toBe(20);
+});
+
+test("an edit does not restore a removed listing", async () => {
+  await expectRejection(addProduct(seller, { expectedStock: 5 }), "product/missing");
+});
+
+test("another seller can neither edit nor delete a product", async () => {
+  const { owner } = await createTestBusiness({ gateway: "midtrans" });
+  const productId = await addProduct(seller);
+
+  await expectRejection(saveProduct(owner, { ...DETERGENT, productId }), "access/denied");
+  await expectRejection(deleteProduct(owner, productId), "access/denied");
+});
+
+test("a business lists its 100th product, but not a 101st", async () => {
+  const business = await createTestBusiness({ gateway: "midtrans" });
+  const entries = Array.from({ length: 99 }, () => [
+    `products/${createId()}`,
+    { sellerBusinessId: business.id },
+  ]);
+  await seedDocuments(Object.fromEntries(entries));
+
+  await addProduct(business);
+
+  await expectRejection(addProduct(business), "product/limit");
+});
+
+test("a new photo keeps the thumbnail that an earlier purchase shows", async () => {
+  const productId = await addProduct(seller, { photo: { ...createTestPhoto(), id: "old" } });
+  await seedDocuments({
+    [`purchases/${createId()}`]: { photoPath: `products/${productId}/photos/old` },
+  });
+
+  await saveProduct(seller.owner, {
+    ...DETERGENT,
+    productId,
+    photo: { ...createTestPhoto(), id: "new" },
+  });
+
+  expect(await listImageIds(productId)).toEqual(["new", "new", "old"]);
 });
 
 test("a retried photo replacement leaves only the new photo", async () => {

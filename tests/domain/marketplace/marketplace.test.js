@@ -23,7 +23,7 @@ describe("typed input", () => {
     expect(parseInput(productSchema.shape.stock, text)).toBe(expected);
   });
 
-  test.each(["-1", "2,5", "2.5", "100000", "banyak"])("stock %j is refused", (text) => {
+  test.each(["-1", "2,5", "2.5", "100000", "banyak"])("stock %j is rejected", (text) => {
     expect(getErrorCode(() => parseInput(productSchema.shape.stock, text))).toBe(
       "product/invalid-stock",
     );
@@ -35,7 +35,7 @@ describe("typed input", () => {
     expect(parseInput(serverKey, " \u200BMid-server-Ab_1 2\n")).toBe("Mid-server-Ab_12");
   });
 
-  test("a client key is refused with its own cause", () => {
+  test("a client key is rejected with its own cause", () => {
     const { serverKey } = gatewayConnectionSchema.shape;
 
     expect(getErrorCode(() => parseInput(serverKey, "SB-Mid-client-abc"))).toBe(
@@ -51,7 +51,7 @@ describe("cart", () => {
     expect(setLineQuantity(lines, SOAP, 4).map(({ qty }) => qty)).toEqual([4, 3]);
   });
 
-  test("a 21st product is refused", () => {
+  test("a 21st product is rejected", () => {
     const fullCart = Array.from({ length: 20 }, (_, index) => ({ productId: `product-${index}` }));
 
     expect(getErrorCode(() => setLineQuantity(fullCart, SOAP, 1))).toBe("cart/full");
@@ -77,13 +77,13 @@ describe("checkout", () => {
     ["the buyer's own product", "a", [SOAP], "checkout/own-product"],
     ["products of two sellers", "c", [SOAP, HANGER], "input/invalid"],
     ["a total above the limit", "c", [{ ...SOAP, priceIdr: 600_000_000 }], "rupiah/too-large"],
-  ])("refuses %s", (_, buyerBusinessId, products, code) => {
+  ])("rejects %s", (_, buyerBusinessId, products, code) => {
     const lines = products.map((product) => ({ product, qty: 2 }));
 
     expect(getErrorCode(() => assertCanCheckOut({ lines, buyerBusinessId }))).toBe(code);
   });
 
-  test("refuses a product that appears on two lines", () => {
+  test("rejects a product that appears on two lines", () => {
     const line = { productId: "soap", qty: 5 };
 
     expect(getErrorCode(() => parseInput(checkoutSchema.shape.lines, [line, line]))).toBe(

@@ -1,7 +1,7 @@
 import {
   assertValidCourseChange,
-  canRecordResults,
   hasCourseEnded,
+  hasCourseStarted,
 } from "../../../domain/training/course.js";
 import { assertCanEnroll } from "../../../domain/training/enrollment.js";
 import { i18n } from "../../../locales/index.js";
@@ -19,9 +19,11 @@ test("enrollment closes at the end of the course's day, in its time zone", () =>
   expect(hasCourseEnded(COURSE, new Date("2027-03-14T15:00:00Z"))).toBe(true);
 });
 
-test("results open at the start of the course's day, in its time zone", () => {
-  expect(canRecordResults(COURSE, new Date("2027-03-13T14:59:59Z"))).toBe(false);
-  expect(canRecordResults(COURSE, new Date("2027-03-13T15:00:00Z"))).toBe(true);
+test("a course starts at startsAt, not at the start of its day", () => {
+  const course = { ...COURSE, startsAt: new Date("2027-03-14T00:00:00Z") };
+
+  expect(hasCourseStarted(course, new Date("2027-03-13T23:59:59Z"))).toBe(false);
+  expect(hasCourseStarted(course, new Date("2027-03-14T00:00:00Z"))).toBe(true);
 });
 
 test.each([

@@ -3,6 +3,7 @@ import {
   assertManagesNoCommunity,
   detachBusinessFromCommunities,
 } from "../../../functions/src/community/businessDeletion.js";
+import { createTestBusiness } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
 import {
   createNamedBusiness,
@@ -25,6 +26,16 @@ test("a repeated creation makes the creator member 1 of one community", async ()
   await runCommunityOperation(business.owner, "saveCommunity", input);
 
   expect(await business.list("memberships")).toMatchObject([{ status: "active", memberNumber: 1 }]);
+});
+
+test("an owner whose email is unverified cannot create a community", async () => {
+  const { owner } = await createTestBusiness({ isEmailVerified: false });
+  const input = { ...COMMUNITY_PROFILE, communityId: createId() };
+
+  await expectRejection(
+    runCommunityOperation(owner, "saveCommunity", input),
+    "account/email-unverified",
+  );
 });
 
 describe("joining", () => {

@@ -145,16 +145,17 @@ describe("enrollment", () => {
     await expectRejection(enrollUser(otherOrganizer), "enrollment/inactive-staff");
   });
 
-  test("a course whose organizer lost the role accepts no enrollment", async () => {
+  test("a course whose organizer lost the role is cancelled, and accepts no enrollment", async () => {
     const formerOrganizer = await createOrganizer();
     courseId = await publishCourse(formerOrganizer);
 
     await revokeOrganizerRole(formerOrganizer.email);
 
     await expectRejection(enrollUser(operator), "course/no-organizer");
+    expect((await readDocument(`courses/${courseId}`)).cancellation).toEqual({ reason: null });
   });
 
-  test("a result is refused before the day of the course", async () => {
+  test("a result is rejected before the course starts", async () => {
     await enrollUser(operator);
 
     await expectRejection(recordResult(operator, "passed"), "course/not-started");
@@ -177,7 +178,7 @@ describe("results", () => {
     expect(second.certificateNo).not.toBe(first.certificateNo);
   });
 
-  test("a certificate never changes", async () => {
+  test("a pass is final", async () => {
     await recordResult(operator, "passed");
     const certified = await readEnrollment(operator);
 

@@ -1,7 +1,7 @@
 // The official SDK has no timeout, base URL option or token cancellation, so this uses REST.
 import { randomUUID } from "node:crypto";
 import { DomainError } from "../../../../domain/DomainError.js";
-import { createSnapRequest, hasValidSignature, toReport } from "./messages.js";
+import { createSnapRequest, hasValidSignature, selectReport, toReport } from "./messages.js";
 import {
   apiBaseUrl,
   functionsBaseUrl,
@@ -10,7 +10,9 @@ import {
   timeoutMs,
 } from "./parameters.js";
 
-const NO_TRANSACTION = { state: "none", transactionId: null, amountIdr: null };
+const MAX_QUERIED_ATTEMPT_COUNT = 5;
+// Ended (200, 407), unknown (404), or in a status that cannot be ended (412).
+const END_STATUS_CODES = [200, 404, 407, 412];
 
 function formatBasicAuthorization(serverKey) {
   return `Basic ${Buffer.from(`${serverKey}:`).toString("base64")}`;
@@ -39,17 +41,42 @@ function createResponseError({ statusCode, body }) {
     : new DomainError("gateway/unavailable", message);
 }
 
-function sendOrderRequest(serverKey, method, gatewayOrderId, action) {
-  return sendRequest(method, `${apiBaseUrl.value()}/v2/${gatewayOrderId}/${action}`, {
+/** DANA and BI SNAP transactions answer only to their transaction_id, and not to the order_id. */
+function listTransactionAddresses({ gatewayOrderId, gatewayTransactionIds }) {
+  return [...gatewayTransactionIds.slice(-MAX_QUERIED_ATTEMPT_COUNT), gatewayOrderId].reverse();
+}
+
+function sendTransactionRequest(serverKey, method, address, action) {
+  return sendRequest(method, `${apiBaseUrl.value()}/v2/${address}/${action}`, {
     Authorization: formatBasicAuthorization(serverKey),
   });
 }
 
-async function fetchReport(serverKey, gatewayOrderId) {
-  const response = await sendOrderRequest(serverKey, "GET", gatewayOrderId, "status");
-  if (response.body.transaction_status) return toReport(response.body);
-  if (response.statusCode === 404) return NO_TRANSACTION;
+/** Returns null when no transaction has the order_id or transaction_id `address`. */
+async function fetchTransaction(serverKey, address) {
+  const response = await sendTransactionRequest(serverKey, "GET", address, "status");
+  if (response.body.transaction_status) return response.body;
+  if (response.statusCode === 404) return null;
   throw createResponseError(response);
+}
+
+async function fetchReport(serverKey, checkout) {
+  const transactions = await Promise.all(
+    listTransactionAddresses(checkout).map((address) => fetchTransaction(serverKey, address)),
+  );
+  // A notification's transaction_id is unsigned, so it can belong to another order.
+  const attempts = transactions.filter(
+    (transaction) => transaction?.order_id === checkout.gatewayOrderId,
+  );
+  return selectReport(attempts.map(toReport), checkout);
+}
+
+/** `action` is "cancel" or "expire". */
+async function endTransactions(serverKey, checkout, action) {
+  for (const address of listTransactionAddresses(checkout)) {
+    const response = await sendTransactionRequest(serverKey, "POST", address, action);
+    if (!END_STATUS_CODES.includes(response.statusCode)) throw createResponseError(response);
+  }
 }
 
 async function createPaymentPage(serverKey, checkout, purchases) {
@@ -66,19 +93,22 @@ async function createPaymentPage(serverKey, checkout, purchases) {
   return { token: response.body.token, url: response.body.redirect_url };
 }
 
-async function cancelPayment(serverKey, { gatewayOrderId, paymentPage }) {
+/** Returns false when the payment page stays open, because its transaction is in progress. */
+async function cancelPayment(serverKey, checkout) {
   // A token cannot be cancelled while its transaction is in progress, so the transaction is first.
-  await sendOrderRequest(serverKey, "POST", gatewayOrderId, "cancel");
+  await endTransactions(serverKey, checkout, "cancel");
   // This endpoint is documented with the bare key, not with Basic authentication.
-  await sendRequest(
+  const response = await sendRequest(
     "POST",
-    `${snapBaseUrl.value()}/snap/v1/transactions/${paymentPage.token}/cancel`,
+    `${snapBaseUrl.value()}/snap/v1/transactions/${checkout.paymentPage.token}/cancel`,
     { Authorization: serverKey },
   );
+  if (![200, 400, 404].includes(response.statusCode)) throw createResponseError(response);
+  return !/progress/i.test(String(response.body.error_messages));
 }
 
 /**
- * Returns the operations of one seller's account. Midtrans refuses to cancel or expire a payment
+ * Returns the operations of one seller's account. Midtrans does not cancel or expire a payment
  * that is settled or not started, so only a later `fetchReport` gives the outcome of either.
  */
 export function createMidtransClient({ serverKey, mode }) {
@@ -92,12 +122,11 @@ export function createMidtransClient({ serverKey, mode }) {
   }
   return {
     // An unknown order gives 404 with a valid key, and 401 with any other.
-    verifyKey: () => fetchReport(serverKey, randomUUID()),
-    fetchReport: ({ gatewayOrderId }) => fetchReport(serverKey, gatewayOrderId),
+    verifyKey: () => fetchTransaction(serverKey, randomUUID()),
+    fetchReport: (checkout) => fetchReport(serverKey, checkout),
     createPaymentPage: (checkout, purchases) => createPaymentPage(serverKey, checkout, purchases),
     cancelPayment: (checkout) => cancelPayment(serverKey, checkout),
-    expirePayment: ({ gatewayOrderId }) =>
-      sendOrderRequest(serverKey, "POST", gatewayOrderId, "expire"),
+    expirePayment: (checkout) => endTransactions(serverKey, checkout, "expire"),
     hasValidSignature: (notification) => hasValidSignature(serverKey, notification),
   };
 }

@@ -5,6 +5,7 @@ import { PAYMENT_WINDOW_HOURS } from "../../../../domain/marketplace/checkout.js
 import { PAYMENT_RETURN_URL } from "../../../../domain/marketplace/gateway.js";
 
 const MAX_ITEM_FIELD_LENGTH = 50;
+const NO_TRANSACTION = { state: "none", transactionId: null, amountIdr: null };
 const UNPAID_STATES = {
   deny: "denied",
   failure: "denied",
@@ -39,6 +40,7 @@ export function createSnapRequest(checkout, purchases) {
       start_time: toZonedMoment(checkout.createdAt, "WIB").format("YYYY-MM-DD HH:mm:ss ZZ"),
     },
     page_expiry: duration,
+    credit_card: { secure: true },
     callbacks: { finish: PAYMENT_RETURN_URL },
   };
 }
@@ -59,6 +61,17 @@ export function toReport(transaction) {
     transactionId: transaction.transaction_id,
     amountIdr: Number(transaction.gross_amount),
   };
+}
+
+/** Returns the report that decides `checkout`, among those of its attempts from newest to oldest. */
+export function selectReport(reports, { payment }) {
+  return (
+    reports.find(({ state }) => state === "paid") ??
+    reports.find(({ transactionId }) => transactionId === payment?.transactionId) ??
+    reports.find(({ state }) => state === "pending") ??
+    reports[0] ??
+    NO_TRANSACTION
+  );
 }
 
 /** The signature does not cover `transaction_status`, so a valid one proves no payment. */

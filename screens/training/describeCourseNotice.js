@@ -1,0 +1,6 @@
+export function describeCourseNotice(t, { courseTitle, isCourseCancelled }) {
+  return {
+    title: isCourseCancelled ? t("courseNotices.cancelled") : t("courseNotices.moved"),
+    body: courseTitle,
+  };
+}
