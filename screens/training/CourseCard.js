@@ -7,17 +7,16 @@ import Divider from "../../components/Divider.js";
 import Icon from "../../components/Icon.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
 import { spacing } from "../../theme/index.js";
 import DateTile from "./DateTile.js";
 import { formatCourseFee } from "./formatCourseFee.js";
+import { formatCourseTime } from "./formatCourseTime.js";
 import SeatBadge from "./SeatBadge.js";
 
 /** Opens the route `routeName` with the course's id. */
 export default function CourseCard({ course, routeName }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters(course.timeZone);
 
   return (
     <Card onPress={() => navigation.navigate(routeName, { courseId: course.id })}>
@@ -26,7 +25,7 @@ export default function CourseCard({ course, routeName }) {
         <Column fill gap={2}>
           <Text variant="section">{course.title}</Text>
           <Text variant="caption" tone="secondary">
-            {`${formatDate(course.startsAt, "time")} ${course.timeZone} · ${course.organizerName}`}
+            {`${formatCourseTime(course, i18n.language)} · ${course.organizerName}`}
           </Text>
           <Text variant="label" tone="primary">
             {formatCourseFee(t, course)}

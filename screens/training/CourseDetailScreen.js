@@ -19,9 +19,10 @@ import CourseHero from "./CourseHero.js";
 import CourseNoticeBanner from "./CourseNoticeBanner.js";
 import EnrollStaffButton from "./EnrollStaffButton.js";
 import { formatCourseFee } from "./formatCourseFee.js";
+import { formatCourseTime } from "./formatCourseTime.js";
 
 export default function CourseDetailScreen({ route }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isOwner = useHasRole(OWNER_ROLES);
   const now = useNow();
   const result = useCourse(route.params.courseId);
@@ -44,7 +45,7 @@ export default function CourseDetailScreen({ route }) {
               leading={<IconTile icon="calendar-outline" />}
               title={formatDate(course.startsAt, "weekdayDate")}
               subtitle={t("courses.startsAt", {
-                time: `${formatDate(course.startsAt, "time")} ${course.timeZone}`,
+                time: formatCourseTime(course, i18n.language),
               })}
             />
             <ListRow
