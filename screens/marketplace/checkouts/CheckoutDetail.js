@@ -20,6 +20,8 @@ export default function CheckoutDetail({ checkout, cachedAt }) {
   const { t } = useTranslation();
   const party = useSession().business.id === checkout.buyerBusinessId ? "buyer" : "seller";
   const purchases = useCheckoutPurchases(party, checkout.id);
+  // After receipt it follows the purchases, which then hold the next action.
+  const progress = checkout.status === "paid" && <FulfillmentCard checkout={checkout} />;
 
   function renderPurchase(purchase) {
     const badge = purchase.flag && (
@@ -49,10 +51,11 @@ export default function CheckoutDetail({ checkout, cachedAt }) {
       <CachedNotice cachedAt={cachedAt} />
       <CheckoutHero checkout={checkout} party={party} />
       <CheckoutStatusBanner checkout={checkout} party={party} />
+      {!checkout.receivedAt && progress}
       <QueryView result={purchases} skeletonHeights={[84]}>
         {(records) => <ListCard>{records.map(renderPurchase)}</ListCard>}
       </QueryView>
-      {checkout.status === "paid" && <FulfillmentCard checkout={checkout} />}
+      {checkout.receivedAt && progress}
       <ShippingSection shipping={checkout.shipping} />
     </ScreenContainer>
   );
