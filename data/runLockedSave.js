@@ -15,7 +15,7 @@ export function runLockedSave(client, { lockId, query }, write) {
 
   return runSave(client, { lock: lockReference }, async (transaction) => {
     const snapshot = await getDocsFromServer(query);
-    const result = write(transaction, snapshot.docs.map(toRecord));
+    const result = await write(transaction, snapshot.docs.map(toRecord));
     transaction.set(lockReference, { updatedAt: serverTimestamp() });
     return result;
   });

@@ -1,5 +1,17 @@
-import { limit, orderBy, query, serverTimestamp, where } from "firebase/firestore";
-import { planServiceGroup, planStarterGroups } from "../../domain/services/planServiceGroup.js";
+import {
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  where,
+} from "firebase/firestore";
+import { DomainError } from "../../domain/DomainError.js";
+import {
+  listChangedUnitIds,
+  planServiceGroup,
+  planStarterGroups,
+} from "../../domain/services/planServiceGroup.js";
 import { MAX_SERVICE_COUNT } from "../../domain/services/service.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 import { runLockedSave } from "../runLockedSave.js";
@@ -18,11 +30,37 @@ export function queryServices(client, { archived }) {
   );
 }
 
+/** A package covers only lines of its own unit. A used-up one counts, because it can regain quantity. */
+async function assertNoCoveringPackage(client, serviceIds) {
+  if (serviceIds.length === 0) return;
+  const constraints = [where("serviceIds", "array-contains-any", serviceIds), limit(1)];
+  const queries = [
+    query(getBusinessCollection(client, "packages"), ...constraints),
+    query(
+      getBusinessCollection(client, "customerPackages"),
+      where("voided", "==", false),
+      ...constraints,
+    ),
+  ];
+  const snapshots = await Promise.all(
+    queries.map((packageQuery) => getDocsFromServer(packageQuery)),
+  );
+  const [coveringPackage] = snapshots.flatMap(({ docs }) => docs);
+  if (!coveringPackage) return;
+  throw new DomainError(
+    "service/unit-in-package",
+    `package ${coveringPackage.id} covers one of serviceIds ${serviceIds}`,
+    { name: coveringPackage.get("name") },
+  );
+}
+
 function commitCatalogPlan(client, planServices) {
   const lock = { lockId: "services", query: getBusinessCollection(client, "services") };
 
-  return runLockedSave(client, lock, (transaction, catalog) => {
-    for (const { id, ...fields } of planServices(catalog)) {
+  return runLockedSave(client, lock, async (transaction, catalog) => {
+    const services = planServices(catalog);
+    await assertNoCoveringPackage(client, listChangedUnitIds(catalog, services));
+    for (const { id, ...fields } of services) {
       const reference = getServiceReference(client, id);
       if (catalog.some((service) => service.id === id)) {
         transaction.update(reference, fields);

@@ -63,6 +63,15 @@ export function planServiceGroup(catalog, { groupId, expectedTerms, ...input }) 
   return [...services, ...removedServices];
 }
 
+/** Returns the ids of the stored services to which the planned `services` give another unit. */
+export function listChangedUnitIds(catalog, services) {
+  return services
+    .filter(
+      ({ id, unit }) => unit && catalog.some((saved) => saved.id === id && saved.unit !== unit),
+    )
+    .map(({ id }) => id);
+}
+
 /** Returns the starter services whose group shares no id or name with an active service. */
 export function listMissingStarterServices(catalog) {
   const services = catalog.filter(({ archived }) => !archived);

@@ -1,6 +1,9 @@
 import { savePackage, sellPackage, setPackageArchived } from "../../../data/prepaid/commands.js";
+import { saveServiceGroup } from "../../../data/services/services.js";
+import { getGroupTerms, groupServices } from "../../../domain/services/serviceGroups.js";
+import { KILOAN } from "../../support/business.js";
 import { expectRejection } from "../../support/errors.js";
-import { inCash, PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
+import { DEPOSIT_TERMS, inCash, PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
 
 let shop;
 let owner;
@@ -75,4 +78,34 @@ test("a sold package keeps its terms after an edit and archiving", async () => {
   await shop.saveOrder(6, 0);
 
   expect(await shop.readRemainingQuantities()).toEqual([44]);
+});
+
+describe("a change of a service's unit", () => {
+  function changeUnit() {
+    const terms = getGroupTerms(groupServices([KILOAN])[0]);
+    return saveServiceGroup(owner, { ...terms, groupId: KILOAN.groupId, unit: "m2" });
+  }
+
+  function replaceWithDepositPackage() {
+    return savePackage(owner, { packageId, expectedRevision: 1, terms: DEPOSIT_TERMS });
+  }
+
+  test("is rejected while a catalog package covers the service", async () => {
+    await expectRejection(changeUnit(), "service/unit-in-package");
+  });
+
+  test("is rejected when only a sold package covers the service", async () => {
+    await sellFirstRevision();
+    await replaceWithDepositPackage();
+
+    await expectRejection(changeUnit(), "service/unit-in-package");
+  });
+
+  test("is saved when no package covers the service", async () => {
+    await replaceWithDepositPackage();
+
+    await changeUnit();
+
+    expect(await shop.business.read(`services/${KILOAN.id}`)).toMatchObject({ unit: "m2" });
+  });
 });

@@ -1,7 +1,11 @@
 import { SERVICES } from "../../../dev/demoData/catalog.js";
 import { captureDomainError } from "../../../domain/captureDomainError.js";
 import { applyBranchPrice } from "../../../domain/services/branchPrices.js";
-import { planServiceGroup, planStarterGroups } from "../../../domain/services/planServiceGroup.js";
+import {
+  listChangedUnitIds,
+  planServiceGroup,
+  planStarterGroups,
+} from "../../../domain/services/planServiceGroup.js";
 import {
   getGroupTerms,
   groupServices,
@@ -68,6 +72,14 @@ test("a new base price leaves a branch's price alone, and a blank one follows th
 
   expect(applyBranchPrice(service, "tebet").priceIdr).toBe(8000);
   expect(applyBranchPrice(service, "bekasi").priceIdr).toBe(6500);
+});
+
+test.each([
+  ["a new unit", { unit: "pcs", speeds: [REGULAR, EXPRESS] }, ["kiloan", "ekspres"]],
+  ["a removed speed", { speeds: [REGULAR] }, []],
+  ["a new group", { groupId: "helm", name: "Helm", unit: "pcs" }, []],
+])("listChangedUnitIds for %s", (_, changes, expected) => {
+  expect(listChangedUnitIds(SERVICES, planKiloan(changes))).toEqual(expected);
 });
 
 test.each(["cuci  LIPAT", "Jas Ekspres"])("the taken name %s is rejected", (name) => {
