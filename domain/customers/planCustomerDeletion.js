@@ -30,10 +30,10 @@ function assertNoOrder(order, errorCode) {
 }
 
 /**
- * Erases the contact details and hides the customer. `openOrder` and `refundDueOrder` are any one
- * such order of theirs, or undefined.
+ * Erases the contact details and hides the customer. `openOrder`, `refundDueOrder` and
+ * `driverHeldOrder` are any one such order of theirs, or undefined.
  */
-export function planCustomerDeletion({ customer, openOrder, refundDueOrder }) {
+export function planCustomerDeletion({ customer, openOrder, refundDueOrder, driverHeldOrder }) {
   const { id, balanceIdr, phone } = customer;
   assertNotMerging(customer);
   if (balanceIdr > 0) {
@@ -46,6 +46,7 @@ export function planCustomerDeletion({ customer, openOrder, refundDueOrder }) {
   }
   assertNoOrder(openOrder, "customer/has-open-order");
   assertNoOrder(refundDueOrder, "customer/has-refund-due");
+  assertNoOrder(driverHeldOrder, "customer/has-driver-cash");
 
   return [
     planUpdate(`customers/${id}`, HIDDEN_CUSTOMER_FIELDS),

@@ -22,12 +22,15 @@ export const deleteCustomer = defineOperation(
             .where(...filter)
             .limit(1),
         );
-      const [[openOrder], [refundDueOrder]] = await Promise.all([
+      const [[openOrder], [refundDueOrder], driverHeldOrders] = await Promise.all([
         listOrders("status", "in", OPEN_STATUSES),
         listOrders("refundDueIdr", ">", 0),
+        // Drivers hold cash for few orders at a time, so this query needs no composite index.
+        list("orders", (collection) => collection.where("driverHeldIdr", ">", 0)),
       ]);
+      const driverHeldOrder = driverHeldOrders.find((order) => order.customerId === customerId);
       return {
-        writes: planCustomerDeletion({ customer, openOrder, refundDueOrder }),
+        writes: planCustomerDeletion({ customer, openOrder, refundDueOrder, driverHeldOrder }),
         result: null,
       };
     }),

@@ -17,7 +17,7 @@ export function createSessionFields(staff, openedAt) {
   return createCashSessionFields({ branchId: staff.branchId, staff, openingIdr: 50000, openedAt });
 }
 
-function createCustomer(name) {
+export function createCustomer(name) {
   const profile = { name, phone: null, address: "" };
   return {
     ...createCustomerFields({ businessId: "melati", profile, createdAt: START_DATE }),

@@ -45,6 +45,11 @@ function createMergeInput(context) {
   return { customerId: pickCustomer(context).id, duplicateId: pickCustomer(context).id };
 }
 
+function createDeletionInput(context) {
+  const customers = context.store.listRecords("customers").filter(({ deleted }) => !deleted);
+  return customers.length > 1 && { customerId: pickCustomer(context).id };
+}
+
 /** `[weight, createInput]` for the operations of the prepaid and customers callables. */
 export const CUSTOMER_INPUTS = {
   topUpDeposit: [2, createDepositInput],
@@ -55,4 +60,5 @@ export const CUSTOMER_INPUTS = {
   adjustPackage: [2, createPackageInput],
   extendPackage: [2, createPackageInput],
   mergeCustomers: [1, createMergeInput],
+  deleteCustomer: [3, createDeletionInput],
 };

@@ -1,14 +1,17 @@
 // The steps that call a planner directly. Each returns its writes, or nothing without a record to act on.
 import { calculateExpectedCash } from "../../../domain/cash/cashSession.js";
+import { createRoundFields } from "../../../domain/complaints/complaint.js";
 import { getDeliveryId } from "../../../domain/deliveries/delivery.js";
 import { planHeldCashRevision } from "../../../domain/deliveries/driverCash.js";
+import { planOpeningDebt } from "../../../domain/orders/planOpeningDebt.js";
 import { planOrderRevision } from "../../../domain/orders/planOrderRevision.js";
 import { ROUNDING_MODES, ROUNDING_STEPS_IDR } from "../../../domain/orders/rounding.js";
 import { planPayment } from "../../../domain/payments/planPayment.js";
 import { planExpiry } from "../../../domain/prepaid/planExpiry.js";
+import { createStaffStamp } from "../../../domain/stamp.js";
 import { BUSINESS_PATH, planCreate, planUpdate } from "../../../domain/writes.js";
 import { pickAmount, pickCustomer, pickRecord } from "./choices.js";
-import { createSessionFields } from "./createShop.js";
+import { createCustomer, createSessionFields } from "./createShop.js";
 
 function recordPayment(context) {
   const { random, store, staff, cashSession, saveId } = context;
@@ -27,7 +30,7 @@ function recordPayment(context) {
 
 function receiveTransfer(context) {
   const { store, staff } = context;
-  const order = pickRecord(context, "orders", ({ status }) => status !== "cancelled");
+  const order = pickRecord(context, "orders", ({ status }) => status === "received");
   if (!order) return null;
   const change = { orderId: order.id, fields: { branchId: staff.branchId }, at: new Date() };
   return planOrderRevision({ business: store.getRecord(), staff, order }, change).writes;
@@ -48,6 +51,37 @@ function collectDriverCash(context) {
   return [
     planCreate(getDeliveryPath(order), { ...delivery, heldIdr }),
     ...planHeldCashRevision(records, heldIdr, new Date()).writes,
+  ];
+}
+
+function addCustomer({ saveId }) {
+  return [planCreate(`customers/${saveId}`, createCustomer(saveId))];
+}
+
+function addOpeningDebt(context) {
+  const { store, staff, saveId } = context;
+  const records = {
+    business: store.getRecord(),
+    staff,
+    branch: store.getRecord(`branches/${staff.branchId}`),
+    customer: pickCustomer(context),
+  };
+  const sequenceNumber = store.listRecords("orders").length + 1;
+  return planOpeningDebt(records, { orderId: saveId, sequenceNumber, amountIdr: 24750 }, new Date())
+    .writes;
+}
+
+function addComplaint(context) {
+  const order = pickRecord(context, "orders", ({ lines }) => lines.length > 0);
+  if (!order) return null;
+  return [
+    planCreate(`complaints/${context.saveId}`, {
+      ...createRoundFields(createStaffStamp(context.staff, new Date())),
+      orderId: order.id,
+      branchId: order.originBranchId,
+      text: "Masih bau",
+      status: "open",
+    }),
   ];
 }
 
@@ -85,6 +119,9 @@ export const DIRECT_STEPS = {
   recordPayment: [6, recordPayment],
   receiveTransfer: [2, receiveTransfer],
   collectDriverCash: [4, collectDriverCash],
+  addCustomer: [1, addCustomer],
+  addOpeningDebt: [2, addOpeningDebt],
+  addComplaint: [2, addComplaint],
   replaceCashSession: [3, replaceCashSession],
   changeRounding: [1, changeRounding],
   expirePackages: [1, expirePackages],

@@ -75,6 +75,13 @@ function createAcceptanceInput(context) {
   return { deliveryIds: [id], expectedHeldIdr: heldIdr, receivedIdr };
 }
 
+function createRewashInput(context) {
+  const complaint = pickRecord(context, "complaints", ({ status }) => status === "open");
+  if (!complaint) return null;
+  const { lines } = context.store.getRecord(`orders/${complaint.orderId}`);
+  return { complaintId: complaint.id, lines: lines.map(toLineInput) };
+}
+
 function createEditFields(context, order) {
   const { lines, input } = pickLines(context, order);
   const deductions = context.random.pickItem([order.deductions, pickDeductions(context)]);
@@ -151,6 +158,7 @@ const hasBalance = ({ balanceIdr }) => balanceIdr > 0;
 /** `[weight, createInput]` for each operation that creates or revises an order. */
 export const ORDER_INPUTS = {
   createOrder: [5, createOrderInput],
+  createRewashOrder: [2, createRewashInput],
   weighOrder: [6, defineOrderInput(({ isUnweighed }) => isUnweighed, createSaleFields)],
   acceptDriverCash: [4, createAcceptanceInput],
   editOrder: [10, defineOrderInput(isActive, createEditFields)],

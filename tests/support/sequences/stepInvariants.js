@@ -33,7 +33,9 @@ function compareClientRevision(name, previousOrder, order) {
       !isDeepStrictEqual(order[field], previousOrder[field]),
   );
   const paidPoints =
-    order.hasBalance || order.driverHeldIdr > 0 ? 0 : Math.floor(order.paidIdr / 100);
+    order.hasBalance || order.driverHeldIdr > 0 || order.isOpeningDebt
+      ? 0
+      : Math.floor(order.paidIdr / 100);
   return [
     ["fields that the rules deny", deniedFields, []],
     ...(name === "recordPayment"
@@ -68,7 +70,7 @@ function compareOrderChange(step, [previousOrder, order]) {
   const { name, staff } = step;
   const { totalIdr, rounding, writtenOffIdr, refundDueIdr } = order;
   return [
-    ["remainder of the rounded total", totalIdr % rounding.stepIdr, 0],
+    ["remainder of the rounded total", totalIdr % (rounding?.stepIdr ?? 1), 0],
     ["rounding terms", rounding, previousOrder?.rounding ?? rounding],
     ["a write-off beside a refund due", Math.min(writtenOffIdr, refundDueIdr), 0],
     ["refundDueIdr after a refund", name === "refundOrder" ? refundDueIdr : 0, 0],
@@ -105,12 +107,22 @@ function comparePaymentIds(step) {
   ];
 }
 
+function compareDeletion({ after }, [previousCustomer, customer]) {
+  if (!customer.deleted || previousCustomer.deleted) return [];
+  return ["balanceIdr", "refundDueIdr", "driverHeldIdr"].map((field) => [
+    `${field} of a deleted customer`,
+    sumWhere(after.orders, field, { customerId: customer.id }),
+    0,
+  ]);
+}
+
 export function compareStep(step) {
   const changedClosedSessions = listChanges(step, "cashSessions").filter(
     ([previousSession]) => previousSession?.status === "closed",
   );
   return [
     ...listChanges(step, "orders").flatMap((change) => compareOrderChange(step, change)),
+    ...listChanges(step, "customers").flatMap((change) => compareDeletion(step, change)),
     comparePaymentIds(step),
     ["changed closed sessions", changedClosedSessions, []],
   ];

@@ -12,7 +12,9 @@ async function addCustomers({ owner }) {
 
 function compareCustomers({ customers, orders, pointsLedger, prepaidLedger, branches }) {
   const packageEntries = prepaidLedger.filter(({ packageChange }) => packageChange);
-  const activeOrders = orders.filter((order) => order.status !== "cancelled");
+  const activeOrders = orders.filter(
+    (order) => order.status !== "cancelled" && !order.isOpeningDebt,
+  );
   return customers.flatMap(
     ({ id: customerId, points, balanceIdr, branchBalancesIdr, orderCount, totalSpendIdr }) => [
       [

@@ -95,8 +95,10 @@ function listOrderEffects({ id, code, corrections, status }) {
 function compareOrders({ orders, payments }) {
   return orders.flatMap((order) => {
     const paidIdr = sumWhere(payments, "amountIdr", { orderId: order.id });
-    const payableIdr =
-      sumWhere(order.lines, "subtotalIdr", {}) - order.discountIdr - order.redeemedValueIdr;
+    const subtotalIdr = order.isOpeningDebt
+      ? order.subtotalIdr
+      : sumWhere(order.lines, "subtotalIdr", {});
+    const payableIdr = subtotalIdr - order.discountIdr - order.redeemedValueIdr;
     const totalIdr = order.isUnweighed ? 0 : payableIdr + order.deliveryFeeIdr + order.roundingIdr;
     const owedIdr = (order.status === "cancelled" ? 0 : totalIdr) - order.writtenOffIdr;
     return [
@@ -112,7 +114,7 @@ function compareOrders({ orders, payments }) {
       [
         `order ${order.code} pointsEarned`,
         order.pointsEarned,
-        paidIdr >= owedIdr ? Math.floor(owedIdr / 100) : 0,
+        paidIdr >= owedIdr && !order.isOpeningDebt ? Math.floor(owedIdr / 100) : 0,
       ],
     ];
   });
@@ -121,7 +123,7 @@ function compareOrders({ orders, payments }) {
 function compareOrderCodes({ orders, branches }) {
   return branches.map((branch) => {
     const numbers = orders
-      .filter((order) => order.originBranchId === branch.id)
+      .filter((order) => order.originBranchId === branch.id && !order.isOpeningDebt)
       .map((order) => Number(order.code.split("-")[1]));
     const missingNumbers = numbers
       .map((_, index) => index + 1)
