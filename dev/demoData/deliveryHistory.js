@@ -99,7 +99,7 @@ function findSlot({ timeZone }, dayCount, now) {
   return listUpcomingSlots(now, timeZone).find(({ date }) => date >= firstDate);
 }
 
-function playDeliveryPlan(records, { order, kind, status, driver, ...plan }, { branch, now }) {
+function applyDeliveryPlan(records, { order, kind, status, driver, ...plan }, { branch, now }) {
   const customer = records.customers.get(order.customerId);
   const driverStaff = driver && { ...driver, role: "driver", active: true };
   const input = {
@@ -159,6 +159,6 @@ export function addDeliveries(records, { branch, now }) {
     const order = orderId
       ? records.orders.get(orderId)
       : randomOrders.findLast((candidate) => !candidate.delivery && isEligible(candidate));
-    if (order) playDeliveryPlan(records, { ...plan, order }, { branch, now });
+    if (order) applyDeliveryPlan(records, { ...plan, order }, { branch, now });
   }
 }

@@ -81,7 +81,7 @@ function advanceToStatus(random, { order, branch, status, now }) {
     order.rackCode = `${random.pickItem(["A", "B", "C"])}${random.nextInteger(1, 6)}`;
 }
 
-function playOrderPlan(records, random, plan, now) {
+function applyOrderPlan(records, random, plan, now) {
   const { branch, lines, createdAt } = plan;
   const details = {
     pieceCount: lines[0].unit === "kg" ? Math.round(lines[0].measuredQty * 4) : null,
@@ -164,7 +164,7 @@ export function createTradingHistory(now) {
 
   customers.forEach((customer) => addRecord(records.customers, customer));
   addPackageCatalog(records, now);
-  const addOrderPlan = (plan) => playOrderPlan(records, random, plan, now);
+  const addOrderPlan = (plan) => applyOrderPlan(records, random, plan, now);
   const plans = [
     ...createOrderPlans({ random, now, branches, customers }),
     ...createPrepaidEvents({ random, now, branch: tebet, customers }),

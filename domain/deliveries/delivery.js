@@ -85,9 +85,9 @@ export function canChangeDelivery(staff, delivery) {
 }
 
 export function hasSameDestination(first, second) {
-  const serialize = ({ address, note, lat, lng, slot }) =>
+  const serializeDestination = ({ address, note, lat, lng, slot }) =>
     JSON.stringify([address, note, lat, lng, slot?.date, slot?.startHour, slot?.endHour]);
-  return serialize(first) === serialize(second);
+  return serializeDestination(first) === serializeDestination(second);
 }
 
 function getDriverSortRank(delivery) {

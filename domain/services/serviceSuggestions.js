@@ -34,10 +34,10 @@ const SPEED_SUFFIX_PATTERN = /^(.+?)[\s(-]+(?:(regul[ae]r)|(ekspres|express?)|ki
 /** Returns `{ illustration, category, requiresWashing }`. */
 export function suggestServiceTerms(name, unit) {
   const text = normalizeText(name).toLowerCase();
-  const matches = ([pattern]) => pattern.test(text);
+  const matchesText = ([pattern]) => pattern.test(text);
   const requiresWashing = !IRON_ONLY_PATTERN.test(text);
-  const [, itemIllustration, itemCategory] = ITEM_PATTERNS.find(matches) ?? [];
-  const processIllustration = requiresWashing ? PROCESS_PATTERNS.find(matches)?.[1] : "iron";
+  const [, itemIllustration, itemCategory] = ITEM_PATTERNS.find(matchesText) ?? [];
+  const processIllustration = requiresWashing ? PROCESS_PATTERNS.find(matchesText)?.[1] : "iron";
   return {
     illustration: itemIllustration ?? processIllustration ?? UNIT_DEFAULTS[unit].illustration,
     category: itemCategory ?? UNIT_DEFAULTS[unit].category,

@@ -30,17 +30,17 @@ export function formatReceiptTime(date, { timeZone }) {
 function describeOpeningHours(branch, now) {
   if (!branch.openingHours) return "Tunjukkan nota ini saat mengambil";
   const { timeZone } = branch;
-  const format = (date, style) => formatDate(date, style, { timeZone, language: "id" });
+  const formatBranchDate = (date, style) => formatDate(date, style, { timeZone, language: "id" });
   const { start, end } = findOpeningPeriod(now, branch);
   if (start <= now) {
     return end - start === DAY_MS
       ? "Buka 24 jam hari ini"
-      : `Buka hari ini sampai ${format(end, "time")}`;
+      : `Buka hari ini sampai ${formatBranchDate(end, "time")}`;
   }
   const today = getBusinessDate(now, timeZone);
   const dayNames = { [today]: "hari ini", [shiftPeriod(today, 1)]: "besok" };
-  const dayName = dayNames[getBusinessDate(start, timeZone)] ?? format(start, "weekday");
-  return `Sedang tutup, buka ${dayName} pukul ${format(start, "time")}`;
+  const dayName = dayNames[getBusinessDate(start, timeZone)] ?? formatBranchDate(start, "weekday");
+  return `Sedang tutup, buka ${dayName} pukul ${formatBranchDate(start, "time")}`;
 }
 
 function describeDueTime(order, { timeZone }, now) {

@@ -5,7 +5,10 @@ import { useSharing } from "../useSharing.js";
 
 const IDLE_STATE = { progress: null, error: null };
 
-/** Returns `{ start, cancel, progress, error }`. `progress` is null unless an export is running. */
+/**
+ * Returns `{ startExport, cancelExport, progress, error }`.
+ * `progress` is null unless an export is running.
+ */
 export function useCsvExport() {
   const client = useClient();
   const { shareCsv } = useSharing();
@@ -14,13 +17,13 @@ export function useCsvExport() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function cancel() {
+  function cancelExport() {
     controllerRef.current?.abort();
     setState(IDLE_STATE);
   }
 
-  async function start({ title, filter, headerRow, toRow }) {
-    cancel();
+  async function startExport({ title, filter, headerRow, toRow }) {
+    cancelExport();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     const onProgress = (progress) => setState({ progress, error: null });
@@ -35,5 +38,5 @@ export function useCsvExport() {
     }
   }
 
-  return { ...state, start, cancel };
+  return { ...state, startExport, cancelExport };
 }

@@ -9,7 +9,7 @@ const IDLE_STATE = { input: null, parts: null, files: [], isRunning: false, erro
 
 /**
  * Builds the files of an export in sequence. `parts` is null until the server has planned them, and
- * `files` holds the base64 content of the finished ones. `resume` continues after an `error`.
+ * `files` holds the base64 content of the finished ones. `resumeExport` continues after an `error`.
  */
 export function useWorkbookExport() {
   const client = useClient();
@@ -19,7 +19,7 @@ export function useWorkbookExport() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function reset() {
+  function resetExport() {
     controllerRef.current?.abort();
     setState(IDLE_STATE);
   }
@@ -58,8 +58,8 @@ export function useWorkbookExport() {
 
   return {
     ...state,
-    start: (input) => runExport({ ...IDLE_STATE, input }),
-    resume: () => runExport(state),
-    reset,
+    startExport: (input) => runExport({ ...IDLE_STATE, input }),
+    resumeExport: () => runExport(state),
+    resetExport,
   };
 }

@@ -5,8 +5,8 @@ import { useClient } from "../useClient.js";
 import { useDevice } from "../useDevice.js";
 
 /**
- * Advances each order that is added, once until `restart` and no further than ready, and credits
- * `workerId` with the work. `entries` are `{ order, outcome, status?, error? }`, newest first.
+ * Advances each order that is added, once until `restartBatch` and no further than ready, and
+ * credits `workerId` with the work. `entries` are `{ order, outcome, status?, error? }`, newest first.
  * `outcome` is "pending", "advanced", "unchanged" or "failed"; a failed order can be added again.
  */
 export function useScanBatch({ workerId, onDuplicate }) {
@@ -51,11 +51,11 @@ export function useScanBatch({ workerId, onDuplicate }) {
     }
   }
 
-  function restart() {
+  function restartBatch() {
     claimedIdsRef.current.clear();
     expectedStatusesRef.current = {};
     setEntries([]);
   }
 
-  return { entries, addOrder, restart };
+  return { entries, addOrder, restartBatch };
 }

@@ -49,11 +49,11 @@ export default function PaymentSheet({
   const { deposit, tenderForm, tenders, surplusToDeposit, payment } = form;
 
   function submitTenders() {
-    if (!form.isDepositOnly && !tenderForm.validate()) return;
+    if (!form.isDepositOnly && !tenderForm.validateTenders()) return;
     setLastPress({ buttonName: "submit", balanceIdr });
-    const submit = (sessionId) => onSubmit({ sessionId, tenders, surplusToDeposit });
-    if (form.isDepositOnly) submit(null);
-    else cashSession.runInSession(submit);
+    const submitPayment = (sessionId) => onSubmit({ sessionId, tenders, surplusToDeposit });
+    if (form.isDepositOnly) submitPayment(null);
+    else cashSession.runInSession(submitPayment);
   }
 
   function runSecondaryAction() {
@@ -65,7 +65,7 @@ export default function PaymentSheet({
   function requestSecondaryAction() {
     if (form.isCovered || !tenderForm.hasTypedAmount) runSecondaryAction();
     else if (tenderForm.typedIdr > 0) setIsConfirmingAmount(true);
-    else tenderForm.validate();
+    else tenderForm.validateTenders();
   }
 
   function getButtonState(buttonName, isUnavailable = false) {

@@ -7,7 +7,7 @@ import {
 
 /**
  * The state of TenderFields for `balanceIdr`, with the result of `evaluateTenderDraft`.
- * `validate()` shows the fields' errors, and returns whether `tenders` can be saved.
+ * `validateTenders()` shows the fields' errors, and returns whether `tenders` can be saved.
  */
 export function useTenderForm(balanceIdr) {
   const [draft, setDraft] = useState(BLANK_TENDER_DRAFT);
@@ -26,7 +26,7 @@ export function useTenderForm(balanceIdr) {
     else setDraft({ ...draft, amountText: text });
   }
 
-  function validate() {
+  function validateTenders() {
     setIsValidated(true);
     return Boolean(result.payment);
   }
@@ -43,6 +43,6 @@ export function useTenderForm(balanceIdr) {
     startSplit: () => setDraft(splitTenderDraft(draft)),
     endSplit: () => setDraft({ ...draft, splitTexts: null }),
     setKeepsSurplus: (keepsSurplus) => setDraft({ ...draft, keepsSurplus }),
-    validate,
+    validateTenders,
   };
 }

@@ -64,7 +64,7 @@ export default function ExportSheet({ report, onClose }) {
 
   function exportCsv(collection) {
     const name = t(`exports.collections.${collection}`);
-    csvExport.start({
+    csvExport.startExport({
       title: collection === "customers" ? name : `${name} ${branchName} ${period}`,
       filter: { collection, period, branches, hasPrepaid },
       ...createExportFormat(collection, { t, getBranch, getCategoryName, hasPrepaid }),
@@ -77,7 +77,7 @@ export default function ExportSheet({ report, onClose }) {
       <OfflineBanner />
       <ErrorText error={csvExport.error} />
       {csvExport.progress ? (
-        <ExportProgress {...csvExport.progress} onCancel={csvExport.cancel} />
+        <ExportProgress {...csvExport.progress} onCancel={csvExport.cancelExport} />
       ) : (
         <Column>
           <ListRow

@@ -44,7 +44,7 @@ export default function BatchScanner() {
         <>
           <SectionHeader
             title={t("scanner.logTitle", { count: batch.entries.length })}
-            action={{ label: t("scanner.restart"), onPress: batch.restart }}
+            action={{ label: t("scanner.restart"), onPress: batch.restartBatch }}
           />
           <ListCard>
             {batch.entries.map((entry) => (

@@ -76,7 +76,7 @@ beforeAll(async () => {
   ]);
   community = await createTestCommunity({
     ...TWO_OVERDUE_MONTHS,
-    prepare(builder) {
+    addRecords(builder) {
       const createdAt = new Date();
       builder.addMember({ id: "lili", name: "Lili", businessId: actors.owner.businessId });
       builder.addMember({ id: "former", name: "Soka", businessId: formerMember.businessId });
@@ -86,7 +86,7 @@ beforeAll(async () => {
         businessId: applicant.businessId,
         isPending: true,
       });
-      TWO_OVERDUE_MONTHS.prepare(builder);
+      TWO_OVERDUE_MONTHS.addRecords(builder);
       for (const memberId of PAYER_IDS) {
         builder.addPayment(memberId, { amountIdr: 10000, createdAt });
         builder.addProof(memberId, { id: memberId, amountIdr: 10000, createdAt });
@@ -199,7 +199,7 @@ describe("a former officer", () => {
 
   beforeAll(async () => {
     const officerCommunity = await createTestCommunity({
-      prepare: (builder) => builder.appointOfficer("kenanga"),
+      addRecords: (builder) => builder.appointOfficer("kenanga"),
     });
     ({ path, member: formerOfficer } = officerCommunity);
     await dismissOfficer(officerCommunity.manager, {

@@ -15,7 +15,7 @@ function listOpenedUrls(device) {
 
 test("two taps in the matrix mark a bill paid", async () => {
   await openAsManager(
-    { prepare: (builder) => builder.issueNextDues(new Date()) },
+    { addRecords: (builder) => builder.issueNextDues(new Date()) },
     "CommunityMatrix",
   );
 
@@ -138,11 +138,11 @@ test("a member who leaves still sees their bills, but not the cash book", async 
 });
 
 test("a later joiner reads as not billed until one action bills them", async () => {
-  function prepare(builder) {
+  function addRecords(builder) {
     builder.issueNextDues(new Date());
     builder.addMember({ id: "lili", name: "Lili Laundry" });
   }
-  await openAsManager({ prepare }, "CommunityMatrix");
+  await openAsManager({ addRecords }, "CommunityMatrix");
   await expectText("Belum ditagih");
 
   await press("Tagihkan");
@@ -153,7 +153,7 @@ test("a later joiner reads as not billed until one action bills them", async () 
 
 test("a voided month is issued again at the changed amount", async () => {
   await openAsManager(
-    { prepare: (builder) => builder.issueNextDues(new Date()) },
+    { addRecords: (builder) => builder.issueNextDues(new Date()) },
     "CommunityBillingRun",
     { runId: `dues-${CURRENT_PERIOD}` },
   );
@@ -184,11 +184,11 @@ test("skipping every reminder claims nothing, and the manager is not offered", a
 });
 
 test("a removed debtor is counted in the matrix, and found when recording a payment", async () => {
-  function prepare(builder) {
-    TWO_OVERDUE_MONTHS.prepare(builder);
+  function addRecords(builder) {
+    TWO_OVERDUE_MONTHS.addRecords(builder);
     builder.updateAccount("cemara", { status: "removed" });
   }
-  await openAsManager({ firstPeriod: "2025-01", prepare }, "CommunityMatrix");
+  await openAsManager({ firstPeriod: "2025-01", addRecords }, "CommunityMatrix");
   await waitFor(() =>
     expect(screen.getByLabelText("Semua")).toHaveAccessibilityValue({ text: "3" }),
   );

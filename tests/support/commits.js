@@ -7,8 +7,9 @@ import { createId } from "./clients.js";
 /** Returns the writes that `write(transaction)` makes, without committing them. */
 export function recordWrites(write) {
   const writes = [];
-  const record = (method) => (reference, fields) => writes.push({ method, reference, fields });
-  write({ set: record("set"), update: record("update") });
+  const createRecorder = (method) => (reference, fields) =>
+    writes.push({ method, reference, fields });
+  write({ set: createRecorder("set"), update: createRecorder("update") });
   return writes;
 }
 

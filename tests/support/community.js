@@ -12,12 +12,12 @@ export function createNamedBusiness(name) {
 
 /**
  * Seeds a community with dues of Rp50.000 from `firstPeriod`, none issued yet, and three members:
- * "melati" (the manager), "kenanga", and "cemara", who has no app. `prepare(builder)` adds to it.
+ * "melati" (the manager), "kenanga", and "cemara", who has no app. `addRecords(builder)` adds to it.
  * `manager` and `member` are signed-in clients; `read` and `list` take relative paths.
  */
 export async function createTestCommunity({
   firstPeriod = CURRENT_PERIOD,
-  prepare,
+  addRecords,
   ...fields
 } = {}) {
   const [managerBusiness, memberBusiness] = await Promise.all(
@@ -34,7 +34,7 @@ export async function createTestCommunity({
   builder.addMember({ id: "melati", name: "Melati Laundry", businessId: managerBusiness.id });
   builder.addMember({ id: "kenanga", name: "Kenanga Laundry", businessId: memberBusiness.id });
   builder.addMember({ id: "cemara", name: "Cemara Wash", phone: "+6281300000103" });
-  prepare?.(builder);
+  addRecords?.(builder);
   await seedDocuments(Object.fromEntries(builder.listDocuments()));
 
   const { id, path, joinCode } = builder;
@@ -55,7 +55,7 @@ export async function createTestCommunity({
 /** Options for createTestCommunity: every member owes the dues of January and February 2026. */
 export const TWO_OVERDUE_MONTHS = {
   firstPeriod: "2026-01",
-  prepare(builder) {
+  addRecords(builder) {
     builder.issueNextDues(new Date("2026-01-01T00:05:00+07:00"));
     builder.issueNextDues(new Date("2026-02-01T00:05:00+07:00"));
   },

@@ -70,7 +70,7 @@ function listOrderActions({ business, random, shifts }, order, payment) {
   return Object.entries(actions).filter(([, action]) => action);
 }
 
-async function playExpenses({ random, shifts }, onWrite) {
+async function simulateExpenses({ random, shifts }, onWrite) {
   for (const [index, { branch, cashier, sessionId }] of [...shifts, shifts[0]].entries()) {
     const expenseId = createId();
     await recordExpense(cashier, {
@@ -88,7 +88,7 @@ async function playExpenses({ random, shifts }, onWrite) {
 }
 
 /** Awaits `onWrite(path)` after each write of an order or expense. Returns the action names. */
-export async function playRandomDay(business, { random, orderCount, actionCount, onWrite }) {
+export async function simulateRandomDay(business, { random, orderCount, actionCount, onWrite }) {
   await Promise.all(SERVICES.map(({ id, ...fields }) => business.seed(`services/${id}`, fields)));
   const shifts = await Promise.all(BRANCHES.map((branch) => openBranch(business, branch)));
   const context = { business, random, shifts };
@@ -113,6 +113,6 @@ export async function playRandomDay(business, { random, orderCount, actionCount,
       actionNames.push(name);
     }
   }
-  await playExpenses(context, onWrite);
+  await simulateExpenses(context, onWrite);
   return actionNames;
 }

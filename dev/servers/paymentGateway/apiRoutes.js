@@ -32,7 +32,7 @@ const snapRequestSchema = z
     page_expiry: durationSchema,
     credit_card: z.object({ secure: z.boolean() }).optional(),
     callbacks: z.object({ finish: z.string().max(255) }),
-    // The fake can listen on the local network, so it posts only to this machine.
+    // The fake can listen on the local network, so it posts only to the loopback address.
     notificationUrl: z.url({ hostname: /^127\.0\.0\.1$/ }),
   })
   .refine(

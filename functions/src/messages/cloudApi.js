@@ -37,7 +37,7 @@ export async function requestCloudApi(credential, path, body) {
   // The API's own message can quote the token, and this error reaches the client.
   const apiCode = json.error?.code;
   throw new DomainError(
-    ERROR_CODES[apiCode] ?? "chat/refused",
+    ERROR_CODES[apiCode] ?? "chat/rejected",
     `request to ${path} returned error code ${apiCode}`,
     { apiCode },
   );

@@ -69,7 +69,7 @@ export const sendChatNotification = defineOperation(
       providerMessageId = await sendTemplateMessage(credential, message);
     } catch (error) {
       if (error.code === "chat/unreachable") throw createUnconfirmedError(messageId);
-      // A refused message was not sent, so a retry may send it.
+      // A rejected message was not sent, so a retry may send it.
       await reference.delete();
       // A release can change a template without its owner knowing that it needs a new review.
       if (error.code === "chat/template-not-approved")

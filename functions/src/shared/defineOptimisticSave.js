@@ -48,9 +48,11 @@ export function defineOptimisticSave({ operation, schema, roles, getQueueKey }, 
       // The phone compares the save record with the input that it sent, not the parsed one.
       const request = { userId: staff.id, operation, input: rawInput };
       const { businessId } = staff;
-      const commit = () =>
+      const commitSave = () =>
         commitSaveOnce(businessId, request, (read, list) => plan(input, { staff, read, list }));
-      return getQueueKey ? runQueued(`${businessId}/${getQueueKey(input)}`, commit) : commit();
+      return getQueueKey
+        ? runQueued(`${businessId}/${getQueueKey(input)}`, commitSave)
+        : commitSave();
     });
     return runOperation(auth, rawInput);
   };

@@ -18,7 +18,7 @@ export default function WorkbookExportScreen({ route }) {
   const workbookExport = useWorkbookExport();
 
   function startExport() {
-    workbookExport.start({ range, branchId, language: i18n.language });
+    workbookExport.startExport({ range, branchId, language: i18n.language });
   }
 
   if (workbookExport.input) return <WorkbookFiles workbookExport={workbookExport} />;

@@ -18,7 +18,7 @@ import WorkbookFileRow from "./WorkbookFileRow.js";
 /** Shows the progress of `workbookExport`, and shares each file once it is built. */
 export default function WorkbookFiles({ workbookExport }) {
   const { t } = useTranslation();
-  const { input, parts, files, isRunning, error, resume, reset } = workbookExport;
+  const { input, parts, files, isRunning, error, resumeExport, resetExport } = workbookExport;
   const { business, getBranch } = useSession();
   const { shareWorkbook } = useSharing();
   const isOnline = useIsOnline();
@@ -48,14 +48,16 @@ export default function WorkbookFiles({ workbookExport }) {
       footer={
         <>
           <ErrorText error={error} />
-          {error && <Button label={t("common.retry")} disabled={!isOnline} onPress={resume} />}
+          {error && (
+            <Button label={t("common.retry")} disabled={!isOnline} onPress={resumeExport} />
+          )}
           {isFinished && !isSplit && (
             <Button icon="share-outline" label={t("common.share")} onPress={() => shareFile(0)} />
           )}
           <Button
             variant={isRunning ? "dangerTonal" : "tonal"}
             label={isRunning ? t("exports.cancel") : t("workbook.changeRange")}
-            onPress={reset}
+            onPress={resetExport}
           />
         </>
       }

@@ -6,7 +6,7 @@ import { setPendingMembers } from "../../../domain/community/billingRun.js";
 const LONG_NAME = "Bougenville Premium Laundry & Dry Cleaner";
 
 /** Seeds a community with large amounts, and switches to it. Its age keeps it from being the default. */
-async function openCommunity({ pressTab, press }, { prepare, ...fields }) {
+async function openCommunity({ pressTab, press }, { addRecords, ...fields }) {
   const firstPeriod = getBusinessMonth(new Date(), "WIB");
   const builder = new CommunityBuilder({
     managerBusinessId: "demo-manager",
@@ -15,7 +15,7 @@ async function openCommunity({ pressTab, press }, { prepare, ...fields }) {
     createdAt: new Date("2025-01-01"),
     ...fields,
   });
-  prepare(builder);
+  addRecords(builder);
   await writeDocuments(builder.listDocuments());
   await pressTab("Komunitas");
   await press("Komunitas saya");
@@ -35,7 +35,7 @@ export const scenarios = [
       await openCommunity(preview, {
         id: "former",
         name: "Asosiasi Pengusaha Laundry Kiloan Jabodetabek",
-        prepare(builder) {
+        addRecords(builder) {
           addBilledMember(builder);
           builder.updateAccount("kenanga", { status: "left" });
         },
@@ -50,7 +50,7 @@ export const scenarios = [
       await openCommunity(preview, {
         id: "rejected",
         name: "Laundry Depok",
-        prepare(builder) {
+        addRecords(builder) {
           builder.addMember({
             id: "kenanga",
             businessId: "kenanga",
@@ -72,7 +72,7 @@ export const scenarios = [
         id: "corrections",
         name: "Laundry Bekasi",
         managerBusinessId: "kenanga",
-        prepare: addBilledMember,
+        addRecords: addBilledMember,
       });
       await openRoute("CommunityDuesPlan");
       await press("Jeda iuran");
@@ -111,7 +111,7 @@ export const scenarios = [
         id: "large",
         name: "Koperasi Laundry Nusantara",
         managerBusinessId: "kenanga",
-        prepare(builder) {
+        addRecords(builder) {
           addBilledMember(builder);
           builder.addPayment("kenanga", { amountIdr: 12_500_000, createdAt: new Date() });
           builder.addMember({ id: "cemara", name: "Cemara Wash" });

@@ -24,7 +24,7 @@ async function readJoinCode() {
 
 function createCommunityWithProof() {
   return createTestCommunity({
-    prepare(builder) {
+    addRecords(builder) {
       builder.issueNextDues(new Date());
       builder.addProof("kenanga", { id: "proof", amountIdr: 50000, createdAt: new Date() });
     },

@@ -33,7 +33,7 @@ async function readCsvLines(client, table) {
 beforeAll(async () => {
   community = await createTestCommunity({
     firstPeriod: "2026-01",
-    prepare(builder) {
+    addRecords(builder) {
       const createdAt = new Date("2026-01-05T09:00:00+07:00");
       builder.addMember({ id: "rina", name: "Rina, S.Pd" });
       builder.addMember({ id: "lili", name: "Lili Laundry", isPending: true });

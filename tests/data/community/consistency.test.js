@@ -71,7 +71,7 @@ const stepsArbitrary = fc.noBias(
 function seedCommunity() {
   return createCallableCommunity({
     firstPeriod: shiftPeriod(CURRENT_PERIOD, -1),
-    prepare(builder) {
+    addRecords(builder) {
       const createdAt = new Date();
       for (const id of ["lili", "soka"]) builder.addMember({ id, name: id });
       builder.addOpeningHistory("soka", { "2025-01": 20000, [CURRENT_PERIOD]: 50000 });

@@ -47,7 +47,7 @@ describe("issuing dues", () => {
 
   test("skips exempt and former members", async () => {
     const community = await createCallableCommunity({
-      prepare(builder) {
+      addRecords(builder) {
         builder.updateAccount("kenanga", { status: "left" });
         builder.updateAccount("cemara", { isExempt: true });
       },
@@ -105,7 +105,7 @@ describe("issuing dues", () => {
   test("by hand is rejected for a month before joining", async () => {
     const community = await createCallableCommunity({
       firstPeriod: "2026-01",
-      prepare: (builder) => builder.issueNextDues(new Date()),
+      addRecords: (builder) => builder.issueNextDues(new Date()),
     });
     await addLaterJoiner(community);
 
@@ -120,7 +120,7 @@ test("a new amount leaves a month that the schedule missed at the old amount", a
   const firstPeriod = shiftPeriod(CURRENT_PERIOD, -1);
   const community = await createCallableCommunity({
     firstPeriod,
-    prepare: (builder) => builder.issueNextDues(new Date()),
+    addRecords: (builder) => builder.issueNextDues(new Date()),
   });
 
   await community.runAsManager("saveDuesPlan", { amountIdr: 80000, dueDay: 10, firstPeriod });
@@ -138,7 +138,7 @@ describe("a dues plan", () => {
   function createBilledCommunity(firstPeriod) {
     return createCallableCommunity({
       firstPeriod,
-      prepare: (builder) => builder.issueNextDues(new Date()),
+      addRecords: (builder) => builder.issueNextDues(new Date()),
     });
   }
 
@@ -183,7 +183,7 @@ describe("the schedule", () => {
   test("catches up on a missed month, without billing a member for a month before joining", async () => {
     const community = await createCallableCommunity({
       firstPeriod: "2020-01",
-      prepare: (builder) =>
+      addRecords: (builder) =>
         builder.addMember({
           id: "lili",
           name: "Lili Laundry",
@@ -223,7 +223,7 @@ test.each([
   ["the manager", (community) => community.runAsManager("resumeCommunityBilling")],
 ])("%s completes a billing run that stopped half-way", async (_, resumeBilling) => {
   const community = await createCallableCommunity({
-    prepare(builder) {
+    addRecords(builder) {
       for (let index = 0; index < 157; index += 1)
         builder.addMember({ id: `member-${index}`, name: "A" });
     },
@@ -248,7 +248,7 @@ test.each([
 
 test("voiding a billing run continues past its first chunk", async () => {
   const community = await createCallableCommunity({
-    prepare(builder) {
+    addRecords(builder) {
       for (let index = 0; index < 48; index += 1)
         builder.addMember({ id: `member-${index}`, name: "A" });
       builder.issueNextDues(new Date());

@@ -15,7 +15,7 @@ describe("members who join after the month was issued", () => {
 
   beforeEach(async () => {
     community = await createCallableCommunity({
-      prepare: (builder) => builder.issueNextDues(new Date()),
+      addRecords: (builder) => builder.issueNextDues(new Date()),
     });
     await community.addMember("lili", "Lili Laundry");
     await community.addMember("soka", "Soka Laundry");
@@ -54,7 +54,7 @@ describe("members who join after the month was issued", () => {
 test("a member who is billed after the due day has a week to pay", async () => {
   const community = await createCallableCommunity({
     firstPeriod: "2026-01",
-    prepare(builder) {
+    addRecords(builder) {
       builder.issueNextDues(new Date("2026-01-01"));
       builder.addMember({ id: "lili", name: "Lili", joinedAt: new Date("2026-01-20") });
     },
@@ -78,7 +78,7 @@ describe("a month that was issued at the wrong amount", () => {
 
   beforeEach(async () => {
     community = await createCallableCommunity({
-      prepare(builder) {
+      addRecords(builder) {
         builder.issueNextDues(new Date());
         builder.addPayment("kenanga", { amountIdr: 50000, createdAt: new Date() });
       },
@@ -137,7 +137,7 @@ describe("opening history", () => {
 
   beforeEach(async () => {
     community = await createCallableCommunity({
-      prepare: (builder) =>
+      addRecords: (builder) =>
         builder.addOpeningHistory("cemara", { "2025-12": 20000, [CURRENT_PERIOD]: 50000 }),
     });
   });

@@ -158,9 +158,9 @@ describe("a personal code", () => {
 describe("merging two billed members", () => {
   beforeAll(async () => {
     await setUpCommunity({
-      prepare(builder) {
+      addRecords(builder) {
         const createdAt = new Date();
-        TWO_OVERDUE_MONTHS.prepare(builder);
+        TWO_OVERDUE_MONTHS.addRecords(builder);
         builder.addPayment("kenanga", { amountIdr: 50000, createdAt });
         builder.addPayment("cemara", { amountIdr: 20000, createdAt });
         builder.addProof("kenanga", { id: "proof", amountIdr: 30000, createdAt });

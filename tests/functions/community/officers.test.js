@@ -17,7 +17,7 @@ const PAYMENT = {
 /** "kenanga", whose owner is Hendra, and "soka" are officers. */
 async function createCommunityWithOfficers() {
   const community = await createCallableCommunity({
-    prepare(builder) {
+    addRecords(builder) {
       builder.addMember({ id: "soka", name: "Soka", businessId: createId() });
       builder.appointOfficer("kenanga");
       builder.appointOfficer("soka");
@@ -128,7 +128,7 @@ test("an officer who becomes the manager is no longer an officer", async () => {
 
 test("a sixth officer is rejected", async () => {
   const community = await createCallableCommunity({
-    prepare(builder) {
+    addRecords(builder) {
       for (const id of ["a", "b", "c", "d", "e"]) {
         builder.addMember({ id, name: id, businessId: createId() });
         builder.appointOfficer(id);

@@ -155,7 +155,7 @@ test("a voided bill that is reissued twice counts once", async () => {
 
 test("voiding an earlier month's payment appends one correction to the current month", async () => {
   const { runAsManager, read, list } = await createCallableCommunity({
-    prepare: (builder) =>
+    addRecords: (builder) =>
       builder.addPayment("kenanga", { amountIdr: 50000, createdAt: new Date("2026-01-05") }),
   });
   const input = { paymentId: "receipt-1", reason: "Ganda" };

@@ -68,7 +68,7 @@ describe("connecting a channel", () => {
     [{ accessToken: "expired" }, "chat/invalid-token"],
     [{ accountId: "999999" }, "chat/unknown-account"],
     [{ phoneNumberId: "999999" }, "chat/unknown-phone-number"],
-  ])("refuses %j with %s", async (fields, expectedCode) => {
+  ])("rejects %j with %s", async (fields, expectedCode) => {
     const credential = { ...createChannelCredential(), ...fields };
 
     await expectRejection(runAs(business.owner, connectChatChannel, credential), expectedCode);
@@ -93,7 +93,7 @@ test("disconnecting erases the token and clears hasChatChannel", async () => {
   expect((await readDocument(business.path)).hasChatChannel).toBe(false);
 });
 
-test("a template that the API refuses is marked rejected, and the others stay approved", async () => {
+test("a template that the API rejects is marked rejected, and the others stay approved", async () => {
   const { business, owner } = await createConnectedBusiness();
   await saveMessageTemplate(owner, { kind: "ready", template: "{nama}, cucian siap." });
 
@@ -177,7 +177,7 @@ describe("sendChatNotification", () => {
     expect(await listSentMessages(credential)).toHaveLength(1);
   });
 
-  test("sends a refused message on a retry after its template is approved", async () => {
+  test("sends a rejected message on a retry after its template is approved", async () => {
     const { owner, credential } = await createConnectedBusiness({ isApproved: false });
     const reminder = await createReminder(owner);
     await expectRejection(
@@ -192,7 +192,7 @@ describe("sendChatNotification", () => {
   });
 });
 
-describe("sendChatNotification refuses", () => {
+describe("sendChatNotification rejects", () => {
   let business;
   let owner;
   let otherOwner;

@@ -5,7 +5,7 @@ import { createRandom } from "../../../dev/createRandom.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { createTestBusiness, KILOAN } from "../../support/business.js";
-import { playRandomDay } from "../../support/randomDay.js";
+import { simulateRandomDay } from "../../support/randomDay.js";
 import {
   createEventRecorder,
   deliverEvent,
@@ -24,7 +24,7 @@ describe("after a random day", () => {
     business = await createTestBusiness();
     recorder = createEventRecorder(business);
     const options = { random, orderCount: 7, actionCount: 6, onWrite: recorder.recordEvent };
-    actionNames = await playRandomDay(business, options);
+    actionNames = await simulateRandomDay(business, options);
     // Sending a transfer is the only action that changes no summary.
     const sendCount = actionNames.filter((name) => name === "send").length;
     await waitUntil(async () => {

@@ -79,14 +79,14 @@ export class MemoryStore {
       readPaths.add(path);
       return path === null ? null : this.getRecord(path);
     };
-    const read = (pathsByName) =>
+    const readDocuments = (pathsByName) =>
       Object.fromEntries(Object.entries(pathsByName).map(([name, path]) => [name, readPath(path)]));
-    const list = (collectionName, buildQuery) => {
+    const listDocuments = (collectionName, buildQuery) => {
       const { records } = buildQuery(createQuery(this.listRecords(collectionName)));
       return records.map(({ id }) => readPath(`${collectionName}/${id}`));
     };
 
-    const { writes, result } = await plan(read, list);
+    const { writes, result } = await plan(readDocuments, listDocuments);
     const unreadWrite = writes.find(
       ({ method, path }) => method === "update" && !readPaths.has(path),
     );

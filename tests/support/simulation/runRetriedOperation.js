@@ -14,16 +14,16 @@ const FAULTS = [
  */
 export async function runRetriedOperation({ client, proxy }, { command, input }, random) {
   const fault = random.pickItem(FAULTS);
-  const send = () => getOutcome(command(client, input));
+  const sendCommand = () => getOutcome(command(client, input));
 
   if (fault === "doubleTap") {
-    const [first, second] = await Promise.all([send(), send()]);
+    const [first, second] = await Promise.all([sendCommand(), sendCommand()]);
     return { ...(first.status === "confirmed" ? first : second), fault };
   }
   if (fault) proxy.failNextSave(fault);
-  const outcome = await send().catch((error) => {
+  const outcome = await sendCommand().catch((error) => {
     if (!fault || !error.mayHaveCommitted) throw error;
-    return send().then((retryOutcome) => ({ ...retryOutcome, fault }));
+    return sendCommand().then((retryOutcome) => ({ ...retryOutcome, fault }));
   });
   proxy.clearFault();
   return outcome;

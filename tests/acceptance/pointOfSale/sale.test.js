@@ -23,7 +23,7 @@ beforeEach(async () => {
   tapCount = 0;
 });
 
-function tap(label) {
+function pressAndCount(label) {
   tapCount += 1;
   return press(label);
 }
@@ -36,8 +36,8 @@ async function fillFocusedField(label, text) {
 
 async function openOrderForm() {
   const app = await renderApp(cashier);
-  await tap("Pesanan baru");
-  await tap("Rina Wulandari");
+  await pressAndCount("Pesanan baru");
+  await pressAndCount("Rina Wulandari");
   return app;
 }
 
@@ -48,7 +48,7 @@ async function startSale(quantityText = "3,5") {
 }
 
 async function saveSale(label = "Terima dan simpan") {
-  await tap(label);
+  await pressAndCount(label);
   await expectText("Pesanan tersimpan");
   const [order] = await business.list("orders");
   return order;
@@ -56,20 +56,20 @@ async function saveSale(label = "Terima dan simpan") {
 
 test("a returning customer's paid order takes 4 taps, and its bag label 1 more", async () => {
   const { device } = await startSale();
-  await tap("Lanjut bayar");
+  await pressAndCount("Lanjut bayar");
 
   expect(await saveSale()).toMatchObject({ totalIdr: 24500, balanceIdr: 0, fragrance: "Sakura" });
   expect(tapCount).toBe(4);
-  await tap("Label");
+  await pressAndCount("Label");
   expect(JSON.stringify(await waitForCall(device.printer.printHtml))).toContain("Label TBT-0001");
 });
 
 test("another speed and fragrance take 6 taps", async () => {
   await startSale();
-  await tap("Ekspres");
+  await pressAndCount("Ekspres");
   await expectText("Ekspres · 1 hari");
-  await tap("Lavender");
-  await tap("Lanjut bayar");
+  await pressAndCount("Lavender");
+  await pressAndCount("Lanjut bayar");
 
   expect(await saveSale()).toMatchObject({
     lines: [{ name: "Kiloan Ekspres", measuredQty: 3.5 }],
@@ -81,8 +81,8 @@ test("another speed and fragrance take 6 taps", async () => {
 
 test("a split payment takes 2 more taps, and only its cash gives change", async () => {
   await startSale();
-  await tap("Lanjut bayar");
-  await tap("Bagi metode");
+  await pressAndCount("Lanjut bayar");
+  await pressAndCount("Bagi metode");
   await fill("QRIS", "25.000");
   await expectText("Pembayaran nontunai paling banyak Rp24.500.");
   await fill("QRIS", "10.000");
@@ -104,7 +104,7 @@ test("a split payment takes 2 more taps, and only its cash gives change", async 
 test("a rounded total shows its rounding, and leaves no balance", async () => {
   await startSale("3,27");
   await expectText("−Rp390");
-  await tap("Lanjut bayar");
+  await pressAndCount("Lanjut bayar");
 
   expect(await saveSale()).toMatchObject({ roundingIdr: -390, paidIdr: 22500, balanceIdr: 0 });
 });
@@ -114,10 +114,10 @@ test.each([
   ["Belum, semua dibayar nanti", 0],
 ])("Bayar nanti asks about a typed amount: %s", async (answer, paidIdr) => {
   await startSale();
-  await tap("Lanjut bayar");
+  await pressAndCount("Lanjut bayar");
   await fill("Uang diterima", "10.000");
 
-  await tap("Bayar nanti");
+  await pressAndCount("Bayar nanti");
 
   await expectText("Rp10.000 sudah diterima?");
   expect(await saveSale(answer)).toMatchObject({ paidIdr });
@@ -128,10 +128,10 @@ test("another weighed service replaces the customer's last one, at the branch's 
   await business.seed("services/karpet", { excludedBranchIds: ["tebet"] });
   await openOrderForm();
 
-  await tap("Setrika saja");
+  await pressAndCount("Setrika saja");
   await fillFocusedField("Jumlah Setrika saja", "2");
   await expectNoText("Karpet");
-  await tap("Lanjut bayar");
+  await pressAndCount("Lanjut bayar");
 
   expect(await saveSale()).toMatchObject({
     lines: [{ name: "Setrika saja" }],
@@ -142,18 +142,18 @@ test("another weighed service replaces the customer's last one, at the branch's 
 
 test("a half-filled order waits for its author while a colleague uses the device", async () => {
   await startSale("4,2");
-  await tap("Kilat");
+  await pressAndCount("Kilat");
   await expectText("Kilat · 6 jam");
   await renderApp(await business.addStaff("cashier", { name: "Dimas" }));
-  await tap("Pesanan baru");
+  await pressAndCount("Pesanan baru");
   await expectText("Pelanggan terakhir");
 
   await renderApp(cashier);
 
   expect(await findLabel("Jumlah Kiloan Kilat")).toHaveDisplayValue("4,2");
-  await tap("Kembali");
-  await tap("Buang isian");
+  await pressAndCount("Kembali");
+  await pressAndCount("Buang isian");
   await expectNoText("Lanjut bayar");
-  await tap("Pesanan baru");
+  await pressAndCount("Pesanan baru");
   await expectText("Pelanggan terakhir");
 });
