@@ -1,4 +1,4 @@
-// States what the data model in docs/architecture.md holds. Change both languages with it.
+// States what docs/architecture/data-model.md lists. Change both languages with that page.
 export const PRIVACY_POLICY = {
   id: {
     title: "Kebijakan privasi",
