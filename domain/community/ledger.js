@@ -99,11 +99,14 @@ export function addPayment(ledger, fields, chosenBillIds) {
 
 /**
  * Adds dues from before the community used the app. Each of `entries` is `{ bill, paidIdr }`; a bill
- * may be overdue or belong to a future period. What was paid becomes one payment of kind "opening"
- * with `paymentFields`, which has no receipt and never enters the cash book.
+ * may be overdue, belong to a future period or already be in `ledger`. What was paid becomes one
+ * payment of kind "opening" with `paymentFields`, which has no receipt and never enters the cash book.
  */
 export function addOpeningHistory(ledger, entries, paymentFields) {
-  const bills = [...ledger.bills, ...entries.map(({ bill }) => bill)];
+  const newBills = entries
+    .map(({ bill }) => bill)
+    .filter(({ id }) => !findRecord(ledger.bills, id));
+  const bills = [...ledger.bills, ...newBills];
   const allocations = entries
     .filter(({ paidIdr }) => paidIdr > 0)
     .map(({ bill, paidIdr }) => ({

@@ -1,7 +1,7 @@
 // A member's history is a list of months, each `{ period, amountIdr, dueDate, paidIdr }`.
 import { shiftPeriod } from "../businessDate.js";
 import { sumBy } from "../collections.js";
-import { getEffectiveDueDate } from "../community/bill.js";
+import { getBillBalance, getEffectiveDueDate } from "../community/bill.js";
 import { createDuesTerms, getDuesRunId, isRunVoided } from "../community/billingRun.js";
 import { listPeriods } from "../community/duesPlan.js";
 import { DomainError } from "../DomainError.js";
@@ -91,9 +91,25 @@ export function createMemberHistory(context, record) {
   return history;
 }
 
-/** An import never changes a month for which `account` already has a bill. */
-export function listUnbilledMonths(account, history) {
-  return history.filter(({ period }) => !Object.hasOwn(account.duesByPeriod, period));
+/**
+ * Returns the months of `history` that `account` lacks. A month that already has a bill is missing
+ * only when more was paid than that bill shows, and `settledIdr` is then the difference.
+ */
+export function listMissingMonths(account, history) {
+  return history.flatMap((month) => {
+    const bill = account.duesByPeriod[month.period];
+    if (!bill) return [month];
+    const settledIdr = Math.min(month.paidIdr - bill.paidIdr, getBillBalance(bill));
+    return settledIdr > 0 ? [{ ...month, settledIdr }] : [];
+  });
+}
+
+/** Separates the months that get a new bill from those that settle a stored one. */
+export function splitHistory(history) {
+  return {
+    newMonths: history.filter(({ settledIdr }) => !settledIdr),
+    settledMonths: history.filter(({ settledIdr }) => settledIdr),
+  };
 }
 
 export function toRunTerms({ period, amountIdr, dueDate }) {
@@ -101,8 +117,11 @@ export function toRunTerms({ period, amountIdr, dueDate }) {
 }
 
 export function summarizeMemberHistory(history) {
+  const { newMonths, settledMonths } = splitHistory(history);
   return {
-    paidIdr: sumBy(history, ({ paidIdr }) => paidIdr),
-    arrearsIdr: sumBy(history, ({ amountIdr, paidIdr }) => amountIdr - paidIdr),
+    paidIdr:
+      sumBy(newMonths, ({ paidIdr }) => paidIdr) +
+      sumBy(settledMonths, ({ settledIdr }) => settledIdr),
+    arrearsIdr: sumBy(newMonths, ({ amountIdr, paidIdr }) => amountIdr - paidIdr),
   };
 }

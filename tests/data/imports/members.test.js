@@ -45,13 +45,13 @@ test("fills a new member's months and their runs, and leaves the cash book as it
   expect(await community.list("cashBook")).toEqual(cashBook);
 });
 
-test("adds only the unbilled months to a stored member", async () => {
+test("adds a stored member's unbilled months, and settles a billed one", async () => {
   await importFile(community.manager, { ...file, resolutions: { 3: "add" } });
 
   expect((await community.read("memberAccounts/cemara")).duesByPeriod).toMatchObject({
     "2025-11": { paidIdr: 50000 },
     "2025-12": { paidIdr: 0 },
-    "2026-01": { paidIdr: 0 },
+    "2026-01": { paidIdr: 50000 },
   });
   expect(await previewFile(community.manager, file)).toMatchObject({
     newCount: 0,

@@ -1,4 +1,8 @@
-import { createMemberHistory } from "../../../domain/imports/memberHistory.js";
+import {
+  createMemberHistory,
+  listMissingMonths,
+  summarizeMemberHistory,
+} from "../../../domain/imports/memberHistory.js";
 import { getErrorCode } from "../../support/errors.js";
 
 const COMMUNITY = {
@@ -82,4 +86,20 @@ test("rejects a history in a community without dues", () => {
   expect(getErrorCode(() => createHistory({ paidThroughPeriod: "2026-11" }, { community }))).toBe(
     "import/dues-plan-required",
   );
+});
+
+test.each([
+  ["unpaid", { paidIdr: 0 }, 50000],
+  ["partly paid", { paidIdr: 20000 }, 30000],
+  ["smaller", { paidIdr: 0, amountIdr: 40000 }, 40000],
+  ["paid", { paidIdr: 50000 }, 0],
+  ["voided", { paidIdr: 0, isVoided: true }, 0],
+])("a paid month settles only what a stored %s bill lacks", (_, bill, paidIdr) => {
+  const account = { duesByPeriod: { "2027-01": { amountIdr: 50000, isVoided: false, ...bill } } };
+  const history = createHistory({ paidIdrByPeriod: { "2027-01": 50000 } });
+
+  expect(summarizeMemberHistory(listMissingMonths(account, history))).toEqual({
+    paidIdr,
+    arrearsIdr: 0,
+  });
 });

@@ -3,7 +3,11 @@ import { createBill } from "../../../../domain/community/bill.js";
 import { createBillingRun } from "../../../../domain/community/billingRun.js";
 import { addOpeningHistory } from "../../../../domain/community/ledger.js";
 import { DomainError } from "../../../../domain/DomainError.js";
-import { listUnbilledMonths, toRunTerms } from "../../../../domain/imports/memberHistory.js";
+import {
+  listMissingMonths,
+  splitHistory,
+  toRunTerms,
+} from "../../../../domain/imports/memberHistory.js";
 import { prepareMemberWithoutApp, saveMember } from "../../community/support/accounts.js";
 import {
   createPaymentStamp,
@@ -24,16 +28,23 @@ async function readLedgers(transaction, memberIds) {
 
 /** The member counts as having joined by their first month, so that the matrix shows it. */
 function addHistory(transaction, ledger, { entryId, history, staff }) {
+  const { newMonths, settledMonths } = splitHistory(history);
   const [joinedPeriod] = [
     ledger.account.joinedPeriod,
-    ...history.map(({ period }) => period),
+    ...newMonths.map(({ period }) => period),
   ].sort();
   const account = { ...ledger.account, joinedPeriod };
   const stamp = { staffName: staff.name, createdAt: transaction.now };
-  const items = history.map((month) => ({
-    bill: createBill(toRunTerms(month), account, stamp),
-    paidIdr: month.paidIdr,
-  }));
+  const items = [
+    ...newMonths.map((month) => ({
+      bill: createBill(toRunTerms(month), account, stamp),
+      paidIdr: month.paidIdr,
+    })),
+    ...settledMonths.map(({ period, settledIdr }) => ({
+      bill: account.duesByPeriod[period],
+      paidIdr: settledIdr,
+    })),
+  ];
   const paymentFields = { ...createPaymentStamp(transaction, account, staff), id: entryId };
   return addOpeningHistory({ ...ledger, account }, items, paymentFields);
 }
@@ -67,7 +78,7 @@ export async function commitMemberEntries(transaction, { staff }, entries) {
     if (!previousLedger) {
       throw new DomainError("community/not-found", `member ${entry.recordId} does not exist`);
     }
-    const history = listUnbilledMonths(previousLedger.account, entry.balances);
+    const history = listMissingMonths(previousLedger.account, entry.balances);
     const ledger = addHistory(transaction, previousLedger, { entryId: entry.id, history, staff });
     saveLedgerRecords(transaction, previousLedger, ledger);
     saveMember(transaction, entry.action === "add" ? previousLedger.account : null, ledger.account);

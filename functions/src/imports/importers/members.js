@@ -3,7 +3,7 @@ import { wasAdmitted } from "../../../../domain/community/memberAccount.js";
 import {
   createMemberHistory,
   getFirstPaidPeriod,
-  listUnbilledMonths,
+  listMissingMonths,
 } from "../../../../domain/imports/memberHistory.js";
 import { toRecord } from "../../../../domain/record.js";
 import { listRecords } from "./businessRecords.js";
@@ -55,7 +55,7 @@ export function prepareRecord(context, record) {
 }
 
 export function compareWithStored(_, { balances }, { storedRecord: { account } }) {
-  return { target: account, missingBalances: listUnbilledMonths(account, balances) };
+  return { target: account, missingBalances: listMissingMonths(account, balances) };
 }
 
 /** Gives the range of the imported months, and the dues of those that precede the community's plan. */

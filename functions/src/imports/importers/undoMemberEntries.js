@@ -1,8 +1,11 @@
-import { removeOpeningHistory } from "../../../../domain/community/ledger.js";
-import { assertMemberUnused, listImportedBills } from "../../../../domain/imports/memberUndo.js";
-import { deleteMember, saveAccount } from "../../community/support/accounts.js";
+import {
+  assertMemberUnused,
+  listImportedBills,
+  revertMemberEntry,
+} from "../../../../domain/imports/memberUndo.js";
+import { deleteMember } from "../../community/support/accounts.js";
 import { deleteJoinCode } from "../../community/support/joinCodes.js";
-import { updateRunTotals } from "../../community/support/ledgers.js";
+import { saveLedger, updateRunTotals } from "../../community/support/ledgers.js";
 import { processEntries } from "./processEntries.js";
 
 async function readMember(transaction, memberId) {
@@ -55,12 +58,10 @@ export async function undoMemberEntries(transaction, _, entries) {
       deleteMember(transaction, member.account);
       return;
     }
-    const account = {
-      ...removeOpeningHistory(member.account, bills),
-      joinedPeriod: entry.previousJoinedPeriod,
-    };
-    saveAccount(transaction, member.account, account);
-    members.set(entry.recordId, { ...member, account });
+    const revertedMember = revertMemberEntry(member, entry);
+    saveLedger(transaction, member, revertedMember);
+    updateRunTotals(transaction, member.bills, revertedMember.bills);
+    members.set(entry.recordId, revertedMember);
   });
 
   // A run's totals omit its voided bills, which still need the run in order to be reissued.
