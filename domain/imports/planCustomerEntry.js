@@ -66,24 +66,24 @@ export function planCustomerEntry(records, { entry, debtNumber }, at) {
   };
 }
 
-function assertCustomerUnused(customer, { action, recordId, balances }) {
+function assertCustomerUnused({ customer, isMergeTarget }, { action, recordId, balances }) {
   assertCustomerUsable(customer, recordId);
   assertBalancesUnlocked(customer);
   const isUsed =
     action === "create"
-      ? customer.lastVisitAt !== null || customer.points !== balances.points
+      ? isMergeTarget || customer.lastVisitAt !== null || customer.points !== balances.points
       : customer.points < balances.points;
   if (isUsed) throw new DomainError("import/record-used", `customer ${recordId} is in use`);
 }
 
 /**
  * Takes back all of `entry`, or throws when any part of it has been used. `records` is `{ business,
- * staff, customer }` with the entry's `orders`, `prepaidEntries` and `customerPackages`. Returns
- * `{ customer, prepaidLedger, writes }`.
+ * staff, customer, isMergeTarget }` with the entry's `orders`, `prepaidEntries` and
+ * `customerPackages`. Returns `{ customer, prepaidLedger, writes }`.
  */
 export function planCustomerEntryUndo({ orders, prepaidEntries, ...records }, entry, at) {
   const { points, balanceIdr } = entry.balances;
-  assertCustomerUnused(records.customer, entry);
+  assertCustomerUnused(records, entry);
   const writes = [
     ...orders.flatMap(planOpeningDebtRemoval),
     ...planPointsEntry(entry, { delta: -points, reason: "reversed" }, at),

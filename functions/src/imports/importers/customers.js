@@ -165,11 +165,19 @@ function getEntryPaths(entry) {
   };
 }
 
+async function readMergeTargetIds({ firestoreTransaction, reference }) {
+  const { docs } = await firestoreTransaction.get(
+    reference.collection("customers").where("mergedIntoId", "!=", null).select("mergedIntoId"),
+  );
+  return new Set(docs.map((snapshot) => snapshot.get("mergedIntoId")));
+}
+
 export async function undoEntries(transaction, context, entries) {
   const { stored, records } = await readChunkRecords(transaction, context, [
     ...entries.map(getCustomerPath),
     ...entries.flatMap((entry) => Object.values(getEntryPaths(entry)).flat()),
   ]);
+  const mergeTargetIds = await readMergeTargetIds(transaction);
   const getRecords = (paths) => paths.map((path) => stored.get(path));
   const plans = [];
 
@@ -180,6 +188,7 @@ export async function undoEntries(transaction, context, entries) {
       {
         ...records,
         customer: stored.get(getCustomerPath(entry)),
+        isMergeTarget: mergeTargetIds.has(entry.recordId),
         orders,
         prepaidEntries: getRecords(paths.prepaidEntries),
         customerPackages: getRecords(paths.customerPackages),
