@@ -1,11 +1,6 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
-import sirv from "sirv";
-import { launchChromium } from "../support/chromium.js";
-import { runExpo } from "../support/expo.js";
 import { importDirectory } from "../support/importDirectory.js";
 import { resolveFromRoot } from "../support/paths.js";
-import { seedEmulators } from "../support/seedEmulators.js";
+import { runWithPreview } from "../support/runWithPreview.js";
 import { openPreview } from "./preview.js";
 
 async function listScenarios(pattern) {
@@ -34,24 +29,9 @@ async function runScenario({ area, name, login, run }, environment) {
   }
 }
 
-/** Exports the preview, seeds `emulators`, and runs the scenarios that match `pattern`. */
-export async function captureScreenshots(emulators, pattern) {
-  await runExpo(["export", "--platform", "web", "--no-minify"], {
-    cwd: resolveFromRoot("dev"),
-    stdio: "pipe",
-  });
-  await seedEmulators(emulators);
-  const server = createServer(sirv(resolveFromRoot("dev/dist"), { single: true })).listen(
-    0,
-    "127.0.0.1",
-  );
-  await once(server, "listening");
-  const browser = await launchChromium();
-  try {
-    const environment = { browser, emulators, url: `http://127.0.0.1:${server.address().port}` };
+/** Runs the scenarios that match `pattern`. */
+export function captureScreenshots(emulators, pattern) {
+  return runWithPreview(emulators, async (environment) => {
     for (const scenario of await listScenarios(pattern)) await runScenario(scenario, environment);
-  } finally {
-    await browser.close();
-    server.close();
-  }
+  });
 }

@@ -22,17 +22,22 @@ function relayBody(source, target, delayMs) {
   source.on("end", () => scheduleWrite(target, delayMs, () => target.end()));
 }
 
-/** Returns an HTTP/1.1 proxy for callables or Auth. `delayMs` applies to each direction. */
-export function createHttpProxy({ targetPort, delayMs, routeRequest }) {
+/**
+ * Returns an HTTP/1.1 proxy for callables, Auth or Firestore's web transport. `delayMs` applies to
+ * each direction, and `getDelayMs(request)` overrides it. `onResponse` receives each response's stream.
+ */
+export function createHttpProxy({ targetPort, routeRequest, getDelayMs, onResponse, ...settings }) {
   return http.createServer({ keepAliveTimeout: 0 }, (request, response) => {
     const { method, url: path, headers } = request;
     const options = { host: LOOPBACK_HOST, port: targetPort, agent: false, method, path, headers };
+    const delayMs = getDelayMs?.(request) ?? settings.delayMs;
     const fail = () => void response.destroy();
 
     function release(body) {
       const upstream = http.request(options, (upstreamResponse) => {
         response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
         relayBody(upstreamResponse.on("error", fail), response, delayMs);
+        onResponse?.(upstreamResponse);
       });
       scheduleWrite(upstream.on("error", fail), delayMs, () => upstream.end(body));
     }
