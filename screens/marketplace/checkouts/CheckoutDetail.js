@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import CachedNotice from "../../../components/CachedNotice.js";
 import Column from "../../../components/Column.js";
 import ListCard from "../../../components/ListCard.js";
 import QueryView from "../../../components/QueryView.js";
@@ -16,7 +15,7 @@ import PendingPaymentActions from "./PendingPaymentActions.js";
 import ShippingSection from "./ShippingSection.js";
 import StockPurchaseBanner from "./StockPurchaseBanner.js";
 
-export default function CheckoutDetail({ checkout, cachedAt }) {
+export default function CheckoutDetail({ checkout }) {
   const { t } = useTranslation();
   const party = useSession().business.id === checkout.buyerBusinessId ? "buyer" : "seller";
   const purchases = useCheckoutPurchases(party, checkout.id);
@@ -48,7 +47,6 @@ export default function CheckoutDetail({ checkout, cachedAt }) {
         )
       }
     >
-      <CachedNotice cachedAt={cachedAt} />
       <CheckoutHero checkout={checkout} party={party} />
       <CheckoutStatusBanner checkout={checkout} party={party} />
       {!checkout.receivedAt && progress}

@@ -9,7 +9,7 @@ export default function CheckoutDetailScreen({ route }) {
 
   return (
     <RecordScreen title={t("checkouts.detailTitle")} result={result}>
-      {(checkout) => <CheckoutDetail checkout={checkout} cachedAt={result.cachedAt} />}
+      {(checkout) => <CheckoutDetail checkout={checkout} />}
     </RecordScreen>
   );
 }

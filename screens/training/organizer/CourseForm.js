@@ -14,11 +14,12 @@ import { useDocumentId } from "../../../hooks/useDocumentId.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
+import { getServerTime } from "../../../utils/serverTime.js";
 import CourseScheduleFields from "./CourseScheduleFields.js";
 import DeleteCourseSheet from "./DeleteCourseSheet.js";
 
 function createBlankValues(timeZone) {
-  const startsAt = toZonedMoment(new Date(), timeZone)
+  const startsAt = toZonedMoment(getServerTime(), timeZone)
     .add(1, "week")
     .startOf("day")
     .hour(9)
