@@ -1,4 +1,6 @@
+import { NavigationContext } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../theme/index.js";
@@ -27,7 +29,13 @@ export default function PaginatedList({
   ...listProps
 }) {
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   const hasHeader = Boolean(header || result.cachedAt);
+
+  function loadNextPage() {
+    // A hidden screen's list can have no height, and is then always at its end.
+    if (navigation?.isFocused() !== false) result.loadMore?.();
+  }
 
   return (
     <FlashList
@@ -57,7 +65,7 @@ export default function PaginatedList({
       renderItem={(info) => (
         <RowErrorBoundary isCard item={info.item} renderRow={() => renderItem(info)} />
       )}
-      onEndReached={result.loadMore}
+      onEndReached={loadNextPage}
       {...listProps}
     />
   );

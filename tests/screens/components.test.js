@@ -1,9 +1,11 @@
 import NativeDateTimePicker from "@react-native-community/datetimepicker";
+import { NavigationContext } from "@react-navigation/native";
 import { fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { createRef } from "react";
 import { I18nextProvider } from "react-i18next";
 import { Modal } from "react-native";
 import Button from "../../components/Button.js";
+import PaginatedList from "../../components/PaginatedList.js";
 import Sheet from "../../components/Sheet.js";
 import TextInput from "../../components/TextInput.js";
 import DateTimePicker from "../../device/DateTimePicker.js";
@@ -140,4 +142,22 @@ test("the date dialog keeps its props when its parent renders", () => {
 
   const [[firstProps], [secondProps]] = NativeDateTimePicker.mock.calls;
   expect(secondProps).toEqual(firstProps);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("a list at its end, with isFocused %s, requests %i pages", (isFocused, expectedCount) => {
+  const loadMore = jest.fn();
+  render(
+    <NavigationContext value={{ isFocused: () => isFocused }}>
+      <PaginatedList testID="list" result={{ data: [], loadMore }} />
+    </NavigationContext>,
+    { wrapper: TranslationProvider },
+  );
+  loadMore.mockClear();
+
+  fireEvent(screen.getByTestId("list"), "endReached");
+
+  expect(loadMore).toHaveBeenCalledTimes(expectedCount);
 });
