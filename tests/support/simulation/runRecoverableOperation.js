@@ -16,6 +16,9 @@ async function recoverSave(device, { saveId, request, deliveryTime, choice }) {
   const deliverAt = (time) => deliveryTime === time && request.deliver();
 
   await store.checkAll(client);
+  // `checkAll` discards a failed request's error, and the app then offers `check`, which throws it.
+  if (store.getPendingSave(client, saveId)?.status === "unconfirmed")
+    await store.check(client, saveId);
   const checkedStatus = store.getPendingSave(client, saveId)?.status;
   if (!["stored", "unsent"].includes(checkedStatus)) {
     throw new Error(`interrupted save ${saveId} has status ${checkedStatus} after checkAll`);

@@ -43,6 +43,10 @@ function createCountCorrectionInput(context) {
 }
 
 function compareCashSessions({ cashSessions, payments, expenses, cashMovements }) {
+  // A void after closing leaves the session's figures unchanged.
+  const countedExpenses = expenses.filter(
+    ({ voided, correctedSessionId }) => !voided || correctedSessionId,
+  );
   return cashSessions.flatMap(({ id: sessionId, ...cashSession }) => {
     const totalsIdr = Object.fromEntries(
       PAYMENT_METHODS.map((method) => [
@@ -50,7 +54,7 @@ function compareCashSessions({ cashSessions, payments, expenses, cashMovements }
         sumWhere(payments, "amountIdr", { sessionId, method }),
       ]),
     );
-    const expensesIdr = sumWhere(expenses, "amountIdr", { sessionId, voided: null });
+    const expensesIdr = sumWhere(countedExpenses, "amountIdr", { sessionId });
     const movementsIdr = sumWhere(cashMovements, "amountIdr", { sessionId });
     const expectedCashIdr = cashSession.openingIdr + totalsIdr.cash - expensesIdr + movementsIdr;
     const varianceIdr =
