@@ -8,7 +8,7 @@ import Row from "../../../components/Row.js";
 import SegmentedControl from "../../../components/SegmentedControl.js";
 import Text from "../../../components/Text.js";
 import { formatRupiah } from "../../../domain/money.js";
-import { lineDraftSchema, stepQuantityText } from "../../../domain/orders/lineDraft.js";
+import { stepQuantityText } from "../../../domain/orders/lineDraft.js";
 import { formatQuantity, UNIT_SYMBOLS } from "../../../domain/quantity.js";
 import { formatLinePrice } from "../../../utils/orderDisplay.js";
 import { useCoveredLine } from "../../prepaid/order/useCoveredLine.js";
@@ -35,7 +35,7 @@ export default function LineCard({
   const draft = { terms: termsField.value, quantityText: quantity.field.value };
   const { serviceId, name, unit, unitPriceIdr } = draft.terms;
   const { error } = quantity.fieldState;
-  const line = useCoveredLine(control, lineDraftSchema.safeParse(draft).data);
+  const line = useCoveredLine(control, draft);
   const minimumHint =
     line?.qty > line?.measuredQty &&
     t("orders.lines.minimumBilled", { quantity: formatQuantity(line.qty, unit) });

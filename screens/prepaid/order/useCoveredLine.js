@@ -1,12 +1,20 @@
 import { useWatch } from "react-hook-form";
-import { listValidLines } from "../../../domain/orders/lineDraft.js";
+import { lineDraftSchema, listValidLines } from "../../../domain/orders/lineDraft.js";
 import { usePackageUse } from "./PackageUseProvider.js";
 
-/** Returns the form's `line` with what packages cover of it, which depends on the other lines. */
-export function useCoveredLine(control, line) {
+/**
+ * Returns the line of `draft` with what packages cover of it, or undefined for an invalid draft.
+ * A package has one unit, so only the form's lines in the same unit can change that.
+ */
+export function useCoveredLine(control, draft) {
   const { availablePackages, applyPackages } = usePackageUse();
-  const lineDrafts = useWatch({ control, name: "lines" });
+  const unitLines = useWatch({
+    control,
+    name: "lines",
+    compute: (drafts) =>
+      listValidLines(drafts.filter(({ terms }) => terms.unit === draft.terms.unit)),
+  });
+  const line = lineDraftSchema.safeParse(draft).data;
   if (!line || availablePackages.length === 0) return line;
-  const lines = applyPackages(listValidLines(lineDrafts));
-  return lines.find(({ serviceId }) => serviceId === line.serviceId);
+  return applyPackages(unitLines).find(({ serviceId }) => serviceId === line.serviceId);
 }
