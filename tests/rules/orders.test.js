@@ -4,7 +4,7 @@ import { createOrderSchema } from "../../domain/orders/orderInputSchemas.js";
 import { calculateOrderPricing, createOrderLine } from "../../domain/orders/orderPricing.js";
 import { planOrderCreation } from "../../domain/orders/planOrderCreation.js";
 import { KILOAN, TEBET } from "../support/business.js";
-import { commitWrites, recordPlan, recordRevision } from "../support/commits.js";
+import { commitWrites, overrideFields, recordPlan, recordRevision } from "../support/commits.js";
 import { seedDocuments } from "../support/database.js";
 import {
   createActors,
@@ -78,9 +78,10 @@ describe.each(["owner", "cashier"])("a direct write by the %s", (name) => {
     const input = {
       ...parseInput(createOrderSchema, createOrderInput({ customerId })),
       dueAt: new Date(),
-      pricing: { ...calculateOrderPricing({ lines: [lines[0]] }), lines },
+      pricing: calculateOrderPricing({ lines: [lines[0]] }),
     };
-    const writes = recordPlan(client, planOrderCreation(records, input, new Date()));
+    const plan = planOrderCreation(records, input, new Date());
+    const writes = overrideFields(recordPlan(client, plan), { orders: { lines } });
 
     await expectDenied(commitWrites(writes));
     await expectDenied(

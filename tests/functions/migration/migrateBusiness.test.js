@@ -27,7 +27,11 @@ describe("a business of the dump, migrated with the triggers on", () => {
   }
 
   beforeAll(async () => {
-    await writeRecords(firestore, entries);
+    // The transform of an enrollment reads its course and that course's organizer.
+    const sharedEntries = [...readDump()].filter(([entryPath]) =>
+      /^(courses|organizers)\//.test(entryPath),
+    );
+    await writeRecords(firestore, [...sharedEntries, ...entries]);
     await migrateBusiness(await readDocument(path), MIGRATION_STEPS, jest.fn());
 
     // The emulator dispatches events in order, so this one follows all of the migration's.

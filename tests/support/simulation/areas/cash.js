@@ -42,6 +42,11 @@ function createCountCorrectionInput(context) {
   };
 }
 
+/** voidCashDrop creates such a movement, and has no save record. */
+function isDropReturn({ dropId, amountIdr }) {
+  return dropId !== null && amountIdr > 0;
+}
+
 function compareCashSessions({ cashSessions, payments, expenses, cashMovements }) {
   // A void after closing leaves the session's figures unchanged.
   const countedExpenses = expenses.filter(
@@ -87,6 +92,8 @@ export const CASH_AREA = {
     { command: correctCashCount, weight: 1, createInput: createCountCorrectionInput },
   ],
   listStoredEffects: ({ cashMovements }) =>
-    cashMovements.map(({ id, amountIdr }) => [`cash movement ${id}`, amountIdr]),
+    cashMovements
+      .filter((movement) => !isDropReturn(movement))
+      .map(({ id, amountIdr }) => [`cash movement ${id}`, amountIdr]),
   compareRecords: compareCashSessions,
 };
