@@ -12,10 +12,10 @@ export function renderHero({ caption, title, detail, illustration, isMuted = fal
   </header>`;
 }
 
-/** Falsy `details` are skipped. */
+/** A falsy `illustration` and falsy `details` are skipped. */
 export function renderItem({ illustration, title, details, value }) {
   return html`<div class="item">
-    ${renderIllustration(illustration)}
+    ${illustration && renderIllustration(illustration)}
     <div class="fill">
       <div class="row"><b>${title}</b>${value && html`<b class="value">${value}</b>`}</div>
       ${details.filter(Boolean).map((detail) => html`<p class="caption">${detail}</p>`)}

@@ -15,6 +15,7 @@ export const CONTENT_SECURITY_POLICY = [
 /** Returns a whole HTML document, which needs no further request. */
 export function renderPage({ language = "id", title, body }) {
   const styleElement = trustMarkup(`<style>${STYLE_SHEET}</style>`);
+  const unindentedBody = trustMarkup(String(body).replace(/\n\s+/g, "\n"));
   return String(
     html`<!doctype html>
       <html lang="${language}">
@@ -28,7 +29,7 @@ export function renderPage({ language = "id", title, body }) {
           ${styleElement}
         </head>
         <body>
-          ${body}
+          ${unindentedBody}
         </body>
       </html>`,
   );

@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer";
 import { renderReceiptPage } from "../../../functions/src/web/receipt/receiptPage.js";
 import { createLine, createOrderRecords, RECEIPT_URL } from "../../support/orderRecords.js";
 import { extractPageText } from "../../support/web.js";
@@ -10,7 +11,7 @@ function createStatusFields(status) {
   return { status, timeline: { received: { at: NOW }, [status]: { at: NOW } } };
 }
 
-async function renderText(orderFields, { now = NOW, ...overrides } = {}) {
+function renderSource(orderFields, { now = NOW, ...overrides } = {}) {
   const { business, branch, order } = createOrderRecords(orderFields);
   const records = {
     business,
@@ -21,9 +22,11 @@ async function renderText(orderFields, { now = NOW, ...overrides } = {}) {
     payments: [],
     ...overrides,
   };
-  return extractPageText(
-    await renderReceiptPage(records, { baseUrl: "", receiptUrl: RECEIPT_URL, now }),
-  );
+  return renderReceiptPage(records, { baseUrl: "", receiptUrl: RECEIPT_URL, now });
+}
+
+async function renderText(orderFields, overrides) {
+  return extractPageText(await renderSource(orderFields, overrides));
 }
 
 describe("the headline", () => {
@@ -82,6 +85,26 @@ describe("the headline", () => {
   });
 });
 
+test.each([
+  ["was collected at the counter", "Diambil", "delivered", {}, null],
+  ["was only picked up", "Diambil", "ready", { pickup: {} }, null],
+  ["has an open drop-off", "Sampai", "ready", {}, { status: "assigned" }],
+  ["was dropped off", "Sampai", "delivered", { dropoff: {} }, null],
+])(
+  "the last step of a delivery order that %s is %s",
+  async (_, expected, status, workCredits, dropoff) => {
+    const orderFields = { ...createStatusFields(status), delivery: true, workCredits };
+
+    expect(await renderText(orderFields, { dropoff })).toContain(`Siap ${expected}`);
+  },
+);
+
+test("the page of a 50-line order is under 30,000 bytes without compression", async () => {
+  const lines = Array(50).fill(createLine(2, { name: "K".repeat(80) }));
+
+  expect(Buffer.byteLength(await renderSource({ lines }))).toBeLessThan(30_000);
+});
+
 describe("the bill", () => {
   test("of an unweighed order has no amount", async () => {
     const text = await renderText({ isUnweighed: true, totalIdr: 0 });
@@ -99,6 +122,14 @@ describe("the bill", () => {
   test("lists each deduction", async () => {
     expect(await renderText({ discountIdr: 2000, pointsRedeemed: 500 })).toContain(
       "Subtotal Rp24.500 Diskon −Rp2.000 Tukar 500 poin −Rp500 Total Rp22.000",
+    );
+  });
+
+  test("sums the payments that were not read", async () => {
+    const payments = [{ kind: "payment", method: "cash", amountIdr: 1000, createdAt: NOW }];
+
+    expect(await renderText({ paidIdr: 3000 }, { payments, mayHaveMorePayments: true })).toContain(
+      "14.20 Rp1.000 Transaksi lainnya Rp2.000 Sisa tagihan",
     );
   });
 

@@ -10,9 +10,12 @@ import { formatPaymentLabel } from "../../../../domain/receipts/paymentLabels.js
 import { renderItem } from "../components.js";
 import { renderIcon } from "../graphics.js";
 
-function renderLine(line) {
+// An illustration adds up to 800 bytes to each line, and a page has a budget of 30,000.
+const MAX_ILLUSTRATED_LINE_COUNT = 8;
+
+function renderLine(line, isIllustrated) {
   return renderItem({
-    illustration: line.illustration,
+    illustration: isIllustrated && line.illustration,
     title: line.name,
     details: createLineDetailBlocks(line).map(({ label, text }) => label ?? text),
     value: formatRupiah(line.subtotalIdr),
@@ -43,16 +46,21 @@ function renderTotals(order) {
   return (rows.length > 1 || order.lines.length !== 1) && rows.map(renderRow);
 }
 
-function renderPayments({ order, payments, branch: { timeZone } }) {
+function renderPaymentRow(label, amountIdr) {
+  return html`<p class="row caption">
+    <span>${label}</span><span class="value">${formatRupiah(amountIdr)}</span>
+  </p>`;
+}
+
+function renderPayments({ order, payments, mayHaveMorePayments, branch: { timeZone } }) {
+  const unlistedIdr = order.paidIdr - sumBy(payments, ({ amountIdr }) => amountIdr);
   // The payments are read after the order, and can be newer.
-  if (sumBy(payments, ({ amountIdr }) => amountIdr) !== order.paidIdr) return null;
-  return payments.map((payment) => {
+  if (unlistedIdr !== 0 && !mayHaveMorePayments) return null;
+  const rows = payments.map((payment) => {
     const time = formatDate(payment.createdAt, "dayMonthTime", { timeZone, language: "id" });
-    return html`<p class="row caption">
-      <span>${formatPaymentLabel(payment)} · ${time}</span
-      ><span class="value">${formatRupiah(payment.amountIdr)}</span>
-    </p>`;
+    return renderPaymentRow(`${formatPaymentLabel(payment)} · ${time}`, payment.amountIdr);
   });
+  return [rows, unlistedIdr !== 0 && renderPaymentRow("Transaksi lainnya", unlistedIdr)];
 }
 
 function describeBalance({ status, balanceIdr, refundDueIdr, writtenOffIdr }) {
@@ -83,8 +91,9 @@ function renderUnweighedBill(order) {
 
 function renderBill(records) {
   const { order } = records;
+  const isIllustrated = order.lines.length <= MAX_ILLUSTRATED_LINE_COUNT;
   return [
-    order.lines.map(renderLine),
+    order.lines.map((line) => renderLine(line, isIllustrated)),
     renderLaundryDetails(order),
     order.lines.length > 0 && html`<hr />`,
     renderTotals(order),

@@ -20,7 +20,7 @@ function getContactBranchId({ status, transferId, branchId, originBranchId }) {
   return ["ready", "delivered"].includes(status) && transferId === null ? branchId : originBranchId;
 }
 
-/** Returns every payment of the order, or none when there may be more than the limit. */
+/** Returns the order's earliest payments, at most PAYMENT_READ_LIMIT. */
 async function listPayments(businessReference, orderId) {
   const { docs } = await businessReference
     .collection("payments")
@@ -28,12 +28,12 @@ async function listPayments(businessReference, orderId) {
     .orderBy("orderRevision")
     .limit(PAYMENT_READ_LIMIT)
     .get();
-  return docs.length < PAYMENT_READ_LIMIT ? docs.map(toRecord) : [];
+  return docs.map(toRecord);
 }
 
 /**
- * Returns `{ order, business, branch, customer, dropoff, payments }`, or null for a wrong `token`
- * or a deleted customer or business. `dropoff` is null unless it is open.
+ * Returns `{ order, business, branch, customer, dropoff, payments, mayHaveMorePayments }`, or null
+ * for a wrong `token` or a deleted customer or business. `dropoff` is null unless it is open.
  */
 export async function readReceiptRecords({ businessId, orderId, token }) {
   const businessReference = getBusinessReference(businessId);
@@ -57,5 +57,6 @@ export async function readReceiptRecords({ businessId, orderId, token }) {
   if (deletion || !business || !customer || customer.deleted) return null;
 
   const dropoff = delivery && isDeliveryOpen(delivery) ? delivery : null;
-  return { order, business, branch, customer, dropoff, payments };
+  const mayHaveMorePayments = payments.length === PAYMENT_READ_LIMIT;
+  return { order, business, branch, customer, dropoff, payments, mayHaveMorePayments };
 }

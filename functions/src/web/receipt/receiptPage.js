@@ -22,14 +22,15 @@ const STEP_ICONS = {
   delivered: "check",
 };
 
-function renderProgress(order) {
+function renderProgress({ order, dropoff }) {
   if (order.status === "cancelled" || order.isOpeningDebt) return null;
   const labels = {
     received: order.isUnweighed ? "Dipesan" : "Diterima",
     washing: "Cuci",
     ironing: "Setrika",
     ready: "Siap",
-    delivered: order.delivery ? "Sampai" : "Diambil",
+    // Only a finished drop-off has a work credit.
+    delivered: dropoff || order.workCredits.dropoff ? "Sampai" : "Diambil",
   };
   const steps = listProgressSteps(order).map(
     ({ status, isReached, isCurrent }) =>
@@ -102,7 +103,7 @@ export async function renderReceiptPage(records, { baseUrl, receiptUrl, now }) {
     details: [branch.address, branch.phone && formatPhoneNumber(branch.phone)],
   });
   const cards = [
-    renderProgress(order),
+    renderProgress(records),
     renderBillCard(records),
     await renderQrisCard(records, receiptUrl),
     renderBalancesCard(records, now),
