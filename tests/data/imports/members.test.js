@@ -1,6 +1,11 @@
 import { recordDuesPayment } from "../../../data/community/commands.js";
+import { shiftPeriod } from "../../../domain/businessDate.js";
 import { createId } from "../../support/clients.js";
-import { createTestCommunity, TWO_OVERDUE_MONTHS } from "../../support/community.js";
+import {
+  createTestCommunity,
+  CURRENT_PERIOD,
+  TWO_OVERDUE_MONTHS,
+} from "../../support/community.js";
 import { completeUndo, importFile, previewFile } from "../../support/imports.js";
 
 const LINES = [
@@ -20,6 +25,18 @@ beforeEach(async () => {
 function readRecords() {
   const collectionNames = ["memberAccounts", "members", "bills", "payments", "billingRuns"];
   return Promise.all(collectionNames.map(community.list));
+}
+
+function recordPayment(memberId, amountIdr) {
+  return recordDuesPayment(community.manager, {
+    communityId: community.id,
+    saveId: createId(),
+    memberId,
+    amountIdr,
+    method: "cash",
+    note: "",
+    billIds: [],
+  });
 }
 
 test("fills a new member's months and their runs, and leaves the cash book as it is", async () => {
@@ -59,6 +76,25 @@ test("adds a stored member's unbilled months, and settles a billed one", async (
   });
 });
 
+test("counts a prepayment once when it is also stored as credit", async () => {
+  // Two overdue months leave a credit of 70000.
+  await recordPayment("cemara", 170000);
+  const periods = [1, 2].map((offset) => shiftPeriod(CURRENT_PERIOD, offset));
+  const prepaidFile = { ...file, lines: [`Nama;${periods.join(";")}`, "Cemara Wash;50000;50000"] };
+
+  await importFile(community.manager, { ...prepaidFile, resolutions: { 2: "add" } });
+
+  const account = await community.read("memberAccounts/cemara");
+  expect(account).toMatchObject({ creditIdr: 50000, balanceIdr: 0 });
+  expect(periods.map((period) => account.duesByPeriod[period]?.paidIdr)).toEqual([
+    50000,
+    undefined,
+  ]);
+  expect((await previewFile(community.manager, prepaidFile)).matches).toMatchObject([
+    { canAdd: false },
+  ]);
+});
+
 test("an undo restores every record and total", async () => {
   const [records, overview] = await Promise.all([
     readRecords(),
@@ -75,15 +111,7 @@ test("an undo restores every record and total", async () => {
 test("an undo keeps a member who has paid since", async () => {
   const request = await importFile(community.manager, file);
   const memberId = `${request.importId}-2`;
-  await recordDuesPayment(community.manager, {
-    communityId: community.id,
-    saveId: createId(),
-    memberId,
-    amountIdr: 30000,
-    method: "cash",
-    note: "",
-    billIds: [],
-  });
+  await recordPayment(memberId, 30000);
 
   await completeUndo(community.manager, request);
 

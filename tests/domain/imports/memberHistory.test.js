@@ -1,6 +1,7 @@
 import {
   createMemberHistory,
   listMissingMonths,
+  subtractStoredCredit,
   summarizeMemberHistory,
 } from "../../../domain/imports/memberHistory.js";
 import { getErrorCode } from "../../support/errors.js";
@@ -102,4 +103,20 @@ test.each([
     paidIdr,
     arrearsIdr: 0,
   });
+});
+
+test.each([
+  [0, { "2026-12": 50000, "2027-02": 50000, "2027-03": 50000 }],
+  [70000, { "2026-12": 50000, "2027-02": 30000 }],
+  [100000, { "2026-12": 50000 }],
+  [150000, { "2026-12": 50000 }],
+])("a stored credit of %i is subtracted from prepaid months only", (creditIdr, expected) => {
+  const history = createHistory({ paidIdrByPeriod: { "2026-12": 50000, "2027-02": 100000 } });
+
+  const months = subtractStoredCredit({ creditIdr }, history, "2027-01");
+
+  expect(Object.fromEntries(months.map(({ period, paidIdr }) => [period, paidIdr]))).toEqual(
+    expected,
+  );
+  expect(summarizeMemberHistory(months).arrearsIdr).toBe(0);
 });

@@ -4,6 +4,7 @@ import {
   createMemberHistory,
   getFirstPaidPeriod,
   listMissingMonths,
+  subtractStoredCredit,
 } from "../../../../domain/imports/memberHistory.js";
 import { toRecord } from "../../../../domain/record.js";
 import { listRecords } from "./businessRecords.js";
@@ -54,8 +55,9 @@ export function prepareRecord(context, record) {
   return { profile: { name, ownerName, phone }, balances: createMemberHistory(context, record) };
 }
 
-export function compareWithStored(_, { balances }, { storedRecord: { account } }) {
-  return { target: account, missingBalances: listMissingMonths(account, balances) };
+export function compareWithStored({ currentPeriod }, { balances }, { storedRecord: { account } }) {
+  const months = listMissingMonths(account, balances);
+  return { target: account, missingBalances: subtractStoredCredit(account, months, currentPeriod) };
 }
 
 /** Gives the range of the imported months, and the dues of those that precede the community's plan. */
