@@ -1,7 +1,12 @@
 // `token` is the claims of an ID token. rules/common.rules makes the same checks.
 
 /** The sign-in fields of a new Staff record. `pinSignIns` maps a device's id to its valid `signInId`. */
-export const INITIAL_SIGN_IN_FIELDS = { hasPin: false, pinSignIns: {}, minAuthTime: 0 };
+export const INITIAL_SIGN_IN_FIELDS = {
+  hasPin: false,
+  pinSignIns: {},
+  minAuthTime: 0,
+  deactivatedAt: null,
+};
 
 export function isPinSignIn(token) {
   return Boolean(token.deviceId);

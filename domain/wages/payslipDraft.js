@@ -1,6 +1,7 @@
-// `records` is `{ staff, account, range, today, pieceRatesIdr, workByDate, attendanceDates,
-// missedClockOutDates }`. `workByDate` covers `range` and every paid period. The two lists of dates
-// cover `range` and the account's `recheckDates`.
+// `records` is `{ staff, account, range, today, leaveDate, pieceRatesIdr, workByDate,
+// attendanceDates, missedClockOutDates }`. `leaveDate` is the last day of deactivated staff, or null.
+// `workByDate` covers `range` and every paid period. The two lists of dates cover `range` and the
+// account's `recheckDates`.
 import { sumBy } from "../collections.js";
 import { includesDate } from "./dateRange.js";
 import { listCorrections, listPeriodLines, sumWork } from "./payslipLines.js";
@@ -28,8 +29,11 @@ function isEntryDue({ kind, date }, range) {
 
 /** Returns the fields that a payment freezes. `carryOverIdr` is the part of the deductions that exceeds the pay. */
 export function calculatePayslip(records) {
-  const { staff, account, range } = records;
-  const lines = listPeriodLines(createPeriod(records), account.base);
+  const { staff, account, range, leaveDate } = records;
+  const isAfterLeaving = Boolean(leaveDate) && range.firstDate > leaveDate;
+  const lines = listPeriodLines(createPeriod(records), account.base).filter(
+    ({ item }) => item !== "monthlyBase" || !isAfterLeaving,
+  );
   const corrections = account.periods.flatMap((period) => listCorrections(period, records));
   const entries = account.entries.filter((entry) => isEntryDue(entry, range));
   const wageIdr = sumBy([...lines, ...corrections], ({ amountIdr }) => amountIdr);
@@ -69,12 +73,11 @@ export function createPayslipDraft(records) {
 
 /**
  * Returns whether the month's list includes `draft`. An owner's own work is not a wage until they
- * have a base, an entry or a payslip. A monthly base alone does not list deactivated staff.
+ * have a base, an entry or a payslip.
  */
 export function isListedDraft(draft, { staff, account }) {
   if (staff.role === "owner" && account.base.amountIdr === 0) {
     return account.entries.length + account.periods.length > 0 && !isEmptyPayslip(draft);
   }
-  const lines = draft.lines.filter(({ item }) => item !== "monthlyBase");
-  return staff.active || draft.hasAttendance || !isEmptyPayslip({ ...draft, lines });
+  return staff.active || draft.hasAttendance || !isEmptyPayslip(draft);
 }

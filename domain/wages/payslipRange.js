@@ -1,6 +1,6 @@
 import { getEnclosingPeriod, shiftPeriod } from "../businessDate.js";
 import { DomainError } from "../DomainError.js";
-import { findUncoveredRange, getMonthRange, hasOverlap } from "./dateRange.js";
+import { findUncoveredRange, getMonthRange, hasOverlap, includesDate } from "./dateRange.js";
 
 const MAX_DAY_COUNT = 62;
 
@@ -32,6 +32,10 @@ export function assertPayableRange(range, { account, today }) {
   }
 }
 
+function hasMonthlyBase({ base }) {
+  return base.kind === "monthly" && base.amountIdr > 0;
+}
+
 function getDefaultFirstDate(month, { account, joinDate }) {
   // Weekly pay continues across the end of a month.
   const lastPaidDate = account.periods
@@ -42,19 +46,25 @@ function getDefaultFirstDate(month, { account, joinDate }) {
   if (lastPaidDate) return shiftPeriod(lastPaidDate, 1);
 
   const { firstDate } = getMonthRange(month);
-  const hasMonthlyBase = account.base.kind === "monthly" && account.base.amountIdr > 0;
-  return hasMonthlyBase && joinDate > firstDate ? joinDate : firstDate;
+  return hasMonthlyBase(account) && joinDate > firstDate ? joinDate : firstDate;
 }
 
-/** Returns the first unpaid dates of `month` up to `today`, or null. */
+/**
+ * Returns the first unpaid dates of `month` up to `today`, or null. With a monthly base they end on
+ * `leaveDate`. Once that is paid, the later dates remain available for corrections.
+ */
 export function findDefaultRange(month, context) {
-  const { account, today } = context;
+  const { account, today, leaveDate } = context;
   const { lastDate } = getMonthRange(month);
   const range = {
     firstDate: getDefaultFirstDate(month, context),
     lastDate: lastDate < today ? lastDate : today,
   };
-  return findUncoveredRange(range, account.periods);
+  const unpaidRange = findUncoveredRange(range, account.periods);
+  if (!unpaidRange || !leaveDate || !hasMonthlyBase(account)) return unpaidRange;
+  return includesDate(unpaidRange, leaveDate)
+    ? { ...unpaidRange, lastDate: leaveDate }
+    : unpaidRange;
 }
 
 /**

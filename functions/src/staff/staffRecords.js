@@ -111,10 +111,16 @@ export function writePinRemoval(transaction, staff) {
   });
 }
 
+/** `deactivatedAt` ends a monthly base, so it keeps its value while `staff` stays inactive. */
+export function createActivationFields(staff, active) {
+  if (active === staff.active) return {};
+  return { active, deactivatedAt: active ? null : FieldValue.serverTimestamp() };
+}
+
 /** Detaches the user from the business. The Staff record stays, because other records name it. */
 export function writeDeparture(transaction, staff) {
   transaction.update(getStaffCollection(staff.businessId).doc(staff.id), {
-    active: false,
+    ...createActivationFields(staff, false),
     email: null,
     leftAt: FieldValue.serverTimestamp(),
   });

@@ -13,6 +13,7 @@ import { releaseStaffSeats } from "../training/seats.js";
 import {
   assertActiveOwner,
   assertBranchExists,
+  createActivationFields,
   deleteDriverPosition,
   findRemainingOwnerId,
   getStaffCollection,
@@ -71,6 +72,7 @@ export const updateStaff = defineOperation(
       const keepsPinSignIns = access.active && access.branchId === staff.branchId;
       transaction.update(getStaffCollection(businessId).doc(staffId), {
         ...access,
+        ...createActivationFields(staff, access.active),
         ...(!keepsPinSignIns && { pinSignIns: {} }),
       });
       if (access.role === "owner") writePinRemoval(transaction, staff);

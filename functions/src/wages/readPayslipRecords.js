@@ -79,8 +79,9 @@ export async function readPayslipRecords(transaction, { staff, settings, month, 
   const timeZone = timeZones.get(staff.branchId);
   const today = getBusinessDate(now, timeZone);
   const joinDate = getBusinessDate(staff.createdAt, timeZone);
+  const leaveDate = staff.deactivatedAt && getBusinessDate(staff.deactivatedAt, timeZone);
   const account = await transaction.readAccount(staff.id);
-  const range = chosenRange ?? findDefaultRange(month, { account, today, joinDate });
+  const range = chosenRange ?? findDefaultRange(month, { account, today, joinDate, leaveDate });
   if (!range) return null;
   assertPayableRange(range, { account, today });
 
@@ -94,6 +95,7 @@ export async function readPayslipRecords(transaction, { staff, settings, month, 
     account: { ...account, entries },
     range,
     today,
+    leaveDate,
     pieceRatesIdr,
     workByDate,
     ...attendance,

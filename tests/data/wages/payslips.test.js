@@ -274,3 +274,16 @@ test("listPayslipDrafts lists deactivated staff only in a month that they worked
   });
   expect(await listPayslipDrafts(owner, { month: "2025-12" })).toEqual({ drafts: [] });
 });
+
+test("the monthly base of deactivated staff ends on their last day", async () => {
+  await saveWageBase(owner, { staffId: joko.userId, kind: "monthly", amountIdr: 3100000 });
+  await business.seed(`staff/${joko.userId}`, {
+    active: false,
+    deactivatedAt: new Date("2025-12-05T06:00+07:00"),
+  });
+
+  expect(await listPayslipDrafts(owner, { month: "2025-12" })).toMatchObject({
+    drafts: [{ lastDate: "2025-12-05", netIdr: 500000 }],
+  });
+  expect(await listPayslipDrafts(owner, { month: "2026-01" })).toEqual({ drafts: [] });
+});

@@ -7,5 +7,6 @@ test("staff have no PIN, and keep their email sign-ins", async () => {
     hasPin: false,
     pinSignIns: {},
     minAuthTime: 0,
+    deactivatedAt: null,
   });
 });

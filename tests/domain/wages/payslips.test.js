@@ -16,9 +16,9 @@ function parseRange(text) {
   return { firstDate, lastDate };
 }
 
-function calculateNetPay(rangeText, account = MONTHLY_ACCOUNT) {
+function calculateNetPay(rangeText, account = MONTHLY_ACCOUNT, leaveDate = null) {
   const records = { staff: {}, pieceRatesIdr: {}, workByDate: {}, attendanceDates: [] };
-  return calculatePayslip({ ...records, account, range: parseRange(rangeText) }).netIdr;
+  return calculatePayslip({ ...records, account, leaveDate, range: parseRange(rangeText) }).netIdr;
 }
 
 describe("a monthly base", () => {
@@ -35,6 +35,30 @@ describe("a monthly base", () => {
     const rangeTexts = ["2026-11-01/2026-11-10", "2026-11-11/2026-11-20", "2026-11-21/2026-11-30"];
 
     expect(rangeTexts.map((text) => calculateNetPay(text))).toEqual([666667, 666666, 666667]);
+  });
+});
+
+describe("for someone whose last day was 5 December", () => {
+  const leaveDate = "2026-12-05";
+
+  test.each([
+    ["2026-11", [], "2026-11-01/2026-11-30"],
+    ["2026-12", [], "2026-12-01/2026-12-05"],
+    ["2026-12", ["2026-12-01/2026-12-05"], "2026-12-06/2026-12-31"],
+  ])("the default range of %s after payslips %j is %s", (month, paidRanges, expected) => {
+    const account = { ...MONTHLY_ACCOUNT, periods: paidRanges.map(parseRange) };
+
+    expect(findDefaultRange(month, { account, today, joinDate: "2026-10-20", leaveDate })).toEqual(
+      parseRange(expected),
+    );
+  });
+
+  test("a later payslip has no monthly base", () => {
+    expect(calculateNetPay("2026-12-06/2026-12-31", MONTHLY_ACCOUNT, leaveDate)).toBe(0);
+  });
+
+  test("the last payslip can be extended to the whole month", () => {
+    expect(calculateNetPay("2026-12-01/2026-12-31", MONTHLY_ACCOUNT, leaveDate)).toBe(2000000);
   });
 });
 

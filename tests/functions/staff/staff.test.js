@@ -219,6 +219,28 @@ describe("updateStaff", () => {
     },
   );
 
+  test("reactivation clears deactivatedAt", async () => {
+    const cashier = await business.addStaff("cashier", {
+      active: false,
+      deactivatedAt: new Date(),
+    });
+
+    await updateStaff(owner, cashier, { active: true });
+
+    expect(await readStaff(cashier)).toMatchObject({ active: true, deactivatedAt: null });
+  });
+
+  test("deactivation sets deactivatedAt, and leaving keeps it", async () => {
+    const cashier = await business.addStaff("cashier");
+    await updateStaff(owner, cashier, { active: false });
+    const { deactivatedAt } = await readStaff(cashier);
+
+    await runStaffOperation(cashier, "leaveBusiness");
+
+    expect(deactivatedAt).toEqual(expect.any(Date));
+    expect(await readStaff(cashier)).toMatchObject({ deactivatedAt });
+  });
+
   test("deactivating a driver deletes their position", async () => {
     const driver = await business.addStaff("driver");
     await business.seed(`driverPositions/${driver.userId}`, { lat: -6.2, lng: 106.8 });
