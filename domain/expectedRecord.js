@@ -1,5 +1,9 @@
+import { z } from "zod";
 import { DomainError } from "./DomainError.js";
 import { isDeepEqual } from "./idempotency.js";
+
+/** Extends the input schema of an operation that calls assertExpectedRecord. */
+export const expectedRecordShape = { expectedRecord: z.looseObject({}).nullish() };
 
 /**
  * Throws when the stored `record` differs, in one of `fields`, from the `expectedRecord` that its form

@@ -1,5 +1,6 @@
+import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
-import { messageTemplateSchema } from "../../domain/messages/message.js";
+import { messageTemplateSchema, resolveTemplates } from "../../domain/messages/message.js";
 import { callOperation } from "../callOperation.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
@@ -12,10 +13,12 @@ export function getChatChannelReference(client) {
   return getBusinessDocument(client, "settings", "chatChannel");
 }
 
-export function saveMessageTemplate(client, { kind, ...input }) {
+export function saveMessageTemplate(client, { kind, expectedRecord, ...input }) {
   const reference = getMessageSettingsReference(client);
-  return runSave(client, { settings: reference }, (transaction) => {
+  return runSave(client, { settings: reference }, (transaction, { settings }) => {
     const { template } = parseInput(messageTemplateSchema, input);
+    const savedTemplate = resolveTemplates(settings)[kind];
+    assertExpectedRecord({ template: savedTemplate }, expectedRecord, { template });
     transaction.set(reference, { [kind]: template }, { merge: true });
   });
 }

@@ -1,5 +1,6 @@
+import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
-import { receiptSettingsSchema } from "../../domain/receipts/settings.js";
+import { DEFAULT_RECEIPT_SETTINGS, receiptSettingsSchema } from "../../domain/receipts/settings.js";
 import { getBusinessDocument } from "../references.js";
 import { runSave } from "../runSave.js";
 
@@ -7,9 +8,11 @@ export function getReceiptSettingsReference(client) {
   return getBusinessDocument(client, "settings", "receipt");
 }
 
-export function saveReceiptSettings(client, input) {
+export function saveReceiptSettings(client, { expectedRecord, ...input }) {
   const reference = getReceiptSettingsReference(client);
-  return runSave(client, { settings: reference }, (transaction) => {
-    transaction.set(reference, parseInput(receiptSettingsSchema, input));
+  return runSave(client, { settings: reference }, (transaction, { settings }) => {
+    const fields = parseInput(receiptSettingsSchema, input);
+    assertExpectedRecord(settings ?? DEFAULT_RECEIPT_SETTINGS, expectedRecord, fields);
+    transaction.set(reference, fields);
   });
 }

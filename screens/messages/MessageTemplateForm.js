@@ -12,6 +12,7 @@ import {
   messageTemplateSchema,
   PLACEHOLDER_NAMES,
 } from "../../domain/messages/message.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -25,11 +26,17 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
   const { business } = useSession();
   const schema = business.hasChatChannel ? channelTemplateSchema : messageTemplateSchema;
   const form = useSchemaForm(schema, { template: savedTemplate });
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(
+    { template: savedTemplate },
+    form,
+    (values) => values,
+  );
   const template = useWatch({ control: form.control, name: "template" });
   const exampleMessage = useExampleMessage(template);
   const mutation = useMutation(saveMessageTemplate, {
     successMessage: t("messages.templates.saved"),
     onSuccess: () => navigation.goBack(),
+    onError: showStoredRecord,
   });
 
   function restoreDefault() {
@@ -48,7 +55,7 @@ export default function MessageTemplateForm({ title, kind, savedTemplate }) {
       form={form}
       mutation={mutation}
       submitLabel={t("messages.templates.save")}
-      onSubmit={(values) => mutation.run({ kind, ...values })}
+      onSubmit={(values) => mutation.run({ kind, expectedRecord, ...values })}
     >
       <FormField
         form={form}

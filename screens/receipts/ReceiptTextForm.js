@@ -5,19 +5,26 @@ import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
 import { saveReceiptSettings } from "../../data/receipts/receiptSettings.js";
 import { receiptSettingsSchema } from "../../domain/receipts/settings.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import ReceiptPreview from "./ReceiptPreview.js";
 import { useTestPage } from "./useTestPage.js";
 
-export default function ReceiptTextForm({ settings: { header, footer } }) {
+function toFormValues({ header, footer }) {
+  return { header, footer };
+}
+
+export default function ReceiptTextForm({ settings }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useSchemaForm(receiptSettingsSchema, { header, footer });
+  const form = useSchemaForm(receiptSettingsSchema, toFormValues(settings));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(settings, form, toFormValues);
   const testPage = useTestPage(useWatch({ control: form.control }));
   const mutation = useMutation(saveReceiptSettings, {
     successMessage: t("receipts.text.saved"),
     onSuccess: () => navigation.goBack(),
+    onError: showStoredRecord,
   });
 
   return (
@@ -26,6 +33,7 @@ export default function ReceiptTextForm({ settings: { header, footer } }) {
       form={form}
       mutation={mutation}
       submitLabel={t("receipts.text.save")}
+      onSubmit={(values) => mutation.run({ ...values, expectedRecord })}
     >
       <FormField
         form={form}

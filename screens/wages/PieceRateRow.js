@@ -9,6 +9,7 @@ import { savePieceRates } from "../../data/wages/commands.js";
 import { UNIT_SYMBOLS } from "../../domain/quantity.js";
 import { pieceRatesSchema } from "../../domain/wages/wageSchemas.js";
 import { getItemUnit, listGroupItems } from "../../domain/wages/workItems.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import WorkItemIcon from "./WorkItemIcon.js";
@@ -20,12 +21,15 @@ function formatUnit(t, item) {
 function PieceRateSheet({ group, ratesIdr, onClose }) {
   const { t } = useTranslation();
   const items = listGroupItems(group);
-  const form = useSchemaForm(pieceRatesSchema, {
-    ratesIdr: Object.fromEntries(items.map((item) => [item, ratesIdr[item] || ""])),
+  const toFormValues = (savedRatesIdr) => ({
+    ratesIdr: Object.fromEntries(items.map((item) => [item, savedRatesIdr[item] || ""])),
   });
+  const form = useSchemaForm(pieceRatesSchema, toFormValues(ratesIdr));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(ratesIdr, form, toFormValues);
   const mutation = useMutation(savePieceRates, {
     successMessage: t("wages.rates.saved"),
     onSuccess: onClose,
+    onError: showStoredRecord,
   });
 
   return (
@@ -34,6 +38,7 @@ function PieceRateSheet({ group, ratesIdr, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("common.save")}
+      onSubmit={(values) => mutation.run({ ...values, expectedRecord })}
       onClose={onClose}
     >
       <Text tone="secondary">

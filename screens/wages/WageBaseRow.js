@@ -11,17 +11,24 @@ import { saveWageBase } from "../../data/wages/commands.js";
 import { EMPTY_WAGE_ACCOUNT } from "../../domain/wages/wageAccount.js";
 import { BASE_KINDS, wageBaseSchema } from "../../domain/wages/wageSchemas.js";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
+import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useWageAccount } from "../../hooks/wages/useWages.js";
 
+function toFormValues({ kind, amountIdr }) {
+  return { kind, amountIdr: amountIdr || "" };
+}
+
 function WageBaseSheet({ staff, base, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(wageBaseSchema, { kind: base.kind, amountIdr: base.amountIdr || "" });
+  const form = useSchemaForm(wageBaseSchema, toFormValues(base));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(base, form, toFormValues);
   const kind = useWatch({ control: form.control, name: "kind" });
   const mutation = useMutation(saveWageBase, {
     successMessage: t("wages.rates.saved"),
     onSuccess: onClose,
+    onError: showStoredRecord,
   });
   const kindOptions = BASE_KINDS.map((value) => ({
     value,
@@ -34,7 +41,7 @@ function WageBaseSheet({ staff, base, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("common.save")}
-      onSubmit={(values) => mutation.run({ ...values, staffId: staff.id })}
+      onSubmit={(values) => mutation.run({ ...values, staffId: staff.id, expectedRecord })}
       onClose={onClose}
     >
       <FormField form={form} name="kind" as={SegmentedControl} options={kindOptions} />

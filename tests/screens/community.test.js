@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { saveDuesPlan } from "../../data/community/commands.js";
 import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../support/app.js";
 import { createTestCommunity, CURRENT_PERIOD, TWO_OVERDUE_MONTHS } from "../support/community.js";
 
@@ -170,6 +171,26 @@ test("a voided month is issued again at the changed amount", async () => {
   await press("Terbitkan tagihan");
 
   await expectText("dari Rp90.000");
+});
+
+test("a stale dues plan form shows the stored plan, and then saves", async () => {
+  const { id: communityId, manager } = await createTestCommunity();
+  await (await renderApp(manager)).openRoute("CommunityDuesPlan");
+  await fill("Iuran per bulan", "30000");
+  await saveDuesPlan(manager, {
+    communityId,
+    amountIdr: 50000,
+    dueDay: 25,
+    firstPeriod: CURRENT_PERIOD,
+  });
+
+  await press("Simpan iuran");
+
+  await expectText(/diubah di perangkat lain/);
+  expect(screen.getByDisplayValue("25")).toBeTruthy();
+  await fill("Iuran per bulan", "30000");
+  await press("Simpan iuran");
+  await expectText("Iuran bulanan tersimpan");
 });
 
 test("skipping every reminder claims nothing, and the manager is not offered", async () => {

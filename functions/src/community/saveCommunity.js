@@ -4,6 +4,7 @@ import { createCommunity } from "../../../domain/community/community.js";
 import { createOverview } from "../../../domain/community/overview.js";
 import { assertAdmin, assertManager } from "../../../domain/community/roles.js";
 import { BANK_FIELDS, communitySchema } from "../../../domain/community/schemas.js";
+import { assertExpectedRecord, expectedRecordShape } from "../../../domain/expectedRecord.js";
 import { idSchema } from "../../../domain/fieldSchemas.js";
 import { firestore } from "../shared/firebase.js";
 import { admitAccount, prepareBusinessAccount, saveMember } from "./support/accounts.js";
@@ -29,8 +30,8 @@ async function writeNewCommunity(transaction, profile, staff) {
 
 /** Creates the community with the caller as its manager, or updates its profile when it exists. */
 export const saveCommunity = defineOwnerOperation(
-  communitySchema.safeExtend({ communityId: idSchema }),
-  ({ communityId, ...profile }, { staff, token }) =>
+  communitySchema.safeExtend({ communityId: idSchema, ...expectedRecordShape }),
+  ({ communityId, expectedRecord, ...profile }, { staff, token }) =>
     firestore.runTransaction(async (firestoreTransaction) => {
       const transaction = new CommunityTransaction(firestoreTransaction, communityId);
       await transaction.loadCommunity();
@@ -40,6 +41,7 @@ export const saveCommunity = defineOwnerOperation(
         return;
       }
       assertAdmin(transaction.community, staff.businessId);
+      assertExpectedRecord(transaction.community, expectedRecord, profile);
       if (BANK_FIELDS.some((field) => profile[field] !== transaction.community[field])) {
         assertManager(transaction.community, staff.businessId);
       }

@@ -4,14 +4,17 @@ import {
   hasIssuedDues,
 } from "../../../domain/community/duesPlan.js";
 import { communityRequestSchema, duesPlanSchema } from "../../../domain/community/schemas.js";
+import { assertExpectedRecord, expectedRecordShape } from "../../../domain/expectedRecord.js";
 import { startDuesRuns } from "./support/billing.js";
 import { defineBillingOperation } from "./support/operations.js";
 
 /** Saves the plan. Its `firstPeriod` is fixed once a period has been issued. */
 export const saveDuesPlan = defineBillingOperation(
-  communityRequestSchema.extend(duesPlanSchema.shape),
-  async (transaction, { amountIdr, dueDay, firstPeriod }, staff) => {
+  communityRequestSchema.extend({ ...duesPlanSchema.shape, ...expectedRecordShape }),
+  async (transaction, { expectedRecord, ...duesPlan }, staff) => {
     const { community } = transaction;
+    const { amountIdr, dueDay, firstPeriod } = duesPlan;
+    assertExpectedRecord(community, expectedRecord, { duesPlan });
     if (hasIssuedDues(community)) {
       // A period that has begun keeps the previous terms, even when the schedule missed it.
       await startDuesRuns(transaction, { staffName: staff.name });
@@ -19,9 +22,6 @@ export const saveDuesPlan = defineBillingOperation(
       return;
     }
     assertPeriodInRange(firstPeriod, getFirstPeriodRange(community, transaction.currentPeriod));
-    transaction.updateCommunity({
-      duesPlan: { amountIdr, dueDay, firstPeriod },
-      nextDuesPeriod: firstPeriod,
-    });
+    transaction.updateCommunity({ duesPlan, nextDuesPeriod: firstPeriod });
   },
 );

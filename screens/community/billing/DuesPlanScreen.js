@@ -14,6 +14,7 @@ import {
 import { duesPlanSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DuesPlanActions from "./DuesPlanActions.js";
 
@@ -23,17 +24,18 @@ const DEFAULT_DUE_DAY = 10;
 export default function DuesPlanScreen({ navigation }) {
   const { t } = useTranslation();
   const { community, currentPeriod } = useCommunity();
-  const form = useSchemaForm(
-    duesPlanSchema,
-    community.duesPlan ?? {
+  const toFormValues = ({ duesPlan }) =>
+    duesPlan ?? {
       amountIdr: "",
       dueDay: DEFAULT_DUE_DAY,
       firstPeriod: getResumePeriodRange(community, currentPeriod).min,
-    },
-  );
+    };
+  const form = useSchemaForm(duesPlanSchema, toFormValues(community));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(community, form, toFormValues);
   const mutation = useCommunityMutation(saveDuesPlan, {
     successMessage: t("community.plan.saved"),
     onSuccess: () => navigation.goBack(),
+    onError: showStoredRecord,
   });
 
   function discardForm() {
@@ -47,6 +49,7 @@ export default function DuesPlanScreen({ navigation }) {
       form={form}
       mutation={mutation}
       submitLabel={t("community.plan.save")}
+      onSubmit={(duesPlan) => mutation.run({ ...duesPlan, expectedRecord })}
     >
       <FormField
         form={form}

@@ -8,6 +8,7 @@ import { memberSchema } from "../../../domain/community/schemas.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 
 const BLANK_MEMBER = { name: "", ownerName: "", phone: null, isExempt: false };
@@ -21,9 +22,11 @@ export default function MemberFormSheet({ account, onClose }) {
   const { t } = useTranslation();
   const newMemberId = useDocumentId();
   const form = useSchemaForm(memberSchema, toFormValues(account ?? BLANK_MEMBER));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(account, form, toFormValues);
   const mutation = useCommunityMutation(saveCommunityMember, {
     successMessage: t("community.members.saved"),
     onSuccess: onClose,
+    onError: showStoredRecord,
   });
 
   return (
@@ -32,7 +35,9 @@ export default function MemberFormSheet({ account, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("community.members.save")}
-      onSubmit={(profile) => mutation.run({ ...profile, memberId: account?.id ?? newMemberId })}
+      onSubmit={(profile) =>
+        mutation.run({ ...profile, memberId: account?.id ?? newMemberId, expectedRecord })
+      }
       onClose={onClose}
     >
       {!account && <Text tone="secondary">{t("community.members.addHint")}</Text>}

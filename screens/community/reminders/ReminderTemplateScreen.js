@@ -12,6 +12,7 @@ import {
 import { reminderTemplateSchema } from "../../../domain/community/schemas.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import MessageBubble from "../../messages/MessageBubble.js";
@@ -24,17 +25,21 @@ function createSampleAccount(name, { duesPlan }, period) {
   return { name, pendingProofs: [], openBills: [{ period, amountIdr, paidIdr: 0 }] };
 }
 
+function toFormValues({ reminderTemplate }) {
+  return { reminderTemplate };
+}
+
 export default function ReminderTemplateScreen({ navigation }) {
   const { t } = useTranslation();
   const { business } = useSession();
   const { community, currentPeriod } = useCommunity();
-  const form = useSchemaForm(reminderTemplateSchema, {
-    reminderTemplate: community.reminderTemplate,
-  });
+  const form = useSchemaForm(reminderTemplateSchema, toFormValues(community));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(community, form, toFormValues);
   const reminderTemplate = useWatch({ control: form.control, name: "reminderTemplate" });
   const mutation = useCommunityMutation(saveDuesReminderTemplate, {
     successMessage: t("community.template.saved"),
     onSuccess: () => navigation.goBack(),
+    onError: showStoredRecord,
   });
   const sampleAccount = createSampleAccount(business.name, community, currentPeriod);
   const placeholderOptions = REMINDER_PLACEHOLDERS.map((name) => ({
@@ -55,6 +60,7 @@ export default function ReminderTemplateScreen({ navigation }) {
       form={form}
       mutation={mutation}
       submitLabel={t("community.template.save")}
+      onSubmit={(values) => mutation.run({ ...values, expectedRecord })}
     >
       <FormField
         form={form}

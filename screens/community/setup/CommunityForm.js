@@ -12,6 +12,7 @@ import { isManagedBy } from "../../../domain/community/roles.js";
 import { communitySchema } from "../../../domain/community/schemas.js";
 import { selectCommunity } from "../../../hooks/community/useMemberships.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
@@ -25,6 +26,10 @@ const BLANK_PROFILE = {
   requiresApproval: false,
 };
 
+function toFormValues(community) {
+  return communitySchema.parse(community);
+}
+
 /** Edits `community`, or creates one without it. */
 export default function CommunityForm({ title, community }) {
   const { t } = useTranslation();
@@ -35,9 +40,10 @@ export default function CommunityForm({ title, community }) {
   const form = useSchemaForm(
     communitySchema,
     community
-      ? communitySchema.parse(community)
+      ? toFormValues(community)
       : { ...BLANK_PROFILE, city: business.city, timeZone: activeBranch.timeZone },
   );
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(community, form, toFormValues);
   const canEditBankAccount = !community || isManagedBy(community, business.id);
   const mutation = useMutation(saveCommunity, {
     successMessage: t("community.form.saved"),
@@ -45,6 +51,7 @@ export default function CommunityForm({ title, community }) {
       selectCommunity(communityId);
       navigation.goBack();
     },
+    onError: showStoredRecord,
   });
 
   return (
@@ -53,7 +60,7 @@ export default function CommunityForm({ title, community }) {
       form={form}
       mutation={mutation}
       submitLabel={t("community.form.save")}
-      onSubmit={(profile) => mutation.run({ ...profile, communityId })}
+      onSubmit={(profile) => mutation.run({ ...profile, communityId, expectedRecord })}
     >
       <FormField
         form={form}
