@@ -53,9 +53,11 @@ describe.each([
   });
 
   test("is rejected after another device's change", async () => {
+    const record = await business.read(path);
+
     await expect(saveValue(secondValue)).rejects.toMatchObject({
       code: "save/record-changed",
-      details: { record: await business.read(path) },
+      details: { record },
     });
   });
 
