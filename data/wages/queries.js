@@ -1,5 +1,5 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
-import { getMonthRange } from "../../domain/wages/dateRange.js";
+import { getMonthRange } from "../../domain/dateRange.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 const MAX_MONTH_DAY_COUNT = 31;

@@ -1,9 +1,9 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { getBusinessMonth, getNoon, shiftPeriod } from "../../domain/businessDate.js";
+import { getMonthRange } from "../../domain/dateRange.js";
+import { toRecord } from "../../domain/record.js";
 import { calculateSummaries } from "../../domain/reports/calculateSummaries.js";
 import { mapTotals } from "../../domain/reports/totals.js";
-import { toRecord } from "../../domain/record.js";
-import { getMonthRange } from "../../domain/wages/dateRange.js";
 import { getBusinessReference } from "../../functions/src/shared/firebase.js";
 import * as operations from "../../functions/src/wages/operations.js";
 import { BUSINESSES } from "./catalog.js";

@@ -3,7 +3,7 @@
 // `workByDate` covers `range` and every paid period. The two lists of dates cover `range` and the
 // account's `recheckDates`.
 import { sumBy } from "../collections.js";
-import { includesDate } from "./dateRange.js";
+import { includesDate } from "../dateRange.js";
 import { listCorrections, listPeriodLines, sumWork } from "./payslipLines.js";
 import { findSkippedRange } from "./payslipRange.js";
 import { listAdvances } from "./wageAccount.js";

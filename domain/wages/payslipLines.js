@@ -1,9 +1,9 @@
 // A line is `{ item, hundredths, rateIdr, amountIdr }`, where `item` is a work item, "attendance" or
 // "monthlyBase". The quantity of those two is in days. A correction is a line with a signed quantity,
 // the `payslipId` whose period it corrects, and the range in which the difference lies.
+import { getMonthRange, includesDate, listPeriods } from "../dateRange.js";
 import { toHundredths } from "../quantity.js";
 import { sumTotals } from "../reports/totals.js";
-import { getMonthRange, includesDate, listPeriods } from "./dateRange.js";
 import { WORK_ITEMS } from "./workItems.js";
 
 /**

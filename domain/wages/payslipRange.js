@@ -1,6 +1,6 @@
 import { getEnclosingPeriod, shiftPeriod } from "../businessDate.js";
+import { findUncoveredRange, getMonthRange, hasOverlap, includesDate } from "../dateRange.js";
 import { DomainError } from "../DomainError.js";
-import { findUncoveredRange, getMonthRange, hasOverlap, includesDate } from "./dateRange.js";
 
 const MAX_DAY_COUNT = 62;
 

@@ -1,8 +1,8 @@
 import { shiftPeriod } from "../businessDate.js";
+import { listPeriods } from "../dateRange.js";
 import { DomainError } from "../DomainError.js";
 import { assertRupiah } from "../money.js";
 import { sumTotals } from "../reports/totals.js";
-import { listPeriods } from "./dateRange.js";
 import { calculatePayslip, createPeriod, isEmptyPayslip } from "./payslipDraft.js";
 import { createEntry, isLatestPayslip } from "./wageAccount.js";
 

@@ -6,10 +6,10 @@ import {
   saveWageBase,
 } from "../../data/wages/commands.js";
 import { INITIAL_SHIFT_FIELDS } from "../../domain/attendance/attendance.js";
+import { listPeriods } from "../../domain/dateRange.js";
 import { createOrderLine } from "../../domain/orders/orderPricing.js";
 import { createWorkCredit } from "../../domain/orders/workCredits.js";
 import { createStaffStamp } from "../../domain/stamp.js";
-import { listPeriods } from "../../domain/wages/dateRange.js";
 import { KILOAN, TEBET } from "./business.js";
 import { createId } from "./clients.js";
 import { seedDocuments } from "./database.js";

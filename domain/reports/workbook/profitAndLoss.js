@@ -1,8 +1,8 @@
 import { getEnclosingPeriod } from "../../businessDate.js";
 import { groupBy } from "../../collections.js";
 import { formatPeriod } from "../../dateFormat.js";
+import { includesDate } from "../../dateRange.js";
 import { PAYMENT_METHODS } from "../../payments/payment.js";
-import { includesDate } from "../../wages/dateRange.js";
 import { getFigures, getPackageSales, sumSummaries } from "../report.js";
 import { createBusinessDateCell, createHeadingCell, createTotalCell } from "./cells.js";
 

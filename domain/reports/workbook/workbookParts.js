@@ -1,8 +1,8 @@
 // A part is one file of an export: `{ range, hasCustomers }`. A null `range` has only the customers.
 import { z } from "zod";
 import { shiftPeriod } from "../../businessDate.js";
+import { getMonthRange, listPeriods } from "../../dateRange.js";
 import { idSchema } from "../../fieldSchemas.js";
-import { getMonthRange, listPeriods } from "../../wages/dateRange.js";
 import { rangeSchema } from "../../wages/wageSchemas.js";
 
 export const WORKBOOK_TIMEOUT_SECONDS = 300;

@@ -1,7 +1,7 @@
 import { getShiftStatus } from "../../../domain/attendance/attendance.js";
 import { getBusinessDate, getPeriodRange } from "../../../domain/businessDate.js";
+import { includesDate, listPeriods } from "../../../domain/dateRange.js";
 import { formatWorkSummaryId } from "../../../domain/wages/contributions.js";
-import { includesDate, listPeriods } from "../../../domain/wages/dateRange.js";
 import { assertPayableRange, findDefaultRange } from "../../../domain/wages/payslipRange.js";
 import { listAdvances } from "../../../domain/wages/wageAccount.js";
 import { queryStaffShifts } from "../attendance/shifts.js";

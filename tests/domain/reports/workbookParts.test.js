@@ -1,6 +1,6 @@
+import { listPeriods } from "../../../domain/dateRange.js";
 import { getElapsedRange, moveRangeBound } from "../../../domain/reports/workbook/exportRange.js";
 import { listWorkbookParts } from "../../../domain/reports/workbook/workbookParts.js";
-import { listPeriods } from "../../../domain/wages/dateRange.js";
 
 const YEAR = { firstDate: "2026-01-01", lastDate: "2026-12-31" };
 

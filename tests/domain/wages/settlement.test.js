@@ -1,7 +1,7 @@
 import { createRandom } from "../../../dev/createRandom.js";
 import { sumBy } from "../../../domain/collections.js";
+import { findUncoveredRange, listPeriods } from "../../../domain/dateRange.js";
 import { sumTotals } from "../../../domain/reports/totals.js";
-import { findUncoveredRange, listPeriods } from "../../../domain/wages/dateRange.js";
 import { calculatePayslip, isEmptyPayslip } from "../../../domain/wages/payslipDraft.js";
 import { reversePayslip, settlePayslip } from "../../../domain/wages/settlement.js";
 import { addEntry, EMPTY_WAGE_ACCOUNT } from "../../../domain/wages/wageAccount.js";

@@ -1,4 +1,5 @@
 // Each function returns the rows of its sheets, by their keys under `workbook.sheets` in the locales.
+import { includesDate } from "../../../../domain/dateRange.js";
 import { createExportFormat } from "../../../../domain/reports/exportFormats.js";
 import { sumSummaries } from "../../../../domain/reports/report.js";
 import { listCashSessionRows } from "../../../../domain/reports/workbook/cashSessionRows.js";
@@ -8,7 +9,6 @@ import {
 } from "../../../../domain/reports/workbook/customerRows.js";
 import { listProfitAndLossRows } from "../../../../domain/reports/workbook/profitAndLoss.js";
 import { listWageRows } from "../../../../domain/reports/workbook/wageRows.js";
-import { includesDate } from "../../../../domain/wages/dateRange.js";
 
 /** `range` is the part's, and `exportRange` that of all parts. */
 export async function readRangeSheets(reader, { range, exportRange, scopeText }, context) {

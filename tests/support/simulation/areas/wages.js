@@ -6,7 +6,7 @@ import {
   voidPayslip,
 } from "../../../../data/wages/commands.js";
 import { sumBy } from "../../../../domain/collections.js";
-import { listPeriods } from "../../../../domain/wages/dateRange.js";
+import { listPeriods } from "../../../../domain/dateRange.js";
 import { calculatePayslip } from "../../../../domain/wages/payslipDraft.js";
 import { ADJUSTMENT_KINDS } from "../../../../domain/wages/wageSchemas.js";
 import { REASON } from "../choices.js";

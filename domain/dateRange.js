@@ -1,5 +1,5 @@
 // A range is `{ firstDate, lastDate }`: two business dates, both inclusive.
-import { getEnclosingPeriod, shiftPeriod } from "../businessDate.js";
+import { getEnclosingPeriod, shiftPeriod } from "./businessDate.js";
 
 export function includesDate({ firstDate, lastDate }, date) {
   return firstDate <= date && date <= lastDate;
