@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing, tones } from "../theme/index.js";
 import Card from "./Card.js";
 import IconTile from "./IconTile.js";
-import Row from "./Row.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
@@ -18,7 +17,7 @@ export default function ShortcutGrid({ title, shortcuts }) {
           {title}
         </Text>
       )}
-      <Row wrap gap={0} align="flex-start" style={styles.grid}>
+      <View style={styles.grid}>
         {shortcuts.filter(Boolean).map(({ label, icon, tone, badgeLabel, onPress }) => (
           <Touchable
             key={label}
@@ -36,13 +35,18 @@ export default function ShortcutGrid({ title, shortcuts }) {
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md, marginHorizontal: -spacing.md },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
+  },
   shortcut: { width: "25%", alignItems: "center", gap: 6 },
   badge: {
     position: "absolute",
