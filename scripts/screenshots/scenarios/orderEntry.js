@@ -95,6 +95,7 @@ export const scenarios = [
       await press("Lanjut bayar");
       await press("50.000");
       await capture("payment");
+      await fill("Uang diterima", "10000");
       await abortCommits(page, "thumbnails");
       await press("Terima dan simpan");
       await waitForText("Foto belum tersimpan");

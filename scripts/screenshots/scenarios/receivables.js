@@ -36,7 +36,7 @@ export const scenarios = [
       await waitForText("Pesanan tersimpan");
       await openRoute("CustomerList");
       await press("Kost Melati");
-      await press("Sisa tagihan");
+      await press("Bayar");
       await press(/^Terima bayar Rp/);
       await fill("Uang diterima", "50000");
       await press("Catat pembayaran");
