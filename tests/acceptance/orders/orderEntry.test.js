@@ -1,3 +1,4 @@
+import { fireEvent, screen } from "@testing-library/react-native";
 import Text from "../../../components/Text.js";
 import * as orderUpdates from "../../../data/orders/orderUpdates.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
@@ -52,11 +53,14 @@ test("typing a quantity re-renders only its line and the total", async () => {
   // A round trip lets the form's other listeners deliver their first snapshots.
   await business.seed(`customers/${customerId}`, { points: 10 });
   await expectText("10 poin");
+  // The dashboard stays mounted behind the form, and renders when its last listener delivers.
+  await screen.findByText("Cabang hari ini", { includeHiddenElements: true });
+  const quantityInput = screen.getByLabelText("Jumlah Kiloan");
   Text.mockClear();
 
-  await fill("Jumlah Kiloan", "2");
+  // Synchronous, so that no snapshot arrives before the assertion.
+  fireEvent.changeText(quantityInput, "2");
 
-  await expectText("Rp36.000");
   const lineTexts = ["Kiloan", "Rp21.000", "kg", "Dihitung minimal 3 kg"];
   const speedTexts = ["Reguler · 2 hari", "Ekspres", "Kilat"];
   const footerTexts = ["Total", "Rp36.000", "Lanjut bayar"];
