@@ -12,7 +12,7 @@ export function queryCustomers(client, { searchToken, sortOrder }) {
   return query(getBusinessCollection(client, "customers"), filter, SORT_CONSTRAINTS[sortOrder]);
 }
 
-function queryCustomerHistory(client, collectionName, customerId) {
+export function queryCustomerHistory(client, collectionName, customerId) {
   return query(
     getBusinessCollection(client, collectionName),
     where("customerId", "==", customerId),

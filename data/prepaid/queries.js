@@ -1,6 +1,7 @@
 import { limit, orderBy, query, where } from "firebase/firestore";
 import { MAX_BRANCH_COUNT } from "../../domain/branches/branch.js";
 import { MAX_PACKAGE_COUNT } from "../../domain/prepaid/catalogPackage.js";
+import { queryCustomerHistory } from "../customers/queries.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 
 const RECENT_PACKAGE_COUNT = 30;
@@ -19,23 +20,15 @@ export function getPackageReference(client, packageId) {
   return getBusinessDocument(client, "packages", packageId);
 }
 
-function queryByCustomer(client, collectionName, customerId) {
-  return query(
-    getBusinessCollection(client, collectionName),
-    where("customerId", "==", customerId),
-    orderBy("createdAt", "desc"),
-  );
-}
-
 export function queryCustomerPackages(client, customerId) {
   return query(
-    queryByCustomer(client, "customerPackages", customerId),
+    queryCustomerHistory(client, "customerPackages", customerId),
     limit(RECENT_PACKAGE_COUNT),
   );
 }
 
 export function queryPrepaidLedger(client, customerId) {
-  return queryByCustomer(client, "prepaidLedger", customerId);
+  return queryCustomerHistory(client, "prepaidLedger", customerId);
 }
 
 export function querySessionPrepaidEntries(client, sessionId) {
