@@ -8,7 +8,7 @@ import MarkPaidAction from "./MarkPaidAction.js";
 import ReissueBillSheet from "./ReissueBillSheet.js";
 import VoidBillSheet from "./VoidBillSheet.js";
 
-export default function ManagerBillActions({ bill, account, onOpenRoute, onClose }) {
+export default function AdminBillActions({ bill, account, onOpenRoute, onClose }) {
   const { t } = useTranslation();
   const [isVoiding, setIsVoiding] = useState(false);
   const [isReissuing, setIsReissuing] = useState(false);

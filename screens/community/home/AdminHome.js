@@ -32,7 +32,7 @@ const SHORTCUTS = [
   { routeName: "CommunityCashBook", icon: "wallet-outline", tone: "success" },
 ];
 
-export default function ManagerHome() {
+export default function AdminHome() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { community, currentPeriod } = useCommunity();

@@ -16,7 +16,7 @@ const LINKS = [
   { routeName: "CommunityReminderTemplate", icon: "logo-whatsapp", tone: "success" },
 ];
 
-export default function ManagerSettings() {
+export default function AdminSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { membership, isManager } = useCommunity();
