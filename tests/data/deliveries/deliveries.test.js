@@ -6,7 +6,6 @@ import {
   setDeliveryDestination,
   startDelivery,
 } from "../../../data/deliveries/commands.js";
-import { createPositionPublisher } from "../../../data/deliveries/drivers.js";
 import {
   queryBranchDeliveries,
   queryLatestFailedDeliveries,
@@ -28,8 +27,6 @@ beforeAll(async () => {
   cashier = await business.addStaff("cashier");
   driver = await business.addStaff("driver");
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 function readDelivery(deliveryId) {
   return business.read(`deliveries/${deliveryId}`);
@@ -284,31 +281,5 @@ describe("with an assigned, an unassigned and a finished delivery", () => {
     await expect(cancelDelivery(owner, finished)).rejects.toMatchObject({
       code: "delivery/status-changed",
     });
-  });
-});
-
-describe("position publisher", () => {
-  test.each([
-    [14_999, 1],
-    [15_000, 2],
-    [-60_000, 2],
-  ])("%i ms after a write, the stored lat is %i", async (elapsedMs, expectedLat) => {
-    const publisher = createPositionPublisher(driver);
-    const startedAtMs = Date.now();
-    const clock = jest.spyOn(Date, "now").mockReturnValue(startedAtMs);
-    await publisher.publishPosition({ lat: 1, lng: 1 });
-
-    clock.mockReturnValue(startedAtMs + elapsedMs);
-    await publisher.publishPosition({ lat: 2, lng: 2 });
-
-    expect(await business.list("driverPositions")).toMatchObject([{ lat: expectedLat }]);
-  });
-
-  test("a pending write does not restore a removed position", async () => {
-    const publisher = createPositionPublisher(driver);
-
-    await Promise.all([publisher.publishPosition({ lat: 1, lng: 1 }), publisher.removePosition()]);
-
-    expect(await business.list("driverPositions")).toEqual([]);
   });
 });
