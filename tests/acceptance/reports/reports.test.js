@@ -1,4 +1,3 @@
-import { screen } from "@testing-library/react-native";
 import { recordExpense, voidExpense } from "../../../data/expenses/commands.js";
 import { editOrder } from "../../../data/orders/commands.js";
 import { readExportRows } from "../../../data/reports/exports.js";
@@ -10,21 +9,14 @@ import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { createWorkCredit } from "../../../domain/orders/workCredits.js";
 import { createExportFormat } from "../../../domain/reports/exportFormats.js";
 import { i18n } from "../../../locales/index.js";
-import { expectText, findText, press, renderApp } from "../../support/app.js";
+import { expectText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK, KILOAN, TEBET } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
 import { seedDocuments } from "../../support/database.js";
 import { createHistory, SARI } from "../../support/history.js";
+import { expectTextSequence } from "../../support/textSequence.js";
 import { addCashSession, addCustomer, addOrder, createEditInput } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
-
-/** Waits for the first of `texts`, and expects the others to follow it on the screen. */
-async function expectTextSequence(...texts) {
-  await findText(texts[0]);
-  const visibleTexts = screen.getAllByText(/\w/).map((element) => element.children.join(""));
-  const index = visibleTexts.indexOf(texts[0]);
-  expect(visibleTexts.slice(index, index + texts.length)).toEqual(texts);
-}
 
 describe("last year's trading", () => {
   const year = toZonedMoment(new Date(), "WIB").year() - 1;
