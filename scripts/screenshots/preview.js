@@ -34,6 +34,7 @@ export async function openPreview({ browser, emulators, url, area }) {
     { host: emulators.host, ports: emulators.ports },
   );
   await page.goto(url);
+  let scrollTarget = null;
 
   /** Runs `callback(controls, argument)` in the page. dev/index.js defines the controls. */
   async function runInApp(callback, argument) {
@@ -52,8 +53,23 @@ export async function openPreview({ browser, emulators, url, area }) {
     );
   }
 
+  function showScrollTarget() {
+    return scrollTarget.evaluate((element) => element.scrollIntoView({ block: "start" }));
+  }
+
+  /** Scrolls the control `label` to the top, in every variant of the next capture. */
+  async function scrollTo(label) {
+    scrollTarget = await findControl(label).elementHandle();
+    await scrollTarget.evaluate((element) => (element.style.scrollMarginTop = "16px"));
+    await showScrollTarget();
+  }
+
   async function saveScreenshot(directory, name) {
     await page.evaluate(waitForFrames);
+    if (scrollTarget) {
+      await showScrollTarget();
+      await page.evaluate(waitForFrames);
+    }
     await page.screenshot({
       path: resolveFromRoot("screenshots", directory, `${area}-${name}.png`),
     });
@@ -82,6 +98,7 @@ export async function openPreview({ browser, emulators, url, area }) {
         await styleTag.evaluate((element) => element.remove());
       }
     }
+    scrollTarget = null;
   }
 
   /** Leaves the app for the server's page at `url`, and saves its whole length at 360 px. */
@@ -132,8 +149,7 @@ export async function openPreview({ browser, emulators, url, area }) {
     pressTab: (label) => findLast(page.getByRole("tab", { name: label, exact: true })).click(),
     fill: (label, text) => findLast(page.getByLabel(label, { exact: true })).fill(text),
     waitForText: (text) => findLast(page.getByText(text)).waitFor(),
-    scrollTo: (label) =>
-      findControl(label).evaluate((element) => element.scrollIntoView({ block: "start" })),
+    scrollTo,
     setOnline,
     pauseFirestore,
     close: () => context.close(),
