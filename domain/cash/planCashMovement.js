@@ -6,7 +6,7 @@ import { describeCashOut } from "./auditEvents.js";
 import { formatDropId, planCashDrop } from "./cashDrop.js";
 import { assertOpenCashSession, assertSufficientCash } from "./cashSession.js";
 
-function createMovement({ id: sessionId, branchId, staffId, staffName }, movement) {
+export function createMovement({ id: sessionId, branchId, staffId, staffName }, movement) {
   return { branchId, sessionId, staffId, staffName, ...movement };
 }
 

@@ -1,5 +1,6 @@
-import { calculatePaymentTotals } from "../cash/cashSession.js";
-import { planCashMovement } from "../cash/planCashMovement.js";
+import { planAuditEvent } from "../audit/auditEvent.js";
+import { describeCashOut } from "../cash/auditEvents.js";
+import { createMovement, planMovementWrites } from "../cash/planCashMovement.js";
 import { DomainError } from "../DomainError.js";
 import { planOrderRevision } from "../orders/planOrderRevision.js";
 import { getPaymentId } from "../payments/payment.js";
@@ -48,19 +49,24 @@ function planPayments(records, saveId, at) {
   });
 }
 
-function planShortfall({ staff, cashSession, deliveries }, input, { payments, at }) {
+/** The cash-out stores `driverName` and no reason, so that each screen words it in its language. */
+function planShortfall({ staff, cashSession, deliveries }, input, at) {
   const amountIdr = input.receivedIdr - input.expectedHeldIdr;
   if (amountIdr === 0) return [];
-  const creditedSession = {
-    ...cashSession,
-    ...payments.reduce(calculatePaymentTotals, cashSession),
-  };
-  const reason = `Kurang setor kurir ${deliveries[0].driverName}`;
-  return planCashMovement(
-    { staff, cashSession: creditedSession },
-    { saveId: input.saveId, amountIdr, reason },
-    at,
-  );
+  const [{ driverName }] = deliveries;
+  const movement = createMovement(cashSession, {
+    id: input.saveId,
+    staffName: staff.name,
+    amountIdr,
+    reason: "",
+    dropId: null,
+    driverName,
+    createdAt: at,
+  });
+  return [
+    ...planMovementWrites(cashSession, movement),
+    planAuditEvent({ ...describeCashOut(movement), kind: "driverShortfall", subject: driverName }),
+  ];
 }
 
 /**
@@ -70,13 +76,12 @@ function planShortfall({ staff, cashSession, deliveries }, input, { payments, at
 export function planCashAcceptance(records, input, at) {
   assertAcceptable(records, input);
   const plans = planPayments(records, input.saveId, at);
-  const payments = plans.flatMap((plan) => plan.payments);
 
   return mergeWrites([
     ...plans.flatMap((plan) => plan.writes),
     ...records.deliveries.map(({ id, heldIdr }) =>
       planUpdate(`deliveries/${id}`, { heldIdr: 0 }, { acceptedIdr: heldIdr }),
     ),
-    ...planShortfall(records, input, { payments, at }),
+    ...planShortfall(records, input, at),
   ]);
 }

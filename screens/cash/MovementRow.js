@@ -9,16 +9,17 @@ export const MOVEMENT_TILES = {
   out: { icon: "arrow-up-outline", tone: "violet" },
 };
 
-export default function MovementRow({ movement: { amountIdr, reason, dropId }, time }) {
+export default function MovementRow({ movement: { amountIdr, reason, dropId, driverName }, time }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const direction = amountIdr > 0 ? "in" : "out";
+  const note = driverName ? t("driverCash.shortfallOf", { name: driverName }) : reason;
 
   return (
     <ListRow
       leading={<IconTile {...MOVEMENT_TILES[direction]} />}
       title={t(`cashMovements.${direction}.${dropId ? "dropTitle" : "title"}`)}
-      subtitle={[time, reason].filter(Boolean).join(" · ")}
+      subtitle={[time, note].filter(Boolean).join(" · ")}
       value={formatSignedRupiah(amountIdr)}
       onPress={dropId && (() => navigation.navigate("CashDropDetail", { dropId }))}
     />

@@ -7,7 +7,7 @@ import {
 } from "../../../data/deliveries/commands.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTradingBusiness } from "../../support/corrections.js";
-import { addDelivery, ADDRESS, finishDelivery } from "../../support/deliveries.js";
+import { acceptCash, addDelivery, ADDRESS, finishDelivery } from "../../support/deliveries.js";
 import { openScreen } from "../../support/openScreen.js";
 
 let business;
@@ -79,6 +79,18 @@ test("a driver records cash, and the cashier accepts it with a shortfall", async
   await expectText("Tidak ada uang di kurir");
   expect(await business.readOrder(orderId)).toMatchObject({ status: "delivered", paidIdr: 24500 });
   expect(await business.readExpectedCash()).toBe(120000);
+});
+
+test("the cash ledger describes a driver's shortfall in the screen's language", async () => {
+  const { deliveryId } = await addDelivery(cashier, { driver });
+  await finishDelivery(driver, deliveryId, 24500);
+  const { sessionId } = business;
+  await acceptCash(cashier, { sessionId, deliveryIds: [deliveryId], receivedIdr: 20000 });
+
+  const app = await renderApp(cashier, { language: "en" });
+  await app.openRoute("CashSession");
+
+  await expectText(/ · Shortfall of driver Agus$/);
 });
 
 test("a cashier corrects the cash that a driver entered", async () => {
