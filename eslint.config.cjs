@@ -22,7 +22,7 @@ module.exports = defineConfig([
       "import/namespace": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
-      "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
+      "import/no-unresolved": ["error", { commonjs: true, ignore: ["^[^.]"] }],
       "import/no-restricted-paths": [
         "error",
         {

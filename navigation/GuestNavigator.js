@@ -15,8 +15,8 @@ export default function GuestNavigator({ routes }) {
         screenListeners={stackListeners}
         screenOptions={{ headerShown: false }}
       >
-        {routes.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {routes.map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

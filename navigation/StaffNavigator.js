@@ -37,8 +37,8 @@ export default function StaffNavigator({ navigationProps }) {
           screenOptions={{ headerShown: false }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {routes.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {routes.map(({ name, getComponent }) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

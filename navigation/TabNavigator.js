@@ -23,8 +23,8 @@ export default function TabNavigator() {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} routes={routes} centerAction={centerAction} />}
       >
-        {routes.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
+        {routes.map(({ name, getComponent }) => (
+          <Tab.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tab.Navigator>
     </SharedDeviceFrame>

@@ -1,8 +1,14 @@
 import { ALL_ROLES, OWNER_ROLES } from "../../domain/roles.js";
-import AttendanceLogScreen from "../../screens/attendance/AttendanceLogScreen.js";
-import AttendanceScreen from "../../screens/attendance/AttendanceScreen.js";
 
 export const attendanceRoutes = [
-  { name: "Attendance", component: AttendanceScreen, roles: ALL_ROLES },
-  { name: "AttendanceLog", component: AttendanceLogScreen, roles: OWNER_ROLES },
+  {
+    name: "Attendance",
+    getComponent: () => require("../../screens/attendance/AttendanceScreen.js").default,
+    roles: ALL_ROLES,
+  },
+  {
+    name: "AttendanceLog",
+    getComponent: () => require("../../screens/attendance/AttendanceLogScreen.js").default,
+    roles: OWNER_ROLES,
+  },
 ];

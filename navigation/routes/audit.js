@@ -1,6 +1,9 @@
 import { OWNER_ROLES } from "../../domain/roles.js";
-import AuditEventListScreen from "../../screens/audit/AuditEventListScreen.js";
 
 export const auditRoutes = [
-  { name: "AuditEventList", component: AuditEventListScreen, roles: OWNER_ROLES },
+  {
+    name: "AuditEventList",
+    getComponent: () => require("../../screens/audit/AuditEventListScreen.js").default,
+    roles: OWNER_ROLES,
+  },
 ];

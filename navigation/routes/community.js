@@ -1,76 +1,165 @@
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useCommunityBadgeCount } from "../../hooks/community/useCommunityBadgeCount.js";
-import AnnouncementFormScreen from "../../screens/community/announcements/AnnouncementFormScreen.js";
-import AnnouncementListScreen from "../../screens/community/announcements/AnnouncementListScreen.js";
-import AnnouncementScreen from "../../screens/community/announcements/AnnouncementScreen.js";
-import BillingRunScreen from "../../screens/community/billing/BillingRunScreen.js";
-import BillingScreen from "../../screens/community/billing/BillingScreen.js";
-import DuesPlanScreen from "../../screens/community/billing/DuesPlanScreen.js";
-import OneOffBillScreen from "../../screens/community/billing/OneOffBillScreen.js";
-import CashBookScreen from "../../screens/community/cashBook/CashBookScreen.js";
-import CashEntryFormScreen from "../../screens/community/cashBook/CashEntryFormScreen.js";
-import YearlyStatementScreen from "../../screens/community/cashBook/YearlyStatementScreen.js";
-import CommunityScreen from "../../screens/community/home/CommunityScreen.js";
-import MatrixScreen from "../../screens/community/matrix/MatrixScreen.js";
-import DirectoryScreen from "../../screens/community/members/DirectoryScreen.js";
-import MemberListScreen from "../../screens/community/members/MemberListScreen.js";
-import MemberScreen from "../../screens/community/members/MemberScreen.js";
-import DuesPaymentListScreen from "../../screens/community/payments/DuesPaymentListScreen.js";
-import DuesPaymentScreen from "../../screens/community/payments/DuesPaymentScreen.js";
-import DuesReceiptScreen from "../../screens/community/payments/DuesReceiptScreen.js";
-import ProofFormScreen from "../../screens/community/proofs/ProofFormScreen.js";
-import ProofQueueScreen from "../../screens/community/proofs/ProofQueueScreen.js";
-import ProofScreen from "../../screens/community/proofs/ProofScreen.js";
-import ReminderScreen from "../../screens/community/reminders/ReminderScreen.js";
-import ReminderTemplateScreen from "../../screens/community/reminders/ReminderTemplateScreen.js";
-import CommunitySettingsScreen from "../../screens/community/setup/CommunitySettingsScreen.js";
-import CreateCommunityScreen from "../../screens/community/setup/CreateCommunityScreen.js";
-import EditCommunityScreen from "../../screens/community/setup/EditCommunityScreen.js";
-import InviteScreen from "../../screens/community/setup/InviteScreen.js";
-import JoinScreen from "../../screens/community/setup/JoinScreen.js";
-import PersonalCodeScreen from "../../screens/community/setup/PersonalCodeScreen.js";
 import { withCommunity } from "../../screens/community/withCommunity.js";
 
-const SCREENS = {
-  CommunityCreate: CreateCommunityScreen,
-  CommunityJoin: JoinScreen,
-
-  CommunitySettings: withCommunity(CommunitySettingsScreen, "admitted"),
-  CommunityMember: withCommunity(MemberScreen, "admitted"),
-  CommunityReceipt: withCommunity(DuesReceiptScreen, "admitted"),
-  CommunityProof: withCommunity(ProofScreen, "admitted"),
-  CommunityProofForm: withCommunity(ProofFormScreen, "admitted"),
-
-  CommunityDirectory: withCommunity(DirectoryScreen, "active"),
-  CommunityAnnouncementList: withCommunity(AnnouncementListScreen, "active"),
-  CommunityAnnouncement: withCommunity(AnnouncementScreen, "active"),
-  CommunityCashBook: withCommunity(CashBookScreen, "active"),
-
-  CommunityEdit: withCommunity(EditCommunityScreen, "admin"),
-  CommunityAnnouncementForm: withCommunity(AnnouncementFormScreen, "admin"),
-  CommunityYearlyStatement: withCommunity(YearlyStatementScreen, "admin"),
-  CommunityInvite: withCommunity(InviteScreen, "admin"),
-  CommunityPersonalCode: withCommunity(PersonalCodeScreen, "admin"),
-  CommunityMemberList: withCommunity(MemberListScreen, "admin"),
-  CommunityBilling: withCommunity(BillingScreen, "admin"),
-  CommunityBillingRun: withCommunity(BillingRunScreen, "admin"),
-  CommunityDuesPlan: withCommunity(DuesPlanScreen, "admin"),
-  CommunityBillForm: withCommunity(OneOffBillScreen, "admin"),
-  CommunityMatrix: withCommunity(MatrixScreen, "admin"),
-  CommunityPaymentForm: withCommunity(DuesPaymentScreen, "admin"),
-  CommunityPaymentList: withCommunity(DuesPaymentListScreen, "admin"),
-  CommunityProofQueue: withCommunity(ProofQueueScreen, "admin"),
-  CommunityReminders: withCommunity(ReminderScreen, "admin"),
-  CommunityReminderTemplate: withCommunity(ReminderTemplateScreen, "admin"),
-  CommunityCashEntryForm: withCommunity(CashEntryFormScreen, "admin"),
-};
+function createGuardedRoute(name, audience, getScreen) {
+  // The navigator calls `getComponent` on each render, and remounts a component that differs.
+  let component;
+  return {
+    name,
+    getComponent: () => (component ??= withCommunity(getScreen(), audience)),
+    roles: OWNER_ROLES,
+  };
+}
 
 export const communityRoutes = [
   {
     name: "Community",
-    component: CommunityScreen,
+    getComponent: () => require("../../screens/community/home/CommunityScreen.js").default,
     roles: OWNER_ROLES,
     useBadgeCount: useCommunityBadgeCount,
   },
-  ...Object.entries(SCREENS).map(([name, component]) => ({ name, component, roles: OWNER_ROLES })),
+  {
+    name: "CommunityCreate",
+    getComponent: () => require("../../screens/community/setup/CreateCommunityScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "CommunityJoin",
+    getComponent: () => require("../../screens/community/setup/JoinScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+
+  createGuardedRoute(
+    "CommunitySettings",
+    "admitted",
+    () => require("../../screens/community/setup/CommunitySettingsScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityMember",
+    "admitted",
+    () => require("../../screens/community/members/MemberScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityReceipt",
+    "admitted",
+    () => require("../../screens/community/payments/DuesReceiptScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityProof",
+    "admitted",
+    () => require("../../screens/community/proofs/ProofScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityProofForm",
+    "admitted",
+    () => require("../../screens/community/proofs/ProofFormScreen.js").default,
+  ),
+
+  createGuardedRoute(
+    "CommunityDirectory",
+    "active",
+    () => require("../../screens/community/members/DirectoryScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityAnnouncementList",
+    "active",
+    () => require("../../screens/community/announcements/AnnouncementListScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityAnnouncement",
+    "active",
+    () => require("../../screens/community/announcements/AnnouncementScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityCashBook",
+    "active",
+    () => require("../../screens/community/cashBook/CashBookScreen.js").default,
+  ),
+
+  createGuardedRoute(
+    "CommunityEdit",
+    "admin",
+    () => require("../../screens/community/setup/EditCommunityScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityAnnouncementForm",
+    "admin",
+    () => require("../../screens/community/announcements/AnnouncementFormScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityYearlyStatement",
+    "admin",
+    () => require("../../screens/community/cashBook/YearlyStatementScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityInvite",
+    "admin",
+    () => require("../../screens/community/setup/InviteScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityPersonalCode",
+    "admin",
+    () => require("../../screens/community/setup/PersonalCodeScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityMemberList",
+    "admin",
+    () => require("../../screens/community/members/MemberListScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityBilling",
+    "admin",
+    () => require("../../screens/community/billing/BillingScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityBillingRun",
+    "admin",
+    () => require("../../screens/community/billing/BillingRunScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityDuesPlan",
+    "admin",
+    () => require("../../screens/community/billing/DuesPlanScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityBillForm",
+    "admin",
+    () => require("../../screens/community/billing/OneOffBillScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityMatrix",
+    "admin",
+    () => require("../../screens/community/matrix/MatrixScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityPaymentForm",
+    "admin",
+    () => require("../../screens/community/payments/DuesPaymentScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityPaymentList",
+    "admin",
+    () => require("../../screens/community/payments/DuesPaymentListScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityProofQueue",
+    "admin",
+    () => require("../../screens/community/proofs/ProofQueueScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityReminders",
+    "admin",
+    () => require("../../screens/community/reminders/ReminderScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityReminderTemplate",
+    "admin",
+    () => require("../../screens/community/reminders/ReminderTemplateScreen.js").default,
+  ),
+  createGuardedRoute(
+    "CommunityCashEntryForm",
+    "admin",
+    () => require("../../screens/community/cashBook/CashEntryFormScreen.js").default,
+  ),
 ];

@@ -1,10 +1,19 @@
 import { CASHIER_ROLES } from "../../domain/roles.js";
-import CustomerDetailScreen from "../../screens/customers/CustomerDetailScreen.js";
-import CustomerListScreen from "../../screens/customers/CustomerListScreen.js";
-import InactiveCustomerScreen from "../../screens/customers/InactiveCustomerScreen.js";
 
 export const customerRoutes = [
-  { name: "CustomerList", component: CustomerListScreen, roles: CASHIER_ROLES },
-  { name: "CustomerDetail", component: CustomerDetailScreen, roles: CASHIER_ROLES },
-  { name: "InactiveCustomers", component: InactiveCustomerScreen, roles: CASHIER_ROLES },
+  {
+    name: "CustomerList",
+    getComponent: () => require("../../screens/customers/CustomerListScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "CustomerDetail",
+    getComponent: () => require("../../screens/customers/CustomerDetailScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "InactiveCustomers",
+    getComponent: () => require("../../screens/customers/InactiveCustomerScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
 ];

@@ -1,17 +1,25 @@
 import { CASHIER_ROLES, DRIVER_ROLES } from "../../domain/roles.js";
 import { useOwnOpenDeliveryCount } from "../../hooks/deliveries/useDeliveries.js";
-import DeliveryDetailScreen from "../../screens/deliveries/DeliveryDetailScreen.js";
-import DeliveryListScreen from "../../screens/deliveries/DeliveryListScreen.js";
-import DriverCashScreen from "../../screens/deliveries/driverCash/DriverCashScreen.js";
-import DriverDeliveriesScreen from "../../screens/deliveries/DriverDeliveriesScreen.js";
 
 export const deliveryRoutes = [
-  { name: "DeliveryList", component: DeliveryListScreen, roles: CASHIER_ROLES },
-  { name: "DeliveryDetail", component: DeliveryDetailScreen, roles: CASHIER_ROLES },
-  { name: "DriverCash", component: DriverCashScreen, roles: CASHIER_ROLES },
+  {
+    name: "DeliveryList",
+    getComponent: () => require("../../screens/deliveries/DeliveryListScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "DeliveryDetail",
+    getComponent: () => require("../../screens/deliveries/DeliveryDetailScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "DriverCash",
+    getComponent: () => require("../../screens/deliveries/driverCash/DriverCashScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
   {
     name: "DriverDeliveries",
-    component: DriverDeliveriesScreen,
+    getComponent: () => require("../../screens/deliveries/DriverDeliveriesScreen.js").default,
     roles: DRIVER_ROLES,
     useBadgeCount: useOwnOpenDeliveryCount,
   },

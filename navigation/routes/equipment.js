@@ -1,12 +1,24 @@
 import { OPERATOR_ROLES } from "../../domain/roles.js";
-import EquipmentArchiveScreen from "../../screens/equipment/EquipmentArchiveScreen.js";
-import EquipmentScreen from "../../screens/equipment/EquipmentScreen.js";
-import MachineDetailScreen from "../../screens/equipment/MachineDetailScreen.js";
-import StockItemDetailScreen from "../../screens/equipment/StockItemDetailScreen.js";
 
 export const equipmentRoutes = [
-  { name: "Equipment", component: EquipmentScreen, roles: OPERATOR_ROLES },
-  { name: "EquipmentArchive", component: EquipmentArchiveScreen, roles: OPERATOR_ROLES },
-  { name: "MachineDetail", component: MachineDetailScreen, roles: OPERATOR_ROLES },
-  { name: "StockItemDetail", component: StockItemDetailScreen, roles: OPERATOR_ROLES },
+  {
+    name: "Equipment",
+    getComponent: () => require("../../screens/equipment/EquipmentScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
+  {
+    name: "EquipmentArchive",
+    getComponent: () => require("../../screens/equipment/EquipmentArchiveScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
+  {
+    name: "MachineDetail",
+    getComponent: () => require("../../screens/equipment/MachineDetailScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
+  {
+    name: "StockItemDetail",
+    getComponent: () => require("../../screens/equipment/StockItemDetailScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
 ];

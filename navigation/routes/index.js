@@ -1,5 +1,4 @@
 import { ALL_ROLES } from "../../domain/roles.js";
-import MenuScreen from "../../screens/menu/MenuScreen.js";
 import { useMenuBadgeCount } from "../../screens/menu/useMenuBadgeCount.js";
 import { accountRoutes } from "./account.js";
 import { attendanceRoutes } from "./attendance.js";
@@ -29,9 +28,15 @@ import { trainingRoutes } from "./training.js";
 import { transferRoutes } from "./transfers.js";
 import { wageRoutes } from "./wages.js";
 
-// A route is `{ name, component, roles }`. A tab route may add the hook `useBadgeCount`.
+// A route is `{ name, getComponent, roles }`. `getComponent` evaluates the screen's module when it
+// first opens, instead of at launch. A tab route may add the hook `useBadgeCount`.
 const routes = [
-  { name: "Menu", component: MenuScreen, roles: ALL_ROLES, useBadgeCount: useMenuBadgeCount },
+  {
+    name: "Menu",
+    getComponent: () => require("../../screens/menu/MenuScreen.js").default,
+    roles: ALL_ROLES,
+    useBadgeCount: useMenuBadgeCount,
+  },
   ...accountRoutes,
   ...attendanceRoutes,
   ...auditRoutes,

@@ -1,24 +1,57 @@
 import { OWNER_ROLES } from "../../domain/roles.js";
-import CartScreen from "../../screens/marketplace/cart/CartScreen.js";
-import CheckoutScreen from "../../screens/marketplace/cart/CheckoutScreen.js";
-import CheckoutDetailScreen from "../../screens/marketplace/checkouts/CheckoutDetailScreen.js";
-import CheckoutListScreen from "../../screens/marketplace/checkouts/CheckoutListScreen.js";
-import GatewayScreen from "../../screens/marketplace/listings/GatewayScreen.js";
-import ListingFormScreen from "../../screens/marketplace/listings/ListingFormScreen.js";
-import ListingListScreen from "../../screens/marketplace/listings/ListingListScreen.js";
-import MarketplaceScreen from "../../screens/marketplace/MarketplaceScreen.js";
-import ProductDetailScreen from "../../screens/marketplace/ProductDetailScreen.js";
-import HiddenSellerListScreen from "../../screens/marketplace/sellers/HiddenSellerListScreen.js";
 
 export const marketplaceRoutes = [
-  { name: "Marketplace", component: MarketplaceScreen, roles: OWNER_ROLES },
-  { name: "ProductDetail", component: ProductDetailScreen, roles: OWNER_ROLES },
-  { name: "Cart", component: CartScreen, roles: OWNER_ROLES },
-  { name: "Checkout", component: CheckoutScreen, roles: OWNER_ROLES },
-  { name: "CheckoutList", component: CheckoutListScreen, roles: OWNER_ROLES },
-  { name: "CheckoutDetail", component: CheckoutDetailScreen, roles: OWNER_ROLES },
-  { name: "ListingList", component: ListingListScreen, roles: OWNER_ROLES },
-  { name: "ListingForm", component: ListingFormScreen, roles: OWNER_ROLES },
-  { name: "HiddenSellerList", component: HiddenSellerListScreen, roles: OWNER_ROLES },
-  { name: "Gateway", component: GatewayScreen, roles: OWNER_ROLES },
+  {
+    name: "Marketplace",
+    getComponent: () => require("../../screens/marketplace/MarketplaceScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "ProductDetail",
+    getComponent: () => require("../../screens/marketplace/ProductDetailScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "Cart",
+    getComponent: () => require("../../screens/marketplace/cart/CartScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "Checkout",
+    getComponent: () => require("../../screens/marketplace/cart/CheckoutScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "CheckoutList",
+    getComponent: () =>
+      require("../../screens/marketplace/checkouts/CheckoutListScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "CheckoutDetail",
+    getComponent: () =>
+      require("../../screens/marketplace/checkouts/CheckoutDetailScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "ListingList",
+    getComponent: () => require("../../screens/marketplace/listings/ListingListScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "ListingForm",
+    getComponent: () => require("../../screens/marketplace/listings/ListingFormScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "HiddenSellerList",
+    getComponent: () =>
+      require("../../screens/marketplace/sellers/HiddenSellerListScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "Gateway",
+    getComponent: () => require("../../screens/marketplace/listings/GatewayScreen.js").default,
+    roles: OWNER_ROLES,
+  },
 ];

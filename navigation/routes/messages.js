@@ -1,10 +1,19 @@
 import { OWNER_ROLES } from "../../domain/roles.js";
-import ChatChannelFormScreen from "../../screens/messages/ChatChannelFormScreen.js";
-import MessageSettingsScreen from "../../screens/messages/MessageSettingsScreen.js";
-import MessageTemplateScreen from "../../screens/messages/MessageTemplateScreen.js";
 
 export const messageRoutes = [
-  { name: "MessageSettings", component: MessageSettingsScreen, roles: OWNER_ROLES },
-  { name: "MessageTemplate", component: MessageTemplateScreen, roles: OWNER_ROLES },
-  { name: "ChatChannelForm", component: ChatChannelFormScreen, roles: OWNER_ROLES },
+  {
+    name: "MessageSettings",
+    getComponent: () => require("../../screens/messages/MessageSettingsScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "MessageTemplate",
+    getComponent: () => require("../../screens/messages/MessageTemplateScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "ChatChannelForm",
+    getComponent: () => require("../../screens/messages/ChatChannelFormScreen.js").default,
+    roles: OWNER_ROLES,
+  },
 ];

@@ -1,14 +1,29 @@
 import { CASHIER_ROLES, OPERATOR_ROLES } from "../../domain/roles.js";
-import NewOrderScreen from "../../screens/orders/NewOrderScreen.js";
-import OrderDetailScreen from "../../screens/orders/OrderDetailScreen.js";
-import OrderEditScreen from "../../screens/orders/OrderEditScreen.js";
-import OrderListScreen from "../../screens/orders/OrderListScreen.js";
-import WeighOrderScreen from "../../screens/orders/WeighOrderScreen.js";
 
 export const orderRoutes = [
-  { name: "OrderList", component: OrderListScreen, roles: OPERATOR_ROLES },
-  { name: "OrderDetail", component: OrderDetailScreen, roles: OPERATOR_ROLES },
-  { name: "NewOrder", component: NewOrderScreen, roles: CASHIER_ROLES },
-  { name: "OrderEdit", component: OrderEditScreen, roles: CASHIER_ROLES },
-  { name: "WeighOrder", component: WeighOrderScreen, roles: CASHIER_ROLES },
+  {
+    name: "OrderList",
+    getComponent: () => require("../../screens/orders/OrderListScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
+  {
+    name: "OrderDetail",
+    getComponent: () => require("../../screens/orders/OrderDetailScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
+  {
+    name: "NewOrder",
+    getComponent: () => require("../../screens/orders/NewOrderScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "OrderEdit",
+    getComponent: () => require("../../screens/orders/OrderEditScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "WeighOrder",
+    getComponent: () => require("../../screens/orders/WeighOrderScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
 ];

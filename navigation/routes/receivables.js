@@ -1,8 +1,14 @@
 import { CASHIER_ROLES } from "../../domain/roles.js";
-import CustomerBalanceScreen from "../../screens/receivables/CustomerBalanceScreen.js";
-import ReceivableListScreen from "../../screens/receivables/ReceivableListScreen.js";
 
 export const receivableRoutes = [
-  { name: "ReceivableList", component: ReceivableListScreen, roles: CASHIER_ROLES },
-  { name: "CustomerBalance", component: CustomerBalanceScreen, roles: CASHIER_ROLES },
+  {
+    name: "ReceivableList",
+    getComponent: () => require("../../screens/receivables/ReceivableListScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "CustomerBalance",
+    getComponent: () => require("../../screens/receivables/CustomerBalanceScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
 ];

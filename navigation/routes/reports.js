@@ -1,8 +1,14 @@
 import { OWNER_ROLES } from "../../domain/roles.js";
-import ReportScreen from "../../screens/reports/ReportScreen.js";
-import WorkbookExportScreen from "../../screens/reports/workbook/WorkbookExportScreen.js";
 
 export const reportRoutes = [
-  { name: "Reports", component: ReportScreen, roles: OWNER_ROLES },
-  { name: "WorkbookExport", component: WorkbookExportScreen, roles: OWNER_ROLES },
+  {
+    name: "Reports",
+    getComponent: () => require("../../screens/reports/ReportScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "WorkbookExport",
+    getComponent: () => require("../../screens/reports/workbook/WorkbookExportScreen.js").default,
+    roles: OWNER_ROLES,
+  },
 ];

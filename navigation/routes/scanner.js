@@ -1,4 +1,9 @@
 import { OPERATOR_ROLES } from "../../domain/roles.js";
-import ScannerScreen from "../../screens/scanner/ScannerScreen.js";
 
-export const scannerRoutes = [{ name: "Scanner", component: ScannerScreen, roles: OPERATOR_ROLES }];
+export const scannerRoutes = [
+  {
+    name: "Scanner",
+    getComponent: () => require("../../screens/scanner/ScannerScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
+];

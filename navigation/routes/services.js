@@ -1,16 +1,34 @@
 import { CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
-import PricingSettingsScreen from "../../screens/account/settings/PricingSettingsScreen.js";
-import ArchivedServicesScreen from "../../screens/services/ArchivedServicesScreen.js";
-import FragranceListScreen from "../../screens/services/FragranceListScreen.js";
-import ServiceFormScreen from "../../screens/services/ServiceFormScreen.js";
-import ServiceListScreen from "../../screens/services/ServiceListScreen.js";
-import StarterServicesScreen from "../../screens/services/StarterServicesScreen.js";
 
 export const serviceRoutes = [
-  { name: "ServiceList", component: ServiceListScreen, roles: CASHIER_ROLES },
-  { name: "ServiceForm", component: ServiceFormScreen, roles: OWNER_ROLES },
-  { name: "StarterServices", component: StarterServicesScreen, roles: OWNER_ROLES },
-  { name: "ArchivedServices", component: ArchivedServicesScreen, roles: OWNER_ROLES },
-  { name: "FragranceList", component: FragranceListScreen, roles: OWNER_ROLES },
-  { name: "PricingSettings", component: PricingSettingsScreen, roles: OWNER_ROLES },
+  {
+    name: "ServiceList",
+    getComponent: () => require("../../screens/services/ServiceListScreen.js").default,
+    roles: CASHIER_ROLES,
+  },
+  {
+    name: "ServiceForm",
+    getComponent: () => require("../../screens/services/ServiceFormScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "StarterServices",
+    getComponent: () => require("../../screens/services/StarterServicesScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "ArchivedServices",
+    getComponent: () => require("../../screens/services/ArchivedServicesScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "FragranceList",
+    getComponent: () => require("../../screens/services/FragranceListScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "PricingSettings",
+    getComponent: () => require("../../screens/account/settings/PricingSettingsScreen.js").default,
+    roles: OWNER_ROLES,
+  },
 ];

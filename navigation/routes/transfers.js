@@ -1,8 +1,14 @@
 import { OPERATOR_ROLES } from "../../domain/roles.js";
-import TransferBatchScreen from "../../screens/transfers/TransferBatchScreen.js";
-import TransferListScreen from "../../screens/transfers/TransferListScreen.js";
 
 export const transferRoutes = [
-  { name: "TransferList", component: TransferListScreen, roles: OPERATOR_ROLES },
-  { name: "TransferBatch", component: TransferBatchScreen, roles: OPERATOR_ROLES },
+  {
+    name: "TransferList",
+    getComponent: () => require("../../screens/transfers/TransferListScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
+  {
+    name: "TransferBatch",
+    getComponent: () => require("../../screens/transfers/TransferBatchScreen.js").default,
+    roles: OPERATOR_ROLES,
+  },
 ];

@@ -1,16 +1,34 @@
 import { ALL_ROLES, OWNER_ROLES } from "../../domain/roles.js";
-import OwnWagesScreen from "../../screens/wages/OwnWagesScreen.js";
-import PayslipDetailScreen from "../../screens/wages/PayslipDetailScreen.js";
-import PayslipDraftScreen from "../../screens/wages/PayslipDraftScreen.js";
-import PayslipListScreen from "../../screens/wages/PayslipListScreen.js";
-import WageRatesScreen from "../../screens/wages/WageRatesScreen.js";
-import WorkLogScreen from "../../screens/wages/WorkLogScreen.js";
 
 export const wageRoutes = [
-  { name: "PayslipList", component: PayslipListScreen, roles: OWNER_ROLES },
-  { name: "WageRates", component: WageRatesScreen, roles: OWNER_ROLES },
-  { name: "OwnWages", component: OwnWagesScreen, roles: ["cashier", "operator", "driver"] },
-  { name: "PayslipDraft", component: PayslipDraftScreen, roles: ALL_ROLES },
-  { name: "PayslipDetail", component: PayslipDetailScreen, roles: ALL_ROLES },
-  { name: "WorkLog", component: WorkLogScreen, roles: ALL_ROLES },
+  {
+    name: "PayslipList",
+    getComponent: () => require("../../screens/wages/PayslipListScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "WageRates",
+    getComponent: () => require("../../screens/wages/WageRatesScreen.js").default,
+    roles: OWNER_ROLES,
+  },
+  {
+    name: "OwnWages",
+    getComponent: () => require("../../screens/wages/OwnWagesScreen.js").default,
+    roles: ["cashier", "operator", "driver"],
+  },
+  {
+    name: "PayslipDraft",
+    getComponent: () => require("../../screens/wages/PayslipDraftScreen.js").default,
+    roles: ALL_ROLES,
+  },
+  {
+    name: "PayslipDetail",
+    getComponent: () => require("../../screens/wages/PayslipDetailScreen.js").default,
+    roles: ALL_ROLES,
+  },
+  {
+    name: "WorkLog",
+    getComponent: () => require("../../screens/wages/WorkLogScreen.js").default,
+    roles: ALL_ROLES,
+  },
 ];
