@@ -120,7 +120,7 @@ export async function fill(label, text) {
  */
 export async function renderApp(
   client,
-  { device = createFakeDevice(), language = "id", isOnline = true, address } = {},
+  { device = createFakeDevice(), language = "id", isOnline = true, address, navigationProps } = {},
 ) {
   await cleanupAsync();
   const { auth, firestore, functions, webBaseUrl } = client
@@ -147,6 +147,12 @@ export async function renderApp(
   renderedDevices.push(device);
   device.locale.getLanguageCode = () => language;
   await setOnline(isOnline);
-  render(<App firebase={firebase} device={device} navigationProps={{ ref: navigationRef }} />);
+  render(
+    <App
+      firebase={firebase}
+      device={device}
+      navigationProps={{ ...navigationProps, ref: navigationRef }}
+    />,
+  );
   return { device, firebase, openRoute, setOnline, scanCode };
 }
