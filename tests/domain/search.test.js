@@ -73,6 +73,7 @@ test("any starts of a name's words find it, in any order", () => {
 
       expect(isFound(createTextSearchTokens(name), prefixes.reverse().join(" "))).toBe(true);
     }),
+    { seed: 20270109 },
   );
 });
 

@@ -68,7 +68,7 @@ describe("ESC/POS", () => {
       expect(lines.filter((line) => !/^[ -~]{0,32}$/.test(line))).toEqual([]);
     });
 
-    fc.assert(property, { numRuns: 10 });
+    fc.assert(property, { seed: 20270109, numRuns: 10 });
   });
 });
 
