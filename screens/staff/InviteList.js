@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
-import PaginatedList from "../../components/PaginatedList.js";
+import GroupedList from "../../components/GroupedList.js";
 import { usePendingInvites } from "../../hooks/staff/useStaff.js";
 import InviteRow from "./InviteRow.js";
 
@@ -9,7 +9,7 @@ export default function InviteList() {
   const invites = usePendingInvites();
 
   return (
-    <PaginatedList
+    <GroupedList
       result={invites}
       emptyState={
         <EmptyState
@@ -18,7 +18,7 @@ export default function InviteList() {
           hint={t("staff.noInviteHint")}
         />
       }
-      renderItem={({ item }) => <InviteRow invite={item} />}
+      renderRow={(invite) => <InviteRow invite={invite} />}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import IconTile from "../../components/IconTile.js";
-import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import { formatAccessCode } from "../../domain/accessCode.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -18,13 +17,11 @@ export default function InviteRow({ invite: { id: code, role, branchId, expiresA
   const params = { code, role, branchId, expiresAtMs: expiresAt.getTime() };
 
   return (
-    <ListCard>
-      <ListRow
-        leading={<IconTile {...ROLE_STYLES[role]} />}
-        title={formatAccessCode(code)}
-        subtitle={`${assignmentText}\n${expiryText}`}
-        onPress={() => navigation.navigate("InviteDetail", params)}
-      />
-    </ListCard>
+    <ListRow
+      leading={<IconTile {...ROLE_STYLES[role]} />}
+      title={formatAccessCode(code)}
+      subtitle={`${assignmentText}\n${expiryText}`}
+      onPress={() => navigation.navigate("InviteDetail", params)}
+    />
   );
 }

@@ -1,15 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner.js";
 import EmptyState from "../../components/EmptyState.js";
+import GroupedList from "../../components/GroupedList.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
-import PaginatedList from "../../components/PaginatedList.js";
 import { useStaffList } from "../../hooks/staff/useStaff.js";
 import StaffAccessSheet from "./StaffAccessSheet.js";
 import StaffRow from "./StaffRow.js";
+
+function NoStaffState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState illustration="people" title={t("staff.emptyTitle")} hint={t("staff.emptyHint")} />
+  );
+}
 
 export default function StaffList({ active }) {
   const { t } = useTranslation();
@@ -20,27 +26,18 @@ export default function StaffList({ active }) {
 
   return (
     <>
-      <PaginatedList
+      <GroupedList
         result={staffList}
         header={
           active && (
-            <>
-              <ListCard>
-                <ListRow
-                  leading={<IconTile icon="phone-portrait-outline" tone="violet" />}
-                  title={t("sharedDevices.title")}
-                  subtitle={t("sharedDevices.description")}
-                  onPress={() => navigation.navigate("SharedDeviceList")}
-                />
-              </ListCard>
-              {hasOnlyOwner && (
-                <Banner
-                  icon="people-outline"
-                  title={t("staff.emptyTitle")}
-                  message={t("staff.emptyHint")}
-                />
-              )}
-            </>
+            <ListCard>
+              <ListRow
+                leading={<IconTile icon="phone-portrait-outline" tone="violet" />}
+                title={t("sharedDevices.title")}
+                subtitle={t("sharedDevices.description")}
+                onPress={() => navigation.navigate("SharedDeviceList")}
+              />
+            </ListCard>
           )
         }
         emptyState={
@@ -50,7 +47,8 @@ export default function StaffList({ active }) {
             hint={t("staff.noInactiveHint")}
           />
         }
-        renderItem={({ item }) => <StaffRow staff={item} onPress={setSelectedStaff} />}
+        renderRow={(staff) => <StaffRow staff={staff} onPress={setSelectedStaff} />}
+        {...(hasOnlyOwner && { ListFooterComponent: NoStaffState })}
       />
       {selectedStaff && (
         <StaffAccessSheet

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import Avatar from "../../components/Avatar.js";
-import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import { isFormerStaff } from "../../domain/staff/staff.js";
@@ -15,20 +14,18 @@ export default function StaffRow({ staff, onPress }) {
   const branch = role === "owner" ? t("common.allBranches") : getBranch(branchId).name;
 
   return (
-    <ListCard>
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={id === user.uid ? t("staff.ownName", { name }) : name}
-        subtitle={staff.hasPin ? t("pins.branchWithPin", { branch }) : branch}
-        trailing={
-          <StatusBadge
-            tone={active ? ROLE_STYLES[role].tone : "neutral"}
-            icon={hasLeft ? "exit-outline" : ROLE_STYLES[role].icon}
-            label={hasLeft ? t("staff.left") : t(`roles.${role}`)}
-          />
-        }
-        onPress={hasLeft ? null : () => onPress(staff)}
-      />
-    </ListCard>
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={id === user.uid ? t("staff.ownName", { name }) : name}
+      subtitle={staff.hasPin ? t("pins.branchWithPin", { branch }) : branch}
+      trailing={
+        <StatusBadge
+          tone={active ? ROLE_STYLES[role].tone : "neutral"}
+          icon={hasLeft ? "exit-outline" : ROLE_STYLES[role].icon}
+          label={hasLeft ? t("staff.left") : t(`roles.${role}`)}
+        />
+      }
+      onPress={hasLeft ? null : () => onPress(staff)}
+    />
   );
 }

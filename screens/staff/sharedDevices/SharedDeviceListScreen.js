@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import EmptyState from "../../../components/EmptyState.js";
-import PaginatedList from "../../../components/PaginatedList.js";
+import GroupedList from "../../../components/GroupedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { useDeviceCredential } from "../../../hooks/staff/useSharedDeviceStore.js";
 import { useSharedDevices } from "../../../hooks/staff/useStaff.js";
@@ -32,7 +32,7 @@ export default function SharedDeviceListScreen() {
         )
       }
     >
-      <PaginatedList
+      <GroupedList
         result={devices}
         emptyState={
           <EmptyState
@@ -41,10 +41,10 @@ export default function SharedDeviceListScreen() {
             hint={t("sharedDevices.emptyHint")}
           />
         }
-        renderItem={({ item }) => (
+        renderRow={(device) => (
           <SharedDeviceRow
-            device={item}
-            isOwnDevice={item.id === ownDeviceId}
+            device={device}
+            isOwnDevice={device.id === ownDeviceId}
             onPress={setSelectedDevice}
           />
         )}

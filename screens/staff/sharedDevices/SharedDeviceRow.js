@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/IconTile.js";
-import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import StatusBadge from "../../../components/StatusBadge.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
@@ -19,16 +18,12 @@ export default function SharedDeviceRow({ device, isOwnDevice, onPress }) {
     : t("sharedDevices.unused");
 
   return (
-    <ListCard>
-      <ListRow
-        leading={<IconTile icon="phone-portrait-outline" tone="violet" />}
-        title={name}
-        subtitle={`${branch.name}\n${usageText}`}
-        trailing={
-          isOwnDevice && <StatusBadge tone="success" label={t("sharedDevices.ownDevice")} />
-        }
-        onPress={() => onPress(device)}
-      />
-    </ListCard>
+    <ListRow
+      leading={<IconTile icon="phone-portrait-outline" tone="violet" />}
+      title={name}
+      subtitle={`${branch.name}\n${usageText}`}
+      trailing={isOwnDevice && <StatusBadge tone="success" label={t("sharedDevices.ownDevice")} />}
+      onPress={() => onPress(device)}
+    />
   );
 }
