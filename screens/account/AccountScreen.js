@@ -32,6 +32,8 @@ export default function AccountScreen() {
   const hasEmailSignIn = staff.email !== null && !(token && isPinSignIn(token));
   const owners = useTwoActiveOwners().data;
   const isOnlyOwner = owners?.length === 1 && owners[0].id === staff.id;
+  const branchName =
+    staff.role === "owner" ? t("common.allBranches") : getBranch(staff.branchId).name;
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
@@ -65,7 +67,7 @@ export default function AccountScreen() {
           />
           <Column fill>
             <Text variant="captionStrong" tone="inverse">
-              {`${business.name} · ${getBranch(staff.branchId).name}`}
+              {`${business.name} · ${branchName}`}
             </Text>
           </Column>
         </Row>

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
 import Column from "../../../components/Column.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
@@ -16,7 +17,7 @@ export default function SignInScreen({ navigation }) {
       <BrandHeader title={t("auth.tagline")} message={t("auth.description")} />
       <SignOutNotice />
       <SignInForm />
-      <Column>
+      <Column style={styles.links}>
         <Button
           variant="outline"
           label={t("auth.registerBusiness")}
@@ -27,8 +28,13 @@ export default function SignInScreen({ navigation }) {
           label={t("auth.useInviteCode")}
           onPress={() => navigation.navigate("Register", { nextRouteName: "JoinBusiness" })}
         />
+        <Column fill />
         <LegalLinks />
       </Column>
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexGrow: 1 },
+});
