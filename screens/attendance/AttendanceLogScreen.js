@@ -72,7 +72,12 @@ export default function AttendanceLogScreen({ route }) {
       {shifts.isTruncated ? (
         <Banner tone="warning" message={t("attendance.truncated")} />
       ) : (
-        <StaffHoursSection shifts={shifts.data} now={now} onExport={exportShifts} />
+        <StaffHoursSection
+          shifts={shifts.data}
+          now={now}
+          showsDayCount={unit === "month"}
+          onExport={exportShifts}
+        />
       )}
       <SectionHeader title={t("attendance.shiftsTitle")} />
     </>

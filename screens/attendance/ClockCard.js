@@ -28,10 +28,12 @@ function useClockText(openShift, now) {
   if (!openShift) {
     return {
       title: t("attendance.notClockedIn"),
-      caption: t("attendance.geofenceHint", {
-        distance: formatDistance(branch.geofenceM),
-        branch: branch.name,
-      }),
+      caption: getCoordinates(branch)
+        ? t("attendance.geofenceHint", {
+            distance: formatDistance(branch.geofenceM),
+            branch: branch.name,
+          })
+        : `${branch.name} · ${t("branches.noLocation")}`,
     };
   }
   return {

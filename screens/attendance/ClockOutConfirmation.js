@@ -29,7 +29,7 @@ export default function ClockOutConfirmation({ shift, error, onClockOut, onClock
             <Button label={t("attendance.forgotClockOut")} onPress={onClockIn} />
           ) : (
             <Button
-              label={isLong ? t("common.cancel") : t("attendance.keepWorking")}
+              label={isLong ? t("attendance.skipClockOut") : t("attendance.keepWorking")}
               onPress={onClose}
             />
           )}

@@ -22,13 +22,16 @@ const STATUS_TONES = {
 };
 
 function ClockEntry({ label, entry, branch }) {
+  const { t } = useTranslation();
   const { formatDate } = useFormatters(branch.timeZone);
   const distanceM = entry?.distanceM ?? null;
 
   return (
     <Column fill accessible>
       <Text variant="caption" tone={distanceM > branch.geofenceM ? "warning" : "secondary"}>
-        {distanceM === null ? label : `${label} · ${formatDistance(distanceM)}`}
+        {distanceM === null
+          ? label
+          : t("attendance.entryWithDistance", { label, distance: formatDistance(distanceM) })}
       </Text>
       <Text variant="section">{entry ? formatDate(entry.at, "time") : "–"}</Text>
     </Column>

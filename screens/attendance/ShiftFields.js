@@ -55,7 +55,12 @@ export default function ShiftFields({ form, timeZone }) {
           </Row>
         )}
       </Column>
-      <FormField form={form} name="reason" label={t("common.reason")} />
+      <FormField
+        form={form}
+        name="reason"
+        label={t("common.reason")}
+        placeholder={t("attendance.reasonPlaceholder")}
+      />
     </>
   );
 }

@@ -3,22 +3,28 @@ import Avatar from "../../components/Avatar.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import SectionHeader from "../../components/SectionHeader.js";
+import Text from "../../components/Text.js";
 import { summarizeShifts } from "../../domain/attendance/attendance.js";
 import { useDurationFormatter } from "../../hooks/useDurationFormatter.js";
 import { useSession } from "../../hooks/useSession.js";
 
-export default function StaffHoursSection({ shifts, now, onExport }) {
+export default function StaffHoursSection({ shifts, now, showsDayCount, onExport }) {
   const { t } = useTranslation();
   const { getBranch } = useSession();
   const getTimeZone = (branchId) => getBranch(branchId).timeZone;
   const formatDuration = useDurationFormatter();
 
   function describeTotal({ dayCount, incompleteCount }) {
-    const parts = [
-      t("attendance.dayCount", { count: dayCount }),
-      incompleteCount > 0 && t("attendance.incompleteCount", { count: incompleteCount }),
-    ];
-    return parts.filter(Boolean).join(" · ");
+    const dayText = showsDayCount && t("attendance.dayCount", { count: dayCount });
+    if (incompleteCount === 0) return dayText;
+    return (
+      <>
+        {dayText && `${dayText}\n`}
+        <Text variant="captionStrong" tone="warning">
+          {t("attendance.incompleteCount", { count: incompleteCount })}
+        </Text>
+      </>
+    );
   }
 
   return (
@@ -35,7 +41,6 @@ export default function StaffHoursSection({ shifts, now, onExport }) {
             title={total.staffName}
             subtitle={describeTotal(total)}
             value={total.durationMs > 0 ? formatDuration(total.durationMs) : "–"}
-            valueTone="primary"
           />
         ))}
       </ListCard>
