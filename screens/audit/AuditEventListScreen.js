@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState.js";
 import IconButton from "../../components/IconButton.js";
+import NoMatchState from "../../components/NoMatchState.js";
 import PeriodStepper from "../../components/PeriodStepper.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
@@ -52,8 +54,22 @@ export default function AuditEventListScreen({ route }) {
         />
       </>
     ),
+    emptyState:
+      filter.staff || filter.group ? (
+        <NoMatchState />
+      ) : (
+        <EmptyState
+          illustration="shield"
+          title={isUnreviewedTab ? t("auditReview.emptyTitle") : t("auditEvents.emptyTitle")}
+          hint={t("auditEvents.emptyHint")}
+        />
+      ),
     renderRow: (auditEvent) => (
-      <AuditEventRow auditEvent={auditEvent} onPress={() => setOpenEvent(auditEvent)} />
+      <AuditEventRow
+        auditEvent={auditEvent}
+        timeStyle={isUnreviewedTab ? "dayMonthTime" : "time"}
+        onPress={() => setOpenEvent(auditEvent)}
+      />
     ),
   };
 

@@ -8,10 +8,13 @@ import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { useAuditEventText } from "./useAuditEventText.js";
 
-export default function AuditEventRow({ auditEvent, onPress }) {
+export default function AuditEventRow({ auditEvent, timeStyle, onPress }) {
   const { t } = useTranslation();
   const { reason, isReviewed } = auditEvent;
-  const { tile, title, amount, amountTone, subject, staff, time } = useAuditEventText(auditEvent);
+  const { tile, title, amount, amountTone, subject, staff, time } = useAuditEventText(
+    auditEvent,
+    timeStyle,
+  );
   const details = [subject, reason && `“${reason}”`].filter(Boolean).join(" · ");
 
   return (

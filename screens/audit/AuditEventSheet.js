@@ -4,10 +4,12 @@ import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import DetailRow from "../../components/DetailRow.js";
+import Divider from "../../components/Divider.js";
 import ErrorText from "../../components/ErrorText.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import SaveButton from "../../components/SaveButton.js";
 import Sheet from "../../components/Sheet.js";
+import Text from "../../components/Text.js";
 import { markAuditEvents } from "../../data/audit/auditEvents.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { getRecordRoute } from "./auditDisplay.js";
@@ -47,8 +49,14 @@ export default function AuditEventSheet({ auditEvent, onClose }) {
       }
     >
       <OfflineBanner />
-      <Banner {...tile} title={subject || t("cashMovements.amount")} value={amount} />
+      {amount && <Banner {...tile} title={t("cashMovements.amount")} value={amount} />}
       <Card>
+        {Boolean(subject) && (
+          <>
+            <Text variant="bodyStrong">{subject}</Text>
+            <Divider isDashed />
+          </>
+        )}
         <DetailRow label={t("auditReview.staff")} value={staff.label} />
         {staff.name !== staffName && (
           <DetailRow label={t("auditReview.formerName")} value={staffName} />

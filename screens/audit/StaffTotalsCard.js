@@ -72,7 +72,7 @@ export default function StaffTotalsCard({ month, onSelect }) {
       <Text role="heading" variant="section">
         {t("auditReview.totalsTitle", { month: formatPeriod(month, "month") })}
       </Text>
-      <Row wrap gap={spacing.md}>
+      <Row wrap gap={spacing.md} style={styles.legend}>
         {FIELDS.map((field) => (
           <Row key={field} gap={spacing.xs}>
             <View style={[styles.segment, { backgroundColor: SEGMENT_COLORS[field] }]} />
@@ -99,6 +99,7 @@ export default function StaffTotalsCard({ month, onSelect }) {
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
+  legend: { rowGap: 0, marginBottom: spacing.xs },
   row: {
     minHeight: sizes.touchTarget,
     justifyContent: "center",

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/EmptyState.js";
 import GroupedList from "../../components/GroupedList.js";
 import IconTile from "../../components/IconTile.js";
 import ListRow from "../../components/ListRow.js";
@@ -29,7 +28,13 @@ function DiscountSummaryRow({ discounts: { data, hasMore }, onPress }) {
 
 const DISCOUNT_SUMMARY = { id: "discountSummary", isMoney: false };
 
-export default function UnreviewedEventList({ review, header, renderRow, onOpenDiscounts }) {
+export default function UnreviewedEventList({
+  review,
+  header,
+  emptyState,
+  renderRow,
+  onOpenDiscounts,
+}) {
   const { t } = useTranslation();
   const { events, discounts, pendingDrops } = review;
   const result = combineResults({ events, discounts });
@@ -47,15 +52,7 @@ export default function UnreviewedEventList({ review, header, renderRow, onOpenD
           ))}
         </>
       }
-      emptyState={
-        pendingDrops.length === 0 && (
-          <EmptyState
-            illustration="shield"
-            title={t("auditReview.emptyTitle")}
-            hint={t("auditEvents.emptyHint")}
-          />
-        )
-      }
+      emptyState={pendingDrops.length === 0 && emptyState}
       getGroupTitle={({ isMoney }) =>
         isMoney ? t("auditReview.money") : t("auditReview.groups.other")
       }

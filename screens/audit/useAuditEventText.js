@@ -7,8 +7,8 @@ import { useSession } from "../../hooks/useSession.js";
 import { getVarianceDisplay } from "../cash/varianceDisplay.js";
 import { GROUP_STYLES } from "./auditDisplay.js";
 
-/** Returns the texts and the icon that describe `auditEvent`. */
-export function useAuditEventText(auditEvent) {
+/** Returns the texts and the icon that describe `auditEvent`. `timeStyle` is a `formatDate` style. */
+export function useAuditEventText(auditEvent, timeStyle = "dayMonthTime") {
   const { kind, group, branchId, amountIdr, subject, category, claimedRemainder, at } = auditEvent;
   const { t } = useTranslation();
   const branch = useSession().getBranch(branchId);
@@ -32,6 +32,6 @@ export function useAuditEventText(auditEvent) {
     subject: formatSubject(),
     staff,
     branchName: branch.name,
-    time: formatDate(at, "dayMonthTime"),
+    time: formatDate(at, timeStyle),
   };
 }
