@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
+import Divider from "../../components/Divider.js";
 import Icon from "../../components/Icon.js";
 import IconTile from "../../components/IconTile.js";
 import Row from "../../components/Row.js";
@@ -9,6 +11,15 @@ import Text from "../../components/Text.js";
 import { formatTimeOfDay } from "../../domain/branches/openingHours.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { spacing } from "../../theme/index.js";
+
+function BranchDetail({ icon, text }) {
+  return (
+    <Row gap={spacing.xs}>
+      <Icon name={icon} size={14} tone="secondary" />
+      <Text variant="caption">{text}</Text>
+    </Row>
+  );
+}
 
 export default function BranchCard({ branch, onPress }) {
   const { t } = useTranslation();
@@ -30,10 +41,13 @@ export default function BranchCard({ branch, onPress }) {
         </Column>
         <Icon name="chevron-forward" size={18} tone="secondary" />
       </Row>
+      <Divider />
+      <Row wrap style={styles.details}>
+        <BranchDetail icon="time-outline" text={hoursText} />
+        {phone && <BranchDetail icon="call-outline" text={formatPhoneNumber(phone)} />}
+      </Row>
       <Row wrap gap={6}>
         <StatusBadge tone="violet" icon="receipt-outline" label={codePrefix} />
-        <StatusBadge icon="time-outline" label={hoursText} />
-        {phone && <StatusBadge icon="call-outline" label={formatPhoneNumber(phone)} />}
         {qris && (
           <StatusBadge tone="success" icon="qr-code-outline" label={t("paymentMethods.qris")} />
         )}
@@ -54,3 +68,7 @@ export default function BranchCard({ branch, onPress }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { columnGap: spacing.md, rowGap: spacing.xs },
+});

@@ -18,16 +18,22 @@ const DEFAULT_HOURS = { opensAt: "08.00", closesAt: "21.00", closedWeekdays: [] 
 
 function OpenDaysField({ label, error, value: closedWeekdays, onChange }) {
   const { t } = useTranslation();
+  const closedDayNames = WEEKDAYS.filter((weekday) => closedWeekdays.includes(weekday))
+    .map((weekday) => t(`branches.weekdays.${weekday}`))
+    .join(", ");
+  const hint = closedDayNames
+    ? t("branches.closedOn", { dayNames: closedDayNames })
+    : t("branches.openEveryDay");
 
   return (
-    <Field label={label} error={error}>
-      <TileGrid columnCount={3}>
+    <Field label={label} hint={hint} error={error}>
+      <TileGrid columnCount={4}>
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
             fill
             label={t(`branches.weekdays.${weekday}`)}
-            icon={closedWeekdays.includes(weekday) ? "close" : "checkmark"}
+
             isSelected={!closedWeekdays.includes(weekday)}
             onPress={() => onChange(toggleItem(closedWeekdays, weekday))}
           />

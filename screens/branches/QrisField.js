@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import QrScanner from "../../components/camera/QrScanner.js";
 import ErrorText from "../../components/ErrorText.js";
+import Field from "../../components/Field.js";
 import IconButton from "../../components/IconButton.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
@@ -37,7 +38,7 @@ export default function QrisField({ value, onChange }) {
   const [isScanning, setIsScanning] = useState(false);
 
   return (
-    <>
+    <Field label={t("paymentMethods.qris")}>
       <ListCard>
         <ListRow
           aria-label={t("branches.qris.scan")}
@@ -57,6 +58,6 @@ export default function QrisField({ value, onChange }) {
         />
       </ListCard>
       {isScanning && <QrisScanSheet onScan={onChange} onClose={() => setIsScanning(false)} />}
-    </>
+    </Field>
   );
 }
