@@ -14,7 +14,7 @@ import { useExpense } from "../../hooks/expenses/useExpenses.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
 import { getCategoryIcon, getExpenseSource } from "./expenseDisplay.js";
-import VoidExpenseSection from "./VoidExpenseSection.js";
+import VoidExpenseSection from "./ExpenseMenu.js";
 
 function ExpenseDetails({ expense }) {
   const { t } = useTranslation();

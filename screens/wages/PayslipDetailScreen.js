@@ -8,9 +8,9 @@ import { useWageFormatters } from "../../hooks/wages/useWageFormatters.js";
 import { usePayslip } from "../../hooks/wages/useWages.js";
 import PayslipHero from "./PayslipHero.js";
 import PayslipLines from "./PayslipLines.js";
+import VoidPayslipSection from "./PayslipMenu.js";
 import PayslipTotals from "./PayslipTotals.js";
 import SharePayslipButton from "./SharePayslipButton.js";
-import VoidPayslipSection from "./VoidPayslipSection.js";
 
 const STATUS_STYLES = {
   paid: { tone: "success", icon: "checkmark-circle-outline" },
