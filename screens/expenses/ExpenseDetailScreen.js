@@ -8,23 +8,32 @@ import RecordScreen from "../../components/RecordScreen.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
-import { isBackdated } from "../../domain/expenses/expense.js";
+import { isBackdated, isExpenseVoidable } from "../../domain/expenses/expense.js";
+import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useExpense } from "../../hooks/expenses/useExpenses.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useSession } from "../../hooks/useSession.js";
 import { getCategoryIcon, getExpenseSource } from "./expenseDisplay.js";
-import VoidExpenseSection from "./ExpenseMenu.js";
+import ExpenseLockNotice from "./ExpenseLockNotice.js";
+import ExpenseMenu from "./ExpenseMenu.js";
 
 function ExpenseDetails({ expense }) {
   const { t } = useTranslation();
   const getCategoryName = useCategoryName();
   const { branchId, category, amountIdr, note, photoPath, staffName, date, voided } = expense;
-  const branch = useSession().getBranch(branchId);
+  const { staff, getBranch } = useSession();
+  const branch = getBranch(branchId);
   const { formatDate } = useFormatters(branch.timeZone);
+  const cashSession = useCashSession(expense.sessionId);
+  const isLocked = !isExpenseVoidable(expense, cashSession.data, staff);
+  const canVoid = !voided && !isLocked && !cashSession.isLoading;
 
   return (
-    <ScreenContainer title={t("expenses.singular")}>
+    <ScreenContainer
+      title={t("expenses.singular")}
+      headerActions={canVoid && <ExpenseMenu expense={expense} cashSession={cashSession.data} />}
+    >
       {voided && (
         <Banner
           tone="danger"
@@ -71,7 +80,7 @@ function ExpenseDetails({ expense }) {
           <PhotoGrid photos={[{ path: photoPath }]} />
         </Card>
       )}
-      {!voided && <VoidExpenseSection expense={expense} />}
+      {!voided && isLocked && <ExpenseLockNotice expense={expense} />}
     </ScreenContainer>
   );
 }

@@ -1,65 +1,36 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner.js";
-import Button from "../../components/Button.js";
+import MenuButton from "../../components/MenuButton.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
-import TextButton from "../../components/TextButton.js";
 import { voidExpense } from "../../data/expenses/commands.js";
-import { isExpenseVoidable } from "../../domain/expenses/expense.js";
-import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useMutation } from "../../hooks/useMutation.js";
-import { useSession } from "../../hooks/useSession.js";
 
-export default function VoidExpenseSection({ expense }) {
+/** `cashSession` is the session that paid `expense`, if any. */
+export default function ExpenseMenu({ expense, cashSession }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const getCategoryName = useCategoryName();
-  const { staff } = useSession();
-  const cashSession = useCashSession(expense.sessionId);
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useMutation(voidExpense, {
     successMessage: t("expenses.voidedToast"),
     onSuccess: () => setIsConfirming(false),
   });
-
-  if (cashSession.isLoading) return null;
-  if (expense.payslipId) {
-    const openPayslip = () =>
-      navigation.navigate("PayslipDetail", { payslipId: expense.payslipId });
-    return (
-      <Banner
-        tone="neutral"
-        icon="lock-closed-outline"
-        message={t("expenses.payslipHint")}
-        action={<TextButton label={t("wages.payslip.title")} onPress={openPayslip} />}
-      />
-    );
-  }
-  if (!isExpenseVoidable(expense, cashSession.data, staff)) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="lock-closed-outline"
-        message={t("errors.expense/not-voidable")}
-      />
-    );
-  }
+  const category = getCategoryName(expense.category);
+  const voidAction = {
+    icon: "close-circle-outline",
+    tone: "danger",
+    label: t("expenses.void"),
+    onPress: () => setIsConfirming(true),
+  };
 
   return (
     <>
-      <Button
-        variant="dangerTonal"
-        icon="close-circle-outline"
-        label={t("expenses.void")}
-        onPress={() => setIsConfirming(true)}
-      />
+      <MenuButton label={t("expenses.menu")} title={category} actions={[voidAction]} />
       {isConfirming && (
         <ReasonSheet
           title={t("expenses.voidTitle")}
-          message={t(`expenses.voidMessages.${cashSession.data?.status ?? "external"}`, {
-            category: getCategoryName(expense.category),
+          message={t(`expenses.voidMessages.${cashSession?.status ?? "external"}`, {
+            category,
             amountIdr: expense.amountIdr,
           })}
           confirmLabel={t("expenses.void")}

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ActionSheet from "../../components/ActionSheet.js";
-import IconButton from "../../components/IconButton.js";
+import MenuButton from "../../components/MenuButton.js";
 import { listFavoriteGroups } from "../../domain/services/serviceGroups.js";
 import FavoriteOrderSheet from "./FavoriteOrderSheet.js";
 
@@ -43,15 +42,14 @@ const LINKS = [
 export default function ServiceListMenu({ groups }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
+  const [isSorting, setIsSorting] = useState(false);
   const favorites = listFavoriteGroups(groups);
   const actions = [
     favorites.length > 1 && {
       icon: "star-outline",
       tone: "warning",
       label: t("services.favorites.title"),
-      onPress: () => setSheetName("favorites"),
+      onPress: () => setIsSorting(true),
     },
     ...LINKS.map(({ routeName, params, titleKey, ...link }) => ({
       ...link,
@@ -62,16 +60,9 @@ export default function ServiceListMenu({ groups }) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t("services.menu")}
-        onPress={() => setSheetName("menu")}
-      />
-      {sheetName === "menu" && (
-        <ActionSheet title={t("services.menu")} actions={actions} onClose={closeSheet} />
-      )}
-      {sheetName === "favorites" && (
-        <FavoriteOrderSheet favorites={favorites} onClose={closeSheet} />
+      <MenuButton label={t("services.menu")} actions={actions} />
+      {isSorting && (
+        <FavoriteOrderSheet favorites={favorites} onClose={() => setIsSorting(false)} />
       )}
     </>
   );

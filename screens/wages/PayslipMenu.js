@@ -1,34 +1,30 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner.js";
-import Button from "../../components/Button.js";
+import MenuButton from "../../components/MenuButton.js";
 import ReasonSheet from "../../components/ReasonSheet.js";
 import { voidPayslip } from "../../data/wages/commands.js";
-import { isLatestPayslip } from "../../domain/wages/wageAccount.js";
 import { useMutation } from "../../hooks/useMutation.js";
-import { useWageAccount } from "../../hooks/wages/useWages.js";
 
-export default function VoidPayslipSection({ payslip }) {
+export default function PayslipMenu({ payslip }) {
   const { t } = useTranslation();
-  const account = useWageAccount(payslip.staffId).data;
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useMutation(voidPayslip, {
     successMessage: t("wages.void.saved"),
     onSuccess: () => setIsConfirming(false),
   });
+  const voidAction = {
+    icon: "close-circle-outline",
+    tone: "danger",
+    label: t("wages.void.open"),
+    onPress: () => setIsConfirming(true),
+  };
 
-  if (account && !isConfirming && !isLatestPayslip(account, payslip.id)) {
-    return (
-      <Banner tone="neutral" icon="lock-closed-outline" message={t("errors.wages/not-latest")} />
-    );
-  }
   return (
     <>
-      <Button
-        variant="dangerTonal"
-        icon="close-circle-outline"
-        label={t("wages.void.open")}
-        onPress={() => setIsConfirming(true)}
+      <MenuButton
+        label={t("wages.payslip.menu")}
+        title={payslip.staffName}
+        actions={[voidAction]}
       />
       {isConfirming && (
         <ReasonSheet

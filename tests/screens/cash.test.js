@@ -176,6 +176,7 @@ test("a voided expense is excluded from the day's and the period's totals", asyn
   await expectText("Rp72.000");
 
   await press("Dobel");
+  await press("Menu pengeluaran");
   await press("Batalkan pengeluaran");
   await fill("Alasan", "Tercatat dua kali");
   await press("Batalkan pengeluaran");

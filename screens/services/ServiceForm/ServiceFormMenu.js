@@ -1,17 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ActionSheet from "../../../components/ActionSheet.js";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
-import IconButton from "../../../components/IconButton.js";
+import MenuButton from "../../../components/MenuButton.js";
 import { archiveServiceGroup } from "../../../data/services/services.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 
 export default function ServiceFormMenu({ group }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeSheet = () => setIsConfirming(false);
   const { id: groupId, name } = group;
   const archive = useMutation(archiveServiceGroup, {
     successMessage: t("services.archivedToast", { name }),
@@ -31,19 +30,14 @@ export default function ServiceFormMenu({ group }) {
       icon: "archive-outline",
       tone: "danger",
       label: t("services.archive"),
-      onPress: () => setSheetName("archive"),
+      onPress: () => setIsConfirming(true),
     },
   ];
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t("services.formMenu")}
-        onPress={() => setSheetName("menu")}
-      />
-      {sheetName === "menu" && <ActionSheet title={name} actions={actions} onClose={closeSheet} />}
-      {sheetName === "archive" && (
+      <MenuButton label={t("services.formMenu")} title={name} actions={actions} />
+      {isConfirming && (
         <ConfirmSheet
           isDestructive
           title={t("services.archiveTitle", { name })}

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import ActionSheet from "../../../components/ActionSheet.js";
 import Column from "../../../components/Column.js";
-import IconButton from "../../../components/IconButton.js";
 import Logo from "../../../components/Logo.js";
+import MenuButton from "../../../components/MenuButton.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import { setLanguage } from "../../../hooks/usePreferenceStore.js";
@@ -16,7 +14,6 @@ import { spacing } from "../../../theme/index.js";
 export default function DeviceHeader({ roster, onRefresh }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const otherLanguage = LANGUAGES.find((language) => language !== i18n.language);
   const actions = [
     {
@@ -46,18 +43,7 @@ export default function DeviceHeader({ roster, onRefresh }) {
             : t("sharedDevices.title")}
         </Text>
       </Column>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t("pins.menu")}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      {isMenuOpen && (
-        <ActionSheet
-          title={t("pins.menu")}
-          actions={actions}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      <MenuButton label={t("pins.menu")} actions={actions} />
     </Row>
   );
 }

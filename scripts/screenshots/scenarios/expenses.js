@@ -18,6 +18,7 @@ export const scenarios = [
       await waitForText("Pengeluaran tersimpan");
       await press("Ganti selang mesin cuci");
       await capture("detail");
+      await press("Menu pengeluaran");
       await press("Batalkan pengeluaran");
       await fill("Alasan", "Tercatat dua kali");
       await capture("void");

@@ -131,6 +131,7 @@ test("the owner voids a mistaken expense of 5.000.000 after closing, which nets 
   await openScreen(business.owner, "CashSessionDetail", { sessionId });
 
   await press("Gas");
+  await press("Menu pengeluaran");
   await press("Batalkan pengeluaran");
   await fill("Alasan", "Salah ketik");
   await press("Batalkan pengeluaran");

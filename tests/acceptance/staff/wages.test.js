@@ -171,6 +171,7 @@ test("the owner voids a payslip with a reason", async () => {
   await seedDailyWage(business, joko, 3);
   await openScreen(owner, "PayslipDetail", { payslipId: await payMonth(business, joko) });
 
+  await press("Menu slip gaji");
   await press("Batalkan slip");
   await fill("Alasan", "Tarif salah");
   await press("Batalkan slip");
