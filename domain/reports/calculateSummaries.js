@@ -1,3 +1,4 @@
+import { TIME_ZONES } from "../businessDate.js";
 import { groupBy } from "../collections.js";
 import { listContributions } from "./summarySources.js";
 import { isZero, mapTotals, sumTotals } from "./totals.js";
@@ -55,6 +56,15 @@ export function createHistoryLookups({ branches, transfers }) {
 /** Returns every summary of `records`, which has a list for each of SUMMARIZED_COLLECTIONS. */
 export function calculateSummaries(records) {
   return mergeSummaries(listContributions(records, createHistoryLookups(records)));
+}
+
+/** Returns false when the dated contributions cancel out, as they then do in every time zone. */
+export function changesDatedTotals(previousRecords, records) {
+  const [previousJson, json] = [previousRecords, records].map((version) => {
+    const contributions = listContributions(version, { getTimeZone: () => TIME_ZONES[0] });
+    return JSON.stringify(contributions.filter(({ period }) => period !== null));
+  });
+  return previousJson !== json;
 }
 
 /** Returns the amounts to add to each summary when `previousRecords` become `records`. */

@@ -18,11 +18,11 @@ export const createOrder = defineOptimisticSave(
     roles: CASHIER_ROLES,
     getQueueKey: getCounterPath,
   },
-  async (input, { staff, read }) => {
+  async (input, { business, staff, read }) => {
     const { branchId, customerId, lines, rewardId, sessionId } = input;
     const storedRecords = await read({
-      ...(input.surplusToDeposit && getReceiptPaths(branchId)),
-      business: BUSINESS_PATH,
+      // A business's first deposit updates it, so only that case needs its current version.
+      ...(input.surplusToDeposit && { business: BUSINESS_PATH, ...getReceiptPaths(branchId) }),
       branch: `branches/${branchId}`,
       counter: getCounterPath(input),
       customer: `customers/${customerId}`,
@@ -32,7 +32,7 @@ export const createOrder = defineOptimisticSave(
     });
     const customers = [storedRecords.customer].filter(Boolean);
     const customerPackages = await readCustomerPackages(read, customers, input.expectedPackageUses);
-    const records = { ...storedRecords, staff, customerPackages };
+    const records = { business, ...storedRecords, staff, customerPackages };
     const at = new Date();
     const pricing = priceNewOrder(records, input, at);
     const plan = planOrderCreation(records, { ...input, pricing }, at);

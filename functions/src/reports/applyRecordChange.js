@@ -1,11 +1,15 @@
 import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
-import { calculateSummaryDeltas } from "../../../domain/reports/calculateSummaries.js";
+import { TIME_ZONES } from "../../../domain/businessDate.js";
+import {
+  calculateSummaryDeltas,
+  changesDatedTotals,
+} from "../../../domain/reports/calculateSummaries.js";
 import { storeAuditEventOnce } from "../audit/writeAuditEvents.js";
 import { reconcileVariance } from "../cash/reconcileVariance.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { runSummaryTransaction, writeSummaryDeltas } from "./summaryTransaction.js";
 
-async function readLookups(businessReference, records) {
+async function readTimeZoneLookup(businessReference, records) {
   const branchIds = records.flatMap(({ branchId, originBranchId = branchId }) => [
     branchId,
     originBranchId,
@@ -14,12 +18,7 @@ async function readLookups(businessReference, records) {
     businessReference.collection("branches").doc(id),
   );
   const branches = await firestore.getAll(...branchReferences);
-
-  return {
-    getTimeZone: (id) => branches.find((branch) => branch.id === id).get("timeZone"),
-    // A new step occurs in the current branch. Earlier steps cancel out of the delta.
-    getHoldingBranchId: (order) => records.find(({ id }) => id === order.id).branchId,
-  };
+  return (id) => branches.find((branch) => branch.id === id).get("timeZone");
 }
 
 function addSummaryDeltas(businessReference, event, deltas) {
@@ -38,7 +37,13 @@ export async function applyRecordChange(event, { previousRecords = {}, records }
   const { businessId } = event.params;
   const businessReference = getBusinessReference(businessId);
   const newestFirst = [records, previousRecords].flatMap(Object.values).flat();
-  const lookups = await readLookups(businessReference, newestFirst);
+  const lookups = {
+    getTimeZone: changesDatedTotals(previousRecords, records)
+      ? await readTimeZoneLookup(businessReference, newestFirst)
+      : () => TIME_ZONES[0],
+    // A new step occurs in the current branch. Earlier steps cancel out of the delta.
+    getHoldingBranchId: (order) => newestFirst.find(({ id }) => id === order.id).branchId,
+  };
   // First and in their own commits, so that a failing summary cannot suppress them.
   const auditEvents = listAuditEvents(previousRecords, records, lookups);
   await Promise.all(auditEvents.map((auditEvent) => storeAuditEventOnce(businessId, auditEvent)));

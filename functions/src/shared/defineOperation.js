@@ -35,8 +35,8 @@ function requireStaff(userId, staff, roles) {
 
 /**
  * Returns an operation, `(auth, input) => result`, for its area's operations.js.
- * `handler(input, { userId, token, staff })` receives the output of `schema`. With `roles`, the
- * caller must be active staff in one of them; without, `staff` is null. A caller whose business
+ * `handler(input, { userId, token, business, staff })` receives the output of `schema`. With `roles`,
+ * the caller must be active staff in one of them; without, `staff` is null. A caller whose business
  * is not in the current format, or whose sign-in has ended, is rejected. An operation without
  * `roles` acts on the account, so it accepts a PIN sign-in only with `allowsPin`.
  */
@@ -46,6 +46,11 @@ export function defineOperation({ schema, roles, allowsPin = Boolean(roles) }, h
     if (membership.business) assertCurrentFormat(membership.business);
     assertValidSignIn({ userId, token, staff: membership.staff, allowsPin });
     const staff = roles ? requireStaff(userId, membership.staff, roles) : null;
-    return handler(parseInput(schema, input), { userId, token, staff });
+    return handler(parseInput(schema, input), {
+      userId,
+      token,
+      business: membership.business,
+      staff,
+    });
   };
 }

@@ -38,18 +38,20 @@ async function commitSaveOnce(businessId, request, plan) {
 
 /**
  * Returns the staff operation named `operation`, which commits once for each `input.saveId`; a
- * repeat returns the stored result. `plan(input, { staff, read, list })` receives the output of
- * `schema`, and works as in `commitOptimistically`. Saves for which the optional
+ * repeat returns the stored result. `plan(input, { business, staff, read, list })` receives the
+ * output of `schema`, and works as in `commitOptimistically`. Saves for which the optional
  * `getQueueKey(input)` is equal would conflict, so an instance runs them in sequence.
  */
 export function defineOptimisticSave({ operation, schema, roles, getQueueKey }, plan) {
   return (auth, rawInput) => {
-    const runOperation = defineOperation({ schema, roles }, (input, { staff }) => {
+    const runOperation = defineOperation({ schema, roles }, (input, { business, staff }) => {
       // The phone compares the save record with the input that it sent, not the parsed one.
       const request = { userId: staff.id, operation, input: rawInput };
       const { businessId } = staff;
       const commitSave = () =>
-        commitSaveOnce(businessId, request, (read, list) => plan(input, { staff, read, list }));
+        commitSaveOnce(businessId, request, (read, list) =>
+          plan(input, { business, staff, read, list }),
+        );
       return getQueueKey
         ? runQueued(`${businessId}/${getQueueKey(input)}`, commitSave)
         : commitSave();

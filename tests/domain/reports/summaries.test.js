@@ -9,7 +9,10 @@ import { listAuditEvents } from "../../../domain/audit/auditEvents.js";
 import { sumBy } from "../../../domain/collections.js";
 import { getStatusSequence } from "../../../domain/orders/orderStatus.js";
 import { listCompletedStages } from "../../../domain/orders/workCredits.js";
-import { calculateSummaryDeltas } from "../../../domain/reports/calculateSummaries.js";
+import {
+  calculateSummaryDeltas,
+  changesDatedTotals,
+} from "../../../domain/reports/calculateSummaries.js";
 import { createStaffStamp } from "../../../domain/stamp.js";
 import { createHistory, SARI } from "../../support/history.js";
 
@@ -190,4 +193,23 @@ describe("audit events", () => {
 
     expect(listOrderEvents(order, { ...order, balanceIdr: 24500 })).toEqual([]);
   });
+});
+
+test.each([
+  ["washing", false],
+  ["delivered", false],
+  ["cancelled", true],
+])("changesDatedTotals for the status %s without a work credit is %s", (status, expected) => {
+  const order = history.addSale(MONDAY);
+
+  expect(changesDatedTotals({ orders: [order] }, { orders: [setStatus(order, status)] })).toBe(
+    expected,
+  );
+});
+
+test("a work credit changes dated totals", () => {
+  const order = history.addSale(MONDAY);
+  const washedOrder = { ...order, workCredits: { washing: { ...STAMP, branchId: "tebet" } } };
+
+  expect(changesDatedTotals({ orders: [order] }, { orders: [washedOrder] })).toBe(true);
 });
