@@ -116,6 +116,29 @@ const COLUMNS = {
   prepaidLedger: createOriginColumns("branchId", "createdAt"),
 };
 
+/** The fields that the columns of orders read, which are about a third of an order's size. */
+export const EXPORTED_ORDER_FIELDS = [
+  "balanceIdr",
+  "code",
+  "createdAt",
+  "customerName",
+  "deliveryFeeIdr",
+  "discountIdr",
+  "driverHeldIdr",
+  "isOpeningDebt",
+  "lines",
+  "note",
+  "originBranchId",
+  "paidIdr",
+  "redeemedValueIdr",
+  "roundingIdr",
+  "status",
+  "subtotalIdr",
+  "timeline.received.staffName",
+  "totalIdr",
+  "writtenOffIdr",
+];
+
 function toPackageSaleRow(payment, columns, context) {
   const cells = toPackageSaleCells(payment, context);
   const originColumns = createOriginColumns("branchId", "createdAt");
@@ -124,10 +147,17 @@ function toPackageSaleRow(payment, columns, context) {
   );
 }
 
-/** Returns `{ headerRow, toRow }`. */
-export function createTableFormat(columns, context) {
+/** A table repeats a few keys in every row, and i18next's lookup is slower than the rest of a row. */
+function memoizeTranslations(t) {
+  const texts = {};
+  return (key) => (texts[key] ??= t(key));
+}
+
+/** Returns `{ headerRow, toRow }`. A column's `t` takes only a key. */
+export function createTableFormat(columns, { t, ...otherContext }) {
+  const context = { ...otherContext, t: memoizeTranslations(t) };
   return {
-    headerRow: Object.keys(columns).map((name) => context.t(`exports.columns.${name}`)),
+    headerRow: Object.keys(columns).map((name) => t(`exports.columns.${name}`)),
     toRow: (record) => Object.values(columns).map((getCell) => getCell(record, context)),
   };
 }

@@ -2,7 +2,7 @@ import { getPeriodRange } from "../../../../domain/businessDate.js";
 import { sumBy } from "../../../../domain/collections.js";
 import { DomainError } from "../../../../domain/DomainError.js";
 import { toRecord } from "../../../../domain/record.js";
-import { PERIOD_FIELDS } from "../../../../domain/reports/exportFormats.js";
+import { EXPORTED_ORDER_FIELDS, PERIOD_FIELDS } from "../../../../domain/reports/exportFormats.js";
 import { getBusinessReference } from "../../shared/firebase.js";
 
 async function countMatches(query) {
@@ -69,7 +69,9 @@ export class WorkbookReader {
 
   /** Returns the records of `range`, or `mapRecord` of each, by branch and then by time. */
   async readRange(collection, range, mapRecord) {
-    const queries = this.listRangeQueries(collection, range);
+    const queries = this.listRangeQueries(collection, range).map((query) =>
+      collection === "orders" ? query.select(...EXPORTED_ORDER_FIELDS) : query,
+    );
     return (await Promise.all(queries.map((query) => readMatches(query, mapRecord)))).flat();
   }
 
