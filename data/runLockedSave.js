@@ -9,14 +9,24 @@ import { runSave } from "./runSave.js";
  * also writes `locks/{lockId}`: of two concurrent saves, the second retries and sees the first.
  *
  * No listener may use the same `query`, or the SDK would answer from that listener's older result.
+ *
+ * The optional `references` are read with the lock. When `isSufficient` holds for those that exist,
+ * they are the `records`, which saves the query's round trip.
  */
-export function runLockedSave(client, { lockId, query }, write) {
+export function runLockedSave(client, { lockId, query, references = [], isSufficient }, write) {
   const lockReference = getBusinessDocument(client, "locks", lockId);
 
-  return runSave(client, { lock: lockReference }, async (transaction) => {
-    const snapshot = await getDocsFromServer(query);
-    const result = await write(transaction, snapshot.docs.map(toRecord));
-    transaction.set(lockReference, { updatedAt: serverTimestamp() });
-    return result;
-  });
+  return runSave(
+    client,
+    { ...references, lock: lockReference },
+    async (transaction, { lock, ...recordsByIndex }) => {
+      const referencedRecords = Object.values(recordsByIndex).filter(Boolean);
+      const records = isSufficient?.(referencedRecords)
+        ? referencedRecords
+        : (await getDocsFromServer(query)).docs.map(toRecord);
+      const result = await write(transaction, records);
+      transaction.set(lockReference, { updatedAt: serverTimestamp() });
+      return result;
+    },
+  );
 }

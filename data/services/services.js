@@ -8,11 +8,16 @@ import {
 } from "firebase/firestore";
 import { DomainError } from "../../domain/DomainError.js";
 import {
+  editsOnlySpeedTerms,
   listChangedUnitIds,
   planServiceGroup,
   planStarterGroups,
 } from "../../domain/services/planServiceGroup.js";
-import { MAX_SERVICE_COUNT } from "../../domain/services/service.js";
+import {
+  getDefaultServiceId,
+  MAX_SERVICE_COUNT,
+  SERVICE_SPEEDS,
+} from "../../domain/services/service.js";
 import { getBusinessCollection, getBusinessDocument } from "../references.js";
 import { runLockedSave } from "../runLockedSave.js";
 import { runSave } from "../runSave.js";
@@ -54,8 +59,12 @@ async function assertNoCoveringPackage(client, serviceIds) {
   );
 }
 
-function commitCatalogPlan(client, planServices) {
-  const lock = { lockId: "services", query: getBusinessCollection(client, "services") };
+function commitCatalogPlan(client, planServices, lockOptions) {
+  const lock = {
+    lockId: "services",
+    query: getBusinessCollection(client, "services"),
+    ...lockOptions,
+  };
 
   return runLockedSave(client, lock, async (transaction, catalog) => {
     const services = planServices(catalog);
@@ -83,7 +92,12 @@ function updateServices(client, changes) {
 
 /** Creates, updates or restores the group `input.groupId`. `serviceGroupSchema` parses the rest. */
 export function saveServiceGroup(client, input) {
-  return commitCatalogPlan(client, (catalog) => planServiceGroup(catalog, input));
+  return commitCatalogPlan(client, (catalog) => planServiceGroup(catalog, input), {
+    references: SERVICE_SPEEDS.map((speed) =>
+      getServiceReference(client, getDefaultServiceId(input.groupId, speed)),
+    ),
+    isSufficient: (services) => editsOnlySpeedTerms(services, input),
+  });
 }
 
 export function addStarterGroups(client, input) {

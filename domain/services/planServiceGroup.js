@@ -2,6 +2,7 @@
 import { DomainError } from "../DomainError.js";
 import { assertExpectedRecord } from "../expectedRecord.js";
 import { parseInput } from "../fieldSchemas.js";
+import { isDeepEqual } from "../idempotency.js";
 import { assertUniqueName, isSameName } from "../uniqueName.js";
 import { createServices, MAX_SERVICE_COUNT, serviceGroupSchema } from "./service.js";
 import { getGroupTerms, getNextFavoriteRank, groupServices } from "./serviceGroups.js";
@@ -61,6 +62,25 @@ export function planServiceGroup(catalog, { groupId, expectedTerms, ...input }) 
     .filter((service) => !findSpeed(services, service))
     .map(({ id }) => ({ id, archived: true }));
   return [...services, ...removedServices];
+}
+
+function omitSpeedTerms({ speeds, ...terms }) {
+  return { ...terms, speeds: speeds.map(({ speed }) => speed) };
+}
+
+/**
+ * Returns whether `input` edits only the prices and turnarounds of the stored `services`. Such an
+ * edit conflicts with no other service, so planServiceGroup needs no others.
+ */
+export function editsOnlySpeedTerms(services, { groupId, expectedTerms, ...input }) {
+  const [group] = groupServices(
+    services.filter((service) => service.groupId === groupId && !service.archived),
+  );
+  if (!group || !expectedTerms) return false;
+  const storedTerms = omitSpeedTerms(getGroupTerms(group));
+  return [expectedTerms, parseInput(serviceGroupSchema, input)].every((terms) =>
+    isDeepEqual(omitSpeedTerms(terms), storedTerms),
+  );
 }
 
 /** Returns the ids of the stored services to which the planned `services` give another unit. */

@@ -78,6 +78,10 @@ function getServiceName(groupName, speed) {
   return groupName + SPEED_SUFFIXES[speed];
 }
 
+export function getDefaultServiceId(groupId, speed) {
+  return speed === "regular" ? groupId : `${groupId}-${speed}`;
+}
+
 const speedTermsSchema = z.object({
   speed: z.enum(SERVICE_SPEEDS),
   priceIdr: rupiahSchema,
@@ -118,7 +122,7 @@ export function createServices({ name, speeds, ...terms }, { groupId, favoriteRa
   return speeds.map((speedTerms) => ({
     ...terms,
     ...speedTerms,
-    id: speedTerms.speed === "regular" ? groupId : `${groupId}-${speedTerms.speed}`,
+    id: getDefaultServiceId(groupId, speedTerms.speed),
     name: getServiceName(name, speedTerms.speed),
     groupId,
     groupName: name,

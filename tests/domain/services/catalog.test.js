@@ -2,6 +2,7 @@ import { SERVICES } from "../../../dev/demoData/catalog.js";
 import { captureDomainError } from "../../../domain/captureDomainError.js";
 import { applyBranchPrice } from "../../../domain/services/branchPrices.js";
 import {
+  editsOnlySpeedTerms,
   listChangedUnitIds,
   planServiceGroup,
   planStarterGroups,
@@ -135,4 +136,21 @@ test("the tiles are the favourites in their order, one for each group", () => {
     "Sepatu",
     "Karpet",
   ]);
+});
+
+describe("editsOnlySpeedTerms", () => {
+  const input = { ...KILOAN_TERMS, groupId: "kiloan", expectedTerms: KILOAN_TERMS };
+  const repricedSpeeds = KILOAN_TERMS.speeds.map((speed) => ({ ...speed, priceIdr: "9.000" }));
+
+  test.each([
+    ["new prices", true, { speeds: repricedSpeeds }],
+    ["a new name", false, { name: "Cuci lengkap" }],
+    ["a removed speed", false, { speeds: [REGULAR] }],
+  ])("for %s is %s", (_, expected, changes) => {
+    expect(editsOnlySpeedTerms(SERVICES, { ...input, ...changes })).toBe(expected);
+  });
+
+  test("is false when the removed speed is not among the given services", () => {
+    expect(editsOnlySpeedTerms([SERVICES[0]], { ...input, speeds: [REGULAR] })).toBe(false);
+  });
 });
