@@ -38,7 +38,8 @@ async function printInstructions(port) {
 }
 
 console.log("Starting the emulators...");
-await runWithEmulators({ publicHost, preferredPorts: DEFAULT_PORTS }, async (emulators) => {
+const emulatorOptions = { publicHost, preferredPorts: DEFAULT_PORTS, withTriggers: false };
+await runWithEmulators(emulatorOptions, async (emulators) => {
   await seedEmulators(emulators);
   const port = await getPort({ port: 8081 });
   await printInstructions(port);

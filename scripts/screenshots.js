@@ -4,4 +4,6 @@ import { runWithEmulators } from "./support/emulators.js";
 
 const pattern = new RegExp(process.argv[2] ?? "", "i");
 
-await runWithEmulators({}, (emulators) => captureScreenshots(emulators, pattern));
+await runWithEmulators({ withTriggers: false }, (emulators) =>
+  captureScreenshots(emulators, pattern),
+);

@@ -8,10 +8,12 @@ import getPort, { portNumbers } from "get-port";
 import { EMULATOR_PROJECT_ID, getFunctionsBaseUrl } from "../../dev/emulatorConfig.js";
 import { importDirectory } from "./importDirectory.js";
 import { resolveFromRoot } from "./paths.js";
-import { buildServer } from "./serverBuild.js";
+import { buildFunctions, buildServer } from "./serverBuild.js";
 
 const LOOPBACK_HOST = "127.0.0.1";
 const EMULATOR_NAMES = ["auth", "firestore", "functions", "hub", "logging", "eventarc", "tasks"];
+const FULL_ENTRY_PATH = "dev/functions.js";
+const HTTP_ENTRY_PATH = "dev/httpFunctions.js";
 const FUNCTIONS_SECRETS = { CREDENTIALS_KEY: "emulator-only-credentials-key" };
 
 // An emulator binds its port many seconds after it is chosen. Until then any connection can take a
@@ -28,7 +30,7 @@ function formatDotenv(variables) {
 }
 
 /** Builds the server into `directory`, so that concurrent runs share no file. */
-async function writeProject(directory, { bindHost, ports, functionsEnvironment }) {
+async function writeProject(directory, { bindHost, ports, functionsEnvironment, entryPath }) {
   const { functions } = JSON.parse(await readFile(resolveFromRoot("firebase.json"), "utf8"));
   const emulators = Object.fromEntries(
     EMULATOR_NAMES.map((name) => [name, { host: bindHost, port: ports[name] }]),
@@ -36,11 +38,12 @@ async function writeProject(directory, { bindHost, ports, functionsEnvironment }
   emulators.firestore.websocketPort = await findFreePort();
   const config = {
     firestore: { rules: "firestore.rules" },
-    functions: { source: "functions", runtime: functions.runtime },
+    // `ignore` stops the file watcher from repeating the reload of `enableTriggers`.
+    functions: { source: "functions", runtime: functions.runtime, ignore: ["dist"] },
     emulators: { ...emulators, ui: { enabled: false }, singleProjectMode: false },
   };
 
-  await buildServer(directory, "dev/functions.js");
+  await buildServer(directory, entryPath);
   await writeFile(path.join(directory, "firebase.json"), JSON.stringify(config));
   await writeFile(path.join(directory, "functions/.env.local"), formatDotenv(functionsEnvironment));
   await writeFile(path.join(directory, "functions/.secret.local"), formatDotenv(FUNCTIONS_SECRETS));
@@ -103,9 +106,13 @@ function waitUntilReady(subprocess) {
  * Starts the fake servers and the emulators, and points this process's Admin SDK at them. Each
  * port is taken from `preferredPorts` when it is free. `publicHost` is the address that the app
  * uses; any but the loopback address exposes the servers on the local network.
+ *
+ * Without `withTriggers`, no trigger exists until `enableTriggers()`. That makes bulk writes faster
+ * than disabling them does, because Firestore still sends each write to a disabled trigger.
  */
 async function startEmulators({
   withFunctions = true,
+  withTriggers = true,
   publicHost = LOOPBACK_HOST,
   preferredPorts = {},
 } = {}) {
@@ -129,7 +136,8 @@ async function startEmulators({
   );
 
   const directory = await mkdtemp(path.join(os.tmpdir(), "lipat-emulators-"));
-  await writeProject(directory, { bindHost, ports, functionsEnvironment });
+  const entryPath = withTriggers ? FULL_ENTRY_PATH : HTTP_ENTRY_PATH;
+  await writeProject(directory, { bindHost, ports, functionsEnvironment, entryPath });
   const subprocess = spawnFirebase(directory, [
     "auth",
     "firestore",
@@ -162,18 +170,16 @@ async function startEmulators({
     EXPO_PUBLIC_EMULATORS: JSON.stringify({ host: publicHost, ports }),
   });
 
-  /** Runs `write` without Firestore triggers, for bulk seeding. */
-  async function runWithoutTriggers(write) {
-    const hubUrl = `http://${LOOPBACK_HOST}:${ports.hub}/functions`;
-    await fetch(`${hubUrl}/disableBackgroundTriggers`, { method: "PUT" });
-    try {
-      return await write();
-    } finally {
-      await fetch(`${hubUrl}/enableBackgroundTriggers`, { method: "PUT" });
-    }
+  async function loadTriggers() {
+    await buildFunctions(directory, FULL_ENTRY_PATH);
+    // The emulator answers once it has reloaded the bundle.
+    const url = `http://${LOOPBACK_HOST}:${ports.hub}/functions/enableBackgroundTriggers`;
+    await fetch(url, { method: "PUT" });
   }
+  let triggerLoad;
+  const enableTriggers = () => (triggerLoad ??= loadTriggers());
 
-  return { host: publicHost, ports, runWithoutTriggers, stop };
+  return { host: publicHost, ports, enableTriggers, stop };
 }
 
 /** Calls `run(emulators)`, and stops the emulators when it settles. */

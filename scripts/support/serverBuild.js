@@ -14,6 +14,19 @@ async function concatenateRules(directory) {
   return (await Promise.all(fragments)).join("\n");
 }
 
+export function buildFunctions(outputDirectory, entryPath) {
+  return build({
+    entryPoints: [resolveFromRoot(entryPath)],
+    outfile: path.join(outputDirectory, "functions/dist/index.js"),
+    bundle: true,
+    platform: "node",
+    format: "esm",
+    packages: "external",
+    loader: { ".svg": "text" },
+    sourcemap: true,
+  });
+}
+
 /** Writes firestore.rules and functions/dist/ into `outputDirectory`. */
 export async function buildServer(outputDirectory, entryPath = "functions/src/index.js") {
   const rules = `rules_version = '2';
@@ -28,14 +41,5 @@ ${await concatenateRules("rules/business")}
 }
 `;
   await writeFile(path.join(outputDirectory, "firestore.rules"), rules);
-  await build({
-    entryPoints: [resolveFromRoot(entryPath)],
-    outfile: path.join(outputDirectory, "functions/dist/index.js"),
-    bundle: true,
-    platform: "node",
-    format: "esm",
-    packages: "external",
-    loader: { ".svg": "text" },
-    sourcemap: true,
-  });
+  await buildFunctions(outputDirectory, entryPath);
 }

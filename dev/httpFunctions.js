@@ -1,0 +1,21 @@
+// The server's entry point while the emulators are seeded. It has no trigger.
+export {
+  account,
+  attendance,
+  cash,
+  community,
+  customers,
+  deliveries,
+  expenses,
+  handleGatewayWebhook,
+  imports,
+  marketplace,
+  messages,
+  orders,
+  prepaid,
+  reports,
+  staff,
+  training,
+  wages,
+  web,
+} from "./functions.js";
