@@ -19,7 +19,9 @@ export default function ActionSheet({ title, actions, onClose }) {
             aria-label={action.label}
             leading={<IconTile icon={action.icon} tone={action.tone} />}
             title={action.label}
+            titleTone={action.tone === "danger" ? "danger" : "default"}
             subtitle={action.description}
+            hasChevron={false}
             onPress={() => runAction(action)}
           />
         ))}

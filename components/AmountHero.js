@@ -4,6 +4,7 @@ import { useErrorMessage } from "../hooks/useErrorMessage.js";
 import { spacing } from "../theme/index.js";
 import Column from "./Column.js";
 import HeroCard from "./HeroCard.js";
+import HeroSkeleton from "./HeroSkeleton.js";
 import Row from "./Row.js";
 import Text from "./Text.js";
 
@@ -24,9 +25,13 @@ export default function AmountHero({ label, amountIdr, error, accessory, caption
           </Text>
           {accessory}
         </Row>
-        <Text variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
-          {amountIdr === undefined ? "Rp…" : formatRupiah(amountIdr)}
-        </Text>
+        {amountIdr === undefined && !error ? (
+          <HeroSkeleton />
+        ) : (
+          <Text variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+            {amountIdr === undefined ? "–" : formatRupiah(amountIdr)}
+          </Text>
+        )}
         {Boolean(captionText) && (
           <Text variant="caption" tone="inverse">
             {captionText}

@@ -71,7 +71,12 @@ export default function AmountInput({
         </InputFrame>
       </Field>
       {presets.length > 0 && (
-        <ChipGroup layout="fill" options={presetOptions} value={text} onChange={onChange} />
+        <ChipGroup
+          layout={presets.length > 1 ? "fill" : "wrap"}
+          options={presetOptions}
+          value={text}
+          onChange={onChange}
+        />
       )}
     </Column>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { sumBy } from "../domain/collections.js";
-import { radii, tones } from "../theme/index.js";
+import { radii, sizes, tones } from "../theme/index.js";
 import Text from "./Text.js";
 
 const AVATAR_TONES = ["primary", "violet", "aqua", "warning", "success"];
@@ -10,7 +10,7 @@ function getInitials(name) {
   return words.map((word) => [...word][0].toUpperCase()).join("");
 }
 
-export default function Avatar({ name, size = 42 }) {
+export default function Avatar({ name, size = sizes.rowLeading }) {
   const hash = sumBy([...name], (character) => character.codePointAt(0));
   const tone = AVATAR_TONES[hash % AVATAR_TONES.length];
 

@@ -1,9 +1,9 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { radii, spacing, tones } from "../theme/index.js";
 import Column from "./Column.js";
 import Icon from "./Icon.js";
 import Row from "./Row.js";
-import Text from "./Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "./Text.js";
 
 /** A tinted notice. `value` is a prominent amount at its right; `action` is a control. */
 export default function Banner({
@@ -36,11 +36,16 @@ export default function Banner({
         )}
       </Column>
       {Boolean(value) && (
-        <Text variant="title" tone={tone} style={styles.value}>
+        <Text
+          variant="title"
+          tone={tone}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </Text>
       )}
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 }
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   // A `value` that would leave the label less than this width moves to its own line.
-  label: { minWidth: 100 },
+  label: { minWidth: 84 },
   value: { marginLeft: "auto" },
+  action: { marginVertical: -spacing.sm },
 });

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { useHasJustChanged } from "../hooks/useDoubleTapGuard.js";
 import { colors, getForegroundColor, radii, sizes, spacing, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
-import Text from "./Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from "./Text.js";
 import Touchable from "./Touchable.js";
 
 const VARIANTS = {
@@ -55,6 +55,7 @@ export default function Button({
         variant={size === "large" ? "button" : "label"}
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={fill ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,29 +1,33 @@
 import { createContext, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../hooks/useFormatters.js";
-import Text from "./Text.js";
+import Row from "./Row.js";
+import StatusBadge from "./StatusBadge.js";
 
 /** The `cachedAt` of the record that a whole screen shows. */
 export const ScreenCachedAtContext = createContext(null);
 
-function NoticeText({ cachedAt, style }) {
+function NoticeBadge({ cachedAt, style }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
 
   return (
-    <Text variant="caption" tone="secondary" align="center" style={style}>
-      {t("offline.cachedAt", { time: formatDate(cachedAt, "dayMonthTime") })}
-    </Text>
+    <Row justify="center" style={style}>
+      <StatusBadge
+        icon="time-outline"
+        label={t("offline.cachedAt", { time: formatDate(cachedAt, "dayMonthTime") })}
+      />
+    </Row>
   );
 }
 
 export function ScreenCachedNotice({ style }) {
   const cachedAt = useContext(ScreenCachedAtContext);
-  return cachedAt ? <NoticeText cachedAt={cachedAt} style={style} /> : null;
+  return cachedAt ? <NoticeBadge cachedAt={cachedAt} style={style} /> : null;
 }
 
 /** Labels one section's data, unless the whole screen is labelled. */
 export default function CachedNotice({ cachedAt }) {
   const isScreenLabelled = Boolean(useContext(ScreenCachedAtContext));
-  return cachedAt && !isScreenLabelled ? <NoticeText cachedAt={cachedAt} /> : null;
+  return cachedAt && !isScreenLabelled ? <NoticeBadge cachedAt={cachedAt} /> : null;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
-import Text from "./Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from "./Text.js";
 import Touchable from "./Touchable.js";
 
 export default function Chip({ label, icon, count, isSelected = false, fill = false, onPress }) {
@@ -16,7 +16,13 @@ export default function Chip({ label, icon, count, isSelected = false, fill = fa
       style={[styles.chip, isSelected && styles.selected, fill && styles.fill]}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={fill ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {count !== undefined && (
@@ -37,6 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 6,
     maxWidth: "100%",
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
     backgroundColor: colors.card,
@@ -45,7 +52,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   selected: { backgroundColor: tones.primary.tint, borderColor: colors.primary },
-  fill: { flexGrow: 1, paddingHorizontal: 8 },
+  fill: { flexGrow: 1, paddingHorizontal: 6 },
   label: { flexShrink: 1 },
   count: {
     paddingHorizontal: 7,

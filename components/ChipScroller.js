@@ -2,21 +2,23 @@ import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing } from "../theme/index.js";
 
-// Leaves the previous chip visible.
-const SELECTED_CHIP_INSET = 130;
+// Leaves the start of the next chip visible.
+const SELECTED_CHIP_INSET = 48;
 
 /** A horizontal row of `chips` that keeps the one with `selectedKey` in view. */
 export default function ChipScroller({ chips, selectedKey }) {
   const scrollRef = useRef(null);
-  const [offsetsByKey, setOffsetsByKey] = useState({});
-  const selectedOffset = offsetsByKey[selectedKey] ?? 0;
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [endOffsetsByKey, setEndOffsetsByKey] = useState({});
+  const selectedEndOffset = endOffsetsByKey[selectedKey] ?? 0;
+  const scrollOffset = Math.max(selectedEndOffset + SELECTED_CHIP_INSET - viewportWidth, 0);
 
   useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
-  }, [selectedOffset]);
+    scrollRef.current.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
-  function storeOffset(key, { x }) {
-    setOffsetsByKey((offsets) => ({ ...offsets, [key]: x }));
+  function storeOffset(key, { x, width }) {
+    setEndOffsetsByKey((offsets) => ({ ...offsets, [key]: x + width }));
   }
 
   return (
@@ -25,6 +27,7 @@ export default function ChipScroller({ chips, selectedKey }) {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >

@@ -20,11 +20,17 @@ export default function EmptyState({
 }) {
   return (
     <View style={styles.container}>
-      <View style={[styles.illustration, { backgroundColor: tones[tone].tint }]}>
+      <View
+        style={[
+          styles.illustration,
+          !illustration && styles.icon,
+          { backgroundColor: tones[tone].tint },
+        ]}
+      >
         {illustration ? (
           <Illustration name={illustration} size={76} />
         ) : (
-          <Icon name={icon} size={52} tone={tone} />
+          <Icon name={icon} size={44} tone={tone} />
         )}
         <View style={[styles.bubble, styles.largeBubble]} />
         <View style={[styles.bubble, styles.smallBubble]} />
@@ -35,8 +41,10 @@ export default function EmptyState({
       <Text tone="secondary" align="center">
         {hint}
       </Text>
-      {action && <Button icon="add" style={styles.action} {...action} />}
-      {children}
+      <View style={styles.actions}>
+        {action && <Button icon="add" style={styles.action} {...action} />}
+        {children}
+      </View>
     </View>
   );
 }
@@ -48,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.lg,
   },
   illustration: {
     width: 120,
@@ -58,8 +66,10 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: radii.pill,
   },
+  icon: { width: 96, height: 96 },
   bubble: { position: "absolute", backgroundColor: colors.accent, borderRadius: radii.pill },
   largeBubble: { top: 6, right: -4, width: 26, height: 26 },
   smallBubble: { top: -10, right: -20, width: 13, height: 13 },
-  action: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
+  actions: { gap: spacing.sm, maxWidth: "100%", marginTop: spacing.sm },
+  action: { paddingHorizontal: spacing.lg },
 });

@@ -13,7 +13,7 @@ export default function ErrorState({ title, hint, error, onRetry, children }) {
       title={title ?? t("states.errorTitle")}
       // A load saves nothing, so `mayHaveCommitted` does not apply.
       hint={hint ?? getErrorMessage({ code: error.code, details: error.details })}
-      action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}
+      action={{ variant: "tonal", label: t("common.retry"), icon: "refresh", onPress: onRetry }}
     >
       {children}
     </EmptyState>

@@ -10,7 +10,7 @@ export default function ErrorText({ error, fallbackCode }) {
   if (!error) return null;
 
   return (
-    <Row accessible role="alert" aria-live="polite" align="flex-start" gap={6}>
+    <Row accessible role="alert" aria-live="polite" gap={6}>
       <Icon name="alert-circle" size={16} tone="danger" />
       <Text variant="caption" tone="danger" style={styles.message}>
         {getErrorMessage(error, fallbackCode)}

@@ -88,7 +88,7 @@ export default function GroupedList({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  header: { paddingBottom: spacing.sm },
   title: { flex: 1 },
   groupEnd: { paddingBottom: spacing.md },
   row: {

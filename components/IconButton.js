@@ -3,7 +3,14 @@ import { colors, radii, sizes, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
 import Touchable from "./Touchable.js";
 
-/** `variant` is "default", "selected", or "inverse" on a dark surface. */
+const ICON_TONES = {
+  default: "default",
+  plain: "default",
+  selected: "primary",
+  inverse: "inverse",
+};
+
+/** `variant` is "default", "plain" inside another control, "selected", or "inverse" on a dark surface. */
 export default function IconButton({ icon, label, variant = "default", disabled, onPress }) {
   return (
     <Touchable
@@ -12,7 +19,7 @@ export default function IconButton({ icon, label, variant = "default", disabled,
       onPress={() => onPress()}
       style={[styles.button, styles[variant], disabled && styles.disabled]}
     >
-      <Icon name={icon} tone={variant === "selected" ? "primary" : variant} />
+      <Icon name={icon} tone={ICON_TONES[variant]} />
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import Illustration from "./Illustration.js";
 export default function IllustrationTile({ name }) {
   return (
     <View style={styles.tile}>
-      <Illustration name={name} />
+      <Illustration name={name} size={44} />
     </View>
   );
 }

@@ -1,23 +1,25 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../theme/index.js";
 import Column from "./Column.js";
 import Icon from "./Icon.js";
 import Row from "./Row.js";
-import Text from "./Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "./Text.js";
 import Touchable from "./Touchable.js";
 
 /**
  * `value` (text) and `trailing` (an element) are part of the pressable area; `action` is a separate
- * control beside it. A pressable row with none of them shows a chevron.
+ * control beside it. A pressable row with none of them shows a chevron, unless `hasChevron` is
+ * false.
  */
 export default function ListRow({
   leading,
   title,
+  titleTone,
   subtitle,
   value,
   valueTone,
   trailing,
   action,
+  hasChevron = true,
   onPress,
   ...props
 }) {
@@ -30,7 +32,7 @@ export default function ListRow({
       <Container style={styles.content} {...pressProps} {...props}>
         {leading}
         <Column fill>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" tone={titleTone} numberOfLines={2}>
             {title}
           </Text>
           {Boolean(subtitle) && (
@@ -40,16 +42,20 @@ export default function ListRow({
           )}
         </Column>
         {hasTrailingContent && (
-          <Column align="flex-end" gap={spacing.xs}>
+          <Column align="flex-end" gap={2}>
             {Boolean(value) && (
-              <Text variant="bodyStrong" tone={valueTone}>
+              <Text
+                variant="bodyStrong"
+                tone={valueTone}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {value}
               </Text>
             )}
             {trailing}
           </Column>
         )}
-        {onPress && !hasTrailingContent && !action && (
+        {onPress && hasChevron && !hasTrailingContent && !action && (
           <Icon name="chevron-forward" size={18} tone="secondary" />
         )}
       </Container>

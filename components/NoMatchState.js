@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "./EmptyState.js";
 
-/** The empty state of a search or filter. */
-export default function NoMatchState({ action }) {
+/** The empty state of a search, or of a filter when `isSearching` is false. */
+export default function NoMatchState({ isSearching = true, action }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       illustration="search"
       title={t("states.noMatchTitle")}
-      hint={t("states.noMatchHint")}
+      hint={isSearching ? t("states.noMatchHint") : t("states.noMatchFilterHint")}
       action={action}
     />
   );

@@ -1,11 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, tones } from "../theme/index.js";
 
-const INVERSE_COLORS = { foreground: colors.accent, tint: colors.onPrimaryOverlay };
+const BAR_TONES = {
+  ...tones,
+  // The warning foreground is darkened for text, and looks brown as a bar.
+  warning: { ...tones.warning, foreground: colors.chartWarning },
+  inverse: { foreground: colors.accent, tint: colors.onPrimaryOverlay },
+};
 
 /** `tone` is a key of `tones`, or "inverse" on a HeroCard. */
 export default function ProgressBar({ value, max, tone = "primary", label }) {
-  const { foreground, tint } = tone === "inverse" ? INVERSE_COLORS : tones[tone];
+  const { foreground, tint } = BAR_TONES[tone];
   const percentage = max > 0 ? Math.round(Math.min(Math.max(value / max, 0), 1) * 100) : 0;
 
   return (

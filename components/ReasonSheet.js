@@ -1,25 +1,25 @@
-import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { reasonSchema } from "../domain/fieldSchemas.js";
 import { useSchemaForm } from "../hooks/useSchemaForm.js";
 import FormField from "./FormField.js";
 import FormSheet from "./FormSheet.js";
+import ReasonField from "./ReasonField.js";
 import Text from "./Text.js";
 
 const reasonFormSchema = z.object({ reason: reasonSchema });
 
-/** A confirmation that requires a reason. Calls `onConfirm(reason)`. */
+/** A confirmation that requires a reason. Calls `onConfirm(reason)`. See ReasonField for `suggestions`. */
 export default function ReasonSheet({
   title,
   message,
   confirmLabel,
   isDestructive = true,
+  suggestions,
   mutation,
   onConfirm,
   onClose,
   children,
 }) {
-  const { t } = useTranslation();
   const form = useSchemaForm(reasonFormSchema, { reason: "" });
 
   return (
@@ -34,7 +34,7 @@ export default function ReasonSheet({
     >
       <Text tone="secondary">{message}</Text>
       {children}
-      <FormField form={form} name="reason" label={t("common.reason")} multiline />
+      <FormField form={form} name="reason" as={ReasonField} suggestions={suggestions} multiline />
     </FormSheet>
   );
 }

@@ -35,7 +35,10 @@ export default function ScreenContainer({
   return (
     <PageBackground style={{ paddingTop: insets.top }}>
       {title !== undefined && <ScreenHeader title={title} actions={headerActions} />}
-      <OfflineBanner isForm={isForm} style={styles.banner} />
+      <OfflineBanner
+        isForm={isForm}
+        style={[styles.banner, title === undefined && styles.topBanner]}
+      />
       <ScreenCachedNotice style={styles.banner} />
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {isScrollable ? (
@@ -71,6 +74,7 @@ export default function ScreenContainer({
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  topBanner: { marginTop: spacing.md },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },

@@ -4,10 +4,7 @@ import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../theme/index.js";
 import IconButton from "./IconButton.js";
 import Row from "./Row.js";
-import Text from "./Text.js";
-
-// A title is already large, and shares its row with up to three controls.
-const MAX_TITLE_FONT_SCALE = 1.15;
+import Text, { MAX_COMPACT_FONT_SCALE } from "./Text.js";
 
 /**
  * A large title on a tab screen; a back button and a centred title on a stack screen. A title that
@@ -27,7 +24,7 @@ export default function ScreenHeader({ title, actions }) {
         role="heading"
         variant={isTabScreen ? "headline" : "title"}
         align={isTabScreen ? "left" : "center"}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {title}

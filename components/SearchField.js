@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { MAX_COMPACT_FONT_SCALE } from "./Text.js";
 import TextField from "./TextField.js";
 
 export default function SearchField({ placeholder, value, onChange, ...props }) {
@@ -14,6 +15,7 @@ export default function SearchField({ placeholder, value, onChange, ...props }) 
       icon="search-outline"
       aria-label={placeholder}
       placeholder={placeholder}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       autoCorrect={false}
       returnKeyType="search"
       action={value ? clearAction : null}

@@ -31,5 +31,5 @@ export default function SearchSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 });

@@ -11,7 +11,7 @@ export default function SectionHeader({ title, action }) {
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
-      {action && <TextButton {...action} />}
+      {action && <TextButton align="flex-end" {...action} />}
     </Row>
   );
 }

@@ -1,18 +1,35 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSheetMotion } from "../hooks/useSheetMotion.js";
 import { colors, radii, spacing } from "../theme/index.js";
+import Column from "./Column.js";
 import ModalLayer from "./ModalLayer.js";
 import Row from "./Row.js";
 import SheetScrollView from "./SheetScrollView.js";
-import Text from "./Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "./Text.js";
 import Toast from "./Toast.js";
+
+function SheetHeader({ title, subtitle, children }) {
+  return (
+    <Row style={styles.header}>
+      <Column fill>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && <Text tone="secondary">{subtitle}</Text>}
+      </Column>
+      {children}
+    </Row>
+  );
+}
 
 /** With `isScrollable` false, the sheet takes the full height and `children` fill it, as a list does. */
 export default function SheetFrame({
   title,
+  subtitle,
   headerRight,
   footer,
   isScrollable = true,
@@ -22,6 +39,7 @@ export default function SheetFrame({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { translateY, dragHandlers } = useSheetMotion(onClose);
+  const [isOverflowing, setIsOverflowing] = useState(!isScrollable);
 
   return (
     <ModalLayer onClose={onClose}>
@@ -47,19 +65,25 @@ export default function SheetFrame({
         >
           <View testID="sheetHandle" {...dragHandlers}>
             <View style={styles.handle} />
-            <Row justify="space-between" style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              {headerRight}
-            </Row>
+            {Boolean(title) && (
+              <SheetHeader title={title} subtitle={subtitle}>
+                {headerRight}
+              </SheetHeader>
+            )}
           </View>
           {isScrollable ? (
-            <SheetScrollView>{children}</SheetScrollView>
+            <SheetScrollView
+              contentStyle={Boolean(footer) && styles.contentAboveFooter}
+              onOverflowChange={setIsOverflowing}
+            >
+              {children}
+            </SheetScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, isOverflowing && styles.footerBorder]}>{footer}</View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalLayer>
@@ -85,6 +109,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-  title: { flexShrink: 1 },
-  footer: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  contentAboveFooter: { paddingBottom: 6 },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 9,
+    paddingBottom: spacing.gutter,
+    borderTopColor: colors.transparent,
+    borderTopWidth: 1,
+  },
+  footerBorder: { borderTopColor: colors.border },
 });

@@ -5,12 +5,20 @@ import { spacing } from "../theme/index.js";
 // Leaves room for the field's hint or error.
 const INPUT_MARGIN = 40;
 
-/** A sheet's body. The keyboard shrinks it, after which iOS does not scroll to the focused input. */
-export default function SheetScrollView({ children }) {
+/** A sheet's body. Calls `onOverflowChange(isOverflowing)` when it or its content is resized. */
+export default function SheetScrollView({ contentStyle, onOverflowChange, children }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const viewportHeightRef = useRef(0);
+  const viewportHeightRef = useRef(Infinity);
+  const contentHeightRef = useRef(0);
 
+  function storeHeight(heightRef, height) {
+    heightRef.current = height;
+    // Layout rounds each height to a physical pixel.
+    onOverflowChange(contentHeightRef.current - viewportHeightRef.current > 1);
+  }
+
+  // The keyboard shrinks the body, after which iOS does not scroll to the focused input.
   useEffect(() => {
     function scrollToInput(x, y, width, height) {
       const offset = y + height + INPUT_MARGIN - viewportHeightRef.current;
@@ -30,9 +38,10 @@ export default function SheetScrollView({ children }) {
       ref={scrollRef}
       innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => (viewportHeightRef.current = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => storeHeight(viewportHeightRef, nativeEvent.layout.height)}
+      onContentSizeChange={(width, height) => storeHeight(contentHeightRef, height)}
       style={styles.scroll}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentStyle]}
     >
       {children}
     </ScrollView>

@@ -30,7 +30,12 @@ export default function ShortcutGrid({ title, shortcuts }) {
               <IconTile icon={icon} tone={tone} size={48} />
               {badgeLabel && <View style={styles.badge} />}
             </View>
-            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.05}>
+            <Text
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={1.05}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Touchable>
@@ -48,6 +53,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.md,
   },
   shortcut: { width: "25%", alignItems: "center", gap: 6 },
+  label: { letterSpacing: -0.2 },
   badge: {
     position: "absolute",
     top: -3,

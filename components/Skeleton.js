@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { radii, spacing, tones } from "../theme/index.js";
+import { radii, sizes, spacing, tones } from "../theme/index.js";
 import Card from "./Card.js";
 import Column from "./Column.js";
 import Row from "./Row.js";
@@ -34,7 +34,12 @@ export default function Skeleton({ heights = Array(6).fill(ROW_HEIGHT) }) {
 
 const styles = StyleSheet.create({
   card: { justifyContent: "space-between", overflow: "hidden" },
-  tile: { width: 42, height: 42, backgroundColor: tones.neutral.tint, borderRadius: radii.tile },
+  tile: {
+    width: sizes.rowLeading,
+    height: sizes.rowLeading,
+    backgroundColor: tones.neutral.tint,
+    borderRadius: radii.tile,
+  },
   line: { height: 12, backgroundColor: tones.neutral.tint, borderRadius: radii.pill },
   titleLine: { width: "62%" },
   captionLine: { width: "38%" },

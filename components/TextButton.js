@@ -4,10 +4,12 @@ import { sizes } from "../theme/index.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
+/** `align` positions a label that is narrower than the touch target. */
 export default function TextButton({
   label,
   tone = "primary",
   accessibilityLabel = label,
+  align,
   disabled,
   onPress,
   style,
@@ -19,7 +21,7 @@ export default function TextButton({
       aria-label={accessibilityLabel}
       disabled={disabled || hasNewLabel}
       onPress={() => onPress()}
-      style={[styles.button, style]}
+      style={[styles.button, { alignItems: align }, style]}
     >
       <Text variant="label" tone={disabled ? "secondary" : tone} align="center">
         {label}

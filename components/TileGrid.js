@@ -1,13 +1,14 @@
 import { Children } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { splitIntoChunks } from "../domain/collections.js";
+import { useHasLargeText } from "../hooks/useHasLargeText.js";
 import { spacing } from "../theme/index.js";
 import Column from "./Column.js";
 import Row from "./Row.js";
 
 /** Lays out `children` in `columnCount` equal columns, or in `largeTextColumnCount` for large text. */
 export default function TileGrid({ columnCount, largeTextColumnCount = columnCount, children }) {
-  const count = useWindowDimensions().fontScale > 1.1 ? largeTextColumnCount : columnCount;
+  const count = useHasLargeText() ? largeTextColumnCount : columnCount;
 
   return (
     <Column gap={spacing.sm}>

@@ -22,6 +22,7 @@ export const colors = {
   onPrimaryCircle: "rgba(255, 255, 255, 0.08)",
   scrim: "rgba(19, 32, 59, 0.5)",
   cameraBackground: "#0B1222",
+  cameraScrim: "rgba(11, 18, 34, 0.7)",
   transparent: "transparent",
 };
 

@@ -14,8 +14,11 @@ const SCANNER_SETTINGS = { barcodeTypes: ["qr"] };
 const REPEAT_INTERVAL_MS = 2500;
 const CORNER_ROTATIONS = ["0deg", "90deg", "180deg", "270deg"];
 
-/** A viewfinder that calls `onScan(text)` once for each time that a QR code enters it. */
-export default function QrScanner({ hint, onScan }) {
+/**
+ * A viewfinder that calls `onScan(text)` once for each time that a QR code enters it. It takes its
+ * parent's free height, unless `isCompact` leaves room for a list of results.
+ */
+export default function QrScanner({ hint, isCompact = false, onScan }) {
   const { t } = useTranslation();
   const { camera, haptics } = useDevice();
   const permission = useCameraPermission();
@@ -34,7 +37,7 @@ export default function QrScanner({ hint, onScan }) {
 
   if (permission === "denied") {
     return (
-      <Card>
+      <Card style={styles.deniedCard}>
         <PermissionState
           icon="camera-outline"
           title={t("camera.deniedTitle")}
@@ -45,7 +48,7 @@ export default function QrScanner({ hint, onScan }) {
   }
 
   return (
-    <View style={styles.viewfinder}>
+    <View style={[styles.viewfinder, !isCompact && styles.fill]}>
       {permission === "granted" && isFocused && (
         <camera.CameraView
           barcodeScannerSettings={SCANNER_SETTINGS}
@@ -54,16 +57,19 @@ export default function QrScanner({ hint, onScan }) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.target}>
+      <View style={[styles.target, isCompact && styles.compactTarget]}>
         {CORNER_ROTATIONS.map((rotate) => (
           <View key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
             <View style={styles.corner} />
           </View>
         ))}
       </View>
-      <Text variant="label" tone="inverse" align="center">
-        {hint}
-      </Text>
+      <View style={styles.hint}>
+        {" "}
+        <Text variant="label" tone="inverse" align="center">
+          {hint}
+        </Text>
+      </View>
       <View style={styles.torch}>
         <IconButton
           icon={isTorchOn ? "flash" : "flash-outline"}
@@ -77,17 +83,19 @@ export default function QrScanner({ hint, onScan }) {
 }
 
 const styles = StyleSheet.create({
+  deniedCard: { padding: 0 },
   viewfinder: {
-    height: 290,
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.gutter,
-    padding: spacing.gutter,
+    gap: spacing.md,
+    padding: spacing.md,
     overflow: "hidden",
     backgroundColor: colors.cameraBackground,
     borderRadius: radii.card,
   },
+  fill: { flexGrow: 1, minHeight: 290 },
   target: { width: 180, height: 180, pointerEvents: "none" },
+  compactTarget: { width: 132, height: 132 },
   corner: {
     width: 40,
     height: 40,
@@ -96,5 +104,18 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.input,
     borderTopWidth: 4,
   },
-  torch: { position: "absolute", top: spacing.md, right: spacing.md },
+  // The scrim keeps white text and icons legible while the camera shows white paper.
+  hint: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.cameraScrim,
+    borderRadius: radii.tile,
+  },
+  torch: {
+    position: "absolute",
+    top: spacing.md,
+    right: spacing.md,
+    backgroundColor: colors.cameraScrim,
+    borderRadius: radii.pill,
+  },
 });

@@ -18,7 +18,7 @@ export default function LocationError({ error }) {
 
   return (
     <Column role="alert" aria-live="polite" gap={spacing.sm}>
-      <Banner tone="danger" icon="alert-circle-outline" title={getErrorMessage(error)} />
+      <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
       {PERMISSION_ERROR_CODES.includes(error.code) && (
         <Button
           variant="outline"

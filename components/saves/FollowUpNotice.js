@@ -41,6 +41,7 @@ export default function FollowUpNotice({ followUp }) {
         <Button
           fill
           size="small"
+          variant="tonal"
           label={t("common.retry")}
           disabled={!isOnline}
           onPress={() => store.sendFollowUps(client)}

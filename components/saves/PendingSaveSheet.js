@@ -81,7 +81,12 @@ export default function PendingSaveSheet({ save, onClose }) {
       <OfflineBanner isForm />
       <PendingSaveCard save={save} />
       {result?.changeIdr > 0 && (
-        <DetailRow label={t("payments.change")} value={formatRupiah(result.changeIdr)} />
+        <DetailRow
+          isTotal
+          valueTone="success"
+          label={t("payments.change")}
+          value={formatRupiah(result.changeIdr)}
+        />
       )}
       <Banner tone={STATUS_STYLES[status].tone} message={t(`pendingSaves.messages.${status}`)} />
     </Sheet>

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Column from "../../components/Column.js";
 import DetailRow from "../../components/DetailRow.js";
-import Divider from "../../components/Divider.js";
 import Sheet from "../../components/Sheet.js";
 import { calculateCountedCash, DENOMINATIONS } from "../../domain/cash/denominations.js";
 import { formatRupiah } from "../../domain/money.js";
@@ -17,7 +16,6 @@ export default function DenominationSheet({ counts, onChange, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <Divider />
           <DetailRow
             isTotal
             label={t("common.total")}

@@ -53,7 +53,7 @@ export default function ReportScreen({ navigation, route }) {
       }
     >
       <Card>
-        <PeriodStepper value={period} max={maxPeriod} onChange={setPeriod} />
+        <PeriodStepper isInCard value={period} max={maxPeriod} onChange={setPeriod} />
         <QueryView result={report} skeletonHeights={SKELETON_HEIGHTS}>
           {(data) => <RevenueOverview report={data} onOpenPeriod={openPeriod} />}
         </QueryView>

@@ -27,6 +27,7 @@ export default function CashBookSummary({ cashBook, period, onChangePeriod }) {
       <AmountHero label={t("community.cashBook.balance")} amountIdr={cashBook.balanceIdr} />
       <Card>
         <PeriodStepper
+          isInCard
           value={period}
           min={firstPeriod}
           max={currentPeriod}

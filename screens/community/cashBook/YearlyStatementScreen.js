@@ -62,6 +62,7 @@ export default function YearlyStatementScreen({ route }) {
       >
         <Card>
           <PeriodStepper
+            isInCard
             value={year}
             {...getStatementYearRange(cashBook, today)}
             onChange={setYear}

@@ -1,6 +1,5 @@
 import { useFormState } from "react-hook-form";
 import Button from "../../../components/Button.js";
-import Divider from "../../../components/Divider.js";
 import Sheet from "../../../components/Sheet.js";
 
 /** A sheet whose `form` changes the unsaved order. It writes nothing, so it also works offline. */
@@ -25,7 +24,6 @@ export default function DraftSheet({
       hasUnsavedChanges={isDirty}
       footer={
         <>
-          {summary && <Divider />}
           {summary}
           <Button
             label={submitLabel}
