@@ -1,10 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { pressTab, renderApp } from "./app.js";
+import { renderApp } from "./app.js";
 
-export async function openCommunityTab(client) {
-  const app = await renderApp(client);
-  await pressTab("Komunitas");
-  return app;
+export function openCommunityTab(client) {
+  const initialState = { routes: [{ name: "Tabs", state: { routes: [{ name: "Community" }] } }] };
+  return renderApp(client, { navigationProps: { initialState } });
 }
 
 export function expectTabBadge(text) {

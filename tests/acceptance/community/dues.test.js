@@ -1,9 +1,26 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
-import { issueDues, rejectPaymentProof } from "../../../data/community/commands.js";
-import { expectNoText, expectText, fill, findLabel, findText, press } from "../../support/app.js";
+import {
+  acceptPaymentProof,
+  issueDues,
+  rejectPaymentProof,
+  voidDuesPayment,
+} from "../../../data/community/commands.js";
+import {
+  expectNoText,
+  expectText,
+  fill,
+  findLabel,
+  findText,
+  press,
+  pressTab,
+  renderApp,
+} from "../../support/app.js";
 import { createNamedBusiness, createTestCommunity } from "../../support/community.js";
 import { expectTabBadge, openCommunityTab } from "../../support/communityScreens.js";
 import { seedDocuments } from "../../support/database.js";
+import { waitForSubscription } from "../../support/offlineCache.js";
+import { renderScreen } from "../../support/renderScreen.js";
+import { waitForCall } from "../../support/waitForCall.js";
 
 async function createCommunityWithDues() {
   await press("Buat komunitas");
@@ -36,7 +53,8 @@ test("a manager and a member go from creating a community to a receipt", async (
     ["Melati Laundry", "Kenanga Laundry"].map(createNamedBusiness),
   );
 
-  await openCommunityTab(manager.owner);
+  await renderApp(manager.owner);
+  await pressTab("Komunitas");
   await createCommunityWithDues();
   const joinCode = await readJoinCode();
 
@@ -61,7 +79,7 @@ test("a manager and a member go from creating a community to a receipt", async (
   await expectNoText("Tambah foto");
   await press("Kirim bukti");
   await expectText("Bukti Rp50.000 sedang dicek");
-  expect(payingApp.device.clipboard.copyText.calls).toEqual(["1234567890"]);
+  expect(await waitForCall(payingApp.device.clipboard.copyText)).toBe("1234567890");
 
   await openCommunityTab(manager.owner);
   await expectTabBadge("1");
@@ -74,15 +92,17 @@ test("a manager and a member go from creating a community to a receipt", async (
   await press("Rp50.000 · Kuitansi 0001");
   await press("Kuitansi 0001");
   await press("Bagikan PDF");
-  expect(device.printer.sharePdf.calls).toMatchObject([
-    { fileName: "Kuitansi-0001.pdf", html: expect.stringContaining("lima puluh ribu rupiah") },
-  ]);
+  expect(await waitForCall(device.printer.sharePdf)).toMatchObject({
+    fileName: "Kuitansi-0001.pdf",
+    html: expect.stringContaining("lima puluh ribu rupiah"),
+  });
 });
 
 test("only a new bill reaches the member as a notification and a tab badge", async () => {
   const community = await createTestCommunity();
   const { device } = await openCommunityTab(community.member);
   await expectText("Belum ditagih");
+  await waitForSubscription("ownNewestBills");
 
   await seedDocuments({
     [`${community.path}/bills/linked`]: {
@@ -119,7 +139,7 @@ test("a manager who goes back during an acceptance stays on the tabs", async () 
 test("a rejection reaches the member's open screen with its reason", async () => {
   const community = await createCommunityWithProof();
   await openCommunityTab(community.member);
-  await expectText("Perlu dicek");
+  await expectText("Bukti Rp50.000 sedang dicek");
 
   await rejectPaymentProof(community.manager, {
     communityId: community.id,
@@ -131,19 +151,25 @@ test("a rejection reaches the member's open screen with its reason", async () =>
   await expectText("Bayar dan kirim bukti");
 });
 
-test("a member reads why the payment of their accepted proof was voided", async () => {
+test("a manager accepts a proof at the amount that arrived", async () => {
   const community = await createCommunityWithProof();
-  await openCommunityTab(community.manager);
-  await press("Periksa bukti Kenanga Laundry");
+  await renderScreen(community.manager, "CommunityProof", { proofId: "proof" });
+
   await press("Ubah nominal");
   await fill("Uang diterima", "45000");
   await press("Terima nominal ini");
-  await press("Batalkan pembayaran");
-  await fill("Alasan", "Dana tidak masuk");
-  await press("Batalkan pembayaran");
-  await expectText("Pembayaran dibatalkan");
 
-  await openCommunityTab(community.member);
+  await expectText("Pembayaran tercatat");
+  expect(await community.list("payments")).toMatchObject([{ amountIdr: 45000 }]);
+});
+
+test("a member reads why the payment of their accepted proof was voided", async () => {
+  const { id: communityId, manager, member } = await createCommunityWithProof();
+  const acceptance = { communityId, proofId: "proof", amountIdr: 45000 };
+  const { paymentId } = await acceptPaymentProof(manager, acceptance);
+  await voidDuesPayment(manager, { communityId, paymentId, reason: "Dana tidak masuk" });
+
+  await openCommunityTab(member);
 
   await expectText("Pembayaran Rp45.000 dibatalkan");
   await expectText("Dana tidak masuk");

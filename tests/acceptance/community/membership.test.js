@@ -1,11 +1,10 @@
-import { fireEvent } from "@testing-library/react-native";
 import {
   dismissOfficer,
   joinCommunity,
   removeCommunityMember,
   saveAnnouncement,
 } from "../../../data/community/commands.js";
-import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
+import { expectNoText, expectText, fill, press, setSwitch } from "../../support/app.js";
 import {
   createNamedBusiness,
   createTestCommunity,
@@ -13,6 +12,9 @@ import {
   TWO_OVERDUE_MONTHS,
 } from "../../support/community.js";
 import { expectTabBadge, openCommunityTab } from "../../support/communityScreens.js";
+import { readDocument } from "../../support/database.js";
+import { renderScreen } from "../../support/renderScreen.js";
+import { waitForCall } from "../../support/waitForCall.js";
 
 test("a member without the app who joins with the shared code becomes one member", async () => {
   const [community, { owner }] = await Promise.all([
@@ -32,17 +34,23 @@ test("a member without the app who joins with the shared code becomes one member
   await expectText("Rp100.000 lewat jatuh tempo");
 });
 
-test("the manager merges a duplicate, and then unlinks its business", async () => {
+test("the manager merges a duplicate member", async () => {
   const community = await createTestCommunity(TWO_OVERDUE_MONTHS);
-  const app = await renderApp(community.manager);
-  await app.openRoute("CommunityMember", { memberId: "cemara" });
+  await renderScreen(community.manager, "CommunityMember", { memberId: "cemara" });
 
   await press("Kelola anggota");
   await press("Gabungkan data ganda");
   await press("Kenanga Laundry");
   await press("Gabungkan anggota");
+
   await expectText("Usaha yang tertaut di Lipat");
   await expectText("Rp100.000 lewat jatuh tempo");
+});
+
+test("the manager unlinks a member's business", async () => {
+  const community = await createTestCommunity();
+  await renderScreen(community.manager, "CommunityMember", { memberId: "kenanga" });
+
   await press("Kelola anggota");
   await press("Lepas tautan usaha");
   await expectText("Lepas tautan Kenanga Laundry?");
@@ -51,14 +59,24 @@ test("the manager merges a duplicate, and then unlinks its business", async () =
   await expectText("Kode pribadi");
 });
 
-test("an appointed officer has the manager's home until they are dismissed", async () => {
+test("the manager appoints an officer", async () => {
   const community = await createTestCommunity();
-  await openCommunityTab(community.manager);
-  await press("Info komunitas");
+  await renderScreen(community.manager, "CommunitySettings");
+
   await press("Tambah pengurus");
   await press("Kenanga Laundry");
   await press("Jadikan pengurus");
+
   await expectText("Kenanga Laundry sekarang pengurus");
+  expect((await readDocument(community.path)).officerBusinessIds).toEqual([
+    community.member.businessId,
+  ]);
+});
+
+test("a dismissed officer's open screen becomes the member's home", async () => {
+  const community = await createTestCommunity({
+    addRecords: (builder) => builder.appointOfficer("kenanga"),
+  });
   await openCommunityTab(community.member);
   await expectText("Rekap iuran");
 
@@ -66,6 +84,49 @@ test("an appointed officer has the manager's home until they are dismissed", asy
 
   await expectText("Tagihan saya");
   await expectNoText("Rekap iuran");
+});
+
+test("a manager who hands over the role sees the member's home", async () => {
+  const { manager } = await createTestCommunity();
+  const app = await renderScreen(manager, "CommunitySettings");
+
+  await press("Serahkan peran ketua");
+  await press("Kenanga Laundry");
+  await press("Serahkan peran");
+  await expectNoText("Info komunitas");
+  await app.openRoute("Community");
+
+  await expectText("Tagihan saya");
+});
+
+test("an owner who joins a second community switches between the two", async () => {
+  const { joinCode } = await createTestCommunity({ name: "Laundry Depok" });
+  await openCommunityTab((await createTestCommunity()).manager);
+  await press("Komunitas saya");
+  await press("Gabung dengan kode");
+  await fill("Kode gabung", joinCode.toLowerCase());
+  await press("Lihat komunitas");
+  await press("Gabung sekarang");
+  await expectText("Tagihan saya");
+
+  await press("Komunitas saya");
+  await press("Paguyuban Laundry Jaksel");
+
+  await expectText("Rekap iuran");
+});
+
+test("a member who leaves still sees their bills, but not the cash book", async () => {
+  const community = await createTestCommunity(TWO_OVERDUE_MONTHS);
+  await openCommunityTab(community.member);
+
+  await press("Info komunitas");
+  await press("Keluar dari komunitas");
+  await expectText("Keluar dari Paguyuban Laundry Jaksel?");
+  await press("Keluar dari komunitas");
+
+  await expectText(/^Anda sudah keluar/);
+  await expectText("Iuran Januari 2026");
+  await expectNoText(/^Kas komunitas/);
 });
 
 test("a declined applicant reads that in their list of communities", async () => {
@@ -83,45 +144,81 @@ test("a declined applicant reads that in their list of communities", async () =>
   await expectText("Ditolak");
 });
 
-test("a meeting reaches a member as a banner and a badge, and takes their response", async () => {
-  const community = await createTestCommunity();
-  await openCommunityTab(community.member);
-  await expectText("Belum ada tagihan");
+describe("a meeting", () => {
+  let community;
 
-  await saveAnnouncement(community.manager, { ...MEETING_INPUT, communityId: community.id });
+  function publishMeeting() {
+    return saveAnnouncement(community.manager, { ...MEETING_INPUT, communityId: community.id });
+  }
 
-  await press("Undangan pertemuan dari Paguyuban Laundry Jaksel");
-  await expectTabBadge("1");
-  await press("1 belum dibaca");
-  await press("Baru");
-  await press("Akan hadir");
-  await expectText("Anda akan hadir");
-  await expectText("Kenanga Laundry");
-  await press("Kembali");
-  await expectText(/1 hadir$/);
-  await expectNoText("Baru");
-});
+  async function openMeeting(client) {
+    await publishMeeting();
+    return renderScreen(client, "CommunityAnnouncement", { announcementId: "meeting" });
+  }
 
-test("the manager publishes a meeting, responds for a member without the app, and shares it", async () => {
-  const community = await createTestCommunity();
-  const { device } = await openCommunityTab(community.manager);
+  beforeEach(async () => {
+    community = await createTestCommunity();
+  });
 
-  await press("Tulis pengumuman");
-  await fill("Judul", "Kopdar");
-  await fill("Isi pengumuman", "Bawa contoh parfum.");
-  fireEvent(await findLabel("Undangan pertemuan"), "valueChange", true);
-  await fill("Tempat", "Aula Tebet");
-  await press("Umumkan ke anggota");
-  await press("Catat jawaban");
-  await press("Cemara Wash");
-  await press("Ya, hadir");
-  await expectText("Jawaban Cemara Wash tersimpan");
-  await press("Bagikan ke WhatsApp");
+  test("that the manager publishes can be shared to WhatsApp", async () => {
+    const { device } = await openCommunityTab(community.manager);
+    await press("Tulis pengumuman");
+    await fill("Judul", "Kopdar");
+    await fill("Isi pengumuman", "Bawa contoh parfum.");
+    await setSwitch("Undangan pertemuan", true);
+    await fill("Tempat", "Aula Tebet");
+    await press("Umumkan ke anggota");
 
-  expect(await community.list("meetingResponses")).toMatchObject([
-    { memberId: "cemara", isAttending: true },
-  ]);
-  expect(device.linking.openUrl.calls.map(decodeURIComponent)).toEqual([
-    expect.stringContaining("Tempat: Aula Tebet"),
-  ]);
+    await press("Bagikan ke WhatsApp");
+
+    const url = await waitForCall(device.linking.openUrl);
+    expect(decodeURIComponent(url)).toContain("Tempat: Aula Tebet");
+  });
+
+  test("reaches a member as a banner and a tab badge", async () => {
+    await openCommunityTab(community.member);
+    await expectText("Belum ada tagihan");
+
+    await publishMeeting();
+
+    await expectText("Undangan pertemuan dari Paguyuban Laundry Jaksel");
+    await expectTabBadge("1");
+  });
+
+  test("is unread until the member opens it", async () => {
+    await publishMeeting();
+    await openCommunityTab(community.member);
+    await press("1 belum dibaca");
+
+    await press("Baru");
+    await expectText("Membahas iuran.");
+    await press("Kembali");
+
+    await expectText(/0 hadir$/);
+    await expectNoText("Baru");
+  });
+
+  test("counts a member's response", async () => {
+    const { openRoute } = await openMeeting(community.member);
+
+    await press("Akan hadir");
+
+    await expectText("Anda akan hadir");
+    await expectText("Kenanga Laundry");
+    await openRoute("CommunityAnnouncementList");
+    await expectText(/1 hadir$/);
+  });
+
+  test("takes the manager's response for a member without the app", async () => {
+    await openMeeting(community.manager);
+
+    await press("Catat jawaban");
+    await press("Cemara Wash");
+    await press("Ya, hadir");
+
+    await expectText("Jawaban Cemara Wash tersimpan");
+    expect(await community.list("meetingResponses")).toMatchObject([
+      { memberId: "cemara", isAttending: true },
+    ]);
+  });
 });
