@@ -1,4 +1,4 @@
-import { savePieceRates } from "../../../data/wages/commands.js";
+import { addPayAdjustment, savePieceRates } from "../../../data/wages/commands.js";
 import {
   expectNoText,
   expectText,
@@ -10,7 +10,7 @@ import {
 } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { killAppDuringSave, renderProxiedApp } from "../../support/interruptions.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addReadyOrder } from "../../support/trading.js";
 import {
   addAdvance,
@@ -38,12 +38,19 @@ beforeEach(async () => {
   november = { staffId: joko.userId, month: "2025-11" };
 });
 
+async function selectStaff(fieldLabel, name) {
+  await press(fieldLabel);
+  // Until the options have loaded, `name` can match a row's text behind the sheet.
+  await findLabel(name);
+  await press(name);
+}
+
 test("a month of days and piece rates, less an advance, pays Rp2.262.500", async () => {
   await seedFullMonth(business, joko);
   await seedShifts(business, joko, ["2025-11-18"], { clockOut: null });
   await addAdvance(business, joko, 200000);
   await waitUntil(async () => expect((await readDraft(owner, joko)).wageIdr).toBe(2462500));
-  await openScreen(owner, "PayslipDraft", november);
+  await renderScreen(owner, "PayslipDraft", november);
 
   await expectText("Produksi · 1–30 November 2025");
   await expectText("1 hari lupa absen pulang");
@@ -60,26 +67,35 @@ test("a month of days and piece rates, less an advance, pays Rp2.262.500", async
   expect({ netIdr, totalIdr: advanceIdr + netIdr }).toEqual({ netIdr: 2262500, totalIdr: 2462500 });
 });
 
-test("the owner sets rates and gives an advance from the list", async () => {
-  await openScreen(owner, "PayslipList");
+test("the owner sets a piece rate from the list", async () => {
+  await renderScreen(owner, "PayslipList");
+
   await press("Atur");
   await press("Setrika");
   await fill("Upah per kg", "1000");
   await press("Simpan");
+
   await expectText("Rp1.000/kg");
   await expectNoText("Upah per kg");
+});
+
+test("the owner sets a daily wage", async () => {
+  await renderScreen(owner, "WageRates");
+
   await press("Produksi · Tanpa gaji pokok");
   await press("Harian");
   await fill("Gaji pokok", "50000");
   await press("Simpan");
+
   await expectText("Produksi · Rp50.000 per hari masuk");
   await expectNoText("Harian");
-  await press("Kembali");
+});
+
+test("the owner gives an advance", async () => {
+  await renderScreen(owner, "PayslipList");
 
   await press("Beri kasbon");
-  await press("Karyawan");
-  await findLabel("Joko");
-  await press("Joko");
+  await selectStaff("Karyawan", "Joko");
   await press("200.000");
   await press("Catat kasbon");
 
@@ -87,20 +103,38 @@ test("the owner sets rates and gives an advance from the list", async () => {
   expect(await listSalaryAmounts(business)).toEqual([200000]);
 });
 
-test("the owner adds a deduction and removes it", async () => {
+test("the owner adds a deduction", async () => {
   await seedDailyWage(business, joko, 3);
-  await openScreen(owner, "PayslipDraft", november);
+  await renderScreen(owner, "PayslipDraft", november);
 
   await press("Tambah bonus atau potongan");
   await press("Potongan");
   await fill("Nominal", "15000");
   await fill("Alasan", "Baju luntur");
   await press("Simpan");
+
   await expectText("Rp135.000");
+  await expectText("Potongan: Baju luntur");
+});
+
+test("the owner removes a deduction", async () => {
+  await seedDailyWage(business, joko, 3);
+  await addPayAdjustment(owner, {
+    saveId: "deduction",
+    staffId: joko.userId,
+    kind: "deduction",
+    amountIdr: 15000,
+    note: "Baju luntur",
+    date: "2025-11-01",
+  });
+  await renderScreen(owner, "PayslipDraft", november);
+  await expectText("Rp135.000");
+
   await press("Potongan: Baju luntur");
   await press("Hapus");
 
   await expectNoText("Rp135.000");
+  await expectText("Rp150.000");
 });
 
 test("a period that overlaps a paid payslip is rejected until it is corrected", async () => {
@@ -112,7 +146,7 @@ test("a period that overlaps a paid payslip is rejected until it is corrected", 
   }
   await seedDailyWage(business, joko, 3);
   await payMonth(business, joko);
-  await openScreen(owner, "PayslipDraft", { ...november, month: "2025-12" });
+  await renderScreen(owner, "PayslipDraft", { ...november, month: "2025-12" });
   await press("Ubah periode");
 
   await selectFirstDate("2025-11-30");
@@ -125,7 +159,7 @@ test("a period that overlaps a paid payslip is rejected until it is corrected", 
 
 test("an amount that changes during the confirmation is confirmed again", async () => {
   await seedDailyWage(business, joko, 3);
-  await openScreen(owner, "PayslipDraft", november);
+  await renderScreen(owner, "PayslipDraft", november);
   await press("Bayar dan catat pengeluaran");
   await addAdvance(business, joko, 20000);
 
@@ -150,26 +184,35 @@ test("a payment that was stored while the app was killed is announced after a re
   expect(await listSalaryAmounts(business)).toEqual([150000]);
 });
 
-test("a payslip is shared as text and as a PDF", async () => {
-  await business.seed(`staff/${joko.userId}`, { name: "Joko <b>" });
-  await seedDailyWage(business, joko, 3);
-  const { device } = await openScreen(owner, "PayslipDetail", {
-    payslipId: await payMonth(business, joko),
+describe("a payslip is shared", () => {
+  let device;
+
+  beforeEach(async () => {
+    await business.seed(`staff/${joko.userId}`, { name: "Joko <b>" });
+    await seedDailyWage(business, joko, 3);
+    const payslipId = await payMonth(business, joko);
+    ({ device } = await renderScreen(owner, "PayslipDetail", { payslipId }));
+    await press("Bagikan");
   });
 
-  await press("Bagikan");
-  await press("Bagikan teks");
-  expect(await waitForCall(device.sharing.shareText)).toContain(
-    "Kehadiran (3 hari × Rp50.000): Rp150.000\nJumlah upah: Rp150.000\n\nDibayarkan: Rp150.000",
-  );
-  await press("Bagikan");
-  await press("Bagikan PDF");
-  expect((await waitForCall(device.printer.sharePdf)).html).toContain("Slip gaji Joko &lt;b&gt;");
+  test("as text with its amounts", async () => {
+    await press("Bagikan teks");
+
+    expect(await waitForCall(device.sharing.shareText)).toContain(
+      "Kehadiran (3 hari × Rp50.000): Rp150.000\nJumlah upah: Rp150.000\n\nDibayarkan: Rp150.000",
+    );
+  });
+
+  test("as a PDF in which the name stays text", async () => {
+    await press("Bagikan PDF");
+
+    expect((await waitForCall(device.printer.sharePdf)).html).toContain("Slip gaji Joko &lt;b&gt;");
+  });
 });
 
 test("the owner voids a payslip with a reason", async () => {
   await seedDailyWage(business, joko, 3);
-  await openScreen(owner, "PayslipDetail", { payslipId: await payMonth(business, joko) });
+  await renderScreen(owner, "PayslipDetail", { payslipId: await payMonth(business, joko) });
 
   await press("Menu slip gaji");
   await press("Batalkan slip");
@@ -180,20 +223,27 @@ test("the owner voids a payslip with a reason", async () => {
   expect(await listSalaryAmounts(business)).toEqual([]);
 });
 
-test("the owner reassigns work, and its row opens the order", async () => {
+test("reassigned work moves to the colleague's log", async () => {
   await business.addStaff("cashier");
   await addWork(business, joko, { qty: 8 });
-  await openScreen(owner, "WorkLog", november);
+  await renderScreen(owner, "WorkLog", november);
 
   await press("Setrika · 1 pesanan");
   await press("Alihkan Setrika TBT-0001");
-  await press("Dikerjakan oleh");
-  await press("Sari");
+  await selectStaff("Dikerjakan oleh", "Sari");
   await press("Alihkan pekerjaan");
+
   await expectText("Belum ada pekerjaan");
   await expectNoText("Alihkan pekerjaan");
-  await press("Karyawan");
-  await press("Sari");
+  await selectStaff("Karyawan", "Sari");
+  await expectText("TBT-0001");
+});
+
+test("a row of the work log opens its order", async () => {
+  await addWork(business, joko, { qty: 8 });
+  await renderScreen(owner, "WorkLog", november);
+
+  await press("Setrika · 1 pesanan");
   await press("TBT-0001");
 
   await expectText("Riwayat");
