@@ -5,18 +5,22 @@ import { createPositionPublisher, queryDriverPositions } from "../../../data/del
 import { map } from "../../../device/map.js";
 import { getBoundingRegion } from "../../../utils/mapRegion.js";
 import {
+  expectNoText,
   expectText,
   fill,
-  findLabel,
   press,
   renderApp,
+  setSwitch,
   tapImmediately,
 } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { DISTANT_COORDINATES } from "../../support/coordinates.js";
 import { addDelivery, ADDRESS } from "../../support/deliveries.js";
 import { listFieldValues } from "../../support/queries.js";
+import { renderScreen } from "../../support/renderScreen.js";
+import { holdNextTapBlock } from "../../support/tapBlocker.js";
 import { addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
+import { waitForCall } from "../../support/waitForCall.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
@@ -30,10 +34,6 @@ beforeEach(async () => {
   cashier = await business.addStaff("cashier");
   driver = await business.addStaff("driver");
 });
-
-async function setOnDuty(isOnDuty) {
-  fireEvent(await findLabel("Bertugas"), "valueChange", isOnDuty);
-}
 
 function setAppState(state) {
   AppState.currentState = state;
@@ -49,7 +49,7 @@ function expectSharedLatitudes(expected) {
 
 async function renderDriverOnDuty() {
   const app = await renderApp(driver);
-  await setOnDuty(true);
+  await setSwitch("Bertugas", true);
   await expectSharedLatitudes([-6.22631]);
   await expectText("Posisi terlihat oleh kasir");
   return app;
@@ -58,11 +58,11 @@ async function renderDriverOnDuty() {
 test("a drop-off goes from its request to a delivered order, with the position shared", async () => {
   const customerId = await addCustomer(cashier, { address: ADDRESS });
   const { orderId } = await addOrder(cashier, { customerId });
-  const { openRoute } = await renderApp(cashier);
-  await openRoute("OrderDetail", { orderId });
+  await renderScreen(cashier, "OrderDetail", { orderId });
 
   await press("Tambah antar jemput");
   await press("Simpan antar jemput");
+  await expectNoText("Simpan antar jemput");
   await press(ADDRESS);
   await press("Tugaskan kurir");
   await press("Agus");
@@ -88,8 +88,7 @@ test("a drop-off goes from its request to a delivered order, with the position s
 });
 
 test("the cashier's map shows a position from the driver's device, with its age", async () => {
-  const { openRoute } = await renderApp(cashier);
-  await openRoute("DeliveryList");
+  await renderScreen(cashier, "DeliveryList");
   await press("Peta kurir");
   await expectText("Tidak bertugas");
 
@@ -137,34 +136,46 @@ test("a banner that arrives in the background waits for the foreground", async (
   await expectText("Tugas jemput baru");
 });
 
-test("a double tap does not confirm a finished delivery", async () => {
+test("a double tap does not submit the confirmation of a finished delivery", async () => {
   await addDelivery(cashier, { driver });
   await renderApp(driver);
   await press("Berangkat");
   await expectText("Hati-hati di jalan!");
+  await holdNextTapBlock();
 
   await press("Sudah dijemput");
-  tapImmediately("Ya, sudah dijemput");
+  // The asynchronous act() lets a submitted form finish its validation.
+  await act(async () => tapImmediately("Ya, sudah dijemput"));
 
+  expect(screen.queryByText("Pilih salah satu.")).toBeNull();
   expect(screen.getByLabelText("Ya, sudah dijemput")).not.toBeBusy();
 });
 
-test("the driver navigates, calls, and then reports a failure with its reason", async () => {
+test.each([
+  [
+    "Buka navigasi",
+    "https://www.google.com/maps/dir/?api=1&destination=Jl.%20Tebet%20Barat%20No.%207",
+  ],
+  ["Telepon pelanggan", "tel:+6281200000142"],
+])("the driver's button %j opens %s", async (label, expectedUrl) => {
   const customerId = await addCustomer(cashier, { phone: "0812-0000-0142" });
   await addDelivery(cashier, { driver, customerId });
   const { device } = await renderApp(driver);
 
-  await press("Buka navigasi");
-  await press("Telepon pelanggan");
+  await press(label);
+
+  expect(await waitForCall(device.linking.openUrl)).toBe(expectedUrl);
+});
+
+test("the driver reports a failure with its reason", async () => {
+  await addDelivery(cashier, { driver });
+  await renderApp(driver);
+
   await press("Gagal");
   await fill("Alasan", "Rumah kosong");
   await press("Laporkan gagal");
 
   await expectText(/^TBT-0001 · .* · Rumah kosong$/);
-  expect(device.linking.openUrl.calls).toEqual([
-    "https://www.google.com/maps/dir/?api=1&destination=Jl.%20Tebet%20Barat%20No.%207",
-    "tel:+6281200000142",
-  ]);
 });
 
 test("going off duty while offline stops tracking, and removes the position on reconnection", async () => {
@@ -172,7 +183,7 @@ test("going off duty while offline stops tracking, and removes the position on r
   await setOnline(false);
   await expectText("Tidak ada internet");
 
-  await setOnDuty(false);
+  await setSwitch("Bertugas", false);
   await waitUntil(() => expect(device.location.isTracking()).toBe(false));
   await expectText("Posisi terakhir masih di peta sampai HP tersambung");
   await setOnline(true);
@@ -186,7 +197,7 @@ test("going on duty while offline does not claim that the position is shared", a
   await expectText("Belum ada tugas");
   await setOnline(false);
 
-  await setOnDuty(true);
+  await setSwitch("Bertugas", true);
 
   await expectText("Posisi dikirim setelah internet kembali");
 });
@@ -195,9 +206,8 @@ test("a delivery's map includes a driver who is 2.6 km away", async () => {
   const { deliveryId } = await addDelivery(cashier, { driver });
   await business.seed(`deliveries/${deliveryId}`, DISTANT_COORDINATES);
   await createPositionPublisher(driver).publishPosition({ lat: -6.2496, lng: 106.8543 });
-  const { device, openRoute } = await renderApp(cashier);
 
-  await openRoute("DeliveryDetail", { deliveryId });
+  const { device } = await renderScreen(cashier, "DeliveryDetail", { deliveryId });
   await expectText("2,6 km dari Tebet");
 
   const { region } = screen.UNSAFE_getByType(device.map.MapView).props;
