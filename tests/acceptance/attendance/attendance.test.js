@@ -1,13 +1,14 @@
 import { INITIAL_SHIFT_FIELDS } from "../../../domain/attendance/attendance.js";
-import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
+import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
 import { DISTANT_COORDINATES } from "../../support/coordinates.js";
+import { renderScreen } from "../../support/renderScreen.js";
+import { waitForCall } from "../../support/waitForCall.js";
 
 async function openAttendance(options) {
   const business = await createTestBusiness(options);
   const driver = await business.addStaff("driver");
-  const { device, openRoute } = await renderApp(driver);
-  await openRoute("Attendance");
+  const { device } = await renderScreen(driver, "Attendance");
   return { business, driver, device };
 }
 
@@ -64,7 +65,7 @@ test("a denied location permission offers the settings", async () => {
   await press("Absen masuk");
   await press("Buka pengaturan");
 
-  expect(device.linking.openSettings.calls).toHaveLength(1);
+  await waitForCall(device.linking.openSettings);
 });
 
 test("a branch without coordinates asks for the owner to set them", async () => {
@@ -73,24 +74,23 @@ test("a branch without coordinates asks for the owner to set them", async () => 
   await expectText(/^Cabang ini belum punya titik lokasi/);
 });
 
-test("the owner sees hours for each person and exports them", async () => {
+test("the owner exports the hours that the log shows", async () => {
   const business = await createTestBusiness();
-  const at = new Date();
   await seedShift(business, {
     staffId: "joko",
     staffName: "Joko",
-    at,
-    clockOut: { at: new Date(at.getTime() + 8.5 * 3_600_000), distanceM: 20 },
+    at: new Date("2025-01-06T08:00+07:00"),
+    clockOut: { at: new Date("2025-01-06T16:30+07:00"), distanceM: 20 },
   });
-  const { device, openRoute } = await renderApp(business.owner);
-  await openRoute("AttendanceLog");
+  const { device } = await renderScreen(business.owner, "AttendanceLog", {
+    attendanceDate: "2025-01",
+  });
+  await expectText("8 jam 30 mnt");
 
   await press("Ekspor CSV");
 
-  await expectText("8 jam 30 mnt");
-  expect(device.sharing.shareFile.calls[0].content).toMatch(
-    /;Joko;\d\d:\d\d;12;\d\d:\d\d;20;8,5;Lengkap;Tebet;$/,
-  );
+  const { content } = await waitForCall(device.sharing.shareFile);
+  expect(content).toMatch(/2025-01-06;Joko;08:00;12;16:30;20;8,5;Lengkap;Tebet;$/);
 });
 
 test("a second tap after clocking in asks first, and leaves the shift open", async () => {
@@ -111,8 +111,7 @@ test("the owner enters a missed clock-out of another branch, and the original st
     branchId: "depok",
     at: new Date("2025-01-06T15:00+07:00"),
   });
-  const { openRoute } = await renderApp(business.owner);
-  await openRoute("AttendanceLog", { attendanceDate: "2025-01-06" });
+  await renderScreen(business.owner, "AttendanceLog", { attendanceDate: "2025-01-06" });
 
   await press("Perbaiki");
   await press("Jam pulang");
@@ -129,8 +128,7 @@ test("the owner enters a missed clock-out of another branch, and the original st
 test("the owner adds a shift", async () => {
   const business = await createTestBusiness();
   await business.addStaff("operator");
-  const { openRoute } = await renderApp(business.owner);
-  await openRoute("AttendanceLog", { attendanceDate: "2025-01-06" });
+  await renderScreen(business.owner, "AttendanceLog", { attendanceDate: "2025-01-06" });
 
   await press("Tambah absensi");
   await press("Karyawan");
