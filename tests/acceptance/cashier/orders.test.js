@@ -9,7 +9,8 @@ import {
   renderApp,
 } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
-import { openOrderDetail, openOrderList, startKiloanOrder } from "../../support/orderScreens.js";
+import { openScreen } from "../../support/openScreen.js";
+import { openOrderDetail, openOrderList } from "../../support/orderScreens.js";
 import {
   addCashSession,
   addCustomer,
@@ -122,7 +123,9 @@ describe("payments", () => {
 
     expect(await business.list("payments")).toEqual([]);
     await press("Simpan pembayaran");
+    await expectNoText("Simpan pembayaran");
     await expectText("−Rp10.000");
+    expect(await business.list("payments")).toHaveLength(1);
   });
 });
 
@@ -140,7 +143,8 @@ describe("offline", () => {
 
   test("an order filled from cached data saves once the connection returns", async () => {
     const customerId = await addCustomer(cashier);
-    await startKiloanOrder(cashier, customerId);
+    await openScreen(cashier, "NewOrder", { customerId });
+    await findLabel("Kiloan");
     const app = await renderApp(cashier, { isOnline: false });
     await app.openRoute("NewOrder", { customerId });
     await press("Kiloan");

@@ -1,8 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { advanceOrder } from "../../../data/orders/orderUpdates.js";
 import { expectNoText, expectText, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { expectStoredOrder, openOrderList } from "../../support/orderScreens.js";
+import { holdNextTapBlock } from "../../support/tapBlocker.js";
 import { addOrderFor } from "../../support/trading.js";
 
 let business;
@@ -66,11 +67,10 @@ test("taps are blocked when another device's advance moves the rows", async () =
   await addOrderFor(cashier, "Budi");
   await openOrderList(cashier);
   await expectText("Rina");
-  await waitFor(() => expect(screen.queryAllByTestId("tapBlocker").length).toBe(0));
+  await holdNextTapBlock();
 
-  const advance = advanceOrder(cashier, { orderId, expectedStatus: "received" });
+  await advanceOrder(cashier, { orderId, expectedStatus: "received" });
 
-  await screen.findAllByTestId("tapBlocker");
   await expectNoText("Rina");
-  await advance;
+  expect(screen.queryAllByTestId("tapBlocker").length).toBe(1);
 });

@@ -3,6 +3,7 @@ import { voidExpense } from "../../../data/expenses/commands.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { addCashDrop } from "../../support/cash.js";
+import { runWithinBusinessDay } from "../../support/clock.js";
 import { addExpense } from "../../support/expenses.js";
 import { openScreen } from "../../support/openScreen.js";
 import { addCashSession, addOrder } from "../../support/trading.js";
@@ -10,6 +11,8 @@ import { addCashSession, addOrder } from "../../support/trading.js";
 let business;
 let cashier;
 let sessionId;
+
+runWithinBusinessDay();
 
 beforeEach(async () => {
   business = await createTestBusiness();
@@ -73,11 +76,19 @@ test("a drop that arrives short becomes an event that opens it", async () => {
   await expectText("−Rp50.000");
 });
 
-test("the dashboard shows what waits, and confirms a drop in one tap", async () => {
+test("the dashboard counts unreviewed events apart from pending drops", async () => {
   await addCashDrop(cashier, { sessionId, amountIdr: 300000 });
   await addOrder(cashier, { discountIdr: 2000 });
+
   await renderApp(business.owner);
+
+  await expectText("Setoran Rp300.000");
   await expectText("1 hal perlu dicek");
+});
+
+test("the dashboard confirms a drop in one tap", async () => {
+  await addCashDrop(cashier, { sessionId, amountIdr: 300000 });
+  await renderApp(business.owner);
 
   await press("Terima setoran Rp300.000");
 
@@ -143,29 +154,44 @@ test("the owner voids a mistaken expense of 5.000.000 after closing, which nets 
   await expectText("−Rp500");
 });
 
-test("the owner marks events as reviewed, and undoes it", async () => {
-  await recordCashMovement(cashier, {
-    saveId: "bank",
-    sessionId,
-    amountIdr: -5000,
-    reason: "Bank",
+describe("an unreviewed cash out and discount", () => {
+  beforeEach(async () => {
+    const movement = { saveId: "bank", sessionId, amountIdr: -5000, reason: "Bank" };
+    await recordCashMovement(cashier, movement);
+    await addOrder(cashier, { discountIdr: 2000 });
+    await openScreen(business.owner, "AuditEventList");
   });
-  await addOrder(cashier, { discountIdr: 2000 });
-  await openScreen(business.owner, "AuditEventList");
 
-  await press("Tandai 2 sudah dicek");
-  await expectText("Semua sudah dicek");
-  await press("Urungkan");
-  await press("1 diskon");
+  test("return when the owner undoes their review", async () => {
+    await press("Tandai 2 sudah dicek");
+    await expectText("Semua sudah dicek");
 
-  await expectText("TBT-0001 · Rina Wulandari");
-  await expectNoText("Kas keluar");
+    await press("Urungkan");
+
+    await expectText("Tandai 2 sudah dicek");
+  });
+
+  test("narrow to the discount through its summary row", async () => {
+    await expectText("Kas keluar");
+
+    await press("1 diskon");
+
+    await expectText("TBT-0001 · Rina Wulandari");
+    await expectNoText("Kas keluar");
+  });
 });
 
-test("an owner under all branches chooses where to open, and is told to keep cash separate", async () => {
+test("an owner who opens beside a cashier is told to keep cash separate", async () => {
+  await openScreen(business.owner, "CashSession");
+
+  await press("Buka kasir");
+
+  await expectText("Kasir Sari masih buka");
+});
+
+test("an owner under all branches chooses where to open", async () => {
   await openScreen(business.owner, "CashSession");
   await press("Buka kasir");
-  await expectText("Kasir Sari masih buka");
 
   await press("Cabang");
   await press("Depok");

@@ -17,10 +17,16 @@ beforeEach(async () => {
   await press("Diskon dan poin");
 });
 
-test("a cashier's percentage is accepted only within the limit", async () => {
+test("a cashier's percentage above the limit is rejected", async () => {
   await press("Persen");
+
   await fill("Diskon", "25");
+
   await expectText(/^Kasir boleh memberi diskon paling banyak Rp4\.900/);
+});
+
+test("a cashier's percentage at the limit is saved", async () => {
+  await press("Persen");
 
   await press("20%");
   await press("Pakai potongan");
@@ -48,6 +54,7 @@ test("a reward that the owner edits behind the form is shown before the order is
   await expectText(
     /^Hadiah Voucher baru saja diubah menjadi 2\.000 poin, potongan Rp2\.000\. Totalnya kini Rp22\.500/,
   );
+  await expectText("Rp22.500");
   expect(await business.list("orders")).toEqual([]);
 
   await press("Bayar nanti");

@@ -2,16 +2,21 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { doubleTap, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { openOrderDetail, startKiloanOrder } from "../../support/orderScreens.js";
+import { holdNextTapBlock } from "../../support/tapBlocker.js";
 import { addCashSession, addCustomer, addOrder, advanceToStatus } from "../../support/trading.js";
 
 let business;
 let customerId;
 let orderId;
 
+function waitUntilEnabled(label) {
+  return waitFor(() => expect(screen.getAllByLabelText(label).at(-1)).toBeEnabled());
+}
+
 /** Waits for the previous step's TapBlocker to end, so that only `label` itself can start one. */
 async function doubleTapWhenIdle(label, coveredLabel) {
-  await waitFor(() => screen.getAllByLabelText(label));
-  await waitFor(() => expect(screen.queryAllByTestId("tapBlocker").length).toBe(0));
+  await waitUntilEnabled(label);
+  await holdNextTapBlock();
   await doubleTap(label, coveredLabel);
 }
 
@@ -61,6 +66,7 @@ test("a double tap on Simpan tanpa mengabari does not hand a paid order over", a
   await advanceToStatus(business.owner, orderId, "ironed");
   await openOrderDetail(business.owner, orderId);
   await press("Tandai siap");
+  await waitUntilEnabled("Serahkan");
 
   await doubleTapWhenIdle("Simpan tanpa mengabari", "Serahkan");
 

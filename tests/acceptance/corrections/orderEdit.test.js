@@ -4,6 +4,7 @@ import { HOUR_MS } from "../../../domain/duration.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectNoText, expectText, fill, findLabel, press } from "../../support/app.js";
 import { BED_COVER, createTradingBusiness } from "../../support/corrections.js";
+import { openScreen } from "../../support/openScreen.js";
 import { openOrderDetail } from "../../support/orderScreens.js";
 import { advanceToStatus, createEditInput } from "../../support/trading.js";
 
@@ -15,21 +16,33 @@ beforeEach(async () => {
   orderId = await business.addUnpaidOrder();
 });
 
-async function openOrderEdit() {
+function openOrderEdit() {
+  return openScreen(business.cashier, "OrderEdit", { orderId });
+}
+
+async function openEditFromDetail() {
   await openOrderDetail(business.cashier, orderId);
   await press("Tindakan lain");
   await press("Ubah pesanan");
 }
 
-test("a new weight and discount need a reason, and appear in the history", async () => {
+test("a new weight needs a reason", async () => {
   await openOrderEdit();
+  await fill("Jumlah Kiloan", "4");
+
+  await press("Simpan perubahan");
+
+  await expectText("Tulis alasan perubahan layanan atau potongan.");
+});
+
+test("a new weight and discount appear in the history with their reason", async () => {
+  await openEditFromDetail();
   await fill("Jumlah Kiloan", "4");
   await press("Diskon dan poin");
   await fill("Diskon", "3.000");
   await press("Pakai potongan");
+  await expectNoText("Pakai potongan");
 
-  await press("Simpan perubahan");
-  await expectText("Tulis alasan perubahan layanan atau potongan.");
   await fill("Alasan", "Ditimbang ulang");
   await press("Simpan perubahan");
 
@@ -39,7 +52,7 @@ test("a new weight and discount need a reason, and appear in the history", async
 
 test("the details of a ready order change without a reason", async () => {
   await advanceToStatus(business.cashier, orderId, "ready");
-  await openOrderEdit();
+  await openEditFromDetail();
 
   await fill("Jumlah potong", "12");
   await press("Sakura");

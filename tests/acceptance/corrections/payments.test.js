@@ -1,8 +1,8 @@
-import { fireEvent } from "@testing-library/react-native";
+import { writeOffOrder } from "../../../data/orders/commands.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
-import { expectNoText, expectText, fill, findLabel, press } from "../../support/app.js";
+import { expectNoText, expectText, fill, press, setSwitch } from "../../support/app.js";
 import { KILOAN } from "../../support/business.js";
-import { createTradingBusiness } from "../../support/corrections.js";
+import { createTradingBusiness, runCorrection } from "../../support/corrections.js";
 import { openScreen } from "../../support/openScreen.js";
 import { openOrderDetail } from "../../support/orderScreens.js";
 import { addCustomer, addPayment } from "../../support/trading.js";
@@ -41,7 +41,7 @@ describe("a wrong payment", () => {
     await pressOrderAction(business.owner, orderId, "Batalkan Tunai Rp24.500");
     await expectText("Sesi kasirnya sudah ditutup");
 
-    fireEvent(await findLabel("Catat ulang dengan benar"), "valueChange", true);
+    await setSwitch("Catat ulang dengan benar", true);
     await press("QRIS");
     await press("Untuk pesanan");
     await press("Budi");
@@ -116,15 +116,21 @@ test("the origin refunds Rp70.000 of an order that was cancelled in another bran
   );
 });
 
-test("the owner writes off a balance, and restores it", async () => {
+test("the owner writes off a balance", async () => {
   await pressOrderAction(business.owner, await business.addUnpaidOrder(), "Hapus tagihan");
+
   await fill("Alasan", "Pindah kota");
   await press("Hapus Rp24.500");
+
   await expectText("Tagihan TBT-0001 dihapus");
   expect((await business.readCustomer()).balanceIdr).toBe(0);
+});
 
-  await press("Tindakan lain");
-  await press("Pulihkan tagihan");
+test("the owner restores a written-off balance", async () => {
+  const orderId = await business.addUnpaidOrder();
+  await runCorrection(writeOffOrder, business.owner, { orderId, expectedBalanceIdr: 24500 });
+  await pressOrderAction(business.owner, orderId, "Pulihkan tagihan");
+
   await fill("Alasan", "Datang membayar");
   await press("Pulihkan Rp24.500");
 
@@ -151,6 +157,7 @@ test("a cancellation asks again after another device takes a payment", async () 
 
   await press("Batalkan pesanan");
   await expectText(/^Pesanan ini diubah di perangkat lain.*sudah dibayar Rp24\.500/);
+  await expectText("Perlu dikembalikan");
   await press("Batalkan pesanan");
 
   await business.expectRecord(`orders/${orderId}`, { status: "cancelled", refundDueIdr: 24500 });

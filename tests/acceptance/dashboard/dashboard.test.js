@@ -4,7 +4,10 @@ import { writeCacheEntry } from "../../../utils/offlineCache.js";
 import { expectNoText, expectText, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
+import { runWithinBusinessDay } from "../../support/clock.js";
 import { addCashSession, addOrder, advanceToStatus } from "../../support/trading.js";
+
+runWithinBusinessDay();
 
 describe("a trading business", () => {
   let business;
@@ -14,9 +17,10 @@ describe("a trading business", () => {
     business = await createTestBusiness();
     cashier = await business.addStaff("cashier");
     const tender = { sessionId: await addCashSession(cashier), method: "cash", tenderedIdr: 10000 };
-    const overdueOrder = await addOrder(cashier, { tender, dueAt: new Date("2020-01-01") });
-    await advanceToStatus(cashier, overdueOrder.orderId, "washing");
-    const { orderId } = await addOrder(business.owner, { branch: DEPOK });
+    const dueAt = new Date("2020-01-01");
+    const tebetOrder = await addOrder(cashier, { tender, dueAt });
+    await advanceToStatus(cashier, tebetOrder.orderId, "washing");
+    const { orderId } = await addOrder(business.owner, { branch: DEPOK, dueAt });
     await sendTransfer(business.owner, { transferId: createId(), orderId, toBranchId: "tebet" });
   });
 
@@ -33,14 +37,14 @@ describe("a trading business", () => {
 
   test("the branch picker narrows the figures to one branch", async () => {
     await renderApp(business.owner);
-    await expectText("1 telat");
+    await expectText("2 telat");
 
     await press("Pilih cabang");
     await press("Depok");
 
     await expectText("Omzet Rp24.500 · 1 nota · 3,5 kg");
     await expectText("Piutang Rp24.500");
-    await expectNoText("1 telat");
+    await expectText("1 telat");
   });
 
   test("a stage opens its orders", async () => {

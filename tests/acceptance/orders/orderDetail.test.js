@@ -1,7 +1,9 @@
-import { expectNoText, expectText, press } from "../../support/app.js";
+import { screen } from "@testing-library/react-native";
+import { disableNetwork } from "firebase/firestore";
+import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { expectStoredOrder, openOrderDetail } from "../../support/orderScreens.js";
-import { addOrder } from "../../support/trading.js";
+import { addCashSession, addOrder } from "../../support/trading.js";
 
 let business;
 let cashier;
@@ -46,4 +48,36 @@ test("a photo is added to an existing order", async () => {
   await expectStoredOrder(business, orderId, { photoPaths: [expect.stringContaining("/photos/")] });
   await press("Lihat foto 1");
   await expectText("Foto 1 dari 1");
+});
+
+test("an added photo stays visible while the order's snapshot is late", async () => {
+  const { orderId } = await addOrder(cashier);
+  const { firebase } = await openOrderDetail(cashier, orderId);
+  await press("Foto");
+  await press("Tambah foto");
+  // Stops the listeners. A transaction does not use their stream.
+  await disableNetwork(firebase.firestore);
+
+  await press("Ambil foto");
+
+  await expectStoredOrder(business, orderId, { photoPaths: [expect.any(String)] });
+  await expectNoText("Menyimpan foto…");
+  expect(screen.queryAllByLabelText("Lihat foto 1").length).toBe(1);
+});
+
+test("a stored order is paid by two methods in one sheet", async () => {
+  const [{ orderId }] = await Promise.all([addOrder(cashier), addCashSession(cashier)]);
+  await openOrderDetail(cashier, orderId);
+
+  await press("Terima bayar");
+  await press("Bagi metode");
+  await fill("Transfer", "20.000");
+  await press("Simpan pembayaran");
+
+  await expectText("Pembayaran Rp24.500 diterima");
+  const payments = await business.list("payments");
+  expect(payments.filter((payment) => payment.orderId === orderId)).toMatchObject([
+    { method: "transfer", amountIdr: 20000 },
+    { method: "cash", amountIdr: 4500 },
+  ]);
 });

@@ -2,15 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import Text from "../../../components/Text.js";
 import * as orderUpdates from "../../../data/orders/orderUpdates.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
-import {
-  expectNoText,
-  expectText,
-  fill,
-  findLabel,
-  findText,
-  press,
-  renderApp,
-} from "../../support/app.js";
+import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
+import { createDeviceAtTime } from "../../support/appTime.js";
 import { createTestBusiness } from "../../support/business.js";
 import { startKiloanOrder } from "../../support/orderScreens.js";
 import { addCashSession, addCustomer } from "../../support/trading.js";
@@ -44,46 +37,56 @@ function expectSavedOrder(fields) {
   return waitUntil(async () => expect(await business.list("orders")).toMatchObject([fields]));
 }
 
-test("typing a quantity re-renders only its line and the total", async () => {
+test("a service without a tile is added through the search", async () => {
   await startOrder();
+
   await press("Semua layanan");
   await fill("Cari layanan", "seli");
   await press("Selimut");
+
   await expectText("Rp39.500");
-  // A round trip lets the form's other listeners deliver their first snapshots.
-  await business.seed(`customers/${customerId}`, { points: 10 });
-  await expectText("10 poin");
-  // The dashboard stays mounted behind the form, and renders when its last listener delivers.
-  await screen.findByText("Cabang hari ini", { includeHiddenElements: true });
+});
+
+test("typing a quantity re-renders only its line and the total", async () => {
+  await startOrder();
+  await press("Bed cover");
+  await expectText("Rp59.500");
+  // The rest is synchronous, so no snapshot arrives. The first keystroke flushes pending renders.
   const quantityInput = screen.getByLabelText("Jumlah Kiloan");
+  fireEvent.changeText(quantityInput, "4");
   Text.mockClear();
 
-  // Synchronous, so that no snapshot arrives before the assertion.
   fireEvent.changeText(quantityInput, "2");
 
   const lineTexts = ["Kiloan", "Rp21.000", "kg", "Dihitung minimal 3 kg"];
   const speedTexts = ["Reguler · 2 hari", "Ekspres", "Kilat"];
-  const footerTexts = ["Total", "Rp36.000", "Lanjut bayar"];
+  const footerTexts = ["Total", "Rp56.000", "Lanjut bayar"];
   expect(new Set(Text.mock.calls.map(([{ children }]) => children))).toEqual(
     new Set([...lineTexts, ...speedTexts, ...footerTexts]),
   );
 });
 
-test("invalid lines show their cause instead of the payment", async () => {
+test("an invalid quantity shows its cause instead of the payment", async () => {
   await startOrder("1,238");
 
   await press("Lanjut bayar");
+
   await expectText("Paling banyak 2 angka di belakang koma.");
+  await expectNoText("Pembayaran");
+});
+
+test("an order without lines asks for a service instead of the payment", async () => {
+  await startOrder();
   await press("Hapus Kiloan");
+
   await press("Lanjut bayar");
 
   await expectText("Pilih minimal satu layanan.");
   await expectNoText("Pembayaran");
 });
 
-test("removing a line keeps the other's quantity, and the due date follows it", async () => {
+test("removing a line keeps the other's typed and stepped quantity", async () => {
   await startOrder();
-  const [kiloanDueText] = (await findText(/^Siap /)).children;
   await press("Karpet");
   await fill("Jumlah Karpet", "6");
 
@@ -91,7 +94,18 @@ test("removing a line keeps the other's quantity, and the due date follows it", 
   await press("Tambah Karpet");
 
   expect(await findLabel("Jumlah Karpet")).toHaveDisplayValue("6,5");
-  await expectNoText(kiloanDueText);
+});
+
+test("the due date follows the slowest line", async () => {
+  const device = createDeviceAtTime("2026-03-02T10:00+07:00");
+  const { openRoute } = await renderApp(business.owner, { device });
+  await openRoute("NewOrder", { customerId });
+  await press("Kiloan");
+  await expectText(/^Siap Rab,\s4\sMar/);
+
+  await press("Karpet");
+
+  await expectText(/^Siap Sab,\s7\sMar/);
 });
 
 test("changing the customer keeps the lines and drops the redeemed points", async () => {
@@ -120,19 +134,26 @@ test("a weight above 20 kg is confirmed before the payment", async () => {
   await expectText("Terima dan simpan");
 });
 
-test("a tender above the total is rejected for QRIS and gives change in cash", async () => {
-  await addCashSession(business.owner);
-  await startOrder();
-  await press("Lanjut bayar");
-  await press("QRIS");
-  await fill("Jumlah dibayar", "50000");
-  await expectText("Pembayaran nontunai paling banyak Rp24.500.");
+describe("a QRIS tender above the total", () => {
+  beforeEach(async () => {
+    await addCashSession(business.owner);
+    await startOrder();
+    await press("Lanjut bayar");
+    await press("QRIS");
+    await fill("Jumlah dibayar", "50000");
+  });
 
-  await press("Tunai");
-  await press("Terima dan simpan");
+  test("is rejected", async () => {
+    await expectText("Pembayaran nontunai paling banyak Rp24.500.");
+  });
 
-  await expectText("Pesanan tersimpan");
-  await expectText("Rp25.500");
+  test("gives change once its method is cash", async () => {
+    await press("Tunai");
+    await press("Terima dan simpan");
+
+    await expectText("Pesanan tersimpan");
+    await expectText("Rp25.500");
+  });
 });
 
 test("a reward lowers the total and spends its points", async () => {
@@ -164,34 +185,60 @@ test("an order covered by a discount and points saves without a payment", async 
   await expectSavedOrder({ discountIdr: 20000, pointsRedeemed: 4500, totalIdr: 0 });
 });
 
-test("the owner's branch, due date, notes and delivery are saved with the order", async () => {
+test("a chosen due date is saved with the order", async () => {
   await startOrder();
 
-  await press("Ganti cabang");
-  await press("Depok");
   await press(/^Siap \w{3},/);
   await press("Tanggal");
   await fill("YYYY-MM-DD HH:mm", "2099-01-10 14:00");
   await press("Pilih");
   await press("Pakai waktu ini");
+  await expectNoText("Pakai waktu ini");
+  await saveUnpaidOrder();
+
+  await expectSavedOrder({ dueAt: new Date("2099-01-10T07:00Z") });
+});
+
+test("the laundry's details are saved with the order", async () => {
+  await startOrder();
+
   await fill("Jumlah potong", "14");
   await press("Sakura");
   await press("Catatan");
   await fill("Catatan pesanan", "Kemeja putih dipisah");
   await press("Simpan catatan");
+  await expectNoText("Simpan catatan");
+  await saveUnpaidOrder();
+
+  await expectSavedOrder({ pieceCount: 14, fragrance: "Sakura", note: "Kemeja putih dipisah" });
+});
+
+test("a requested delivery is saved with the order", async () => {
+  await startOrder();
+
   await press("Antar jemput");
   await press("Simpan antar jemput");
   await expectNoText("Simpan antar jemput");
   await saveUnpaidOrder();
 
-  await expectSavedOrder({
-    code: "DPK-0001",
-    dueAt: new Date("2099-01-10T07:00Z"),
-    pieceCount: 14,
-    fragrance: "Sakura",
-    note: "Kemeja putih dipisah",
-    delivery: true,
-  });
+  await expectSavedOrder({ delivery: true });
+});
+
+test("a price that changed behind the form is shown before the order is saved", async () => {
+  await startOrder();
+  await business.seed("services/kiloan", { priceIdr: 8000 });
+
+  await press("Lanjut bayar");
+  await press("Bayar nanti");
+
+  await expectText("Harga baru saja berubah. Totalnya kini Rp28.000. Periksa, lalu simpan lagi.");
+  await expectText("Rp28.000");
+  expect(await business.list("orders")).toEqual([]);
+
+  await press("Bayar nanti");
+
+  await expectText("Pesanan tersimpan");
+  expect(await business.list("orders")).toMatchObject([{ totalIdr: 28000 }]);
 });
 
 test("moving the order to another branch applies that branch's prices", async () => {

@@ -54,13 +54,21 @@ async function saveSale(label = "Terima dan simpan") {
   return order;
 }
 
-test("a returning customer's paid order takes 4 taps, and its bag label 1 more", async () => {
-  const { device } = await startSale();
+test("a returning customer's paid order takes 4 taps", async () => {
+  await startSale();
   await pressAndCount("Lanjut bayar");
 
   expect(await saveSale()).toMatchObject({ totalIdr: 24500, balanceIdr: 0, fragrance: "Sakura" });
   expect(tapCount).toBe(4);
-  await pressAndCount("Label");
+});
+
+test("a saved order's bag label prints in 1 tap", async () => {
+  const { device } = await startSale();
+  await press("Lanjut bayar");
+  await saveSale();
+
+  await press("Label");
+
   expect(JSON.stringify(await waitForCall(device.printer.printHtml))).toContain("Label TBT-0001");
 });
 
@@ -79,26 +87,33 @@ test("another speed and fragrance take 6 taps", async () => {
   expect(tapCount).toBe(6);
 });
 
-test("a split payment takes 2 more taps, and only its cash gives change", async () => {
-  await startSale();
-  await pressAndCount("Lanjut bayar");
-  await pressAndCount("Bagi metode");
-  await fill("QRIS", "25.000");
-  await expectText("Pembayaran nontunai paling banyak Rp24.500.");
-  await fill("QRIS", "10.000");
-  await findLabel("Kode QRIS LAUNDRY CONTOH");
-  expect(await findLabel("Tunai")).toHaveDisplayValue("14.500");
-  // The QRIS field has the focus, so typing the cash needs a tap.
-  tapCount += 1;
-  await fill("Tunai", "20.000");
-  await saveSale();
+describe("a payment split with Rp10.000 in QRIS", () => {
+  beforeEach(async () => {
+    await startSale();
+    await pressAndCount("Lanjut bayar");
+    await pressAndCount("Bagi metode");
+    await fill("QRIS", "10.000");
+  });
 
-  expect(tapCount).toBe(6);
-  await expectText("Rp5.500");
-  expect(await business.list("payments")).toMatchObject([
-    { method: "qris", amountIdr: 10000 },
-    { method: "cash", amountIdr: 14500, tenderedIdr: 20000 },
-  ]);
+  test("shows the QRIS code, and the remainder as cash", async () => {
+    await findLabel("Kode QRIS LAUNDRY CONTOH");
+
+    expect(await findLabel("Tunai")).toHaveDisplayValue("14.500");
+  });
+
+  test("takes 6 taps when its cash gives change", async () => {
+    // The QRIS field has the focus, so typing the cash needs a tap.
+    tapCount += 1;
+    await fill("Tunai", "20.000");
+    await saveSale();
+
+    expect(tapCount).toBe(6);
+    await expectText("Rp5.500");
+    expect(await business.list("payments")).toMatchObject([
+      { method: "qris", amountIdr: 10000 },
+      { method: "cash", amountIdr: 14500, tenderedIdr: 20000 },
+    ]);
+  });
 });
 
 test("a rounded total shows its rounding, and leaves no balance", async () => {
@@ -123,14 +138,21 @@ test.each([
   expect(await saveSale(answer)).toMatchObject({ paidIdr });
 });
 
+test("the form omits a service that the branch does not offer", async () => {
+  await business.seed("services/karpet", { excludedBranchIds: ["tebet"] });
+
+  await openOrderForm();
+
+  await expectText("Setrika saja");
+  await expectNoText("Karpet");
+});
+
 test("another weighed service replaces the customer's last one, at the branch's price", async () => {
   await business.seed("services/setrika-saja", { branchPricesIdr: { tebet: 4000 } });
-  await business.seed("services/karpet", { excludedBranchIds: ["tebet"] });
   await openOrderForm();
 
   await pressAndCount("Setrika saja");
   await fillFocusedField("Jumlah Setrika saja", "2");
-  await expectNoText("Karpet");
   await pressAndCount("Lanjut bayar");
 
   expect(await saveSale()).toMatchObject({

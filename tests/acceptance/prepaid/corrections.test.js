@@ -1,7 +1,7 @@
-import { expectText, fill, press } from "../../support/app.js";
+import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { openScreen } from "../../support/openScreen.js";
 import { DEPOSIT_TERMS, fromDeposit, PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
-import { addCashSession, addCustomer } from "../../support/trading.js";
+import { addCashSession, addCustomer, cancelStoredOrder } from "../../support/trading.js";
 
 let shop;
 let owner;
@@ -24,31 +24,46 @@ test("an edit returns the difference to the package", async () => {
   await fill("Alasan", "Salah timbang");
   await press("Simpan perubahan");
 
+  await expectNoText("Simpan perubahan");
   await expectText("46 kg");
   expect(await shop.readRemainingQuantities()).toEqual([46]);
 });
 
-test("a cancellation after the expiry returns no cash, and an extension restores its quantity", async () => {
-  const { entryId } = await shop.sellNewPackage();
-  const { orderId } = await shop.saveOrder(6, 0);
-  await shop.setValidThrough(entryId, "2025-01-31");
-  const app = await openScreen(owner, "OrderDetail", { orderId });
+describe("an order whose package has expired", () => {
+  let orderId;
 
-  await press("Tindakan lain");
-  await press("Batalkan pesanan");
-  await expectText("6 kg kembali ke Paket Hemat.");
-  await fill("Alasan", "Mesin rusak");
-  await press("Batalkan pesanan");
-  await expectText(/TBT-0001 dibatalkan/);
-  await app.openRoute("PrepaidHistory", { customerId });
-  await expectText(/^50 kg dari 50 kg hangus/);
-  await press("Kelola Paket Hemat");
-  await press("Perpanjang paket");
-  await fill("Alasan", "Ganti rugi");
-  await press("Simpan perpanjangan");
+  beforeEach(async () => {
+    const { entryId } = await shop.sellNewPackage();
+    ({ orderId } = await shop.saveOrder(6, 0));
+    await shop.setValidThrough(entryId, "2025-01-31");
+  });
 
-  await expectText(/^Sisa 50 kg dari 50 kg/);
-  expect((await shop.readSessionTotals()).cash).toBe(300000);
+  test("returns its quantity and no cash when it is cancelled", async () => {
+    const app = await openScreen(owner, "OrderDetail", { orderId });
+
+    await press("Tindakan lain");
+    await press("Batalkan pesanan");
+    await expectText("6 kg kembali ke Paket Hemat.");
+    await fill("Alasan", "Mesin rusak");
+    await press("Batalkan pesanan");
+    await expectText(/TBT-0001 dibatalkan/);
+    await app.openRoute("PrepaidHistory", { customerId });
+
+    await expectText(/^50 kg dari 50 kg hangus/);
+    expect((await shop.readSessionTotals()).cash).toBe(300000);
+  });
+
+  test("has its cancelled quantity restored by an extension", async () => {
+    await cancelStoredOrder(owner, orderId);
+    await openScreen(owner, "PrepaidHistory", { customerId });
+
+    await press("Kelola Paket Hemat");
+    await press("Perpanjang paket");
+    await fill("Alasan", "Ganti rugi");
+    await press("Simpan perpanjangan");
+
+    await expectText(/^Sisa 50 kg dari 50 kg/);
+  });
 });
 
 test("a merge joins both customers' deposits and packages", async () => {
@@ -64,6 +79,7 @@ test("a merge joins both customers' deposits and packages", async () => {
   await fill("Alasan", "Orang yang sama");
   await press("Gabungkan");
 
+  await expectText("Pelanggan digabung");
   await expectText("Deposit Rp120.000");
   await expectText("50 kg");
 });
@@ -95,4 +111,33 @@ test("the owner pays a deposit out, without its bonus", async () => {
 
   await expectText("Deposit Rp200.000 dicairkan");
   expect(await shop.readDeposit()).toBe(20000);
+});
+
+test("an adjustment asks again when the deposit changed behind its form", async () => {
+  await shop.topUp(100000);
+  await openScreen(owner, "PrepaidHistory", { customerId });
+  await press("Kelola deposit");
+  await press("Sesuaikan deposit");
+  await fill("Saldo baru, tanpa bonus", "110.000");
+  await fill("Alasan", "Salah catat");
+  await shop.saveOrder(3.5, 24500, { tenders: [fromDeposit(24500)] });
+
+  await press("Simpan saldo");
+  await expectText(/^Deposit baru saja berubah menjadi Rp75.500/);
+  await press("Simpan saldo");
+
+  await expectText("+Rp34.500");
+});
+
+test("the owner adjusts what is left of a package", async () => {
+  await shop.sellNewPackage();
+  await openScreen(owner, "PrepaidHistory", { customerId });
+  await press("Kelola Paket Hemat");
+  await press("Sesuaikan sisa paket");
+
+  await fill("Sisa yang benar", "31,5");
+  await fill("Alasan", "Kartu lama");
+  await press("Simpan sisa paket");
+
+  await expectText("−18,5 kg");
 });

@@ -34,7 +34,7 @@ test("a shop that sells neither sees nothing of them in a sale", async () => {
 
 test("an order that a package covers takes 3 taps and the weight", async () => {
   await shop.sellNewPackage();
-  const { device } = await renderApp(shop.cashier);
+  await renderApp(shop.cashier);
 
   await press("Pesanan baru");
   await press("Rina Wulandari");
@@ -43,8 +43,17 @@ test("an order that a package covers takes 3 taps and the weight", async () => {
   await expectText("Paket Hemat: dipakai 6 kg, sisa 44 kg");
   await press("Simpan pesanan");
 
+  await expectText("Pesanan tersimpan");
   await expectText("44 kg");
+});
+
+test("the receipt of a covered order shows what is left of the package", async () => {
+  await shop.sellNewPackage();
+  const { orderId } = await shop.saveOrder(6, 0);
+  const { device } = await openScreen(shop.cashier, "Receipt", { orderId });
+
   await press("Cetak nota");
+
   expect(JSON.stringify(await waitForCall(device.printer.printHtml))).toMatch(
     /Sisa Paket Hemat.*44 kg/,
   );
@@ -113,6 +122,7 @@ test("a Rp200.000 transfer on a Rp56.000 bill leaves Rp144.000 in the deposit", 
   await setSwitch("Masukkan Rp144.000 ke deposit", true);
   await press("Terima dan simpan");
 
+  await expectText("Pesanan tersimpan");
   await expectText("Masuk deposit");
   expect(await shop.readDeposit()).toBe(144000);
 });

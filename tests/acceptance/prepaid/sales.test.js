@@ -1,5 +1,6 @@
 import { getBusinessDate } from "../../../domain/businessDate.js";
 import { expectText, fill, press, renderApp } from "../../support/app.js";
+import { runWithinBusinessDay } from "../../support/clock.js";
 import {
   disconnectDuringSave,
   killAppDuringSave,
@@ -13,12 +14,14 @@ import { waitForCall } from "../../support/waitForCall.js";
 let shop;
 let customerId;
 
+runWithinBusinessDay();
+
 beforeEach(async () => {
   shop = await PrepaidShop.create();
   ({ customerId } = shop);
 });
 
-test("the owner adds a package, and archives it", async () => {
+test("the owner adds a package", async () => {
   await openScreen(shop.business.owner, "Prepaid");
   await press("Daftar paket");
   await press("Tambah paket");
@@ -29,14 +32,23 @@ test("the owner adds a package, and archives it", async () => {
   await fill("Masa berlaku", "30");
   await press("Kiloan");
   await press("Simpan paket");
+
   await expectText("Paket tersimpan");
+  await expectText("50 kg · 30 hari");
+  expect(await shop.business.list("packages")).toMatchObject([
+    { qty: 50, priceIdr: 300000, serviceIds: ["kiloan"], archived: false },
+  ]);
+});
+
+test("the owner archives a package", async () => {
+  await shop.addPackage();
+  await openScreen(shop.business.owner, "PackageList");
+
   await press("50 kg · 30 hari");
   await press("Arsipkan paket");
 
   await expectText("Belum ada paket");
-  expect(await shop.business.list("packages")).toMatchObject([
-    { qty: 50, priceIdr: 300000, serviceIds: ["kiloan"], archived: true },
-  ]);
+  expect(await shop.business.list("packages")).toMatchObject([{ archived: true }]);
 });
 
 test("a deposit package has a numbered receipt to send", async () => {
@@ -86,12 +98,18 @@ describe("a top-up", () => {
   });
 });
 
-test("a sale is in the session's report, and is voided from its ledger", async () => {
+test("a sale is in the session's report", async () => {
   await shop.sellNewPackage();
-  const app = await openScreen(shop.cashier, "SessionReport", { sessionId: shop.sessionId });
-  await expectText("Paket TBT-D0001");
 
-  await app.openRoute("CashSessionDetail", { sessionId: shop.sessionId });
+  await openScreen(shop.cashier, "SessionReport", { sessionId: shop.sessionId });
+
+  await expectText("Paket TBT-D0001");
+});
+
+test("a sale is voided from the session's ledger", async () => {
+  await shop.sellNewPackage();
+  await openScreen(shop.cashier, "CashSessionDetail", { sessionId: shop.sessionId });
+
   await press(/TBT-D0001\s+Beli paket/);
   await press("Menu nota");
   await press("Batalkan nota");

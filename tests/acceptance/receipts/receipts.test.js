@@ -8,6 +8,7 @@ import { createTestBusiness } from "../../support/business.js";
 import { parseRawBtUrl } from "../../support/receipts.js";
 import { addCashSession, addCustomer, addOrder } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
+import { waitUntil } from "../../support/waitUntil.js";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 
@@ -23,6 +24,10 @@ beforeAll(async () => {
   const tender = { sessionId, method: "cash", tenderedIdr: 10000 };
   ({ orderId } = await addOrder(cashier, { tender }));
   await closeCashSession(cashier, { sessionId, closingCountIdr: 109500 });
+});
+
+beforeEach(() => {
+  printAsync.mockReset();
 });
 
 async function openReceipt(client, options) {
@@ -78,7 +83,7 @@ test("a cancelled print dialog is reported, and printing works again", async () 
   await expectText("Pencetakan dibatalkan. Belum ada yang tercetak.");
   await press("Cetak nota");
 
-  expect(printAsync).toHaveBeenCalledTimes(2);
+  await waitUntil(() => expect(printAsync).toHaveBeenCalledTimes(2));
 });
 
 test("printing ignores the system font size", async () => {

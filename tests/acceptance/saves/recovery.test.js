@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { setLineQuantity } from "../../../domain/marketplace/cart.js";
 import { updateCart } from "../../../hooks/marketplace/useCartStore.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
@@ -109,7 +109,7 @@ describe("a settlement of two orders that the network interrupts", () => {
     await press("Mengerti");
 
     await expectText("Rp149.000");
-    expect(screen.getByLabelText("Tutup kasir")).toBeEnabled();
+    await waitFor(() => expect(screen.getByLabelText("Tutup kasir")).toBeEnabled());
   });
 
   test("does not appear on the payment of another order", async () => {
