@@ -14,15 +14,16 @@ import SaveStatusBanner from "../SaveStatusBanner.js";
 export default function PhotoSheet({ order, onClose }) {
   const { t } = useTranslation();
   const canAddPhotos = canChangeOrder(useSession().staff, order);
-  const [unsavedPhotos, setUnsavedPhotos] = useState([]);
-  const addPhotos = useMutation(addOrderPhotos, { onSuccess: () => setUnsavedPhotos([]) });
-  const photos = [
-    ...order.photoPaths.map((path) => ({ path })),
-    ...unsavedPhotos.filter(({ id }) => !order.photoPaths.some((path) => path.endsWith(id))),
-  ];
+  const [addedPhotos, setAddedPhotos] = useState([]);
+  const addPhotos = useMutation(addOrderPhotos);
+  // A save can resolve before the order's listener delivers the new path.
+  const localPhotos = addedPhotos.filter(
+    ({ id }) => !order.photoPaths.some((path) => path.endsWith(id)),
+  );
+  const photos = [...order.photoPaths.map((path) => ({ path })), ...localPhotos];
 
   function savePhotos(newPhotos) {
-    setUnsavedPhotos(newPhotos);
+    setAddedPhotos(newPhotos);
     addPhotos.run({ orderId: order.id, photos: newPhotos });
   }
 
@@ -32,14 +33,14 @@ export default function PhotoSheet({ order, onClose }) {
     <Sheet
       title={t("orders.photos.title")}
       isBusy={addPhotos.isPending}
-      hasUnsavedChanges={unsavedPhotos.length > 0}
+      hasUnsavedChanges={localPhotos.length > 0 && !addPhotos.isSuccess}
       onClose={onClose}
     >
       <OfflineBanner />
       <PhotoGrid
         photos={photos}
         maxCount={canCapture ? MAX_ORDER_PHOTO_COUNT : 0}
-        onAdd={(photo) => savePhotos([...unsavedPhotos, photo])}
+        onAdd={(photo) => savePhotos([...localPhotos, photo])}
       />
       {photos.length === 0 && (
         <Text variant="caption" tone="secondary">
@@ -50,7 +51,7 @@ export default function PhotoSheet({ order, onClose }) {
         mutation={addPhotos}
         pendingTitle={t("orders.photos.saving")}
         errorTitle={t("orders.photos.failed")}
-        onRetry={() => savePhotos(unsavedPhotos)}
+        onRetry={() => savePhotos(localPhotos)}
       />
     </Sheet>
   );
