@@ -41,7 +41,7 @@ export default function ExportSheet({ report, onClose }) {
   const branches = useSelectedBranches();
   const isOnline = useIsOnline();
   const csvExport = useCsvExport();
-  const liabilities = useLiabilities().data;
+  const { data: liabilities, isLoading: areLiabilitiesLoading } = useLiabilities();
   const { hasPrepaid } = business;
   const { period } = report;
   const csvEntries = Object.entries(CSV_ICONS).filter(
@@ -91,6 +91,7 @@ export default function ExportSheet({ report, onClose }) {
                 <StatusBadge tone="primary" label="PDF" />
               )
             }
+            disabled={areLiabilitiesLoading}
             onPress={exportPdf}
           />
           <ListRow
