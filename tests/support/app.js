@@ -1,12 +1,15 @@
 // Drives the whole app through its native screens. Labels are Indonesian unless `language` is set.
+import { setImmediate } from "node:timers/promises";
 import { createNavigationContainerRef } from "@react-navigation/native";
 import {
   act,
   cleanupAsync,
   fireEvent,
+  isHiddenFromAccessibility,
   render,
   screen,
   waitFor,
+  within,
 } from "@testing-library/react-native";
 import { disableNetwork } from "firebase/firestore";
 import App from "../../App.js";
@@ -47,6 +50,27 @@ function findLast(query, description) {
   });
 }
 
+/** Returns the queries of the open sheet, which covers every other control, or else of the screen. */
+function getTopLayer() {
+  const modal = screen
+    .UNSAFE_queryAllByType("Modal")
+    .findLast((element) => !isHiddenFromAccessibility(element));
+  return modal ? within(modal) : screen;
+}
+
+/** Waits until `query(layer)` matches in the top layer, and fires an event on the last match. */
+async function fireOnControl(query, description, ...eventArguments) {
+  const queryControls = () => query(getTopLayer());
+  let control;
+  // A snapshot can replace or disable the control while the promise resolves.
+  do {
+    control = await findLast(queryControls, description);
+  } while (control !== queryControls().at(-1));
+  fireEvent(control, ...eventArguments);
+  // Lets the handler's microtasks, such as a form's validation, finish before the next step.
+  await setImmediate();
+}
+
 function findEnabledControl(element) {
   for (let node = element; node; node = node.parent) {
     if (node.props.accessibilityState?.disabled) return null;
@@ -73,18 +97,16 @@ export function expectNoText(text) {
 }
 
 /** Waits for an enabled control with the accessibility label or text `label`, and presses it. */
-export async function press(label) {
-  function queryControls() {
-    const labelledControls = screen
+export function press(label) {
+  function queryControls(layer) {
+    const labelledControls = layer
       .queryAllByLabelText(label)
       .filter((element) => findEnabledControl(element) === element);
     return labelledControls.length > 0
       ? labelledControls
-      : screen.queryAllByText(label).filter(findEnabledControl);
+      : layer.queryAllByText(label).filter(findEnabledControl);
   }
-  await findLast(queryControls, `enabled control ${label}`);
-  // A snapshot can replace the element while the promise above resolves.
-  await waitFor(() => fireEvent.press(queryControls().at(-1)));
+  return fireOnControl(queryControls, `enabled control ${label}`, "press");
 }
 
 /** The second tap of a double tap. Unlike `press`, it lands on a TapBlocker that covers `label`. */
@@ -102,16 +124,24 @@ export async function doubleTap(label, coveredLabel) {
   });
 }
 
-export async function pressTab(name) {
-  fireEvent.press(await findLast(() => screen.queryAllByRole("tab", { name }), `tab ${name}`));
+export function pressTab(name) {
+  return fireOnControl((layer) => layer.queryAllByRole("tab", { name }), `tab ${name}`, "press");
 }
 
-export async function setSwitch(label, isOn) {
-  fireEvent(await findLabel(label), "valueChange", isOn);
+function fireOnField(label, ...eventArguments) {
+  return fireOnControl(
+    (layer) => layer.queryAllByLabelText(label),
+    `field ${label}`,
+    ...eventArguments,
+  );
 }
 
-export async function fill(label, text) {
-  fireEvent.changeText(await findLabel(label), text);
+export function setSwitch(label, isOn) {
+  return fireOnField(label, "valueChange", isOn);
+}
+
+export function fill(label, text) {
+  return fireOnField(label, "changeText", text);
 }
 
 /**

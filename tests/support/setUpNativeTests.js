@@ -15,7 +15,8 @@ jest.mock(
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
-configure({ asyncUtilTimeout: 30_000 });
+// The first trigger of a run starts a Functions worker, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 60_000 });
 // React captures a stack for each element in development, and Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
 
