@@ -13,6 +13,7 @@ import AccessRevokedScreen from "../screens/account/startup/AccessRevokedScreen.
 import StartupScreen from "../screens/account/startup/StartupScreen.js";
 import GuestNavigator from "./GuestNavigator.js";
 import IdleGuard from "./IdleGuard.js";
+import OrderDraftProvider from "./OrderDraftProvider.js";
 import { onboardingRoutes, signedOutRoutes } from "./routes/account.js";
 import { sharedDeviceRoutes } from "./routes/staff.js";
 import SessionProvider from "./SessionProvider.js";
@@ -82,12 +83,16 @@ export default function RootNavigator({ firebase, navigationProps }) {
   const credential = useStoredDeviceCredential(firebase);
   const userId = user?.uid;
   const client = useMemo(() => ({ ...firebase, userId }), [firebase, userId]);
+  // Only on a shared device does a draft outlast a sign-out.
+  const keepsDrafts = user !== null || credential !== null;
 
   return (
     <ClientContext value={client}>
       <StatusBar style="dark" />
       <VersionGate>
-        <AuthGate user={user} credential={credential} navigationProps={navigationProps} />
+        <OrderDraftProvider keepsDrafts={keepsDrafts}>
+          <AuthGate user={user} credential={credential} navigationProps={navigationProps} />
+        </OrderDraftProvider>
       </VersionGate>
     </ClientContext>
   );

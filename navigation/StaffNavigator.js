@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
-import { getOrderDraft } from "../hooks/orders/useOrderDraftStore.js";
+import { useOrderDraftStore } from "../hooks/orders/useOrderDraftStore.js";
 import { RouteNamesContext } from "../hooks/useCanOpenRoute.js";
 import { useClient } from "../hooks/useClient.js";
 import { useSession } from "../hooks/useSession.js";
@@ -18,7 +18,7 @@ const ORDER_DRAFT_STATE = { routes: [{ name: "Tabs" }, { name: "NewOrder" }] };
 /** Tab routes are in the stack too, so `navigate(name)` works from every screen. */
 export default function StaffNavigator({ navigationProps }) {
   const { role } = useSession().staff;
-  const initialState = getOrderDraft(useClient()) ? ORDER_DRAFT_STATE : undefined;
+  const initialState = useOrderDraftStore().getDraft(useClient()) ? ORDER_DRAFT_STATE : undefined;
   const routes = useMemo(() => getRoleRoutes(role), [role]);
   const routeNames = useMemo(() => routes.map((route) => route.name), [routes]);
 

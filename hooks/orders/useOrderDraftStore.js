@@ -1,20 +1,8 @@
-import { create } from "zustand";
+import { createContext, useContext } from "react";
 
-/**
- * Each user's unsaved order, which outlasts their sign-out on a shared device. It stays in memory,
- * because it holds a customer's details and photos.
- */
-const useOrderDraftStore = create(() => ({}));
+export const OrderDraftContext = createContext(null);
 
-function getDraftKey({ userId, businessId }) {
-  return `${userId}/${businessId}`;
-}
-
-/** Returns `{ customer, branchId, options, values }`, or null. */
-export function getOrderDraft(client) {
-  return useOrderDraftStore.getState()[getDraftKey(client)] ?? null;
-}
-
-export function setOrderDraft(client, draft) {
-  useOrderDraftStore.setState({ [getDraftKey(client)]: draft });
+/** Returns the device's loaded OrderDraftStore. */
+export function useOrderDraftStore() {
+  return useContext(OrderDraftContext);
 }

@@ -6,6 +6,7 @@ import { formatLineSummary } from "../../domain/orders/lineSummary.js";
 import { getOrderScope } from "../../domain/saves/pendingSave.js";
 import { formatTenderMethods } from "../../utils/formatTenderMethods.js";
 import { useRecoverableMutation } from "../saves/useRecoverableMutation.js";
+import { useOrderDraftStore } from "./useOrderDraftStore.js";
 
 /** These follow the order's commit, so that their failure never loses the order. */
 function getOrderFollowUps({ saveId, orderId = saveId }, { photos, deliveryRequest }) {
@@ -21,6 +22,7 @@ function getOrderFollowUps({ saveId, orderId = saveId }, { photos, deliveryReque
 /** The context of `run` is `{ customerName, lines, photos, deliveryRequest }`. */
 export function useCreateOrder(options) {
   const { t } = useTranslation();
+  const draftStore = useOrderDraftStore();
 
   function describeInput({ tenders, expectedTotalIdr }, { customerName, lines }) {
     const paymentText =
@@ -34,6 +36,7 @@ export function useCreateOrder(options) {
   return useRecoverableMutation(createOrder, {
     ...options,
     describeInput,
+    prepareSubmit: (client) => draftStore.releaseDraft(client),
     getFollowUps: getOrderFollowUps,
   });
 }

@@ -14,6 +14,7 @@ import { usePendingSaves, usePendingSaveStore } from "./usePendingSaves.js";
  *
  * - `describeInput(input, context)` returns the `{ subject, amountIdr, code? }` that the user sees.
  * - `scopes` name what a second entry would duplicate. The default is the whole operation.
+ * - `prepareSubmit(client)` is awaited before the save is persisted, and a rejection fails it.
  * - `getFollowUps(input, context)` lists the `{ command, input }` to run once the save is stored.
  *
  * Adds `pendingSave`, an unresolved save in `scopes`, which FormSheet and FormScreen show.
@@ -23,6 +24,7 @@ export function useRecoverableMutation(
   {
     describeInput,
     scopes = [getOperationName(RECOVERABLE_COMMANDS, command)],
+    prepareSubmit,
     getFollowUps,
     successMessage,
     onSuccess,
@@ -51,6 +53,7 @@ export function useRecoverableMutation(
       summary: describeInput(input, context),
       followUps: getFollowUps?.(input, context),
     };
+    await prepareSubmit?.(client);
     return { input, result: await store.submit(client, command, input, options) };
   }
 
@@ -67,6 +70,8 @@ export function useRecoverableMutation(
 
   return {
     ...mutation,
+    // A recovered save is reported one render later, and its form must not look unsaved meanwhile.
+    isPending: mutation.isPending || isRecovered,
     run: (input, context) => mutation.run(() => submitSave(input, context)),
     // `pendingSave` reports an unknown outcome.
     error: mutation.error?.mayHaveCommitted ? null : mutation.error,

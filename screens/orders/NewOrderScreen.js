@@ -6,7 +6,7 @@ import ScreenContainer from "../../components/ScreenContainer.js";
 import Skeleton from "../../components/Skeleton.js";
 import { getBalances } from "../../domain/prepaid/balances.js";
 import { useCustomer } from "../../hooks/customers/useCustomers.js";
-import { getOrderDraft } from "../../hooks/orders/useOrderDraftStore.js";
+import { useOrderDraftStore } from "../../hooks/orders/useOrderDraftStore.js";
 import { useCreateOrder } from "../../hooks/orders/useOrderMutations.js";
 import { useServices } from "../../hooks/services/useServices.js";
 import { useClient } from "../../hooks/useClient.js";
@@ -24,7 +24,8 @@ export default function NewOrderScreen({ route }) {
   const isOnline = useIsOnline();
   const services = useServices();
   const client = useClient();
-  const [draft] = useState(() => getOrderDraft(client));
+  const draftStore = useOrderDraftStore();
+  const [draft] = useState(() => draftStore.getDraft(client));
   const [savedOrder, setSavedOrder] = useState(null);
   const createOrder = useCreateOrder({ onSuccess: (result) => setSavedOrder(result) });
   const [pickedCustomer, setPickedCustomer] = useState(draft?.customer);

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import DiscardGuard from "../../../components/DiscardGuard.js";
-import { setOrderDraft } from "../../../hooks/orders/useOrderDraftStore.js";
+import { useOrderDraftStore } from "../../../hooks/orders/useOrderDraftStore.js";
 import { useClient } from "../../../hooks/useClient.js";
 
 /**
@@ -17,18 +17,19 @@ export default function OrderDraftGuard({
   isSubmitted,
 }) {
   const client = useClient();
+  const draftStore = useOrderDraftStore();
   const values = useWatch({ control });
   const { isDirty } = useFormState({ control });
   const hasUnsavedChanges = (isDirty || isChanged) && !isSubmitted;
 
   useEffect(() => {
-    setOrderDraft(client, hasUnsavedChanges ? { customer, branchId, options, values } : null);
-  }, [client, hasUnsavedChanges, customer, branchId, options, values]);
+    draftStore.setDraft(client, hasUnsavedChanges ? { customer, branchId, options, values } : null);
+  }, [draftStore, client, hasUnsavedChanges, customer, branchId, options, values]);
 
   return (
     <DiscardGuard
       hasUnsavedChanges={hasUnsavedChanges}
-      onDiscard={() => setOrderDraft(client, null)}
+      onDiscard={() => draftStore.setDraft(client, null)}
     />
   );
 }
