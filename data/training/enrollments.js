@@ -56,6 +56,10 @@ export function correctCertificateName(client, input) {
   return callOperation(client, "training", "correctCertificateName", input);
 }
 
+export function revokeCertificate(client, input) {
+  return callOperation(client, "training", "revokeCertificate", input);
+}
+
 export function enrollStaff(client, { courseId, staffId }) {
   return callOperation(client, "training", "enrollStaff", { courseId, staffId });
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { DomainError } from "../DomainError.js";
-import { idSchema, nameSchema } from "../fieldSchemas.js";
+import { idSchema, nameSchema, reasonSchema } from "../fieldSchemas.js";
 import { assertNotCancelled, courseIdSchema, getFreeSeatCount, hasCourseEnded } from "./course.js";
 
 export const enrollmentKeySchema = courseIdSchema.extend({ staffId: idSchema });
@@ -13,6 +13,11 @@ export const courseResultSchema = enrollmentKeySchema.extend({
 export const certificateNameSchema = courseIdSchema.extend({
   certificateNo: idSchema,
   staffName: nameSchema,
+});
+
+export const revocationSchema = courseIdSchema.extend({
+  certificateNo: idSchema,
+  reason: reasonSchema,
 });
 
 /** The fields that tell a participant and their owner about a moved or cancelled course. */
@@ -79,6 +84,7 @@ export function createEnrollmentFields({ course, business, staff, createdAt }) {
     staffName: staff.name,
     status: "registered",
     certificateNo: null,
+    revocation: null,
     hasOwnerNotice: false,
     hasStaffNotice: false,
     createdAt,

@@ -44,4 +44,10 @@ export const trainingRoutes = [
     getComponent: () => require("../../screens/training/organizer/CourseRosterScreen.js").default,
     roles: ALL_ROLES,
   },
+  {
+    name: "RosterCertificate",
+    getComponent: () =>
+      require("../../screens/training/organizer/RosterCertificateScreen.js").default,
+    roles: ALL_ROLES,
+  },
 ];

@@ -11,7 +11,7 @@ export default function EnrollmentCard({ enrollment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPeriod } = useFormatters();
-  const { id, courseId, staffName, certificateNo } = enrollment;
+  const { id, courseId, staffName, certificateNo, revocation } = enrollment;
 
   return (
     <ListCard>
@@ -32,6 +32,13 @@ export default function EnrollmentCard({ enrollment }) {
           title={t("certificate.view")}
           subtitle={certificateNo}
           onPress={() => navigation.navigate("Certificate", { enrollmentId: id })}
+        />
+      )}
+      {revocation && !certificateNo && (
+        <ListRow
+          leading={<IconTile icon="close-circle-outline" tone="danger" size={42} />}
+          title={t("certificate.revoked")}
+          subtitle={revocation.reason}
         />
       )}
     </ListCard>

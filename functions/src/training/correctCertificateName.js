@@ -1,10 +1,8 @@
-import { DomainError } from "../../../domain/DomainError.js";
-import { toRecord } from "../../../domain/record.js";
 import { certificateNameSchema } from "../../../domain/training/enrollment.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
-import { assertOwnCourse, requireOrganizer } from "./organizers.js";
-import { getCourseReference, queryCourseEnrollments } from "./references.js";
+import { readOwnEnrollments, requireCertificate } from "./certificates.js";
+import { requireOrganizer } from "./organizers.js";
 
 export const correctCertificateName = defineOperation(
   { schema: certificateNameSchema },
@@ -12,18 +10,8 @@ export const correctCertificateName = defineOperation(
     const organizer = await requireOrganizer(userId);
 
     await firestore.runTransaction(async (transaction) => {
-      assertOwnCourse(toRecord(await transaction.get(getCourseReference(courseId))), organizer);
-      const enrollments = await transaction.get(queryCourseEnrollments(courseId));
-      const certificate = enrollments.docs.find(
-        (snapshot) => snapshot.get("certificateNo") === certificateNo,
-      );
-      if (!certificate) {
-        throw new DomainError(
-          "enrollment/missing",
-          `course ${courseId} has no certificateNo ${certificateNo}`,
-        );
-      }
-      transaction.update(certificate.ref, { staffName });
+      const snapshots = await readOwnEnrollments(transaction, courseId, organizer);
+      transaction.update(requireCertificate(snapshots, certificateNo).ref, { staffName });
     });
   },
 );

@@ -21,6 +21,10 @@ export const getCourseRoster = defineOperation(
         "status",
         "certificateNo",
         "isCourseCancelled",
+        "courseTitle",
+        "courseDate",
+        "organizerName",
+        "instructorName",
       )
       .get();
     const roster = await Promise.all(

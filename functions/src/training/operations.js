@@ -5,5 +5,6 @@ export { dismissCourseNotice } from "./dismissCourseNotice.js";
 export { enrollStaff } from "./enrollStaff.js";
 export { getCourseRoster } from "./getCourseRoster.js";
 export { recordCourseResult } from "./recordCourseResult.js";
+export { revokeCertificate } from "./revokeCertificate.js";
 export { saveCourse } from "./saveCourse.js";
 export { withdrawStaff } from "./withdrawStaff.js";

@@ -38,7 +38,7 @@ function assertCanRecordResult(course, enrollment) {
   }
 }
 
-/** A pass issues a certificate and is final. A fail can later become a pass. */
+/** A pass issues a certificate, which only revokeCertificate undoes. A fail can become a pass. */
 export const recordCourseResult = defineOperation(
   { schema: courseResultSchema },
   async ({ status, ...enrollmentKey }, { userId }) => {

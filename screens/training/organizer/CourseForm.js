@@ -11,6 +11,7 @@ import { toZonedMoment } from "../../../domain/businessDate.js";
 import { formatPhoneNumber } from "../../../domain/phoneNumber.js";
 import { courseSchema } from "../../../domain/training/course.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
@@ -41,6 +42,7 @@ function createBlankValues(timeZone) {
 function toFormValues(course) {
   return {
     ...course,
+    startsAt: new Date(course.startsAt),
     seatsPerBusiness: course.seatsPerBusiness ?? "",
     feeIdr: course.feeIdr ?? "",
     contactPhone: course.contactPhone ? formatPhoneNumber(course.contactPhone) : "",
@@ -57,9 +59,11 @@ export default function CourseForm({ title, course }) {
     courseSchema,
     course ? toFormValues(course) : createBlankValues(activeBranch.timeZone),
   );
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(course, form, toFormValues);
   const mutation = useMutation(saveCourse, {
     successMessage: t("organizer.saved"),
     onSuccess: () => navigation.goBack(),
+    onError: showStoredRecord,
   });
 
   function discardForm() {
@@ -74,7 +78,9 @@ export default function CourseForm({ title, course }) {
       form={form}
       mutation={mutation}
       submitLabel={course ? t("organizer.save") : t("organizer.publish")}
-      onSubmit={(terms) => mutation.run({ courseId: course?.id ?? newCourseId, ...terms })}
+      onSubmit={(terms) =>
+        mutation.run({ courseId: course?.id ?? newCourseId, expectedRecord, ...terms })
+      }
       headerActions={
         course?.enrolledCount === 0 && (
           <IconButton

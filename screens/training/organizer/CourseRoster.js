@@ -11,21 +11,29 @@ import { useCourseRoster } from "../../../hooks/training/useCourseRoster.js";
 import { useNow } from "../../../hooks/useNow.js";
 import CourseHero from "../CourseHero.js";
 import EnrollmentStatusBadge from "../EnrollmentStatusBadge.js";
+import CertificateMenuSheet from "./CertificateMenuSheet.js";
 import CertificateNameSheet from "./CertificateNameSheet.js";
 import CourseResultSheet from "./CourseResultSheet.js";
+import RevokeCertificateSheet from "./RevokeCertificateSheet.js";
+
+const SHEETS = {
+  result: CourseResultSheet,
+  menu: CertificateMenuSheet,
+  name: CertificateNameSheet,
+  revoke: RevokeCertificateSheet,
+};
 
 export default function CourseRoster({ course }) {
   const { t } = useTranslation();
   const roster = useCourseRoster(course);
   const areResultsOpen = hasCourseStarted(course, useNow()) && !course.cancellation;
-  const [selectedEnrollment, setSelectedEnrollment] = useState(null);
+  const [sheet, setSheet] = useState(null);
   const hint = areResultsOpen ? t("organizer.resultsOpen") : t("organizer.resultsClosed");
-  const EnrollmentSheet = selectedEnrollment?.certificateNo
-    ? CertificateNameSheet
-    : CourseResultSheet;
+  const EnrollmentSheet = sheet && SHEETS[sheet.name];
 
   function renderEnrollment({ item: enrollment }) {
     const { staffName, businessName, certificateNo } = enrollment;
+    const openSheet = () => setSheet({ name: certificateNo ? "menu" : "result", enrollment });
     return (
       <ListCard>
         <ListRow
@@ -33,7 +41,7 @@ export default function CourseRoster({ course }) {
           title={staffName}
           subtitle={certificateNo ? `${businessName}\n${certificateNo}` : businessName}
           trailing={<EnrollmentStatusBadge enrollment={enrollment} />}
-          onPress={areResultsOpen ? () => setSelectedEnrollment(enrollment) : null}
+          onPress={areResultsOpen ? openSheet : null}
         />
       </ListCard>
     );
@@ -65,12 +73,13 @@ export default function CourseRoster({ course }) {
         }
         renderItem={renderEnrollment}
       />
-      {selectedEnrollment && (
+      {sheet && (
         <EnrollmentSheet
           courseId={course.id}
-          enrollment={selectedEnrollment}
+          enrollment={sheet.enrollment}
+          onOpenSheet={(name) => setSheet({ ...sheet, name })}
           onSaved={roster.retry}
-          onClose={() => setSelectedEnrollment(null)}
+          onClose={() => setSheet(null)}
         />
       )}
     </>

@@ -17,7 +17,11 @@ async function addNoticeFields(enrollment, reader) {
   };
 }
 
+function addRevocation(enrollment) {
+  return { revocation: null, ...enrollment };
+}
+
 export const transforms = {
-  "businesses/*/enrollments": [addNoticeFields],
+  "businesses/*/enrollments": [addNoticeFields, addRevocation],
   courses: [addCourseTerms],
 };

@@ -70,6 +70,16 @@ export const scenarios = [
       await press("Penanganan noda dan kain halus");
       await capture("roster");
       await press("Joko Susilo");
+      await capture("certificate-menu");
+      await press("Lihat sertifikat");
+      await capture("roster-certificate");
+      await press("Kembali");
+      await press("Joko Susilo");
+      await press("Cabut sertifikat");
+      await capture("certificate-revoke");
+      await press("Tutup");
+      await press("Joko Susilo");
+      await press("Perbaiki nama");
       await capture("certificate-name");
       await press("Tutup");
       await press("Kembali");

@@ -23,3 +23,9 @@ test("a revoked organizer's course is cancelled unless it has results", async ()
     hasStaffNotice: false,
   });
 });
+
+test("an enrollment has no revoked certificate", async () => {
+  const { readRecord } = await migrateDump();
+
+  expect(readRecord("businesses/kenanga/enrollments/course-full_member").revocation).toBeNull();
+});
