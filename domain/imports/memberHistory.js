@@ -104,24 +104,6 @@ export function listMissingMonths(account, history) {
   });
 }
 
-/**
- * Subtracts `account.creditIdr` from what `missingMonths` prepay, because both record the same money.
- * It omits a month that the credit covers. A partly covered month holds that part as `creditedIdr`.
- * The latest months go first, so that a new bill takes no credit that an omitted month needs.
- */
-export function subtractStoredCredit(account, missingMonths, currentPeriod) {
-  let { creditIdr } = account;
-  const months = [];
-  for (const month of [...missingMonths].reverse()) {
-    const creditedIdr = month.period >= currentPeriod ? Math.min(creditIdr, month.paidIdr) : 0;
-    const paidIdr = month.paidIdr - creditedIdr;
-    creditIdr -= creditedIdr;
-    if (creditedIdr === 0) months.unshift(month);
-    else if (paidIdr > 0) months.unshift({ ...month, paidIdr, creditedIdr });
-  }
-  return months;
-}
-
 /** Separates the months that get a new bill from those that settle a stored one. */
 export function splitHistory(history) {
   return {

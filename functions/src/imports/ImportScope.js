@@ -49,8 +49,8 @@ export class ImportScope {
     return this.reference.collection("imports").doc(importId);
   }
 
-  getChunkReference(importId, chunkIndex) {
-    return this.getImportReference(importId).collection("chunks").doc(String(chunkIndex));
+  getChunkReference(importId, chunkId) {
+    return this.getImportReference(importId).collection("chunks").doc(String(chunkId));
   }
 
   async requireImport({ firestoreTransaction }, importId) {
@@ -66,15 +66,16 @@ export class ImportScope {
     return (await firestoreTransaction.get(query)).docs.map(toRecord);
   }
 
-  /** Returns the entries of `importRecords` that are in effect, each with its import's `settings`. */
+  /** Returns the entries of `importRecords` that are in effect, with `importId` and `settings`. */
   async listCommittedEntries(importRecords) {
-    const entryLists = importRecords.map(async ({ id, settings }) => {
+    const entryLists = importRecords.map(async ({ id, settings, status }) => {
       const { docs } = await this.getImportReference(id).collection("chunks").get();
       return docs
         .filter((snapshot) => snapshot.get("isCommitted"))
         .flatMap(decodeChunk)
+        .filter(({ action }) => action !== "skip" || status !== "undone")
         .sort((first, second) => first.rowNumber - second.rowNumber)
-        .map((entry) => ({ ...entry, settings }));
+        .map((entry) => ({ ...entry, importId: id, settings }));
     });
     return (await Promise.all(entryLists)).flat();
   }

@@ -19,17 +19,24 @@ function createContactKeys(importer, { name, phone }) {
   return { name: hashValue(importer.toNameKey(name)), phone: phone ? hashValue(phone) : null };
 }
 
+/** A skipped row added nothing to a record that is deleted since, so it is a new row again. */
+function isMatchable({ storedRecord: { isHidden, mergedIntoId }, entries, skippedEntries }) {
+  return !isHidden || entries.length > 0 || (Boolean(mergedIntoId) && skippedEntries.length > 0);
+}
+
 /** Imported records come first and in row order, so that namesakes pair up by position. */
 function createCandidates(importer, storedRecords, entries) {
   const entriesByRecordId = groupBy(entries, ({ recordId }) => recordId);
+  const listEntries = ({ id }) => entriesByRecordId.get(id) ?? [];
   const getRowNumber = (candidate) => candidate.entries[0]?.rowNumber ?? Number.MAX_SAFE_INTEGER;
   return storedRecords
     .map((storedRecord) => ({
       ...createContactKeys(importer, storedRecord),
       storedRecord,
-      entries: entriesByRecordId.get(storedRecord.id) ?? [],
+      entries: listEntries(storedRecord).filter(({ action }) => action !== "skip"),
+      skippedEntries: listEntries(storedRecord).filter(({ action }) => action === "skip"),
     }))
-    .filter((candidate) => !candidate.storedRecord.isHidden || candidate.entries.length > 0)
+    .filter(isMatchable)
     .sort((first, second) => getRowNumber(first) - getRowNumber(second));
 }
 
@@ -51,10 +58,19 @@ function describeRecord(importer, context, record) {
 
 function describeMatch(importer, context, row, candidate) {
   const comparison = importer.compareWithStored(context, row, candidate);
-  const { target, missingBalances, isChanged = false } = comparison;
+  const { target, missingBalances, entryFields, isChanged = false } = comparison;
   const missingTotals = sumTotals([importer.summarizeBalances(missingBalances)]);
   const { name, phone = null } = target ?? candidate.storedRecord;
-  return { targetId: target?.id ?? null, name, phone, isChanged, missingBalances, missingTotals };
+  return {
+    recordId: candidate.storedRecord.id,
+    targetId: target?.id ?? null,
+    name,
+    phone,
+    isChanged,
+    missingBalances,
+    missingTotals,
+    entryFields,
+  };
 }
 
 /** Changes whenever an import starts, ends or is undone. */

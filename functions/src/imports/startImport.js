@@ -7,15 +7,25 @@ import { analyzeImport, getHistoryChecksum } from "./analyzeImport.js";
 import { IMPORTERS } from "./importers/index.js";
 import { encodeChunk, ImportScope } from "./ImportScope.js";
 
-/** Returns null for a skipped row. */
+// Keeps a compressed chunk far below a document's limit of 1 MiB.
+const SKIPPED_CHUNK_SIZE = 2000;
+
+/** A skipped row's entry changes no record. It only lets a later import recognize the row. */
 function createEntry({ importId, resolutions }, { rowNumber, keys, profile, balances, match }) {
   const action = match ? resolutions[rowNumber] : "create";
   const id = `${importId}-${rowNumber}`;
   const entry = { id, rowNumber, action, keys, profile };
   if (action === "add" && match.targetId) {
-    return { ...entry, recordId: match.targetId, balances: match.missingBalances };
+    return {
+      ...entry,
+      ...match.entryFields,
+      recordId: match.targetId,
+      balances: match.missingBalances,
+    };
   }
-  if (action !== "create") return null;
+  if (action !== "create") {
+    return { rowNumber, action: "skip", keys, ...match.entryFields, recordId: match.recordId };
+  }
   // A phone belongs to one record.
   const sharesPhone = match !== null && match.phone === profile.phone;
   return {
@@ -35,7 +45,9 @@ async function storeImport(scope, input) {
   const { importId, kind, source, settings } = input;
   const { rows, rejectedRows, checksum, historyChecksum } = await analyzeImport(scope, input);
   assertUnchanged(checksum, input.expectedChecksum);
-  const entries = rows.map((row) => createEntry(input, row)).filter(Boolean);
+  const allEntries = rows.map((row) => createEntry(input, row));
+  const entries = allEntries.filter(({ action }) => action !== "skip");
+  const skippedEntries = allEntries.filter(({ action }) => action === "skip");
   if (entries.length === 0) throw new DomainError("import/empty", "source has no row to import");
   const chunks = splitIntoChunks(entries, IMPORTERS[kind].CHUNK_SIZE);
 
@@ -53,7 +65,7 @@ async function storeImport(scope, input) {
       chunkCount: chunks.length,
       nextChunkIndex: 0,
       entryCount: entries.length,
-      skippedCount: rows.length - entries.length,
+      skippedCount: skippedEntries.length,
       rejectedCount: rejectedRows.length,
       importedCount: 0,
       undoneCount: 0,
@@ -66,6 +78,12 @@ async function storeImport(scope, input) {
       firestoreTransaction.create(
         scope.getChunkReference(importId, chunkIndex),
         encodeChunk(chunk, { isCommitted: false }),
+      ),
+    );
+    splitIntoChunks(skippedEntries, SKIPPED_CHUNK_SIZE).forEach((chunk, chunkIndex) =>
+      firestoreTransaction.create(
+        scope.getChunkReference(importId, `skipped-${chunkIndex}`),
+        encodeChunk(chunk, { isCommitted: true }),
       ),
     );
   });

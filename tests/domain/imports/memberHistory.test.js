@@ -1,7 +1,7 @@
+import { subtractStoredCredit } from "../../../domain/imports/memberCredit.js";
 import {
   createMemberHistory,
   listMissingMonths,
-  subtractStoredCredit,
   summarizeMemberHistory,
 } from "../../../domain/imports/memberHistory.js";
 import { getErrorCode } from "../../support/errors.js";
@@ -113,7 +113,11 @@ test.each([
 ])("a stored credit of %i is subtracted from prepaid months only", (creditIdr, expected) => {
   const history = createHistory({ paidIdrByPeriod: { "2026-12": 50000, "2027-02": 100000 } });
 
-  const months = subtractStoredCredit({ creditIdr }, history, "2027-01");
+  const { months } = subtractStoredCredit(history, {
+    account: { creditIdr, duesByPeriod: {} },
+    entries: [],
+    currentPeriod: "2027-01",
+  });
 
   expect(Object.fromEntries(months.map(({ period, paidIdr }) => [period, paidIdr]))).toEqual(
     expected,

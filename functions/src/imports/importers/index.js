@@ -4,6 +4,7 @@
 // - `toNameKey(name)` is equal for the names that match.
 // - `compareWithStored(context, row, candidate)` returns the `missingBalances` of a match, and the
 //   `target` that can receive them. `isChanged` marks a row that differs from its earlier import.
+//   The row's entry keeps any `entryFields` for later imports.
 // - `reserveRecord(context, row)`, if defined, rejects a new record that conflicts with earlier rows.
 // - `summarizeBalances(balances)` and `describeAssumptions(context, rows)` serve the preview.
 // - `commitEntries` and `undoEntries` take `(transaction, { importRecord, staff }, entries)` for up

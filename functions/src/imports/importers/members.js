@@ -1,10 +1,10 @@
 import { getBusinessDate, getBusinessMonth } from "../../../../domain/businessDate.js";
 import { wasAdmitted } from "../../../../domain/community/memberAccount.js";
+import { subtractStoredCredit } from "../../../../domain/imports/memberCredit.js";
 import {
   createMemberHistory,
   getFirstPaidPeriod,
   listMissingMonths,
-  subtractStoredCredit,
 } from "../../../../domain/imports/memberHistory.js";
 import { toRecord } from "../../../../domain/record.js";
 import { listRecords } from "./businessRecords.js";
@@ -45,6 +45,7 @@ function listIdentities(account) {
       id: subjectId,
       name: subjectName,
       isHidden: true,
+      mergedIntoId: id,
       account,
     }));
   return [{ id, name, phone, account }, ...mergedIdentities];
@@ -55,9 +56,21 @@ export function prepareRecord(context, record) {
   return { profile: { name, ownerName, phone }, balances: createMemberHistory(context, record) };
 }
 
-export function compareWithStored({ currentPeriod }, { balances }, { storedRecord: { account } }) {
-  const months = listMissingMonths(account, balances);
-  return { target: account, missingBalances: subtractStoredCredit(account, months, currentPeriod) };
+export function compareWithStored(
+  { currentPeriod },
+  { balances },
+  { storedRecord, entries, skippedEntries },
+) {
+  const { account } = storedRecord;
+  const { months, coveredIdrByPeriod } = subtractStoredCredit(
+    listMissingMonths(account, balances),
+    {
+      account,
+      entries: [...entries, ...skippedEntries],
+      currentPeriod,
+    },
+  );
+  return { target: account, missingBalances: months, entryFields: { coveredIdrByPeriod } };
 }
 
 /** Gives the range of the imported months, and the dues of those that precede the community's plan. */
