@@ -12,6 +12,12 @@ async function parseLines(kind, lines, layout) {
 }
 
 describe("layout", () => {
+  test("joins the parts of a name from first to last, in any column order", async () => {
+    const lines = ["Last Name,Middle Name,First Name", "Aisyah,Nur,Siti"];
+
+    expect(await parseLines("customers", lines)).toMatchObject([{ name: "Siti Nur Aisyah" }]);
+  });
+
   test.each([
     ["Indonesian", indonesian],
     ["English", english],

@@ -3,8 +3,11 @@ import { toWords } from "./cells.js";
 
 const PHONE_PATTERN =
   /^((no|nomor|nomer|nmr) ?)?((hp|wa|whats ?app|hand ?phone|ponsel|tele?pon|telfon|telp?|tlpn?|kontak|(tele|cell ?)?phone|mobile|contact) ?)+(no|number|value|aktif|pelanggan|anggota|pemilik)?$/;
-const NAME_PART_PATTERN =
-  /^((first|given|middle|additional|last|family) name|nama (depan|tengah|belakang))$/;
+const NAME_PART_PATTERNS = [
+  /^((first|given) name|nama depan)$/,
+  /^((middle|additional) name|nama tengah)$/,
+  /^((last|family) name|nama belakang)$/,
+];
 
 // `[field, pattern]`, where a pattern matches the output of `toHeaderKey`. When several columns
 // match one field, the earlier pattern wins.
@@ -80,6 +83,12 @@ function toHeaderKey(header) {
   );
 }
 
+/** Returns 0 for a first name's `header`, 1 for a middle name's, 2 for a last name's, or else -1. */
+export function getNamePartIndex(header) {
+  const key = toHeaderKey(header);
+  return NAME_PART_PATTERNS.findIndex((pattern) => pattern.test(key));
+}
+
 function getTurnaroundField(header) {
   if (/\b(hari|days?)\b/.test(toWords(header))) return "turnaroundDays";
   return /\b(jam|hours?)\b/.test(toWords(header)) ? "turnaroundHours" : "turnaround";
@@ -100,6 +109,6 @@ export function detectFields(kind, headers) {
   const hasFullName = fields.includes("name");
   return fields.map((field, index) => {
     if (field === "turnaround") return getTurnaroundField(headers[index]);
-    return !hasFullName && NAME_PART_PATTERN.test(keys[index]) ? "name" : field;
+    return !hasFullName && getNamePartIndex(headers[index]) >= 0 ? "name" : field;
   });
 }

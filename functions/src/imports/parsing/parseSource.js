@@ -4,6 +4,7 @@ import { DomainError } from "../../../../domain/DomainError.js";
 import { assertRowCount } from "../../../../domain/imports/importSchemas.js";
 import { isBlank, normalizeCell, toWords } from "./cells.js";
 import { isMonthFirstDate, parseMonth } from "./dates.js";
+import { getNamePartIndex } from "./headers.js";
 import { detectLayout, HEADER_SEARCH_ROW_COUNT } from "./layout.js";
 import { parseCustomer } from "./parseCustomer.js";
 import { parseMember } from "./parseMember.js";
@@ -59,6 +60,9 @@ function assertCellCount(cells, headerCells = cells) {
 
 function parseRows(kind, { sheet, layout, dataRows }) {
   const columnsByField = groupBy(layout.columns, ({ field }) => field);
+  columnsByField
+    .get("name")
+    .sort((first, second) => getNamePartIndex(first.header) - getNamePartIndex(second.header));
   const isMonthFirst = layout.columns
     .filter(({ field }) => DATE_FIELDS.includes(field))
     .some(({ index }) => dataRows.some(({ cells }) => isMonthFirstDate(cells[index])));
