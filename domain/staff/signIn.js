@@ -6,6 +6,7 @@ export const INITIAL_SIGN_IN_FIELDS = {
   pinSignIns: {},
   minAuthTime: 0,
   deactivatedAt: null,
+  inactivePeriods: [],
 };
 
 export function isPinSignIn(token) {

@@ -1,7 +1,7 @@
-// `records` is `{ staff, account, range, today, leaveDate, pieceRatesIdr, workByDate,
-// attendanceDates, missedClockOutDates }`. `leaveDate` is the last day of deactivated staff, or null.
-// `workByDate` covers `range` and every paid period. The two lists of dates cover `range` and the
-// account's `recheckDates`.
+// `records` is `{ staff, account, range, today, leaveDate, inactiveRanges, pieceRatesIdr, workByDate,
+// attendanceDates, missedClockOutDates }`. `leaveDate` is the last day of deactivated staff, or null,
+// and `inactiveRanges` are the days of their earlier deactivations. `workByDate` covers `range` and
+// every paid period. The two lists of dates cover `range` and the account's `recheckDates`.
 import { sumBy } from "../collections.js";
 import { includesDate } from "../dateRange.js";
 import { listCorrections, listPeriodLines, sumWork } from "./payslipLines.js";
@@ -29,9 +29,9 @@ function isEntryDue({ kind, date }, range) {
 
 /** Returns the fields that a payment freezes. `carryOverIdr` is the part of the deductions that exceeds the pay. */
 export function calculatePayslip(records) {
-  const { staff, account, range, leaveDate } = records;
+  const { staff, account, range, leaveDate, inactiveRanges } = records;
   const isAfterLeaving = Boolean(leaveDate) && range.firstDate > leaveDate;
-  const lines = listPeriodLines(createPeriod(records), account.base).filter(
+  const lines = listPeriodLines(createPeriod(records), account.base, inactiveRanges).filter(
     ({ item }) => item !== "monthlyBase" || !isAfterLeaving,
   );
   const corrections = account.periods.flatMap((period) => listCorrections(period, records));
@@ -59,14 +59,14 @@ export function isEmptyPayslip({ lines, corrections, entries }) {
 
 /** Returns the payslip, with what its reader should know before it is paid. */
 export function createPayslipDraft(records) {
-  const { account, range, attendanceDates, missedClockOutDates } = records;
+  const { account, range, inactiveRanges, attendanceDates, missedClockOutDates } = records;
   const laterAdvances = listAdvances(account.entries).filter((entry) => !isEntryDue(entry, range));
   return {
     ...calculatePayslip(records),
     status: "draft",
     hasAttendance: attendanceDates.some((date) => includesDate(range, date)),
     missedClockOutDates: missedClockOutDates.filter((date) => includesDate(range, date)),
-    skippedRange: findSkippedRange(range, account),
+    skippedRange: findSkippedRange(range, account, inactiveRanges),
     laterAdvancesIdr: sumBy(laterAdvances, ({ amountIdr }) => -amountIdr),
   };
 }

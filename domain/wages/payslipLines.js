@@ -1,6 +1,7 @@
 // A line is `{ item, hundredths, rateIdr, amountIdr }`, where `item` is a work item, "attendance" or
 // "monthlyBase". The quantity of those two is in days. A correction is a line with a signed quantity,
 // the `payslipId` whose period it corrects, and the range in which the difference lies.
+import { sumBy } from "../collections.js";
 import { getMonthRange, includesDate, listPeriods } from "../dateRange.js";
 import { toHundredths } from "../quantity.js";
 import { sumTotals } from "../reports/totals.js";
@@ -31,26 +32,27 @@ export function sumWork(workByDate, range) {
 }
 
 /** Rounds the month's running total, so that the parts of a month add up to exactly `rateIdr`. */
-function createMonthlyBaseLine(month, range, rateIdr) {
+function createMonthlyBaseLine(month, isPaidDate, rateIdr) {
   const dates = listPeriods(getMonthRange(month), "day");
-  const earlierDayCount = dates.filter((date) => date < range.firstDate).length;
-  const dayCount = dates.filter((date) => includesDate(range, date)).length;
+  const paidIndexes = dates.flatMap((date, index) => (isPaidDate(date) ? [index] : []));
   const prorateBase = (count) => Math.round((rateIdr * count) / dates.length);
   return {
     item: "monthlyBase",
-    hundredths: toHundredths(dayCount),
+    hundredths: toHundredths(paidIndexes.length),
     rateIdr,
-    amountIdr: prorateBase(earlierDayCount + dayCount) - prorateBase(earlierDayCount),
+    amountIdr: sumBy(paidIndexes, (index) => prorateBase(index + 1) - prorateBase(index)),
     month,
     monthDayCount: dates.length,
   };
 }
 
-export function listPeriodLines(period, base) {
+export function listPeriodLines(period, base, inactiveRanges) {
   const { ratesIdr, quantities, attendanceDates } = period;
   const months = base.kind === "monthly" ? listPeriods(period, "month") : [];
+  const isPaidDate = (date) =>
+    includesDate(period, date) && !inactiveRanges.some((range) => includesDate(range, date));
   return [
-    ...months.map((month) => createMonthlyBaseLine(month, period, base.amountIdr)),
+    ...months.map((month) => createMonthlyBaseLine(month, isPaidDate, base.amountIdr)),
     createLine("attendance", ratesIdr, toHundredths(attendanceDates.length)),
     ...WORK_ITEMS.map((item) => createLine(item, ratesIdr, quantities[item])),
   ].filter(isPayable);

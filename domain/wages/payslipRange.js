@@ -1,4 +1,4 @@
-import { getEnclosingPeriod, shiftPeriod } from "../businessDate.js";
+import { getBusinessDate, getEnclosingPeriod, shiftPeriod } from "../businessDate.js";
 import { findUncoveredRange, getMonthRange, hasOverlap, includesDate } from "../dateRange.js";
 import { DomainError } from "../DomainError.js";
 
@@ -30,6 +30,16 @@ export function assertPayableRange(range, { account, today }) {
       lastDate: period.lastDate,
     });
   }
+}
+
+/** Returns the whole days between each deactivation and its reactivation. Both of those days are paid. */
+export function listInactiveRanges({ inactivePeriods }, timeZone) {
+  return inactivePeriods
+    .map(({ deactivatedAt, reactivatedAt }) => ({
+      firstDate: shiftPeriod(getBusinessDate(deactivatedAt, timeZone), 1),
+      lastDate: shiftPeriod(getBusinessDate(reactivatedAt, timeZone), -1),
+    }))
+    .filter(({ firstDate, lastDate }) => firstDate <= lastDate);
 }
 
 function hasMonthlyBase({ base }) {
@@ -68,13 +78,16 @@ export function findDefaultRange(month, context) {
 }
 
 /**
- * Returns the first unpaid dates between the earliest payslip and `range`, or null. It looks back
- * only MAX_DAY_COUNT days, because the dates of an unpaid leave never get a payslip.
+ * Returns the first unpaid dates between the earliest payslip and `range`, outside `inactiveRanges`,
+ * or null. It looks back only MAX_DAY_COUNT days, because an unpaid leave never gets a payslip.
  */
-export function findSkippedRange(range, { periods }) {
+export function findSkippedRange(range, { periods }, inactiveRanges) {
   const [firstPaidDate] = periods.map((period) => period.firstDate).sort();
   if (!firstPaidDate) return null;
   const earliestDate = shiftPeriod(range.firstDate, -MAX_DAY_COUNT);
   const firstDate = firstPaidDate > earliestDate ? firstPaidDate : earliestDate;
-  return findUncoveredRange({ firstDate, lastDate: shiftPeriod(range.firstDate, -1) }, periods);
+  return findUncoveredRange({ firstDate, lastDate: shiftPeriod(range.firstDate, -1) }, [
+    ...periods,
+    ...inactiveRanges,
+  ]);
 }

@@ -5,7 +5,13 @@ import { lookUpAccessCode } from "../shared/accessCodes.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore } from "../shared/firebase.js";
 import { getPendingInviteCollection, inviteCollection } from "./invites.js";
-import { readOwnStaff, requireEmail, writeNewStaff } from "./staffRecords.js";
+import {
+  createActivationFields,
+  getStaffCollection,
+  readOwnStaff,
+  requireEmail,
+  writeNewStaff,
+} from "./staffRecords.js";
 
 function assertRedeemable(invite, isPending) {
   if (invite.usedById) {
@@ -14,6 +20,12 @@ function assertRedeemable(invite, isPending) {
   if (invite.expiresAt <= new Date() || !isPending) {
     throw new DomainError("invite/expired", `invite ${invite.id} is past expiresAt or revoked`);
   }
+}
+
+/** Returns the employment dates that the wages of returning staff depend on, or null for new staff. */
+async function readRejoiningFields(transaction, businessId, userId) {
+  const staff = toRecord(await transaction.get(getStaffCollection(businessId).doc(userId)));
+  return staff && { ...createActivationFields(staff, true), createdAt: staff.createdAt };
 }
 
 export const redeemInvite = defineOperation(
@@ -36,10 +48,19 @@ export const redeemInvite = defineOperation(
       }
       const pendingInvite = await transaction.get(getPendingInviteCollection(businessId).doc(code));
       assertRedeemable(invite, pendingInvite.exists);
+      const rejoiningFields = await readRejoiningFields(transaction, businessId, userId);
 
       transaction.delete(pendingInvite.ref);
       transaction.update(reference, { usedById: userId });
-      writeNewStaff(transaction, { userId, businessId, branchId, role, name, email });
+      writeNewStaff(transaction, {
+        userId,
+        businessId,
+        branchId,
+        role,
+        name,
+        email,
+        ...rejoiningFields,
+      });
       return { businessId };
     });
   },

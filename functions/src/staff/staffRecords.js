@@ -91,9 +91,9 @@ export function writeNewStaff(transaction, { userId, businessId, ...fields }) {
     userId,
     businessId,
     ...INITIAL_SIGN_IN_FIELDS,
+    createdAt: FieldValue.serverTimestamp(),
     ...fields,
     active: true,
-    createdAt: FieldValue.serverTimestamp(),
   });
 }
 
@@ -111,10 +111,15 @@ export function writePinRemoval(transaction, staff) {
   });
 }
 
-/** `deactivatedAt` ends a monthly base, so it keeps its value while `staff` stays inactive. */
+/**
+ * `deactivatedAt` ends a monthly base, so it keeps its value while `staff` stays inactive, and a
+ * reactivation moves it to `inactivePeriods`.
+ */
 export function createActivationFields(staff, active) {
   if (active === staff.active) return {};
-  return { active, deactivatedAt: active ? null : FieldValue.serverTimestamp() };
+  if (!active) return { active, deactivatedAt: FieldValue.serverTimestamp() };
+  const period = { deactivatedAt: staff.deactivatedAt, reactivatedAt: new Date() };
+  return { active, deactivatedAt: null, inactivePeriods: [...staff.inactivePeriods, period] };
 }
 
 /** Detaches the user from the business. The Staff record stays, because other records name it. */

@@ -2,7 +2,11 @@ import { getShiftStatus } from "../../../domain/attendance/attendance.js";
 import { getBusinessDate, getPeriodRange } from "../../../domain/businessDate.js";
 import { includesDate, listPeriods } from "../../../domain/dateRange.js";
 import { formatWorkSummaryId } from "../../../domain/wages/contributions.js";
-import { assertPayableRange, findDefaultRange } from "../../../domain/wages/payslipRange.js";
+import {
+  assertPayableRange,
+  findDefaultRange,
+  listInactiveRanges,
+} from "../../../domain/wages/payslipRange.js";
 import { listAdvances } from "../../../domain/wages/wageAccount.js";
 import { queryStaffShifts } from "../attendance/shifts.js";
 
@@ -96,6 +100,7 @@ export async function readPayslipRecords(transaction, { staff, settings, month, 
     range,
     today,
     leaveDate,
+    inactiveRanges: listInactiveRanges(staff, timeZone),
     pieceRatesIdr,
     workByDate,
     ...attendance,

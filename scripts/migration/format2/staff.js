@@ -1,5 +1,10 @@
 function addSignInFields(staff) {
-  return { hasPin: false, pinSignIns: {}, minAuthTime: 0, deactivatedAt: null, ...staff };
+  return { hasPin: false, pinSignIns: {}, minAuthTime: 0, ...staff };
 }
 
-export const transforms = { "businesses/*/staff": [addSignInFields] };
+// Format 1 has no date of deactivation, so no past day of inactive staff earns a monthly base.
+function addActivationFields(staff) {
+  return { deactivatedAt: staff.active ? null : staff.createdAt, inactivePeriods: [], ...staff };
+}
+
+export const transforms = { "businesses/*/staff": [addSignInFields, addActivationFields] };

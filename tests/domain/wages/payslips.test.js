@@ -17,7 +17,13 @@ function parseRange(text) {
 }
 
 function calculateNetPay(rangeText, account = MONTHLY_ACCOUNT, leaveDate = null) {
-  const records = { staff: {}, pieceRatesIdr: {}, workByDate: {}, attendanceDates: [] };
+  const records = {
+    staff: {},
+    pieceRatesIdr: {},
+    workByDate: {},
+    attendanceDates: [],
+    inactiveRanges: [],
+  };
   return calculatePayslip({ ...records, account, leaveDate, range: parseRange(rangeText) }).netIdr;
 }
 
@@ -108,7 +114,7 @@ test.each([
 test("a draft names the unpaid dates between an earlier payslip and itself", () => {
   const periods = [parseRange("2026-11-01/2026-11-30")];
 
-  expect(findSkippedRange(parseRange("2027-01-01/2027-01-09"), { periods })).toEqual(
+  expect(findSkippedRange(parseRange("2027-01-01/2027-01-09"), { periods }, [])).toEqual(
     parseRange("2026-12-01/2026-12-31"),
   );
 });

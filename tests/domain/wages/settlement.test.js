@@ -116,6 +116,7 @@ class WageSimulation {
         ownTasks.map(({ date, item, hundredths }) => ({ [date]: { [item]: hundredths } })),
       ),
       attendanceDates: [...person.shiftDates],
+      inactiveRanges: [],
     };
     if (isEmptyPayslip(calculatePayslip(records))) return;
 

@@ -13,7 +13,7 @@ import { REASON } from "../choices.js";
 
 const DATES = listPeriods({ firstDate: "2025-11-01", lastDate: "2025-12-31" }, "day");
 const RANGE_DAY_COUNT = 3;
-const NO_WORK = { pieceRatesIdr: {}, workByDate: {}, attendanceDates: [] };
+const NO_WORK = { inactiveRanges: [], pieceRatesIdr: {}, workByDate: {}, attendanceDates: [] };
 
 /** Limits `createInput(account, context)` to owners. The business has one wage account. */
 function restrictToOwners(createInput) {
