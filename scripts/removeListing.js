@@ -1,6 +1,7 @@
 // Uses Application Default Credentials, and the Firebase project that GCLOUD_PROJECT names.
 import { parseArgs } from "node:util";
 import {
+  allowListing,
   deleteListingReports,
   listListingReports,
   removeListing,
@@ -9,11 +10,16 @@ import {
 const USAGE = `Usage:
   GCLOUD_PROJECT=<project id> node scripts/removeListing.js --reports
   GCLOUD_PROJECT=<project id> node scripts/removeListing.js <productId>
-  GCLOUD_PROJECT=<project id> node scripts/removeListing.js --dismiss <productId>`;
+  GCLOUD_PROJECT=<project id> node scripts/removeListing.js --dismiss <productId>
+  GCLOUD_PROJECT=<project id> node scripts/removeListing.js --allow <productId>`;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { reports: { type: "boolean" }, dismiss: { type: "boolean" } },
+  options: {
+    reports: { type: "boolean" },
+    dismiss: { type: "boolean" },
+    allow: { type: "boolean" },
+  },
 });
 const [productId] = positionals;
 
@@ -27,6 +33,8 @@ if (!process.env.GCLOUD_PROJECT || positionals.length !== (values.reports ? 0 : 
   console.log(`Open reports: ${reports.length}.`);
 } else if (values.dismiss) {
   console.log(`Dismissed reports: ${await deleteListingReports("productId", productId)}.`);
+} else if (values.allow) {
+  console.log("Allowed", { title: await allowListing(productId) });
 } else {
   const { title, sellerName } = await removeListing(productId);
   console.log("Removed", { title, sellerName });

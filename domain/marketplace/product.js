@@ -8,7 +8,7 @@ import {
   photoSchema,
   positiveRupiahSchema,
 } from "../fieldSchemas.js";
-import { createTextSearchTokens } from "../search.js";
+import { createTextSearchTokens, parseSearchWords } from "../search.js";
 
 export const MAX_STOCK = 99_999;
 export const MAX_LISTING_COUNT = 100;
@@ -37,6 +37,11 @@ export function createProductFields(business, { title, description, priceIdr, st
     photoPath,
     searchTokens: createTextSearchTokens(title),
   };
+}
+
+/** Is equal for titles that differ only in letter case, punctuation, emoji or word order. */
+export function toTitleKey(title) {
+  return parseSearchWords(title).sort().join(" ");
 }
 
 /** Throws when `product` sold since its form showed `expectedStock`, unless `stock` agrees. */

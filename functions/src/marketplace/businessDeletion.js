@@ -1,6 +1,6 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { firestore } from "../shared/firebase.js";
-import { queryPendingCheckout, querySellerProducts } from "./collections.js";
+import { queryPendingCheckout, queryRemovedListings, querySellerProducts } from "./collections.js";
 import { deleteListingReports } from "./moderation.js";
 
 export async function assertNoPendingCheckout(transaction, businessId) {
@@ -16,10 +16,13 @@ export async function assertNoPendingCheckout(transaction, businessId) {
   }
 }
 
-/** Deletes products, photos and reports. Closed checkouts remain as the other party's records. */
+/** Deletes products, photos, reports and removals. Closed checkouts remain for the other party. */
 export async function deleteBusinessProducts(businessId) {
   const products = await querySellerProducts(businessId).select().get();
-  await Promise.all(products.docs.map((product) => firestore.recursiveDelete(product.ref)));
+  const removals = await queryRemovedListings(businessId).select().get();
+  await Promise.all(
+    [...products.docs, ...removals.docs].map(({ ref }) => firestore.recursiveDelete(ref)),
+  );
   await deleteListingReports("sellerBusinessId", businessId);
   await deleteListingReports("reporterBusinessId", businessId);
 }

@@ -8,6 +8,7 @@ import {
   MAX_LISTING_COUNT,
   productIdSchema,
   productSchema,
+  toTitleKey,
 } from "../../../domain/marketplace/product.js";
 import { getPhotoPath } from "../../../domain/photo.js";
 import { toRecord } from "../../../domain/record.js";
@@ -15,7 +16,7 @@ import { OWNER_ROLES } from "../../../domain/roles.js";
 import { defineOperation } from "../shared/defineOperation.js";
 import { firestore, getBusinessReference } from "../shared/firebase.js";
 import { writePhoto } from "../shared/photos.js";
-import { productCollection, querySellerProducts } from "./collections.js";
+import { productCollection, queryRemovedListings, querySellerProducts } from "./collections.js";
 import { createMissingProductError, deleteProductPhoto, readOwnProduct } from "./products.js";
 
 const inputSchema = productSchema.extend({
@@ -29,6 +30,14 @@ async function assertBelowListingLimit(transaction, businessId) {
     throw new DomainError("product/limit", `businessId ${businessId} has ${count} products`, {
       limit: MAX_LISTING_COUNT,
     });
+  }
+}
+
+async function assertTitleNotRemoved(transaction, businessId, title) {
+  const { docs } = await transaction.get(queryRemovedListings(businessId));
+  const removal = docs.find((snapshot) => toTitleKey(snapshot.get("title")) === toTitleKey(title));
+  if (removal) {
+    throw new DomainError("product/removed", `title matches the removed product ${removal.id}`);
   }
 }
 
@@ -59,6 +68,9 @@ export const saveProduct = defineOperation(
       if (!product) {
         assertVerifiedEmail(token);
         await assertBelowListingLimit(transaction, business.id);
+      }
+      if (terms.title !== product?.title) {
+        await assertTitleNotRemoved(transaction, business.id, terms.title);
       }
 
       const savedPath = product?.photoPath ?? null;

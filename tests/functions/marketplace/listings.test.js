@@ -12,11 +12,8 @@ let seller;
 let reporter;
 let productId;
 
-beforeAll(async () => {
-  [seller, reporter] = await Promise.all([createSeller(), createTestBusiness()]);
-});
-
 beforeEach(async () => {
+  [seller, reporter] = await Promise.all([createSeller(), createTestBusiness()]);
   productId = await addProduct(seller, { photo: createTestPhoto() });
 });
 
