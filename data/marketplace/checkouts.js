@@ -70,8 +70,8 @@ export function cancelPurchase(client, checkoutId) {
   return callOperation(client, "marketplace", "cancelPurchase", { checkoutId });
 }
 
-export function resolveCheckoutFlag(client, checkoutId) {
-  return callOperation(client, "marketplace", "resolveCheckoutFlag", { checkoutId });
+export function setCheckoutFlagResolved(client, input) {
+  return callOperation(client, "marketplace", "setCheckoutFlagResolved", input);
 }
 
 export function setCheckoutShipment(client, input) {

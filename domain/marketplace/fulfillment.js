@@ -7,6 +7,8 @@ export const shipmentSchema = z.object({
   trackingNumber: optionalNameSchema,
 });
 
+export const BLANK_SHIPMENT = { courier: "", trackingNumber: "" };
+
 /** Returns the checkout's `status`, or "shipped" or "received" once a paid one has got that far. */
 export function getCheckoutStage({ status, shipment, receivedAt }) {
   if (receivedAt) return "received";

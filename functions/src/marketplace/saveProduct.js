@@ -2,6 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { z } from "zod";
 import { assertVerifiedEmail } from "../../../domain/account/emailVerification.js";
 import { DomainError } from "../../../domain/DomainError.js";
+import { assertExpectedRecord, expectedRecordShape } from "../../../domain/expectedRecord.js";
 import {
   assertStockUnchanged,
   createProductFields,
@@ -21,6 +22,7 @@ import { createMissingProductError, deleteProductPhoto, readOwnProduct } from ".
 
 const inputSchema = productSchema.extend({
   ...productIdSchema.shape,
+  ...expectedRecordShape,
   expectedStock: z.int().nullable().default(null),
 });
 
@@ -53,7 +55,7 @@ async function replacePhoto(transaction, { reference, savedPath, photo }) {
 /** `expectedStock` is the stock that an edit's form started from, and null for a new product. */
 export const saveProduct = defineOperation(
   { schema: inputSchema, roles: OWNER_ROLES },
-  ({ productId, expectedStock, photo, ...terms }, { staff, token }) =>
+  ({ productId, expectedRecord, expectedStock, photo, ...terms }, { staff, token }) =>
     firestore.runTransaction(async (transaction) => {
       const reference = productCollection.doc(productId);
       const business = toRecord(await transaction.get(getBusinessReference(staff.businessId)));
@@ -63,7 +65,9 @@ export const saveProduct = defineOperation(
       }
       if (expectedStock !== null) {
         if (!product) throw createMissingProductError(productId);
-        assertStockUnchanged(product, { expectedStock, stock: terms.stock });
+        const { stock, ...otherTerms } = terms;
+        assertExpectedRecord(product, expectedRecord, otherTerms);
+        assertStockUnchanged(product, { expectedStock, stock });
       }
       if (!product) {
         assertVerifiedEmail(token);

@@ -3,14 +3,24 @@ import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
 import TextButton from "../../../components/TextButton.js";
 import { setCheckoutShipment } from "../../../data/marketplace/checkouts.js";
-import { shipmentSchema } from "../../../domain/marketplace/fulfillment.js";
+import { BLANK_SHIPMENT, shipmentSchema } from "../../../domain/marketplace/fulfillment.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 
 export default function ShipmentSheet({ checkout: { id: checkoutId, shipment }, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(shipmentSchema, shipment ?? { courier: "", trackingNumber: "" });
-  const mutation = useMutation(setCheckoutShipment, { onSuccess: onClose });
+  const storedValues = shipment ?? BLANK_SHIPMENT;
+  const form = useSchemaForm(shipmentSchema, storedValues);
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(
+    storedValues,
+    form,
+    (values) => values,
+  );
+  const mutation = useMutation(setCheckoutShipment, {
+    onSuccess: onClose,
+    onError: showStoredRecord,
+  });
 
   return (
     <FormSheet
@@ -18,7 +28,7 @@ export default function ShipmentSheet({ checkout: { id: checkoutId, shipment }, 
       form={form}
       mutation={mutation}
       submitLabel={t("fulfillment.saveShipment")}
-      onSubmit={(values) => mutation.run({ checkoutId, shipment: values })}
+      onSubmit={(values) => mutation.run({ checkoutId, shipment: values, expectedRecord })}
       onClose={onClose}
     >
       <FormField
@@ -42,7 +52,7 @@ export default function ShipmentSheet({ checkout: { id: checkoutId, shipment }, 
           tone="danger"
           label={t("fulfillment.undoShipment")}
           disabled={mutation.isDisabled}
-          onPress={() => mutation.run({ checkoutId, shipment: null })}
+          onPress={() => mutation.run({ checkoutId, shipment: null, expectedRecord })}
         />
       )}
     </FormSheet>

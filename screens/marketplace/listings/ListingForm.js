@@ -9,6 +9,7 @@ import IconButton from "../../../components/IconButton.js";
 import { saveProduct } from "../../../data/marketplace/products.js";
 import { productSchema } from "../../../domain/marketplace/product.js";
 import { useDocumentId } from "../../../hooks/useDocumentId.js";
+import { useExpectedRecord } from "../../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import DeleteListingSheet from "./DeleteListingSheet.js";
@@ -26,14 +27,19 @@ export default function ListingForm({ title, product }) {
   const [expectedStock, setExpectedStock] = useState(product?.stock ?? null);
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm(productSchema, toFormValues(product ?? BLANK_PRODUCT));
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(product, form, toFormValues);
   const mutation = useMutation(saveProduct, {
     successMessage: t("listings.saved"),
     onSuccess: () => navigation.goBack(),
-    onError: adoptChangedStock,
+    onError(error, input) {
+      showStoredRecord(error);
+      adoptChangedStock(error, input);
+    },
   });
 
   // The error tells the seller the new stock. A stock that they typed stays in the field.
   function adoptChangedStock({ code, details }, input) {
+    if (code === "save/record-changed") setExpectedStock(details.record.stock);
     if (code !== "product/stock-changed") return;
     if (input.stock === input.expectedStock) form.setValue("stock", details.stock);
     setExpectedStock(details.stock);
@@ -52,7 +58,12 @@ export default function ListingForm({ title, product }) {
       mutation={mutation}
       submitLabel={t("listings.save")}
       onSubmit={(terms) =>
-        mutation.run({ productId: product?.id ?? newProductId, expectedStock, ...terms })
+        mutation.run({
+          productId: product?.id ?? newProductId,
+          expectedRecord,
+          expectedStock,
+          ...terms,
+        })
       }
       headerActions={
         product && (

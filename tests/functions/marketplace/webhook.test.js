@@ -1,7 +1,7 @@
 import {
   cancelPurchase,
   refreshCheckout,
-  resolveCheckoutFlag,
+  setCheckoutFlagResolved,
 } from "../../../data/marketplace/checkouts.js";
 import { deleteProduct, saveProduct } from "../../../data/marketplace/products.js";
 import { createTestBusiness } from "../../support/business.js";
@@ -181,19 +181,28 @@ test("a refresh records a payment whose notification was lost", async () => {
   expect(await readOutcome(sale)).toEqual({ status: "paid", flag: null, stock: 3 });
 });
 
+function resolveReversal(client) {
+  const { checkoutId } = sale;
+  return setCheckoutFlagResolved(client, {
+    checkoutId,
+    isResolved: true,
+    expectedFlag: "reversed",
+  });
+}
+
 test("a flag that the seller resolved stays resolved when its notification repeats", async () => {
   await notifyStatus("settlement");
   const refund = await setGatewayStatus(sale.paymentUrl, "refund");
   await postNotification(refund);
 
-  await resolveCheckoutFlag(seller.owner, sale.checkoutId);
+  await resolveReversal(seller.owner);
   await postNotification(refund);
 
   expect(await readCheckout()).toMatchObject({ flag: "reversed", hasOpenFlag: false });
 });
 
 test("the buyer cannot resolve a flag", async () => {
-  await expect(resolveCheckoutFlag(buyer, sale.checkoutId)).rejects.toMatchObject({
+  await expect(resolveReversal(buyer)).rejects.toMatchObject({
     code: "access/denied",
   });
 });
