@@ -8,6 +8,7 @@ import {
 } from "../../domain/equipment/machine.js";
 import { assertExpectedRecord } from "../../domain/expectedRecord.js";
 import { parseInput } from "../../domain/fieldSchemas.js";
+import { assertSameInput } from "../../domain/idempotency.js";
 import { assertBranchAccess, OPERATOR_ROLES } from "../../domain/roles.js";
 import { getOrderReference } from "../orders/queries.js";
 import { getBusinessCollection } from "../references.js";
@@ -36,11 +37,18 @@ export async function saveMachine(client, { machineId, expectedRecord, ...input 
   const { branchId, name, kind } = terms;
   const target = { collection, id: machineId };
   assertBranchAccess(client.staff, OPERATOR_ROLES, branchId);
+  const lock = {
+    ...createNameLock(client, branchId),
+    // A retried creation can name another branch, whose query would not find the machine.
+    references: [getEquipmentReference(client, target)],
+    isSufficient: (machines) => machines.some((machine) => machine.branchId !== branchId),
+  };
 
-  await runLockedSave(client, createNameLock(client, branchId), (transaction, machines) => {
+  await runLockedSave(client, lock, (transaction, machines) => {
     assertUniqueMachineName({ id: machineId, name }, machines);
     const machine = machines.find(({ id }) => id === machineId);
     if (machine) {
+      assertSameInput(machine, { branchId });
       assertExpectedRecord(machine, expectedRecord, { name, kind });
       transaction.update(getEquipmentReference(client, target), { name, kind });
     } else {

@@ -1,6 +1,7 @@
 import { orderBy, where } from "firebase/firestore";
 import { assertNotArchived } from "../../domain/equipment/archive.js";
 import {
+  assertExpectedQuantity,
   assertUnitAllowed,
   createStockChange,
   createStockChangeSchema,
@@ -77,7 +78,7 @@ export async function saveStockItem(client, { itemId, expectedRecord, ...input }
       return;
     }
     // Only a retried creation has an opening quantity.
-    if (qty > 0) assertSameInput(item, { qty });
+    assertSameInput(item, { branchId, ...(qty > 0 && { qty }) });
     assertExpectedRecord(item, expectedRecord, { name, unit, lowAt });
     assertUnitAllowed(item, unit);
     transaction.update(reference, {
@@ -93,13 +94,16 @@ export function setStockItemArchived(client, { id, archived }) {
   );
 }
 
-/** `kind` is "use" or "correct"; `input` holds `qty` and `note`. */
-export function changeStock(client, { logId, itemId, kind, ...input }) {
+/** `kind` is "use" or "correct"; `input` holds `qty` and `note`. A count has `expectedQty`. */
+export function changeStock(client, { logId, itemId, kind, expectedQty, ...input }) {
   const target = { collection, id: itemId, logId };
   const parseChange = (item) => parseInput(createStockChangeSchema(kind, item.unit), input);
 
   return saveLoggedChange(client, target, {
-    createChange: (item) => createStockChange(item, { kind, ...parseChange(item) }),
+    createChange(item) {
+      if (kind === "correct") assertExpectedQuantity(item, expectedQty);
+      return createStockChange(item, { kind, ...parseChange(item) });
+    },
     getInputFields(item) {
       const { qty } = parseChange(item);
       return kind === "use" ? { deltaQty: -qty } : { qty };

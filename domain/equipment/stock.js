@@ -78,6 +78,15 @@ export function assertUnitAllowed(item, unit) {
   });
 }
 
+/** A count replaces the quantity, so it would erase a change made since it showed `expectedQty`. */
+export function assertExpectedQuantity({ qty, unit }, expectedQty) {
+  if (qty === expectedQty) return;
+  throw new DomainError("stock/changed", `qty ${qty} differs from expectedQty ${expectedQty}`, {
+    qty,
+    quantity: formatStockQuantity(qty, unit),
+  });
+}
+
 /** Returns `{ changes, logFields }`. `kind` is "opening", or one of createStockChangeSchema. */
 export function createStockChange(item, { kind, qty, note }) {
   const currentThousandths = toThousandths(item.qty);

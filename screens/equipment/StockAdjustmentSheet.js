@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
@@ -12,10 +13,14 @@ import StockQuantityFields from "./StockQuantityFields.js";
 export default function StockAdjustmentSheet({ item, kind, onClose }) {
   const { t } = useTranslation();
   const logId = useDocumentId();
+  const [expectedQty, setExpectedQty] = useState(item.qty);
   const form = useSchemaForm(createStockChangeSchema(kind, item.unit), { qty: "", note: "" });
   const mutation = useMutation(changeStock, {
     successMessage: t("stock.changed"),
     onSuccess: onClose,
+    onError({ code, details }) {
+      if (code === "stock/changed") setExpectedQty(details.qty);
+    },
   });
 
   return (
@@ -24,7 +29,7 @@ export default function StockAdjustmentSheet({ item, kind, onClose }) {
       form={form}
       mutation={mutation}
       submitLabel={t("stock.saveChange")}
-      onSubmit={(values) => mutation.run({ logId, itemId: item.id, kind, ...values })}
+      onSubmit={(values) => mutation.run({ logId, itemId: item.id, kind, expectedQty, ...values })}
       onClose={onClose}
     >
       <StockQuantityFields form={form} item={item} kind={kind} />

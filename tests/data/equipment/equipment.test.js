@@ -82,6 +82,7 @@ describe("stock", () => {
       logId: createId(),
       itemId,
       kind: "correct",
+      expectedQty: 10,
       qty: 0,
       note: "Bocor",
     });
