@@ -31,7 +31,8 @@ jest.mock("../../../functions/src/shared/defineOperation.js", () => {
       ({ schema, roles }, handler) =>
       (staff, input) => {
         assertRole(staff, roles);
-        return handler(parseInput(schema, input), { staff });
+        const { businessId: store } = staff;
+        return handler(parseInput(schema, input), { business: store.getRecord(), staff });
       },
   };
 });
