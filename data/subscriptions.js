@@ -71,6 +71,16 @@ export function subscribeToQuery(boundedQuery, onResult, onError, { onUnconfirme
   return subscribeToRecords(boundedQuery, handleRecords, onError, onUnconfirmed);
 }
 
+/** Like subscribeToQuery, but stops listening after the first result. */
+export function subscribeToFirstResult(boundedQuery, onResult, onError, options) {
+  const unsubscribe = subscribeToQuery(boundedQuery, handleResult, onError, options);
+  function handleResult(result) {
+    unsubscribe();
+    onResult(result);
+  }
+  return unsubscribe;
+}
+
 /** A record that moves up is in two pages until the later one has reloaded. */
 function joinPages(pages) {
   const recordsById = new Map();

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { AppState } from "react-native";
-import { create } from "zustand";
+import { create, createStore } from "zustand";
 import { getHeartbeatReference } from "../data/connection.js";
 import { subscribeToDocument } from "../data/subscriptions.js";
 import { getServerTime } from "../utils/serverTime.js";
@@ -10,15 +10,21 @@ import { useStallRecovery } from "./useStallRecovery.js";
 const HEARTBEAT_INTERVAL_MS = 60_000;
 
 const useHeartbeatStore = create(() => ({ stalledSince: null }));
+const lastUpdateStore = createStore(() => ({ receivedAt: null }));
 
-/** Returns the time of the last answered heartbeat while a later one is overdue, or else null. */
+/** Call when a listener receives an update, which shows that the stream is alive without a read. */
+export function postponeHeartbeat() {
+  lastUpdateStore.setState({ receivedAt: getServerTime() });
+}
+
+/** Returns the time of the stream's last answer while a heartbeat is overdue, or else null. */
 export function useStreamStallTime() {
   return useHeartbeatStore((state) => state.stalledSince);
 }
 
 /**
  * Detects a stream that has died without an error, which the SDK reports as live for up to 10
- * minutes. Reads one document through it at each interval and on each return to the foreground.
+ * minutes. Reads one document through it after each idle interval and each return to the foreground.
  */
 export function useHeartbeat() {
   const { firestore } = useClient();
@@ -44,12 +50,18 @@ export function useHeartbeat() {
     }
 
     answeredAtRef.current = getServerTime();
-    const intervalId = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    let intervalId = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    const unsubscribeFromUpdates = lastUpdateStore.subscribe(({ receivedAt }) => {
+      answeredAtRef.current = receivedAt;
+      clearInterval(intervalId);
+      intervalId = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    });
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") sendHeartbeat();
     });
     return () => {
       clearInterval(intervalId);
+      unsubscribeFromUpdates();
       subscription.remove();
       endHeartbeat();
     };

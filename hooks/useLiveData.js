@@ -1,13 +1,18 @@
 import { useEffect, useLayoutEffect, useState } from "react";
 import { reconnectListeners } from "../data/connection.js";
-import { subscribeToDocument, subscribeToPages, subscribeToQuery } from "../data/subscriptions.js";
+import {
+  subscribeToDocument,
+  subscribeToFirstResult,
+  subscribeToPages,
+  subscribeToQuery,
+} from "../data/subscriptions.js";
 import { DomainError } from "../domain/DomainError.js";
 import { findCachedRecord, readCacheEntry, writeCacheEntry } from "../utils/offlineCache.js";
 import { getServerTime } from "../utils/serverTime.js";
 import { useCacheScope } from "./useCacheScope.js";
 import { useClient } from "./useClient.js";
 import { useErrorReporter } from "./useErrorReporter.js";
-import { useStreamStallTime } from "./useHeartbeat.js";
+import { postponeHeartbeat, useStreamStallTime } from "./useHeartbeat.js";
 import { useIsOnline } from "./useIsOnline.js";
 import { useStableCallback } from "./useStableCallback.js";
 import { useStallRecovery } from "./useStallRecovery.js";
@@ -62,8 +67,12 @@ function useSubscription(subscribe, name, getTarget, params, options = {}) {
     const timeoutId = setTimeout(() => {
       setState((previous) => ({ ...(previous.key === key && previous), key, hasTimedOut: true }));
     }, LOAD_TIMEOUT_MS);
+    let hasResult = false;
 
     function handleResult(result) {
+      // The SDK can answer a new listener from an equal one, without using the stream.
+      if (hasResult) postponeHeartbeat();
+      hasResult = true;
       clearTimeout(timeoutId);
       setState({ key, result });
       if (cache !== "none") writeResult(client.userId, key, result, cache === "pinned");
@@ -176,6 +185,11 @@ export function useLiveQuery(name, buildQuery, params, options) {
   return useSubscription(subscribeToQuery, name, buildQuery, params, options);
 }
 
+/** Like useLiveQuery, without updates. Use it when the fields that are shown no longer change. */
+export function useQueryOnce(name, buildQuery, params, options) {
+  return useSubscription(subscribeToFirstResult, name, buildQuery, params, options);
+}
+
 /**
  * Like useLiveQuery, for an ordered query without a limit. Adds `hasMore` and `loadMore`, and
  * accepts `options.pageSize`.
@@ -190,12 +204,14 @@ export function combineResults(resultsByName) {
   const error = results.find((result) => result.error)?.error ?? null;
   const isLoading = !error && results.some((result) => result.isLoading);
   const entries = Object.entries(resultsByName).map(([name, result]) => [name, result.data]);
+  const data = error || isLoading ? undefined : Object.fromEntries(entries);
+  const cachedResult = data && results.find((result) => result.cachedAt);
   return {
-    data: error || isLoading ? undefined : Object.fromEntries(entries),
+    data,
     isLoading,
     isRefreshing: results.some((result) => result.isRefreshing),
     error,
-    cachedAt: results.find((result) => result.cachedAt)?.cachedAt ?? null,
+    cachedAt: cachedResult?.cachedAt ?? null,
     retry: () => results.filter((result) => result.error).forEach((result) => result.retry()),
   };
 }

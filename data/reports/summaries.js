@@ -1,6 +1,6 @@
 // The branch count bounds each query: a branch has one summary of a kind for each period.
 import { query, where } from "firebase/firestore";
-import { getPeriodUnit, shiftPeriod } from "../../domain/businessDate.js";
+import { getEnclosingPeriod, getPeriodUnit, shiftPeriod } from "../../domain/businessDate.js";
 import { whereEqualUnlessNull } from "../queryConstraints.js";
 import { getBusinessCollection } from "../references.js";
 
@@ -34,6 +34,16 @@ export function queryPeriodSummaries(client, { kinds, branchId, firstPeriod, las
     where("period", ">=", firstPeriod),
     where("period", "<", shiftPeriod(lastPeriod, 1)),
   );
+}
+
+/** Selects the summaries of `kind`, "day" or "month", that cover `firstDate` to `lastDate`. */
+export function queryRangeSummaries(client, { kind, branchId, firstDate, lastDate }) {
+  return queryPeriodSummaries(client, {
+    kinds: [kind],
+    branchId,
+    firstPeriod: getEnclosingPeriod(firstDate, kind),
+    lastPeriod: getEnclosingPeriod(lastDate, kind),
+  });
 }
 
 export function queryDaySummaries(client, { branchId, dates }) {

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { useStore } from "zustand";
 import {
   countDueOrders,
   queryAnyRecords,
@@ -8,27 +9,27 @@ import {
   queryDashboardTransfers,
 } from "../../data/dashboard/dashboard.js";
 import { getDashboardSessionLimit } from "../../domain/dashboard/dashboard.js";
+import { MINUTE_MS } from "../../domain/duration.js";
 import { countFilteredOrders } from "../../domain/orders/orderFilter.js";
 import { CASHIER_ROLES, OWNER_ROLES } from "../../domain/roles.js";
-import { getServerTime } from "../../utils/serverTime.js";
+import { clockStore, getServerTime } from "../../utils/serverTime.js";
 import { useReceivableTotals, useStatusCounts } from "../reports/useSummaries.js";
 import { useClient } from "../useClient.js";
 import { useIsOnline } from "../useIsOnline.js";
 import { combineResults, PINNED, useLiveQuery } from "../useLiveData.js";
-import { useNow } from "../useNow.js";
 import { useSelectedBranches } from "../useSelectedBranches.js";
 import { useHasRole, useSession } from "../useSession.js";
 
 /**
- * Returns `{ counts, error }` for countDueOrders. A count has no listener, so it repeats each minute
- * and when an order enters or leaves the unfinished ones of `statusCounts`.
+ * Returns `{ counts, error }` for countDueOrders. A count has no listener, so it repeats when an
+ * order enters or leaves the unfinished ones of `statusCounts`, and a minute after the last count.
  */
 export function useDueCounts(statusCounts) {
   const client = useClient();
   const { selectedBranchId: branchId, activeBranch } = useSession();
   const { timeZone } = activeBranch;
   const unfinishedCount = statusCounts && countFilteredOrders("inProgress", statusCounts);
-  const refreshKey = JSON.stringify([useNow(), unfinishedCount]);
+  const clockOffsetMs = useStore(clockStore, (clock) => clock.offsetMs);
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const [state, setState] = useState({});
@@ -36,14 +37,19 @@ export function useDueCounts(statusCounts) {
   useEffect(() => {
     if (!isOnline || !isFocused) return undefined;
     let isCurrent = true;
-    countDueOrders(client, { branchId, timeZone, now: getServerTime() }).then(
-      (counts) => isCurrent && setState({ branchId, counts }),
-      (error) => isCurrent && setState({ branchId, error }),
-    );
+    function refreshCounts() {
+      countDueOrders(client, { branchId, timeZone, now: getServerTime() }).then(
+        (counts) => isCurrent && setState({ branchId, counts }),
+        (error) => isCurrent && setState({ branchId, error }),
+      );
+    }
+    refreshCounts();
+    const intervalId = setInterval(refreshCounts, MINUTE_MS);
     return () => {
       isCurrent = false;
+      clearInterval(intervalId);
     };
-  }, [client, branchId, timeZone, isOnline, isFocused, refreshKey]);
+  }, [client, branchId, timeZone, isOnline, isFocused, unfinishedCount, clockOffsetMs]);
 
   return state.branchId === branchId ? state : {};
 }

@@ -1,19 +1,19 @@
 // These hooks follow the session's branch filter.
 import {
   queryDaySummaries,
-  queryPeriodSummaries,
+  queryRangeSummaries,
   queryReportSummaries,
 } from "../../data/reports/summaries.js";
-import { getEnclosingPeriod, getPeriodUnit } from "../../domain/businessDate.js";
+import { getPeriodUnit } from "../../domain/businessDate.js";
 import { isUnfinishedPeriod, listCutoffDates } from "../../domain/reports/comparison.js";
 import {
   calculateReport,
   calculateTodayFigures,
   listCurrentDates,
 } from "../../domain/reports/report.js";
-import { calculateRevenueTrend, getTrendRange } from "../../domain/reports/revenueTrend.js";
+import { calculateRevenueTrend, getEarlierTrendRange } from "../../domain/reports/revenueTrend.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { combineResults, useLiveQuery } from "../useLiveData.js";
+import { combineResults, useLiveQuery, useQueryOnce } from "../useLiveData.js";
 import { useSelectedBranches } from "../useSelectedBranches.js";
 import { useHasRole, useSession } from "../useSession.js";
 
@@ -33,15 +33,14 @@ export function useTodayFigures(now) {
 export function useRevenueTrend(now) {
   const branches = useSelectedBranches();
   const branchId = useSession().selectedBranchId;
-  // One month summary replaces seven reads, but only an owner can read it.
+  // One month summary replaces five reads, but only an owner can read it.
   const kind = useHasRole(OWNER_ROLES) ? "month" : "day";
-  const [firstPeriod, lastPeriod] = getTrendRange(branches, now).map((date) =>
-    getEnclosingPeriod(date, kind),
-  );
-  const params = { kinds: [kind], branchId, firstPeriod, lastPeriod };
+  const params = { kind, branchId, ...getEarlierTrendRange(branches, now) };
   const result = combineResults({
-    summaries: useLiveQuery("periodSummaries", queryPeriodSummaries, params),
+    // Each payment and each finished stage rewrites its month's summary, but no earlier day's revenue.
+    earlierSummaries: useQueryOnce("rangeSummaries", queryRangeSummaries, params),
     yesterdaySummaries: useDaySummaries(listCutoffDates("day", branches, now)),
+    todaySummaries: useDaySummaries(listCurrentDates(branches, now)),
   });
   const data = result.data && calculateRevenueTrend({ ...result.data, branches, now });
   return { ...result, data };

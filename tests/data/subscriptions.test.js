@@ -2,7 +2,7 @@ import { orderBy, query } from "firebase/firestore";
 import { reconnectListeners } from "../../data/connection.js";
 import { readPages } from "../../data/readPages.js";
 import { getBusinessCollection } from "../../data/references.js";
-import { subscribeToPages } from "../../data/subscriptions.js";
+import { subscribeToFirstResult, subscribeToPages } from "../../data/subscriptions.js";
 import { createTestBusiness } from "../support/business.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -126,4 +126,15 @@ test("a paged read continues after a reconnection fails one of its requests", as
   await reading;
 
   expect(records).toHaveLength(30);
+});
+
+test("subscribeToFirstResult emits no later change", async () => {
+  const onResult = jest.fn();
+  subscribeToFirstResult(orderedQuery, onResult);
+  await waitUntil(() => expect(onResult).toHaveBeenCalled());
+
+  await business.seed("services/free", { priceIdr: 0 });
+  await waitUntil(() => expect(result.data[0].id).toBe("free"));
+
+  expect(onResult).toHaveBeenCalledTimes(1);
 });

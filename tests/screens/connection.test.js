@@ -8,7 +8,7 @@ import { useConnection } from "../../hooks/useConnection.js";
 import { DeviceContext } from "../../hooks/useDevice.js";
 import { useHeartbeat } from "../../hooks/useHeartbeat.js";
 import { OnlineContext } from "../../hooks/useIsOnline.js";
-import { useLiveQuery } from "../../hooks/useLiveData.js";
+import { combineResults, useLiveQuery } from "../../hooks/useLiveData.js";
 
 jest.mock("firebase/firestore", () => ({
   disableNetwork: jest.fn(),
@@ -41,8 +41,8 @@ function renderSubscriptions() {
   return renderHook(useTwoQueries, { wrapper: Providers }).result;
 }
 
-function emitSnapshots(metadata) {
-  const snapshot = { metadata, docs: [], docChanges: () => [], data: () => undefined };
+function emitSnapshots(metadata, changes = []) {
+  const snapshot = { metadata, docs: [], docChanges: () => changes, data: () => undefined };
   act(() => onSnapshot.mock.calls.forEach(([, , onNext]) => onNext(snapshot)));
 }
 
@@ -180,6 +180,14 @@ describe("a result that the server stops confirming", () => {
   });
 });
 
+test("a combined result without data is not labelled with a time", () => {
+  const cachedResult = { data: [], cachedAt: new Date("2027-01-08T07:00:00Z") };
+
+  const result = combineResults({ cachedResult, failedResult: { error: new Error("no result") } });
+
+  expect(result.cachedAt).toBeNull();
+});
+
 describe("a stream that dies without an error", () => {
   let result;
 
@@ -198,6 +206,17 @@ describe("a stream that dies without an error", () => {
     await advanceSeconds(65);
 
     expect(result.current.cachedAt).toEqual(new Date("2027-01-08T07:00:00Z"));
+  });
+
+  test("has its results labelled 65 seconds after a listener's last update", async () => {
+    await advanceSeconds(30);
+    emitSnapshots({ fromCache: false }, [{ type: "removed", doc: { ref: { path: "orders/1" } } }]);
+
+    await advanceSeconds(64);
+    expect(result.current.cachedAt).toBeNull();
+    await advanceSeconds(1);
+
+    expect(result.current.cachedAt).toEqual(new Date("2027-01-08T07:00:30Z"));
   });
 
   test("reconnects 10 seconds after a return to the foreground", async () => {

@@ -1,7 +1,9 @@
 import { useEffect } from "react";
 import { create } from "zustand";
 import { CASHIER_ROLES } from "../../../domain/roles.js";
+import { useOwnCashSession } from "../../../hooks/cash/useCashSessions.js";
 import { useCustomerSearch } from "../../../hooks/customers/useCustomers.js";
+import { useReceiptSettings } from "../../../hooks/receipts/useReceiptSettings.js";
 import { useServices } from "../../../hooks/services/useServices.js";
 import { useClient } from "../../../hooks/useClient.js";
 import { useHasRole } from "../../../hooks/useSession.js";
@@ -17,11 +19,13 @@ export function useStartPointOfSaleListeners() {
 function Listeners() {
   useServices();
   useCustomerSearch("");
+  useOwnCashSession();
+  useReceiptSettings();
   return null;
 }
 
 /**
- * Keeps the catalog and the recent customers subscribed between sales. The SDK shares one target
+ * Keeps the records that every sale needs subscribed between sales. The SDK shares one target
  * among equal queries, so a later order opens without a read or a round trip.
  */
 export default function PointOfSaleListeners() {

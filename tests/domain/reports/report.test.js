@@ -144,8 +144,9 @@ test.each(["day", "month"])("the trend from %s summaries covers the last 7 days"
   history.addSale(NOW, { qty: 5 });
 
   const { days, changePercent } = calculateRevenueTrend({
-    summaries: listSummaries(kind),
+    earlierSummaries: listSummaries(kind),
     yesterdaySummaries: listSummaries("day"),
+    todaySummaries: listSummaries("day"),
     branches: BRANCHES,
     now: NOW,
   });
