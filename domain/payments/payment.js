@@ -8,6 +8,7 @@ export const PAYMENT_METHODS = ["cash", "qris", "transfer", "ewallet"];
 export const DEPOSIT_METHOD = "deposit";
 export const TENDER_METHODS = [...PAYMENT_METHODS, DEPOSIT_METHOD];
 
+const SMALL_BANKNOTE_IDR = 20000;
 const TENDER_ROUNDING_STEPS_IDR = [5000, 50000, 100000];
 
 /** Splits `tenderedIdr` into the recorded amount and the change. Only cash gives change. */
@@ -69,9 +70,10 @@ export function suggestTenderedAmounts(balanceIdr) {
   const amountsIdr = TENDER_ROUNDING_STEPS_IDR.map(
     (stepIdr) => Math.ceil(balanceIdr / stepIdr) * stepIdr,
   );
-  return [...new Set(amountsIdr)].filter(
-    (amountIdr) => amountIdr > balanceIdr && amountIdr <= MAX_AMOUNT_IDR,
-  );
+  return [...new Set([...amountsIdr, SMALL_BANKNOTE_IDR])]
+    .filter((amountIdr) => amountIdr > balanceIdr && amountIdr <= MAX_AMOUNT_IDR)
+    .sort((first, second) => first - second)
+    .slice(0, TENDER_ROUNDING_STEPS_IDR.length);
 }
 
 /** Returns the change that was given for the stored `payment`, or 0 when it is null. */

@@ -34,3 +34,7 @@ test("returns what exceeds all balances as surplus", () => {
 test("suggests round amounts above the balance", () => {
   expect(suggestTenderedAmounts(24500)).toEqual([25000, 50000, 100000]);
 });
+
+test("suggests the Rp20.000 banknote for a balance below it", () => {
+  expect(suggestTenderedAmounts(14500)).toEqual([15000, 20000, 50000]);
+});
