@@ -1,3 +1,4 @@
+// No role sees more than four entries of a section, which fill one row.
 export const MENU_SECTIONS = [
   {
     name: "finance",
@@ -7,8 +8,6 @@ export const MENU_SECTIONS = [
       { routeName: "ReceivableList", icon: "wallet-outline" },
       { routeName: "ExpenseList", icon: "cash-outline" },
       { routeName: "Reports", icon: "bar-chart-outline" },
-      { routeName: "PayslipList", icon: "people-outline" },
-      { routeName: "OwnWages", icon: "receipt-outline" },
     ],
   },
   {
@@ -16,21 +15,30 @@ export const MENU_SECTIONS = [
     tone: "primary",
     entries: [
       { routeName: "CustomerList", icon: "person-outline" },
-      { routeName: "ServiceList", icon: "pricetags-outline" },
       { routeName: "Prepaid", icon: "ticket-outline" },
       { routeName: "Loyalty", icon: "gift-outline" },
       { routeName: "ComplaintList", icon: "chatbox-ellipses-outline" },
-      { routeName: "Import", icon: "cloud-upload-outline" },
     ],
   },
   {
     name: "operations",
     tone: "aqua",
     entries: [
+      { routeName: "ServiceList", icon: "pricetags-outline" },
       { routeName: "DeliveryList", icon: "bicycle-outline" },
       { routeName: "TransferList", icon: "swap-horizontal-outline" },
       { routeName: "Equipment", icon: "cube-outline" },
+    ],
+  },
+  {
+    name: "team",
+    tone: "warning",
+    entries: [
+      { routeName: "StaffList", icon: "id-card-outline" },
       { routeName: "Attendance", icon: "finger-print-outline" },
+      { routeName: "PayslipList", icon: "people-outline" },
+      { routeName: "OwnWages", icon: "receipt-outline" },
+      { routeName: "CourseList", icon: "school-outline" },
     ],
   },
   {
@@ -38,9 +46,8 @@ export const MENU_SECTIONS = [
     tone: "violet",
     entries: [
       { routeName: "BranchList", icon: "storefront-outline" },
-      { routeName: "StaffList", icon: "id-card-outline" },
       { routeName: "Marketplace", icon: "cart-outline" },
-      { routeName: "CourseList", icon: "school-outline" },
+      { routeName: "Import", icon: "cloud-upload-outline" },
     ],
   },
 ];
