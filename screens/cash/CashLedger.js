@@ -9,8 +9,8 @@ import ExpenseRow from "../expenses/ExpenseRow.js";
 import MovementRow from "./MovementRow.js";
 import SessionPaymentRow from "./SessionPaymentRow.js";
 
-/** Lists `cashSession`'s entries. `children` scroll above them. */
-export default function CashLedger({ cashSession, children }) {
+/** Lists `cashSession`'s entries. `children` scroll above them, and `action` is beside their title. */
+export default function CashLedger({ cashSession, action, children }) {
   const { t } = useTranslation();
   const { timeZone } = useSession().getBranch(cashSession.branchId);
   const { formatDate, formatRelativeDay } = useFormatters(timeZone);
@@ -29,7 +29,7 @@ export default function CashLedger({ cashSession, children }) {
       header={
         <>
           {children}
-          <SectionHeader title={t("cashLedger.title")} />
+          <SectionHeader title={t("cashLedger.title")} action={action} />
         </>
       }
       skeletonHeights={[190]}

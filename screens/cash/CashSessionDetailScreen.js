@@ -6,8 +6,8 @@ import { useCashSession } from "../../hooks/cash/useCashSessions.js";
 import { useSession } from "../../hooks/useSession.js";
 import CashLedger from "./CashLedger.js";
 import ClosingDetailsCard from "./ClosingDetailsCard.js";
-import CountCorrectionButtons from "./corrections/CountCorrectionButtons.js";
 import SessionCorrections from "./corrections/SessionCorrections.js";
+import { useCountCorrections } from "./corrections/useCountCorrections.js";
 import ExpectedCashCard from "./ExpectedCashCard.js";
 import NonCashCard from "./NonCashCard.js";
 import OwnCashSession from "./OwnCashSession.js";
@@ -17,16 +17,17 @@ import VarianceBanner from "./VarianceBanner.js";
 
 function ReadOnlyCashSession({ cashSession }) {
   const isClosed = cashSession.status === "closed";
+  const corrections = useCountCorrections(cashSession);
 
   return (
     <CashLedger cashSession={cashSession}>
       <SessionStaffCard cashSession={cashSession} />
-      <ExpectedCashCard cashSession={cashSession} />
+      <ExpectedCashCard cashSession={cashSession} actions={corrections.actions} />
       {isClosed && <VarianceBanner varianceIdr={cashSession.varianceIdr} />}
       {isClosed && <SessionCorrections cashSession={cashSession} />}
-      <CountCorrectionButtons cashSession={cashSession} />
       {isClosed && <ClosingDetailsCard cashSession={cashSession} />}
       <NonCashCard cashSession={cashSession} />
+      {corrections.sheet}
     </CashLedger>
   );
 }

@@ -12,6 +12,7 @@ import { useCashCorrections } from "../../hooks/cash/useCashCorrections.js";
 import { useCashSessionHistory } from "../../hooks/cash/useCashSessions.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 import CashSessionRow from "./CashSessionRow.js";
@@ -24,6 +25,7 @@ function SessionHistory({ filter }) {
   const { formatRelativeDay } = useFormatters();
   const cashSessions = useCashSessionHistory(filter);
   const { data: corrections = [] } = useCashCorrections(filter);
+  const showsBranch = useSelectedBranches().length > 1;
 
   return (
     <GroupedList
@@ -39,6 +41,7 @@ function SessionHistory({ filter }) {
       renderRow={(cashSession) => (
         <CashSessionRow
           cashSession={cashSession}
+          showsBranch={showsBranch}
           correction={corrections.find(({ id }) => id === cashSession.id)}
         />
       )}

@@ -10,7 +10,7 @@ import CashSessionBadge from "./CashSessionBadge.js";
 import { useSessionOpening } from "./useSessionOpening.js";
 import VarianceBadge from "./VarianceBadge.js";
 
-export default function CashSessionRow({ cashSession, correction }) {
+export default function CashSessionRow({ cashSession, correction, showsBranch = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { branch, isLeftOpen } = useSessionOpening(cashSession);
@@ -22,12 +22,13 @@ export default function CashSessionRow({ cashSession, correction }) {
   const timeText = isOpen
     ? t("cashSession.since", { time: formatDate(openedAt, isLeftOpen ? "dayMonth" : "time") })
     : `${formatDate(openedAt, "time")}–${formatDate(closedAt, "time")}`;
+  const sessionText = showsBranch ? `${branch.name} · ${timeText}` : timeText;
 
   return (
     <ListRow
       leading={<Avatar name={staffName} />}
       title={staffName}
-      subtitle={`${branch.name} · ${timeText}\n${t("cashSession.capital", { openingIdr })}`}
+      subtitle={`${sessionText}\n${t("cashSession.capital", { openingIdr })}`}
       value={formatRupiah(isOpen ? calculateExpectedCash(cashSession) : closingCountIdr)}
       trailing={
         isOpen ? (

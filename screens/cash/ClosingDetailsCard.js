@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card.js";
+import CardActions from "../../components/CardActions.js";
 import DetailRow from "../../components/DetailRow.js";
 import Text from "../../components/Text.js";
-import TextButton from "../../components/TextButton.js";
 import { formatDropId } from "../../domain/cash/cashDrop.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -18,6 +18,10 @@ export default function ClosingDetailsCard({ cashSession }) {
   // A session that closed in format 1 has a null `remainderIdr`.
   const hasRemainder = remainderIdr !== null;
   const hasDrop = hasRemainder && remainderIdr < closingCountIdr;
+  const dropAction = {
+    label: t("cashDrops.open"),
+    onPress: () => navigation.navigate("CashDropDetail", { dropId: formatDropId("closing", id) }),
+  };
 
   return (
     <Card>
@@ -36,14 +40,7 @@ export default function ClosingDetailsCard({ cashSession }) {
       <DetailRow label={t("cashSession.closedAt")} value={formatDate(closedAt, "dateTime")} />
       <DetailRow label={t("cashSession.closedBy")} value={closedByName} />
       {Boolean(closingNote) && <DetailRow label={t("common.note")} value={closingNote} />}
-      {hasDrop && (
-        <TextButton
-          label={t("cashDrops.open")}
-          onPress={() =>
-            navigation.navigate("CashDropDetail", { dropId: formatDropId("closing", id) })
-          }
-        />
-      )}
+      {hasDrop && <CardActions actions={[dropAction]} />}
     </Card>
   );
 }

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card.js";
+import CardActions from "../../components/CardActions.js";
 import DetailRow from "../../components/DetailRow.js";
 import Divider from "../../components/Divider.js";
 import Text from "../../components/Text.js";
 import { calculateExpectedCash } from "../../domain/cash/cashSession.js";
 import { formatRupiah, formatSignedRupiah } from "../../domain/money.js";
 
-export default function ExpectedCashCard({ cashSession }) {
+export default function ExpectedCashCard({ cashSession, actions = [] }) {
   const { t } = useTranslation();
   const { openingIdr, paymentTotalsIdr, paymentCounts, expensesIdr, expenseCount, movementsIdr } =
     cashSession;
@@ -42,6 +43,7 @@ export default function ExpectedCashCard({ cashSession }) {
           valueTone="primary"
         />
       )}
+      <CardActions actions={actions} />
     </Card>
   );
 }

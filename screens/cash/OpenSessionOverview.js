@@ -24,7 +24,13 @@ function BranchCash({ branch, cashSessions }) {
   const { data: remainders = [] } = useCashRemainders(branch.id);
 
   if (cashSessions.length === 0 && remainders.length === 0) {
-    return <EmptySection illustration="cashRegister" title={t("cashSession.emptyTitle")} />;
+    return (
+      <EmptySection
+        illustration="cashRegister"
+        title={t("cashSession.emptyTitle")}
+        hint={t("cashSession.emptyHint")}
+      />
+    );
   }
   return (
     <ListCard>

@@ -2,16 +2,17 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import CashLedger from "./CashLedger.js";
 import CashSessionActions from "./CashSessionActions.js";
-import CountCorrectionButtons from "./corrections/CountCorrectionButtons.js";
+import { useCountCorrections } from "./corrections/useCountCorrections.js";
 import ExpectedCashHero from "./ExpectedCashHero.js";
 import { useSessionOpening } from "./useSessionOpening.js";
 
 export default function OwnCashSession({ cashSession }) {
   const { t } = useTranslation();
   const { branch, openedText, isLeftOpen } = useSessionOpening(cashSession);
+  const corrections = useCountCorrections(cashSession);
 
   return (
-    <CashLedger cashSession={cashSession}>
+    <CashLedger cashSession={cashSession} action={corrections.actions[0]}>
       {isLeftOpen && (
         <Banner
           tone="warning"
@@ -22,7 +23,7 @@ export default function OwnCashSession({ cashSession }) {
       )}
       <ExpectedCashHero cashSessions={[cashSession]} caption={`${branch.name} · ${openedText}`} />
       <CashSessionActions cashSession={cashSession} />
-      <CountCorrectionButtons cashSession={cashSession} />
+      {corrections.sheet}
     </CashLedger>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import AmountInput from "../../../components/AmountInput.js";
 import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
+import ReasonField from "../../../components/ReasonField.js";
 import Text from "../../../components/Text.js";
 import { correctCashCount } from "../../../data/cash/commands.js";
 import { getCorrectedCount } from "../../../domain/cash/cashCorrection.js";
@@ -45,7 +46,7 @@ export default function CountCorrectionSheet({ cashSession, correction, field, o
         label={t("countCorrections.amount")}
         hint={t("countCorrections.recorded", { amountIdr: expectedIdr })}
       />
-      <FormField form={form} name="reason" label={t("common.reason")} />
+      <FormField form={form} name="reason" as={ReasonField} />
     </FormSheet>
   );
 }

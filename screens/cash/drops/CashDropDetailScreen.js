@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import AmountHero from "../../../components/AmountHero.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
+import CardActions from "../../../components/CardActions.js";
 import DetailRow from "../../../components/DetailRow.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import StatusBadge from "../../../components/StatusBadge.js";
-import TextButton from "../../../components/TextButton.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { OWNER_ROLES } from "../../../domain/roles.js";
 import { useResponsibleStaff } from "../../../hooks/audit/useResponsibleStaff.js";
@@ -16,9 +16,9 @@ import { useCashDrop } from "../../../hooks/cash/useCashDrops.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useHasRole, useSession } from "../../../hooks/useSession.js";
 import VarianceBanner from "../VarianceBanner.js";
+import CashDropMenu from "./CashDropMenu.js";
 import PendingDropActions from "./PendingDropActions.js";
 import ReceivedAmountSheet from "./ReceivedAmountSheet.js";
-import VoidDropSection from "./VoidDropSection.js";
 
 function ResolutionCard({ cashDrop: { status, amountIdr, receivedIdr, resolution }, formatDate }) {
   const { t } = useTranslation();
@@ -49,10 +49,15 @@ function CashDropDetails({ cashDrop }) {
   const { formatDate } = useFormatters(branch.timeZone);
   const { label: staffLabel } = useResponsibleStaff(cashDrop);
   const [isCorrecting, setIsCorrecting] = useState(false);
+  const sessionAction = {
+    label: t("cashSession.detail"),
+    onPress: () => navigation.navigate("CashSessionDetail", { sessionId }),
+  };
 
   return (
     <ScreenContainer
       title={t("cashDrops.singular")}
+      headerActions={<CashDropMenu cashDrop={cashDrop} />}
       footer={
         isOwner && status === "pending" && <PendingDropActions isPrimary cashDrop={cashDrop} />
       }
@@ -67,10 +72,7 @@ function CashDropDetails({ cashDrop }) {
         <DetailRow label={t("cashDrops.from")} value={staffLabel} />
         <DetailRow label={t("common.branch")} value={branch.name} />
         <DetailRow label={t("cashDrops.time")} value={formatDate(createdAt, "dateTime")} />
-        <TextButton
-          label={t("cashSession.detail")}
-          onPress={() => navigation.navigate("CashSessionDetail", { sessionId })}
-        />
+        <CardActions actions={[sessionAction]} />
       </Card>
       {status !== "pending" && <ResolutionCard cashDrop={cashDrop} formatDate={formatDate} />}
       {isOwner && status === "confirmed" && (
@@ -81,7 +83,6 @@ function CashDropDetails({ cashDrop }) {
           onPress={() => setIsCorrecting(true)}
         />
       )}
-      <VoidDropSection cashDrop={cashDrop} />
       {isCorrecting && (
         <ReceivedAmountSheet cashDrop={cashDrop} onClose={() => setIsCorrecting(false)} />
       )}

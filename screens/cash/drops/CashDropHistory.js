@@ -36,6 +36,7 @@ export default function CashDropHistory({ filter }) {
       renderRow={(cashDrop) => (
         <CashDropRow
           cashDrop={cashDrop}
+          showsDate={false}
           title={t(`cashDrops.sources.${cashDrop.source}`)}
           trailing={renderStatus(cashDrop)}
         />

@@ -7,8 +7,8 @@ import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { DROP_STATUS_TONES } from "./dropDisplay.js";
 
-/** Other props go to ListRow. */
-export default function CashDropRow({ cashDrop, ...rowProps }) {
+/** `showsDate` is false under a heading that names the day. Other props go to ListRow. */
+export default function CashDropRow({ cashDrop, showsDate = true, ...rowProps }) {
   const navigation = useNavigation();
   const { id, branchId, status, amountIdr, createdAt } = cashDrop;
   const branch = useSession().getBranch(branchId);
@@ -18,7 +18,7 @@ export default function CashDropRow({ cashDrop, ...rowProps }) {
   return (
     <ListRow
       leading={<IconTile icon="cash-outline" tone={DROP_STATUS_TONES[status]} />}
-      subtitle={`${name} · ${branch.name}\n${formatDate(createdAt, "dayMonthTime")}`}
+      subtitle={`${name}\n${branch.name} · ${formatDate(createdAt, showsDate ? "dayMonthTime" : "time")}`}
       value={formatRupiah(amountIdr)}
       onPress={() => navigation.navigate("CashDropDetail", { dropId: id })}
       {...rowProps}

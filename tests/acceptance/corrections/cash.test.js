@@ -101,6 +101,7 @@ test("a cashier voids a mistaken drop from the ledger", async () => {
   await openScreen(cashier, "CashSession");
 
   await press("Setoran ke pemilik");
+  await press("Tindakan lain");
   await press("Batalkan setoran");
   await fill("Alasan", "Salah ketik");
   await press("Batalkan setoran");
