@@ -7,7 +7,7 @@ import Column from "../../components/Column.js";
 import HeroCard from "../../components/HeroCard.js";
 import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
-import Text from "../../components/Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "../../components/Text.js";
 import { sumBy } from "../../domain/collections.js";
 import { DASHBOARD_CLOCK_INTERVAL_MS } from "../../domain/dashboard/dashboard.js";
 import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
@@ -42,7 +42,13 @@ export default function DashboardHero({ statusCounts }) {
           />
         )}
         <Column fill>
-          <Text role="heading" variant="section" tone="inverse" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="section"
+            tone="inverse"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {business.name}
           </Text>
           <Text variant="caption" tone="inverse" numberOfLines={2}>

@@ -1,10 +1,11 @@
 import { StyleSheet } from "react-native";
 import Column from "../../components/Column.js";
+import HeroSkeleton from "../../components/HeroSkeleton.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 
-/** `children` sit beside the figure, or below it when they do not fit. */
-export default function HeroFigure({ label, value = "–", caption, children }) {
+/** `value` is undefined while it loads. `children` sit beside the figure, or below it when they do not fit. */
+export default function HeroFigure({ label, value, caption, children }) {
   return (
     <Column gap={2}>
       <Row wrap align="flex-end">
@@ -12,9 +13,13 @@ export default function HeroFigure({ label, value = "–", caption, children }) 
           <Text variant="caption" tone="inverse">
             {label}
           </Text>
-          <Text variant="display" tone="inverse" maxFontSizeMultiplier={1.05}>
-            {value}
-          </Text>
+          {value === undefined ? (
+            <HeroSkeleton />
+          ) : (
+            <Text variant="display" tone="inverse" maxFontSizeMultiplier={1.05}>
+              {value}
+            </Text>
+          )}
         </Column>
         {children}
       </Row>

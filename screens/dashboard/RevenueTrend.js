@@ -69,6 +69,6 @@ export default function RevenueTrend({ now }) {
 
 const styles = StyleSheet.create({
   trend: { flexGrow: 1, flexBasis: 96 },
-  bar: { width: "62%", backgroundColor: colors.onPrimaryMuted, borderRadius: 4 },
+  bar: { width: "62%", maxWidth: 14, backgroundColor: colors.onPrimaryMuted, borderRadius: 4 },
   todayBar: { backgroundColor: colors.accent },
 });

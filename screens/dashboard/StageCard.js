@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/Card.js";
 import Row from "../../components/Row.js";
-import Text from "../../components/Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { formatInteger } from "../../domain/money.js";
 import { countFilteredOrders } from "../../domain/orders/orderFilter.js";
@@ -40,7 +40,7 @@ function StageButton({ filter, tone, count, finishedCount }) {
         {label}
       </Text>
       {finishedText && (
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {finishedText}
         </Text>
       )}

@@ -12,7 +12,11 @@ export default function TodayRevenue({ now }) {
 
   if (error) {
     return (
-      <HeroFigure label={t("dashboard.revenueFailed")}>
+      <HeroFigure
+        label={t("dashboard.todayRevenue")}
+        value="–"
+        caption={t("dashboard.revenueFailed")}
+      >
         <IconButton
           variant="inverse"
           icon="refresh"
