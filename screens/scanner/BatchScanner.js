@@ -37,7 +37,7 @@ export default function BatchScanner() {
       {business.pieceRateStages.length > 0 && (
         <BatchWorkerPicker value={workerId} onChange={setWorkerId} />
       )}
-      <OrderScanner hint={t("scanner.batchHint")} onOrder={addOrder} />
+      <OrderScanner isCompact hint={t("scanner.batchHint")} onOrder={addOrder} />
       {batch.entries.length === 0 ? (
         <Banner icon="layers-outline" message={t("scanner.logHint")} />
       ) : (

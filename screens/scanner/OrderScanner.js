@@ -14,7 +14,7 @@ import { useSession } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/index.js";
 
 /** Calls `onOrder(order)` for each scanned or typed order of this business. See useOrderLookup. */
-export default function OrderScanner({ hint, allowsCache = false, onOrder }) {
+export default function OrderScanner({ hint, isCompact = false, allowsCache = false, onOrder }) {
   const { t } = useTranslation();
   const { activeBranch } = useSession();
   const isOnline = useIsOnline();
@@ -29,8 +29,12 @@ export default function OrderScanner({ hint, allowsCache = false, onOrder }) {
   }
 
   return (
-    <Column gap={spacing.md}>
-      <QrScanner hint={hint ?? t("scanner.hint")} onScan={lookup.lookUpScannedText} />
+    <Column gap={spacing.md} style={!isCompact && styles.fill}>
+      <QrScanner
+        hint={hint ?? t("scanner.hint")}
+        isCompact={isCompact}
+        onScan={lookup.lookUpScannedText}
+      />
       {lookup.error && (
         <Column role="alert" aria-live="polite">
           <Banner tone="danger" icon="alert-circle" message={getErrorMessage(lookup.error)} />
@@ -50,6 +54,7 @@ export default function OrderScanner({ hint, allowsCache = false, onOrder }) {
           style={styles.codeField}
         />
         <Button
+          variant="tonal"
           label={t("scanner.find")}
           isLoading={lookup.isPending}
           disabled={!isOnline && !allowsCache}
@@ -61,5 +66,6 @@ export default function OrderScanner({ hint, allowsCache = false, onOrder }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   codeField: { flex: 1 },
 });

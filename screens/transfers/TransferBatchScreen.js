@@ -59,7 +59,7 @@ export default function TransferBatchScreen({ navigation }) {
         />
       }
     >
-      <OrderScanner onOrder={addOrder} />
+      <OrderScanner isCompact onOrder={addOrder} />
       {count === 0 ? (
         <Banner icon="qr-code-outline" message={t("transfers.batchEmpty")} />
       ) : (
