@@ -63,8 +63,6 @@ export const scenarios = [
     name: "customers",
     login: "owner",
     async run({ openRoute, press, fill, capture }) {
-      await openRoute("CustomerBalance", { customerId: "budi" });
-      await capture("statement-button");
       await openRoute("CustomerDetail", { customerId: "rina" });
       await press("Menu pelanggan");
       await press("Gabungkan pelanggan");

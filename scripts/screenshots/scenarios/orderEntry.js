@@ -12,7 +12,7 @@ export const scenarios = [
   {
     name: "form",
     login: "cashier",
-    async run({ press, fill, capture, setOnline, waitForText }) {
+    async run({ press, fill, capture, setOnline, waitForText, scrollTo }) {
       await press("Pesanan baru");
       await waitForText("Pelanggan terakhir");
       await capture("customers");
@@ -40,12 +40,16 @@ export const scenarios = [
       await fill("Jumlah Gorden", "1,238");
       await press("Lanjut bayar");
       await setOnline(false);
+      await scrollTo("Jumlah Kiloan");
       await capture("form-invalid-offline");
       await setOnline(true);
       await press("Hapus Gorden");
       await fill("Jumlah Kiloan", "35");
       await press("Lanjut bayar");
       await capture("weight-confirmation");
+      await press("Batal");
+      await press("Kembali");
+      await capture("discard");
     },
   },
   {
@@ -88,8 +92,11 @@ export const scenarios = [
       await press("Simpan catatan");
       await press("Foto kondisi");
       await press("Tambah foto");
+      await capture("camera");
       await press("Ambil foto");
-      await scrollTo("Lihat foto 1");
+      await press("Lihat foto 1");
+      await capture("photo-viewer");
+      await press("Tutup");
       await capture("photos");
       await press("Selesai");
       await press("Lanjut bayar");
@@ -115,6 +122,7 @@ export const scenarios = [
       await press("Simpan tanpa mengabari");
       await press("Serahkan");
       await press("50.000");
+      await capture("handover-payment");
       await abortCommits(page, "delivered");
       await press("Terima dan serahkan");
       await waitForText("Pembayaran tercatat");
@@ -122,7 +130,9 @@ export const scenarios = [
       await page.unroute(COMMIT_URL_PATTERN);
       await press("Selesai");
       await press("Serahkan");
-      await capture("handover-paid");
+      await waitForText("Diserahkan · Dimas");
+      await scrollTo("Perbesar kode QR");
+      await capture("handed-over");
     },
   },
   {

@@ -97,11 +97,8 @@ export const scenarios = [
       await press("Kembalikan dana");
       await capture("refund");
       await press("Tutup");
-      await openRoute("OrderDetail", { orderId: "order-in-transit" });
-      await capture("detail-in-transit");
-      await openRoute("OrderDetail", { orderId: "order-ready-unpaid" });
-      await press("Serahkan");
-      await capture("handover");
+      await openRoute("OrderDetail", { orderId: "order-written-off" });
+      await capture("detail-written-off");
     },
   },
   {

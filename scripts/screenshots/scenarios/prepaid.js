@@ -3,7 +3,8 @@ export const scenarios = [
     name: "sale",
     login: "cashier",
     async run({ openRoute, press, capture, waitForText }) {
-      await openRoute("CustomerDetail", { customerId: "budi" });
+      // No other scenario takes a payment from this customer, which a deposit would cover.
+      await openRoute("CustomerDetail", { customerId: "customer-15" });
       await capture("customer");
       await press("Jual paket");
       await capture("package-picker");
@@ -62,6 +63,11 @@ export const scenarios = [
       await press("Kelola Paket Anak Kos");
       await press("Perpanjang paket");
       await capture("extend");
+      await press("Tutup");
+      await openRoute("PrepaidHistory", { customerId: "budi" });
+      await press("Kelola Paket Kiloan 50 kg");
+      await press("Sesuaikan sisa paket");
+      await capture("adjust-package");
       await press("Tutup");
       await openRoute("OrderDetail", { orderId: "prepaid-5" });
       await capture("order-detail");
