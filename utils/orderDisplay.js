@@ -75,3 +75,8 @@ export function getFilterLabel(t, filter) {
     ? t(`orderStatuses.${filter}`)
     : t(`orderList.filters.${filter}`);
 }
+
+/** A name that already contains the word, such as "Tanpa parfum", needs no label. */
+export function formatFragrance(t, name) {
+  return /parfum|fragrance/i.test(name) ? name : `${t("orders.notes.fragrance")}: ${name}`;
+}

@@ -55,7 +55,7 @@ export default function CustomerListScreen({ navigation }) {
             <>
               <ListCard>
                 <ListRow
-                  leading={<Illustration name="chat" size={40} />}
+                  leading={<Illustration name="chat" />}
                   title={t("customers.inactive.title")}
                   subtitle={t("customers.inactive.hint")}
                   onPress={() => navigation.navigate("InactiveCustomers")}

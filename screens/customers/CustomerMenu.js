@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ActionSheet from "../../components/ActionSheet.js";
-import IconButton from "../../components/IconButton.js";
+import MenuButton from "../../components/MenuButton.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useDevice } from "../../hooks/useDevice.js";
 import { useErrorToast } from "../../hooks/useErrorMessage.js";
@@ -26,18 +25,7 @@ export default function CustomerMenu({ customer }) {
       tone: "aqua",
       onPress: () => linking.openUrl(`tel:${customer.phone}`).catch(showErrorToast),
     },
-    {
-      label: t("prepaid.topUp.action"),
-      icon: "wallet-outline",
-      tone: "success",
-      onPress: sale.openTopUp,
-    },
-    {
-      label: t("prepaid.sell.action"),
-      icon: "ticket-outline",
-      tone: "success",
-      onPress: sale.openPackages,
-    },
+    ...sale.menuActions,
     isOwner && {
       label: t("corrections.merge.action"),
       description: t("corrections.merge.hint"),
@@ -60,14 +48,7 @@ export default function CustomerMenu({ customer }) {
   return (
     <>
       {!customer.deleted && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t("customers.menu")}
-          onPress={() => setSheetName("menu")}
-        />
-      )}
-      {sheetName === "menu" && (
-        <ActionSheet title={customer.name} actions={actions} onClose={closeSheet} />
+        <MenuButton label={t("customers.menu")} title={customer.name} actions={actions} />
       )}
       {sheetName === "edit" && (
         <CustomerFormSheet customer={customer} onSaved={closeSheet} onClose={closeSheet} />

@@ -6,13 +6,15 @@ import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { useSharing } from "../../hooks/useSharing.js";
+import { formatFragrance } from "../../utils/orderDisplay.js";
 
 export default function CustomerProfile({ customer: { name, phone, address, lastFragrance } }) {
   const { t } = useTranslation();
   const { openWhatsApp } = useSharing();
   const details = [
     phone ? formatPhoneNumber(phone) : t("customers.noPhone"),
-    lastFragrance && t("customers.fragrance", { name: lastFragrance }),
+    address,
+    lastFragrance && formatFragrance(t, lastFragrance),
   ];
 
   return (
@@ -20,14 +22,11 @@ export default function CustomerProfile({ customer: { name, phone, address, last
       <Avatar name={name} size={56} />
       <Column fill>
         <Text variant="title">{name}</Text>
-        <Text variant="caption" tone="secondary">
-          {details.filter(Boolean).join(" · ")}
-        </Text>
-        {Boolean(address) && (
-          <Text variant="caption" tone="secondary">
-            {address}
+        {details.filter(Boolean).map((detail) => (
+          <Text key={detail} variant="caption" tone="secondary">
+            {detail}
           </Text>
-        )}
+        ))}
       </Column>
       {phone && (
         <IconButton

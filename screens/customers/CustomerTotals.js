@@ -3,15 +3,17 @@ import { StyleSheet } from "react-native";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
 import Row from "../../components/Row.js";
-import Text from "../../components/Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "../../components/Text.js";
 import { formatInteger, formatRupiah } from "../../domain/money.js";
 import { useElapsedDayFormatter } from "./useElapsedDayFormatter.js";
 
 function Figure({ label, value }) {
   return (
     <Column accessible style={styles.figure}>
-      <Text variant="section">{value}</Text>
-      <Text variant="caption" tone="secondary">
+      <Text variant="section" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {value}
+      </Text>
+      <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Column>

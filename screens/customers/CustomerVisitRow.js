@@ -9,7 +9,7 @@ import { formatPhoneNumber } from "../../domain/phoneNumber.js";
 import { useElapsedDayFormatter } from "./useElapsedDayFormatter.js";
 
 /** A customer with their last visit, balance and totals. `note` replaces the totals. */
-export default function CustomerVisitRow({ customer, note, onPress }) {
+export default function CustomerVisitRow({ customer, note, noteTone = "secondary", onPress }) {
   const { t } = useTranslation();
   const formatElapsedDays = useElapsedDayFormatter();
   const { name, phone, lastVisitAt, orderCount, totalSpendIdr, balanceIdr } = customer;
@@ -39,7 +39,7 @@ export default function CustomerVisitRow({ customer, note, onPress }) {
           )}
         </Row>
         {details && (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone={note ? noteTone : "secondary"}>
             {details}
           </Text>
         )}

@@ -25,6 +25,7 @@ export default function InactiveCustomerScreen({ navigation }) {
     return (
       <CustomerVisitRow
         customer={customer}
+        noteTone="success"
         note={
           lastGreetedAt &&
           t("customers.inactive.greeted", { date: formatDate(lastGreetedAt, "dayMonth") })

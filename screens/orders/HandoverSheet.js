@@ -39,7 +39,7 @@ export default function HandoverSheet({
         <>
           {moneyAction && <MoneyActionButton moneyAction={moneyAction} onPress={onMoneyAction} />}
           <Button
-            variant={moneyAction ? "tonal" : "primary"}
+            variant={isSettled(warnings) ? "primary" : "tonal"}
             label={getConfirmLabel(t, warnings)}
             disabled={!isOnline}
             onPress={onConfirm}
@@ -47,7 +47,9 @@ export default function HandoverSheet({
           {warnings.hasOpenDelivery ? (
             <GiveToDriverButton order={order} onDone={onClose} />
           ) : (
-            !moneyAction && <Button variant="tonal" label={t("common.cancel")} onPress={onClose} />
+            !moneyAction && (
+              <Button variant="outline" label={t("common.cancel")} onPress={onClose} />
+            )
           )}
         </>
       }

@@ -16,7 +16,7 @@ export default function OrderLineRow({ line }) {
 
   return (
     <ListRow
-      leading={<Illustration name={line.illustration} size={40} />}
+      leading={<Illustration name={line.illustration} />}
       title={name}
       subtitle={details.filter(Boolean).join(" · ")}
       value={formatRupiah(subtotalIdr)}

@@ -45,7 +45,13 @@ export default function OrderListScreen({ navigation }) {
           />
         </>
       }
-      toolbar={<OrderListToolbar filters={filters} isSearching={isSearching} />}
+      toolbar={
+        <OrderListToolbar
+          filters={filters}
+          isSearching={isSearching}
+          isAboveGroupHeader={!orders.isLoading && !orders.cachedAt}
+        />
+      }
       footer={selection.isActive && <SelectionFooter selection={selection} />}
     >
       <GroupedList

@@ -6,6 +6,8 @@ import Illustration from "../../components/Illustration.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
+import { useHasLargeText } from "../../hooks/useHasLargeText.js";
+import { spacing } from "../../theme/index.js";
 import { describePaymentState, STATUS_STYLES } from "../../utils/orderDisplay.js";
 import OrderMarks from "./OrderMarks.js";
 
@@ -18,16 +20,18 @@ export default function OrderRowLayout({ order, title, details, leading, action,
   const navigation = useNavigation();
   const paymentState = describePaymentState(t, order);
   const illustration = order.lines[0]?.illustration ?? (order.isUnweighed ? "scooter" : "receipt");
+  // Large text needs the width of the illustration.
+  const hasIllustration = !useHasLargeText();
   const isPaid = paymentState?.tone === "success";
 
   return (
-    <Row>
+    <Row gap={spacing.xs}>
       <Touchable
         style={styles.content}
         onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
         {...pressProps}
       >
-        {leading || <Illustration name={illustration} size={40} />}
+        {leading || (hasIllustration && <Illustration name={illustration} />)}
         <Column fill>
           <Row gap={4}>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Text from "../../components/Text.js";
 import { handOverOrder } from "../../data/orders/orderUpdates.js";
 import { getHandoverWarnings } from "../../domain/orders/handover.js";
 import { usePayOrders } from "../../hooks/payments/usePayOrders.js";
@@ -58,12 +57,8 @@ export default function OrderPaymentSheet({ order, isHandover = false, secondary
 
   return (
     <PaymentSheet
-      title={
-        <>
-          {order.code}
-          <Text tone="secondary">{`\n${order.customerName}`}</Text>
-        </>
-      }
+      title={order.code}
+      subtitle={order.customerName}
       balanceIdr={order.balanceIdr}
       branchId={order.branchId}
       customerId={order.customerId}

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
+import Card from "../../components/Card.js";
+import DetailRow from "../../components/DetailRow.js";
 import Sheet from "../../components/Sheet.js";
 import SuccessHeader from "../../components/SuccessHeader.js";
 import { formatRupiah } from "../../domain/money.js";
@@ -13,12 +15,11 @@ export default function PaymentResultSheet({ result, message, onClose, children 
   const { amountIdr, changeIdr, handoverError } = result;
 
   return (
-    <Sheet
-      title={t("payments.recorded")}
-      footer={<Button label={t("common.done")} onPress={onClose} />}
-      onClose={onClose}
-    >
-      <SuccessHeader title={formatRupiah(amountIdr)} message={message} />
+    <Sheet footer={<Button label={t("common.done")} onPress={onClose} />} onClose={onClose}>
+      <SuccessHeader title={t("payments.recorded")} message={message} />
+      <Card>
+        <DetailRow isTotal label={t("payments.amount")} value={formatRupiah(amountIdr)} />
+      </Card>
       <ChangeBanner changeIdr={changeIdr} />
       <SurplusBanner surplusIdr={result.surplusIdr} />
       {handoverError && (

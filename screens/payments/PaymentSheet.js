@@ -7,7 +7,7 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import Row from "../../components/Row.js";
 import PendingSaveSheet from "../../components/saves/PendingSaveSheet.js";
 import Sheet from "../../components/Sheet.js";
-import Text from "../../components/Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "../../components/Text.js";
 import { sumBy } from "../../domain/collections.js";
 import { formatRupiah } from "../../domain/money.js";
 import DepositSwitch from "../prepaid/order/DepositSwitch.js";
@@ -27,6 +27,7 @@ import { useRequiredCashSession } from "./useRequiredCashSession.js";
  */
 export default function PaymentSheet({
   title,
+  subtitle,
   balanceIdr: currentBalanceIdr,
   branchId,
   customerId = null,
@@ -77,8 +78,9 @@ export default function PaymentSheet({
   return (
     <Sheet
       title={title ?? t("payments.title")}
+      subtitle={subtitle}
       headerRight={
-        <Text variant="title" tone="primary">
+        <Text variant="title" tone="primary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatRupiah(balanceIdr)}
         </Text>
       }

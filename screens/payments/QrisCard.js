@@ -5,7 +5,7 @@ import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
 import QrCode from "../../components/QrCode.js";
 import Row from "../../components/Row.js";
-import Text from "../../components/Text.js";
+import Text, { MAX_COMPACT_FONT_SCALE } from "../../components/Text.js";
 import { parseQris } from "../../domain/branches/qris.js";
 import { formatRupiah } from "../../domain/money.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
@@ -32,7 +32,7 @@ export default function QrisCard({ branchId, amountIdr }) {
           <Text variant="captionStrong" align="center" style={styles.merchant}>
             {merchantName}
           </Text>
-          <Text variant="title" tone="primary">
+          <Text variant="title" tone="primary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {formatRupiah(amountIdr)}
           </Text>
         </Column>

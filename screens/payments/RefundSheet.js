@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
+import ReasonField from "../../components/ReasonField.js";
 import Text from "../../components/Text.js";
 import { refundOrder } from "../../data/payments/commands.js";
 import { getRefundBranchId } from "../../domain/orders/orderAccess.js";
@@ -52,7 +53,7 @@ export default function RefundSheet({ order, onClose }) {
       <RefundDueBanner refundDueIdr={refundDueIdr} />
       <Text tone="secondary">{t("payments.refund.message", { name: order.customerName })}</Text>
       <FormField form={form} name="method" as={PaymentMethodPicker} />
-      <FormField form={form} name="reason" label={t("common.reason")} multiline />
+      <FormField form={form} name="reason" as={ReasonField} multiline />
       {cashSession.prompt}
     </FormSheet>
   );

@@ -4,6 +4,7 @@ import Banner from "../../components/Banner.js";
 import FormField from "../../components/FormField.js";
 import FormSheet from "../../components/FormSheet.js";
 import ListCard from "../../components/ListCard.js";
+import ReasonField from "../../components/ReasonField.js";
 import SwitchField from "../../components/SwitchField.js";
 import Text from "../../components/Text.js";
 import { voidPayment } from "../../data/payments/commands.js";
@@ -112,7 +113,7 @@ export default function VoidPaymentSheet({ order, payment, onClose }) {
         </ListCard>
       )}
       {isReplaced && <ReplacementFields form={form} order={order} />}
-      <FormField form={form} name="reason" label={t("common.reason")} multiline />
+      <FormField form={form} name="reason" as={ReasonField} multiline />
     </FormSheet>
   );
 }

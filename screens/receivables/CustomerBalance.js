@@ -17,7 +17,7 @@ import { useSession } from "../../hooks/useSession.js";
 import CustomerRow from "../customers/CustomerRow.js";
 import ReminderButton from "./ReminderButton.js";
 import SettlementSheet from "./SettlementSheet.js";
-import StatementButton from "./StatementButton.js";
+import StatementHeader from "./StatementHeader.js";
 import UnpaidOrderCard from "./UnpaidOrderCard.js";
 
 export default function CustomerBalance({ customer, unpaidOrders }) {
@@ -41,7 +41,7 @@ export default function CustomerBalance({ customer, unpaidOrders }) {
         amountIdr={customer.balanceIdr}
         accessory={orders.length > 0 && <ReminderButton customer={customer} orders={orders} />}
       />
-      {orders.length > 0 && <StatementButton customer={customer} orders={orders} />}
+      {orders.length > 0 && <StatementHeader customer={customer} orders={orders} />}
       {orders.length === MAX_UNPAID_ORDER_COUNT && (
         <Banner message={t("receivables.truncated", { limit: MAX_UNPAID_ORDER_COUNT })} />
       )}

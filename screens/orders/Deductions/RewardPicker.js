@@ -29,7 +29,11 @@ export default function RewardPicker({ points, value, savedReward, onChange }) {
       discountIdr > 0 && t("orders.deductions.rewardDiscount", { discountIdr }),
     ];
     const checkbox = (
-      <Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} size={24} tone="primary" />
+      <Icon
+        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+        size={24}
+        tone={isSelected ? "primary" : "secondary"}
+      />
     );
     const shortfallText = t("orders.deductions.missingPoints", { points: costPoints - points });
 

@@ -63,7 +63,7 @@ export default function LineCard({
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row align="flex-start">
         <Text variant="bodyStrong" style={styles.name}>
           {name}
@@ -100,5 +100,7 @@ export default function LineCard({
 }
 
 const styles = StyleSheet.create({
+  // Keeps a scrolling row of chips inside the border.
+  card: { overflow: "hidden" },
   name: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export default function ServiceSheet({ groups, isSelected, onSelect, onClose }) 
     return (
       <ListRow
         aria-selected={isSelected(group)}
-        leading={<Illustration name={group.illustration} size={40} />}
+        leading={<Illustration name={group.illustration} />}
         title={group.name}
         subtitle={turnarounds.join(" · ")}
         value={formatUnitPrice(group.priceIdr, group.unit)}

@@ -7,14 +7,13 @@ import OptionSheet from "../../../components/OptionSheet.js";
 import Sheet from "../../../components/Sheet.js";
 import TextButton from "../../../components/TextButton.js";
 import { useSession } from "../../../hooks/useSession.js";
-import PrepaidSaleButtons from "../../prepaid/order/PrepaidSaleButtons.js";
 import CustomerPicker from "./CustomerPicker.js";
 import OrderCustomerRow from "./OrderCustomerRow.js";
 
 /** The order's customer and, for an owner with several branches, its branch. */
 export default function CustomerCard({ customer, branch, onChangeCustomer, onChangeBranch }) {
   const { t } = useTranslation();
-  const { business, staff, branches } = useSession();
+  const { staff, branches } = useSession();
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
@@ -26,6 +25,7 @@ export default function CustomerCard({ customer, branch, onChangeCustomer, onCha
   function renderChangeButton(name, accessibilityLabel) {
     return (
       <TextButton
+        align="flex-end"
         label={t("orders.form.change")}
         accessibilityLabel={accessibilityLabel}
         onPress={() => setSheetName(name)}
@@ -40,10 +40,9 @@ export default function CustomerCard({ customer, branch, onChangeCustomer, onCha
           customer={customer}
           action={renderChangeButton("customer", t("orders.form.changeCustomer"))}
         />
-        {business.hasPrepaid && <PrepaidSaleButtons customer={customer} />}
         {staff.role === "owner" && branches.length > 1 && (
           <ListRow
-            leading={<IconTile icon="storefront-outline" tone="neutral" size={42} />}
+            leading={<IconTile icon="storefront-outline" tone="neutral" />}
             title={t("orders.branch", { name: branch.name })}
             action={renderChangeButton("branch", t("orders.form.changeBranch"))}
           />

@@ -12,6 +12,7 @@ import { useSchemaForm } from "../../../hooks/useSchemaForm.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 import { useRepricing } from "../LineEditor/useRepricing.js";
+import PrepaidSaleMenu from "../../prepaid/order/PrepaidSaleMenu.js";
 import CheckoutFooter from "./CheckoutFooter.js";
 import CustomerCard from "./CustomerCard.js";
 import OrderDraftGuard from "./OrderDraftGuard.js";
@@ -78,6 +79,7 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
     <ScreenContainer
       isForm
       title={t("orders.form.title")}
+      headerActions={business.hasPrepaid && <PrepaidSaleMenu customer={customer} />}
       footer={
         isUnweighed ? (
           <UnweighedFooter

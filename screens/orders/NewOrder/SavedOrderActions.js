@@ -5,14 +5,26 @@ import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import { usePrintOrderReceipt } from "../../../hooks/receipts/useOrderReceipt.js";
+import { useHasLargeText } from "../../../hooks/useHasLargeText.js";
 import MessageSheet from "../../messages/MessageSheet.js";
 
 function HalfWidthButton(props) {
   return <Button fill style={styles.half} {...props} />;
 }
 
-function OutputButton(props) {
-  return <Button fill variant="outline" size="small" style={styles.output} {...props} />;
+function OutputButton({ icon, ...props }) {
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <Button
+      fill
+      variant="outline"
+      size="small"
+      icon={hasLargeText ? null : icon}
+      style={styles.output}
+      {...props}
+    />
+  );
 }
 
 /** `order` is undefined until its first snapshot. */

@@ -48,7 +48,6 @@ export default function BillSection({ order, payments }) {
         <DetailRow label={t("orderDetail.writtenOff")} value={formatRupiah(-writtenOffIdr)} />
       )}
       <ErrorText error={payments.error} />
-      <RemainingRows order={order} />
       <PointsEarnedRow pointsEarned={order.pointsEarned} />
       <HeldCashBanner heldIdr={driverHeldIdr} />
       <BalanceBanner balanceIdr={balanceIdr} />
@@ -56,6 +55,7 @@ export default function BillSection({ order, payments }) {
       {isPaid && (
         <Banner tone="success" icon="checkmark-circle-outline" title={t("orders.badges.paid")} />
       )}
+      <RemainingRows order={order} />
     </>
   );
 }

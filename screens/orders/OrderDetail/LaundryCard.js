@@ -9,6 +9,7 @@ import SectionHeader from "../../../components/SectionHeader.js";
 import { canEditOrder } from "../../../domain/orders/orderActions.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { spacing } from "../../../theme/index.js";
+import { formatFragrance } from "../../../utils/orderDisplay.js";
 import OrderLineRow from "../OrderLineRow.js";
 import BillSection from "./BillSection.js";
 
@@ -23,7 +24,7 @@ export default function LaundryCard({ order, payments }) {
   };
   const notes = [
     pieceCount !== null && t("orders.notes.pieces", { count: pieceCount }),
-    fragrance && `${t("orders.notes.fragrance")}: ${fragrance}`,
+    fragrance && formatFragrance(t, fragrance),
     note,
   ].filter(Boolean);
 

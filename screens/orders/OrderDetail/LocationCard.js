@@ -12,7 +12,18 @@ export default function LocationCard({ order }) {
   const { staff, getBranch } = useSession();
   const branch = getBranch(order.branchId);
   const [isRackOpen, setIsRackOpen] = useState(false);
-  const { rackCode } = order;
+  const { rackCode, status } = order;
+  const canSetRack = canAdvanceOrder(staff, order);
+  const isOnRack = Boolean(rackCode) && status !== "delivered";
+  const branchText = t("orders.branch", { name: branch.name });
+
+  if (!canSetRack && !isOnRack) {
+    return (
+      <ListCard>
+        <ListRow leading={<IconTile icon="storefront-outline" tone="aqua" />} title={branchText} />
+      </ListCard>
+    );
+  }
 
   return (
     <>
@@ -20,8 +31,8 @@ export default function LocationCard({ order }) {
         <ListRow
           leading={<IconTile icon="file-tray-stacked-outline" tone="aqua" />}
           title={rackCode ? t("orders.rack.named", { rackCode }) : t("orders.rack.unset")}
-          subtitle={t("orders.branch", { name: branch.name })}
-          onPress={canAdvanceOrder(staff, order) ? () => setIsRackOpen(true) : null}
+          subtitle={branchText}
+          onPress={canSetRack ? () => setIsRackOpen(true) : null}
         />
       </ListCard>
       {isRackOpen && <RackSheet order={order} onClose={() => setIsRackOpen(false)} />}

@@ -15,6 +15,7 @@ import OrderDeliverySection from "../../deliveries/OrderDeliverySection.js";
 import OrderPaymentSheet from "../../payments/OrderPaymentSheet.js";
 import RefundSheet from "../../payments/RefundSheet.js";
 import OrderTransferSection from "../../transfers/OrderTransferSection.js";
+import { useInTransitParts } from "../../transfers/useInTransitParts.js";
 import AdvanceOptions from "../AdvanceOptions.js";
 import { useAdvanceFlow } from "../useAdvanceFlow.js";
 import WeighButton from "../WeighButton.js";
@@ -31,31 +32,32 @@ export default function OrderDetail({ order, payments }) {
   const advanceFlow = useAdvanceFlow();
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
-  const isInTransit = order.transferId !== null;
+  const inTransit = useInTransitParts(order);
   const canAdvance = canAdvanceOrder(staff, order);
   const moneyAction = getMoneyAction(staff, order);
+
+  function renderFooter() {
+    if (inTransit) return inTransit.footer;
+    if (canWeighOrder(staff, order)) return <WeighButton icon="scale-outline" order={order} />;
+    if (!canAdvance && !moneyAction) return null;
+    return (
+      <OrderFooter
+        order={order}
+        moneyAction={moneyAction}
+        advanceFlow={canAdvance ? advanceFlow : null}
+        onMoneyAction={setSheetName}
+      />
+    );
+  }
 
   return (
     <ScreenContainer
       title={order.code}
       headerActions={<OrderMenuButton order={order} payments={payments.data} />}
-      footer={
-        canWeighOrder(staff, order) ? (
-          <WeighButton icon="scale-outline" order={order} />
-        ) : (
-          (canAdvance || moneyAction) && (
-            <OrderFooter
-              order={order}
-              moneyAction={moneyAction}
-              advanceFlow={canAdvance ? advanceFlow : null}
-              onMoneyAction={setSheetName}
-            />
-          )
-        )
-      }
+      footer={renderFooter()}
     >
-      {isInTransit && <OrderTransferSection order={order} />}
-      {!isInTransit && !canActInBranch(staff, order.branchId) && (
+      {inTransit?.notice}
+      {!inTransit && !canActInBranch(staff, order.branchId) && (
         <Banner
           tone="neutral"
           icon="lock-closed-outline"
@@ -63,21 +65,20 @@ export default function OrderDetail({ order, payments }) {
           message={t("orders.detail.otherBranchMessage")}
         />
       )}
-      <ProgressCard order={order} payments={payments.data}>
-        {canAdvance && (
-          <AdvanceOptions
-            orders={[order]}
-            isPending={advanceFlow.pendingOrderIds.includes(order.id)}
-            onAdvance={({ orders, ...options }) => advanceFlow.requestAdvance(orders[0], options)}
-          />
-        )}
-      </ProgressCard>
+      <ProgressCard order={order} payments={payments.data} />
       {order.rewashOf && <RewashOriginCard rewashOf={order.rewashOf} />}
       <LaundryCard order={order} payments={payments} />
+      {canAdvance && (
+        <AdvanceOptions
+          orders={[order]}
+          isPending={advanceFlow.pendingOrderIds.includes(order.id)}
+          onAdvance={({ orders, ...options }) => advanceFlow.requestAdvance(orders[0], options)}
+        />
+      )}
       <OrderShortcuts order={order} />
       <LocationCard order={order} />
       <OrderDeliverySection order={order} />
-      {!isInTransit && <OrderTransferSection order={order} />}
+      <OrderTransferSection order={order} />
       <OrderComplaintSection order={order} />
       {advanceFlow.sheet}
       {sheetName === "payment" && <OrderPaymentSheet order={order} onClose={closeSheet} />}

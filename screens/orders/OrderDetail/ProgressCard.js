@@ -18,8 +18,7 @@ import ProgressSteps from "./ProgressSteps.js";
 import Timeline from "./Timeline.js";
 import WorkCreditList from "./WorkCreditList.js";
 
-/** `children` are the controls that follow the progress. */
-export default function ProgressCard({ order, payments = [], children }) {
+export default function ProgressCard({ order, payments = [] }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
   const timing = useOrderTiming(order, "weekdayDateTime");
@@ -48,16 +47,19 @@ export default function ProgressCard({ order, payments = [], children }) {
         </Touchable>
       </Row>
       <ProgressSteps order={order} />
-      <Row style={styles.latestEvent}>
+      <Row>
         <Column fill>
           <Text variant="caption" tone="secondary">
             <Text variant="captionStrong">{t(`orderStatuses.${order.status}`)}</Text>
             {` · ${staffName}, ${formatDate(at, "dayMonthTime")}`}
           </Text>
         </Column>
-        <TextButton label={t("orderDetail.history")} onPress={() => setSheetName("history")} />
+        <TextButton
+          label={t("orderDetail.history")}
+          onPress={() => setSheetName("history")}
+          style={styles.historyButton}
+        />
       </Row>
-      {children}
       {sheetName === "history" && (
         <Sheet title={t("orderDetail.historyTitle", { code: order.code })} onClose={closeSheet}>
           <Timeline order={order} payments={payments} />
@@ -80,6 +82,6 @@ export default function ProgressCard({ order, payments = [], children }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  latestEvent: { marginVertical: -10 },
+  historyButton: { marginVertical: -spacing.md },
   enlargedQrCode: { paddingVertical: spacing.gutter },
 });

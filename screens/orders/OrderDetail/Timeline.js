@@ -4,7 +4,6 @@ import { getNextStatus } from "../../../domain/orders/orderStatus.js";
 import { listOrderEvents } from "../../../domain/orders/orderTimeline.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useSession } from "../../../hooks/useSession.js";
-import { spacing } from "../../../theme/index.js";
 import { STATUS_STYLES } from "../../../utils/orderDisplay.js";
 import { describeCorrection } from "../../corrections/describeCorrection.js";
 import TimelineRow from "./TimelineRow.js";
@@ -28,21 +27,23 @@ function describeEvent(t, order, event) {
 export default function Timeline({ order, payments }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters(useSession().getBranch(order.branchId).timeZone);
+  const events = listOrderEvents(order, payments);
   const nextStatus = getNextStatus(order);
 
   return (
-    <Column gap={spacing.sm}>
-      {listOrderEvents(order, payments).map((event) => (
+    <Column>
+      {events.map((event) => (
         <TimelineRow
           key={event.id}
           {...describeEvent(t, order, event)}
           reason={event.reason}
-          caption={formatDate(event.at, "dayMonthTime")}
-          staffName={event.staffName}
+          caption={`${event.staffName} · ${formatDate(event.at, "dayMonthTime")}`}
+          isLast={!nextStatus && event === events.at(-1)}
         />
       ))}
       {nextStatus && (
         <TimelineRow
+          isLast
           icon={STATUS_STYLES[nextStatus].icon}
           tone="neutral"
           title={t(`orderStatuses.${nextStatus}`)}

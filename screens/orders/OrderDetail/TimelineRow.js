@@ -3,18 +3,17 @@ import Column from "../../../components/Column.js";
 import Icon from "../../../components/Icon.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
-import { radii, tones } from "../../../theme/index.js";
+import { colors, radii, spacing, tones } from "../../../theme/index.js";
 
 const MARKER_SIZE = 26;
-const MARKER_GAP = 10;
 
 export default function TimelineRow({
   icon,
   tone,
   isCurrent = false,
+  isLast,
   title,
   caption,
-  staffName,
   detail,
   reason,
 }) {
@@ -22,33 +21,27 @@ export default function TimelineRow({
   const description = [detail, reason].filter(Boolean).join(" · ");
 
   return (
-    <Column accessible>
-      <Row gap={MARKER_GAP}>
+    <Row accessible align="stretch" gap={10}>
+      <Column align="center">
         <View style={[styles.marker, { backgroundColor }]}>
           <Icon name={icon} size={14} tone={isCurrent ? "inverse" : tone} />
         </View>
-        <Column fill>
-          <Text variant="bodyStrong" tone={tone === "neutral" ? "secondary" : "default"}>
-            {title}
-          </Text>
-        </Column>
-        <Column align="flex-end" style={styles.stamp}>
-          {Boolean(staffName) && (
-            <Text variant="micro" tone="secondary" numberOfLines={1}>
-              {staffName}
-            </Text>
-          )}
-          <Text variant="caption" tone="secondary">
-            {caption}
-          </Text>
-        </Column>
-      </Row>
-      {description !== "" && (
-        <Text variant="caption" tone={tone} style={styles.description}>
-          {description}
+        {!isLast && <View style={styles.connector} />}
+      </Column>
+      <Column fill style={styles.content}>
+        <Text variant="bodyStrong" tone={tone === "neutral" ? "secondary" : "default"}>
+          {title}
         </Text>
-      )}
-    </Column>
+        {description !== "" && (
+          <Text variant="caption" tone={tone}>
+            {description}
+          </Text>
+        )}
+        <Text variant="caption" tone="secondary">
+          {caption}
+        </Text>
+      </Column>
+    </Row>
   );
 }
 
@@ -60,6 +53,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.pill,
   },
-  stamp: { maxWidth: "42%" },
-  description: { marginLeft: MARKER_SIZE + MARKER_GAP },
+  connector: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.border },
+  content: { paddingTop: 3, paddingBottom: spacing.sm },
 });

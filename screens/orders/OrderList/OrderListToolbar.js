@@ -13,7 +13,7 @@ import { spacing } from "../../../theme/index.js";
 import AppliedFilters from "./AppliedFilters.js";
 import OrderFilterSheet from "./OrderFilterSheet.js";
 
-export default function OrderListToolbar({ filters, isSearching }) {
+export default function OrderListToolbar({ filters, isSearching, isAboveGroupHeader }) {
   const { t } = useTranslation();
   const statusCounts = useStatusCounts(useSession().selectedBranchId).data;
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -31,7 +31,7 @@ export default function OrderListToolbar({ filters, isSearching }) {
   }));
 
   return (
-    <Column gap={spacing.md} style={styles.toolbar}>
+    <Column gap={spacing.md} style={isAboveGroupHeader && styles.aboveGroupHeader}>
       <Row>
         <Column fill>
           <SearchField
@@ -66,5 +66,5 @@ export default function OrderListToolbar({ filters, isSearching }) {
 
 const styles = StyleSheet.create({
   // The first group header's touch target supplies the space below.
-  toolbar: { marginBottom: -spacing.sm },
+  aboveGroupHeader: { marginBottom: -spacing.sm },
 });

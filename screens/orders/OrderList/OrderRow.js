@@ -14,7 +14,7 @@ import { useOrderTiming } from "../useOrderTiming.js";
 import WeighButton from "../WeighButton.js";
 
 // One word of the label fits on each line.
-const BUTTON_WIDTH = 76;
+const BUTTON_WIDTH = 72;
 
 /**
  * `dueStyle` is the date style of the due time. `onToggle(order)` is called by a long press, and by
@@ -80,5 +80,10 @@ export default memo(OrderRow);
 
 const styles = StyleSheet.create({
   checkbox: { width: 40 },
-  button: { gap: 0, paddingHorizontal: spacing.xs, borderRadius: radii.tile },
+  button: {
+    gap: 0,
+    marginRight: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tile,
+  },
 });

@@ -4,6 +4,7 @@ import AmountInput from "../../../components/AmountInput.js";
 import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
+import ReasonField from "../../../components/ReasonField.js";
 import { adjustDeposit } from "../../../data/prepaid/commands.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { getBalances, getPaidDeposit } from "../../../domain/prepaid/balances.js";
@@ -54,7 +55,7 @@ export default function AdjustDepositSheet({ customer, onClose }) {
         label={t("prepaid.bonus")}
         hint={t("prepaid.bonusHint")}
       />
-      <FormField form={form} name="reason" label={t("common.reason")} />
+      <FormField form={form} name="reason" as={ReasonField} />
     </FormSheet>
   );
 }

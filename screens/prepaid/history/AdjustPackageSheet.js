@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
+import ReasonField from "../../../components/ReasonField.js";
 import { adjustPackage } from "../../../data/prepaid/commands.js";
 import { packageAdjustmentFormSchema } from "../../../domain/prepaid/prepaidSchemas.js";
 import { formatDecimal, formatQuantity, UNIT_SYMBOLS } from "../../../domain/quantity.js";
@@ -45,7 +46,7 @@ export default function AdjustPackageSheet({ customer, customerPackage, onClose 
         keyboardType="decimal-pad"
         suffix={UNIT_SYMBOLS[unit]}
       />
-      <FormField form={form} name="reason" label={t("common.reason")} />
+      <FormField form={form} name="reason" as={ReasonField} />
     </FormSheet>
   );
 }

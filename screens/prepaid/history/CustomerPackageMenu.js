@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ActionSheet from "../../../components/ActionSheet.js";
-import IconButton from "../../../components/IconButton.js";
+import MenuButton from "../../../components/MenuButton.js";
 import { isExpired } from "../../../domain/prepaid/customerPackage.js";
 import { useNow } from "../../../hooks/useNow.js";
 import AdjustPackageSheet from "./AdjustPackageSheet.js";
@@ -27,14 +26,11 @@ export default function CustomerPackageMenu({ customer, customerPackage }) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label={t("prepaid.manage", { name: customerPackage.name })}
-        onPress={() => setSheetName("menu")}
+        title={customerPackage.name}
+        actions={actions}
       />
-      {sheetName === "menu" && (
-        <ActionSheet title={customerPackage.name} actions={actions} onClose={sheetProps.onClose} />
-      )}
       {sheetName === "extend" && <ExtendPackageSheet {...sheetProps} />}
       {sheetName === "adjust" && <AdjustPackageSheet {...sheetProps} />}
     </>

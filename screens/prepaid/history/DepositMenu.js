@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ActionSheet from "../../../components/ActionSheet.js";
-import IconButton from "../../../components/IconButton.js";
+import MenuButton from "../../../components/MenuButton.js";
 import { getBalances, getPaidDeposit } from "../../../domain/prepaid/balances.js";
 import AdjustDepositSheet from "./AdjustDepositSheet.js";
 import PayoutSheet from "./PayoutSheet.js";
@@ -27,14 +26,7 @@ export default function DepositMenu({ customer }) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t("prepaid.manageDeposit")}
-        onPress={() => setSheetName("menu")}
-      />
-      {sheetName === "menu" && (
-        <ActionSheet title={customer.name} actions={actions} onClose={sheetProps.onClose} />
-      )}
+      <MenuButton label={t("prepaid.manageDeposit")} title={customer.name} actions={actions} />
       {sheetName === "payout" && <PayoutSheet {...sheetProps} />}
       {sheetName === "adjust" && <AdjustDepositSheet {...sheetProps} />}
     </>

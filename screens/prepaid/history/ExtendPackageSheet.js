@@ -3,6 +3,7 @@ import Banner from "../../../components/Banner.js";
 import DateTimeField from "../../../components/DateTimeField.js";
 import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
+import ReasonField from "../../../components/ReasonField.js";
 import { extendPackage } from "../../../data/prepaid/commands.js";
 import { getBusinessDate } from "../../../domain/businessDate.js";
 import { DAY_MS } from "../../../domain/duration.js";
@@ -55,7 +56,7 @@ export default function ExtendPackageSheet({ customer, customerPackage, onClose 
         timeZone={timeZone}
         minimumDate={firstDay}
       />
-      <FormField form={form} name="reason" label={t("common.reason")} />
+      <FormField form={form} name="reason" as={ReasonField} />
     </FormSheet>
   );
 }

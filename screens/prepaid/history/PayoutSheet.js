@@ -3,6 +3,7 @@ import AmountInput from "../../../components/AmountInput.js";
 import Banner from "../../../components/Banner.js";
 import FormField from "../../../components/FormField.js";
 import FormSheet from "../../../components/FormSheet.js";
+import ReasonField from "../../../components/ReasonField.js";
 import { payOutDeposit } from "../../../data/prepaid/commands.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { getBalances, getPaidDeposit } from "../../../domain/prepaid/balances.js";
@@ -52,7 +53,7 @@ export default function PayoutSheet({ customer, onClose }) {
       />
       <FormField form={form} name="method" as={PaymentMethodPicker} />
       <FormField form={form} name="amountIdr" as={AmountInput} label={t("prepaid.payout.amount")} />
-      <FormField form={form} name="reason" label={t("common.reason")} />
+      <FormField form={form} name="reason" as={ReasonField} />
       {cashSession.prompt}
     </FormSheet>
   );

@@ -43,14 +43,16 @@ export default function PrepaidEntryRow({ entry }) {
   const { formatDate } = useFormatters();
   const { id, kind, code, orderId, orderCode, packageName, voidedEntryId, createdAt } = entry;
   const { isIncrease, change, balance } = formatChange(entry);
-  const reference = [code ?? orderCode, formatDate(createdAt, "time")].filter(Boolean).join(" · ");
+  // A package always expires at midnight.
+  const time = kind !== "expiry" && formatDate(createdAt, "time");
+  const reference = [code ?? orderCode, time].filter(Boolean).join(" · ");
   const route = getSourceRoute({ orderId, prepaidEntryId: voidedEntryId ?? id });
 
   return (
     <ListRow
       leading={<IconTile {...KIND_TILES[kind]} />}
       title={t(`prepaid.kinds.${kind === "expiry" && isIncrease ? "expiryReversal" : kind}`)}
-      subtitle={packageName ? `${packageName}\n${reference}` : reference}
+      subtitle={[packageName, reference].filter(Boolean).join("\n")}
       value={change}
       valueTone={isIncrease ? "success" : "default"}
       trailing={

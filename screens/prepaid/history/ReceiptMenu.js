@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ActionSheet from "../../../components/ActionSheet.js";
-import IconButton from "../../../components/IconButton.js";
+import MenuButton from "../../../components/MenuButton.js";
 import { SALE_KINDS } from "../../../domain/prepaid/entry.js";
 import { useShareReceipt } from "../../../hooks/receipts/useReceiptOutput.js";
 import VoidSaleSheet from "./VoidSaleSheet.js";
@@ -35,18 +34,11 @@ export default function ReceiptMenu({ entry, voidEntry, receipt }) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label={t("prepaid.receipt.menu")}
-        onPress={() => setSheetName("menu")}
+        title={entry.code ?? entry.customerName}
+        actions={actions}
       />
-      {sheetName === "menu" && (
-        <ActionSheet
-          title={entry.code ?? entry.customerName}
-          actions={actions}
-          onClose={closeSheet}
-        />
-      )}
       {sheetName === "void" && <VoidSaleSheet entry={entry} onClose={closeSheet} />}
     </>
   );

@@ -25,7 +25,7 @@ export default function DepositSwitch({ deposit }) {
       {availableIdr > 0 && (
         <ListCard>
           <SwitchField
-            leading={<Illustration name="wallet" size={40} />}
+            leading={<Illustration name="wallet" />}
             label={t("prepaid.order.useDeposit", { amountIdr: availableIdr })}
             hint={hint}
             value={isOn}

@@ -36,7 +36,7 @@ export default function PackageUseCard({ control }) {
   return (
     <ListCard>
       <SwitchField
-        leading={<Illustration name="package" size={40} />}
+        leading={<Illustration name="package" />}
         label={t("prepaid.order.usePackage")}
         hint={isOn ? packages.map(describeUse).join("\n") : t("prepaid.order.packageOff")}
         value={isOn}

@@ -13,7 +13,7 @@ export default function SurplusSwitch({ tenderForm: { surplus, keepsSurplus, set
   return (
     <ListCard>
       <SwitchField
-        leading={<Illustration name="wallet" size={40} />}
+        leading={<Illustration name="wallet" />}
         label={t("prepaid.order.keepSurplus", { amountIdr: surplus.tenderedIdr })}
         value={keepsSurplus}
         onChange={setKeepsSurplus}

@@ -90,6 +90,7 @@ test("a package that is sold on the order form covers that order", async () => {
   await shop.addPackage();
   await startKiloanOrder(shop.cashier, shop.customerId, "6");
 
+  await press("Deposit dan paket");
   await press("Jual paket");
   await press("Paket Hemat");
   await press("Terima dan jual paket");
