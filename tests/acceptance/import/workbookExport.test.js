@@ -1,8 +1,9 @@
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { renderProxiedApp } from "../../support/interruptions.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addOrder } from "../../support/trading.js";
+import { waitForCall } from "../../support/waitForCall.js";
 import { parseWorkbook } from "../../support/workbook.js";
 
 let business;
@@ -16,7 +17,7 @@ beforeAll(async () => {
 });
 
 test("the owner exports a date range from the report, and shares the file", async () => {
-  const { device } = await openScreen(business.owner, "Reports", { period: "2026-03" });
+  const { device } = await renderScreen(business.owner, "Reports", { period: "2026-03" });
 
   await press("Ekspor");
   await press("Pembukuan");
@@ -27,7 +28,7 @@ test("the owner exports a date range from the report, and shares the file", asyn
   await press("Bagikan");
   await expectText("Ketuk untuk membagikan lagi");
 
-  const [{ fileName, content }] = device.sharing.shareFile.calls;
+  const { fileName, content } = await waitForCall(device.sharing.shareFile);
   expect(fileName).toBe("Melati-Laundry-Semua-cabang-2026-03-10-2026-03-31.xlsx");
   expect((await parseWorkbook(content)).listRecords("Pesanan")).toMatchObject([
     { Kode: "TBT-0002", Total: 24500 },
