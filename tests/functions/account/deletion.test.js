@@ -131,6 +131,7 @@ describe("deleteAccount", () => {
     const { businessId } = await runAccountOperation(cashier, "createBusiness", NEW_BUSINESS);
 
     await runAccountOperation(owner, "deleteAccount", ERASE_BUSINESS);
+    await waitForErasure(business);
 
     expect(await readDocument(`users/${cashier.userId}`)).toMatchObject({ businessId });
   });
@@ -160,6 +161,7 @@ describe("the only owner's deletion", () => {
     courseId = await publishCourse(organizer);
     await enrollStaff(organizer, { courseId, staffId: organizer.userId });
     await enrollStaff(business.owner, { courseId, staffId: cashier.userId });
+    await waitUntil(async () => expect(await business.list("summaries")).not.toEqual([]));
 
     await runAccountOperation(business.owner, "deleteAccount", { businessName: "Kenanga Laundry" });
     await waitForErasure(business);

@@ -12,6 +12,9 @@ import { expectMigratedDocuments, readDump, writeRecords } from "../../support/f
 import { expectSummariesToMatchRecords } from "../../support/summaryEvents.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
+// The dump causes several hundred events, which share the emulator's queue with other test files.
+const EVENT_QUEUE_TIMEOUT_MS = 300_000;
+
 describe("a business of the dump, migrated with the triggers on", () => {
   const path = "businesses/melati";
   const business = { list: (name) => readCollection(`${path}/${name}`) };
@@ -37,10 +40,11 @@ describe("a business of the dump, migrated with the triggers on", () => {
     // The emulator dispatches events in order, so this one follows all of the migration's.
     const { id, ...expense } = await readDocument(`${path}/expenses/expense-salary`);
     await firestore.doc(`${path}/expenses/later`).set({ ...expense, date: new Date("2030-01-15") });
-    await waitUntil(async () =>
-      expect(await readDocument(`${path}/summaries/tebet_2030-01`)).not.toBeNull(),
+    await waitUntil(
+      async () => expect(await readDocument(`${path}/summaries/tebet_2030-01`)).not.toBeNull(),
+      EVENT_QUEUE_TIMEOUT_MS,
     );
-  });
+  }, EVENT_QUEUE_TIMEOUT_MS);
 
   test("holds exactly what the transforms return", async () => {
     await expectMigratedDocuments(firestore, dumpPaths);
@@ -122,10 +126,11 @@ describe("migrateCollection", () => {
   });
 });
 
-test("operations with and without roles reject a business in an older format", async () => {
+test.each([
+  ["with roles", createInvite, { requestId: "request", role: "cashier", branchId: "tebet" }],
+  ["without roles", leaveBusiness, {}],
+])("an operation %s rejects a business in an older format", async (_, command, input) => {
   const { owner } = await createTestBusiness({ format: 1 });
-  const invite = { requestId: createId(), role: "cashier", branchId: "tebet" };
 
-  await expectRejection(createInvite(owner, invite), "migration/pending");
-  await expectRejection(leaveBusiness(owner), "migration/pending");
+  await expectRejection(command(owner, input), "migration/pending");
 });
