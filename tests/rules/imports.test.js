@@ -20,13 +20,29 @@ beforeAll(async () => {
 describeDocumentAccess("imports/first", ["owner"], () => context);
 describeDocumentAccess("imports/first/chunks/0", [], () => context);
 
-test("only an admin reads a community's import, and no client writes it", async () => {
-  const { path, manager, member } = await createTestCommunity();
-  const importPath = `${path}/imports/first`;
-  await seedDocuments({ [importPath]: { status: "imported" } });
+describe("a community's import", () => {
+  let community;
+  let path;
 
-  await expectAllowed(getAs(manager, importPath));
-  await expectDenied(getAs(member, importPath));
-  await expectDenied(getAs(manager, `${importPath}/chunks/0`));
-  await expectDenied(setAs(manager, importPath, { status: "undone" }));
+  beforeAll(async () => {
+    community = await createTestCommunity();
+    path = `${community.path}/imports/first`;
+    await seedDocuments({ [path]: { status: "imported" } });
+  });
+
+  test("an admin reads it", async () => {
+    await expectAllowed(getAs(community.manager, path));
+  });
+
+  test("a member cannot read it", async () => {
+    await expectDenied(getAs(community.member, path));
+  });
+
+  test("an admin cannot read its chunks", async () => {
+    await expectDenied(getAs(community.manager, `${path}/chunks/0`));
+  });
+
+  test("an admin cannot write it", async () => {
+    await expectDenied(setAs(community.manager, path, { status: "undone" }));
+  });
 });

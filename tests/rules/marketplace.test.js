@@ -118,10 +118,15 @@ describe("hiddenSellers", () => {
   });
 });
 
-test.each(ACTOR_NAMES)("%s can neither read nor write a listing report", async (name) => {
+test.each(ACTOR_NAMES)("%s cannot read a listing report", async (name) => {
   const path = `listingReports/${productId}_${business.id}`;
 
   await expectDenied(getAs(actors[name], path));
+});
+
+test.each(ACTOR_NAMES)("%s cannot write a listing report", async (name) => {
+  const path = `listingReports/${productId}_${business.id}`;
+
   await expectDenied(setAs(actors[name], path, { productId }));
 });
 

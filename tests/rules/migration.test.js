@@ -32,6 +32,9 @@ describe("deployment/current", () => {
 
   test.each(ACTOR_NAMES)("%s cannot write it", async (name) => {
     await expectDenied(setAs(actors[name], path, { minimumAppVersion: "9.0.0" }));
+  });
+
+  test.each(ACTOR_NAMES)("%s cannot delete it", async (name) => {
     await expectDenied(deleteAs(actors[name], path));
   });
 });
@@ -49,6 +52,9 @@ describe("a business in format 1", () => {
 
   test("stays readable", async () => {
     await expectAllowed(getAs(business.owner, business.path));
+  });
+
+  test("keeps its orders readable", async () => {
     await expectAllowed(getAs(business.owner, orderPath));
   });
 
@@ -74,9 +80,14 @@ test.each([{ format: 3 }, { migratedAt: new Date(0) }])(
   },
 );
 
-test("an owner can neither read nor write summaryRebuilds", async () => {
+test("an owner cannot read summaryRebuilds", async () => {
   const { owner, path } = await createTestBusiness();
 
   await expectDenied(getAs(owner, `${path}/summaryRebuilds/latest`));
+});
+
+test("an owner cannot write summaryRebuilds", async () => {
+  const { owner, path } = await createTestBusiness();
+
   await expectDenied(setAs(owner, `${path}/summaryRebuilds/latest`, { rebuildId: "rebuild" }));
 });

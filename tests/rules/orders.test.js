@@ -60,33 +60,42 @@ test.each([
 describe.each(["owner", "cashier"])("a direct write by the %s", (name) => {
   const line = createOrderLine(KILOAN, 10);
 
-  test.each([
+  describe.each([
     ["catalog prices", [line]],
     ["a forged price", [createOrderLine({ ...KILOAN, priceIdr: 100 }, 10)]],
     ["an unknown service", [{ ...line, serviceId: "unknown" }]],
     ["a 900 KB line", [{ ...line, name: "x".repeat(900_000) }]],
     ["a null line", [line, null]],
-  ])("cannot create an order with %s", async (_, lines) => {
-    const client = actors[name];
-    const records = {
-      business: { pointsPerIdr: 0.01 },
-      staff: client.staff,
-      branch: TEBET,
-      counter: await business.read("orderCounters/tebet"),
-      customer: await business.read(`customers/${customerId}`),
-    };
-    const input = {
-      ...parseInput(createOrderSchema, createOrderInput({ customerId })),
-      dueAt: new Date(),
-      pricing: calculateOrderPricing({ lines: [lines[0]] }),
-    };
-    const plan = planOrderCreation(records, input, new Date());
-    const writes = overrideFields(recordPlan(client, plan), { orders: { lines } });
+  ])("of an order with %s", (_, lines) => {
+    let writes;
 
-    await expectDenied(commitWrites(writes));
-    await expectDenied(
-      commitWrites(writes.filter(({ reference }) => reference.parent.id === "orders")),
-    );
+    beforeAll(async () => {
+      const client = actors[name];
+      const records = {
+        business: { pointsPerIdr: 0.01 },
+        staff: client.staff,
+        branch: TEBET,
+        counter: await business.read("orderCounters/tebet"),
+        customer: await business.read(`customers/${customerId}`),
+      };
+      const input = {
+        ...parseInput(createOrderSchema, createOrderInput({ customerId })),
+        dueAt: new Date(),
+        pricing: calculateOrderPricing({ lines: [lines[0]] }),
+      };
+      const plan = planOrderCreation(records, input, new Date());
+      writes = overrideFields(recordPlan(client, plan), { orders: { lines } });
+    });
+
+    test("is denied with the rest of its plan", async () => {
+      await expectDenied(commitWrites(writes));
+    });
+
+    test("is denied by itself", async () => {
+      await expectDenied(
+        commitWrites(writes.filter(({ reference }) => reference.parent.id === "orders")),
+      );
+    });
   });
 
   test.each([
@@ -114,10 +123,15 @@ describe("photoPaths", () => {
     return updateAs(actors.operator, orderPath, { photoPaths });
   }
 
-  test("take a 10th photo, and no 11th", async () => {
+  test("take a 10th photo", async () => {
     await seedDocuments({ [orderPath]: { photoPaths: listPhotoPaths(9) } });
 
     await expectAllowed(setPhotoPaths(listPhotoPaths(10)));
+  });
+
+  test("take no 11th photo", async () => {
+    await seedDocuments({ [orderPath]: { photoPaths: listPhotoPaths(10) } });
+
     await expectDenied(setPhotoPaths(listPhotoPaths(11)));
   });
 

@@ -52,10 +52,15 @@ test("only one of two simultaneous services gets a name", async () => {
   ]);
 });
 
-test.each(listActorsExcept("owner"))("%s cannot take the catalog's lock", async (name) => {
+test.each(listActorsExcept("owner"))("%s cannot read the catalog's lock", async (name) => {
   const path = `${business.path}/locks/services`;
 
   await expectDenied(getAs(actors[name], path));
+});
+
+test.each(listActorsExcept("owner"))("%s cannot write the catalog's lock", async (name) => {
+  const path = `${business.path}/locks/services`;
+
   await expectDenied(setAs(actors[name], path, { updatedAt: serverTimestamp() }));
 });
 

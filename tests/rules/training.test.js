@@ -120,9 +120,12 @@ describe("a certificate from an erased business", () => {
   });
 
   test.each(listActorsExcept("inactiveCashier"))("cannot be read by %s", async (name) => {
+    await expectDenied(getAs(actors[name], path));
+  });
+
+  test.each(listActorsExcept("inactiveCashier"))("cannot be listed by %s", async (name) => {
     const { userId } = actors.inactiveCashier;
 
-    await expectDenied(getAs(actors[name], path));
     await expectDenied(getDocs(queryOwnCertificates({ ...actors[name], userId })));
   });
 

@@ -67,11 +67,13 @@ describe("a cashier", () => {
     );
   });
 
-  test("cannot list the month's payslips or a colleague's work", async () => {
+  test.each([
+    ["the month's payslips", queryMonthPayslips],
+    ["a colleague's work", queryWorkDays],
+  ])("cannot list %s", async (_, buildQuery) => {
     const params = { staffId: actors.operator.userId, month: "2025-11" };
 
-    await expectDenied(getDocsFromServer(queryMonthPayslips(actors.cashier, params)));
-    await expectDenied(getDocsFromServer(queryWorkDays(actors.cashier, params)));
+    await expectDenied(getDocsFromServer(buildQuery(actors.cashier, params)));
   });
 
   test("cannot create their own wage account", async () => {

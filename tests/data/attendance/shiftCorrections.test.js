@@ -122,8 +122,14 @@ test("a voided shift stays stored, and frees its hours", async () => {
   ]);
 });
 
-test("staff cannot correct their own shifts", async () => {
+test("staff cannot add their own shift", async () => {
   await expectRejection(addOperatorShift({ shiftId: "second" }, operator), "access/role");
+});
+
+test("staff cannot edit their own shift", async () => {
   await expectRejection(editShift(operator, createCorrection()), "access/role");
+});
+
+test("staff cannot void their own shift", async () => {
   await expectRejection(voidShift(operator, createCorrection()), "access/role");
 });

@@ -177,10 +177,15 @@ test("a cashier cannot correct a colleague's session", async () => {
   await expectRejection(correctOpening(colleague, 100000, 0), "cash-session/not-correctable");
 });
 
-test("a cashier cannot correct their own closed session", async () => {
+test("a cashier cannot correct their own closed session's opening cash", async () => {
   await business.closeSession(10000);
 
   await expectRejection(correctOpening(cashier, 100000, 10000), "cash-session/not-correctable");
+});
+
+test("a cashier cannot correct their own closed session's count", async () => {
+  await business.closeSession(10000);
+
   await expectRejection(correctClosing(10000, 100000, cashier), "cash-session/not-correctable");
 });
 

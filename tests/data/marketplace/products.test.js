@@ -66,11 +66,17 @@ test("an edit does not restore a removed listing", async () => {
   await expectRejection(addProduct(seller, { expectedStock: 5 }), "product/missing");
 });
 
-test("another seller can neither edit nor delete a product", async () => {
+test("another seller cannot edit a product", async () => {
   const { owner } = await createTestBusiness({ gateway: "midtrans" });
   const productId = await addProduct(seller);
 
   await expectRejection(saveProduct(owner, { ...DETERGENT, productId }), "access/denied");
+});
+
+test("another seller cannot delete a product", async () => {
+  const { owner } = await createTestBusiness({ gateway: "midtrans" });
+  const productId = await addProduct(seller);
+
   await expectRejection(deleteProduct(owner, productId), "access/denied");
 });
 

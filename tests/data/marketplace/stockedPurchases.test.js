@@ -88,9 +88,14 @@ test("the owner cannot delete the record", async () => {
   await expectDenied(deleteAs(business.owner, `${business.path}/stockedPurchases/${purchaseId}`));
 });
 
-test.each(listActorsExcept("owner"))("%s can neither read nor create the record", async (name) => {
+test.each(listActorsExcept("owner"))("%s cannot read the record", async (name) => {
   const path = `${business.path}/stockedPurchases/${purchaseId}`;
 
   await expectDenied(getAs(actors[name], path));
+});
+
+test.each(listActorsExcept("owner"))("%s cannot create the record", async (name) => {
+  const path = `${business.path}/stockedPurchases/${purchaseId}`;
+
   await expectDenied(setAs(actors[name], path, { itemId, logId: "opening" }));
 });

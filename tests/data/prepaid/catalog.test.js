@@ -25,8 +25,11 @@ function sellFirstRevision() {
   return sellPackage(shop.cashier, shop.createSaleInput(input));
 }
 
-test("a cashier cannot change the catalog", async () => {
+test("a cashier cannot edit a package", async () => {
   await expectRejection(editPackage({ qty: 500 }, shop.cashier), "access/role");
+});
+
+test("a cashier cannot archive a package", async () => {
   await expectRejection(
     setPackageArchived(shop.cashier, { packageId, archived: true }),
     "access/role",

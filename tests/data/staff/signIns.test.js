@@ -68,12 +68,17 @@ describe("a PIN sign-in", () => {
     await expectValidSignIn(pinClient);
   });
 
-  test("cannot act as an owner", async () => {
+  test("cannot list the shared devices", async () => {
     await expectDenied(listAs(pinClient, `${business.path}/sharedDevices`));
-    await expectRejection(changeAccess(pinClient, { role: "owner" }), "access/role");
-    await expectRejection(setStaffPin(pinClient, { staffId, pin: NEW_PIN }), "access/role");
-    await expectRejection(registerTestDevice({ owner: pinClient }), "access/role");
-    await expectRejection(addPinStaff({ owner: pinClient }), "access/role");
+  });
+
+  test.each([
+    ["change a role", () => changeAccess(pinClient, { role: "owner" })],
+    ["reset a PIN", () => setStaffPin(pinClient, { staffId, pin: NEW_PIN })],
+    ["register a device", () => registerTestDevice({ owner: pinClient })],
+    ["add staff", () => addPinStaff({ owner: pinClient })],
+  ])("cannot %s", async (_, sendRequest) => {
+    await expectRejection(sendRequest(), "access/role");
   });
 
   test("is rejected for an owner's record that still lists its device", async () => {

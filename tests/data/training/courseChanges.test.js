@@ -125,11 +125,21 @@ describe("notices", () => {
 });
 
 describe("the schedule", () => {
-  test("omits a cancelled course, which accepts no enrollment or result", async () => {
+  test("omits a cancelled course", async () => {
     await cancelCourse(organizer, { courseId, reason: "Banjir" });
 
     expect(await isScheduled()).toBe(false);
+  });
+
+  test("accepts no enrollment in a cancelled course", async () => {
+    await cancelCourse(organizer, { courseId, reason: "Banjir" });
+
     await expectRejection(enrollUser(business.owner), "course/cancelled");
+  });
+
+  test("accepts no result in a cancelled course", async () => {
+    await cancelCourse(organizer, { courseId, reason: "Banjir" });
+
     await expectRejection(recordPass(), "course/cancelled");
   });
 

@@ -38,8 +38,11 @@ async function readProgress() {
   return { stage: getCheckoutStage(checkout), awaitsShipment: checkout.awaitsShipment };
 }
 
-test("an unpaid checkout is neither shipped nor received", async () => {
+test("an unpaid checkout cannot be shipped", async () => {
   await expectRejection(setShipment(SHIPMENT), "checkout/not-paid");
+});
+
+test("an unpaid checkout cannot be received", async () => {
   await expectRejection(setReceived(true), "checkout/not-paid");
 });
 
@@ -83,8 +86,11 @@ describe("a paid checkout", () => {
     expect(await readProgress()).toEqual({ stage: "paid", awaitsShipment: false });
   });
 
-  test("denies each party the other's step", async () => {
+  test("cannot be shipped by its buyer", async () => {
     await expectRejection(setShipment(SHIPMENT, buyer), "access/denied");
+  });
+
+  test("cannot be received by its seller", async () => {
     await expectRejection(setReceived(true, seller.owner), "access/denied");
   });
 });

@@ -44,12 +44,20 @@ function readCheckout() {
   return readDocument(`checkouts/${sale.checkoutId}`);
 }
 
-test("rejects forged notifications", async () => {
+test.each([
+  ["a wrong signature", { signature_key: "0".repeat(128) }, 401],
+  ["a changed amount", { gross_amount: "1.00" }, 401],
+  ["an unknown order", { order_id: "LP-UNKNOWN" }, 404],
+])("rejects a notification with %s", async (_, overrides, expectedStatus) => {
   const notification = await setGatewayStatus(sale.paymentUrl, "settlement");
 
-  expect(await postNotification({ ...notification, signature_key: "0".repeat(128) })).toBe(401);
-  expect(await postNotification({ ...notification, gross_amount: "1.00" })).toBe(401);
-  expect(await postNotification({ ...notification, order_id: "LP-UNKNOWN" })).toBe(404);
+  expect(await postNotification({ ...notification, ...overrides })).toBe(expectedStatus);
+  expect(await readOutcome(sale)).toEqual({ status: "pending", flag: null, stock: 5 });
+});
+
+test("rejects a notification with only an order_id", async () => {
+  const notification = await setGatewayStatus(sale.paymentUrl, "settlement");
+
   expect(await postNotification({ order_id: notification.order_id })).toBe(400);
   expect(await readOutcome(sale)).toEqual({ status: "pending", flag: null, stock: 5 });
 });

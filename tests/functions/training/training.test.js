@@ -10,6 +10,7 @@ import { revokeOrganizerRole } from "../../../functions/src/training/organizers.
 import { createTestBusiness } from "../../support/business.js";
 import { createUserClient } from "../../support/clients.js";
 import { readDocument } from "../../support/database.js";
+import { expectRejection } from "../../support/errors.js";
 import { createOrganizer, moveCourseToPast, publishCourse } from "../../support/training.js";
 
 let organizer;
@@ -47,10 +48,6 @@ async function readEnrolledCount() {
   return (await readDocument(`courses/${courseId}`)).enrolledCount;
 }
 
-function expectRejection(request, code) {
-  return expect(request).rejects.toMatchObject({ code });
-}
-
 describe("the organizer role", () => {
   test("the script grants it by email", async () => {
     const { email, userId } = await createUserClient();
@@ -71,11 +68,13 @@ describe("the organizer role", () => {
     await expectRejection(publishCourse(formerOrganizer), "access/role");
   });
 
-  test("it gives no access to another organizer's course", async () => {
-    await expectRejection(publishCourse(otherOrganizer, { courseId }), "access/denied");
-    await expectRejection(deleteCourse(otherOrganizer, courseId), "access/denied");
-    await expectRejection(getCourseRoster(otherOrganizer, courseId), "access/denied");
-    await expectRejection(recordResult(operator, "passed", otherOrganizer), "access/denied");
+  test.each([
+    ["edit", () => publishCourse(otherOrganizer, { courseId })],
+    ["delete", () => deleteCourse(otherOrganizer, courseId)],
+    ["read the roster of", () => getCourseRoster(otherOrganizer, courseId)],
+    ["record a result in", () => recordResult(operator, "passed", otherOrganizer)],
+  ])("its holder cannot %s another organizer's course", async (_, sendRequest) => {
+    await expectRejection(sendRequest(), "access/denied");
   });
 });
 
@@ -178,16 +177,29 @@ describe("results", () => {
     expect(second.certificateNo).not.toBe(first.certificateNo);
   });
 
-  test("a pass is final", async () => {
-    await recordResult(operator, "passed");
-    const certified = await readEnrollment(operator);
+  describe("after a pass", () => {
+    let certified;
 
-    await recordResult(operator, "passed");
-    await expectRejection(recordResult(operator, "failed"), "enrollment/certified");
-    await expectRejection(withdrawStaff(business.owner, certified), "enrollment/has-result");
-    await expectRejection(publishCourse(organizer, { courseId, title: "X" }), "course/has-results");
+    beforeEach(async () => {
+      await recordResult(operator, "passed");
+      certified = await readEnrollment(operator);
+    });
 
-    expect(await readEnrollment(operator)).toEqual(certified);
+    test("a repeated pass changes nothing", async () => {
+      await recordResult(operator, "passed");
+
+      expect(await readEnrollment(operator)).toEqual(certified);
+    });
+
+    test.each([
+      ["a fail", "enrollment/certified", () => recordResult(operator, "failed")],
+      ["a withdrawal", "enrollment/has-result", () => withdrawStaff(business.owner, certified)],
+      ["an edit", "course/has-results", () => publishCourse(organizer, { courseId, title: "X" })],
+    ])("%s is rejected with %s", async (_, expectedCode, sendRequest) => {
+      await expectRejection(sendRequest(), expectedCode);
+
+      expect(await readEnrollment(operator)).toEqual(certified);
+    });
   });
 
   test("a fail issues no certificate", async () => {
