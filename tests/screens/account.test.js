@@ -8,11 +8,11 @@ import {
   createUserClient,
   TEST_PASSWORD,
 } from "../support/clients.js";
-import { openScreen } from "../support/openScreen.js";
+import { renderScreen } from "../support/renderScreen.js";
 
 let business;
 
-beforeEach(async () => {
+beforeAll(async () => {
   business = await createTestBusiness();
 });
 
@@ -84,7 +84,7 @@ describe("the account", () => {
 
   test("a changed password signs in", async () => {
     const driver = await business.addStaff("driver");
-    await openScreen(driver, "Account");
+    await renderScreen(driver, "Account");
 
     await press("Ganti kata sandi");
     await fill("Kata sandi sekarang", TEST_PASSWORD);
@@ -110,7 +110,7 @@ describe("the account", () => {
   });
 
   test("the only owner types the business's name to delete, and is signed out", async () => {
-    await openScreen(business.owner, "Account");
+    await renderScreen((await createTestBusiness()).owner, "Account");
     await press("Hapus akun");
     await expectText("Semua data usaha dihapus");
 

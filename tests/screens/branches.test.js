@@ -1,8 +1,7 @@
-import { fireEvent } from "@testing-library/react-native";
 import { DEMO_QRIS } from "../../dev/demoData/catalog.js";
-import { expectText, fill, findLabel, press } from "../support/app.js";
+import { expectText, fill, press, setSwitch } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
-import { openScreen } from "../support/openScreen.js";
+import { renderScreen } from "../support/renderScreen.js";
 
 let business;
 
@@ -11,7 +10,7 @@ beforeEach(async () => {
 });
 
 test("the owner adds a branch with the suggested prefix", async () => {
-  await openScreen(business.owner, "BranchForm");
+  await renderScreen(business.owner, "BranchForm");
 
   await fill("Nama cabang", "Denpasar");
   await press("WITA");
@@ -24,7 +23,7 @@ test("the owner adds a branch with the suggested prefix", async () => {
 });
 
 test("a typed prefix replaces the suggestion, and is rejected when taken", async () => {
-  await openScreen(business.owner, "BranchForm");
+  await renderScreen(business.owner, "BranchForm");
 
   await fill("Awalan kode pesanan", "tbt");
   await fill("Nama cabang", "Denpasar");
@@ -35,7 +34,7 @@ test("a typed prefix replaces the suggestion, and is rejected when taken", async
 });
 
 test("the owner changes a geofence", async () => {
-  await openScreen(business.owner, "BranchList");
+  await renderScreen(business.owner, "BranchList");
 
   await press("Depok");
   await fill("Radius absensi", "250");
@@ -44,38 +43,58 @@ test("the owner changes a geofence", async () => {
   await expectText("Radius 250 m");
 });
 
-test("the owner gives a branch its phone, opening hours and QRIS", async () => {
-  const { scanCode } = await openScreen(business.owner, "BranchForm", { branchId: "depok" });
+describe("the form of a stored branch", () => {
+  let scanCode;
 
-  await fill("Nomor HP cabang", "0812-0000-0199");
-  fireEvent(await findLabel("Jam buka"), "valueChange", true);
-  await fill("Tutup pukul", "25");
-  await press("Simpan cabang");
-  await expectText("Tulis jam seperti 08.00.");
-  await fill("Tutup pukul", "20.30");
-  await press("Min");
-  await press("Pindai stiker QRIS");
-  await scanCode("lipat://orders/abc");
-  await expectText(/bukan kode QRIS/);
-  await scanCode(DEMO_QRIS);
-  await expectText("LAUNDRY CONTOH");
-  await press("Simpan cabang");
+  async function saveBranch() {
+    await press("Simpan cabang");
+    await expectText("Cabang tersimpan");
+    return business.read("branches/depok");
+  }
 
-  await expectText("Cabang tersimpan");
-  expect(await business.read("branches/depok")).toMatchObject({
-    phone: "+6281200000199",
-    openingHours: { opensAt: "08:00", closesAt: "20:30", closedWeekdays: [0] },
-    qris: DEMO_QRIS,
+  beforeEach(async () => {
+    ({ scanCode } = await renderScreen(business.owner, "BranchForm", { branchId: "depok" }));
   });
-});
 
-test("a form shows the QRIS that another device saved, instead of erasing it", async () => {
-  await openScreen(business.owner, "BranchForm", { branchId: "depok" });
-  await fill("Radius absensi", "250");
-  await business.seed("branches/depok", { qris: DEMO_QRIS });
+  test("saves a phone and opening hours", async () => {
+    await fill("Nomor HP cabang", "0812-0000-0199");
+    await setSwitch("Jam buka", true);
+    await fill("Tutup pukul", "20.30");
+    await press("Min");
 
-  await press("Simpan cabang");
+    expect(await saveBranch()).toMatchObject({
+      phone: "+6281200000199",
+      openingHours: { opensAt: "08:00", closesAt: "20:30", closedWeekdays: [0] },
+    });
+  });
 
-  await expectText(/diubah di perangkat lain/);
-  await expectText("LAUNDRY CONTOH");
+  test("rejects an invalid time with an example", async () => {
+    await setSwitch("Jam buka", true);
+    await fill("Tutup pukul", "25");
+
+    await press("Simpan cabang");
+
+    await expectText("Tulis jam seperti 08.00.");
+  });
+
+  test("keeps scanning until it reads a QRIS code", async () => {
+    await press("Pindai stiker QRIS");
+    await scanCode("lipat://orders/abc");
+    await expectText(/bukan kode QRIS/);
+
+    await scanCode(DEMO_QRIS);
+
+    await expectText("LAUNDRY CONTOH");
+    expect(await saveBranch()).toMatchObject({ qris: DEMO_QRIS });
+  });
+
+  test("shows the QRIS that another device saved, instead of erasing it", async () => {
+    await fill("Radius absensi", "250");
+    await business.seed("branches/depok", { qris: DEMO_QRIS });
+
+    await press("Simpan cabang");
+
+    await expectText(/diubah di perangkat lain/);
+    await expectText("LAUNDRY CONTOH");
+  });
 });

@@ -1,4 +1,4 @@
-import { render } from "@testing-library/react-native";
+import { cleanupAsync, render } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
 import Button from "../../components/Button.js";
 import AppErrorBoundary from "../../components/errorBoundaries/AppErrorBoundary.js";
@@ -13,7 +13,7 @@ import { useMutation } from "../../hooks/useMutation.js";
 import { i18n } from "../../locales/index.js";
 import { expectText, press, takeErrorReports } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
-import { openScreen } from "../support/openScreen.js";
+import { renderScreen } from "../support/renderScreen.js";
 import { addOrder } from "../support/trading.js";
 
 const ROW_ERROR_TITLE = "Data ini tidak bisa ditampilkan";
@@ -40,6 +40,12 @@ describe("an order with a null line", () => {
   let malformedOrder;
   let validLines;
 
+  /** Unmounts the app first, because each later snapshot can report the same error again. */
+  async function takeFinalErrorReports(device) {
+    await cleanupAsync();
+    return takeErrorReports(device);
+  }
+
   beforeEach(async () => {
     business = await createTestBusiness();
     validOrder = await addOrder(business.owner);
@@ -50,32 +56,35 @@ describe("an order with a null line", () => {
   });
 
   test("breaks only its own row of the list, and is reported", async () => {
-    const { device } = await openScreen(business.owner, "OrderList");
+    const { device } = await renderScreen(business.owner, "OrderList");
 
     await expectText(ROW_ERROR_TITLE);
     await expectText(new RegExp(validOrder.code));
-    expect(takeErrorReports(device)[0]).toMatchObject({ source: "row", errorName: "TypeError" });
+    expect((await takeFinalErrorReports(device))[0]).toMatchObject({
+      source: "row",
+      errorName: "TypeError",
+    });
   });
 
   test("is listed again once it is repaired", async () => {
-    const { device } = await openScreen(business.owner, "OrderList");
+    const { device } = await renderScreen(business.owner, "OrderList");
     await expectText(ROW_ERROR_TITLE);
 
     await business.seed(`orders/${malformedOrder.orderId}`, { lines: validLines });
 
     await expectText(new RegExp(malformedOrder.code));
-    takeErrorReports(device);
+    await takeFinalErrorReports(device);
   });
 
   test("breaks only its own screen, and is reported", async () => {
-    const { device, openRoute } = await openScreen(business.owner, "OrderList");
+    const { device, openRoute } = await renderScreen(business.owner, "OrderList");
     await openRoute("OrderDetail", { orderId: malformedOrder.orderId });
     await expectText("Halaman ini tidak bisa ditampilkan");
 
     await press("Kembali");
 
     await expectText(new RegExp(validOrder.code));
-    expect(takeErrorReports(device)).toContainEqual(
+    expect(await takeFinalErrorReports(device)).toContainEqual(
       expect.objectContaining({ source: "screen", sourceName: "OrderDetail" }),
     );
   });

@@ -3,6 +3,7 @@ import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { expectText, press, pressTab, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
 import { seedDocuments } from "../support/database.js";
+import { waitForCall } from "../support/waitForCall.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 beforeAll(() => seedDocuments({ "deployment/current": { minimumAppVersion: "2.0.0" } }));
@@ -15,7 +16,7 @@ test("an app below the minimum version links to the store before sign-in", async
   await expectText("Versi di HP ini 1.9.0 · minimal 2.0.0");
   await press("Perbarui sekarang");
 
-  expect(device.linking.openUrl.calls).toEqual(["https://store.lipat.test"]);
+  expect(await waitForCall(device.linking.openUrl)).toBe("https://store.lipat.test");
 });
 
 test("the app waits for its business's migration, and then opens by itself", async () => {

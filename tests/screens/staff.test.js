@@ -1,7 +1,8 @@
 import { expectText, fill, press, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
-import { openScreen } from "../support/openScreen.js";
+import { renderScreen } from "../support/renderScreen.js";
 import { addCashSession } from "../support/trading.js";
+import { waitForCall } from "../support/waitForCall.js";
 
 let business;
 
@@ -10,13 +11,13 @@ beforeEach(async () => {
 });
 
 test("the owner sends an invite by WhatsApp", async () => {
-  const { device } = await openScreen(business.owner, "InviteStaff");
+  const { device } = await renderScreen(business.owner, "InviteStaff");
 
   await press("Produksi");
   await press("Buat kode undangan");
   await press("Kirim lewat WhatsApp");
 
-  expect(decodeURIComponent(device.linking.openUrl.calls[0])).toMatch(
+  expect(decodeURIComponent(await waitForCall(device.linking.openUrl))).toMatch(
     /Melati Laundry sebagai Produksi di Tebet.*\n[A-Z2-9]{4}-[A-Z2-9]{4}\n/s,
   );
 });
@@ -27,7 +28,7 @@ test("the owner revokes a pending invite", async () => {
     branchId: "depok",
     expiresAt: new Date("2099-01-01"),
   });
-  await openScreen(business.owner, "StaffList");
+  await renderScreen(business.owner, "StaffList");
   await press("Undangan");
 
   await press("ABCD-2345");
@@ -39,7 +40,7 @@ test("the owner revokes a pending invite", async () => {
 
 test("the owner changes a role and a branch", async () => {
   const cashier = await business.addStaff("cashier");
-  await openScreen(business.owner, "StaffList");
+  await renderScreen(business.owner, "StaffList");
 
   await press("Sari");
   await press("Kurir");
@@ -56,7 +57,7 @@ test("the owner changes a role and a branch", async () => {
 
 test("the owner is told when another owner has changed the access", async () => {
   const cashier = await business.addStaff("cashier");
-  await openScreen(business.owner, "StaffList");
+  await renderScreen(business.owner, "StaffList");
   await press("Sari");
   await press("Kurir");
   await business.seed(`staff/${cashier.userId}`, { active: false });
@@ -69,7 +70,7 @@ test("the owner is told when another owner has changed the access", async () => 
 
 test("changing a cashier's access offers to close their open cash session", async () => {
   await addCashSession(await business.addStaff("cashier"));
-  await openScreen(business.owner, "StaffList");
+  await renderScreen(business.owner, "StaffList");
   await press("Sari");
 
   await press("Kurir");
@@ -79,7 +80,7 @@ test("changing a cashier's access offers to close their open cash session", asyn
 
 test("the owner gives a PIN to staff who have an email", async () => {
   await business.addStaff("cashier");
-  await openScreen(business.owner, "StaffList");
+  await renderScreen(business.owner, "StaffList");
   await press("Sari");
 
   await press("Beri PIN");

@@ -1,10 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cleanupAsync } from "@testing-library/react-native";
 import { disableNetwork } from "firebase/firestore";
 import { signOutUser } from "../../data/account/auth.js";
 import * as session from "../../data/account/session.js";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
-import { expectText, pressTab, renderApp } from "../support/app.js";
+import { expectText, findLabel, pressTab, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
+import { listCacheKeys, waitForSubscription } from "../support/offlineCache.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 let business;
@@ -21,8 +23,12 @@ async function openMenu(options) {
   return app;
 }
 
-async function listCacheKeys() {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("offline:"));
+/** Starts the app, and waits until its session is in the offline cache. */
+async function cacheSession() {
+  const app = await renderApp(driver);
+  await Promise.all(["user", "ownStaff", "business", "branches"].map(waitForSubscription));
+  await findLabel("Bertugas");
+  return app;
 }
 
 test("follows the device's language", async () => {
@@ -38,7 +44,7 @@ test("falls back to Indonesian for another device language", async () => {
 });
 
 test("starts offline from the cached session", async () => {
-  await openMenu();
+  await cacheSession();
 
   await openMenu({ isOnline: false });
 
@@ -47,7 +53,7 @@ test("starts offline from the cached session", async () => {
 });
 
 test("starts from the cached session when the connection stalls", async () => {
-  await openMenu();
+  await cacheSession();
   const connectivity = { subscribe: () => jest.fn(), setOnline: jest.fn() };
 
   await openMenu({ device: { ...createFakeDevice(), connectivity }, isOnline: false });
@@ -56,7 +62,7 @@ test("starts from the cached session when the connection stalls", async () => {
 });
 
 test("starts from the cached session while Auth has not restored its user", async () => {
-  await openMenu();
+  await cacheSession();
   jest.spyOn(session, "subscribeToUser").mockReturnValueOnce(jest.fn());
 
   await openMenu({ isOnline: false });
@@ -66,7 +72,8 @@ test("starts from the cached session while Auth has not restored its user", asyn
 
 test("recovers from a damaged offline cache when the connection returns", async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
-  await openMenu();
+  await cacheSession();
+  await cleanupAsync();
   await AsyncStorage.multiSet((await listCacheKeys()).map((key) => [key, "{damaged"]));
   const app = await renderApp(driver, { isOnline: false });
   await expectText("Data belum bisa diambil. Periksa koneksi internet.");
@@ -78,7 +85,7 @@ test("recovers from a damaged offline cache when the connection returns", async 
 });
 
 test("erases the offline cache on sign-out", async () => {
-  const app = await openMenu();
+  const app = await cacheSession();
 
   await signOutUser(app.firebase);
 
@@ -86,7 +93,7 @@ test("erases the offline cache on sign-out", async () => {
 });
 
 test("locks the app and erases the offline cache when the staff member is deactivated", async () => {
-  await openMenu();
+  await cacheSession();
 
   await business.seed(`staff/${driver.userId}`, { active: false });
 

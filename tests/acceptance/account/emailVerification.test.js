@@ -3,7 +3,7 @@ import { EMULATOR_PROJECT_ID } from "../../../dev/emulatorConfig.js";
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createId, createUserClient, TEST_PASSWORD } from "../../support/clients.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 
 let owner;
 
@@ -29,7 +29,7 @@ async function submitEmailCorrection(email) {
 }
 
 test("the listing form opens only after the link was opened", async () => {
-  await openScreen(owner, "ListingForm");
+  await renderScreen(owner, "ListingForm");
   await press("Kirim tautan");
   await expectText("Cek email Anda");
   await press("Saya sudah verifikasi");
@@ -47,11 +47,12 @@ test("the listing form opens only after the link was opened", async () => {
 
 test("an owner corrects a mistyped address, and verifies the new one", async () => {
   const email = `${createId()}@lipat.test`;
-  await openScreen(owner, "Account");
+  await renderScreen(owner, "Account");
   await press("Verifikasi email");
 
   await submitEmailCorrection(email);
   await expectText("Email diperbarui");
+  await expectText(email);
   await press("Kirim tautan");
   await expectText("Kirim ulang");
   await openVerificationLink(email);
@@ -62,7 +63,7 @@ test("an owner corrects a mistyped address, and verifies the new one", async () 
 
 test("another account's address is rejected", async () => {
   const { email } = await createUserClient();
-  await openScreen(owner, "EmailVerification");
+  await renderScreen(owner, "EmailVerification");
 
   await submitEmailCorrection(email);
 

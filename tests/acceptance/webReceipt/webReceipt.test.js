@@ -1,7 +1,7 @@
 import { expectText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
-import { openScreen } from "../../support/openScreen.js";
 import { decodeHtmlQrCode } from "../../support/receipts.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addCustomer, addOrder } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 import { fetchPage, readReceiptUrl } from "../../support/web.js";
@@ -16,12 +16,12 @@ beforeAll(async () => {
 
 test("a printed receipt's QR code opens its page for the customer, and its order for staff", async () => {
   const { orderId } = await addOrder(cashier);
-  const { device } = await openScreen(cashier, "Receipt", { orderId });
+  const { device } = await renderScreen(cashier, "Receipt", { orderId });
   await press("Cetak nota");
   const url = decodeHtmlQrCode((await waitForCall(device.printer.printHtml)).html);
 
   const { text } = await fetchPage(url);
-  const { scanCode } = await openScreen(cashier, "Scanner");
+  const { scanCode } = await renderScreen(cashier, "Scanner");
   await scanCode(url);
 
   expect(text).toContain("Cucian Kak Rina sudah kami terima");
