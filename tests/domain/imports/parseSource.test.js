@@ -206,3 +206,22 @@ describe("members", () => {
     expect(await parseLines("members", ["Nama;Jan 2026", `Soka;${text}`])).toEqual([code]);
   });
 });
+
+describe("a date cell that has lost its format", () => {
+  test("gives a package's expiry", async () => {
+    const lines = ["Nama;Sisa paket;Berlaku sampai", "Rina;5;46471"];
+
+    expect(await parseLines("customers", lines)).toMatchObject([
+      { packages: [{ validThrough: "2027-03-25" }] },
+    ]);
+  });
+
+  test("gives a paid month, unless its digits could be a month and a year", async () => {
+    const lines = ["Nama;Lunas sampai", "Cemara;46471", "Dahlia;42027"];
+
+    expect(await parseLines("members", lines)).toMatchObject([
+      { paidThroughPeriod: "2027-03" },
+      "import/invalid-month",
+    ]);
+  });
+});

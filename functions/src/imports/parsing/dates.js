@@ -17,6 +17,16 @@ const MONTH_PATTERNS = [
 ];
 const TIME_PATTERN = /[T ]\d{1,2}:\d{2}.*$/i;
 const YEAR_PATTERN = /^(20)?\d{2}$/;
+// From 2020 to 2036. No number in this range is also a typed date, as 42027 and 50427 can be.
+const MIN_DATE_SERIAL = 43831;
+const MAX_DATE_SERIAL = 49999;
+
+/** A date cell that has lost its format holds the count of days since 30 December 1899. */
+function decodeDateSerial(cell) {
+  const serial = Number(cell);
+  if (!(serial >= MIN_DATE_SERIAL && serial <= MAX_DATE_SERIAL)) return cell;
+  return new Date(Date.UTC(1899, 11, 30 + serial)).toISOString();
+}
 
 function splitDate(cell) {
   return toWords(String(cell).replace(TIME_PATTERN, "")).match(/\p{L}+|\d+/gu) ?? [];
@@ -72,7 +82,7 @@ export function assertYearKnown(year, cell) {
 
 /** Returns `YYYY-MM`. `year` applies to a month without one. */
 export function parsePeriodCell(cell, { year, isMonthFirst }) {
-  const date = parseMonth(cell, isMonthFirst);
+  const date = parseMonth(decodeDateSerial(cell), isMonthFirst);
   if (!date) throw new DomainError("import/invalid-month", `cell "${cell}" is not a month`);
   assertYearKnown(date.year ?? year, cell);
   return toPeriod(date.year ?? year, date.month);
@@ -80,7 +90,7 @@ export function parsePeriodCell(cell, { year, isMonthFirst }) {
 
 /** Returns `YYYY-MM-DD`. */
 export function parseDateCell(cell, { isMonthFirst }) {
-  const { year, month, day } = parseMonth(cell, isMonthFirst) ?? {};
+  const { year, month, day } = parseMonth(decodeDateSerial(cell), isMonthFirst) ?? {};
   if (!day || new Date(Date.UTC(year, month - 1, day)).getUTCDate() !== day) {
     throw new DomainError("import/invalid-date", `cell "${cell}" is not a date`);
   }
