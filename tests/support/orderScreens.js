@@ -1,22 +1,18 @@
-import { fill, press, renderApp } from "./app.js";
+import { fill, press } from "./app.js";
+import { renderScreen } from "./renderScreen.js";
 import { waitUntil } from "./waitUntil.js";
 
-export async function openOrderDetail(client, orderId) {
-  const app = await renderApp(client);
-  await app.openRoute("OrderDetail", { orderId });
-  return app;
+export function openOrderDetail(client, orderId) {
+  return renderScreen(client, "OrderDetail", { orderId });
 }
 
-export async function openOrderList(client, options) {
-  const app = await renderApp(client, options);
-  await app.openRoute("OrderList");
-  return app;
+export function openOrderList(client, options) {
+  return renderScreen(client, "OrderList", undefined, options);
 }
 
 /** Opens the order form for a customer who has no previous order, with one Kiloan line. */
 export async function startKiloanOrder(client, customerId, quantityText = "3,5") {
-  const app = await renderApp(client);
-  await app.openRoute("NewOrder", { customerId });
+  const app = await renderScreen(client, "NewOrder", { customerId });
   await press("Kiloan");
   await fill("Jumlah Kiloan", quantityText);
   return app;

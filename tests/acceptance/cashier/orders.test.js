@@ -9,8 +9,8 @@ import {
   renderApp,
 } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";
-import { openScreen } from "../../support/openScreen.js";
 import { openOrderDetail, openOrderList } from "../../support/orderScreens.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import {
   addCashSession,
   addCustomer,
@@ -143,7 +143,7 @@ describe("offline", () => {
 
   test("an order filled from cached data saves once the connection returns", async () => {
     const customerId = await addCustomer(cashier);
-    await openScreen(cashier, "NewOrder", { customerId });
+    await renderScreen(cashier, "NewOrder", { customerId });
     await findLabel("Kiloan");
     const app = await renderApp(cashier, { isOnline: false });
     await app.openRoute("NewOrder", { customerId });

@@ -1,7 +1,7 @@
 import { expectText, fill, press } from "../../support/app.js";
 import { createTradingBusiness } from "../../support/corrections.js";
-import { openScreen } from "../../support/openScreen.js";
 import { openOrderDetail } from "../../support/orderScreens.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addCustomer } from "../../support/trading.js";
 
 let business;
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 async function pressCustomerAction(label) {
-  await openScreen(business.owner, "CustomerDetail", { customerId: business.customerId });
+  await renderScreen(business.owner, "CustomerDetail", { customerId: business.customerId });
   await press("Menu pelanggan");
   await press(label);
 }
@@ -54,7 +54,7 @@ test("the owner continues an interrupted merge", async () => {
     mergedIntoId: otherCustomerId,
   });
   await business.seed(`customers/${otherCustomerId}`, { mergingCustomerId: business.customerId });
-  await openScreen(business.owner, "CustomerDetail", { customerId: business.customerId });
+  await renderScreen(business.owner, "CustomerDetail", { customerId: business.customerId });
 
   await press("Buka");
   await press("Lanjutkan");

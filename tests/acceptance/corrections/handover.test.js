@@ -4,8 +4,8 @@ import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness, KILOAN } from "../../support/business.js";
-import { openScreen } from "../../support/openScreen.js";
 import { expectStoredOrder, openOrderDetail } from "../../support/orderScreens.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import {
   addCashSession,
   addOrder,
@@ -69,7 +69,7 @@ test("a paid order with an open delivery asks first", async () => {
 
 describe("continuous scanning", () => {
   async function scanAsOperator(orderId) {
-    const { scanCode } = await openScreen(operator, "Scanner");
+    const { scanCode } = await renderScreen(operator, "Scanner");
     await press("Beruntun");
     await expectText("Setiap kantong maju satu tahap");
     await scanCode(formatOrderLink(orderId));

@@ -4,8 +4,8 @@ import { HOUR_MS } from "../../../domain/duration.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectNoText, expectText, fill, findLabel, press } from "../../support/app.js";
 import { BED_COVER, createTradingBusiness } from "../../support/corrections.js";
-import { openScreen } from "../../support/openScreen.js";
 import { openOrderDetail } from "../../support/orderScreens.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { advanceToStatus, createEditInput } from "../../support/trading.js";
 
 let business;
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 function openOrderEdit() {
-  return openScreen(business.cashier, "OrderEdit", { orderId });
+  return renderScreen(business.cashier, "OrderEdit", { orderId });
 }
 
 async function openEditFromDetail() {

@@ -3,8 +3,8 @@ import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectNoText, expectText, fill, press, setSwitch } from "../../support/app.js";
 import { KILOAN } from "../../support/business.js";
 import { createTradingBusiness, runCorrection } from "../../support/corrections.js";
-import { openScreen } from "../../support/openScreen.js";
 import { openOrderDetail } from "../../support/orderScreens.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addCustomer, addPayment } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
@@ -87,7 +87,7 @@ describe("another phone pays Rp10.000 behind an open sheet", () => {
     const { cashier, customerId } = business;
     const orderId = await business.addUnpaidOrder();
     await business.addUnpaidOrder();
-    await openScreen(cashier, "CustomerBalance", { customerId });
+    await renderScreen(cashier, "CustomerBalance", { customerId });
     await press("Terima bayar Rp49.000");
 
     await payInPart(orderId);
@@ -167,7 +167,7 @@ test("a customer's unpaid orders are shared as one statement, with their name as
   const customerId = await addCustomer(business.owner, { name: "Kos <b>Melati</b>" });
   await business.addUnpaidOrder({ customerId });
   await business.addUnpaidOrder({ customerId, discountIdr: 500 });
-  const { device } = await openScreen(business.cashier, "CustomerBalance", { customerId });
+  const { device } = await renderScreen(business.cashier, "CustomerBalance", { customerId });
 
   await press("Bagikan tagihan (PDF)");
 

@@ -3,7 +3,7 @@ import { DAY_MS } from "../../../domain/duration.js";
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { runWithinBusinessDay } from "../../support/clock.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { expectMatchingTexts } from "../../support/textSequence.js";
 import { addCustomer } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
@@ -27,7 +27,7 @@ describe("search", () => {
     );
   });
 
-  beforeEach(() => openScreen(business.owner, "CustomerList"));
+  beforeEach(() => renderScreen(business.owner, "CustomerList"));
 
   test("two words in any order find a customer behind 100 who share one of them", async () => {
     await fill("Nama atau nomor HP", "ais sit");
@@ -48,7 +48,7 @@ describe("a second Rina", () => {
   beforeEach(async () => {
     business = await createTestBusiness();
     await addCustomer(business.owner, { name: "Rina", address: "Jl. Tebet Barat 7" });
-    await openScreen(business.owner, "CustomerList");
+    await renderScreen(business.owner, "CustomerList");
     await press("Tambah pelanggan");
     await fill("Nama pelanggan", "rina");
     await fill("Nomor HP", "081200000142");
@@ -87,7 +87,7 @@ describe("inactive customers", () => {
         lastVisitAt: new Date(Date.now() - dayCount * DAY_MS),
       });
     }
-    ({ device } = await openScreen(business.owner, "CustomerList"));
+    ({ device } = await renderScreen(business.owner, "CustomerList"));
     await press("Lama tidak datang");
     await expectText("Berikutnya: Budi");
   });

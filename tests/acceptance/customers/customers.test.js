@@ -1,7 +1,7 @@
 import { saveReward } from "../../../data/loyalty/rewards.js";
 import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addCashSession, addCustomer, addOrder } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 describe("customers", () => {
   test("a search without a match adds the typed name", async () => {
-    await openScreen(owner, "CustomerList");
+    await renderScreen(owner, "CustomerList");
     await fill("Nama atau nomor HP", "Ayu Lestari");
     await expectText("Tidak ada yang cocok");
 
@@ -29,7 +29,7 @@ describe("customers", () => {
   });
 
   test("an edited address appears on the detail", async () => {
-    await openScreen(owner, "CustomerDetail", { customerId });
+    await renderScreen(owner, "CustomerDetail", { customerId });
 
     await press("Menu pelanggan");
     await press("Ubah pelanggan");
@@ -40,7 +40,7 @@ describe("customers", () => {
   });
 
   test("a deleted customer leaves the list", async () => {
-    await openScreen(owner, "CustomerList");
+    await renderScreen(owner, "CustomerList");
     await press("Rina & Budi");
 
     await press("Menu pelanggan");
@@ -63,7 +63,7 @@ describe("receivables", () => {
   });
 
   test("one amount settles the oldest order first", async () => {
-    await openScreen(owner, "ReceivableList");
+    await renderScreen(owner, "ReceivableList");
     await press("Rina & Budi");
     await press("Terima bayar Rp49.000");
 
@@ -77,7 +77,7 @@ describe("receivables", () => {
   });
 
   test("two methods settle the orders in one sheet", async () => {
-    await openScreen(owner, "CustomerBalance", { customerId });
+    await renderScreen(owner, "CustomerBalance", { customerId });
 
     await press("Terima bayar Rp49.000");
     await press("Bagi metode");
@@ -93,7 +93,7 @@ describe("receivables", () => {
   });
 
   test("the change stays on screen after a settlement", async () => {
-    await openScreen(owner, "CustomerBalance", { customerId });
+    await renderScreen(owner, "CustomerBalance", { customerId });
     await press("Terima bayar Rp49.000");
 
     await press("100.000");
@@ -104,7 +104,7 @@ describe("receivables", () => {
   });
 
   test("paying one order adds its points to the history", async () => {
-    await openScreen(owner, "CustomerBalance", { customerId });
+    await renderScreen(owner, "CustomerBalance", { customerId });
 
     await press("Bayar TBT-0002");
     await press("Catat pembayaran");
@@ -117,7 +117,7 @@ describe("receivables", () => {
 
   test("unpaid orders are grouped by age", async () => {
     await business.seed(`orders/${firstOrder.orderId}`, { createdAt: new Date("2025-01-01") });
-    await openScreen(owner, "ReceivableList");
+    await renderScreen(owner, "ReceivableList");
 
     await press("Per umur tagihan");
 
@@ -126,7 +126,7 @@ describe("receivables", () => {
   });
 
   test("a reminder opens WhatsApp with the name and the total", async () => {
-    const { device } = await openScreen(owner, "CustomerBalance", { customerId });
+    const { device } = await renderScreen(owner, "CustomerBalance", { customerId });
 
     await press("Ingatkan");
 
@@ -138,7 +138,7 @@ describe("receivables", () => {
 
 describe("loyalty", () => {
   test("the owner sets 1 point per Rp3.000", async () => {
-    await openScreen(owner, "Loyalty");
+    await renderScreen(owner, "Loyalty");
 
     await press("Ubah aturan poin");
     await fill("Belanja untuk dapat 1 poin", "3000");
@@ -150,7 +150,7 @@ describe("loyalty", () => {
   });
 
   test("the owner adds a reward", async () => {
-    await openScreen(owner, "Loyalty");
+    await renderScreen(owner, "Loyalty");
 
     await press("Tambah hadiah");
     await fill("Nama hadiah", "Tas laundry");
@@ -163,7 +163,7 @@ describe("loyalty", () => {
 
   test("the owner deletes a reward", async () => {
     await saveReward(owner, { rewardId: "bag", name: "Tas laundry", costPoints: 3500 });
-    await openScreen(owner, "Loyalty");
+    await renderScreen(owner, "Loyalty");
 
     await press("Tas laundry");
     await press("Hapus");

@@ -3,8 +3,8 @@ import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness, KILOAN } from "../../support/business.js";
 import { seedDocuments } from "../../support/database.js";
-import { openScreen } from "../../support/openScreen.js";
 import { expectStoredOrder, openOrderDetail, openOrderList } from "../../support/orderScreens.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addOrder, addOrderFor } from "../../support/trading.js";
 
 let business;
@@ -68,7 +68,7 @@ test("the jump waits for the worker of a stage that has a piece rate", async () 
 test("with piece rates, continuous scanning credits the chosen colleague", async () => {
   await seedDocuments({ [business.path]: { pieceRateStages: ["ironing"] } });
   const orderId = await addOrderFor(cashier, "Rina", "ironing");
-  const { scanCode } = await openScreen(cashier, "Scanner");
+  const { scanCode } = await renderScreen(cashier, "Scanner");
   await press("Beruntun");
 
   await press("Joko");

@@ -1,6 +1,6 @@
 import { expectNoText, expectText, fill, press } from "../../support/app.js";
-import { openScreen } from "../../support/openScreen.js";
 import { DEPOSIT_TERMS, fromDeposit, PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addCashSession, addCustomer, cancelStoredOrder } from "../../support/trading.js";
 
 let shop;
@@ -16,7 +16,7 @@ beforeEach(async () => {
 test("an edit returns the difference to the package", async () => {
   await shop.sellNewPackage();
   const { orderId } = await shop.saveOrder(6, 0);
-  const app = await openScreen(shop.cashier, "OrderDetail", { orderId });
+  const app = await renderScreen(shop.cashier, "OrderDetail", { orderId });
   await app.openRoute("OrderEdit", { orderId });
 
   await fill("Jumlah Kiloan", "4");
@@ -39,7 +39,7 @@ describe("an order whose package has expired", () => {
   });
 
   test("returns its quantity and no cash when it is cancelled", async () => {
-    const app = await openScreen(owner, "OrderDetail", { orderId });
+    const app = await renderScreen(owner, "OrderDetail", { orderId });
 
     await press("Tindakan lain");
     await press("Batalkan pesanan");
@@ -55,7 +55,7 @@ describe("an order whose package has expired", () => {
 
   test("has its cancelled quantity restored by an extension", async () => {
     await cancelStoredOrder(owner, orderId);
-    await openScreen(owner, "PrepaidHistory", { customerId });
+    await renderScreen(owner, "PrepaidHistory", { customerId });
 
     await press("Kelola Paket Hemat");
     await press("Perpanjang paket");
@@ -71,7 +71,7 @@ test("a merge joins both customers' deposits and packages", async () => {
   await shop.topUp(100000);
   await shop.topUp(20000, fields);
   await shop.sellNewPackage(QUANTITY_TERMS, fields);
-  await openScreen(owner, "CustomerDetail", { customerId });
+  await renderScreen(owner, "CustomerDetail", { customerId });
 
   await press("Menu pelanggan");
   await press("Gabungkan pelanggan");
@@ -87,7 +87,7 @@ test("a merge joins both customers' deposits and packages", async () => {
 test("an entry of the history opens its order", async () => {
   await shop.topUp(100000);
   await shop.saveOrder(3.5, 24500, { tenders: [fromDeposit(24500)] });
-  await openScreen(shop.cashier, "PrepaidHistory", { customerId });
+  await renderScreen(shop.cashier, "PrepaidHistory", { customerId });
 
   await press("Dipakai");
 
@@ -98,7 +98,7 @@ test("an entry of the history opens its order", async () => {
 test("the owner pays a deposit out, without its bonus", async () => {
   await shop.sellNewPackage(DEPOSIT_TERMS);
   await addCashSession(owner, { openingIdr: 500000 });
-  await openScreen(owner, "PrepaidHistory", { customerId });
+  await renderScreen(owner, "PrepaidHistory", { customerId });
   await press("Kelola deposit");
   await press("Cairkan deposit");
   await fill("Alasan", "Pindah kota");
@@ -115,7 +115,7 @@ test("the owner pays a deposit out, without its bonus", async () => {
 
 test("an adjustment asks again when the deposit changed behind its form", async () => {
   await shop.topUp(100000);
-  await openScreen(owner, "PrepaidHistory", { customerId });
+  await renderScreen(owner, "PrepaidHistory", { customerId });
   await press("Kelola deposit");
   await press("Sesuaikan deposit");
   await fill("Saldo baru, tanpa bonus", "110.000");
@@ -131,7 +131,7 @@ test("an adjustment asks again when the deposit changed behind its form", async 
 
 test("the owner adjusts what is left of a package", async () => {
   await shop.sellNewPackage();
-  await openScreen(owner, "PrepaidHistory", { customerId });
+  await renderScreen(owner, "PrepaidHistory", { customerId });
   await press("Kelola Paket Hemat");
   await press("Sesuaikan sisa paket");
 

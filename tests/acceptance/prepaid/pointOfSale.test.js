@@ -7,9 +7,9 @@ import {
   renderApp,
   setSwitch,
 } from "../../support/app.js";
-import { openScreen } from "../../support/openScreen.js";
 import { startKiloanOrder } from "../../support/orderScreens.js";
 import { PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
 let shop;
@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 async function startPackageOrder(quantityText) {
-  await openScreen(shop.cashier, "NewOrder", { customerId: shop.customerId });
+  await renderScreen(shop.cashier, "NewOrder", { customerId: shop.customerId });
   await fill("Jumlah Kiloan", quantityText);
 }
 
@@ -50,7 +50,7 @@ test("an order that a package covers takes 3 taps and the weight", async () => {
 test("the receipt of a covered order shows what is left of the package", async () => {
   await shop.sellNewPackage();
   const { orderId } = await shop.saveOrder(6, 0);
-  const { device } = await openScreen(shop.cashier, "Receipt", { orderId });
+  const { device } = await renderScreen(shop.cashier, "Receipt", { orderId });
 
   await press("Cetak nota");
 
@@ -132,7 +132,7 @@ test("the deposit settles several receivables, without a session", async () => {
   await shop.topUp(100000);
   await shop.saveOrder(3.5, 24500);
   await shop.saveOrder(3.5, 24500);
-  await openScreen(await shop.business.addStaff("cashier"), "CustomerBalance", {
+  await renderScreen(await shop.business.addStaff("cashier"), "CustomerBalance", {
     customerId: shop.customerId,
   });
 

@@ -7,8 +7,8 @@ import {
   renderProxiedApp,
   setNetworkOnline,
 } from "../../support/interruptions.js";
-import { openScreen } from "../../support/openScreen.js";
 import { DEPOSIT_TERMS, fromDeposit, PrepaidShop } from "../../support/prepaid.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
 let shop;
@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 test("the owner adds a package", async () => {
-  await openScreen(shop.business.owner, "Prepaid");
+  await renderScreen(shop.business.owner, "Prepaid");
   await press("Daftar paket");
   await press("Tambah paket");
 
@@ -42,7 +42,7 @@ test("the owner adds a package", async () => {
 
 test("the owner archives a package", async () => {
   await shop.addPackage();
-  await openScreen(shop.business.owner, "PackageList");
+  await renderScreen(shop.business.owner, "PackageList");
 
   await press("50 kg · 30 hari");
   await press("Arsipkan paket");
@@ -53,7 +53,7 @@ test("the owner archives a package", async () => {
 
 test("a deposit package has a numbered receipt to send", async () => {
   await shop.addPackage(DEPOSIT_TERMS);
-  const { device } = await openScreen(shop.cashier, "CustomerDetail", { customerId });
+  const { device } = await renderScreen(shop.cashier, "CustomerDetail", { customerId });
 
   await press("Isi deposit");
   await press("Deposit Hemat");
@@ -101,14 +101,14 @@ describe("a top-up", () => {
 test("a sale is in the session's report", async () => {
   await shop.sellNewPackage();
 
-  await openScreen(shop.cashier, "SessionReport", { sessionId: shop.sessionId });
+  await renderScreen(shop.cashier, "SessionReport", { sessionId: shop.sessionId });
 
   await expectText("Paket TBT-D0001");
 });
 
 test("a sale is voided from the session's ledger", async () => {
   await shop.sellNewPackage();
-  await openScreen(shop.cashier, "CashSessionDetail", { sessionId: shop.sessionId });
+  await renderScreen(shop.cashier, "CashSessionDetail", { sessionId: shop.sessionId });
 
   await press(/TBT-D0001\s+Beli paket/);
   await press("Menu nota");
@@ -124,7 +124,7 @@ test("a nearly used package that is about to expire gets one WhatsApp draft", as
   const { entryId } = await shop.sellNewPackage();
   await shop.saveOrder(45, 0);
   await shop.setValidThrough(entryId, getBusinessDate(new Date(), "WIB"));
-  const { device } = await openScreen(shop.cashier, "Prepaid");
+  const { device } = await renderScreen(shop.cashier, "Prepaid");
 
   await press("Hampir habis");
   await press("Buka WhatsApp");
@@ -145,7 +145,7 @@ describe("the report", () => {
     await shop.saveOrder(3.5, 24500, { tenders: [fromDeposit(24500)] });
     await shop.sellNewPackage();
     await shop.saveOrder(6, 0);
-    ({ device } = await openScreen(shop.business.owner, "Reports"));
+    ({ device } = await renderScreen(shop.business.owner, "Reports"));
   });
 
   async function sumExportedColumn(exportLabel, header) {

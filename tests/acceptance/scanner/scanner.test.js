@@ -4,6 +4,7 @@ import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { decodeHtmlQrCode } from "../../support/receipts.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addCashSession, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -22,8 +23,7 @@ beforeAll(async () => {
 });
 
 async function openScanner(client, options) {
-  const app = await renderApp(client, options);
-  await app.openRoute("Scanner");
+  const app = await renderScreen(client, "Scanner", undefined, options);
   return { ...app, scanOrder: ({ orderId }) => app.scanCode(formatOrderLink(orderId)) };
 }
 

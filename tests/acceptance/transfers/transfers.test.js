@@ -4,7 +4,7 @@ import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { expectNoText, expectText, fill, press, pressTab } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addOrder } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -29,7 +29,7 @@ async function sendToDepok(order) {
 }
 
 test("an order cannot advance in transit, and lists under the destination after receipt", async () => {
-  await openScreen(sender, "OrderDetail", { orderId });
+  await renderScreen(sender, "OrderDetail", { orderId });
   await expectText("Mulai cuci");
   await press("Pindah");
   await press("Kirim ke Depok");
@@ -42,7 +42,7 @@ test("an order cannot advance in transit, and lists under the destination after 
     },
   );
 
-  await openScreen(recipient, "TransferList");
+  await renderScreen(recipient, "TransferList");
   await press("Terima TBT-0001");
   await expectText("Sudah tiba");
   await press("Kembali");
@@ -59,7 +59,7 @@ test("an order cannot advance in transit, and lists under the destination after 
 
 test("a scanned and a typed order are sent as one batch", async () => {
   await addOrder(business.owner);
-  const app = await openScreen(sender, "TransferList");
+  const app = await renderScreen(sender, "TransferList");
   await press("Pindai dan kirim");
 
   await app.scanCode(formatOrderLink(orderId));
@@ -75,7 +75,7 @@ test("a scanned and a typed order are sent as one batch", async () => {
 
 test("a scan made during another order's lookup keeps both orders", async () => {
   const secondOrder = await addOrder(business.owner);
-  const app = await openScreen(sender, "TransferBatch");
+  const app = await renderScreen(sender, "TransferBatch");
 
   await Promise.all([orderId, secondOrder.orderId].map((id) => app.scanCode(formatOrderLink(id))));
 
@@ -84,7 +84,7 @@ test("a scan made during another order's lookup keeps both orders", async () => 
 
 test("a partly sent batch keeps only the rejected order", async () => {
   const secondOrder = await addOrder(business.owner);
-  const app = await openScreen(sender, "TransferBatch");
+  const app = await renderScreen(sender, "TransferBatch");
   await app.scanCode(formatOrderLink(orderId));
   await app.scanCode(formatOrderLink(secondOrder.orderId));
   await press("Kirim 2 pesanan");
@@ -99,7 +99,7 @@ test("a partly sent batch keeps only the rejected order", async () => {
 test("the destination receives every incoming order at once", async () => {
   await sendToDepok({ orderId });
   await sendToDepok(await addOrder(business.owner));
-  await openScreen(recipient, "TransferList");
+  await renderScreen(recipient, "TransferList");
 
   await press("Terima semua");
   await press("Terima 2 pesanan");
@@ -113,7 +113,7 @@ test("the destination receives every incoming order at once", async () => {
 
 test("a recall unlocks the order and appears in its history", async () => {
   await sendToDepok({ orderId });
-  await openScreen(sender, "OrderDetail", { orderId });
+  await renderScreen(sender, "OrderDetail", { orderId });
 
   await press("Tarik TBT-0001");
   await press("Tarik kiriman");
@@ -124,7 +124,7 @@ test("a recall unlocks the order and appears in its history", async () => {
 
 test("the destination sends an order back", async () => {
   await receiveTransfer(recipient, await sendToDepok({ orderId }));
-  await openScreen(recipient, "OrderDetail", { orderId });
+  await renderScreen(recipient, "OrderDetail", { orderId });
 
   await press("Kirim balik ke Tebet");
   await press("Kirim ke Tebet");
