@@ -17,6 +17,8 @@ export async function createCallableCommunity(options) {
     runAs,
     runAsManager,
     runAsMember: (name, input) => runAs(community.member, name, input),
+    readAccount: () => community.read("memberAccounts/kenanga"),
+    readCashBalance: async () => (await community.read("cashBook/totals")).balanceIdr,
     addMember: (memberId, name) =>
       runAsManager("saveCommunityMember", { memberId, name, ownerName: "", isExempt: false }),
     recordPayment: (input) =>
