@@ -1,23 +1,32 @@
 // Neither UTC nor an Indonesian zone, so a result that depends on the device's zone fails.
 process.env.TZ = "America/Los_Angeles";
 
+// This build has no CommonJS form.
+const MODULE_NAME_MAPPER = { "^libphonenumber-js/min/es6$": "libphonenumber-js/min" };
+const SHARED_OPTIONS = {
+  modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/dev/dist/", "<rootDir>/functions/dist/"],
+  // Reading a global is slow in Jest's sandbox, so each module receives these as parameters.
+  sandboxInjectedGlobals: ["Array", "Error", "JSON", "Map", "Math", "Object", "Set"],
+};
 const NODE_PROJECT = {
-  testEnvironment: "node",
+  ...SHARED_OPTIONS,
+  moduleNameMapper: MODULE_NAME_MAPPER,
   transform: {
     "\\.svg$": "<rootDir>/tests/support/svgTransform.cjs",
     "\\.js$": [
       "babel-jest",
       {
+        babelrc: false,
         configFile: false,
         plugins: [
           "@babel/plugin-transform-dynamic-import",
-          "@babel/plugin-transform-modules-commonjs",
+          ["@babel/plugin-transform-modules-commonjs", { lazy: true }],
         ],
       },
     ],
   },
-  modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/dev/dist/", "<rootDir>/functions/dist/"],
 };
+const EMULATOR_ENVIRONMENT = "<rootDir>/tests/support/EmulatorEnvironment.cjs";
 const EMULATOR_SETUP = [
   "<rootDir>/tests/support/disableKeepAlive.js",
   "<rootDir>/tests/support/setUpEmulatorTests.js",
@@ -29,14 +38,23 @@ function matchTests(...directories) {
 
 function createNativeProject(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  // As in the bundle, the code is compiled for Hermes, and a package is evaluated at its first use.
+  const babelOptions = {
+    babelrc: false,
+    configFile: false,
+    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
+    presets: [["babel-preset-expo", { lazyImports: true }]],
+  };
   return {
     ...preset,
+    ...SHARED_OPTIONS,
     displayName: platform,
     testMatch,
     testEnvironment: "<rootDir>/tests/support/NativeEnvironment.cjs",
-    setupFiles: [...preset.setupFiles, "<rootDir>/tests/support/restoreNetworkGlobals.js"],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...MODULE_NAME_MAPPER },
+    transform: { ...preset.transform, "\\.[jt]sx?$": ["babel-jest", babelOptions] },
+    setupFiles: [...preset.setupFiles, "<rootDir>/tests/support/restoreNodeGlobals.js"],
     setupFilesAfterEnv: [...EMULATOR_SETUP, "<rootDir>/tests/support/setUpNativeTests.js"],
-    modulePathIgnorePatterns: NODE_PROJECT.modulePathIgnorePatterns,
   };
 }
 
@@ -44,14 +62,14 @@ module.exports = {
   testTimeout: 120_000,
   // Tests mostly wait for the emulators, so even two cores run two workers.
   maxWorkers: Math.max(2, require("node:os").availableParallelism() - 1),
-  // Jest reports a worker that takes over 500 ms to exit, and releasing a larger heap can.
-  workerIdleMemoryLimit: "700MB",
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     { ...NODE_PROJECT, displayName: "domain", testMatch: matchTests("domain") },
     {
       ...NODE_PROJECT,
       displayName: "firestore",
       testMatch: matchTests("rules", "data"),
+      testEnvironment: EMULATOR_ENVIRONMENT,
       setupFilesAfterEnv: ["<rootDir>/tests/support/runOperationsInProcess.js", ...EMULATOR_SETUP],
       globals: { IS_TRIGGERLESS: true },
     },
@@ -59,6 +77,7 @@ module.exports = {
       ...NODE_PROJECT,
       displayName: "functions",
       testMatch: matchTests("functions"),
+      testEnvironment: EMULATOR_ENVIRONMENT,
       setupFilesAfterEnv: EMULATOR_SETUP,
     },
     createNativeProject("android", matchTests("screens", "acceptance")),

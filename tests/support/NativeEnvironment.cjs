@@ -1,24 +1,25 @@
-const { TestEnvironment } = require("jest-environment-node");
+const EmulatorEnvironment = require("./EmulatorEnvironment.cjs");
 
-const NETWORK_GLOBALS = [
+const NODE_GLOBAL_NAMES = [
   "fetch",
   "Headers",
   "Request",
   "Response",
   "AbortController",
   "TextDecoder",
+  "performance",
 ];
 
 /** Runs React Native code with the Node builds of the Firebase SDK, which reach the emulators. */
-module.exports = class NativeEnvironment extends TestEnvironment {
+module.exports = class NativeEnvironment extends EmulatorEnvironment {
   customExportConditions = ["require", "react-native", "node"];
   #timeouts = new Set();
 
   constructor(config, context) {
     super(config, context);
-    // jest-expo replaces these with mocks; restoreNetworkGlobals.js restores them.
-    this.global.nodeNetworkGlobals = Object.fromEntries(
-      NETWORK_GLOBALS.map((name) => [name, globalThis[name]]),
+    // jest-expo replaces these with mocks; restoreNodeGlobals.js restores them.
+    this.global.nodeGlobals = Object.fromEntries(
+      NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]),
     );
     this.global.setTimeout = (callback, delayMs, ...args) => {
       const timeout = setTimeout(() => {

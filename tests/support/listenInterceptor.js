@@ -89,26 +89,13 @@ function createRequester(grpc) {
   };
 }
 
-/** Returns a copy of `grpc`, the @grpc/grpc-js module, whose Firestore clients intercept Listen. */
-export function addListenInterceptor(grpc) {
-  function interceptCall(options, nextCall) {
+/** `grpc` is the @grpc/grpc-js module. */
+export function createListenInterceptor(grpc) {
+  return (options, nextCall) => {
     const isListen = options.method_definition.path.endsWith("/Listen");
     return new grpc.InterceptingCall(
       nextCall(options),
       isListen ? createRequester(grpc) : undefined,
     );
-  }
-
-  function loadPackageDefinition(definition) {
-    const packages = grpc.loadPackageDefinition(definition);
-    const services = packages.google.firestore.v1;
-    services.Firestore = class extends services.Firestore {
-      constructor(address, credentials, options) {
-        super(address, credentials, { ...options, interceptors: [interceptCall] });
-      }
-    };
-    return packages;
-  }
-
-  return { ...grpc, loadPackageDefinition };
+  };
 }

@@ -1,10 +1,13 @@
 import { setLogLevel } from "firebase/firestore";
 import { closeClients } from "./clients.js";
 
-// The client SDK's transport. The Admin SDK has its own copy of this package.
+// The client SDK's transport.
 jest.mock("@grpc/grpc-js", () =>
-  require("./listenInterceptor.js").addListenInterceptor(jest.requireActual("@grpc/grpc-js")),
+  require("./clientTransport.js").addInterceptors(globalThis.transportModules.grpc),
 );
+jest.mock("@grpc/proto-loader", () => globalThis.transportModules.protoLoader);
+// The Admin SDK's transport, which has its own copies of those two packages.
+jest.mock("google-gax", () => globalThis.transportModules.getGax());
 // A factory, so that only the tests that run server code load the Admin SDK.
 jest.mock("../../functions/src/shared/firebase.js", () => {
   const serverFirebase = jest.requireActual("../../functions/src/shared/firebase.js");

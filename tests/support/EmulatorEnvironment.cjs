@@ -1,0 +1,27 @@
+const grpc = require("@grpc/grpc-js");
+const protoLoader = require("@grpc/proto-loader");
+const { TestEnvironment } = require("jest-environment-node");
+
+let packageDefinition;
+
+function getPackageDefinition(json, options) {
+  // protobufjs compares `longs` and `enums` with this realm's String, not the sandbox's.
+  packageDefinition ??= protoLoader.fromJSON(json, { ...options, longs: String, enums: String });
+  return packageDefinition;
+}
+
+// Jest evaluates every module again for each test file, and the client SDK compiles its protobuf
+// definition again for each connection. The SDKs' transports hold no state of a test, so a worker
+// loads them once, here. setUpEmulatorTests.js hands them to the SDKs.
+const transportModules = {
+  grpc,
+  getGax: () => require("google-gax"),
+  protoLoader: { fromJSON: getPackageDefinition },
+};
+
+module.exports = class EmulatorEnvironment extends TestEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.global.transportModules = transportModules;
+  }
+};
