@@ -4,7 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { I18nextProvider } from "react-i18next";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import AppErrorBoundary from "./components/errorBoundaries/AppErrorBoundary.js";
 import NotificationHost from "./components/NotificationHost.js";
 import TapBlocker from "./components/TapBlocker.js";
@@ -43,7 +43,7 @@ export default function App({ firebase, device, navigationProps }) {
     <I18nextProvider i18n={i18n}>
       <DeviceContext value={device}>
         <OnlineContext value={isOnline}>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <AppErrorBoundary>
                 <PendingSaveProvider>

@@ -1,6 +1,6 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../utils/createFormResolver.js";
 import { hasSameJson } from "../utils/hasSameJson.js";
 import { useOnCacheRefresh } from "./useCacheScope.js";
 
@@ -9,7 +9,7 @@ import { useOnCacheRefresh } from "./useCacheScope.js";
  * `defaultValues` came from an offline copy, each unedited field takes the server's value on arrival.
  */
 export function useSchemaForm(schema, defaultValues) {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createFormResolver(schema), defaultValues });
   const appliedDefaultsRef = useRef(defaultValues);
 
   useOnCacheRefresh(() => {
