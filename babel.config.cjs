@@ -1,1 +1,5 @@
-module.exports = { presets: ["babel-preset-expo"] };
+module.exports = {
+  presets: ["babel-preset-expo"],
+  // Marks a module with an assignment instead of Object.defineProperty, in less bytecode.
+  assumptions: { enumerableModuleMeta: true },
+};
