@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import AppErrorBoundary from "./components/errorBoundaries/AppErrorBoundary.js";
 import NotificationHost from "./components/NotificationHost.js";
 import TapBlocker from "./components/TapBlocker.js";
+import "./hooks/persistedStores.js";
 import { useConnection } from "./hooks/useConnection.js";
 import { DeviceContext } from "./hooks/useDevice.js";
 import { OnlineContext } from "./hooks/useIsOnline.js";
