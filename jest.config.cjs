@@ -27,6 +27,7 @@ const NODE_PROJECT = {
   },
 };
 const EMULATOR_ENVIRONMENT = "<rootDir>/tests/support/EmulatorEnvironment.cjs";
+const BUSINESS_DAY_SETUP = "<rootDir>/tests/support/waitForBusinessDay.cjs";
 const EMULATOR_SETUP = [
   "<rootDir>/tests/support/disableKeepAlive.js",
   "<rootDir>/tests/support/setUpEmulatorTests.js",
@@ -53,7 +54,11 @@ function createNativeProject(platform, testMatch) {
     testEnvironment: "<rootDir>/tests/support/NativeEnvironment.cjs",
     moduleNameMapper: { ...preset.moduleNameMapper, ...MODULE_NAME_MAPPER },
     transform: { ...preset.transform, "\\.[jt]sx?$": ["babel-jest", babelOptions] },
-    setupFiles: [...preset.setupFiles, "<rootDir>/tests/support/restoreNodeGlobals.js"],
+    setupFiles: [
+      ...preset.setupFiles,
+      "<rootDir>/tests/support/restoreNodeGlobals.js",
+      BUSINESS_DAY_SETUP,
+    ],
     setupFilesAfterEnv: [...EMULATOR_SETUP, "<rootDir>/tests/support/setUpNativeTests.js"],
   };
 }
@@ -70,6 +75,7 @@ module.exports = {
       displayName: "firestore",
       testMatch: matchTests("rules", "data"),
       testEnvironment: EMULATOR_ENVIRONMENT,
+      setupFiles: [BUSINESS_DAY_SETUP],
       setupFilesAfterEnv: ["<rootDir>/tests/support/runOperationsInProcess.js", ...EMULATOR_SETUP],
       globals: { IS_TRIGGERLESS: true },
     },
@@ -78,6 +84,7 @@ module.exports = {
       displayName: "functions",
       testMatch: matchTests("functions"),
       testEnvironment: EMULATOR_ENVIRONMENT,
+      setupFiles: [BUSINESS_DAY_SETUP],
       setupFilesAfterEnv: EMULATOR_SETUP,
     },
     createNativeProject("android", matchTests("screens", "acceptance")),
