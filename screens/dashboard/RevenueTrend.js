@@ -18,16 +18,15 @@ export default function RevenueTrend({ now }) {
   const { data: trend } = useRevenueTrend(now);
   if (!trend) return null;
 
-  const { days, changePercent } = trend;
+  const { changePercent } = trend;
+  const days = trend.days.map((day) => ({ ...day, weekday: formatPeriod(day.date, "weekday") }));
   const maxRevenueIdr = Math.max(...days.map(({ revenueIdr }) => revenueIdr), 1);
   const changeText = changePercent
     ? t(changePercent > 0 ? "dashboard.trendUp" : "dashboard.trendDown", {
         percent: Math.abs(changePercent),
       })
     : null;
-  const dayTexts = days.map(
-    ({ date, revenueIdr }) => `${formatPeriod(date, "weekday")} ${formatRupiah(revenueIdr)}`,
-  );
+  const dayTexts = days.map(({ weekday, revenueIdr }) => `${weekday} ${formatRupiah(revenueIdr)}`);
 
   return (
     <Column
@@ -58,7 +57,7 @@ export default function RevenueTrend({ now }) {
               ]}
             />
             <Text variant="micro" tone="inverse" allowFontScaling={false}>
-              {formatPeriod(day.date, "weekday")[0]}
+              {day.weekday[0]}
             </Text>
           </Column>
         ))}
