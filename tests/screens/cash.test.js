@@ -5,7 +5,6 @@ import { PAGE_SIZE } from "../../data/subscriptions.js";
 import { getBusinessMonth, getPeriodRange } from "../../domain/businessDate.js";
 import { expectNoText, expectText, fill, findLabel, findText, press } from "../support/app.js";
 import { createTestBusiness, DEPOK } from "../support/business.js";
-import { runWithinBusinessDay } from "../support/clock.js";
 import { addExpense } from "../support/expenses.js";
 import { renderProxiedApp } from "../support/interruptions.js";
 import { openScreen } from "../support/openScreen.js";
@@ -15,8 +14,6 @@ import { addCashSession, addOrder, addPayment } from "../support/trading.js";
 let business;
 let cashier;
 let sessionId;
-
-runWithinBusinessDay();
 
 beforeEach(async () => {
   business = await createTestBusiness();

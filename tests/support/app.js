@@ -61,11 +61,12 @@ function getTopLayer() {
 /** Waits until `query(layer)` matches in the top layer, and fires an event on the last match. */
 async function fireOnControl(query, description, ...eventArguments) {
   const queryControls = () => query(getTopLayer());
-  let control;
-  // A snapshot can replace or disable the control while the promise resolves.
-  do {
-    control = await findLast(queryControls, description);
-  } while (control !== queryControls().at(-1));
+  let control = queryControls().at(-1);
+  while (!control) {
+    await findLast(queryControls, description);
+    // A snapshot can replace or disable the control while that promise resolves.
+    control = queryControls().at(-1);
+  }
   fireEvent(control, ...eventArguments);
   // Lets the handler's microtasks, such as a form's validation, finish before the next step.
   await setImmediate();

@@ -3,7 +3,6 @@ import { voidExpense } from "../../../data/expenses/commands.js";
 import { expectNoText, expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { addCashDrop } from "../../support/cash.js";
-import { runWithinBusinessDay } from "../../support/clock.js";
 import { addExpense } from "../../support/expenses.js";
 import { openScreen } from "../../support/openScreen.js";
 import { addCashSession, addOrder } from "../../support/trading.js";
@@ -11,8 +10,6 @@ import { addCashSession, addOrder } from "../../support/trading.js";
 let business;
 let cashier;
 let sessionId;
-
-runWithinBusinessDay();
 
 beforeEach(async () => {
   business = await createTestBusiness();

@@ -3,15 +3,12 @@ import { voidExpense } from "../../../data/expenses/commands.js";
 import { voidPayment } from "../../../data/payments/commands.js";
 import { expectText, fill, press } from "../../support/app.js";
 import { addCashDrop } from "../../support/cash.js";
-import { runWithinBusinessDay } from "../../support/clock.js";
 import { createTradingBusiness, REASON, runCorrection } from "../../support/corrections.js";
 import { addExpense } from "../../support/expenses.js";
 import { openScreen } from "../../support/openScreen.js";
 
 let business;
 let sessionId;
-
-runWithinBusinessDay();
 
 beforeEach(async () => {
   business = await createTradingBusiness();

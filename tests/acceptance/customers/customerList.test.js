@@ -2,15 +2,12 @@ import { createCustomerFields } from "../../../domain/customers/customer.js";
 import { DAY_MS } from "../../../domain/duration.js";
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
-import { runWithinBusinessDay } from "../../support/clock.js";
 import { renderScreen } from "../../support/renderScreen.js";
 import { expectMatchingTexts } from "../../support/textSequence.js";
 import { addCustomer } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
 let business;
-
-runWithinBusinessDay();
 
 describe("search", () => {
   beforeAll(async () => {

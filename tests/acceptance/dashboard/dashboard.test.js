@@ -4,10 +4,7 @@ import { writeCacheEntry } from "../../../utils/offlineCache.js";
 import { expectNoText, expectText, findLabel, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { runWithinBusinessDay } from "../../support/clock.js";
 import { addCashSession, addOrder, advanceToStatus } from "../../support/trading.js";
-
-runWithinBusinessDay();
 
 describe("a trading business", () => {
   let business;

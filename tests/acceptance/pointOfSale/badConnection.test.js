@@ -5,14 +5,11 @@ import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { clockStore } from "../../../utils/serverTime.js";
 import { expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
-import { runWithinBusinessDay } from "../../support/clock.js";
 import { openOrderList } from "../../support/orderScreens.js";
 import { addCashSession, addOrder } from "../../support/trading.js";
 
 let cashier;
 let order;
-
-runWithinBusinessDay();
 
 beforeAll(async () => {
   const business = await createTestBusiness();

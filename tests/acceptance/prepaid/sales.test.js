@@ -1,6 +1,5 @@
 import { getBusinessDate } from "../../../domain/businessDate.js";
 import { expectText, fill, press, renderApp } from "../../support/app.js";
-import { runWithinBusinessDay } from "../../support/clock.js";
 import {
   disconnectDuringSave,
   killAppDuringSave,
@@ -13,8 +12,6 @@ import { waitForCall } from "../../support/waitForCall.js";
 
 let shop;
 let customerId;
-
-runWithinBusinessDay();
 
 beforeEach(async () => {
   shop = await PrepaidShop.create();

@@ -13,15 +13,12 @@ import { i18n } from "../../../locales/index.js";
 import { expectText, findText, press, renderApp } from "../../support/app.js";
 import { createTestBusiness, DEPOK, KILOAN, TEBET } from "../../support/business.js";
 import { createId } from "../../support/clients.js";
-import { runWithinBusinessDay } from "../../support/clock.js";
 import { seedDocuments } from "../../support/database.js";
 import { createHistory, SARI } from "../../support/history.js";
 import { openScreen } from "../../support/openScreen.js";
 import { expectTextSequence } from "../../support/textSequence.js";
 import { addCashSession, addCustomer, addOrder, createEditInput } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
-
-runWithinBusinessDay();
 
 describe("last year's trading", () => {
   let year;
