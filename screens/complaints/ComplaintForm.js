@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import ChipGroup from "../../components/ChipGroup.js";
 import FormField from "../../components/FormField.js";
 import FormScreen from "../../components/FormScreen.js";
+import ListCard from "../../components/ListCard.js";
 import { createComplaint } from "../../data/complaints/complaints.js";
 import { complaintSchema } from "../../domain/complaints/complaint.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import OrderSummaryCard from "./OrderSummaryCard.js";
+import OrderSummaryRow from "./OrderSummaryRow.js";
 
 const SUGGESTIONS = ["stain", "odor", "missing", "swapped", "damaged", "late"];
 
@@ -39,7 +40,9 @@ export default function ComplaintForm({ order }) {
       submitLabel={t("complaints.save")}
       onSubmit={({ text }) => mutation.run({ complaintId, orderId: order.id, text })}
     >
-      <OrderSummaryCard order={order} />
+      <ListCard>
+        <OrderSummaryRow order={order} />
+      </ListCard>
       <FormField
         form={form}
         name="text"

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
+import GroupedList from "../../components/GroupedList.js";
 import NoMatchState from "../../components/NoMatchState.js";
-import PaginatedList from "../../components/PaginatedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SearchField from "../../components/SearchField.js";
 import { useOrders, useOrderSearch } from "../../hooks/orders/useOrders.js";
-import OrderSummaryCard from "./OrderSummaryCard.js";
+import OrderSummaryRow from "./OrderSummaryRow.js";
 
 export default function ComplaintOrderPickerScreen({ navigation }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export default function ComplaintOrderPickerScreen({ navigation }) {
         />
       }
     >
-      <PaginatedList
+      <GroupedList
         result={matchingOrders ?? recentOrders}
         emptyState={
           matchingOrders ? (
@@ -39,10 +39,10 @@ export default function ComplaintOrderPickerScreen({ navigation }) {
             />
           )
         }
-        renderItem={({ item }) => (
-          <OrderSummaryCard
-            order={item}
-            onPress={() => navigation.replace("ComplaintForm", { orderId: item.id })}
+        renderRow={(order) => (
+          <OrderSummaryRow
+            order={order}
+            onPress={() => navigation.replace("ComplaintForm", { orderId: order.id })}
           />
         )}
       />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import FormField from "../../components/FormField.js";
 import QueryView from "../../components/QueryView.js";
 import { toLineDraft } from "../../domain/orders/lineDraft.js";
-import { formatQuantity } from "../../domain/quantity.js";
+import { formatQuantity, UNIT_SYMBOLS } from "../../domain/quantity.js";
 import { useOrder } from "../../hooks/orders/useOrders.js";
 
 /** Edits `form`'s field "lines": how much of each line of the order is washed again. */
@@ -31,6 +31,7 @@ export default function RewashFields({ form, orderId }) {
               quantity: formatQuantity(measuredQty, unit),
             })}
             placeholder="0"
+            suffix={UNIT_SYMBOLS[unit]}
             keyboardType={unit === "pcs" ? "number-pad" : "decimal-pad"}
             selectTextOnFocus
           />

@@ -25,7 +25,7 @@ export default function BillingRunCard({ run }) {
         title={formatBillTitle(run)}
         subtitle={t("community.bills.dueOn", { date: formatDueDate(run.dueDate) })}
         value={formatRupiah(run.collectedIdr)}
-        valueTone="success"
+        valueTone={run.collectedIdr > 0 ? "success" : "secondary"}
       />
       <RunProgress run={run} />
     </Card>

@@ -19,7 +19,7 @@ export default function BillingScreen({ navigation }) {
       isScrollable={false}
       headerActions={
         <IconButton
-          icon="options-outline"
+          icon="settings-outline"
           label={t("community.plan.title")}
           onPress={() => navigation.navigate("CommunityDuesPlan")}
         />

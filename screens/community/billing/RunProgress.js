@@ -27,9 +27,11 @@ export default function RunProgress({ run, isInverse = false }) {
         <Text variant="caption" tone={textTone}>
           {describeProgress()}
         </Text>
-        <Text variant="caption" tone={textTone}>
-          {t("community.billing.ofBilled", { amountIdr: billedIdr })}
-        </Text>
+        {billedIdr > 0 && (
+          <Text variant="caption" tone={textTone}>
+            {t("community.billing.ofBilled", { amountIdr: billedIdr })}
+          </Text>
+        )}
       </Row>
     </>
   );

@@ -8,12 +8,13 @@ import { BILL_STATE_STYLES } from "./billDisplay.js";
 /** Without the member's `account`, a bill under review shows the state of its payments. */
 export default function BillStateBadge({ bill, account }) {
   const { t } = useTranslation();
-  const { today } = useCommunity();
+  const { today, isAdmin } = useCommunity();
+  const context = isAdmin ? "admin" : "member";
   const state = getBillState(bill, {
     today,
     reviewBillIds: account ? listReviewBillIds(account) : [],
   });
   const tone = state === "open" ? "warning" : BILL_STATE_STYLES[state].tone;
 
-  return <StatusBadge tone={tone} label={t(`community.billStates.${state}`)} />;
+  return <StatusBadge tone={tone} label={t(`community.billStates.${state}`, { context })} />;
 }

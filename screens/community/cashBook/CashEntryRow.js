@@ -12,6 +12,7 @@ const KIND_TILES = {
   expense: { icon: "arrow-up", tone: "danger" },
   reversal: { icon: "arrow-undo-outline", tone: "neutral" },
 };
+const KINDS_IMPLIED_BY_SIGN = ["income", "expense"];
 
 export default function CashEntryRow({ entry, onPress }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export default function CashEntryRow({ entry, onPress }) {
       leading={<IconTile {...KIND_TILES[kind]} />}
       title={entry.description ?? t("community.cashEntry.voidedDues")}
       subtitle={joinDetails([
-        t(`community.cashKinds.${kind}`),
+        !KINDS_IMPLIED_BY_SIGN.includes(kind) && t(`community.cashKinds.${kind}`),
         isPriorPeriodCorrection(entry) && formatPeriod(entry.originalPeriod, "monthYear"),
         entry.staffName,
         entry.photoPath && t("community.cashEntry.hasPhoto"),

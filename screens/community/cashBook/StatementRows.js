@@ -3,6 +3,21 @@ import DetailRow from "../../../components/DetailRow.js";
 import Divider from "../../../components/Divider.js";
 import { formatRupiah, formatSignedRupiah } from "../../../domain/money.js";
 
+function getCashFlowTone(amountIdr) {
+  if (amountIdr === 0) return "secondary";
+  return amountIdr > 0 ? "success" : "danger";
+}
+
+function CashFlowRow({ label, amountIdr }) {
+  return (
+    <DetailRow
+      label={label}
+      value={formatSignedRupiah(amountIdr)}
+      valueTone={getCashFlowTone(amountIdr)}
+    />
+  );
+}
+
 /** The lines of a monthly or a yearly `statement`, on a Card. */
 export default function StatementRows({ statement }) {
   const { t } = useTranslation();
@@ -13,21 +28,9 @@ export default function StatementRows({ statement }) {
         label={t("community.cashKinds.opening")}
         value={formatRupiah(statement.openingIdr)}
       />
-      <DetailRow
-        label={t("community.cashBook.dues")}
-        value={formatSignedRupiah(statement.duesIdr)}
-        valueTone={statement.duesIdr < 0 ? "danger" : "success"}
-      />
-      <DetailRow
-        label={t("community.cashBook.otherIncome")}
-        value={formatSignedRupiah(statement.incomeIdr)}
-        valueTone="success"
-      />
-      <DetailRow
-        label={t("community.cashBook.expenses")}
-        value={formatSignedRupiah(-statement.expenseIdr)}
-        valueTone="danger"
-      />
+      <CashFlowRow label={t("community.cashBook.dues")} amountIdr={statement.duesIdr} />
+      <CashFlowRow label={t("community.cashBook.otherIncome")} amountIdr={statement.incomeIdr} />
+      <CashFlowRow label={t("community.cashBook.expenses")} amountIdr={-statement.expenseIdr} />
       {statement.correctionIdr !== 0 && (
         <DetailRow
           label={t("community.cashBook.corrections")}

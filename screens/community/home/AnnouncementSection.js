@@ -12,19 +12,20 @@ export default function AnnouncementSection({ announcements }) {
   const navigation = useNavigation();
   const { membership, isAdmin } = useCommunity();
   const unreadCount = membership.unreadAnnouncementIds.length;
+  const listAction = {
+    label:
+      unreadCount > 0
+        ? t("community.announcements.unreadCount", { number: unreadCount })
+        : t("community.announcements.viewAll"),
+    onPress: () => navigation.navigate("CommunityAnnouncementList"),
+  };
   if (announcements.length === 0 && !isAdmin) return null;
 
   return (
     <>
       <SectionHeader
         title={t("community.announcements.title")}
-        action={{
-          label:
-            unreadCount > 0
-              ? t("community.announcements.unreadCount", { number: unreadCount })
-              : t("community.announcements.viewAll"),
-          onPress: () => navigation.navigate("CommunityAnnouncementList"),
-        }}
+        action={announcements.length > 0 && listAction}
       />
       <ListCard>
         {announcements.map((announcement) => (

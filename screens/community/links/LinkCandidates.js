@@ -25,6 +25,7 @@ function LinkCandidate({ applicant, candidate: { memberId, reason }, onLinked })
         action={
           <Button
             size="small"
+            variant="inverse"
             label={t("community.link.open")}
             accessibilityLabel={t("community.link.openFor", { name: member.name })}
             onPress={() => setIsLinking(true)}

@@ -24,6 +24,6 @@ export default function MatrixLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  legend: { paddingVertical: spacing.sm },
   item: { marginRight: spacing.xs },
 });

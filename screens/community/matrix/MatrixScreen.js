@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Button from "../../../components/Button.js";
+import ListFooter from "../../../components/ListFooter.js";
 import PaginatedList from "../../../components/PaginatedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { shiftPeriod } from "../../../domain/businessDate.js";
@@ -17,6 +18,7 @@ import {
   useMemberAccounts,
   useOverview,
 } from "../../../hooks/community/useCommunityRecords.js";
+import { spacing } from "../../../theme/index.js";
 import RunBanners from "../billing/RunBanners.js";
 import BillSheet from "../bills/BillSheet.js";
 import AccountListEmptyState from "../members/AccountListEmptyState.js";
@@ -28,10 +30,15 @@ import MatrixLegend from "./MatrixLegend.js";
 import MatrixRow from "./MatrixRow.js";
 import { getColumnCount } from "./matrixStyles.js";
 
+// In a shorter window, a pinned legend would leave room for fewer than five rows.
+const MIN_PINNED_LEGEND_WINDOW_HEIGHT = 720;
+
 export default function MatrixScreen({ navigation }) {
   const { t } = useTranslation();
   const { community, today, currentPeriod } = useCommunity();
-  const columnCount = getColumnCount(useWindowDimensions().width);
+  const { width, height } = useWindowDimensions();
+  const columnCount = getColumnCount(width);
+  const isLegendPinned = height >= MIN_PINNED_LEGEND_WINDOW_HEIGHT;
   const [lastPeriod, setLastPeriod] = useState(currentPeriod);
   const [filter, setFilter] = useState("open");
   const [searchText, setSearchText] = useState("");
@@ -41,6 +48,7 @@ export default function MatrixScreen({ navigation }) {
   const { data: duesRun } = useDuesRun(currentPeriod);
   const accounts = useMemberAccounts(filter, searchText);
   const periods = listPeriods(shiftPeriod(lastPeriod, 1 - columnCount), lastPeriod);
+  const legend = accounts.data?.length > 0 && <MatrixLegend />;
   const filterOptions = [
     { value: "open", label: t("common.all"), count: overview?.openAccountCount },
     {
@@ -75,7 +83,7 @@ export default function MatrixScreen({ navigation }) {
             filter={filter}
             onFilter={setFilter}
           />
-          {duesRun && <RunBanners run={duesRun} />}
+          {duesRun && searchText === "" && <RunBanners run={duesRun} />}
         </>
       }
       footer={
@@ -90,6 +98,12 @@ export default function MatrixScreen({ navigation }) {
       <PaginatedList
         result={accounts}
         ItemSeparatorComponent={null}
+        ListFooterComponent={
+          <>
+            <ListFooter result={accounts} />
+            {!isLegendPinned && legend}
+          </>
+        }
         emptyState={<AccountListEmptyState filter={filter} searchText={searchText} />}
         renderItem={({ item, index }) => (
           <MatrixRow
@@ -100,7 +114,7 @@ export default function MatrixScreen({ navigation }) {
           />
         )}
       />
-      <MatrixLegend />
+      {isLegendPinned && <View style={styles.pinnedLegend}>{legend}</View>}
       {openedBill && <BillSheet {...openedBill} onClose={() => setOpenedBill(null)} />}
       {isPickingPayer && (
         <MemberPickerSheet
@@ -113,3 +127,7 @@ export default function MatrixScreen({ navigation }) {
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  pinnedLegend: { paddingHorizontal: spacing.gutter },
+});

@@ -8,7 +8,8 @@ import { useCommunityMutation } from "../../../hooks/community/useCommunityMutat
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import MemberActionSheet from "./MemberActionSheet.js";
 
-export default function ApplicationActions({ account, size }) {
+/** With `isInRow`, the buttons are small and neither is the screen's primary action. */
+export default function ApplicationActions({ account, isInRow = false }) {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
   const mutation = useCommunityMutation(admitCommunityMember, {
@@ -16,6 +17,7 @@ export default function ApplicationActions({ account, size }) {
     onError: useErrorToast(),
   });
   const hasLinkCandidates = account.linkCandidates.length > 0;
+  const size = isInRow ? "small" : "large";
 
   return (
     <Row>
@@ -30,7 +32,7 @@ export default function ApplicationActions({ account, size }) {
         fill
         size={size}
         mutation={mutation}
-        variant={hasLinkCandidates ? "tonal" : "primary"}
+        variant={isInRow || hasLinkCandidates ? "tonal" : "primary"}
         label={hasLinkCandidates ? t("community.link.admitAsNew") : t("community.members.approve")}
         onPress={() => mutation.run({ memberId: account.id })}
       />

@@ -20,7 +20,7 @@ export default function MemberAccountRow({ account }) {
         onPress={() => navigation.navigate("CommunityMember", { memberId: account.id })}
       />
       <LinkCandidates applicant={account} />
-      {isPending && <ApplicationActions key={account.id} account={account} size="small" />}
+      {isPending && <ApplicationActions key={account.id} isInRow account={account} />}
     </Column>
   );
 }

@@ -2,14 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
 import CheckboxIcon from "../../../components/CheckboxIcon.js";
-import Column from "../../../components/Column.js";
-import ListFooter from "../../../components/ListFooter.js";
 import NoMatchState from "../../../components/NoMatchState.js";
-import QueryView from "../../../components/QueryView.js";
-import SearchField from "../../../components/SearchField.js";
-import Sheet from "../../../components/Sheet.js";
+import SearchSheet from "../../../components/SearchSheet.js";
 import Text from "../../../components/Text.js";
-import TextButton from "../../../components/TextButton.js";
 import { useMemberAccounts } from "../../../hooks/community/useCommunityRecords.js";
 import MemberRow from "./MemberRow.js";
 
@@ -44,7 +39,6 @@ export default function MemberPickerSheet({
     };
     return (
       <MemberRow
-        key={account.id}
         member={account}
         onPress={isSelectable(account) ? () => onSelect(account) : undefined}
         {...checkboxProps}
@@ -53,8 +47,14 @@ export default function MemberPickerSheet({
   }
 
   return (
-    <Sheet
+    <SearchSheet
       title={title}
+      placeholder={t("community.members.search")}
+      searchText={searchText}
+      result={result}
+      header={hint && <Text tone="secondary">{hint}</Text>}
+      emptyState={<NoMatchState />}
+      renderRow={renderAccount}
       footer={
         selectedIds && (
           <Button
@@ -63,23 +63,10 @@ export default function MemberPickerSheet({
           />
         )
       }
+      onSearch={setSearchText}
       onClose={onClose}
     >
-      {hint && <Text tone="secondary">{hint}</Text>}
-      <SearchField
-        placeholder={t("community.members.search")}
-        value={searchText}
-        onChange={setSearchText}
-      />
-      <QueryView result={result} emptyState={<NoMatchState />} skeletonHeights={[72, 72, 72]}>
-        {(accounts) => <Column>{accounts.map(renderAccount)}</Column>}
-      </QueryView>
-      {result.hasMore && result.loadMore ? (
-        <TextButton label={t("community.members.loadMore")} onPress={result.loadMore} />
-      ) : (
-        <ListFooter result={result} />
-      )}
       {children}
-    </Sheet>
+    </SearchSheet>
   );
 }

@@ -7,7 +7,6 @@ import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
-import Text from "../../../components/Text.js";
 import { isCommunityClosed } from "../../../domain/community/community.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useCommunityFormatters } from "../../../hooks/community/useCommunityFormatters.js";
@@ -25,7 +24,8 @@ export default function ProofScreen({ navigation, route }) {
   const { community, membership, isAdmin } = useCommunity();
   const { formatDate } = useCommunityFormatters();
   const result = useProof(route.params.proofId);
-  const title = isAdmin ? t("community.proofs.reviewTitle") : t("community.proofs.title");
+  const isReviewing = isAdmin && result.data?.status === "pending";
+  const title = isReviewing ? t("community.proofs.reviewTitle") : t("community.proofs.title");
 
   function renderFooter(proof) {
     const { status, paymentId } = proof;
@@ -38,7 +38,7 @@ export default function ProofScreen({ navigation, route }) {
         />
       );
     }
-    if (isAdmin) return status === "pending" && <ProofReviewActions proof={proof} />;
+    if (isAdmin) return isReviewing && <ProofReviewActions proof={proof} />;
     return (
       status !== "pending" &&
       !isCommunityClosed(community) && (
@@ -68,7 +68,7 @@ export default function ProofScreen({ navigation, route }) {
           <Card>
             <StoredPhoto photoPath={proof.photoPath} label={t("community.proofs.photo")} />
             <AmountFigure label={t("community.proofs.amount")} amountIdr={proof.amountIdr} />
-            {proof.note !== "" && <Text tone="secondary">{proof.note}</Text>}
+            {proof.note !== "" && <DetailRow label={t("common.note")} value={proof.note} />}
             {proof.staffName && (
               <DetailRow label={t("community.proofs.sentBy")} value={proof.staffName} />
             )}

@@ -13,6 +13,7 @@ import { createInvitationMessage } from "../../../domain/community/messages.js";
 import { useCommunity } from "../../../hooks/community/useCommunity.js";
 import { useSharing } from "../../../hooks/useSharing.js";
 import { spacing } from "../../../theme/index.js";
+import MissingCodeView from "./MissingCodeView.js";
 import ReplaceCodeSheet from "./ReplaceCodeSheet.js";
 
 const QR_CODE_SIZE = 176;
@@ -24,58 +25,54 @@ export default function JoinCodeView({ title, name, hint, joinCode, memberId }) 
   const { copyText, shareText } = useSharing();
   const [isReplacing, setIsReplacing] = useState(false);
 
+  if (!joinCode) return <MissingCodeView title={title} name={name} memberId={memberId} />;
+
   return (
     <ScreenContainer
       title={title}
       footer={
-        joinCode ? (
-          <Button
-            icon="share-outline"
-            label={t("community.invite.share")}
-            onPress={() =>
-              shareText(
-                createInvitationMessage(community, { joinCode, memberName: memberId && name }),
-              )
-            }
-          />
-        ) : (
-          <Button label={t("community.invite.create")} onPress={() => setIsReplacing(true)} />
-        )
+        <Button
+          icon="share-outline"
+          label={t("community.invite.share")}
+          onPress={() =>
+            shareText(
+              createInvitationMessage(community, { joinCode, memberName: memberId && name }),
+            )
+          }
+        />
       }
     >
-      {joinCode && (
-        <Card style={styles.card}>
-          <Text variant="section" align="center">
-            {name}
-          </Text>
-          <QrCode
-            value={formatAccessCode(joinCode)}
-            size={QR_CODE_SIZE}
-            label={t("community.invite.qrCode")}
+      <Card style={styles.card}>
+        <Text variant="section" align="center">
+          {name}
+        </Text>
+        <QrCode
+          value={formatAccessCode(joinCode)}
+          size={QR_CODE_SIZE}
+          label={t("community.invite.qrCode")}
+        />
+        <Text selectable variant="display" tone="primary">
+          {formatAccessCode(joinCode)}
+        </Text>
+        <Row style={styles.actions}>
+          <Button
+            fill
+            size="small"
+            variant="tonal"
+            icon="copy-outline"
+            label={t("common.copy")}
+            onPress={() => copyText(formatAccessCode(joinCode))}
           />
-          <Text selectable variant="display" tone="primary">
-            {formatAccessCode(joinCode)}
-          </Text>
-          <Row style={styles.actions}>
-            <Button
-              fill
-              size="small"
-              variant="tonal"
-              icon="copy-outline"
-              label={t("common.copy")}
-              onPress={() => copyText(formatAccessCode(joinCode))}
-            />
-            <Button
-              fill
-              size="small"
-              variant="tonal"
-              icon="refresh"
-              label={t("community.invite.replace")}
-              onPress={() => setIsReplacing(true)}
-            />
-          </Row>
-        </Card>
-      )}
+          <Button
+            fill
+            size="small"
+            variant="tonal"
+            icon="refresh"
+            label={t("community.invite.replace")}
+            onPress={() => setIsReplacing(true)}
+          />
+        </Row>
+      </Card>
       <Banner message={hint} />
       {isReplacing && (
         <ReplaceCodeSheet memberId={memberId} onClose={() => setIsReplacing(false)} />
