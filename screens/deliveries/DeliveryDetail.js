@@ -40,6 +40,7 @@ export default function DeliveryDetail({ delivery }) {
         canChange && (
           <Button
             icon="bicycle-outline"
+            variant={delivery.needsDriver ? "primary" : "outline"}
             label={delivery.needsDriver ? t("deliveries.assign") : t("deliveries.reassign")}
             onPress={() => setOpenSheet("assign")}
           />

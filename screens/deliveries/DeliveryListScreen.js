@@ -8,6 +8,7 @@ import SegmentedControl from "../../components/SegmentedControl.js";
 import { useBranchDeliveries } from "../../hooks/deliveries/useDeliveries.js";
 import { useDevice } from "../../hooks/useDevice.js";
 import { useSession } from "../../hooks/useSession.js";
+import DeliveryHistoryList from "./DeliveryHistoryList.js";
 import DispatchList from "./DispatchList.js";
 import DriverOverview from "./DriverOverview.js";
 
@@ -49,11 +50,9 @@ export default function DeliveryListScreen({ navigation }) {
         )
       }
     >
-      {section === "drivers" ? (
-        <DriverOverview key={selectedBranchId} deliveries={deliveries} />
-      ) : (
-        <DispatchList key={section} deliveries={deliveries} isOpen={isOpen} />
-      )}
+      {section === "open" && <DispatchList deliveries={deliveries} />}
+      {section === "drivers" && <DriverOverview key={selectedBranchId} deliveries={deliveries} />}
+      {section === "closed" && <DeliveryHistoryList deliveries={deliveries} />}
     </ScreenContainer>
   );
 }

@@ -5,29 +5,21 @@ import PaginatedList from "../../components/PaginatedList.js";
 import AssignDriverSheet from "./AssignDriverSheet.js";
 import DeliveryCard from "./DeliveryCard.js";
 
-export default function DispatchList({ deliveries, isOpen }) {
+export default function DispatchList({ deliveries }) {
   const { t } = useTranslation();
   const [deliveryToAssign, setDeliveryToAssign] = useState(null);
-
-  const emptyState = isOpen ? (
-    <EmptyState
-      illustration="scooter"
-      title={t("deliveries.emptyTitle")}
-      hint={t("deliveries.emptyHint")}
-    />
-  ) : (
-    <EmptyState
-      illustration="clock"
-      title={t("deliveries.noHistoryTitle")}
-      hint={t("deliveries.noHistoryHint")}
-    />
-  );
 
   return (
     <>
       <PaginatedList
         result={deliveries}
-        emptyState={emptyState}
+        emptyState={
+          <EmptyState
+            illustration="scooter"
+            title={t("deliveries.emptyTitle")}
+            hint={t("deliveries.emptyHint")}
+          />
+        }
         skeletonHeights={[190, 190, 190]}
         renderItem={({ item }) => <DeliveryCard delivery={item} onAssign={setDeliveryToAssign} />}
       />

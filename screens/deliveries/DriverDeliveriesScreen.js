@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import EmptySection from "../../components/EmptySection.js";
 import EmptyState from "../../components/EmptyState.js";
 import ErrorText from "../../components/ErrorText.js";
 import ListCard from "../../components/ListCard.js";
@@ -26,6 +27,8 @@ export default function DriverDeliveriesScreen() {
   const openDeliveries = useOwnOpenDeliveries();
   const attempts = useOwnAttemptsToday();
   const deliveries = sortDriverDeliveries(openDeliveries.data ?? [], today);
+  const hasAttempts = attempts.data?.length > 0;
+  const EmptyView = hasAttempts ? EmptySection : EmptyState;
   // The screen holds the sheet, because its save removes the card before the answer arrives.
   const [sheet, setSheet] = useState(null);
   useBlockTapsOnRowMove(deliveries.map(({ id }) => id));
@@ -37,12 +40,11 @@ export default function DriverDeliveriesScreen() {
         openCount={openDeliveries.data?.length}
         doneCount={attempts.data?.filter(({ outcome }) => outcome === "done").length}
       />
-      <OwnHeldCashCard />
       <QueryView
         result={openDeliveries}
         skeletonHeights={[240, 240]}
         emptyState={
-          <EmptyState
+          <EmptyView
             illustration="scooter"
             title={t("drivers.noDeliveriesTitle")}
             hint={t("drivers.noDeliveriesHint")}
@@ -50,18 +52,20 @@ export default function DriverDeliveriesScreen() {
         }
       >
         {() =>
-          deliveries.map((delivery) => (
+          deliveries.map((delivery, index) => (
             <DriverDeliveryCard
               key={delivery.id}
               delivery={delivery}
+              isNext={index === 0}
               onComplete={() => setSheet({ Sheet: CompleteDeliverySheet, delivery })}
               onFail={() => setSheet({ Sheet: FailDeliverySheet, delivery })}
             />
           ))
         }
       </QueryView>
+      <OwnHeldCashCard />
       <ErrorText error={attempts.error} />
-      {attempts.data?.length > 0 && (
+      {hasAttempts && (
         <>
           <SectionHeader title={t("drivers.finishedToday")} />
           <ListCard>

@@ -12,7 +12,8 @@ import BalanceBanner from "../payments/BalanceBanner.js";
 import ContactActions from "./ContactActions.js";
 import DeliverySummary from "./DeliverySummary.js";
 
-export default function DriverDeliveryCard({ delivery, onComplete, onFail }) {
+/** The button of the card with `isNext` is the screen's primary action. */
+export default function DriverDeliveryCard({ delivery, isNext, onComplete, onFail }) {
   const { t } = useTranslation();
   const { id: deliveryId, kind, status, balanceIdr } = delivery;
   const mutation = useMutation(startDelivery, {
@@ -34,6 +35,7 @@ export default function DriverDeliveryCard({ delivery, onComplete, onFail }) {
         <Button variant="dangerTonal" label={t("drivers.fail")} onPress={onFail} />
         <SaveButton
           fill
+          variant={isNext ? "primary" : "outline"}
           mutation={mutation}
           disabled={isBlockedByOrder(delivery)}
           {...nextAction}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
+import Banner from "../../components/Banner.js";
 import IconButton from "../../components/IconButton.js";
 import ListCard from "../../components/ListCard.js";
 import MapCard from "../../components/map/MapCard.js";
@@ -58,6 +59,7 @@ export default function DriverMap({ drivers, deliveries }) {
         <TextButton label={t("drivers.loadMoreMarkers")} onPress={deliveries.loadMore} />
       )}
 
+      {!map.isAvailable && <Banner icon="map-outline" message={t("drivers.openPositionHint")} />}
       <ListCard>
         {drivers.map((driver) => (
           <DriverRow

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import Column from "../../components/Column.js";
 import HeroCard from "../../components/HeroCard.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
@@ -33,14 +32,14 @@ function getSharingState({ isOnDuty, isOnline, isPublished, isRemovalPending, sh
 
 function Figure({ label, count = "–" }) {
   return (
-    <Column fill accessible>
+    <Row accessible align="baseline" gap={6}>
+      <Text variant="title" tone="inverse">
+        {count}
+      </Text>
       <Text variant="caption" tone="inverse">
         {label}
       </Text>
-      <Text variant="display" tone="inverse">
-        {count}
-      </Text>
-    </Column>
+    </Row>
   );
 }
 
@@ -55,7 +54,7 @@ export default function DutyCard({ openCount, doneCount }) {
   return (
     <>
       <HeroCard>
-        <Row>
+        <Row wrap justify="space-between">
           <Figure label={t("drivers.openCount")} count={openCount} />
           <Figure label={t("drivers.doneCount")} count={doneCount} />
         </Row>

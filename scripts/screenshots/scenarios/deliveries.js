@@ -24,7 +24,7 @@ export const scenarios = [
       await capture("detail");
       await press("Batalkan tugas");
       await capture("cancel");
-      await press("Tetap lanjutkan");
+      await press("Jangan batalkan");
       await press("Ubah alamat atau jadwal");
       await scrollTo("Lokasi saya");
       await capture("address");
