@@ -2,16 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState.js";
 import ErrorText from "../../components/ErrorText.js";
-import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import NoMatchState from "../../components/NoMatchState.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
-import QueryView from "../../components/QueryView.js";
 import SaveButton from "../../components/SaveButton.js";
-import SearchField from "../../components/SearchField.js";
-import Sheet from "../../components/Sheet.js";
+import SearchSheet from "../../components/SearchSheet.js";
 import Text from "../../components/Text.js";
-import TextButton from "../../components/TextButton.js";
 import { formatLineSummary } from "../../domain/orders/lineSummary.js";
 import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { useOrdersInProgress, useRecordMachineEvent } from "../../hooks/equipment/useMachines.js";
@@ -43,10 +39,34 @@ export default function StartMachineSheet({ machine, onClose }) {
     />
   );
 
+  function renderOrder(order) {
+    return (
+      <ListRow
+        title={order.customerName}
+        subtitle={`${order.code} · ${formatLineSummary(order.lines)}`}
+        trailing={<OrderStatusBadge status={order.status} />}
+        disabled={start.isDisabled}
+        onPress={() => start.run({ event: "started", orderId: order.id })}
+      />
+    );
+  }
+
   return (
-    <Sheet
+    <SearchSheet
       title={machine.name}
+      placeholder={t("machines.searchOrders")}
+      searchText={searchText}
+      result={{ ...result, data: orders }}
+      header={
+        <>
+          <OfflineBanner />
+          <Text tone="secondary">{t("machines.chooseOrder")}</Text>
+        </>
+      }
+      emptyState={emptyState}
+      renderRow={renderOrder}
       isBusy={start.isPending}
+      onSearch={setSearchText}
       onClose={onClose}
       footer={
         <>
@@ -59,31 +79,6 @@ export default function StartMachineSheet({ machine, onClose }) {
           />
         </>
       }
-    >
-      <OfflineBanner />
-      <Text tone="secondary">{t("machines.chooseOrder")}</Text>
-      <SearchField
-        placeholder={t("machines.searchOrders")}
-        value={searchText}
-        onChange={setSearchText}
-      />
-      <QueryView result={{ ...result, data: orders }} emptyState={emptyState}>
-        {() => (
-          <ListCard>
-            {orders.map((order) => (
-              <ListRow
-                key={order.id}
-                title={order.customerName}
-                subtitle={`${order.code} · ${formatLineSummary(order.lines)}`}
-                trailing={<OrderStatusBadge status={order.status} />}
-                disabled={start.isDisabled}
-                onPress={() => start.run({ event: "started", orderId: order.id })}
-              />
-            ))}
-          </ListCard>
-        )}
-      </QueryView>
-      {result.hasMore && <TextButton label={t("machines.moreOrders")} onPress={result.loadMore} />}
-    </Sheet>
+    />
   );
 }

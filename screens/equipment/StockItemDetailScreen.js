@@ -5,7 +5,7 @@ import { setStockItemArchived } from "../../data/equipment/stock.js";
 import { formatStockQuantity } from "../../domain/equipment/stockQuantity.js";
 import { useEquipmentRecord } from "../../hooks/equipment/useEquipment.js";
 import EquipmentDetail from "./EquipmentDetail.js";
-import { STOCK_CHANGE_STYLES } from "./equipmentDisplay.js";
+import { STOCK_LOG_STYLES } from "./equipmentDisplay.js";
 import StockItemOverview from "./StockItemOverview.js";
 
 export default function StockItemDetailScreen({ route }) {
@@ -16,7 +16,7 @@ export default function StockItemDetailScreen({ route }) {
   function describeLog({ kind, qty, deltaQty }) {
     const { unit } = result.data;
     return {
-      ...STOCK_CHANGE_STYLES[kind],
+      ...STOCK_LOG_STYLES[kind],
       title: t(`stock.logKinds.${kind}`),
       value: (deltaQty < 0 ? "−" : "+") + formatStockQuantity(Math.abs(deltaQty), unit),
       valueTone: deltaQty > 0 ? "success" : "default",

@@ -1,3 +1,4 @@
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Banner from "../../components/Banner.js";
@@ -46,9 +47,11 @@ export default function StockItemFormSheet({ item, receivedName = "", onSaved, o
       onSaved?.(id);
     },
   });
+  const unit = useWatch({ control: form.control, name: "unit" });
   const quantityProps = {
     form,
     placeholder: "0",
+    suffix: unit,
     keyboardType: "decimal-pad",
     style: styles.field,
   };

@@ -46,7 +46,7 @@ export default function StockItemOverview({ item }) {
           </Text>
         </Column>
         <Row wrap>
-          <StockLevelBadge item={item} />
+          {!item.archived && <StockLevelBadge item={item} />}
           <Text variant="caption" tone="inverse">{`${branch.name} · ${thresholdText}`}</Text>
         </Row>
       </HeroCard>

@@ -12,6 +12,12 @@ import EquipmentCard from "./EquipmentCard.js";
 import StockChangeSheet from "./StockChangeSheet.js";
 import StockLevelBadge from "./StockLevelBadge.js";
 
+function getItemTones({ archived, isLow }) {
+  if (archived) return { tileTone: "neutral", quantityTone: "secondary" };
+  if (isLow) return { tileTone: "danger", quantityTone: "danger" };
+  return { tileTone: "violet", quantityTone: "default" };
+}
+
 export default function StockList({ archived = false, emptyState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,13 +25,14 @@ export default function StockList({ archived = false, emptyState }) {
   const [change, setChange] = useState(null);
 
   function renderItem({ item }) {
+    const { tileTone, quantityTone } = getItemTones(item);
     return (
       <EquipmentCard
         record={item}
-        leading={<IconTile icon="cube-outline" tone={item.isLow ? "danger" : "violet"} />}
+        leading={<IconTile icon="cube-outline" tone={tileTone} />}
         subtitle={t("stock.threshold", { quantity: formatStockQuantity(item.lowAt, item.unit) })}
         trailing={
-          <Text variant="section" tone={item.isLow ? "danger" : "primary"}>
+          <Text variant="section" tone={quantityTone}>
             {formatStockQuantity(item.qty, item.unit)}
           </Text>
         }

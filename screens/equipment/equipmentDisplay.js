@@ -16,3 +16,8 @@ export const STOCK_CHANGE_STYLES = {
   receive: { tone: "success", icon: "add-circle-outline" },
   correct: { tone: "warning", icon: "calculator-outline" },
 };
+
+export const STOCK_LOG_STYLES = {
+  ...STOCK_CHANGE_STYLES,
+  opening: { tone: "primary", icon: "flag-outline" },
+};
