@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Banner from "../../components/Banner.js";
 import ListCard from "../../components/ListCard.js";
 import ShortcutGrid from "../../components/ShortcutGrid.js";
@@ -47,7 +46,7 @@ export default function MarketplaceShortcuts() {
 
   function renderBanner({ tone, icon, title, actionLabel, onPress }) {
     const action = <TextButton tone={tone} label={actionLabel} onPress={onPress} />;
-    return <Banner tone={tone} icon={icon} title={title} action={action} style={styles.banner} />;
+    return <Banner tone={tone} icon={icon} title={title} action={action} />;
   }
 
   function openSales(initialFilter) {
@@ -89,7 +88,3 @@ export default function MarketplaceShortcuts() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingVertical: 3 },
-});

@@ -27,7 +27,7 @@ export default function EnrollStaffRow({ course, staff, enrollment }) {
             <SaveButton
               mutation={mutation}
               size="small"
-              variant="outline"
+              variant="tonal"
               label={t("enrollments.enroll")}
               accessibilityLabel={t("enrollments.enrollStaff", { staffName: staff.name })}
               disabled={getFreeSeatCount(course) === 0}

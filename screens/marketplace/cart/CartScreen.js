@@ -6,11 +6,13 @@ import ScreenContainer from "../../../components/ScreenContainer.js";
 import TextButton from "../../../components/TextButton.js";
 import { useCart, useCartSummary } from "../../../hooks/marketplace/useCart.js";
 import CartSellerCard from "./CartSellerCard.js";
+import CheckoutBar from "./CheckoutBar.js";
 
 export default function CartScreen({ navigation }) {
   const { t } = useTranslation();
   const { lines, removeLines } = useCart();
   const summary = useCartSummary(lines);
+  const hasOneSeller = summary.data?.sellerGroups.length === 1;
 
   if (lines.length === 0) {
     const browseAction = {
@@ -31,7 +33,10 @@ export default function CartScreen({ navigation }) {
   }
 
   return (
-    <ScreenContainer title={t("cart.title")}>
+    <ScreenContainer
+      title={t("cart.title")}
+      footer={hasOneSeller && <CheckoutBar sellerGroup={summary.data.sellerGroups[0]} />}
+    >
       <QueryView result={summary} skeletonHeights={[240, 240]}>
         {({ sellerGroups, unlistedLines }) => (
           <>
@@ -44,7 +49,7 @@ export default function CartScreen({ navigation }) {
                 action={
                   <TextButton
                     tone="warning"
-                    label={t("common.delete")}
+                    label={t("cart.removeLines")}
                     onPress={() => removeLines(unlistedLines)}
                   />
                 }
@@ -52,7 +57,11 @@ export default function CartScreen({ navigation }) {
             )}
             {sellerGroups.length > 1 && <Banner message={t("cart.separatePayments")} />}
             {sellerGroups.map((sellerGroup) => (
-              <CartSellerCard key={sellerGroup.sellerBusinessId} sellerGroup={sellerGroup} />
+              <CartSellerCard
+                key={sellerGroup.sellerBusinessId}
+                sellerGroup={sellerGroup}
+                hasCheckoutBar={!hasOneSeller}
+              />
             ))}
           </>
         )}

@@ -1,24 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
-import Column from "../../../components/Column.js";
 import Divider from "../../../components/Divider.js";
 import IconTile from "../../../components/IconTile.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import TextButton from "../../../components/TextButton.js";
-import { formatRupiah } from "../../../domain/money.js";
 import { useCart } from "../../../hooks/marketplace/useCart.js";
 import { spacing } from "../../../theme/index.js";
 import CartLine from "./CartLine.js";
+import CheckoutBar from "./CheckoutBar.js";
 
-export default function CartSellerCard({ sellerGroup }) {
+export default function CartSellerCard({ sellerGroup, hasCheckoutBar }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { removeLines } = useCart();
-  const { sellerBusinessId, sellerName, lines, totalIdr, isInStock } = sellerGroup;
+  const { sellerName, lines } = sellerGroup;
 
   return (
     <Card style={styles.card}>
@@ -28,7 +24,7 @@ export default function CartSellerCard({ sellerGroup }) {
           {sellerName}
         </Text>
         <TextButton
-          label={t("common.delete")}
+          label={t("cart.removeLines")}
           accessibilityLabel={t("cart.removeSeller", { sellerName })}
           onPress={() => removeLines(lines)}
         />
@@ -36,22 +32,12 @@ export default function CartSellerCard({ sellerGroup }) {
       {lines.map((line) => (
         <CartLine key={line.productId} line={line} />
       ))}
-      <Divider isDashed />
-      <Row wrap gap={spacing.md}>
-        <Column>
-          <Text variant="caption" tone="secondary">
-            {t("common.total")}
-          </Text>
-          <Text variant="title">{formatRupiah(totalIdr)}</Text>
-        </Column>
-        <Button
-          fill
-          label={t("cart.checkOut")}
-          accessibilityLabel={t("cart.checkOutSeller", { sellerName })}
-          disabled={!isInStock}
-          onPress={() => navigation.navigate("Checkout", { sellerBusinessId })}
-        />
-      </Row>
+      {hasCheckoutBar && (
+        <>
+          <Divider isDashed />
+          <CheckoutBar sellerGroup={sellerGroup} buttonVariant="tonal" />
+        </>
+      )}
     </Card>
   );
 }

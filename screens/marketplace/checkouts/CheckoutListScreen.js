@@ -50,7 +50,7 @@ export default function CheckoutListScreen({ navigation, route }) {
               action={emptyActions[party]}
             />
           ) : (
-            <NoMatchState />
+            <NoMatchState isSearching={false} />
           )
         }
         renderItem={({ item }) => <CheckoutCard checkout={item} party={party} />}

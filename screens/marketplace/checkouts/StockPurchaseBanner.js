@@ -61,5 +61,5 @@ export default function StockPurchaseBanner({ purchase, sellerName }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingVertical: 3, marginBottom: 10 },
+  banner: { marginBottom: 10 },
 });

@@ -27,7 +27,7 @@ function HiddenSellerCard({ seller: { id, sellerName } }) {
           <SaveButton
             mutation={mutation}
             size="small"
-            variant="outline"
+            variant="tonal"
             label={t("hiddenSellers.unhide")}
             accessibilityLabel={t("hiddenSellers.unhideSeller", { sellerName })}
             onPress={() => mutation.run(id)}
