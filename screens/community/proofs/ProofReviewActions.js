@@ -9,6 +9,8 @@ import { acceptPaymentProof, rejectPaymentProof } from "../../../data/community/
 import { useCommunityMutation } from "../../../hooks/community/useCommunityMutation.js";
 import { useReceiptRedirect } from "../payments/useReceiptRedirect.js";
 
+const SUGGESTED_REASONS = ["missing", "unreadable", "used"];
+
 export default function ProofReviewActions({ proof: { id: proofId, memberName, amountIdr } }) {
   const { t } = useTranslation();
   const redirectToReceipt = useReceiptRedirect();
@@ -42,6 +44,7 @@ export default function ProofReviewActions({ proof: { id: proofId, memberName, a
           title={t("community.proofs.rejectTitle")}
           message={t("community.proofs.rejectMessage", { name: memberName })}
           confirmLabel={t("community.proofs.rejectConfirm")}
+          suggestions={SUGGESTED_REASONS.map((name) => t(`community.proofs.rejectReasons.${name}`))}
           mutation={rejectPaymentProofMutation}
           onConfirm={(reason) => rejectPaymentProofMutation.run({ proofId, reason })}
           onClose={() => setIsRejecting(false)}
