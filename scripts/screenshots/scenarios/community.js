@@ -1,3 +1,5 @@
+import { selectCommunity } from "../selectCommunity.js";
+
 function pressCell({ page }, label) {
   return page.getByLabel(label).filter({ visible: true }).last().click();
 }
@@ -75,6 +77,9 @@ export const scenarios = [
       await openRoute("CommunityMember", { memberId: "dahlia" });
       await capture("member-without-app");
       await press("Kode pribadi");
+      await capture("personal-code-missing");
+      await press("Buat kode baru");
+      await waitForText("Bagikan undangan");
       await capture("personal-code");
       await openRoute("CommunityMember", { memberId: "anggrek" });
       await press("Pembayaran");
@@ -93,7 +98,7 @@ export const scenarios = [
     name: "matrix",
     login: "owner",
     async run(preview) {
-      const { openRoute, press, fill, capture } = preview;
+      const { openRoute, press, fill, waitForText, capture } = preview;
       await openRoute("CommunityMatrix");
       await capture("matrix");
       await pressCell(preview, /^Amanah Kiloan, /);
@@ -105,6 +110,9 @@ export const scenarios = [
       await capture("bill-void");
       await press("Tutup");
       await press("Tutup");
+      await fill("Nama, no. anggota, atau HP", "zzz");
+      await waitForText("Tidak ada yang cocok");
+      await capture("matrix-no-match");
       await openRoute("CommunityPaymentForm", { memberId: "cemara" });
       await fill("Uang diterima", "120000");
       await capture("payment-form");
@@ -178,9 +186,13 @@ export const scenarios = [
   {
     name: "own-bills",
     login: "member",
-    async run({ pressTab, openRoute, press, capture }) {
-      await pressTab("Komunitas");
+    async run(preview) {
+      const { openRoute, press, capture } = preview;
+      await selectCommunity(preview);
       await capture("member-home");
+      await press("Lihat");
+      await capture("own-proof");
+      await press("Kembali");
       await press("Kaus seragam");
       await capture("own-bill");
       await press("Bayar dan kirim bukti");
@@ -218,7 +230,6 @@ export const scenarios = [
       await waitForText("Maju bersama komunitas");
     },
   },
-  // This scenario runs last, because the community that it creates becomes the member's newest.
   {
     name: "create",
     login: "member",

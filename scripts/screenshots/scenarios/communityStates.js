@@ -2,11 +2,12 @@ import { CommunityBuilder } from "../../../dev/demoData/CommunityBuilder.js";
 import { writeDocuments } from "../../../dev/demoData/support.js";
 import { getBusinessMonth } from "../../../domain/businessDate.js";
 import { setPendingMembers } from "../../../domain/community/billingRun.js";
+import { selectCommunity } from "../selectCommunity.js";
 
 const LONG_NAME = "Bougenville Premium Laundry & Dry Cleaner";
 
 /** Seeds a community with large amounts, and switches to it. Its age keeps it from being the default. */
-async function openCommunity({ pressTab, press }, { addRecords, ...fields }) {
+async function openCommunity(preview, { addRecords, ...fields }) {
   const firstPeriod = getBusinessMonth(new Date(), "WIB");
   const builder = new CommunityBuilder({
     managerBusinessId: "demo-manager",
@@ -17,9 +18,7 @@ async function openCommunity({ pressTab, press }, { addRecords, ...fields }) {
   });
   addRecords(builder);
   await writeDocuments(builder.listDocuments());
-  await pressTab("Komunitas");
-  await press("Komunitas saya");
-  await press(fields.name);
+  await selectCommunity(preview, fields.name);
 }
 
 function addBilledMember(builder) {

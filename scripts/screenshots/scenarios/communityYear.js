@@ -1,19 +1,26 @@
+import { selectCommunity } from "../selectCommunity.js";
+
 export const scenarios = [
   {
     name: "announcements",
     login: "owner",
     async run({ pressTab, openRoute, press, fill, scrollTo, capture }) {
       await pressTab("Komunitas");
-      await capture("home");
       await press("Tagihkan");
       await capture("bill-unbilled");
       await press("Batal");
-      await scrollTo("Tulis pengumuman");
+      await scrollTo("Lihat semua");
       await capture("home-announcements");
       await press("Lihat semua");
       await capture("announcements");
+      await press("Cara bayar iuran");
+      await capture("announcement");
+      await press("Kembali");
       await press("Rapat anggota tahunan");
       await capture("meeting");
+      await press("Akasia Laundry");
+      await capture("meeting-response");
+      await press("Tutup");
       await openRoute("CommunityAnnouncementForm");
       await fill("Judul", "Kopdar bulan depan");
       await press("Undangan pertemuan");
@@ -25,7 +32,6 @@ export const scenarios = [
     login: "owner",
     async run({ openRoute, press, fill, capture }) {
       await openRoute("CommunityMemberList", { filter: "pending" });
-      await capture("link-candidate");
       await press("Tautkan ke Dahlia Kiloan");
       await capture("link");
       await press("Batal");
@@ -43,9 +49,11 @@ export const scenarios = [
     login: "owner",
     async run({ openRoute, press, fill, capture }) {
       await openRoute("CommunitySettings");
-      await capture("officers");
-      await openRoute("CommunityMatrix");
-      await capture("matrix-unbilled");
+      await press("Tambah pengurus");
+      await capture("officer-picker");
+      await press("Akasia Laundry");
+      await capture("officer-appointment");
+      await press("Batal");
       await openRoute("CommunityCashBook");
       await press("Laporan tahunan");
       await capture("yearly-statement");
@@ -58,11 +66,10 @@ export const scenarios = [
   {
     name: "invitation",
     login: "member",
-    async run({ pressTab, press, capture }) {
-      await pressTab("Komunitas");
-      await capture("unread");
-      await press("Rapat anggota tahunan");
-      await capture("invitation");
+    async run(preview) {
+      await selectCommunity(preview);
+      await preview.press("Rapat anggota tahunan");
+      await preview.capture("invitation");
     },
   },
 ];

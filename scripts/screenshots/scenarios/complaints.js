@@ -12,6 +12,9 @@ export const scenarios = [
       await capture("order-no-match");
       await openRoute("ComplaintDetail", { complaintId: "complaint-resolved" });
       await capture("detail-resolved");
+      await press("Buka lagi");
+      await capture("reopen");
+      await press("Tutup");
       await openRoute("ComplaintDetail", { complaintId: "complaint-open" });
       await capture("detail-open");
       await press("Tuntaskan");

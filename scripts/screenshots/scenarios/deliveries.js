@@ -85,7 +85,9 @@ export const scenarios = [
     name: "completion",
     login: "driver",
     async run({ page, press, capture }) {
-      await capture("driver-home");
+      await press("Setor ke kasir");
+      await capture("driver-held-cash");
+      await press("Tutup");
       await page.getByRole("button", { name: "Sudah diantar" }).click();
       await press("Bayar tunai ke saya");
       await capture("driver-done");

@@ -107,8 +107,6 @@ export const scenarios = [
     name: "fulfillment",
     login: "owner",
     async run({ openRoute, press, fill, capture, waitForText }) {
-      await openRoute("Marketplace");
-      await capture("sales-to-ship");
       await openRoute("CheckoutDetail", { checkoutId: "sale-paid" });
       await press("Tandai dikirim");
       await fill("Kurir", "JNE");
@@ -122,6 +120,8 @@ export const scenarios = [
       await press("Barang sudah diterima");
       await waitForText("Barang sudah sampai");
       await capture("purchase-received");
+      await press("Catat Deterjen cair rendah busa 5 liter");
+      await capture("purchase-stock");
     },
   },
   {
