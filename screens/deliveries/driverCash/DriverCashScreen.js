@@ -5,7 +5,6 @@ import Avatar from "../../../components/Avatar.js";
 import Banner from "../../../components/Banner.js";
 import BranchPicker from "../../../components/BranchPicker.js";
 import Button from "../../../components/Button.js";
-import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ListRow from "../../../components/ListRow.js";
 import QueryView from "../../../components/QueryView.js";
@@ -26,26 +25,29 @@ export default function DriverCashScreen({ navigation }) {
 
   function renderGroup({ id, branchId, driverName: name, deliveries, heldIdr }) {
     const details = [formatRupiah(heldIdr), selectedBranchId === null && getBranch(branchId).name];
+    const driverRow = (
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={details.filter(Boolean).join(" · ")}
+        action={
+          <Button
+            size="small"
+            variant="tonal"
+            label={t("driverCash.accept")}
+            accessibilityLabel={t("driverCash.acceptTitle", { name })}
+            onPress={() => setDeliveriesToAccept(deliveries)}
+          />
+        }
+      />
+    );
     return (
-      <Column key={id}>
-        <ListRow
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={details.filter(Boolean).join(" · ")}
-          action={
-            <Button
-              size="small"
-              label={t("driverCash.accept")}
-              accessibilityLabel={t("driverCash.acceptTitle", { name })}
-              onPress={() => setDeliveriesToAccept(deliveries)}
-            />
-          }
-        />
-        <HeldCashList
-          deliveries={deliveries}
-          onPress={(deliveryId) => navigation.navigate("DeliveryDetail", { deliveryId })}
-        />
-      </Column>
+      <HeldCashList
+        key={id}
+        header={driverRow}
+        deliveries={deliveries}
+        onPress={(deliveryId) => navigation.navigate("DeliveryDetail", { deliveryId })}
+      />
     );
   }
 
@@ -53,7 +55,7 @@ export default function DriverCashScreen({ navigation }) {
     <ScreenContainer title={t("driverCash.title")} headerActions={<BranchPicker allowsAll />}>
       <QueryView
         result={result}
-        skeletonHeights={[110, 56, 128]}
+        skeletonHeights={[110, 184]}
         emptyState={
           <EmptyState
             illustration="cashRegister"

@@ -3,11 +3,12 @@ import ListRow from "../../../components/ListRow.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 
-export default function HeldCashList({ deliveries, onPress }) {
+export default function HeldCashList({ deliveries, header, onPress }) {
   const { formatDate } = useFormatters();
 
   return (
     <ListCard>
+      {header}
       {deliveries.map(({ id, customerName, orderCode, statusChangedAt, heldIdr }) => (
         <ListRow
           key={id}
