@@ -53,7 +53,7 @@ function describeDueTime(order, { timeZone }, now) {
 
 function describeWaitingDropoff({ status, slot }) {
   if (status === "failed")
-    return "Pengantaran terakhir belum berhasil. Hubungi outlet untuk menjadwalkan ulang";
+    return "Pengantaran terakhir belum berhasil. Hubungi outlet untuk menjadwalkan ulang.";
   if (!slot) return "Menunggu kurir berangkat";
   return `Jadwal antar ${formatPeriod(slot.date, "weekdayDate", "id")}, ${formatSlotHours(slot)}`;
 }

@@ -56,7 +56,7 @@ footer .link { margin: 0 8px; }
 .notice .illustration { width: 132px; padding: 24px; border-radius: 50%; background: ${tones.primary.tint}; }
 .notice p { color: ${colors.textSecondary}; }
 .prose { font-size: 0.9375rem; line-height: 1.55; }
-.prose ul, .prose ol { display: grid; gap: 8px; padding-left: 22px; }
+.prose ul, .prose ol { display: grid; gap: 8px; padding-left: 1.5em; }
 .prose ::marker { font-weight: 700; color: ${colors.primary}; }
 @media print { .actions { display: none; } body { print-color-adjust: exact; } }
 `;

@@ -26,7 +26,7 @@ function renderLaundryDetails({ rewashOf, pieceCount, fragrance }) {
   const details = [
     rewashOf && `Cuci ulang ${rewashOf.code}`,
     pieceCount && `${formatInteger(pieceCount)} potong`,
-    fragrance && `Parfum ${fragrance}`,
+    fragrance && `Parfum: ${fragrance}`,
   ].filter(Boolean);
   return details.length > 0 && html`<p class="caption">${details.join(" · ")}</p>`;
 }
