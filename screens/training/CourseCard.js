@@ -35,7 +35,7 @@ export default function CourseCard({ course, routeName }) {
       <Divider />
       <Row gap={6}>
         <Icon name="location-outline" size={16} tone="secondary" />
-        <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.location}>
+        <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.location}>
           {course.location}
         </Text>
         <SeatBadge course={course} />

@@ -55,8 +55,8 @@ export default function CourseDetailScreen({ route }) {
             />
             <ListRow
               leading={<IconTile icon="school-outline" tone="violet" />}
-              title={t("courses.instructor")}
-              subtitle={course.instructorName}
+              title={course.instructorName}
+              subtitle={t("courses.instructor")}
             />
             <ListRow
               leading={<IconTile icon="wallet-outline" tone="warning" />}

@@ -33,7 +33,7 @@ export default function AnnouncementSection({ announcements }) {
         ))}
         {isAdmin && (
           <ListRow
-            leading={<IconTile icon="create-outline" size={44} />}
+            leading={<IconTile icon="create-outline" />}
             title={t("community.announcements.create")}
             subtitle={announcements.length === 0 && t("community.announcements.createHint")}
             onPress={() => navigation.navigate("CommunityAnnouncementForm")}

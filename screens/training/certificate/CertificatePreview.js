@@ -26,7 +26,7 @@ export default function CertificatePreview({ text }) {
       <View aria-hidden style={styles.seal}>
         <SvgXml xml={SEAL_SVG} width={SEAL_SIZE} height={SEAL_SIZE} />
       </View>
-      <Column gap={spacing.md} style={styles.body}>
+      <Column gap={spacing.lg} style={styles.body}>
         <Column>
           <Text variant="caption" tone="secondary" align="center">
             {text.awardedTo}
@@ -58,8 +58,8 @@ export default function CertificatePreview({ text }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.xs, padding: 6 },
+  card: { gap: spacing.xs, padding: 6 },
   header: { gap: 2, paddingTop: spacing.lg, paddingBottom: 52, borderRadius: radii.tile },
   seal: { alignSelf: "center", marginTop: -42 },
-  body: { flexGrow: 1, justifyContent: "space-around", padding: 10, paddingTop: 0 },
+  body: { padding: 10 },
 });
