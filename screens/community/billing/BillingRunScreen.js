@@ -66,7 +66,7 @@ export default function BillingRunScreen({ route }) {
           <GroupedList
             result={bills}
             header={renderHeader(run)}
-            emptyState={<NoMatchState />}
+            emptyState={<NoMatchState isSearching={false} />}
             renderRow={(bill) => (
               <BillRow bill={bill} title={bill.memberName} onPress={() => setOpenedBill(bill)} />
             )}

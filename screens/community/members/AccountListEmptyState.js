@@ -12,7 +12,10 @@ const FILTER_ILLUSTRATIONS = {
 export default function AccountListEmptyState({ filter, searchText = "" }) {
   const { t } = useTranslation();
   // The manager is always an active member, so only a search empties those lists.
-  if (searchText.trim() !== "" || ["active", "open"].includes(filter)) return <NoMatchState />;
+  const isSearching = searchText.trim() !== "";
+  if (isSearching || ["active", "open"].includes(filter)) {
+    return <NoMatchState isSearching={isSearching} />;
+  }
 
   return (
     <EmptyState
