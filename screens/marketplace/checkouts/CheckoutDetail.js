@@ -9,9 +9,12 @@ import { useSession } from "../../../hooks/useSession.js";
 import PurchaseRow from "../PurchaseRow.js";
 import CheckoutHero from "./CheckoutHero.js";
 import CheckoutStatusBanner from "./CheckoutStatusBanner.js";
-import FulfillmentActions from "./FulfillmentActions.js";
+import ContactPartyButton from "./ContactPartyButton.js";
+import FlagButton from "./FlagButton.js";
 import FulfillmentCard from "./FulfillmentCard.js";
 import PendingPaymentActions from "./PendingPaymentActions.js";
+import ReceivedButton from "./ReceivedButton.js";
+import ShipmentButton from "./ShipmentButton.js";
 import ShippingSection from "./ShippingSection.js";
 import StockPurchaseBanner from "./StockPurchaseBanner.js";
 
@@ -21,6 +24,13 @@ export default function CheckoutDetail({ checkout }) {
   const purchases = useCheckoutPurchases(party, checkout.id);
   // After receipt it follows the purchases, which then hold the next action.
   const progress = checkout.status === "paid" && <FulfillmentCard checkout={checkout} />;
+
+  function renderFooter() {
+    const awaitsReceipt = checkout.status === "paid" && !checkout.receivedAt;
+    if (party === "seller") return awaitsReceipt && <ShipmentButton checkout={checkout} />;
+    if (checkout.status === "pending") return <PendingPaymentActions checkout={checkout} />;
+    return awaitsReceipt && <ReceivedButton checkout={checkout} />;
+  }
 
   function renderPurchase(purchase) {
     const badge = purchase.flag && (
@@ -39,21 +49,18 @@ export default function CheckoutDetail({ checkout }) {
   return (
     <ScreenContainer
       title={t("checkouts.detailTitle")}
-      footer={
-        party === "buyer" && checkout.status === "pending" ? (
-          <PendingPaymentActions checkout={checkout} />
-        ) : (
-          <FulfillmentActions checkout={checkout} party={party} />
-        )
-      }
+      headerActions={<ContactPartyButton checkout={checkout} party={party} />}
+      footer={renderFooter()}
     >
       <CheckoutHero checkout={checkout} party={party} />
       <CheckoutStatusBanner checkout={checkout} party={party} />
+      {party === "seller" && checkout.flag && <FlagButton checkout={checkout} />}
       {!checkout.receivedAt && progress}
       <QueryView result={purchases} skeletonHeights={[84]}>
         {(records) => <ListCard>{records.map(renderPurchase)}</ListCard>}
       </QueryView>
       {checkout.receivedAt && progress}
+      {party === "buyer" && checkout.receivedAt && <ReceivedButton checkout={checkout} />}
       <ShippingSection shipping={checkout.shipping} />
     </ScreenContainer>
   );

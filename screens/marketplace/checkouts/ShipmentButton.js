@@ -9,14 +9,12 @@ export default function ShipmentButton({ checkout }) {
 
   return (
     <>
-      {!checkout.receivedAt && (
-        <Button
-          variant={checkout.awaitsShipment ? "primary" : "outline"}
-          icon="cube-outline"
-          label={checkout.shipment ? t("fulfillment.editShipment") : t("fulfillment.ship")}
-          onPress={() => setIsOpen(true)}
-        />
-      )}
+      <Button
+        variant={checkout.awaitsShipment ? "primary" : "outline"}
+        icon="cube-outline"
+        label={checkout.shipment ? t("fulfillment.editShipment") : t("fulfillment.ship")}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <ShipmentSheet checkout={checkout} onClose={() => setIsOpen(false)} />}
     </>
   );
