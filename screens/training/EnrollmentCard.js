@@ -7,40 +7,52 @@ import ListRow from "../../components/ListRow.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import EnrollmentStatusBadge from "./EnrollmentStatusBadge.js";
 
-export default function EnrollmentCard({ enrollment }) {
+/** The `enrollments` of one course. */
+export default function EnrollmentCard({ enrollments }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPeriod } = useFormatters();
-  const { id, courseId, staffName, certificateNo, revocation } = enrollment;
+  const [{ courseId, courseTitle, courseDate }] = enrollments;
 
-  return (
-    <ListCard>
+  // ListCard draws a divider for each child, so these rows are an array and not a fragment.
+  function renderEnrollmentRows(enrollment) {
+    const { id, staffName, certificateNo, revocation } = enrollment;
+    return [
       <ListRow
-        leading={<IconTile icon="school-outline" size={42} />}
-        title={enrollment.courseTitle}
-        subtitle={formatPeriod(enrollment.courseDate, "longDate")}
-        onPress={() => navigation.navigate("CourseDetail", { courseId })}
-      />
-      <ListRow
+        key={id}
         leading={<Avatar name={staffName} />}
         title={staffName}
         trailing={<EnrollmentStatusBadge enrollment={enrollment} />}
-      />
-      {certificateNo && (
+      />,
+      certificateNo && (
         <ListRow
-          leading={<IconTile icon="ribbon-outline" tone="success" size={42} />}
+          key={`${id}-certificate`}
+          leading={<IconTile icon="ribbon-outline" tone="success" />}
           title={t("certificate.view")}
           subtitle={certificateNo}
           onPress={() => navigation.navigate("Certificate", { enrollmentId: id })}
         />
-      )}
-      {revocation && !certificateNo && (
+      ),
+      revocation && !certificateNo && (
         <ListRow
-          leading={<IconTile icon="close-circle-outline" tone="danger" size={42} />}
+          key={`${id}-revocation`}
+          leading={<IconTile icon="close-circle-outline" tone="danger" />}
           title={t("certificate.revoked")}
           subtitle={revocation.reason}
         />
-      )}
+      ),
+    ];
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="school-outline" />}
+        title={courseTitle}
+        subtitle={formatPeriod(courseDate, "longDate")}
+        onPress={() => navigation.navigate("CourseDetail", { courseId })}
+      />
+      {enrollments.flatMap(renderEnrollmentRows)}
     </ListCard>
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import Avatar from "../../../components/Avatar.js";
 import Banner from "../../../components/Banner.js";
 import EmptyState from "../../../components/EmptyState.js";
-import ListCard from "../../../components/ListCard.js";
+import GroupedList from "../../../components/GroupedList.js";
 import ListRow from "../../../components/ListRow.js";
-import PaginatedList from "../../../components/PaginatedList.js";
 import { hasCourseStarted } from "../../../domain/training/course.js";
 import { useCourseRoster } from "../../../hooks/training/useCourseRoster.js";
 import { useNow } from "../../../hooks/useNow.js";
@@ -31,25 +30,23 @@ export default function CourseRoster({ course }) {
   const hint = areResultsOpen ? t("organizer.resultsOpen") : t("organizer.resultsClosed");
   const EnrollmentSheet = sheet && SHEETS[sheet.name];
 
-  function renderEnrollment({ item: enrollment }) {
+  function renderEnrollment(enrollment) {
     const { staffName, businessName, certificateNo } = enrollment;
     const openSheet = () => setSheet({ name: certificateNo ? "menu" : "result", enrollment });
     return (
-      <ListCard>
-        <ListRow
-          leading={<Avatar name={staffName} />}
-          title={staffName}
-          subtitle={certificateNo ? `${businessName}\n${certificateNo}` : businessName}
-          trailing={<EnrollmentStatusBadge enrollment={enrollment} />}
-          onPress={areResultsOpen ? openSheet : null}
-        />
-      </ListCard>
+      <ListRow
+        leading={<Avatar name={staffName} />}
+        title={staffName}
+        subtitle={certificateNo ? `${businessName}\n${certificateNo}` : businessName}
+        trailing={<EnrollmentStatusBadge enrollment={enrollment} />}
+        onPress={areResultsOpen ? openSheet : null}
+      />
     );
   }
 
   return (
     <>
-      <PaginatedList
+      <GroupedList
         result={roster}
         header={
           <>
@@ -71,7 +68,7 @@ export default function CourseRoster({ course }) {
             hint={t("organizer.emptyRosterHint")}
           />
         }
-        renderItem={renderEnrollment}
+        renderRow={renderEnrollment}
       />
       {sheet && (
         <EnrollmentSheet

@@ -61,6 +61,9 @@ export const scenarios = [
       await capture("course-invalid");
       await press("Kembali");
       await press("Teknik setrika uap dan lipat cepat");
+      await press("Batalkan pelatihan");
+      await capture("course-cancel");
+      await press("Tutup");
       await press("Joko Susilo");
       await press("Lulus");
       await capture("result");
