@@ -48,7 +48,8 @@ export default function MatrixScreen({ navigation }) {
   const { data: duesRun } = useDuesRun(currentPeriod);
   const accounts = useMemberAccounts(filter, searchText);
   const periods = listPeriods(shiftPeriod(lastPeriod, 1 - columnCount), lastPeriod);
-  const legend = accounts.data?.length > 0 && <MatrixLegend />;
+  const hasRows = accounts.data?.length > 0;
+  const legend = hasRows && <MatrixLegend />;
   const filterOptions = [
     { value: "open", label: t("common.all"), count: overview?.openAccountCount },
     {
@@ -90,11 +91,13 @@ export default function MatrixScreen({ navigation }) {
         <Button label={t("community.payments.record")} onPress={() => setIsPickingPayer(true)} />
       }
     >
-      <MatrixHeader
-        periods={periods}
-        range={overview && getMatrixPeriodRange(overview, community, currentPeriod)}
-        onShift={(monthCount) => setLastPeriod(shiftPeriod(lastPeriod, monthCount))}
-      />
+      {hasRows && (
+        <MatrixHeader
+          periods={periods}
+          range={overview && getMatrixPeriodRange(overview, community, currentPeriod)}
+          onShift={(monthCount) => setLastPeriod(shiftPeriod(lastPeriod, monthCount))}
+        />
+      )}
       <PaginatedList
         result={accounts}
         ItemSeparatorComponent={null}

@@ -222,3 +222,12 @@ describe("a meeting", () => {
     ]);
   });
 });
+
+test("the manager creates a personal code for a member who has none", async () => {
+  const community = await createTestCommunity();
+  await renderScreen(community.manager, "CommunityPersonalCode", { memberId: "cemara" });
+
+  await press("Buat kode baru");
+
+  await expectText(/^[A-Z0-9]{4}-[A-Z0-9]{4}$/);
+});
