@@ -16,17 +16,21 @@ export default function DeliveryHistoryList({ deliveries }) {
   const { formatDate, formatRelativeDay } = useFormatters();
 
   function renderRow(delivery) {
-    const { id: deliveryId, branchId, orderCode, driverName, statusChangedAt } = delivery;
+    const { id: deliveryId, kind, branchId, orderCode, driverName, statusChangedAt } = delivery;
     const subtitleLines = [
-      [orderCode, branchId !== selectedBranchId && getBranch(branchId).name],
+      [
+        t(`deliveries.kinds.${kind}`),
+        orderCode,
+        branchId !== selectedBranchId && getBranch(branchId).name,
+      ],
       [formatDate(statusChangedAt, "time"), driverName],
     ];
     return (
       <ListRow
-        leading={<IconTile {...KIND_STYLES[delivery.kind]} />}
+        leading={<IconTile {...KIND_STYLES[kind]} />}
         title={delivery.customerName}
         subtitle={subtitleLines.map((parts) => parts.filter(Boolean).join(" · ")).join("\n")}
-        trailing={<DeliveryStatusBadge delivery={delivery} />}
+        trailing={delivery.status === "cancelled" && <DeliveryStatusBadge delivery={delivery} />}
         onPress={() => navigation.navigate("DeliveryDetail", { deliveryId })}
       />
     );

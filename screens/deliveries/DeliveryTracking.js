@@ -13,8 +13,6 @@ import { createBranchMarker, createDeliveryMarker, createDriverMarker } from "./
 import DriverRow from "./DriverRow.js";
 import { usePositionDescription } from "./usePositionDescription.js";
 
-const MAP_HEIGHT = 260;
-
 export default function DeliveryTracking({ delivery }) {
   const { t } = useTranslation();
   const { status, driverId, driverName, statusChangedAt } = delivery;
@@ -39,7 +37,7 @@ export default function DeliveryTracking({ delivery }) {
 
   return (
     <>
-      {hasMap && <MapCard height={MAP_HEIGHT} region={region} markers={markers} />}
+      {hasMap && <MapCard region={region} markers={markers} />}
       <Card>
         {driver ? (
           <DriverRow driver={driver} />

@@ -5,6 +5,7 @@ import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
 import ListRow from "../../../components/ListRow.js";
 import Sheet from "../../../components/Sheet.js";
+import Text from "../../../components/Text.js";
 import { sumHeldCash } from "../../../domain/deliveries/driverCash.js";
 import { formatRupiah } from "../../../domain/money.js";
 import { useOwnHeldCash } from "../../../hooks/deliveries/useDeliveries.js";
@@ -17,6 +18,7 @@ export default function OwnHeldCashCard() {
   const [isOpen, setIsOpen] = useState(false);
   if (isOpen && deliveries.length === 0) setIsOpen(false);
   if (deliveries.length === 0) return <ErrorText error={error} />;
+  const totalText = formatRupiah(sumHeldCash(deliveries));
 
   return (
     <>
@@ -25,12 +27,20 @@ export default function OwnHeldCashCard() {
           leading={<IconTile icon="cash-outline" tone="success" />}
           title={t("driverCash.ownTitle")}
           subtitle={t("driverCash.deliveryCount", { count: deliveries.length })}
-          value={formatRupiah(sumHeldCash(deliveries))}
+          value={totalText}
           onPress={() => setIsOpen(true)}
         />
       </ListCard>
       {isOpen && (
-        <Sheet title={t("driverCash.ownTitle")} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t("driverCash.ownTitle")}
+          headerRight={
+            <Text variant="title" tone="primary">
+              {totalText}
+            </Text>
+          }
+          onClose={() => setIsOpen(false)}
+        >
           <HeldCashList deliveries={deliveries} />
         </Sheet>
       )}
