@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Field from "../../components/Field.js";
 import Icon from "../../components/Icon.js";
-import Row from "../../components/Row.js";
 import SelectableTile from "../../components/SelectableTile.js";
 import Text from "../../components/Text.js";
+import TileGrid from "../../components/TileGrid.js";
 import {
   EXPENSE_CATEGORIES,
   listCustomCategories,
@@ -13,13 +13,14 @@ import {
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useHasRole, useSession } from "../../hooks/useSession.js";
+import { spacing } from "../../theme/index.js";
 import ExpenseCategorySheet from "./ExpenseCategorySheet.js";
 import { getCategoryIcon } from "./expenseDisplay.js";
 
 function CategoryTile({ icon, name, isSelected = false, onPress }) {
   return (
     <SelectableTile label={name} isSelected={isSelected} onPress={onPress} style={styles.tile}>
-      <Icon name={icon} tone={isSelected ? "primary" : "secondary"} />
+      <Icon name={icon} tone="primary" />
       <Text
         variant="captionStrong"
         tone={isSelected ? "primary" : "default"}
@@ -43,7 +44,7 @@ export default function CategoryField({ label, error, value, onChange }) {
 
   return (
     <Field label={label} error={error}>
-      <Row wrap align="stretch">
+      <TileGrid columnCount={3}>
         {[...EXPENSE_CATEGORIES, ...customIds].map((category) => (
           <CategoryTile
             key={category}
@@ -60,12 +61,17 @@ export default function CategoryField({ label, error, value, onChange }) {
             onPress={() => setIsAdding(true)}
           />
         )}
-      </Row>
+      </TileGrid>
       {isAdding && <ExpenseCategorySheet onSaved={onChange} onClose={() => setIsAdding(false)} />}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: "30%", alignItems: "center", gap: 2, paddingHorizontal: 2 },
+  tile: {
+    alignItems: "center",
+    justifyContent: "flex-start",
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+  },
 });

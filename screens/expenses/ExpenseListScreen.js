@@ -1,10 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import BranchPicker from "../../components/BranchPicker.js";
 import Button from "../../components/Button.js";
+import Column from "../../components/Column.js";
 import EmptyState from "../../components/EmptyState.js";
 import GroupedList from "../../components/GroupedList.js";
 import IconButton from "../../components/IconButton.js";
 import PeriodStepper from "../../components/PeriodStepper.js";
+import Row from "../../components/Row.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
 import { getBusinessDate, getBusinessMonth, getPeriodUnit } from "../../domain/businessDate.js";
@@ -78,13 +81,18 @@ export default function ExpenseListScreen({ navigation }) {
         result={expenses}
         header={
           <>
-            <SegmentedControl
-              options={unitOptions}
-              value={unit}
-              onChange={(nextUnit) => setPeriod(currentPeriods[nextUnit])}
-            />
+            <Row>
+              <Column fill>
+                <SegmentedControl
+                  options={unitOptions}
+                  value={unit}
+                  onChange={(nextUnit) => setPeriod(currentPeriods[nextUnit])}
+                />
+              </Column>
+              <BranchPicker allowsAll />
+            </Row>
             <PeriodStepper value={period} max={currentPeriods[unit]} onChange={setPeriod} />
-            <ExpenseTotalHero period={period} />
+            {!expenses.error && <ExpenseTotalHero period={period} />}
           </>
         }
         emptyState={

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import AmountHero from "../../components/AmountHero.js";
-import BranchPicker from "../../components/BranchPicker.js";
 import { useCategoryName } from "../../hooks/expenses/useCategoryName.js";
 import { useExpenseTotals } from "../../hooks/reports/useSummaries.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -22,7 +21,7 @@ export default function ExpenseTotalHero({ period }) {
       label={t("expenses.total")}
       amountIdr={data?.expensesIdr}
       error={error}
-      accessory={<BranchPicker allowsAll variant="inverse" />}
+
       figures={topCategories}
     />
   );
