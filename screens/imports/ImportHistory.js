@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
 import QueryView from "../../components/QueryView.js";
@@ -37,6 +38,7 @@ export default function ImportHistory({ kind, communityId }) {
             {importRecords.map(({ id, status, ...importRecord }) => (
               <ListRow
                 key={id}
+                leading={<IconTile icon="document-text-outline" tone={STATUS_TONES[status]} />}
                 title={formatSourceName(t, importRecord)}
                 subtitle={describeImport(importRecord)}
                 trailing={

@@ -15,7 +15,7 @@ export default function ImportSummary({ counts, totals = {} }) {
 
   return (
     <Card>
-      <Row wrap align="flex-start">
+      <Row gap={0} align="flex-start">
         {counts.map(({ name, count, tone }) => (
           <View
             key={name}
@@ -41,5 +41,5 @@ export default function ImportSummary({ counts, totals = {} }) {
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1, minWidth: 72 },
+  count: { flex: 1 },
 });

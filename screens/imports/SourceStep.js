@@ -5,7 +5,9 @@ import Banner from "../../components/Banner.js";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
+import Divider from "../../components/Divider.js";
 import Illustration from "../../components/Illustration.js";
+import Row from "../../components/Row.js";
 import SaveButton from "../../components/SaveButton.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
@@ -68,6 +70,24 @@ export default function SourceStep({ kind, communityId, previewMutation, onChang
           <SegmentedControl options={kindOptions} value={kind} onChange={onChangeKind} />
         )
       }
+      footer={
+        <Row>
+          <Button
+            fill
+            variant="outline"
+            label={t("imports.source.paste")}
+            disabled={previewMutation.isPending}
+            onPress={openPasteSheet}
+          />
+          <SaveButton
+            fill
+            mutation={previewMutation}
+            icon="folder-open-outline"
+            label={t("imports.source.pick")}
+            onPress={pickFile}
+          />
+        </Row>
+      }
     >
       {error && !isPasting && (
         <Banner
@@ -87,19 +107,7 @@ export default function SourceStep({ kind, communityId, previewMutation, onChang
             {t(`imports.kinds.${kind}.hint`)}
           </Text>
         </Column>
-        <SaveButton
-          mutation={previewMutation}
-          icon="folder-open-outline"
-          label={t("imports.source.pick")}
-          onPress={pickFile}
-        />
-        <Button
-          variant="tonal"
-          icon="clipboard-outline"
-          label={t("imports.source.paste")}
-          disabled={previewMutation.isPending}
-          onPress={openPasteSheet}
-        />
+        <Divider isDashed />
         <Text variant="caption" tone="secondary" align="center">
           {t("imports.source.limits", { megabytes: MAX_FILE_MEGABYTES, rowCount: MAX_ROW_COUNT })}
         </Text>
@@ -120,5 +128,5 @@ export default function SourceStep({ kind, communityId, previewMutation, onChang
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingBottom: spacing.sm },
+  introduction: { paddingVertical: spacing.sm },
 });

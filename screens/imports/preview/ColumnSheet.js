@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ErrorText from "../../../components/ErrorText.js";
+import ListCard from "../../../components/ListCard.js";
 import SaveButton from "../../../components/SaveButton.js";
 import SelectField from "../../../components/SelectField.js";
 import Sheet from "../../../components/Sheet.js";
 import { IMPORT_FIELDS } from "../../../domain/imports/importSchemas.js";
-import { formatColumnName } from "../importDisplay.js";
-
-const IGNORED = "ignored";
+import ColumnRow, { IGNORED } from "./ColumnRow.js";
 
 /** Another sheet or header row has other columns, so choosing one reloads the preview at once. */
 export default function ColumnSheet({ request, layout, previewMutation, onClose }) {
@@ -15,10 +14,6 @@ export default function ColumnSheet({ request, layout, previewMutation, onClose 
   const [chosenFields, setChosenFields] = useState({});
   const { sheetIndex, sheetNames, headerRowNumber, columns } = layout;
   const getField = ({ index, field }) => chosenFields[index] ?? field ?? IGNORED;
-  const fieldOptions = [IGNORED, ...IMPORT_FIELDS[request.kind]].map((value) => ({
-    value,
-    label: t(`imports.fields.${value}`),
-  }));
   const rowOptions = layout.topRows
     .map((description, index) => ({
       value: index + 1,
@@ -65,20 +60,19 @@ export default function ColumnSheet({ request, layout, previewMutation, onClose 
         value={headerRowNumber}
         onChange={(value) => previewLayout({ sheetIndex, headerRowNumber: value })}
       />
-      {columns
-        .filter(({ header, sample }) => header || sample)
-        .map((column) => (
-          <SelectField
-            key={column.index}
-            label={formatColumnName(t, column)}
-            hint={
-              column.sample ? t("imports.columns.sample", { sample: column.sample }) : undefined
-            }
-            options={fieldOptions}
-            value={getField(column)}
-            onChange={(field) => setChosenFields({ ...chosenFields, [column.index]: field })}
-          />
-        ))}
+      <ListCard>
+        {columns
+          .filter(({ header, sample }) => header || sample)
+          .map((column) => (
+            <ColumnRow
+              key={column.index}
+              column={column}
+              fields={IMPORT_FIELDS[request.kind]}
+              value={getField(column)}
+              onChange={(field) => setChosenFields({ ...chosenFields, [column.index]: field })}
+            />
+          ))}
+      </ListCard>
     </Sheet>
   );
 }

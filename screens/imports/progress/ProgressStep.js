@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button.js";
+import ErrorText from "../../../components/ErrorText.js";
 import RecordScreen from "../../../components/RecordScreen.js";
 import SaveButton from "../../../components/SaveButton.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
@@ -47,11 +48,15 @@ export default function ProgressStep({ communityId, importId, preview }) {
   function renderFooter({ kind, status }) {
     if (isImportRunning({ status })) {
       return (
-        <SaveButton
-          mutation={runMutation}
-          label={t("imports.progress.resume")}
-          onPress={runImport}
-        />
+        <>
+          {/* The progress shows what is stored, so the error omits `mayHaveCommitted`. */}
+          <ErrorText error={runMutation.error && { code: runMutation.error.code }} />
+          <SaveButton
+            mutation={runMutation}
+            label={t("imports.progress.resume")}
+            onPress={runImport}
+          />
+        </>
       );
     }
     return (
@@ -70,7 +75,7 @@ export default function ProgressStep({ communityId, importId, preview }) {
           footer={renderFooter(importRecord)}
         >
           {isImportRunning(importRecord) ? (
-            <RunningCard importRecord={importRecord} mutation={runMutation} />
+            <RunningCard importRecord={importRecord} isPending={runMutation.isPending} />
           ) : (
             <ImportResult importRecord={importRecord} />
           )}

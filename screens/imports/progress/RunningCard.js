@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
-import ErrorText from "../../../components/ErrorText.js";
 import Illustration from "../../../components/Illustration.js";
 import ProgressBar from "../../../components/ProgressBar.js";
 import Text from "../../../components/Text.js";
 import { spacing } from "../../../theme/index.js";
 import { formatSourceName } from "../importDisplay.js";
 
-export default function RunningCard({ importRecord, mutation: { isPending, error } }) {
+export default function RunningCard({ importRecord, isPending }) {
   const { t } = useTranslation();
   const { status, nextChunkIndex, chunkCount } = importRecord;
   const percent = Math.floor((100 * nextChunkIndex) / chunkCount);
@@ -16,7 +16,7 @@ export default function RunningCard({ importRecord, mutation: { isPending, error
   const activity = isPending ? "running" : "paused";
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Column align="center" gap={spacing.sm}>
         <Illustration name="spreadsheet" size={88} />
         <Text role="heading" variant="section" align="center">
@@ -35,8 +35,10 @@ export default function RunningCard({ importRecord, mutation: { isPending, error
       <Text variant="caption" tone="secondary" align="center">
         {t(`imports.progress.${activity}.hint`)}
       </Text>
-      {/* The progress shows what is stored, so the error omits `mayHaveCommitted`. */}
-      <ErrorText error={error && { code: error.code }} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingVertical: spacing.lg },
+});
