@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
-import EmptyState from "../../components/EmptyState.js";
+import EmptySection from "../../components/EmptySection.js";
 import GroupedList from "../../components/GroupedList.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SectionHeader from "../../components/SectionHeader.js";
@@ -43,7 +43,7 @@ export default function LoyaltyScreen() {
         }
         skeletonHeights={[190]}
         emptyState={
-          <EmptyState
+          <EmptySection
             illustration="gift"
             title={t("rewards.emptyTitle")}
             hint={isOwner ? t("rewards.emptyHint") : t("rewards.emptyStaffHint")}

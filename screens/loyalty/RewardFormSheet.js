@@ -6,6 +6,7 @@ import FormSheet from "../../components/FormSheet.js";
 import { saveReward } from "../../data/loyalty/rewards.js";
 import { toIdrPerPoint } from "../../domain/loyalty/pointsRate.js";
 import { rewardSchema } from "../../domain/loyalty/reward.js";
+import { formatInteger } from "../../domain/money.js";
 import { useDocumentId } from "../../hooks/useDocumentId.js";
 import { useExpectedRecord } from "../../hooks/useExpectedRecord.js";
 import { useMutation } from "../../hooks/useMutation.js";
@@ -15,12 +16,16 @@ import DeleteRewardButton from "./DeleteRewardButton.js";
 
 const BLANK_REWARD = { name: "", costPoints: "", discountIdr: "" };
 
+function toFormValues(reward) {
+  return { ...reward, costPoints: formatInteger(reward.costPoints) };
+}
+
 export default function RewardFormSheet({ reward, onClose }) {
   const { t } = useTranslation();
   const { pointsPerIdr } = useSession().business;
   const newRewardId = useDocumentId();
-  const form = useSchemaForm(rewardSchema, reward ?? BLANK_REWARD);
-  const { expectedRecord, showStoredRecord } = useExpectedRecord(reward, form, (terms) => terms);
+  const form = useSchemaForm(rewardSchema, reward ? toFormValues(reward) : BLANK_REWARD);
+  const { expectedRecord, showStoredRecord } = useExpectedRecord(reward, form, toFormValues);
   const costText = useWatch({ control: form.control, name: "costPoints" });
   const mutation = useMutation(saveReward, {
     successMessage: t("rewards.saved"),
