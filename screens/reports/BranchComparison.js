@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import Column from "../../components/Column.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
+import NumberCircle from "../../components/NumberCircle.js";
 import SectionHeader from "../../components/SectionHeader.js";
-import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
 import { spacing } from "../../theme/index.js";
@@ -20,7 +20,9 @@ export default function BranchComparison({ branches }) {
         {branches.map((branch, index) => (
           <Column key={branch.id} accessible>
             <ListRow
-              leading={<StatusBadge tone="primary" label={String(index + 1)} />}
+              leading={
+                <NumberCircle number={index + 1} tone={index === 0 ? "primary" : "neutral"} />
+              }
               title={branch.name}
               subtitle={t("reports.orderCount", { count: branch.orderCount })}
               value={formatRupiah(branch.revenueIdr)}

@@ -9,7 +9,7 @@ import SectionHeader from "../../components/SectionHeader.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
 import { WORK_STAGES } from "../../domain/orders/workCredits.js";
-import { spacing } from "../../theme/index.js";
+import { colors, radii, spacing } from "../../theme/index.js";
 import { listWorkQuantities } from "./reportLabels.js";
 
 function StaffRow({ staff: { name, orderCount, revenueIdr, work } }) {
@@ -33,7 +33,7 @@ function StaffRow({ staff: { name, orderCount, revenueIdr, work } }) {
           )
         }
       />
-      <Row wrap align="flex-start">
+      <Row wrap align="stretch" gap={6}>
         {stages.map((stage) => (
           <Column key={stage} accessible style={styles.stage}>
             <Text variant="caption" tone="secondary">
@@ -63,6 +63,12 @@ export default function StaffPerformance({ staff }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { minWidth: "30%" },
+  stage: {
+    minWidth: "31.5%",
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    backgroundColor: colors.page,
+    borderRadius: radii.tile,
+  },
   withStages: { paddingBottom: spacing.md },
 });

@@ -29,7 +29,8 @@ const BOUNDS = ["firstDate", "lastDate"];
 
 export default function WorkbookRangeForm({ range, today, onChange, onSubmit }) {
   const { t } = useTranslation();
-  const { timeZone } = useSession().activeBranch;
+  const { branches, activeBranch } = useSession();
+  const { timeZone } = activeBranch;
   const isOnline = useIsOnline();
   const toInstant = (businessDate) => getPeriodRange(businessDate, timeZone).start;
   const options = PRESETS.map(({ value, unit, offset }) => ({
@@ -53,11 +54,15 @@ export default function WorkbookRangeForm({ range, today, onChange, onSubmit }) 
           subtitle={t("workbook.introHint")}
         />
       </ListCard>
-      <Row>
-        <BranchPicker allowsAll />
-      </Row>
+      {branches.length > 1 && (
+        <Row justify="space-between">
+          <Text variant="label">{t("common.branch")}</Text>
+          <BranchPicker allowsAll />
+        </Row>
+      )}
       <ChipGroup
         layout="scroll"
+        label={t("workbook.period")}
         options={options}
         value={selectedOption?.value}
         onChange={(value) => onChange(options.find((option) => option.value === value).range)}
