@@ -6,11 +6,11 @@ import Column from "../../../components/Column.js";
 import Field from "../../../components/Field.js";
 import FormField from "../../../components/FormField.js";
 import ListCard from "../../../components/ListCard.js";
-import Row from "../../../components/Row.js";
 import RupiahField from "../../../components/RupiahField.js";
 import SectionHeader from "../../../components/SectionHeader.js";
 import SwitchField from "../../../components/SwitchField.js";
 import TextButton from "../../../components/TextButton.js";
+import TileGrid from "../../../components/TileGrid.js";
 import { rupiahSchema } from "../../../domain/fieldSchemas.js";
 import { formatInteger } from "../../../domain/money.js";
 import { useSession } from "../../../hooks/useSession.js";
@@ -61,11 +61,11 @@ export default function BranchPriceFields({ form, speedFields }) {
     }
     return (
       <Field hint={t("services.branchPriceHint")} style={styles.prices}>
-        <Row wrap align="flex-start">
+        <TileGrid columnCount={2}>
           {speedFields.map(({ id, speed }, index) => (
             <BranchPriceField key={id} form={form} index={index} speed={speed} branch={branch} />
           ))}
-        </Row>
+        </TileGrid>
       </Field>
     );
   }
@@ -95,5 +95,5 @@ export default function BranchPriceFields({ form, speedFields }) {
 const styles = StyleSheet.create({
   expand: { alignSelf: "flex-start", marginTop: -spacing.gutter },
   prices: { paddingBottom: spacing.md },
-  price: { flexGrow: 1, flexBasis: 130 },
+  price: { flex: 1 },
 });
