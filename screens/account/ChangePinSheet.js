@@ -24,7 +24,14 @@ export default function ChangePinSheet({ onClose }) {
       onClose={onClose}
     >
       <FormField form={form} name="pin" as={PinField} isSecret label={t("pins.currentPin")} />
-      <FormField form={form} name="newPin" as={PinField} isSecret label={t("pins.newPin")} />
+      <FormField
+        form={form}
+        name="newPin"
+        as={PinField}
+        isSecret
+        label={t("pins.newPin")}
+        hint={t("pins.newPinHint")}
+      />
     </FormSheet>
   );
 }

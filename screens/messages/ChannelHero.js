@@ -29,7 +29,7 @@ export default function ChannelHero({ channel }) {
           <Text variant="caption" tone="inverse">
             {t("messages.channel.senderLabel")}
           </Text>
-          <Text variant="title" tone="inverse">
+          <Text variant="title" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
             {channel?.displayPhone ?? t("messages.channel.deviceSender")}
           </Text>
         </Column>

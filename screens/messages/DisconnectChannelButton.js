@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
+import TextButton from "../../components/TextButton.js";
 import { disconnectChatChannel } from "../../data/messages/messages.js";
 import { useMutation } from "../../hooks/useMutation.js";
 
@@ -15,9 +15,8 @@ export default function DisconnectChannelButton({ channel }) {
 
   return (
     <>
-      <Button
-        variant="dangerTonal"
-        icon="unlink"
+      <TextButton
+        tone="danger"
         label={t("messages.channel.disconnect")}
         onPress={() => setIsConfirming(true)}
       />

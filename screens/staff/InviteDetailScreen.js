@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Column from "../../components/Column.js";
 import HeroCard from "../../components/HeroCard.js";
+import IconButton from "../../components/IconButton.js";
 import IconTile from "../../components/IconTile.js";
 import ListCard from "../../components/ListCard.js";
 import ListRow from "../../components/ListRow.js";
@@ -32,30 +33,23 @@ export default function InviteDetailScreen({ navigation, route: { params: invite
   return (
     <ScreenContainer
       title={t("staff.inviteReady")}
+      headerActions={
+        <IconButton
+          icon="trash-outline"
+          label={t("staff.revoke")}
+          onPress={() => setIsRevoking(true)}
+        />
+      }
       footer={
-        <>
+        <Row>
+          <Button variant="tonal" label={t("common.done")} onPress={navigation.goBack} />
           <Button
+            fill
             icon="logo-whatsapp"
             label={t("staff.sendInvite")}
             onPress={() => openWhatsApp({ text })}
           />
-          <Row>
-            <Button
-              fill
-              size="small"
-              variant="dangerTonal"
-              label={t("staff.revoke")}
-              onPress={() => setIsRevoking(true)}
-            />
-            <Button
-              fill
-              size="small"
-              variant="tonal"
-              label={t("common.done")}
-              onPress={navigation.goBack}
-            />
-          </Row>
-        </>
+        </Row>
       }
     >
       <HeroCard>
@@ -63,7 +57,7 @@ export default function InviteDetailScreen({ navigation, route: { params: invite
           <Text variant="label" tone="inverse">
             {t("staff.inviteCode")}
           </Text>
-          <Text selectable variant="display" tone="inverse">
+          <Text selectable variant="display" tone="inverse" maxFontSizeMultiplier={1}>
             {code}
           </Text>
           <Button

@@ -49,5 +49,5 @@ export default function DeviceHeader({ roster, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.sm },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -80,7 +80,7 @@ export default function PinSignInForm({ staffList, onOutdated }) {
         disabled={!staff || isPending || mutation.isDisabled}
         onChange={enterPin}
       />
-      <Text variant="caption" tone="secondary" align="center">
+      <Text variant="caption" tone="secondary" align="center" style={styles.forgottenHint}>
         {t("pins.forgotten")}
       </Text>
     </>
@@ -88,5 +88,7 @@ export default function PinSignInForm({ staffList, onOutdated }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, justifyContent: "center" },
+  // Spare height goes around the dots and the keypad, never between them.
+  prompt: { flexGrow: 1, justifyContent: "flex-end", paddingBottom: spacing.sm },
+  forgottenHint: { flexGrow: 1 },
 });

@@ -6,12 +6,14 @@ import GroupedList from "../../../components/GroupedList.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
 import { useDeviceCredential } from "../../../hooks/staff/useSharedDeviceStore.js";
 import { useSharedDevices } from "../../../hooks/staff/useStaff.js";
+import { useSession } from "../../../hooks/useSession.js";
 import RegisterDeviceSheet from "./RegisterDeviceSheet.js";
 import SharedDeviceRow from "./SharedDeviceRow.js";
 import SharedDeviceSheet from "./SharedDeviceSheet.js";
 
 export default function SharedDeviceListScreen() {
   const { t } = useTranslation();
+  const { getBranch } = useSession();
   const devices = useSharedDevices();
   const ownDeviceId = useDeviceCredential()?.deviceId;
   const [selectedDevice, setSelectedDevice] = useState(null);
@@ -41,6 +43,7 @@ export default function SharedDeviceListScreen() {
             hint={t("sharedDevices.emptyHint")}
           />
         }
+        getGroupTitle={({ branchId }) => getBranch(branchId).name}
         renderRow={(device) => (
           <SharedDeviceRow
             device={device}

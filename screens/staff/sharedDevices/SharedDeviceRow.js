@@ -21,7 +21,7 @@ export default function SharedDeviceRow({ device, isOwnDevice, onPress }) {
     <ListRow
       leading={<IconTile icon="phone-portrait-outline" tone="violet" />}
       title={name}
-      subtitle={`${branch.name}\n${usageText}`}
+      subtitle={usageText}
       trailing={isOwnDevice && <StatusBadge tone="success" label={t("sharedDevices.ownDevice")} />}
       onPress={() => onPress(device)}
     />

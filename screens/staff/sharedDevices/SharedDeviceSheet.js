@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/Button.js";
 import ConfirmSheet from "../../../components/ConfirmSheet.js";
 import FormSheet from "../../../components/FormSheet.js";
+import TextButton from "../../../components/TextButton.js";
 import { revokeSharedDevice, updateSharedDevice } from "../../../data/staff/sharedDevices.js";
 import { sharedDeviceSettingsSchema } from "../../../domain/staff/sharedDevice.js";
 import {
@@ -45,10 +45,8 @@ export default function SharedDeviceSheet({
       onClose={onClose}
     >
       <SharedDeviceFields form={form} />
-      <Button
-        size="small"
-        variant="dangerTonal"
-        icon="close-circle-outline"
+      <TextButton
+        tone="danger"
         label={t("sharedDevices.revoke")}
         onPress={() => setIsRevoking(true)}
       />
