@@ -1,17 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Card from "../../../components/Card.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ErrorText from "../../../components/ErrorText.js";
-import IconTile from "../../../components/IconTile.js";
-import ListCard from "../../../components/ListCard.js";
-import ListRow from "../../../components/ListRow.js";
 import SaveButton from "../../../components/SaveButton.js";
 import ScreenContainer from "../../../components/ScreenContainer.js";
+import Text from "../../../components/Text.js";
 import TextButton from "../../../components/TextButton.js";
 import { confirmEmailVerification, sendVerificationEmail } from "../../../data/account/auth.js";
 import { useErrorToast } from "../../../hooks/useErrorMessage.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { useSession } from "../../../hooks/useSession.js";
+import { spacing } from "../../../theme/index.js";
 import CorrectEmailSheet from "./CorrectEmailSheet.js";
 
 /** A whole screen, which its parent renders while useNeedsEmailVerification is true. */
@@ -52,21 +53,22 @@ export default function EmailVerificationPrompt() {
       }
     >
       <EmptyState
-        illustration="shield"
+        icon={isSent ? "mail-unread-outline" : "mail-outline"}
         title={isSent ? t("verification.sentTitle") : t("verification.promptTitle")}
         hint={isSent ? t("verification.sentHint") : t("verification.promptHint")}
-      />
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon="mail-outline" />}
-          title={t("auth.email")}
-          subtitle={email}
-          action={
-            <TextButton label={t("verification.correct")} onPress={() => setIsCorrecting(true)} />
-          }
-        />
-      </ListCard>
+      >
+        <Card style={styles.address}>
+          <Text variant="section" align="center">
+            {email}
+          </Text>
+          <TextButton label={t("verification.correct")} onPress={() => setIsCorrecting(true)} />
+        </Card>
+      </EmptyState>
       {isCorrecting && <CorrectEmailSheet email={email} onClose={() => setIsCorrecting(false)} />}
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { alignSelf: "stretch", gap: 0, marginTop: spacing.xs, paddingBottom: 0 },
+});
