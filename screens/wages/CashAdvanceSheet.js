@@ -53,6 +53,7 @@ export default function CashAdvanceSheet({ onSaved, onClose }) {
         form={form}
         name="staffId"
         as={SelectField}
+        icon="person-outline"
         label={t("wages.staff")}
         options={staffOptions}
       />

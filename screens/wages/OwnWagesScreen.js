@@ -70,7 +70,7 @@ export default function OwnWagesScreen({ navigation }) {
           onPress={() => navigation.navigate("WorkLog", params)}
         />
       </ListCard>
-      <SectionHeader title={t("wages.payslip.title")} />
+      <SectionHeader title={t("wages.own.payslips")} />
     </>
   );
 

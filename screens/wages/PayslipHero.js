@@ -9,13 +9,14 @@ import StatusBadge from "../../components/StatusBadge.js";
 import Text from "../../components/Text.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useWageFormatters } from "../../hooks/wages/useWageFormatters.js";
+import { spacing } from "../../theme/index.js";
 
 export default function PayslipHero({ payslip, onChangeRange }) {
   const { t } = useTranslation();
   const { formatRange } = useWageFormatters();
 
   return (
-    <HeroCard>
+    <HeroCard style={styles.card}>
       <Row gap={10}>
         <Avatar name={payslip.staffName} />
         <Column fill>
@@ -60,5 +61,6 @@ export default function PayslipHero({ payslip, onChangeRange }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   voided: { textDecorationLine: "line-through" },
 });

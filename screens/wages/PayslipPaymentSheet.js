@@ -1,6 +1,10 @@
 import { useTranslation } from "react-i18next";
+import Card from "../../components/Card.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
+import DetailRow from "../../components/DetailRow.js";
+import Divider from "../../components/Divider.js";
 import PendingSaveSheet from "../../components/saves/PendingSaveSheet.js";
+import { formatRupiah } from "../../domain/money.js";
 import { useWageFormatters } from "../../hooks/wages/useWageFormatters.js";
 
 /** Confirms the amounts of `draft`. The server rejects the payment if its own differ. */
@@ -24,16 +28,17 @@ export default function PayslipPaymentSheet({ draft, mutation, onClose }) {
   return (
     <ConfirmSheet
       title={t("wages.payment.title", textValues)}
-      message={
-        netIdr > 0
-          ? t("wages.payment.message", textValues)
-          : t("wages.payment.zeroMessage", textValues)
-      }
+      message={netIdr > 0 ? t("wages.payment.message") : t("wages.payment.zeroMessage", textValues)}
       confirmLabel={t("wages.payment.confirm", textValues)}
       mutation={mutation}
       onConfirm={confirmPayment}
       onClose={onClose}
     >
+      <Card>
+        <DetailRow label={t("wages.payment.period")} value={textValues.range} />
+        <Divider isDashed />
+        <DetailRow isTotal label={t("wages.payslip.net")} value={formatRupiah(netIdr)} />
+      </Card>
       {mutation.pendingSave && <PendingSaveSheet save={mutation.pendingSave} onClose={onClose} />}
     </ConfirmSheet>
   );

@@ -41,6 +41,7 @@ export default function ReassignWorkSheet({
         form={form}
         name="staffId"
         as={SelectField}
+        icon="person-outline"
         label={t("wages.work.worker")}
         options={options}
       />

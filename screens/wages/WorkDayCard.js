@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import Column from "../../components/Column.js";
 import Icon from "../../components/Icon.js";
 import IconButton from "../../components/IconButton.js";
@@ -37,6 +38,7 @@ export default function WorkDayCard({ date, rows, expandedKey, onExpand, onReass
     return (
       <ListRow
         key={row.id}
+        leading={<View style={styles.indent} />}
         title={row.orderCode}
         subtitle={formatQuantities(row.quantities)}
         action={
@@ -79,10 +81,15 @@ export default function WorkDayCard({ date, rows, expandedKey, onExpand, onReass
 
   return (
     <Column gap={spacing.sm}>
-      <Text role="heading" variant="label" tone="secondary">
+      <Text role="heading" variant="label" tone="secondary" style={styles.heading}>
         {formatPeriod(date, "weekdayDate")}
       </Text>
       <ListCard>{[...groupBy(rows, ({ task }) => task)].flatMap(renderTask)}</ListCard>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.xs },
+  indent: { width: 40 },
+});

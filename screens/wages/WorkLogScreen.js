@@ -1,7 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Card from "../../components/Card.js";
-import DetailRow from "../../components/DetailRow.js";
 import EmptyState from "../../components/EmptyState.js";
 import PaginatedList from "../../components/PaginatedList.js";
 import PeriodStepper from "../../components/PeriodStepper.js";
@@ -9,35 +7,22 @@ import ScreenContainer from "../../components/ScreenContainer.js";
 import SelectField from "../../components/SelectField.js";
 import { groupBy } from "../../domain/collections.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
-import { WORK_ITEMS } from "../../domain/wages/workItems.js";
-import { sumWorkRows } from "../../domain/wages/workLog.js";
 import { useHasRole, useSession } from "../../hooks/useSession.js";
 import { useStaffOptions } from "../../hooks/wages/useStaffOptions.js";
-import { useWageFormatters } from "../../hooks/wages/useWageFormatters.js";
 import { useCurrentMonth, useWorkRows } from "../../hooks/wages/useWages.js";
 import ReassignWorkSheet from "./ReassignWorkSheet.js";
 import WorkDayCard from "./WorkDayCard.js";
+import WorkTotals from "./WorkTotals.js";
 
 function StaffFilter(fieldProps) {
   const { t } = useTranslation();
-  return <SelectField label={t("wages.staff")} options={useStaffOptions()} {...fieldProps} />;
-}
-
-function WorkTotals({ rows }) {
-  const { t } = useTranslation();
-  const { formatItemQuantity } = useWageFormatters();
-  const quantities = sumWorkRows(rows);
-
   return (
-    <Card>
-      {WORK_ITEMS.filter((item) => item in quantities).map((item) => (
-        <DetailRow
-          key={item}
-          label={t(`wages.items.${item}`)}
-          value={formatItemQuantity(item, quantities[item])}
-        />
-      ))}
-    </Card>
+    <SelectField
+      icon="person-outline"
+      label={t("wages.staff")}
+      options={useStaffOptions()}
+      {...fieldProps}
+    />
   );
 }
 
