@@ -16,6 +16,7 @@ export const scenarios = [
       await press("Tambah cabang");
       await fill("Nama cabang", "Tebet Barat");
       await press("WIB");
+      await scrollTo("Nama cabang");
       await capture("branch-new");
       await fill("Awalan kode pesanan", "TBT");
       await press("Simpan cabang");

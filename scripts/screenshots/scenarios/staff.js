@@ -47,7 +47,6 @@ export const scenarios = [
     login: "owner",
     async run({ openRoute, press, capture }) {
       await openRoute("StaffList");
-      await capture("staff-with-pins");
       await press("HP outlet");
       await capture("devices");
       await press("Jadikan HP ini HP outlet");

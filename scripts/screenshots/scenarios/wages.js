@@ -21,6 +21,9 @@ export const scenarios = [
       await press("Ubah periode");
       await capture("range");
       await press("Tutup");
+      await press("Tambah bonus atau potongan");
+      await capture("adjustment");
+      await press("Tutup");
       await press("Bayar dan catat pengeluaran");
       await capture("payment");
     },
@@ -28,22 +31,45 @@ export const scenarios = [
   {
     name: "details",
     login: "owner",
-    async run({ page, openRoute, capture, waitForText }) {
+    async run({ page, openRoute, press, capture, waitForText }) {
       await openRoute("PayslipDraft", { staffId: "operator", month: currentMonth });
       await waitForText("Jumlah upah");
       await capture("missed-clock-out");
       await openRoute("PayslipDetail", { payslipId: "payslip-driver" });
       await capture("paid");
+      await press("Menu slip gaji");
+      await capture("menu");
+      await press("Batalkan slip");
+      await capture("void");
+      await press("Tutup");
       await openRoute("WageRates");
       await capture("rates");
+      await press("Setrika");
+      await capture("piece-rate");
+      await press("Tutup");
+      await press("Agus Setiawan");
+      await capture("base");
+      await press("Tutup");
       await openRoute("WorkLog", { staffId: "operator", month: lastMonth });
-      await waitForText("Cuci kiloan");
+      await waitForText("Total sebulan");
       await capture("work");
       await page
         .getByText(/^Cuci · /)
         .first()
         .click();
       await capture("work-orders");
+      await press(/^Alihkan /);
+      await capture("reassign");
+    },
+  },
+  {
+    name: "empty",
+    login: "organizer",
+    async run({ openRoute, press, capture }) {
+      await openRoute("PayslipList");
+      await capture("list-empty");
+      await press("Hasil kerja");
+      await capture("work-empty");
     },
   },
   {
