@@ -14,9 +14,8 @@ import { useReport } from "../../hooks/reports/useReports.js";
 import ExportSheet from "./ExportSheet.js";
 import ReportSections from "./ReportSections.js";
 import RevenueOverview from "./RevenueOverview.js";
+import RevenueSkeleton from "./RevenueSkeleton.js";
 import { useReportPeriod } from "./useReportPeriod.js";
-
-const SKELETON_HEIGHTS = [300];
 
 export default function ReportScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -54,9 +53,13 @@ export default function ReportScreen({ navigation, route }) {
     >
       <Card>
         <PeriodStepper isInCard value={period} max={maxPeriod} onChange={setPeriod} />
-        <QueryView result={report} skeletonHeights={SKELETON_HEIGHTS}>
-          {(data) => <RevenueOverview report={data} onOpenPeriod={openPeriod} />}
-        </QueryView>
+        {report.isLoading ? (
+          <RevenueSkeleton />
+        ) : (
+          <QueryView result={report}>
+            {(data) => <RevenueOverview report={data} onOpenPeriod={openPeriod} />}
+          </QueryView>
+        )}
       </Card>
       {report.data && <ReportSections report={report.data} />}
       {report.data && isExportOpen && (
