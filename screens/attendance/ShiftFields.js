@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import Column from "../../components/Column.js";
 import DateTimeField from "../../components/DateTimeField.js";
 import FormField from "../../components/FormField.js";
+import ReasonField from "../../components/ReasonField.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import TextButton from "../../components/TextButton.js";
@@ -58,8 +59,8 @@ export default function ShiftFields({ form, timeZone }) {
       <FormField
         form={form}
         name="reason"
-        label={t("common.reason")}
-        placeholder={t("attendance.reasonPlaceholder")}
+        as={ReasonField}
+        suggestions={[t("attendance.reasons.forgotten"), t("attendance.reasons.noPhone")]}
       />
     </>
   );

@@ -56,7 +56,7 @@ export default function AuditEventListScreen({ route }) {
     ),
     emptyState:
       filter.staff || filter.group ? (
-        <NoMatchState />
+        <NoMatchState isSearching={false} />
       ) : (
         <EmptyState
           illustration="shield"

@@ -34,6 +34,7 @@ export default function ExpenseMenu({ expense, cashSession }) {
             amountIdr: expense.amountIdr,
           })}
           confirmLabel={t("expenses.void")}
+          suggestions={[t("expenses.voidReasons.duplicate"), t("expenses.voidReasons.wrongAmount")]}
           mutation={mutation}
           onConfirm={(reason) => mutation.run({ expenseId: expense.id, reason })}
           onClose={() => setIsConfirming(false)}

@@ -54,7 +54,7 @@ export default function FavoriteOrderSheet({ favorites, onClose }) {
         {groups.map(({ id, name, illustration }, index) => (
           <ListRow
             key={id}
-            leading={<Illustration name={illustration} size={36} />}
+            leading={<Illustration name={illustration} />}
             title={name}
             action={
               <>

@@ -77,7 +77,7 @@ export default function ServiceGroupRow({ group, ...rowProps }) {
   return (
     <>
       <ListRow
-        leading={<Illustration name={illustration} size={40} />}
+        leading={<Illustration name={illustration} />}
         title={name}
         subtitle={terms.filter(Boolean).join(" · ")}
         trailing={<UnitPrice group={group} />}

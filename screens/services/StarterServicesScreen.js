@@ -43,7 +43,7 @@ export default function StarterServicesScreen({ navigation }) {
         leading={
           <>
             <CheckboxIcon isChecked={isChecked} />
-            <Illustration name={group.illustration} size={40} />
+            <Illustration name={group.illustration} />
           </>
         }
         onPress={() => setCheckedIds(toggleItem(checkedIds, group.id))}

@@ -1,15 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import CardActions from "../../components/CardActions.js";
 import ConfirmSheet from "../../components/ConfirmSheet.js";
-import Divider from "../../components/Divider.js";
-import TextButton from "../../components/TextButton.js";
 import { removePayAdjustment } from "../../data/wages/commands.js";
 import { formatRupiah } from "../../domain/money.js";
 import { useMutation } from "../../hooks/useMutation.js";
 import { useWageFormatters } from "../../hooks/wages/useWageFormatters.js";
-import { spacing } from "../../theme/index.js";
 import AdjustmentSheet from "./AdjustmentSheet.js";
 import PayslipTotals from "./PayslipTotals.js";
 
@@ -41,11 +38,8 @@ export default function EditableTotals({ draft, onChanged }) {
   return (
     <>
       <PayslipTotals payslip={draft} onSelectEntry={selectEntry}>
-        <Divider isDashed />
-        <TextButton
-          label={t("wages.adjustment.open")}
-          onPress={() => setIsAdding(true)}
-          style={styles.addButton}
+        <CardActions
+          actions={[{ label: t("wages.adjustment.open"), onPress: () => setIsAdding(true) }]}
         />
       </PayslipTotals>
       {isAdding && <AdjustmentSheet draft={draft} onClose={closeSheets} />}
@@ -63,7 +57,3 @@ export default function EditableTotals({ draft, onChanged }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  addButton: { alignSelf: "flex-start", marginVertical: -spacing.sm, paddingHorizontal: 0 },
-});

@@ -13,7 +13,7 @@ import { sumWorkRows } from "../../domain/wages/workLog.js";
 import { useCanOpenRoute } from "../../hooks/useCanOpenRoute.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useWageFormatters } from "../../hooks/wages/useWageFormatters.js";
-import { spacing } from "../../theme/index.js";
+import { sizes, spacing } from "../../theme/index.js";
 import WorkItemIcon from "./WorkItemIcon.js";
 
 /** A day's total for each task. The task whose key is `expandedKey` also lists its orders. */
@@ -91,5 +91,5 @@ export default function WorkDayCard({ date, rows, expandedKey, onExpand, onReass
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.xs },
-  indent: { width: 40 },
+  indent: { width: sizes.rowLeading },
 });

@@ -20,5 +20,5 @@ const ILLUSTRATIONS = {
 
 export default function WorkItemIcon({ item }) {
   if (item in ICONS) return <IconTile {...ICONS[item]} />;
-  return <Illustration name={ILLUSTRATIONS[item]} size={40} />;
+  return <Illustration name={ILLUSTRATIONS[item]} />;
 }
