@@ -7,6 +7,7 @@ import PeriodStepper from "../../components/PeriodStepper.js";
 import ScreenContainer from "../../components/ScreenContainer.js";
 import SegmentedControl from "../../components/SegmentedControl.js";
 import { changePeriodUnit, getBusinessMonth } from "../../domain/businessDate.js";
+import { useBlockTapsOnChange } from "../../hooks/useDoubleTapGuard.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSession } from "../../hooks/useSession.js";
 import AuditEventHistory from "./AuditEventHistory.js";
@@ -35,6 +36,8 @@ export default function AuditEventListScreen({ route }) {
   const [openEvent, setOpenEvent] = useState(null);
   const review = useAuditReview(filter);
   const isUnreviewedTab = tab === "unreviewed";
+  const hasFilter = Boolean(filter.staff || filter.group);
+  useBlockTapsOnChange(hasFilter);
   const tabOptions = [
     {
       value: "unreviewed",
@@ -48,22 +51,23 @@ export default function AuditEventListScreen({ route }) {
       <>
         {!isUnreviewedTab && <PeriodStepper value={month} max={currentMonth} onChange={setMonth} />}
         <AuditFilterChips filter={filter} onChange={setFilter} />
-        <StaffTotalsCard
-          month={isUnreviewedTab ? currentMonth : month}
-          onSelect={(staff) => setFilter({ ...filter, staff })}
-        />
+        {!hasFilter && (
+          <StaffTotalsCard
+            month={isUnreviewedTab ? currentMonth : month}
+            onSelect={(staff) => setFilter({ ...filter, staff })}
+          />
+        )}
       </>
     ),
-    emptyState:
-      filter.staff || filter.group ? (
-        <NoMatchState isSearching={false} />
-      ) : (
-        <EmptyState
-          illustration="shield"
-          title={isUnreviewedTab ? t("auditReview.emptyTitle") : t("auditEvents.emptyTitle")}
-          hint={t("auditEvents.emptyHint")}
-        />
-      ),
+    emptyState: hasFilter ? (
+      <NoMatchState isSearching={false} />
+    ) : (
+      <EmptyState
+        illustration="shield"
+        title={isUnreviewedTab ? t("auditReview.emptyTitle") : t("auditEvents.emptyTitle")}
+        hint={t("auditEvents.emptyHint")}
+      />
+    ),
     renderRow: (auditEvent) => (
       <AuditEventRow
         auditEvent={auditEvent}

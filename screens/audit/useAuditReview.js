@@ -23,12 +23,14 @@ export function useAuditReview({ staff, group }) {
     onSuccess: (_, { auditEventIds, isReviewed }) => setMarkedIds(isReviewed ? auditEventIds : []),
   });
   const loadedIds = [events, discounts].flatMap(({ data = [] }) => data.map(({ id }) => id));
+  // The summary's count trails a mark by one trigger for each event, so a complete list replaces it.
+  const isComplete = !staff && !group && events.hasMore === false && discounts.hasMore === false;
 
   return {
     events,
     discounts,
     pendingDrops: allDrops.filter((cashDrop) => !group && (!staff || cashDrop.staffId === staffId)),
-    waitingCount: unreviewedCount + allDrops.length,
+    waitingCount: (isComplete ? loadedIds.length : unreviewedCount) + allDrops.length,
     loadedCount: loadedIds.length,
     markedCount: markedIds.length,
     hasActions: loadedIds.length > 0 || markedIds.length > 0,
