@@ -12,13 +12,17 @@ export default function ReportFigures({ figures, style }) {
   const { t } = useTranslation();
 
   return (
-    <Row wrap align="flex-start" style={style}>
+    <Row wrap gap={6} align="flex-start" style={style}>
       {FIGURE_FIELDS.map((field) => (
         <Column key={field} accessible style={styles.figure}>
           <Text variant="caption" tone="secondary">
             {t(`reports.figures.${field}`)}
           </Text>
-          <Text variant="label" tone={figures[field] < 0 ? "danger" : "default"}>
+          <Text
+            variant="label"
+            tone={figures[field] < 0 ? "danger" : "default"}
+            style={styles.amount}
+          >
             {formatRupiah(figures[field])}
           </Text>
         </Column>
@@ -29,4 +33,6 @@ export default function ReportFigures({ figures, style }) {
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, minWidth: "30%" },
+  // Three eight-digit amounts then fit in one row at a width of 360.
+  amount: { letterSpacing: -0.3 },
 });

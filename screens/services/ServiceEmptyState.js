@@ -1,12 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Button from "../../components/Button.js";
-import Column from "../../components/Column.js";
 import EmptyState from "../../components/EmptyState.js";
 import { OWNER_ROLES } from "../../domain/roles.js";
 import { useHasRole } from "../../hooks/useSession.js";
-import { spacing } from "../../theme/index.js";
 import ImportButton from "../imports/ImportButton.js";
 
 export default function ServiceEmptyState() {
@@ -17,25 +14,22 @@ export default function ServiceEmptyState() {
 
   if (!isOwner) return <EmptyState {...props} hint={t("services.emptyStaffHint")} />;
   return (
-    <EmptyState {...props} hint={t("services.emptyHint")}>
-      <Column gap={spacing.sm} style={styles.actions}>
-        <Button
-          icon="list-outline"
-          label={t("services.starter.open")}
-          onPress={() => navigation.navigate("StarterServices")}
-        />
-        <Button
-          variant="tonal"
-          icon="add"
-          label={t("services.add")}
-          onPress={() => navigation.navigate("ServiceForm")}
-        />
-        <ImportButton kind="services" />
-      </Column>
+    <EmptyState
+      {...props}
+      hint={t("services.emptyHint")}
+      action={{
+        icon: "list-outline",
+        label: t("services.starter.open"),
+        onPress: () => navigation.navigate("StarterServices"),
+      }}
+    >
+      <Button
+        variant="tonal"
+        icon="add"
+        label={t("services.add")}
+        onPress={() => navigation.navigate("ServiceForm")}
+      />
+      <ImportButton kind="services" />
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { alignSelf: "stretch", marginTop: spacing.sm },
-});

@@ -81,7 +81,7 @@ export default function WorkDayCard({ date, rows, expandedKey, onExpand, onReass
 
   return (
     <Column gap={spacing.sm}>
-      <Text role="heading" variant="label" tone="secondary" style={styles.heading}>
+      <Text role="heading" variant="label" tone="secondary">
         {formatPeriod(date, "weekdayDate")}
       </Text>
       <ListCard>{[...groupBy(rows, ({ task }) => task)].flatMap(renderTask)}</ListCard>
@@ -90,6 +90,5 @@ export default function WorkDayCard({ date, rows, expandedKey, onExpand, onReass
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.xs },
   indent: { width: sizes.rowLeading },
 });

@@ -70,5 +70,5 @@ export default function EmailVerificationPrompt() {
 }
 
 const styles = StyleSheet.create({
-  address: { alignSelf: "stretch", gap: 0, marginTop: spacing.xs, paddingBottom: 0 },
+  address: { gap: 0, paddingHorizontal: spacing.lg, paddingBottom: 0 },
 });

@@ -63,6 +63,10 @@ export const scenarios = [
       await capture("branch-without-location");
       await openRoute("Account");
       await capture("long-names");
+      await openRoute("ExpenseCategoryList");
+      await capture("categories-empty");
+      await openRoute("SharedDeviceList");
+      await capture("devices-empty");
     },
   },
   {

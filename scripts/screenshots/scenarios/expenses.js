@@ -39,9 +39,6 @@ export const scenarios = [
     async run({ openRoute, press, capture, pauseFirestore, setOnline }) {
       await openRoute("ExpenseList");
       await capture("empty");
-      await press("Kategori sendiri");
-      await capture("categories-empty");
-      await press("Kembali");
       await pauseFirestore();
       await press("Sebelumnya");
       await capture("loading", { isLoading: true });
