@@ -53,6 +53,13 @@ export async function openPreview({ browser, emulators, url, area }) {
     );
   }
 
+  // Playwright retries a covered click at other scroll positions, which the next capture would show.
+  async function clickControl(locator) {
+    await locator.waitFor();
+    await page.getByTestId("tapBlocker").first().waitFor({ state: "detached" });
+    await locator.click();
+  }
+
   function showScrollTarget() {
     return scrollTarget.evaluate((element) => element.scrollIntoView({ block: "start" }));
   }
@@ -145,8 +152,9 @@ export async function openPreview({ browser, emulators, url, area }) {
     openRoute,
     runInApp,
     signIn: (login) => runInApp((controls, email) => controls.signIn(email), `${login}@lipat.test`),
-    press: (label) => findControl(label).click(),
-    pressTab: (label) => findLast(page.getByRole("tab", { name: label, exact: true })).click(),
+    press: (label) => clickControl(findControl(label)),
+    pressTab: (label) =>
+      clickControl(findLast(page.getByRole("tab", { name: label, exact: true }))),
     fill: (label, text) => findLast(page.getByLabel(label, { exact: true })).fill(text),
     waitForText: (text) => findLast(page.getByText(text)).waitFor(),
     scrollTo,

@@ -131,7 +131,7 @@ export const scenarios = [
       await press("Selesai");
       await press("Serahkan");
       await waitForText("Diserahkan · Dimas");
-      await scrollTo("Perbesar kode QR");
+      await scrollTo(LONG_NAME);
       await capture("handed-over");
     },
   },
