@@ -63,7 +63,7 @@ export default function SheetFrame({
             { paddingBottom: insets.bottom, transform: [{ translateY }] },
           ]}
         >
-          <View testID="sheetHandle" {...dragHandlers}>
+          <View testID="sheetHandle" style={styles.dragArea} {...dragHandlers}>
             <View style={styles.handle} />
             {Boolean(title) && (
               <SheetHeader title={title} subtitle={subtitle}>
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   fill: { flex: 1 },
+  dragArea: { minHeight: spacing.xl },
   handle: {
     width: 40,
     height: 4,

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   },
   fill: { flexGrow: 1, minHeight: 290 },
   target: { width: 180, height: 180, pointerEvents: "none" },
-  compactTarget: { width: 132, height: 132 },
+  compactTarget: { width: 132, height: 132, marginTop: spacing.sm },
   corner: {
     width: 40,
     height: 40,

@@ -24,8 +24,8 @@ export const MENU_SECTIONS = [
     name: "operations",
     tone: "aqua",
     entries: [
-      { routeName: "ServiceList", icon: "pricetags-outline" },
       { routeName: "DeliveryList", icon: "bicycle-outline" },
+      { routeName: "ServiceList", icon: "pricetags-outline" },
       { routeName: "TransferList", icon: "swap-horizontal-outline" },
       { routeName: "Equipment", icon: "cube-outline" },
     ],

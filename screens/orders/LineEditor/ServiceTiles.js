@@ -77,9 +77,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-start",
     paddingHorizontal: 1,
-    paddingVertical: 6,
+    paddingTop: 6,
+    paddingBottom: 4,
   },
   illustration: { height: ILLUSTRATION_SIZE, justifyContent: "center" },
   title: { letterSpacing: -0.2 },
-  caption: { fontSize: typography.micro.fontSize, lineHeight: typography.micro.lineHeight },
+  caption: { fontSize: typography.micro.fontSize },
 });
