@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent } from "@testing-library/react-native";
 import * as messages from "../../../data/messages/messages.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { expectText, fill, findLabel, press } from "../../support/app.js";
@@ -140,9 +140,7 @@ describe("with a connected channel", () => {
     });
     jest.spyOn(messages, "sendChatNotification").mockReturnValueOnce(response);
     const device = await openMessageSheet();
-    await waitFor(() => expect(screen.getByLabelText("Kirim pesan")).toBeEnabled());
-    // `press` would wait for the response.
-    fireEvent.press(screen.getByLabelText("Kirim pesan"));
+    await press("Kirim pesan");
     await press("Tutup");
 
     rejectResponse(new DomainError("network/unreachable", "the request timed out"));

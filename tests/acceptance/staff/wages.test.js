@@ -1,13 +1,5 @@
 import { addPayAdjustment, savePieceRates } from "../../../data/wages/commands.js";
-import {
-  expectNoText,
-  expectText,
-  fill,
-  findLabel,
-  press,
-  pressTab,
-  renderApp,
-} from "../../support/app.js";
+import { expectNoText, expectText, fill, press, pressTab, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { killAppDuringSave, renderProxiedApp } from "../../support/interruptions.js";
 import { renderScreen } from "../../support/renderScreen.js";
@@ -37,13 +29,6 @@ beforeEach(async () => {
   joko = await business.addStaff("operator", { createdAt: JOINED_AT });
   november = { staffId: joko.userId, month: "2025-11" };
 });
-
-async function selectStaff(fieldLabel, name) {
-  await press(fieldLabel);
-  // Until the options have loaded, `name` can match a row's text behind the sheet.
-  await findLabel(name);
-  await press(name);
-}
 
 test("a month of days and piece rates, less an advance, pays Rp2.262.500", async () => {
   await seedFullMonth(business, joko);
@@ -95,7 +80,8 @@ test("the owner gives an advance", async () => {
   await renderScreen(owner, "PayslipList");
 
   await press("Beri kasbon");
-  await selectStaff("Karyawan", "Joko");
+  await press("Karyawan");
+  await press("Joko");
   await press("200.000");
   await press("Catat kasbon");
 
@@ -230,12 +216,14 @@ test("reassigned work moves to the colleague's log", async () => {
 
   await press("Setrika · 1 pesanan");
   await press("Alihkan Setrika TBT-0001");
-  await selectStaff("Dikerjakan oleh", "Sari");
+  await press("Dikerjakan oleh");
+  await press("Sari");
   await press("Alihkan pekerjaan");
 
   await expectText("Belum ada pekerjaan");
   await expectNoText("Alihkan pekerjaan");
-  await selectStaff("Karyawan", "Sari");
+  await press("Karyawan");
+  await press("Sari");
   await expectText("TBT-0001");
 });
 
