@@ -1,8 +1,10 @@
-import { fireEvent } from "@testing-library/react-native";
+import { act, fireEvent, renderHook } from "@testing-library/react-native";
 import { closeCashSession } from "../../data/cash/commands.js";
 import { voidPayment } from "../../data/payments/commands.js";
 import { PAGE_SIZE } from "../../data/subscriptions.js";
 import { getBusinessMonth, getPeriodRange } from "../../domain/businessDate.js";
+import * as cashSessionHooks from "../../hooks/cash/useCashSessions.js";
+import { useRequiredCashSession } from "../../screens/payments/useRequiredCashSession.js";
 import { expectNoText, expectText, fill, findLabel, findText, press } from "../support/app.js";
 import { createTestBusiness, DEPOK } from "../support/business.js";
 import { addExpense } from "../support/expenses.js";
@@ -19,6 +21,21 @@ beforeEach(async () => {
   business = await createTestBusiness();
   cashier = await business.addStaff("cashier");
   sessionId = await addCashSession(cashier);
+});
+
+test("a save that is tapped while the session loads runs once it has loaded", () => {
+  const useOwnCashSession = jest.spyOn(cashSessionHooks, "useOwnCashSession");
+  const runSave = jest.fn();
+  useOwnCashSession.mockReturnValue({ isLoading: true });
+  const { result, rerender, unmount } = renderHook(() => useRequiredCashSession("tebet"));
+  act(() => result.current.runInSession(runSave));
+
+  useOwnCashSession.mockReturnValue({ data: { id: sessionId, branchId: "tebet" } });
+  rerender();
+  unmount();
+  useOwnCashSession.mockRestore();
+
+  expect(runSave.mock.calls).toEqual([[sessionId]]);
 });
 
 test("the ledger shows a payment and its void from another device", async () => {
