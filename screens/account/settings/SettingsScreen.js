@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/IconTile.js";
 import ListCard from "../../../components/ListCard.js";
@@ -9,6 +8,7 @@ import ScreenContainer from "../../../components/ScreenContainer.js";
 import SegmentedControl from "../../../components/SegmentedControl.js";
 import Text from "../../../components/Text.js";
 import { useCanOpenRoute } from "../../../hooks/useCanOpenRoute.js";
+import { useDevice } from "../../../hooks/useDevice.js";
 import { setLanguage } from "../../../hooks/usePreferenceStore.js";
 import { LANGUAGES } from "../../../locales/index.js";
 import BusinessProfileCard from "./BusinessProfileCard.js";
@@ -25,6 +25,7 @@ const LINKS = [
 
 export default function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
+  const { application } = useDevice();
   const canOpenRoute = useCanOpenRoute();
   const languageOptions = LANGUAGES.map((language) => ({
     value: language,
@@ -57,7 +58,7 @@ export default function SettingsScreen({ navigation }) {
       <Row justify="center">
         <Logo size={20} />
         <Text variant="caption" tone="secondary">
-          {t("settings.version", { version: Constants.expoConfig.version })}
+          {t("settings.version", { version: application.getVersion() })}
         </Text>
       </Row>
     </ScreenContainer>
