@@ -173,9 +173,15 @@ test("a half-filled order waits for its author while a colleague uses the device
   await renderApp(cashier);
 
   expect(await findLabel("Jumlah Kiloan Kilat")).toHaveDisplayValue("4,2");
+});
+
+test("a discarded order does not return", async () => {
+  await startSale("4,2");
+
   await pressAndCount("Kembali");
   await pressAndCount("Buang isian");
   await expectNoText("Lanjut bayar");
   await pressAndCount("Pesanan baru");
+
   await expectText("Pelanggan terakhir");
 });
