@@ -74,7 +74,10 @@ export function changesSchedule(savedCourse, terms) {
 
 /** Throws unless `terms` can replace `savedCourse`, which is null for a new course. */
 export function assertValidCourseChange(savedCourse, terms, now) {
-  if (savedCourse) assertNoResults(savedCourse);
+  // A typo stays correctable after results, because the certificates show it.
+  if (savedCourse && (changesSchedule(savedCourse, terms) || terms.date !== savedCourse.date)) {
+    assertNoResults(savedCourse);
+  }
   if (terms.date !== savedCourse?.date && hasCourseEnded(terms, now)) {
     throw new DomainError("course/past-date", `date ${terms.date} is in the past`);
   }

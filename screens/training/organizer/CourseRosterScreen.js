@@ -24,7 +24,7 @@ export default function CourseRosterScreen({ navigation, route }) {
         <ScreenContainer
           title={t("organizer.roster")}
           isScrollable={false}
-          headerActions={!course.hasResults && editButton}
+          headerActions={editButton}
           footer={
             course.enrolledCount > 0 &&
             !course.hasResults &&

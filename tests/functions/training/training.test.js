@@ -191,10 +191,18 @@ describe("results", () => {
       expect(await readEnrollment(operator)).toEqual(certified);
     });
 
+    test("a corrected title reaches the certificate", async () => {
+      const startsAt = (await readDocument(`courses/${courseId}`)).startsAt;
+
+      await publishCourse(organizer, { courseId, startsAt, title: "Setrika uap" });
+
+      expect(await readEnrollment(operator)).toEqual({ ...certified, courseTitle: "Setrika uap" });
+    });
+
     test.each([
       ["a fail", "enrollment/certified", () => recordResult(operator, "failed")],
       ["a withdrawal", "enrollment/has-result", () => withdrawStaff(business.owner, certified)],
-      ["an edit", "course/has-results", () => publishCourse(organizer, { courseId, title: "X" })],
+      ["a new date", "course/has-results", () => publishCourse(organizer, { courseId })],
     ])("%s is rejected with %s", async (_, expectedCode, sendRequest) => {
       await expectRejection(sendRequest(), expectedCode);
 
