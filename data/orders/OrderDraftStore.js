@@ -17,9 +17,9 @@ function serializeField(key, value) {
 }
 
 /**
- * Each user's unsaved order on one device: `{ customer, branchId, options, values }`. `storage` has
- * AsyncStorage's interface. `files`, as in device/files.js, holds `options.photos`, because Android
- * limits one AsyncStorage value to 2 MB.
+ * Each user's unsaved order on one device: `{ customer, branchId, options, usePackages, values }`.
+ * `storage` has AsyncStorage's interface. `files`, as in device/files.js, holds `options.photos`,
+ * because Android limits one AsyncStorage value to 2 MB.
  */
 export class OrderDraftStore {
   draftsByKey = {};

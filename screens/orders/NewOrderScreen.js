@@ -39,6 +39,7 @@ export default function NewOrderScreen({ route }) {
       <PackageUseProvider
         customerId={customer.id}
         packages={getBalances(customer).packages}
+        initialChoice={draft && { customerId: draft.customer.id, usePackages: draft.usePackages }}
         mutation={createOrder}
       >
         <OrderForm

@@ -3,6 +3,7 @@ import { useFormState, useWatch } from "react-hook-form";
 import DiscardGuard from "../../../components/DiscardGuard.js";
 import { useOrderDraftStore } from "../../../hooks/orders/useOrderDraftStore.js";
 import { useClient } from "../../../hooks/useClient.js";
+import { usePackageUse } from "../../prepaid/order/PackageUseProvider.js";
 
 /**
  * Stores the unsaved order for its author, and asks before they leave it. It is a separate
@@ -18,13 +19,15 @@ export default function OrderDraftGuard({
 }) {
   const client = useClient();
   const draftStore = useOrderDraftStore();
+  const { usePackages } = usePackageUse();
   const values = useWatch({ control });
   const { isDirty } = useFormState({ control });
   const hasUnsavedChanges = (isDirty || isChanged) && !isSubmitted;
 
   useEffect(() => {
-    draftStore.setDraft(client, hasUnsavedChanges ? { customer, branchId, options, values } : null);
-  }, [draftStore, client, hasUnsavedChanges, customer, branchId, options, values]);
+    const draft = { customer, branchId, options, usePackages, values };
+    draftStore.setDraft(client, hasUnsavedChanges ? draft : null);
+  }, [draftStore, client, hasUnsavedChanges, customer, branchId, options, usePackages, values]);
 
   return (
     <DiscardGuard

@@ -17,16 +17,20 @@ export function usePackageUse() {
   return useContext(PackageUseContext);
 }
 
-/** Applies a customer's `packages` in the order form that `mutation` saves. An edit has `savedLines`. */
+/**
+ * Applies a customer's `packages` in the order form that `mutation` saves. An edit has `savedLines`,
+ * and a restored draft its `initialChoice`, `{ customerId, usePackages }`.
+ */
 export default function PackageUseProvider({
   customerId,
   packages,
   savedLines,
+  initialChoice = null,
   mutation,
   children,
 }) {
   const now = useNow();
-  const [choice, setChoice] = useState(null);
+  const [choice, setChoice] = useState(initialChoice);
   const [expiredIds, setExpiredIds] = useState([]);
   // A listener can deliver the reduced remainder before the save resolves.
   const shownPackages = useFrozenValue(packages, mutation.isPending || mutation.isSuccess);

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   expectNoText,
   expectText,
@@ -10,6 +11,7 @@ import {
 import { startKiloanOrder } from "../../support/orderScreens.js";
 import { PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
 import { renderScreen } from "../../support/renderScreen.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
 let shop;
@@ -84,6 +86,19 @@ test("one tap turns the package off", async () => {
     balanceIdr: 24500,
     prepaid: { packages: [{ remainingQty: 50 }] },
   });
+});
+
+test("a package that is turned off stays off after a restart", async () => {
+  await shop.sellNewPackage();
+  await startPackageOrder("3,5");
+  await setSwitch("Pakai paket", false);
+  await waitUntil(async () =>
+    expect(await AsyncStorage.getItem("orderDrafts:v1")).toContain('"usePackages":false'),
+  );
+
+  await renderApp(shop.cashier);
+
+  expect(await findLabel("Pakai paket")).not.toBeChecked();
 });
 
 test("a package that is sold on the order form covers that order", async () => {
