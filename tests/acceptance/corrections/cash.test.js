@@ -177,6 +177,15 @@ describe("an unreviewed cash out and discount", () => {
     await expectText("TBT-0001 · Rina Wulandari");
     await expectNoText("Kas keluar");
   });
+
+  test("are not reported as reviewed when a filter matches neither", async () => {
+    await press("Filter");
+    await press("Pembatalan");
+    await press("Tampilkan");
+
+    await expectText("Tidak ada yang cocok");
+    await expectNoText("Semua sudah dicek");
+  });
 });
 
 test("an owner who opens beside a cashier is told to keep cash separate", async () => {

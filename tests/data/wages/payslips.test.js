@@ -181,14 +181,19 @@ describe("an advance", () => {
 });
 
 describe("voidPayslip", () => {
-  test("is the only way to void the payslip's expense and its advances", async () => {
-    const advanceId = await addAdvance(business, joko, 20000);
+  test("is the only way to void the payslip's expense", async () => {
     const payslipId = await payMonth(business, joko);
 
     await expectRejection(
       voidExpense(owner, { expenseId: payslipId, reason }),
       "expense/not-voidable",
     );
+  });
+
+  test("must precede the void of an advance that the payslip deducted", async () => {
+    const advanceId = await addAdvance(business, joko, 20000);
+    await payMonth(business, joko);
+
     await expectRejection(
       voidExpense(owner, { expenseId: advanceId, reason }),
       "expense/not-voidable",
@@ -217,7 +222,7 @@ describe("voidPayslip", () => {
   });
 });
 
-test("removePayAdjustment rejects an advance and a paid bonus", async () => {
+test("removePayAdjustment rejects a paid bonus", async () => {
   const staffId = joko.userId;
   const saveId = createId();
   await addPayAdjustment(owner, {
@@ -229,14 +234,18 @@ test("removePayAdjustment rejects an advance and a paid bonus", async () => {
     date: "2025-11-01",
   });
   await payMonth(business, joko);
-  const advanceId = await addAdvance(business, joko, 20000);
 
   await expectRejection(
     removePayAdjustment(owner, { staffId, entryId: saveId }),
     "wages/adjustment-missing",
   );
+});
+
+test("removePayAdjustment rejects an advance", async () => {
+  const advanceId = await addAdvance(business, joko, 20000);
+
   await expectRejection(
-    removePayAdjustment(owner, { staffId, entryId: advanceId }),
+    removePayAdjustment(owner, { staffId: joko.userId, entryId: advanceId }),
     "wages/adjustment-missing",
   );
 });
