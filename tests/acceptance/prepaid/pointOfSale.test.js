@@ -97,8 +97,11 @@ test("a package that is turned off stays off after a restart", async () => {
   );
 
   await renderApp(shop.cashier);
+  await press("Lanjut bayar");
+  await press("Bayar nanti");
 
-  expect(await findLabel("Pakai paket")).not.toBeChecked();
+  await expectText("Pesanan tersimpan");
+  expect(await shop.readCustomer()).toMatchObject({ balanceIdr: 24500 });
 });
 
 test("a package that is sold on the order form covers that order", async () => {
