@@ -67,7 +67,8 @@ module.exports = {
   testTimeout: 120_000,
   // Tests mostly wait for the emulators, so even two cores run two workers.
   maxWorkers: Math.max(2, require("node:os").availableParallelism() - 1),
-  workerIdleMemoryLimit: "1500MB",
+  // Jest reports a worker that takes over 500 ms to exit, and releasing a larger heap can.
+  workerIdleMemoryLimit: "700MB",
   projects: [
     { ...NODE_PROJECT, displayName: "domain", testMatch: matchTests("domain") },
     {
