@@ -14,8 +14,7 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-
-// The first trigger of a run starts a Functions worker, which is slow on a busy machine.// The development build captures a stack for each element, which takes a tenth of a test's time.
+// The development build captures a stack for each element, which takes a tenth of a test's time.
 jest.mock("react/jsx-runtime", () => {
   const environment = jest.replaceProperty(process.env, "NODE_ENV", "production");
   const runtime = jest.requireActual("react/jsx-runtime");
@@ -23,6 +22,7 @@ jest.mock("react/jsx-runtime", () => {
   return runtime;
 });
 
+// The first trigger of a run starts a Functions worker, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 60_000 });
 // React captures a stack for each element in development, and Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
