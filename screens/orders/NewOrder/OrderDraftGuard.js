@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useLayoutEffect } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import DiscardGuard from "../../../components/DiscardGuard.js";
 import { useOrderDraftStore } from "../../../hooks/orders/useOrderDraftStore.js";
@@ -24,7 +24,8 @@ export default function OrderDraftGuard({
   const { isDirty } = useFormState({ control });
   const hasUnsavedChanges = (isDirty || isChanged) && !isSubmitted;
 
-  useEffect(() => {
+  // A passive effect could run after the tap that erases the draft, and store it again.
+  useLayoutEffect(() => {
     const draft = { customer, branchId, options, usePackages, values };
     draftStore.setDraft(client, hasUnsavedChanges ? draft : null);
   }, [draftStore, client, hasUnsavedChanges, customer, branchId, options, usePackages, values]);
