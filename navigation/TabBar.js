@@ -1,8 +1,10 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Icon from "../components/Icon.js";
 import Text from "../components/Text.js";
 import Touchable from "../components/Touchable.js";
+import { useStableCallback } from "../hooks/useStableCallback.js";
 import { colors, radii, shadows, sizes, spacing, tones } from "../theme/index.js";
 import { TAB_ICONS } from "./tabs.js";
 
@@ -12,7 +14,7 @@ function useZeroBadgeCount() {
   return 0;
 }
 
-function TabButton({ route, isSelected, onPress }) {
+const TabButton = memo(function TabButton({ route, isSelected, onSelect }) {
   const { t } = useTranslation();
   const { name, useBadgeCount = useZeroBadgeCount } = route;
   const badgeCount = useBadgeCount();
@@ -24,7 +26,7 @@ function TabButton({ route, isSelected, onPress }) {
       aria-label={t(`tabs.${name}`)}
       aria-valuetext={badgeCount > 0 ? String(badgeCount) : undefined}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.slot}
     >
       <Icon
@@ -44,16 +46,17 @@ function TabButton({ route, isSelected, onPress }) {
       )}
     </Touchable>
   );
-}
+});
 
 export default function TabBar({ state, navigation, insets, routes, centerAction }) {
   const { t } = useTranslation();
+  const selectTab = useStableCallback((routeName) => navigation.navigate(routeName));
   const tabs = routes.map((route, index) => (
     <TabButton
       key={route.name}
       route={route}
       isSelected={index === state.index}
-      onPress={() => navigation.navigate(route.name)}
+      onSelect={selectTab}
     />
   ));
 

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import ListCard from "../../components/ListCard.js";
 import SectionHeader from "../../components/SectionHeader.js";
@@ -13,7 +14,7 @@ import { useSelectedBranches } from "../../hooks/useSelectedBranches.js";
 import { useHasRole } from "../../hooks/useSession.js";
 import BranchRow from "./BranchRow.js";
 
-export default function BranchSection({ cashSessions }) {
+function BranchSection({ cashSessions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useHasRole(OWNER_ROLES);
@@ -55,3 +56,5 @@ export default function BranchSection({ cashSessions }) {
     </>
   );
 }
+
+export default memo(BranchSection);

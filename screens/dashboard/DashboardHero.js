@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,9 +9,7 @@ import HeroCard from "../../components/HeroCard.js";
 import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
 import Text, { MAX_COMPACT_FONT_SCALE } from "../../components/Text.js";
-import { sumBy } from "../../domain/collections.js";
 import { DASHBOARD_CLOCK_INTERVAL_MS } from "../../domain/dashboard/dashboard.js";
-import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { CASHIER_ROLES } from "../../domain/roles.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -19,7 +18,7 @@ import { radii, spacing } from "../../theme/index.js";
 import HeroFigure from "./HeroFigure.js";
 import TodayRevenue from "./TodayRevenue.js";
 
-export default function DashboardHero({ statusCounts }) {
+function DashboardHero({ openOrderCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -28,7 +27,6 @@ export default function DashboardHero({ statusCounts }) {
   const canReadMoney = useHasRole(CASHIER_ROLES);
   const now = useNow(DASHBOARD_CLOCK_INTERVAL_MS);
   const dateText = formatDate(now, "weekdayDate");
-  const openCount = statusCounts && sumBy(OPEN_STATUSES, (status) => statusCounts[status]);
 
   return (
     <HeroCard style={[styles.hero, { paddingTop: insets.top + spacing.md }]}>
@@ -68,12 +66,18 @@ export default function DashboardHero({ statusCounts }) {
       ) : (
         <HeroFigure
           label={t("dashboard.openOrders")}
-          value={statusCounts && t("reports.orderCount", { count: openCount })}
+          value={
+            openOrderCount === undefined
+              ? undefined
+              : t("reports.orderCount", { count: openOrderCount })
+          }
         />
       )}
     </HeroCard>
   );
 }
+
+export default memo(DashboardHero);
 
 const styles = StyleSheet.create({
   hero: {

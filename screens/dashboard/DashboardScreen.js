@@ -8,6 +8,8 @@ import OfflineBanner from "../../components/OfflineBanner.js";
 import QueryView from "../../components/QueryView.js";
 import PendingSaveList from "../../components/saves/PendingSaveList.js";
 import Toast from "../../components/Toast.js";
+import { sumBy } from "../../domain/collections.js";
+import { OPEN_STATUSES } from "../../domain/orders/orderStatus.js";
 import { useDashboard } from "../../hooks/dashboard/useDashboard.js";
 import { colors, spacing } from "../../theme/index.js";
 import AttentionCard from "./AttentionCard.js";
@@ -23,6 +25,8 @@ export default function DashboardScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const dashboard = useDashboard();
+  const openOrderCount =
+    dashboard.data && sumBy(OPEN_STATUSES, (status) => dashboard.data.statusCounts[status]);
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
@@ -34,7 +38,7 @@ export default function DashboardScreen() {
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.gutter }}
       >
-        <DashboardHero statusCounts={dashboard.data?.statusCounts} />
+        <DashboardHero openOrderCount={openOrderCount} />
         <Column gap={spacing.md} style={styles.content}>
           <OfflineBanner />
           <PendingSaveList />

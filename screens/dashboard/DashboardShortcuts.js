@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import ShortcutGrid from "../../components/ShortcutGrid.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -12,7 +13,7 @@ const ROLE_ROUTE_NAMES = {
   operator: ["Equipment", "TransferList", "Attendance"],
 };
 
-export default function DashboardShortcuts() {
+function DashboardShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useSession().staff;
@@ -31,3 +32,5 @@ export default function DashboardShortcuts() {
 
   return <ShortcutGrid shortcuts={[...menuShortcuts, role === "operator" && overdueShortcut]} />;
 }
+
+export default memo(DashboardShortcuts);

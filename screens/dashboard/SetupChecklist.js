@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
@@ -19,7 +20,7 @@ const SETUP_STEPS = [
   { name: "order", icon: "receipt-outline", routeName: "NewOrder" },
 ];
 
-export default function SetupChecklist() {
+function SetupChecklist() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const progress = useSetupProgress();
@@ -64,3 +65,5 @@ export default function SetupChecklist() {
     </QueryView>
   );
 }
+
+export default memo(SetupChecklist);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Icon from "../../../components/Icon.js";
@@ -9,6 +10,7 @@ import { sumBy } from "../../../domain/collections.js";
 import { formatInteger } from "../../../domain/money.js";
 import { UNIT_SYMBOLS } from "../../../domain/quantity.js";
 import { listTileGroups } from "../../../domain/services/serviceGroups.js";
+import { useStableCallback } from "../../../hooks/useStableCallback.js";
 import { typography } from "../../../theme/index.js";
 import { formatUnitPrice } from "../../services/serviceDisplay.js";
 
@@ -38,25 +40,36 @@ function formatTilePrice({ priceIdr, unit }) {
   return formatInteger(priceIdr) + (unit === "pcs" ? "" : `/${UNIT_SYMBOLS[unit]}`);
 }
 
+const GroupTile = memo(function GroupTile({ group, isSelected, onSelect }) {
+  return (
+    <Tile
+      label={group.name}
+      aria-valuetext={formatUnitPrice(group.priceIdr, group.unit)}
+      title={group.name}
+      caption={formatTilePrice(group)}
+      isSelected={isSelected}
+      onPress={() => onSelect(group)}
+    >
+      <Illustration name={group.illustration} size={ILLUSTRATION_SIZE} />
+    </Tile>
+  );
+});
+
 /** The favourites among `groups`, and a tile that opens the rest. */
 export default function ServiceTiles({ groups, isSelected, onSelect, onShowAll }) {
   const { t } = useTranslation();
+  const selectGroup = useStableCallback(onSelect);
   const tileGroups = listTileGroups(groups);
 
   return (
     <TileGrid columnCount={4} largeTextColumnCount={3}>
       {tileGroups.map((group) => (
-        <Tile
+        <GroupTile
           key={group.id}
-          label={group.name}
-          aria-valuetext={formatUnitPrice(group.priceIdr, group.unit)}
-          title={group.name}
-          caption={formatTilePrice(group)}
+          group={group}
           isSelected={isSelected(group)}
-          onPress={() => onSelect(group)}
-        >
-          <Illustration name={group.illustration} size={ILLUSTRATION_SIZE} />
-        </Tile>
+          onSelect={selectGroup}
+        />
       ))}
       {tileGroups.length < groups.length && (
         <Tile

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/Banner.js";
@@ -51,9 +51,9 @@ export default function OrderForm({ customer, services, draft, createOrder, onCh
   const hasQuantity = useWatch({ control, name: "lines", compute: hasTypedQuantity });
   const isUnweighed = Boolean(options.deliveryRequest?.pickup) && !hasQuantity;
 
-  function updateOptions(changes) {
+  const updateOptions = useCallback((changes) => {
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
-  }
+  }, []);
 
   useRepricing(form, createOrder.error, ({ reward }) => updateOptions({ reward }));
   useBranchRepricing(form, services, branch.id);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import PackageUseCard from "../../prepaid/order/PackageUseCard.js";
 import LineEditor from "../LineEditor/LineEditor.js";
 import OrderBill from "./OrderBill.js";
@@ -5,7 +6,7 @@ import { FragranceField, PieceCountError, PieceCountField } from "./OrderDetailF
 import OrderOptions from "./OrderOptions.js";
 
 /** The lines, options and bill of a new order or a weighing. `optionProps` go to OrderOptions. */
-export default function SaleFields({ services, ...optionProps }) {
+function SaleFields({ services, ...optionProps }) {
   const { form, branch, options } = optionProps;
   const { control } = form;
 
@@ -29,3 +30,5 @@ export default function SaleFields({ services, ...optionProps }) {
     </>
   );
 }
+
+export default memo(SaleFields);

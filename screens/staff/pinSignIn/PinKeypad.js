@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Column from "../../../components/Column.js";
@@ -10,7 +11,7 @@ import { colors, radii, sizes, spacing } from "../../../theme/index.js";
 const DIGIT_ROWS = ["123", "456", "789"];
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
 
-export default function PinKeypad({ value, disabled, onChange }) {
+function PinKeypad({ disabled, onAddDigit, onDeleteDigit }) {
   const { t } = useTranslation();
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
   const keyStyle = [styles.key, isCompact && styles.compactKey];
@@ -21,7 +22,7 @@ export default function PinKeypad({ value, disabled, onChange }) {
         key={digit}
         aria-label={digit}
         disabled={disabled}
-        onPress={() => onChange(value + digit)}
+        onPress={() => onAddDigit(digit)}
         style={[keyStyle, styles.digitKey]}
       >
         <Text variant="headline" maxFontSizeMultiplier={1.2}>
@@ -42,7 +43,7 @@ export default function PinKeypad({ value, disabled, onChange }) {
         <Touchable
           aria-label={t("pins.deleteDigit")}
           disabled={disabled}
-          onPress={() => onChange(value.slice(0, -1))}
+          onPress={() => onDeleteDigit()}
           style={keyStyle}
         >
           <Icon name="backspace-outline" size={26} />
@@ -51,6 +52,8 @@ export default function PinKeypad({ value, disabled, onChange }) {
     </Column>
   );
 }
+
+export default memo(PinKeypad);
 
 const styles = StyleSheet.create({
   key: {

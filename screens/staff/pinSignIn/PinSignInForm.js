@@ -14,6 +14,7 @@ import {
 import { useErrorMessage } from "../../../hooks/useErrorMessage.js";
 import { useMutation } from "../../../hooks/useMutation.js";
 import { setSignOutCode } from "../../../hooks/useSessionStore.js";
+import { useStableCallback } from "../../../hooks/useStableCallback.js";
 import { spacing } from "../../../theme/index.js";
 import PinDots from "./PinDots.js";
 import PinKeypad from "./PinKeypad.js";
@@ -58,6 +59,9 @@ export default function PinSignInForm({ staffList, onOutdated }) {
     else mutation.reset();
   }
 
+  const addDigit = useStableCallback((digit) => enterPin(pin + digit));
+  const deleteDigit = useStableCallback(() => enterPin(pin.slice(0, -1)));
+
   return (
     <>
       <Text role="heading" variant="title">
@@ -76,9 +80,9 @@ export default function PinSignInForm({ staffList, onOutdated }) {
         <PinDots digitCount={pin.length} isLoading={isPending} />
       </Column>
       <PinKeypad
-        value={pin}
         disabled={!staff || isPending || mutation.isDisabled}
-        onChange={enterPin}
+        onAddDigit={addDigit}
+        onDeleteDigit={deleteDigit}
       />
       <Text variant="caption" tone="secondary" align="center" style={styles.forgottenHint}>
         {t("pins.forgotten")}
