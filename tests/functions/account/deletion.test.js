@@ -1,5 +1,7 @@
 import { getAuth } from "firebase-admin/auth";
 import { enrollStaff } from "../../../data/training/enrollments.js";
+import { HOUR_MS } from "../../../domain/duration.js";
+import { completeErasures } from "../../../functions/src/account/eraseBusiness.js";
 import { firestore } from "../../../functions/src/shared/firebase.js";
 import { NEW_BUSINESS, runAccountOperation } from "../../support/account.js";
 import { createTestBusiness } from "../../support/business.js";
@@ -17,8 +19,8 @@ import { waitUntil } from "../../support/waitUntil.js";
 const KEEP_BUSINESS = { businessName: null };
 const ERASE_BUSINESS = { businessName: "melati laundry" };
 
-function waitForErasure({ id }) {
-  return waitUntil(async () => expect(await readDocument(`businessDeletions/${id}`)).toBeNull());
+function waitForErasure({ path }) {
+  return waitUntil(async () => expect(await firestore.doc(path).listCollections()).toHaveLength(0));
 }
 
 describe("deleteAccount", () => {
@@ -215,4 +217,39 @@ test("eraseBusiness resumes after the business document is gone", async () => {
   await waitForErasure(business);
 
   expect(await business.list("branches")).toEqual([]);
+});
+
+describe("completeErasures", () => {
+  // Earlier than the deletions of other tests, which these runs must leave alone.
+  const createdAt = new Date("2025-01-01T00:00:00Z");
+  const runAfterHours = (hourCount) => completeErasures(new Date(+createdAt + hourCount * HOUR_MS));
+  let business;
+  let deletionPath;
+
+  beforeEach(async () => {
+    business = await createTestBusiness();
+    deletionPath = `businessDeletions/${business.id}`;
+    await seedDocuments({ [deletionPath]: { pinOnlyUserIds: [], createdAt } });
+    await waitForErasure(business);
+  });
+
+  test("erases what a running trigger wrote after the erasure", async () => {
+    await business.seed("summaries/late", { totals: { revenueIdr: 24500 } });
+
+    await runAfterHours(2);
+
+    expect(await business.list("summaries")).toEqual([]);
+  });
+
+  test("deletes the record of the deletion", async () => {
+    await runAfterHours(2);
+
+    expect(await readDocument(deletionPath)).toBeNull();
+  });
+
+  test("keeps that record while a function can still be running", async () => {
+    await runAfterHours(0.5);
+
+    expect(await readDocument(deletionPath)).toMatchObject({ createdAt });
+  });
 });
