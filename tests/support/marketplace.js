@@ -10,6 +10,7 @@ import { toRecord } from "../../domain/record.js";
 import { createTestBusiness } from "./business.js";
 import { createId } from "./clients.js";
 import { readDocument } from "./database.js";
+import { submitPaymentPage } from "./paymentGateway.js";
 
 export const DETERGENT = {
   title: "Deterjen cair 5 liter",
@@ -64,6 +65,13 @@ export async function startCheckout(buyer, productId, { qty = 2, ...overrides } 
   };
   const { paymentUrl } = await createCheckout(buyer, input);
   return { buyer, productId, checkoutId: input.saveId, paymentUrl };
+}
+
+/** Returns the id of `buyer`'s paid checkout of 2 units. */
+export async function addPaidCheckout(buyer, productId) {
+  const { checkoutId, paymentUrl } = await startCheckout(buyer, productId);
+  await submitPaymentPage(paymentUrl);
+  return checkoutId;
 }
 
 export async function listPurchases({ buyer, checkoutId }) {
