@@ -80,6 +80,7 @@ describe.each([
   ["rateLimits", () => `rateLimits/${actors.owner.userId}`],
   ["credentials", () => `${business.path}/credentials/gateway`],
   ["businessDeletions", () => `businessDeletions/${business.id}`],
+  ["removedListings", () => `removedListings/${business.id}`],
 ])("%s", (_, getPath) => {
   beforeAll(() => seedDocuments({ [getPath()]: { businessId: business.id } }));
 
