@@ -1,37 +1,30 @@
 // Neither UTC nor an Indonesian zone, so a result that depends on the device's zone fails.
 process.env.TZ = "America/Los_Angeles";
 
+const { createNativeTransforms, NODE_TRANSFORMS } = require("./tests/support/transforms.cjs");
+
 // This build has no CommonJS form.
 const MODULE_NAME_MAPPER = { "^libphonenumber-js/min/es6$": "libphonenumber-js/min" };
-const SHARED_OPTIONS = {
-  modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/dev/dist/", "<rootDir>/functions/dist/"],
-  // Reading a global is slow in Jest's sandbox, so each module receives these as parameters.
-  sandboxInjectedGlobals: ["Array", "Error", "JSON", "Map", "Math", "Object", "Set"],
-};
-const NODE_PROJECT = {
-  ...SHARED_OPTIONS,
-  moduleNameMapper: MODULE_NAME_MAPPER,
-  transform: {
-    "\\.svg$": "<rootDir>/tests/support/svgTransform.cjs",
-    "\\.js$": [
-      "babel-jest",
-      {
-        babelrc: false,
-        configFile: false,
-        plugins: [
-          "@babel/plugin-transform-dynamic-import",
-          ["@babel/plugin-transform-modules-commonjs", { lazy: true }],
-        ],
-      },
-    ],
-  },
-};
-const EMULATOR_ENVIRONMENT = "<rootDir>/tests/support/EmulatorEnvironment.cjs";
+// Reading a global is slow in Jest's sandbox, so each module receives these as parameters.
+const INJECTED_GLOBALS = ["Array", "Error", "JSON", "Map", "Math", "Object", "Set"];
+const IGNORED_PATHS = ["<rootDir>/dist/", "<rootDir>/dev/dist/", "<rootDir>/functions/dist/"];
 const BUSINESS_DAY_SETUP = "<rootDir>/tests/support/waitForBusinessDay.cjs";
 const EMULATOR_SETUP = [
   "<rootDir>/tests/support/disableKeepAlive.js",
   "<rootDir>/tests/support/setUpEmulatorTests.js",
 ];
+const NODE_PROJECT = {
+  modulePathIgnorePatterns: IGNORED_PATHS,
+  moduleNameMapper: MODULE_NAME_MAPPER,
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
+  transform: NODE_TRANSFORMS,
+};
+const EMULATOR_PROJECT = {
+  ...NODE_PROJECT,
+  testEnvironment: "<rootDir>/tests/support/EmulatorEnvironment.cjs",
+  setupFiles: [BUSINESS_DAY_SETUP],
+  setupFilesAfterEnv: EMULATOR_SETUP,
+};
 
 function matchTests(...directories) {
   return directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js`);
@@ -39,22 +32,18 @@ function matchTests(...directories) {
 
 function createNativeProject(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  // As in the bundle, the code is compiled for Hermes, and a package is evaluated at its first use.
-  const babelOptions = {
-    babelrc: false,
-    configFile: false,
-    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
-    presets: [["babel-preset-expo", { lazyImports: true }]],
-  };
   return {
     ...preset,
-    ...SHARED_OPTIONS,
     displayName: platform,
     testMatch,
     testEnvironment: "<rootDir>/tests/support/NativeEnvironment.cjs",
+    modulePathIgnorePatterns: IGNORED_PATHS,
     moduleNameMapper: { ...preset.moduleNameMapper, ...MODULE_NAME_MAPPER },
-    transform: { ...preset.transform, "\\.[jt]sx?$": ["babel-jest", babelOptions] },
+    globals: { __DEV__: true },
+    sandboxInjectedGlobals: [...INJECTED_GLOBALS, "__DEV__"],
+    transform: createNativeTransforms(preset.transform, platform),
     setupFiles: [
+      "<rootDir>/tests/support/speedUpRendering.js",
       ...preset.setupFiles,
       "<rootDir>/tests/support/restoreNodeGlobals.js",
       BUSINESS_DAY_SETUP,
@@ -65,29 +54,20 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
-  // Tests mostly wait for the emulators, so even two cores run two workers.
-  maxWorkers: Math.max(2, require("node:os").availableParallelism() - 1),
+  // Tests often wait for the emulators, so even two cores run three workers.
+  maxWorkers: Math.max(3, require("node:os").availableParallelism() - 1),
   // Jest reports a worker that takes over 500 ms to exit, and releasing a larger heap can.
   workerIdleMemoryLimit: "700MB",
+  testSequencer: "<rootDir>/tests/support/ProjectSequencer.cjs",
   projects: [
     { ...NODE_PROJECT, displayName: "domain", testMatch: matchTests("domain") },
     {
-      ...NODE_PROJECT,
+      ...EMULATOR_PROJECT,
       displayName: "firestore",
       testMatch: matchTests("rules", "data"),
-      testEnvironment: EMULATOR_ENVIRONMENT,
-      setupFiles: [BUSINESS_DAY_SETUP],
-      setupFilesAfterEnv: ["<rootDir>/tests/support/runOperationsInProcess.js", ...EMULATOR_SETUP],
-      globals: { IS_TRIGGERLESS: true },
+      testEnvironmentOptions: { isTriggerless: true },
     },
-    {
-      ...NODE_PROJECT,
-      displayName: "functions",
-      testMatch: matchTests("functions"),
-      testEnvironment: EMULATOR_ENVIRONMENT,
-      setupFiles: [BUSINESS_DAY_SETUP],
-      setupFilesAfterEnv: EMULATOR_SETUP,
-    },
+    { ...EMULATOR_PROJECT, displayName: "functions", testMatch: matchTests("functions") },
     createNativeProject("android", matchTests("screens", "acceptance")),
     createNativeProject("ios", matchTests("acceptance/cashier")),
   ],

@@ -1,8 +1,15 @@
 import { FUNCTIONS_REGION } from "../domain/region.js";
 
 export const EMULATOR_PROJECT_ID = "demo-lipat";
-/** A second project in the same emulator: it has the rules, and no Firestore triggers. */
-export const TRIGGERLESS_PROJECT_ID = "demo-lipat-triggerless";
+/**
+ * More projects in the same emulator, with the rules and no Firestore triggers. Tests are spread
+ * over several, because the emulator scans all of a project's documents, even deleted ones, for
+ * each query.
+ */
+export const TRIGGERLESS_PROJECT_IDS = Array.from(
+  { length: 8 },
+  (_, index) => `demo-lipat-triggerless-${index}`,
+);
 
 export const DEFAULT_PORTS = { auth: 9099, firestore: 8080, functions: 5001, hub: 4400 };
 

@@ -1,11 +1,18 @@
 // Usage: npm test [-- <pattern and Jest options>] [--write-indexes]
 import { execa } from "execa";
-import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_ID } from "../dev/emulatorConfig.js";
+import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_IDS } from "../dev/emulatorConfig.js";
 import { runWithEmulators } from "./support/emulators.js";
 import { addIndexes, findMissingIndexes } from "./support/indexCheck.js";
-import { ROOT_DIRECTORY } from "./support/paths.js";
+import { resolveFromRoot, ROOT_DIRECTORY } from "./support/paths.js";
 
 const WRITE_INDEXES_FLAG = "--write-indexes";
+// Jest's workers inherit these.
+const V8_FLAGS = [
+  // Each test file loads every module again, so V8 optimizes the same code again for each.
+  "--no-turbo-inlining",
+  // Without a limit, garbage alone reaches `workerIdleMemoryLimit` and restarts a worker.
+  "--max-old-space-size=1024",
+];
 const jestArgs = process.argv.slice(2).filter((arg) => arg !== WRITE_INDEXES_FLAG);
 const runLocal = execa({ preferLocal: true, cwd: ROOT_DIRECTORY });
 
@@ -15,12 +22,19 @@ async function listTestDirectories() {
 }
 
 async function runJest() {
-  const { failed } = await runLocal("jest", jestArgs, { stdio: "inherit", reject: false });
+  const jestPath = resolveFromRoot("node_modules/jest/bin/jest.js");
+  const { failed } = await runLocal("node", [...V8_FLAGS, jestPath, ...jestArgs], {
+    stdio: "inherit",
+    reject: false,
+  });
   if (failed) process.exitCode = 1;
 }
 
 async function checkIndexes() {
-  const missingIndexes = await findMissingIndexes([EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_ID]);
+  const missingIndexes = await findMissingIndexes([
+    EMULATOR_PROJECT_ID,
+    ...TRIGGERLESS_PROJECT_IDS,
+  ]);
   if (missingIndexes.size === 0) return;
   if (process.argv.includes(WRITE_INDEXES_FLAG)) {
     await addIndexes([...missingIndexes.values()]);

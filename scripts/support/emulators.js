@@ -14,6 +14,8 @@ const LOOPBACK_HOST = "127.0.0.1";
 const EMULATOR_NAMES = ["auth", "firestore", "functions", "hub", "logging", "eventarc", "tasks"];
 const FULL_ENTRY_PATH = "dev/functions.js";
 const HTTP_ENTRY_PATH = "dev/httpFunctions.js";
+// With the defaults, the JIT compiler and the garbage collector take a third of Firestore's CPU time.
+const JVM_OPTIONS = "-XX:+UseSerialGC -XX:MaxInlineLevel=3 -XX:FreqInlineSize=60";
 const FUNCTIONS_SECRETS = { CREDENTIALS_KEY: "emulator-only-credentials-key" };
 
 // An emulator binds its port many seconds after it is chosen. Until then any connection can take a
@@ -76,6 +78,7 @@ function spawnFirebase(directory, emulatorNames) {
         FUNCTIONS_EMULATOR_PARALLEL: "6",
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
         METADATA_SERVER_DETECTION: "none",
+        JAVA_TOOL_OPTIONS: `${JVM_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ""}`,
       },
     },
   );

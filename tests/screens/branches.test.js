@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { DEMO_QRIS } from "../../dev/demoData/catalog.js";
 import { expectText, fill, press, setSwitch } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";

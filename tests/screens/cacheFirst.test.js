@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 // The SDK's listeners are mocks, so that each test decides when the server answers.
 import { useIsFocused } from "@react-navigation/native";
 import { act, renderHook } from "@testing-library/react-native";

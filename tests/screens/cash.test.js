@@ -8,10 +8,16 @@ import { useRequiredCashSession } from "../../screens/payments/useRequiredCashSe
 import { expectNoText, expectText, fill, findLabel, findText, press } from "../support/app.js";
 import { createTestBusiness, DEPOK } from "../support/business.js";
 import { addExpense } from "../support/expenses.js";
-import { renderProxiedApp } from "../support/interruptions.js";
-import { openScreen } from "../support/openScreen.js";
+import { renderProxiedScreen } from "../support/interruptions.js";
+import { renderScreen } from "../support/renderScreen.js";
 import { expectMatchingTexts } from "../support/textSequence.js";
 import { addCashSession, addOrder, addPayment } from "../support/trading.js";
+
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../hooks/cash/useCashSessions.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../hooks/cash/useCashSessions.js"),
+}));
 
 let business;
 let cashier;
@@ -39,7 +45,7 @@ test("a save that is tapped while the session loads runs once it has loaded", ()
 });
 
 test("the ledger shows a payment and its void from another device", async () => {
-  await openScreen(cashier, "CashSession");
+  await renderScreen(cashier, "CashSession");
   await expectText("Belum ada transaksi");
   const { orderId } = await addOrder(cashier);
 
@@ -64,7 +70,7 @@ test("the ledger continues past the first page of movements", async () => {
       business.seed(`cashMovements/${index}`, { ...movement, createdAt: new Date() }),
     ),
   );
-  await openScreen(cashier, "CashSession");
+  await renderScreen(cashier, "CashSession");
 
   fireEvent(await findText("+Rp1.000"), "endReached");
 
@@ -72,8 +78,7 @@ test("the ledger continues past the first page of movements", async () => {
 });
 
 test("a cash out that did not reach the server is saved on request", async () => {
-  const app = await renderProxiedApp(cashier);
-  await app.openRoute("CashSession");
+  const app = await renderProxiedScreen(cashier, "CashSession");
   await press("Kas keluar");
   await fill("Nominal", "30000");
   await press("Setor ke pemilik");
@@ -87,8 +92,7 @@ test("a cash out that did not reach the server is saved on request", async () =>
 
 test("the session prompt closes when its opening was saved without a response", async () => {
   const { customerId } = await addOrder(cashier);
-  const app = await renderProxiedApp(business.owner);
-  await app.openRoute("CustomerBalance", { customerId });
+  const app = await renderProxiedScreen(business.owner, "CustomerBalance", { customerId });
   await press("Bayar TBT-0001");
   await press("Catat pembayaran");
   await expectText("Buka kasir dulu");
@@ -101,7 +105,7 @@ test("the session prompt closes when its opening was saved without a response", 
 });
 
 test("the denomination counter fills the count and its variance", async () => {
-  await openScreen(cashier, "CloseCashSession", { sessionId });
+  await renderScreen(cashier, "CloseCashSession", { sessionId });
 
   await press("Hitung per pecahan");
   await fill("Kertas Rp50.000", "2");
@@ -113,7 +117,7 @@ test("the denomination counter fills the count and its variance", async () => {
 
 test("the owner closes a session that a cashier left open", async () => {
   await business.seed(`cashSessions/${sessionId}`, { openedAt: new Date("2025-01-01") });
-  await openScreen(business.owner, "CashSession");
+  await renderScreen(business.owner, "CashSession");
 
   await press("Belum ditutup");
   await press("Tutup kasir");
@@ -133,7 +137,7 @@ test("a variance in the history opens the session with its note", async () => {
     closingCountIdr: 99500,
     closingNote: "Koin hilang",
   });
-  await openScreen(cashier, "CashSessionHistory");
+  await renderScreen(cashier, "CashSessionHistory");
 
   await press("−Rp500");
 
@@ -143,7 +147,7 @@ test("a variance in the history opens the session with its note", async () => {
 test("an owner closes their session in another branch and returns to the filled payment", async () => {
   await addCashSession(business.owner, { branchId: DEPOK.id });
   const { customerId, orderId } = await addOrder(cashier);
-  await openScreen(business.owner, "CustomerBalance", { customerId });
+  await renderScreen(business.owner, "CustomerBalance", { customerId });
   await press("Bayar TBT-0001");
   await fill("Uang diterima", "10000");
   await press("Catat pembayaran");
@@ -160,7 +164,7 @@ test("an owner closes their session in another branch and returns to the filled 
 });
 
 test("an expense with a photo opens the photo from its detail", async () => {
-  await openScreen(business.owner, "ExpenseList");
+  await renderScreen(business.owner, "ExpenseList");
   await press("Catat pengeluaran");
   await fill("Nominal", "350000");
   await press("Gaji");
@@ -179,7 +183,7 @@ test("a voided expense is excluded from the day's and the period's totals", asyn
   await addExpense(cashier, { sessionId, note: "Dobel" });
   await addExpense(cashier, { amountIdr: 22000 });
   await addExpense(cashier, { amountIdr: 45000, category: "supplies" });
-  await openScreen(cashier, "ExpenseList");
+  await renderScreen(cashier, "ExpenseList");
   await expectText("Rp72.000");
 
   await press("Dobel");
@@ -202,7 +206,7 @@ test("an expense belongs to the month of its own branch's time zone", async () =
     await business.seed(`expenses/${expenseId}`, { date });
   }
 
-  await openScreen(business.owner, "ExpenseList");
+  await renderScreen(business.owner, "ExpenseList");
 
   await expectMatchingTexts(/^Gas (tebet|depok)$/, ["Gas depok"]);
 });

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { screen, waitFor } from "@testing-library/react-native";
 import { saveDuesPlan, voidBillingRun } from "../../data/community/commands.js";
 import { expectNoText, expectText, fill, findLabel, press } from "../support/app.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 // The SDK's network switch and listeners are mocks, so that fake timers can drive the timeouts.
 import { act, renderHook } from "@testing-library/react-native";
 import { enableNetwork, onSnapshot } from "firebase/firestore";

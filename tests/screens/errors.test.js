@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { cleanupAsync, render } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
 import Button from "../../components/Button.js";

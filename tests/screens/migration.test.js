@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { expectText, press, pressTab, renderApp } from "../support/app.js";

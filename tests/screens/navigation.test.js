@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { getStateFromPath, StackActions, StackRouter } from "@react-navigation/native";
 import { deepLinks } from "../../navigation/deepLinks.js";
 import { ignoreStaleActions } from "../../navigation/ignoreStaleActions.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { SERVICES } from "../../dev/demoData/catalog.js";
 import { expectNoText, expectText, fill, findLabel, press, setSwitch } from "../support/app.js";
 import { createTestBusiness, KILOAN } from "../support/business.js";

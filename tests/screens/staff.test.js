@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { expectText, fill, press, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
 import { renderScreen } from "../support/renderScreen.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanupAsync } from "@testing-library/react-native";
 import { disableNetwork } from "firebase/firestore";
@@ -8,6 +9,12 @@ import { expectText, findLabel, pressTab, renderApp } from "../support/app.js";
 import { createTestBusiness } from "../support/business.js";
 import { listCacheKeys, waitForSubscription } from "../support/offlineCache.js";
 import { waitUntil } from "../support/waitUntil.js";
+
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../data/account/session.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../data/account/session.js"),
+}));
 
 let business;
 let driver;

@@ -5,16 +5,20 @@ import {
   act,
   cleanupAsync,
   fireEvent,
-  isHiddenFromAccessibility,
   render,
   screen,
   waitFor,
-  within,
 } from "@testing-library/react-native";
 import { disableNetwork } from "firebase/firestore";
 import App from "../../App.js";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice.js";
 import { createSecondClient, createTestFirebase } from "./clients.js";
+import {
+  filterByLabel,
+  filterByText,
+  getTextContent,
+  listVisibleElements,
+} from "./visibleElements.js";
 
 const RENDER_ERROR_SOURCES = ["row", "screen", "app"];
 const renderedDevices = [];
@@ -30,11 +34,12 @@ afterEach(() => {
   expect(reports.filter(({ source }) => RENDER_ERROR_SOURCES.includes(source))).toEqual([]);
 });
 
+function queryText(text) {
+  return filterByText(listVisibleElements(), text);
+}
+
 function listVisibleText() {
-  const texts = screen
-    .queryAllByText(/\S/)
-    .map((element) => element.children.filter((child) => typeof child === "string").join(""));
-  return texts.join(" | ");
+  return queryText(/\S/).map(getTextContent).join(" | ");
 }
 
 /** Waits until `query` matches, and returns the last match, which is in the topmost sheet. */
@@ -50,17 +55,16 @@ function findLast(query, description) {
   });
 }
 
-/** Returns the queries of the open sheet, which covers every other control, or else of the screen. */
-function getTopLayer() {
-  const modal = screen
-    .UNSAFE_queryAllByType("Modal")
-    .findLast((element) => !isHiddenFromAccessibility(element));
-  return modal ? within(modal) : screen;
+/** Returns the elements of the open sheet, which covers every other control, or else of the screen. */
+function listTopLayerElements() {
+  const elements = listVisibleElements();
+  const modal = elements.findLast(({ type }) => type === "Modal");
+  return modal ? listVisibleElements(modal) : elements;
 }
 
-/** Waits until `query(layer)` matches in the top layer, and fires an event on the last match. */
+/** Waits until `query(elements)` matches in the top layer, and fires an event on the last match. */
 async function fireOnControl(query, description, ...eventArguments) {
-  const queryControls = () => query(getTopLayer());
+  const queryControls = () => query(listTopLayerElements());
   let control = queryControls().at(-1);
   while (!control) {
     await findLast(queryControls, description);
@@ -82,11 +86,11 @@ function findEnabledControl(element) {
 
 /** Waits for visible `text`, a whole string or a RegExp. */
 export function findText(text) {
-  return findLast(() => screen.queryAllByText(text), `text ${text}`);
+  return findLast(() => queryText(text), `text ${text}`);
 }
 
 export function findLabel(label) {
-  return findLast(() => screen.queryAllByLabelText(label), `label ${label}`);
+  return findLast(() => filterByLabel(listVisibleElements(), label), `label ${label}`);
 }
 
 export async function expectText(text) {
@@ -94,18 +98,18 @@ export async function expectText(text) {
 }
 
 export function expectNoText(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+  return waitFor(() => expect(queryText(text).length).toBe(0));
 }
 
 /** Waits for an enabled control with the accessibility label or text `label`, and presses it. */
 export function press(label) {
-  function queryControls(layer) {
-    const labelledControls = layer
-      .queryAllByLabelText(label)
-      .filter((element) => findEnabledControl(element) === element);
+  function queryControls(elements) {
+    const labelledControls = filterByLabel(elements, label).filter(
+      (element) => findEnabledControl(element) === element,
+    );
     return labelledControls.length > 0
       ? labelledControls
-      : layer.queryAllByText(label).filter(findEnabledControl);
+      : filterByText(elements, label).filter(findEnabledControl);
   }
   return fireOnControl(queryControls, `enabled control ${label}`, "press");
 }
@@ -120,18 +124,20 @@ export function tapImmediately(label) {
 export async function doubleTap(label, coveredLabel) {
   await press(label);
   await waitFor(() => {
-    expect(screen.queryAllByText(label).length).toBe(0);
+    expect(queryText(label).length).toBe(0);
     tapImmediately(coveredLabel);
   });
 }
 
 export function pressTab(name) {
-  return fireOnControl((layer) => layer.queryAllByRole("tab", { name }), `tab ${name}`, "press");
+  const queryTabs = (elements) =>
+    filterByLabel(elements, name).filter(({ props }) => props.role === "tab");
+  return fireOnControl(queryTabs, `tab ${name}`, "press");
 }
 
 function fireOnField(label, ...eventArguments) {
   return fireOnControl(
-    (layer) => layer.queryAllByLabelText(label),
+    (elements) => filterByLabel(elements, label),
     `field ${label}`,
     ...eventArguments,
   );

@@ -3,7 +3,7 @@ import { env } from "node:process";
 import { deleteApp } from "firebase/app";
 import { signInUser } from "../../data/account/auth.js";
 import { createEmulatorFirebase } from "../../dev/createEmulatorFirebase.js";
-import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_ID } from "../../dev/emulatorConfig.js";
+import { EMULATOR_PROJECT_ID } from "../../dev/emulatorConfig.js";
 
 export const TEST_PASSWORD = "test-password";
 
@@ -18,9 +18,8 @@ export function createTestFirebase({
   mockUserToken,
   address = JSON.parse(env.EXPO_PUBLIC_EMULATORS),
 } = {}) {
-  const projectId = globalThis.IS_TRIGGERLESS ? TRIGGERLESS_PROJECT_ID : EMULATOR_PROJECT_ID;
   const firebase = createEmulatorFirebase(address, {
-    projectId,
+    projectId: env.GCLOUD_PROJECT,
     appName: createId(),
     mockUserToken,
   });

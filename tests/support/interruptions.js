@@ -2,16 +2,28 @@
 import { cleanupAsync } from "@testing-library/react-native";
 import { press, renderApp } from "./app.js";
 import { startNetworkProxy } from "./networkProxy.js";
+import { renderScreen } from "./renderScreen.js";
 
 const proxies = [];
 
 afterEach(() => proxies.splice(0).forEach((proxy) => proxy.stop()));
 
-/** Like renderApp, and adds `proxy`. */
-export async function renderProxiedApp(client, options) {
+async function startProxy() {
   const proxy = await startNetworkProxy();
   proxies.push(proxy);
+  return proxy;
+}
+
+/** Like renderApp, and adds `proxy`. */
+export async function renderProxiedApp(client, options) {
+  const proxy = await startProxy();
   return { ...(await renderApp(client, { ...options, address: proxy.address })), proxy };
+}
+
+/** Like renderScreen, and adds `proxy`. */
+export async function renderProxiedScreen(client, routeName, params) {
+  const proxy = await startProxy();
+  return { ...(await renderScreen(client, routeName, params, { address: proxy.address })), proxy };
 }
 
 async function holdSave({ proxy }, label, { isCommitted }) {

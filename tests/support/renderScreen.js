@@ -4,7 +4,7 @@ const MENU_TAB_ROUTE = { name: "Tabs", state: { routes: [{ name: "Menu" }] } };
 
 /**
  * Starts the app on a route above the Menu tab, with renderApp's `options`. It is faster than
- * openScreen, because the dashboard never mounts.
+ * renderApp and `openRoute`, because the dashboard never mounts.
  */
 export function renderScreen(client, routeName, params, options) {
   const initialState = { routes: [MENU_TAB_ROUTE, { name: routeName, params }] };

@@ -14,6 +14,12 @@ jest.mock("../../functions/src/shared/firebase.js", () => {
   require("../../dev/retryClosedTransactions.js").retryClosedTransactions(serverFirebase.firestore);
   return serverFirebase;
 });
+// The Functions emulator serves only its own project.
+jest.mock("../../data/callOperation.js", () =>
+  process.env.GCLOUD_PROJECT === require("../../dev/emulatorConfig.js").EMULATOR_PROJECT_ID
+    ? jest.requireActual("../../data/callOperation.js")
+    : require("./callOperationInProcess.js"),
+);
 
 // The SDK logs each denied request, and tests expect many.
 setLogLevel("silent");

@@ -14,17 +14,10 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-// The development build captures a stack for each element, which takes a tenth of a test's time.
-jest.mock("react/jsx-runtime", () => {
-  const environment = jest.replaceProperty(process.env, "NODE_ENV", "production");
-  const runtime = jest.requireActual("react/jsx-runtime");
-  environment.restore();
-  return runtime;
-});
 
 // The first trigger of a run starts a Functions worker, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 60_000 });
-// React captures a stack for each element in development, and Jest raises the depth to 100.
+// The SDKs capture a stack for each request, and Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
 
 beforeEach(async () => {

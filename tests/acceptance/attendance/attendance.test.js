@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { INITIAL_SHIFT_FIELDS } from "../../../domain/attendance/attendance.js";
 import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness, TEBET } from "../../support/business.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { screen } from "@testing-library/react-native";
 import { advanceOrder } from "../../../data/orders/orderUpdates.js";
 import { expectNoText, expectText, press } from "../../support/app.js";

@@ -4,7 +4,7 @@ import { expectNoText, expectText, fill, press, renderApp } from "../../support/
 import { createTestBusiness } from "../../support/business.js";
 import { addCashDrop } from "../../support/cash.js";
 import { addExpense } from "../../support/expenses.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { addCashSession, addOrder } from "../../support/trading.js";
 
 let business;
@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 test("the owner sees a drop of 300.000, and a reopening with 100.000 of the 285.390 left", async () => {
-  await openScreen(cashier, "CashSession");
+  await renderScreen(cashier, "CashSession");
   await press("Kas keluar");
   await press("Setor ke pemilik");
   await fill("Nominal", "300000");
@@ -34,7 +34,7 @@ test("the owner sees a drop of 300.000, and a reopening with 100.000 of the 285.
   await press("Buka, selisih −Rp185.390");
   await expectText("Belum ada transaksi");
 
-  await openScreen(business.owner, "AuditEventList");
+  await renderScreen(business.owner, "AuditEventList");
 
   await expectText("Setoran belum diterima");
   await expectText("Rp300.000");
@@ -43,7 +43,7 @@ test("the owner sees a drop of 300.000, and a reopening with 100.000 of the 285.
 });
 
 test("what does not stay at closing is a drop, and the next opening starts from the rest", async () => {
-  await openScreen(cashier, "CashSession");
+  await renderScreen(cashier, "CashSession");
   await press("Tutup kasir");
   await fill("Hasil hitung", "585390");
   await press("Setor ke pemilik");
@@ -61,7 +61,7 @@ test("what does not stay at closing is a drop, and the next opening starts from 
 
 test("a drop that arrives short becomes an event that opens it", async () => {
   await addCashDrop(cashier, { sessionId, amountIdr: 300000 });
-  await openScreen(business.owner, "AuditEventList");
+  await renderScreen(business.owner, "AuditEventList");
 
   await press("Jumlahnya beda");
   await fill("Jumlah diterima", "250000");
@@ -95,7 +95,7 @@ test("the dashboard confirms a drop in one tap", async () => {
 
 test("a cashier voids a mistaken drop from the ledger", async () => {
   await addCashDrop(cashier, { sessionId, amountIdr: 300000 });
-  await openScreen(cashier, "CashSession");
+  await renderScreen(cashier, "CashSession");
 
   await press("Setoran ke pemilik");
   await press("Tindakan lain");
@@ -111,7 +111,7 @@ test("a cashier voids a mistaken drop from the ledger", async () => {
 test("a session that the owner closes 20.000 short names the cashier", async () => {
   await closeCashSession(business.owner, { sessionId, closingCountIdr: 565390 });
 
-  await openScreen(business.owner, "AuditEventList");
+  await renderScreen(business.owner, "AuditEventList");
 
   await expectText("−Rp20.000");
   await expectText(/^Sari \(Kasir\) · /);
@@ -123,7 +123,7 @@ test("a void under the owner's name names the cashier", async () => {
   await voidExpense(cashier, { expenseId, reason: "Salah" });
   await business.seed(`staff/${cashier.userId}`, { name: "Sari" });
 
-  await openScreen(business.owner, "AuditEventList");
+  await renderScreen(business.owner, "AuditEventList");
 
   await expectText(/^Sari \(Kasir\) · /);
 });
@@ -137,7 +137,7 @@ test("the owner voids a mistaken expense of 5.000.000 after closing, which nets 
   });
   await addExpense(cashier, { sessionId, amountIdr: 5000000 });
   await closeCashSession(cashier, { sessionId, closingCountIdr: 5584890 });
-  await openScreen(business.owner, "CashSessionDetail", { sessionId });
+  await renderScreen(business.owner, "CashSessionDetail", { sessionId });
 
   await press("Gas");
   await press("Menu pengeluaran");
@@ -157,7 +157,7 @@ describe("an unreviewed cash out and discount", () => {
     const movement = { saveId: "bank", sessionId, amountIdr: -5000, reason: "Bank" };
     await recordCashMovement(cashier, movement);
     await addOrder(cashier, { discountIdr: 2000 });
-    await openScreen(business.owner, "AuditEventList");
+    await renderScreen(business.owner, "AuditEventList");
   });
 
   test("return when the owner undoes their review", async () => {
@@ -189,7 +189,7 @@ describe("an unreviewed cash out and discount", () => {
 });
 
 test("an owner who opens beside a cashier is told to keep cash separate", async () => {
-  await openScreen(business.owner, "CashSession");
+  await renderScreen(business.owner, "CashSession");
 
   await press("Buka kasir");
 
@@ -197,7 +197,7 @@ test("an owner who opens beside a cashier is told to keep cash separate", async 
 });
 
 test("an owner under all branches chooses where to open", async () => {
-  await openScreen(business.owner, "CashSession");
+  await renderScreen(business.owner, "CashSession");
   await press("Buka kasir");
 
   await press("Cabang");
@@ -211,13 +211,13 @@ test("an owner under all branches chooses where to open", async () => {
 test("a time names its zone when the branches are in two", async () => {
   await business.seed("branches/depok", { timeZone: "WITA" });
 
-  await openScreen(business.owner, "CashSessionDetail", { sessionId });
+  await renderScreen(business.owner, "CashSessionDetail", { sessionId });
 
   await expectText(/^Dibuka hari ini, \d\d\.\d\d\sWIB$/);
 });
 
 test("the owner records an earlier expense in a new category", async () => {
-  await openScreen(business.owner, "ExpenseForm");
+  await renderScreen(business.owner, "ExpenseForm");
 
   await press("Kategori baru");
   await fill("Nama kategori", "Iklan");
@@ -230,7 +230,7 @@ test("the owner records an earlier expense in a new category", async () => {
   await press("Simpan pengeluaran");
   await expectText("Pengeluaran tersimpan");
   const [{ id: expenseId }] = await business.list("expenses");
-  await openScreen(cashier, "ExpenseDetail", { expenseId });
+  await renderScreen(cashier, "ExpenseDetail", { expenseId });
 
   await expectText("Iklan");
   await expectText("31 Jan 2026");

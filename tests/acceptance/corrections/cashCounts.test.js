@@ -5,7 +5,7 @@ import { expectText, fill, press } from "../../support/app.js";
 import { addCashDrop } from "../../support/cash.js";
 import { createTradingBusiness, REASON, runCorrection } from "../../support/corrections.js";
 import { addExpense } from "../../support/expenses.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 
 let business;
 let sessionId;
@@ -22,13 +22,13 @@ async function saveCorrection(amountText) {
 }
 
 test("a cashier corrects their opening cash, and the owner sees it", async () => {
-  await openScreen(business.cashier, "CashSession");
+  await renderScreen(business.cashier, "CashSession");
 
   await press("Koreksi modal awal");
   await saveCorrection("150000");
   await expectText("Koreksi tersimpan");
   await expectText("Rp150.000");
-  await openScreen(business.owner, "AuditEventList");
+  await renderScreen(business.owner, "AuditEventList");
 
   await expectText("Koreksi modal awal");
   await expectText("+Rp50.000");
@@ -36,7 +36,7 @@ test("a cashier corrects their opening cash, and the owner sees it", async () =>
 
 test("the owner corrects a closing count, and only the real shortage stays", async () => {
   await business.closeSession(9950);
-  const app = await openScreen(business.owner, "CashSessionDetail", { sessionId });
+  const app = await renderScreen(business.owner, "CashSessionDetail", { sessionId });
 
   await press("Koreksi hasil hitung");
   await saveCorrection("99500");
@@ -49,7 +49,7 @@ test("the owner corrects a closing count, and only the real shortage stays", asy
 
 test("a count that another phone corrected is shown before the save goes through", async () => {
   await business.closeSession(9950);
-  await openScreen(business.owner, "CashSessionDetail", { sessionId });
+  await renderScreen(business.owner, "CashSessionDetail", { sessionId });
   await press("Koreksi hasil hitung");
   const input = { sessionId, field: "closingCountIdr", expectedIdr: 9950, amountIdr: 90000 };
   await correctCashCount(business.owner, { ...input, reason: REASON });
@@ -67,7 +67,7 @@ test("the history shows the variance net of each void after closing", async () =
   const expenseId = await addExpense(cashier, { sessionId });
   const dropId = await addCashDrop(cashier, { sessionId });
   await business.closeSession(99500);
-  await openScreen(cashier, "CashSessionHistory");
+  await renderScreen(cashier, "CashSessionHistory");
   await expectText("+Rp10.000");
 
   await runCorrection(voidPayment, owner, { paymentId: `${orderId}-1` });

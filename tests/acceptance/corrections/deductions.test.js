@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { expectText, fill, press } from "../../support/app.js";
 import { createTradingBusiness } from "../../support/corrections.js";
 import { startKiloanOrder } from "../../support/orderScreens.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { screen, waitFor } from "@testing-library/react-native";
 import { doubleTap, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { createOrderDeliveries } from "../../../data/deliveries/commands.js";
 import { editOrder } from "../../../data/orders/commands.js";
 import { formatOrderLink } from "../../../domain/orders/orderCode.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { editOrder } from "../../../data/orders/commands.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
 import { HOUR_MS } from "../../../domain/duration.js";

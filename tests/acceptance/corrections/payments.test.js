@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { writeOffOrder } from "../../../data/orders/commands.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectNoText, expectText, fill, press, setSwitch } from "../../support/app.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { createCustomerFields } from "../../../domain/customers/customer.js";
 import { DAY_MS } from "../../../domain/duration.js";
 import { expectText, fill, press } from "../../support/app.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { saveReward } from "../../../data/loyalty/rewards.js";
 import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";

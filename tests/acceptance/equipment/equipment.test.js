@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { setStockItemArchived } from "../../../data/equipment/stock.js";
 import { sendTransfer } from "../../../data/transfers/commands.js";
 import { expectText, fill, press, pressTab, renderApp } from "../../support/app.js";

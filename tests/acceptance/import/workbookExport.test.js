@@ -1,6 +1,6 @@
 import { expectText, fill, press } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
-import { renderProxiedApp } from "../../support/interruptions.js";
+import { renderProxiedScreen } from "../../support/interruptions.js";
 import { renderScreen } from "../../support/renderScreen.js";
 import { addOrder } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
@@ -36,8 +36,7 @@ test("the owner exports a date range from the report, and shares the file", asyn
 });
 
 test("an export whose response is lost continues on a retry", async () => {
-  const { openRoute, proxy } = await renderProxiedApp(business.owner);
-  await openRoute("WorkbookExport", { period: "2026" });
+  const { proxy } = await renderProxiedScreen(business.owner, "WorkbookExport", { period: "2026" });
   proxy.failNextSave("lostResponse", /createWorkbook/);
 
   await press("Buat berkas Excel");
@@ -48,8 +47,7 @@ test("an export whose response is lost continues on a retry", async () => {
 });
 
 test("cancelling an export returns to its dates", async () => {
-  const { openRoute, proxy } = await renderProxiedApp(business.owner);
-  await openRoute("WorkbookExport", { period: "2026" });
+  const { proxy } = await renderProxiedScreen(business.owner, "WorkbookExport", { period: "2026" });
   const [request] = await Promise.all([
     proxy.holdNextSave(/createWorkbook/),
     press("Buat berkas Excel"),

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { fireEvent } from "@testing-library/react-native";
 import * as messages from "../../../data/messages/messages.js";
 import { DomainError } from "../../../domain/DomainError.js";
@@ -7,6 +8,12 @@ import { createChannelCredential, listSentMessages } from "../../support/chatCha
 import { renderScreen } from "../../support/renderScreen.js";
 import { addCustomer, addOrder } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
+
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../../data/messages/messages.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../../data/messages/messages.js"),
+}));
 
 let business;
 let owner;

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { screen } from "@testing-library/react-native";
 import { disableNetwork } from "firebase/firestore";
 import { expectNoText, expectText, fill, press } from "../../support/app.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { fireEvent, screen } from "@testing-library/react-native";
 import Text from "../../../components/Text.js";
 import * as orderUpdates from "../../../data/orders/orderUpdates.js";
@@ -8,6 +9,12 @@ import { createTestBusiness } from "../../support/business.js";
 import { startKiloanOrder } from "../../support/orderScreens.js";
 import { addCashSession, addCustomer } from "../../support/trading.js";
 import { waitUntil } from "../../support/waitUntil.js";
+
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../../data/orders/orderUpdates.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../../data/orders/orderUpdates.js"),
+}));
 
 // Records each render of a text, and still renders it.
 jest.mock("../../../components/Text.js", () => {

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { advanceOrder } from "../../../data/orders/orderUpdates.js";
 import { DAY_MS } from "../../../domain/duration.js";
 import * as orderDisplay from "../../../utils/orderDisplay.js";
@@ -7,6 +8,12 @@ import { createTestBusiness, DEPOK } from "../../support/business.js";
 import { openOrderList } from "../../support/orderScreens.js";
 import { expectMatchingTexts } from "../../support/textSequence.js";
 import { addCustomer, addOrder, addOrderFor } from "../../support/trading.js";
+
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../../utils/orderDisplay.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../../utils/orderDisplay.js"),
+}));
 
 const SEARCH_LABEL = "Nama, nomor HP, atau kode";
 

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { formatOrderLink } from "../../../domain/orders/orderCode.js";
 import { createOrderLine } from "../../../domain/orders/orderPricing.js";
 import { expectText, fill, press } from "../../support/app.js";

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { expectNoText, expectText, fill, press } from "../../support/app.js";
 import { DEPOSIT_TERMS, fromDeposit, PrepaidShop, QUANTITY_TERMS } from "../../support/prepaid.js";
 import { renderScreen } from "../../support/renderScreen.js";

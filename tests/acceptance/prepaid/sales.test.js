@@ -3,7 +3,7 @@ import { expectText, fill, press, renderApp } from "../../support/app.js";
 import {
   disconnectDuringSave,
   killAppDuringSave,
-  renderProxiedApp,
+  renderProxiedScreen,
   setNetworkOnline,
 } from "../../support/interruptions.js";
 import { DEPOSIT_TERMS, fromDeposit, PrepaidShop } from "../../support/prepaid.js";
@@ -66,8 +66,7 @@ describe("a top-up", () => {
   let app;
 
   beforeEach(async () => {
-    app = await renderProxiedApp(shop.cashier);
-    await app.openRoute("PrepaidHistory", { customerId });
+    app = await renderProxiedScreen(shop.cashier, "PrepaidHistory", { customerId });
     await press("Isi deposit");
     await press("100.000");
     await press("Pilih cara bayar");

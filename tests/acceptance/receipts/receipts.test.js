@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { printAsync } from "expo-print";
 import { closeCashSession } from "../../../data/cash/commands.js";
 import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
@@ -7,6 +8,7 @@ import { expectText, fill, press, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
 import { parseRawBtUrl } from "../../support/receipts.js";
 import { addCashSession, addCustomer, addOrder } from "../../support/trading.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { waitForCall } from "../../support/waitForCall.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -31,8 +33,7 @@ beforeEach(() => {
 });
 
 async function openReceipt(client, options) {
-  const app = await renderApp(client, options);
-  await app.openRoute("Receipt", { orderId });
+  const app = await renderScreen(client, "Receipt", { orderId }, options);
   return app;
 }
 
@@ -93,8 +94,7 @@ test("printing ignores the system font size", async () => {
 });
 
 test("a closed session's report prints its variance", async () => {
-  const { device, openRoute } = await renderApp(cashier);
-  await openRoute("SessionReport", { sessionId });
+  const { device } = await renderScreen(cashier, "SessionReport", { sessionId });
 
   await press("Cetak laporan");
 
@@ -102,8 +102,7 @@ test("a closed session's report prints its variance", async () => {
 });
 
 test("the test page uses the owner's header and this device's printer settings", async () => {
-  const { device, openRoute } = await renderApp((await createTestBusiness()).owner);
-  await openRoute("ReceiptSettings");
+  const { device } = await renderScreen((await createTestBusiness()).owner, "ReceiptSettings");
   await press("Ubah teks");
   await fill("Teks atas", "Buka 24 jam");
   await press("Simpan teks nota");

@@ -15,10 +15,16 @@ import { createTestBusiness, DEPOK, KILOAN, TEBET } from "../../support/business
 import { createId } from "../../support/clients.js";
 import { seedDocuments } from "../../support/database.js";
 import { createHistory, SARI } from "../../support/history.js";
-import { openScreen } from "../../support/openScreen.js";
+import { renderScreen } from "../../support/renderScreen.js";
 import { expectTextSequence } from "../../support/textSequence.js";
 import { addCashSession, addCustomer, addOrder, createEditInput } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
+
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../../hooks/prepaid/usePrepaid.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../../hooks/prepaid/usePrepaid.js"),
+}));
 
 describe("last year's trading", () => {
   let year;
@@ -46,7 +52,7 @@ describe("last year's trading", () => {
   });
 
   function openReport(period = String(year)) {
-    return openScreen(business.owner, "Reports", { period });
+    return renderScreen(business.owner, "Reports", { period });
   }
 
   test("the year report shows every figure", async () => {
@@ -201,7 +207,7 @@ describe("today's trading", () => {
   });
 
   test("an exception opens its order", async () => {
-    await openScreen(business.owner, "AuditEventList");
+    await renderScreen(business.owner, "AuditEventList");
 
     await press("Koreksi pesanan");
     await press("Buka rincian");
@@ -210,7 +216,7 @@ describe("today's trading", () => {
   });
 
   test("the orders are shared as a CSV file", async () => {
-    const { device } = await openScreen(business.owner, "Reports");
+    const { device } = await renderScreen(business.owner, "Reports");
 
     await press("Ekspor");
     await press("Data pesanan");

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { OrderDraftStore } from "../../../data/orders/OrderDraftStore.js";
 import { expectText, findLabel, press, renderApp } from "../../support/app.js";

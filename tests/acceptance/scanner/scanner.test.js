@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import * as orderUpdates from "../../../data/orders/orderUpdates.js";
 import { createFakeDevice } from "../../../dev/fakes/createFakeDevice.js";
 import { formatOrderLink } from "../../../domain/orders/orderCode.js";
@@ -8,6 +9,12 @@ import { renderScreen } from "../../support/renderScreen.js";
 import { addCashSession, addOrder, advanceToStatus } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 import { waitUntil } from "../../support/waitUntil.js";
+
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../../data/orders/orderUpdates.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../../data/orders/orderUpdates.js"),
+}));
 
 let business;
 let cashier;

@@ -1,7 +1,7 @@
 import { addPayAdjustment, savePieceRates } from "../../../data/wages/commands.js";
 import { expectNoText, expectText, fill, press, pressTab, renderApp } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
-import { killAppDuringSave, renderProxiedApp } from "../../support/interruptions.js";
+import { killAppDuringSave, renderProxiedScreen } from "../../support/interruptions.js";
 import { renderScreen } from "../../support/renderScreen.js";
 import { addReadyOrder } from "../../support/trading.js";
 import {
@@ -159,8 +159,7 @@ test("an amount that changes during the confirmation is confirmed again", async 
 
 test("a payment that was stored while the app was killed is announced after a restart", async () => {
   await seedDailyWage(business, joko, 3);
-  const app = await renderProxiedApp(owner);
-  await app.openRoute("PayslipDraft", november);
+  const app = await renderProxiedScreen(owner, "PayslipDraft", november);
   await press("Bayar dan catat pengeluaran");
 
   await killAppDuringSave(app, "Bayar Rp150.000", { isCommitted: true });

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { advanceOrder } from "../../../data/orders/orderUpdates.js";
 import { receiveTransfer, sendTransfer } from "../../../data/transfers/commands.js";
 import { formatOrderLink } from "../../../domain/orders/orderCode.js";

@@ -8,6 +8,12 @@ import { createTradingBusiness, REASON } from "../../support/corrections.js";
 import { expectRejection } from "../../support/errors.js";
 import { addCustomer, addPayment } from "../../support/trading.js";
 
+// `jest.spyOn` needs a copy, because a module's exports are read-only.
+jest.mock("../../../domain/customers/planCustomerMerge.js", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../../domain/customers/planCustomerMerge.js"),
+}));
+
 const PHONE = "+6281200000041";
 
 let business;
