@@ -41,7 +41,7 @@ function createNativeProject(platform, testMatch) {
     moduleNameMapper: { ...preset.moduleNameMapper, ...MODULE_NAME_MAPPER },
     globals: { __DEV__: true },
     sandboxInjectedGlobals: [...INJECTED_GLOBALS, "__DEV__"],
-    transform: createNativeTransforms(preset.transform, platform),
+    transform: createNativeTransforms(preset.transform),
     setupFiles: [
       "<rootDir>/tests/support/speedUpRendering.js",
       ...preset.setupFiles,

@@ -3,16 +3,11 @@ import { execa } from "execa";
 import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_IDS } from "../dev/emulatorConfig.js";
 import { runWithEmulators } from "./support/emulators.js";
 import { addIndexes, findMissingIndexes } from "./support/indexCheck.js";
-import { resolveFromRoot, ROOT_DIRECTORY } from "./support/paths.js";
+import { ROOT_DIRECTORY } from "./support/paths.js";
 
 const WRITE_INDEXES_FLAG = "--write-indexes";
-// Jest's workers inherit these.
-const V8_FLAGS = [
-  // Each test file loads every module again, so V8 optimizes the same code again for each.
-  "--no-turbo-inlining",
-  // Without a limit, garbage alone reaches `workerIdleMemoryLimit` and restarts a worker.
-  "--max-old-space-size=1024",
-];
+// Without a limit, garbage alone reaches `workerIdleMemoryLimit` and restarts a Jest worker.
+const HEAP_LIMIT_FLAG = "--max-old-space-size=1024";
 const jestArgs = process.argv.slice(2).filter((arg) => arg !== WRITE_INDEXES_FLAG);
 const runLocal = execa({ preferLocal: true, cwd: ROOT_DIRECTORY });
 
@@ -22,11 +17,8 @@ async function listTestDirectories() {
 }
 
 async function runJest() {
-  const jestPath = resolveFromRoot("node_modules/jest/bin/jest.js");
-  const { failed } = await runLocal("node", [...V8_FLAGS, jestPath, ...jestArgs], {
-    stdio: "inherit",
-    reject: false,
-  });
+  const env = { NODE_OPTIONS: `${HEAP_LIMIT_FLAG} ${process.env.NODE_OPTIONS ?? ""}` };
+  const { failed } = await runLocal("jest", jestArgs, { env, stdio: "inherit", reject: false });
   if (failed) process.exitCode = 1;
 }
 

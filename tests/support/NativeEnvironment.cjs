@@ -17,6 +17,8 @@ module.exports = class NativeEnvironment extends EmulatorEnvironment {
 
   constructor(config, context) {
     super(config, context);
+    // In the bundle, Expo's Babel preset inlines this.
+    this.global.process.env.EXPO_OS = config.projectConfig.haste.defaultPlatform;
     // jest-expo replaces these with mocks; restoreNodeGlobals.js restores them.
     this.global.nodeGlobals = Object.fromEntries(
       NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]),

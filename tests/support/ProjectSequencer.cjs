@@ -8,10 +8,6 @@ module.exports = class ProjectSequencer extends Sequencer {
   sort(unsortedTests) {
     const tests = super.sort(unsortedTests);
     const orderedTests = new Set([
-      // Two workers in one project would both fill its transform cache.
-      ...filterByProject(tests, "android").slice(0, 1),
-      ...filterByProject(tests, "ios").slice(0, 1),
-      ...filterByProject(tests, "firestore").slice(0, 1),
       // Screens run the most queries, which slow down as the emulator's documents accumulate.
       ...filterByProject(tests, "android", "ios"),
       ...filterByProject(tests, "functions", "firestore"),

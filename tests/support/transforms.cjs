@@ -1,43 +1,35 @@
-// SWC is much faster than Babel, which compiles only the packages that need Expo's preset.
-// Jest uses the first pattern that matches.
-const TEST_PATTERN = "/tests/.+\\.js$";
-const SOURCE_PATTERN = "^(?!.*/node_modules/).+\\.js$";
-const PLAIN_PACKAGE_PATTERN =
-  "/node_modules/(@react-navigation|react-native-screens|react-native-svg)/.+\\.[jt]sx?$";
-const PRESET_BABEL_PATTERN = "\\.[jt]sx?$";
+// Jest compiles with SWC, which is much faster than Babel. It uses the first pattern that matches.
+const SCRIPT_PATTERN = "\\.[jt]sx?$";
+const TYPESCRIPT_PARSER = { syntax: "typescript", tsx: true };
+const FLOW_PARSER = { syntax: "flow", jsx: true, all: true, components: true, enums: true };
+// As in the bundle, a module is evaluated at its first use.
+const ALL_IMPORTS = { patterns: ["."] };
+const PACKAGE_IMPORTS = true;
 
-function createSwcTransform(lazy) {
-  const jsc = {
-    target: "es2022",
-    parser: { syntax: "typescript", tsx: true },
-    transform: { react: { runtime: "automatic" } },
-  };
+function createTransform(parser, lazy) {
+  const jsc = { parser, target: "es2022", transform: { react: { runtime: "automatic" } } };
   return ["@swc/jest", { jsc, module: { lazy } }];
 }
 
-const PROJECT_TRANSFORMS = {
-  // Only packages are lazy here, because a support file can register hooks when it is imported.
-  [TEST_PATTERN]: createSwcTransform(true),
-  // As in the bundle, a module is evaluated at its first use.
-  [SOURCE_PATTERN]: createSwcTransform({ patterns: ["."] }),
+const SCRIPT_TRANSFORMS = {
+  "/node_modules/(react-native|@react-native[^/]*)/.+\\.js$": createTransform(
+    FLOW_PARSER,
+    PACKAGE_IMPORTS,
+  ),
+  // The files of a package or of the tests' support can have side effects when they are imported.
+  [`/(node_modules|tests)/.+${SCRIPT_PATTERN}`]: createTransform(
+    TYPESCRIPT_PARSER,
+    PACKAGE_IMPORTS,
+  ),
+  [SCRIPT_PATTERN]: createTransform(TYPESCRIPT_PARSER, ALL_IMPORTS),
 };
 
 exports.NODE_TRANSFORMS = {
-  ...PROJECT_TRANSFORMS,
+  ...SCRIPT_TRANSFORMS,
   "\\.svg$": "<rootDir>/tests/support/svgTransform.cjs",
 };
 
-exports.createNativeTransforms = function createNativeTransforms(presetTransforms, platform) {
-  const babelOptions = {
-    babelrc: false,
-    configFile: false,
-    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
-    presets: [["babel-preset-expo", { lazyImports: true }]],
-  };
-  return {
-    ...PROJECT_TRANSFORMS,
-    [PLAIN_PACKAGE_PATTERN]: createSwcTransform({ patterns: ["."] }),
-    ...presetTransforms,
-    [PRESET_BABEL_PATTERN]: ["babel-jest", babelOptions],
-  };
+exports.createNativeTransforms = function createNativeTransforms(presetTransforms) {
+  const { [SCRIPT_PATTERN]: babelTransform, ...assetTransforms } = presetTransforms;
+  return { ...SCRIPT_TRANSFORMS, ...assetTransforms };
 };
