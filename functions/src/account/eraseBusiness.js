@@ -55,7 +55,9 @@ export async function completeErasures(date) {
   const deletionsById = new Map(docs.map((deletion) => [deletion.id, deletion]));
   await runEach(deletionsById.keys(), async (businessId) => {
     const deletion = deletionsById.get(businessId);
-    await eraseRecords(deletion);
+    const business = await getBusinessReference(businessId).get();
+    const isRestored = business.exists && business.createTime > deletion.createTime;
+    if (!isRestored) await eraseRecords(deletion);
     await deletion.ref.delete();
   });
 }

@@ -241,6 +241,14 @@ describe("completeErasures", () => {
     expect(await business.list("summaries")).toEqual([]);
   });
 
+  test("keeps a business that was restored from a backup", async () => {
+    await seedDocuments({ [business.path]: { name: "Melati Laundry" } });
+
+    await runAfterHours(2);
+
+    expect(await readDocument(business.path)).toMatchObject({ name: "Melati Laundry" });
+  });
+
   test("deletes the record of the deletion", async () => {
     await runAfterHours(2);
 
