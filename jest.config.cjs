@@ -54,8 +54,8 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
-  // Tests often wait for the emulators, so even two cores run three workers.
-  maxWorkers: Math.max(3, require("node:os").availableParallelism() - 1),
+  // Tests often wait for the emulators, so even two cores run two workers.
+  maxWorkers: Math.max(2, require("node:os").availableParallelism() - 1),
   // Jest reports a worker that takes over 500 ms to exit, and releasing a larger heap can.
   workerIdleMemoryLimit: "700MB",
   testSequencer: "<rootDir>/tests/support/ProjectSequencer.cjs",
