@@ -14,23 +14,11 @@ import { waitForSubscription } from "../../support/offlineCache.js";
 import { setGatewayFault, submitPaymentPage } from "../../support/paymentGateway.js";
 import { renderScreen } from "../../support/renderScreen.js";
 
-let seller;
 let buyer;
-let title;
-// Rp85.000, with stock 5.
-let productId;
-
-beforeAll(async () => {
-  seller = await createSeller();
-});
 
 beforeEach(async () => {
   buyer = await createTestBusiness();
-  title = `Sabun ${createId()}`;
-  productId = await addProduct(seller, { title });
 });
-
-afterEach(() => setGatewayFault(seller.serverKey, null));
 
 describe("the gateway connection", () => {
   async function submitConnection() {
@@ -113,6 +101,20 @@ describe("a listing", () => {
 });
 
 describe("a sale", () => {
+  let seller;
+  let title;
+  // Rp85.000, with stock 5.
+  let productId;
+
+  beforeAll(async () => {
+    seller = await createSeller();
+  });
+
+  beforeEach(async () => {
+    title = `Sabun ${createId()}`;
+    productId = await addProduct(seller, { title });
+  });
+
   /** Returns the id of a checkout that was paid after its listing was deleted. */
   async function addFlaggedSale() {
     const { checkoutId, paymentUrl } = await startCheckout(buyer.owner, productId);
