@@ -8,12 +8,14 @@ const MODULE_NAME_MAPPER = { "^libphonenumber-js/min/es6$": "libphonenumber-js/m
 // Reading a global is slow in Jest's sandbox, so each module receives these as parameters.
 const INJECTED_GLOBALS = ["Array", "Error", "JSON", "Map", "Math", "Object", "Set"];
 const IGNORED_PATHS = ["<rootDir>/dist/", "<rootDir>/dev/dist/", "<rootDir>/functions/dist/"];
-const BUSINESS_DAY_SETUP = "<rootDir>/tests/support/waitForBusinessDay.cjs";
+const BUSINESS_MONTH_SETUP = "<rootDir>/tests/support/waitForBusinessMonth.cjs";
 const EMULATOR_SETUP = [
   "<rootDir>/tests/support/disableKeepAlive.js",
   "<rootDir>/tests/support/setUpEmulatorTests.js",
 ];
+const RUNNER = "<rootDir>/tests/support/batches/BatchRunner.cjs";
 const NODE_PROJECT = {
+  runner: RUNNER,
   modulePathIgnorePatterns: IGNORED_PATHS,
   moduleNameMapper: MODULE_NAME_MAPPER,
   sandboxInjectedGlobals: INJECTED_GLOBALS,
@@ -22,7 +24,7 @@ const NODE_PROJECT = {
 const EMULATOR_PROJECT = {
   ...NODE_PROJECT,
   testEnvironment: "<rootDir>/tests/support/EmulatorEnvironment.cjs",
-  setupFiles: [BUSINESS_DAY_SETUP],
+  setupFiles: [BUSINESS_MONTH_SETUP],
   setupFilesAfterEnv: EMULATOR_SETUP,
 };
 
@@ -35,6 +37,7 @@ function createNativeProject(platform, testMatch) {
   return {
     ...preset,
     displayName: platform,
+    runner: RUNNER,
     testMatch,
     testEnvironment: "<rootDir>/tests/support/NativeEnvironment.cjs",
     modulePathIgnorePatterns: IGNORED_PATHS,
@@ -46,7 +49,8 @@ function createNativeProject(platform, testMatch) {
       "<rootDir>/tests/support/speedUpRendering.js",
       ...preset.setupFiles,
       "<rootDir>/tests/support/restoreNodeGlobals.js",
-      BUSINESS_DAY_SETUP,
+      "<rootDir>/tests/support/nativeModuleMocks.js",
+      BUSINESS_MONTH_SETUP,
     ],
     setupFilesAfterEnv: [...EMULATOR_SETUP, "<rootDir>/tests/support/setUpNativeTests.js"],
   };
@@ -54,8 +58,8 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
-  // Tests often wait for the emulators, so even two cores run two workers.
-  maxWorkers: Math.max(2, require("node:os").availableParallelism() - 1),
+  // Tests often wait for the emulators, so even two cores run three workers.
+  maxWorkers: Math.max(3, require("node:os").availableParallelism() - 1),
   // Jest reports a worker that takes over 500 ms to exit, and releasing a larger heap can.
   workerIdleMemoryLimit: "700MB",
   testSequencer: "<rootDir>/tests/support/ProjectSequencer.cjs",

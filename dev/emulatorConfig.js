@@ -7,7 +7,7 @@ export const EMULATOR_PROJECT_ID = "demo-lipat";
  * each query.
  */
 export const TRIGGERLESS_PROJECT_IDS = Array.from(
-  { length: 8 },
+  { length: 20 },
   (_, index) => `demo-lipat-triggerless-${index}`,
 );
 

@@ -15,7 +15,8 @@ const EMULATOR_NAMES = ["auth", "firestore", "functions", "hub", "logging", "eve
 const FULL_ENTRY_PATH = "dev/functions.js";
 const HTTP_ENTRY_PATH = "dev/httpFunctions.js";
 // With the defaults, the JIT compiler and the garbage collector take a third of Firestore's CPU time.
-const JVM_OPTIONS = "-XX:+UseSerialGC -XX:MaxInlineLevel=3 -XX:FreqInlineSize=60";
+const JVM_OPTIONS =
+  "-XX:+UseSerialGC -XX:MaxInlineLevel=3 -XX:FreqInlineSize=60 -XX:+IgnoreUnrecognizedVMOptions -XX:+UseTransparentHugePages";
 const FUNCTIONS_SECRETS = { CREDENTIALS_KEY: "emulator-only-credentials-key" };
 
 // An emulator binds its port many seconds after it is chosen. Until then any connection can take a

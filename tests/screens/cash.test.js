@@ -13,12 +13,6 @@ import { renderScreen } from "../support/renderScreen.js";
 import { expectMatchingTexts } from "../support/textSequence.js";
 import { addCashSession, addOrder, addPayment } from "../support/trading.js";
 
-// `jest.spyOn` needs a copy, because a module's exports are read-only.
-jest.mock("../../hooks/cash/useCashSessions.js", () => ({
-  __esModule: true,
-  ...jest.requireActual("../../hooks/cash/useCashSessions.js"),
-}));
-
 let business;
 let cashier;
 let sessionId;

@@ -10,12 +10,6 @@ import { createTestBusiness } from "../support/business.js";
 import { listCacheKeys, waitForSubscription } from "../support/offlineCache.js";
 import { waitUntil } from "../support/waitUntil.js";
 
-// `jest.spyOn` needs a copy, because a module's exports are read-only.
-jest.mock("../../data/account/session.js", () => ({
-  __esModule: true,
-  ...jest.requireActual("../../data/account/session.js"),
-}));
-
 let business;
 let driver;
 

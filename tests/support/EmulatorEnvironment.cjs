@@ -1,5 +1,3 @@
-const { createHash } = require("node:crypto");
-const path = require("node:path");
 const grpc = require("@grpc/grpc-js");
 const protoLoader = require("@grpc/proto-loader");
 const { TestEnvironment } = require("jest-environment-node");
@@ -21,25 +19,24 @@ const transportModules = {
   protoLoader: { fromJSON: getPackageDefinition },
 };
 
-async function selectTriggerlessProject(testPath) {
+async function selectTriggerlessProject(batchIndex) {
   const { TRIGGERLESS_PROJECT_IDS } = await import("../../dev/emulatorConfig.js");
-  const hash = createHash("sha256").update(path.basename(testPath)).digest().readUInt8();
-  return TRIGGERLESS_PROJECT_IDS[hash % TRIGGERLESS_PROJECT_IDS.length];
+  return TRIGGERLESS_PROJECT_IDS[batchIndex % TRIGGERLESS_PROJECT_IDS.length];
 }
 
 /** With the environment option `isTriggerless`, a test file runs in a project without triggers. */
 module.exports = class EmulatorEnvironment extends TestEnvironment {
   constructor(config, context) {
     super(config, context);
-    this.testPath = context.testPath;
-    this.isTriggerless = config.projectConfig.testEnvironmentOptions.isTriggerless;
+    this.options = config.projectConfig.testEnvironmentOptions;
     this.global.transportModules = transportModules;
   }
 
   async setup() {
     await super.setup();
-    if (this.isTriggerless) {
-      this.global.process.env.GCLOUD_PROJECT = await selectTriggerlessProject(this.testPath);
+    const { isTriggerless, batchIndex } = this.options;
+    if (isTriggerless) {
+      this.global.process.env.GCLOUD_PROJECT = await selectTriggerlessProject(batchIndex);
     }
   }
 };

@@ -1,8 +1,9 @@
 import { BUSINESSES, SERVICES } from "../../dev/demoData/catalog.js";
+import { EMULATOR_PROJECT_ID } from "../../dev/emulatorConfig.js";
 import { CURRENT_FORMAT } from "../../domain/migration/storedFormat.js";
 import { DEFAULT_FRAGRANCES } from "../../domain/services/fragrances.js";
 import { INITIAL_SIGN_IN_FIELDS } from "../../domain/staff/signIn.js";
-import { createId, createUserClient } from "./clients.js";
+import { createId, createMockUserClient, createUserClient } from "./clients.js";
 import { readCollection, readDocument, seedDocuments } from "./database.js";
 
 // Without opening hours, a due time does not depend on when a test runs.
@@ -27,19 +28,22 @@ function toDocuments(collectionPath, records, businessId) {
 /**
  * Creates an isolated business. Returns `{ id, path, owner, addStaff, read, list, seed }`, where
  * `owner` is a signed-in client and the last three take paths relative to the business.
+ * Without `usesAuth`, the clients have mock tokens, which the Functions emulator rejects.
  */
 export async function createTestBusiness({
   branches = [TEBET, DEPOK],
   services = [KILOAN],
   isEmailVerified = true,
+  usesAuth = process.env.GCLOUD_PROJECT === EMULATOR_PROJECT_ID,
   ...fields
 } = {}) {
   const id = createId();
   const path = `businesses/${id}`;
+  const createClient = usesAuth ? createUserClient : createMockUserClient;
 
   /** Returns the signed-in client of a new staff member, in the first branch by default. */
   async function addStaff(role, overrides) {
-    const client = await createUserClient({ isEmailVerified });
+    const client = await createClient({ isEmailVerified });
     const { userId, email } = client;
     const staff = {
       userId,

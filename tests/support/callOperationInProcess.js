@@ -1,7 +1,11 @@
+async function readAuth({ auth, mockUserToken }) {
+  if (mockUserToken) return { uid: mockUserToken.sub, token: mockUserToken };
+  const user = auth.currentUser;
+  return user && { uid: user.uid, token: (await user.getIdTokenResult()).claims };
+}
+
 /** Replaces `callOperation`. Runs the operation in this process, with a request's JSON encoding. */
 export async function callOperation(client, area, operation, input = {}) {
   const operations = jest.requireActual(`../../functions/src/${area}/operations.js`);
-  const user = client.auth.currentUser;
-  const auth = user && { uid: user.uid, token: (await user.getIdTokenResult()).claims };
-  return operations[operation](auth, JSON.parse(JSON.stringify(input)));
+  return operations[operation](await readAuth(client), JSON.parse(JSON.stringify(input)));
 }

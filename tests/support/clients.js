@@ -8,6 +8,7 @@ import { EMULATOR_PROJECT_ID } from "../../dev/emulatorConfig.js";
 export const TEST_PASSWORD = "test-password";
 
 const openApps = [];
+const authUserRequestsById = {};
 
 export function createId() {
   return randomUUID().replaceAll("-", "").slice(0, 20);
@@ -48,8 +49,34 @@ export async function createUserClient({ isEmailVerified = true } = {}) {
   return { ...firebase, userId: user.uid, email: login.email, isEmailVerified };
 }
 
+/** Like createUserClient, without its three Auth requests. Only Firestore accepts its token. */
+export function createMockUserClient({ isEmailVerified }) {
+  const userId = createId();
+  const email = `${userId}@lipat.test`;
+  const mockUserToken = {
+    sub: userId,
+    email,
+    email_verified: isEmailVerified,
+    auth_time: Math.floor(Date.now() / 1000),
+    firebase: { sign_in_provider: "password" },
+  };
+  const firebase = createTestFirebase({ mockUserToken });
+  return { ...firebase, userId, email, isEmailVerified, mockUserToken };
+}
+
+function registerMockUser({ auth, userId, email, isEmailVerified }) {
+  const fields = {
+    localId: userId,
+    email,
+    password: TEST_PASSWORD,
+    emailVerified: isEmailVerified,
+  };
+  return (authUserRequestsById[userId] ??= createAuthUser(auth.emulatorConfig, fields));
+}
+
 /** Signs `client`'s user in on another device. `options` go to createTestFirebase. */
-export async function createSecondClient(client, options) {
+export async function createSecondClient({ mockUserToken, ...client }, options) {
+  if (mockUserToken) await registerMockUser(client);
   const firebase = createTestFirebase(options);
   await signInUser(firebase, { email: client.email, password: TEST_PASSWORD });
   return { ...client, ...firebase };

@@ -23,5 +23,7 @@ jest.mock("../../data/callOperation.js", () =>
 
 // The SDK logs each denied request, and tests expect many.
 setLogLevel("silent");
+// The SDKs capture a stack for each request, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
 
 afterAll(closeClients);

@@ -8,7 +8,7 @@ const PACKAGE_IMPORTS = true;
 
 function createTransform(parser, lazy) {
   const jsc = { parser, target: "es2022", transform: { react: { runtime: "automatic" } } };
-  return ["@swc/jest", { jsc, module: { lazy } }];
+  return ["@swc/jest", { jsc, module: { lazy }, sourceMaps: true, inlineSourcesContent: false }];
 }
 
 const SCRIPT_TRANSFORMS = {

@@ -23,8 +23,6 @@ import { addCustomer, addOrder, advanceToStatus } from "../../support/trading.js
 import { waitForCall } from "../../support/waitForCall.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
-jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
-
 let business;
 let cashier;
 let driver;

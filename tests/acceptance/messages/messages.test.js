@@ -9,12 +9,6 @@ import { renderScreen } from "../../support/renderScreen.js";
 import { addCustomer, addOrder } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
-// `jest.spyOn` needs a copy, because a module's exports are read-only.
-jest.mock("../../../data/messages/messages.js", () => ({
-  __esModule: true,
-  ...jest.requireActual("../../../data/messages/messages.js"),
-}));
-
 let business;
 let owner;
 

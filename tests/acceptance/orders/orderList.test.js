@@ -9,12 +9,6 @@ import { openOrderList } from "../../support/orderScreens.js";
 import { expectMatchingTexts } from "../../support/textSequence.js";
 import { addCustomer, addOrder, addOrderFor } from "../../support/trading.js";
 
-// `jest.spyOn` needs a copy, because a module's exports are read-only.
-jest.mock("../../../utils/orderDisplay.js", () => ({
-  __esModule: true,
-  ...jest.requireActual("../../../utils/orderDisplay.js"),
-}));
-
 const SEARCH_LABEL = "Nama, nomor HP, atau kode";
 
 let business;

@@ -12,8 +12,6 @@ import { renderScreen } from "../../support/renderScreen.js";
 import { waitForCall } from "../../support/waitForCall.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
-jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
-
 let business;
 let cashier;
 let sessionId;

@@ -20,12 +20,6 @@ import { expectTextSequence } from "../../support/textSequence.js";
 import { addCashSession, addCustomer, addOrder, createEditInput } from "../../support/trading.js";
 import { waitForCall } from "../../support/waitForCall.js";
 
-// `jest.spyOn` needs a copy, because a module's exports are read-only.
-jest.mock("../../../hooks/prepaid/usePrepaid.js", () => ({
-  __esModule: true,
-  ...jest.requireActual("../../../hooks/prepaid/usePrepaid.js"),
-}));
-
 describe("last year's trading", () => {
   let year;
   let business;

@@ -10,12 +10,6 @@ import { addCashSession, addOrder, advanceToStatus } from "../../support/trading
 import { waitForCall } from "../../support/waitForCall.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
-// `jest.spyOn` needs a copy, because a module's exports are read-only.
-jest.mock("../../../data/orders/orderUpdates.js", () => ({
-  __esModule: true,
-  ...jest.requireActual("../../../data/orders/orderUpdates.js"),
-}));
-
 let business;
 let cashier;
 let operator;

@@ -4,8 +4,6 @@ import { CURRENT_PERIOD } from "../../support/community.js";
 import { createCallableCommunity } from "../../support/communityFunctions.js";
 import { expectRejection } from "../../support/errors.js";
 
-const NEXT_WEEK = shiftPeriod(getBusinessDate(new Date(), "WIB"), 7);
-
 describe("members who join after the month was issued", () => {
   let community;
 
@@ -62,7 +60,8 @@ test("a member who is billed after the due day has a week to pay", async () => {
 
   await community.runAsManager("issueMemberDues", { memberId: "lili", period: "2026-01" });
 
-  expect((await community.read("bills/dues-2026-01_lili")).dueDate).toBe(NEXT_WEEK);
+  const nextWeek = shiftPeriod(getBusinessDate(new Date(), "WIB"), 7);
+  expect((await community.read("bills/dues-2026-01_lili")).dueDate).toBe(nextWeek);
 });
 
 describe("a month that was issued at the wrong amount", () => {

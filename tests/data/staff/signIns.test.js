@@ -29,7 +29,7 @@ let staffId;
 let pinClient;
 
 beforeEach(async () => {
-  business = await createTestBusiness();
+  business = await createTestBusiness({ usesAuth: true });
   credential = await registerTestDevice(business);
   staffId = await addPinStaff(business);
   pinClient = await createPinClient(credential, staffId);

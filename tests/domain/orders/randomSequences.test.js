@@ -1,5 +1,23 @@
 import { runSequence, STEP_NAMES } from "../../support/sequences/runSequence.js";
 
+// These make the server's operations read and write the sequence's MemoryStore.
+jest.mock("../../../functions/src/shared/commitOptimistically.js", () => ({
+  commitOptimistically: (store, plan) => store.commitPlan(plan),
+}));
+jest.mock("../../../functions/src/shared/defineOperation.js", () => {
+  const { parseInput } = jest.requireActual("../../../domain/fieldSchemas.js");
+  const { assertRole } = jest.requireActual("../../../domain/roles.js");
+  return {
+    defineOperation:
+      ({ schema, roles }, handler) =>
+      (staff, input) => {
+        assertRole(staff, roles);
+        const { businessId: store } = staff;
+        return handler(parseInput(schema, input), { business: store.getRecord(), staff });
+      },
+  };
+});
+
 const SEQUENCE_COUNT = 40;
 const STEP_COUNT = 120;
 

@@ -24,8 +24,6 @@ beforeAll(async () => {
   ({ owner } = business);
 });
 
-afterAll(() => firestore.terminate());
-
 function expectDelivery(deliveryId, fields) {
   return waitUntil(async () =>
     expect(await business.read(`deliveries/${deliveryId}`)).toMatchObject(fields),

@@ -8,7 +8,6 @@ import {
   syncChatTemplates,
 } from "../../../functions/src/messages/operations.js";
 import { getCredentialReference } from "../../../functions/src/shared/credentials.js";
-import { firestore } from "../../../functions/src/shared/firebase.js";
 import { createTestBusiness } from "../../support/business.js";
 import { createChannelCredential, listSentMessages } from "../../support/chatChannel.js";
 import { createId } from "../../support/clients.js";
@@ -17,8 +16,6 @@ import { expectRejection } from "../../support/errors.js";
 import { addCustomer, addOrder, cancelStoredOrder } from "../../support/trading.js";
 
 const PHONE = "+6281200000142";
-
-afterAll(() => firestore.terminate());
 
 function runAs(client, operation, input = {}) {
   return operation({ uid: client.userId, token: {} }, input);

@@ -20,23 +20,6 @@ import { DIRECT_STEPS } from "./directSteps.js";
 import { ORDER_INPUTS } from "./orderInputs.js";
 import { compareStep, compareSummaries } from "./stepInvariants.js";
 
-jest.mock("../../../functions/src/shared/commitOptimistically.js", () => ({
-  commitOptimistically: (store, plan) => store.commitPlan(plan),
-}));
-jest.mock("../../../functions/src/shared/defineOperation.js", () => {
-  const { parseInput } = jest.requireActual("../../../domain/fieldSchemas.js");
-  const { assertRole } = jest.requireActual("../../../domain/roles.js");
-  return {
-    defineOperation:
-      ({ schema, roles }, handler) =>
-      (staff, input) => {
-        assertRole(staff, roles);
-        const { businessId: store } = staff;
-        return handler(parseInput(schema, input), { business: store.getRecord(), staff });
-      },
-  };
-});
-
 const OPERATIONS = {
   ...customerOperations,
   ...orderOperations,
