@@ -1,5 +1,6 @@
 // Usage: npm test [-- <pattern and Jest options>] [--write-indexes]
 import { readdir } from "node:fs/promises";
+import { fileURLToPath } from "node:url";
 import { execa } from "execa";
 import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_IDS } from "../dev/emulatorConfig.js";
 import { runWithEmulators } from "./support/emulators.js";
@@ -7,22 +8,35 @@ import { addIndexes, findMissingIndexes } from "./support/indexCheck.js";
 import { resolveFromRoot, ROOT_DIRECTORY } from "./support/paths.js";
 
 const WRITE_INDEXES_FLAG = "--write-indexes";
-// Without a limit, garbage alone reaches `workerIdleMemoryLimit` and restarts a Jest worker.
-const HEAP_LIMIT_FLAG = "--max-old-space-size=1024";
+const JEST_PATH = fileURLToPath(import.meta.resolve("jest/bin/jest"));
+const NODE_FLAGS = [
+  // For tests/support/batches/loadTestFiles.js.
+  "--expose-gc",
+  // These spend memory to save about 7% of Jest's CPU time.
+  "--min-semi-space-size=64",
+  "--max-semi-space-size=64",
+  "--single-threaded-gc",
+  "--no-flush-bytecode",
+];
 const jestArgs = process.argv.slice(2).filter((arg) => arg !== WRITE_INDEXES_FLAG);
 const isFullRun = jestArgs.length === 0;
 const writesIndexes = process.argv.includes(WRITE_INDEXES_FLAG);
-const runLocal = execa({ preferLocal: true, cwd: ROOT_DIRECTORY });
+
+function spawnJest(args, options) {
+  return execa(process.execPath, [...NODE_FLAGS, JEST_PATH, ...args], {
+    cwd: ROOT_DIRECTORY,
+    ...options,
+  });
+}
 
 async function listTestDirectories() {
   if (isFullRun) return readdir(resolveFromRoot("tests"));
-  const { stdout } = await runLocal("jest", [...jestArgs, "--listTests", "--no-json"]);
+  const { stdout } = await spawnJest([...jestArgs, "--listTests", "--no-json"]);
   return [...stdout.matchAll(/[\\/]tests[\\/](\w+)[\\/]/g)].map((match) => match[1]);
 }
 
 async function runJest() {
-  const env = { NODE_OPTIONS: `${HEAP_LIMIT_FLAG} ${process.env.NODE_OPTIONS ?? ""}` };
-  const { failed } = await runLocal("jest", jestArgs, { env, stdio: "inherit", reject: false });
+  const { failed } = await spawnJest(jestArgs, { stdio: "inherit", reject: false });
   if (failed) process.exitCode = 1;
 }
 

@@ -1,16 +1,15 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { act, fireEvent, renderHook } from "@testing-library/react-native";
 import { closeCashSession } from "../../data/cash/commands.js";
 import { voidPayment } from "../../data/payments/commands.js";
 import { PAGE_SIZE } from "../../data/subscriptions.js";
-import { getBusinessMonth, getPeriodRange } from "../../domain/businessDate.js";
 import * as cashSessionHooks from "../../hooks/cash/useCashSessions.js";
 import { useRequiredCashSession } from "../../screens/payments/useRequiredCashSession.js";
-import { expectNoText, expectText, fill, findLabel, findText, press } from "../support/app.js";
+import { expectNoText, expectText, fill, findText, press } from "../support/app.js";
 import { createTestBusiness, DEPOK } from "../support/business.js";
 import { addExpense } from "../support/expenses.js";
 import { renderProxiedScreen } from "../support/interruptions.js";
 import { renderScreen } from "../support/renderScreen.js";
-import { expectMatchingTexts } from "../support/textSequence.js";
 import { addCashSession, addOrder, addPayment } from "../support/trading.js";
 
 let business;
@@ -155,52 +154,4 @@ test("an owner closes their session in another branch and returns to the filled 
 
   await expectText("Pembayaran tercatat");
   expect((await business.read(`orders/${orderId}`)).balanceIdr).toBe(14500);
-});
-
-test("an expense with a photo opens the photo from its detail", async () => {
-  await renderScreen(business.owner, "ExpenseList");
-  await press("Catat pengeluaran");
-  await fill("Nominal", "350000");
-  await press("Gaji");
-  await press("Tambah foto");
-  await press("Pilih dari galeri");
-  await findLabel("Lihat foto 1");
-  await press("Simpan pengeluaran");
-
-  await press("−Rp350.000");
-  await press("Lihat foto 1");
-
-  await expectText("Foto 1 dari 1");
-});
-
-test("a voided expense is excluded from the day's and the period's totals", async () => {
-  await addExpense(cashier, { sessionId, note: "Dobel" });
-  await addExpense(cashier, { amountIdr: 22000 });
-  await addExpense(cashier, { amountIdr: 45000, category: "supplies" });
-  await renderScreen(cashier, "ExpenseList");
-  await expectText("Rp72.000");
-
-  await press("Dobel");
-  await press("Menu pengeluaran");
-  await press("Batalkan pengeluaran");
-  await fill("Alasan", "Tercatat dua kali");
-  await press("Batalkan pengeluaran");
-  await expectText("Dibatalkan oleh Sari");
-  await press("Kembali");
-
-  await expectText("−Rp67.000");
-  await expectText("Rp67.000");
-});
-
-test("an expense belongs to the month of its own branch's time zone", async () => {
-  await business.seed("branches/depok", { timeZone: "WIT" });
-  const { start: date } = getPeriodRange(getBusinessMonth(new Date(), "WIB"), "WIT");
-  for (const branchId of ["tebet", "depok"]) {
-    const expenseId = await addExpense(business.owner, { branchId, note: `Gas ${branchId}` });
-    await business.seed(`expenses/${expenseId}`, { date });
-  }
-
-  await renderScreen(business.owner, "ExpenseList");
-
-  await expectMatchingTexts(/^Gas (tebet|depok)$/, ["Gas depok"]);
 });

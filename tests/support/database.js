@@ -4,7 +4,7 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
-  writeBatch,
+  runTransaction,
 } from "firebase/firestore";
 import { toRecord } from "../../domain/record.js";
 import { createTestFirebase } from "./clients.js";
@@ -17,12 +17,13 @@ export function getAdminFirestore() {
 }
 
 /** Merges each entry of `fieldsByPath` into its document. */
-export async function seedDocuments(fieldsByPath) {
-  const batch = writeBatch(getAdminFirestore());
-  for (const [path, fields] of Object.entries(fieldsByPath)) {
-    batch.set(doc(getAdminFirestore(), path), fields, { merge: true });
-  }
-  await batch.commit();
+export function seedDocuments(fieldsByPath) {
+  // Unlike a batch, a transaction skips the SDK's local cache.
+  return runTransaction(getAdminFirestore(), async (transaction) => {
+    for (const [path, fields] of Object.entries(fieldsByPath)) {
+      transaction.set(doc(getAdminFirestore(), path), fields, { merge: true });
+    }
+  });
 }
 
 export async function readDocument(path) {

@@ -1,4 +1,4 @@
-import { fill, press } from "./app.js";
+import { expectText, fill, press } from "./app.js";
 import { renderScreen } from "./renderScreen.js";
 import { waitUntil } from "./waitUntil.js";
 
@@ -16,6 +16,17 @@ export async function startKiloanOrder(client, customerId, quantityText = "3,5")
   await press("Kiloan");
   await fill("Jumlah Kiloan", quantityText);
   return app;
+}
+
+export async function saveUnpaidOrder() {
+  await press("Lanjut bayar");
+  await press("Bayar nanti");
+  await expectText("Pesanan tersimpan");
+}
+
+/** Waits until the business has exactly one order, with `fields`. */
+export function expectSavedOrder(business, fields) {
+  return waitUntil(async () => expect(await business.list("orders")).toMatchObject([fields]));
 }
 
 /** Waits until the stored order has `fields`. */

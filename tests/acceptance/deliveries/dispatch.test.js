@@ -1,3 +1,4 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import {
   assignDelivery,
   cancelDelivery,

@@ -1,12 +1,10 @@
 /** @jest-environment-options {"isTriggerless": true} */
-import * as orderUpdates from "../../../data/orders/orderUpdates.js";
 import { SERVICES } from "../../../dev/demoData/catalog.js";
 import { expectNoText, expectText, fill, findLabel, press, renderApp } from "../../support/app.js";
 import { createDeviceAtTime } from "../../support/appTime.js";
 import { createTestBusiness } from "../../support/business.js";
-import { startKiloanOrder } from "../../support/orderScreens.js";
+import { expectSavedOrder, saveUnpaidOrder, startKiloanOrder } from "../../support/orderScreens.js";
 import { addCashSession, addCustomer } from "../../support/trading.js";
-import { waitUntil } from "../../support/waitUntil.js";
 
 let business;
 let customerId;
@@ -18,16 +16,6 @@ beforeEach(async () => {
 
 function startOrder(quantityText) {
   return startKiloanOrder(business.owner, customerId, quantityText);
-}
-
-async function saveUnpaidOrder() {
-  await press("Lanjut bayar");
-  await press("Bayar nanti");
-  await expectText("Pesanan tersimpan");
-}
-
-function expectSavedOrder(fields) {
-  return waitUntil(async () => expect(await business.list("orders")).toMatchObject([fields]));
 }
 
 test("a service without a tile is added through the search", async () => {
@@ -95,7 +83,11 @@ test("changing the customer keeps the lines and drops the redeemed points", asyn
   await press("Budi Santoso");
   await saveUnpaidOrder();
 
-  await expectSavedOrder({ customerName: "Budi Santoso", pointsRedeemed: 0, totalIdr: 24500 });
+  await expectSavedOrder(business, {
+    customerName: "Budi Santoso",
+    pointsRedeemed: 0,
+    totalIdr: 24500,
+  });
 });
 
 test("a weight above 20 kg is confirmed before the payment", async () => {
@@ -156,46 +148,7 @@ test("an order covered by a discount and points saves without a payment", async 
   await press("Simpan pesanan");
 
   await expectText("Lunas");
-  await expectSavedOrder({ discountIdr: 20000, pointsRedeemed: 4500, totalIdr: 0 });
-});
-
-test("a chosen due date is saved with the order", async () => {
-  await startOrder();
-
-  await press(/^Siap \w{3},/);
-  await press("Tanggal");
-  await fill("YYYY-MM-DD HH:mm", "2099-01-10 14:00");
-  await press("Pilih");
-  await press("Pakai waktu ini");
-  await expectNoText("Pakai waktu ini");
-  await saveUnpaidOrder();
-
-  await expectSavedOrder({ dueAt: new Date("2099-01-10T07:00Z") });
-});
-
-test("the laundry's details are saved with the order", async () => {
-  await startOrder();
-
-  await fill("Jumlah potong", "14");
-  await press("Sakura");
-  await press("Catatan");
-  await fill("Catatan pesanan", "Kemeja putih dipisah");
-  await press("Simpan catatan");
-  await expectNoText("Simpan catatan");
-  await saveUnpaidOrder();
-
-  await expectSavedOrder({ pieceCount: 14, fragrance: "Sakura", note: "Kemeja putih dipisah" });
-});
-
-test("a requested delivery is saved with the order", async () => {
-  await startOrder();
-
-  await press("Antar jemput");
-  await press("Simpan antar jemput");
-  await expectNoText("Simpan antar jemput");
-  await saveUnpaidOrder();
-
-  await expectSavedOrder({ delivery: true });
+  await expectSavedOrder(business, { discountIdr: 20000, pointsRedeemed: 4500, totalIdr: 0 });
 });
 
 test("a price that changed behind the form is shown before the order is saved", async () => {
@@ -225,44 +178,7 @@ test("moving the order to another branch applies that branch's prices", async ()
   await expectNoText("Rp24.500");
   await saveUnpaidOrder();
 
-  await expectSavedOrder({ code: "DPK-0001", totalIdr: 21000 });
-});
-
-describe("a failed photo upload", () => {
-  let device;
-
-  beforeEach(async () => {
-    jest.spyOn(orderUpdates, "addOrderPhoto").mockRejectedValueOnce({ code: "unavailable" });
-    ({ device } = await startOrder());
-    await press("Foto kondisi");
-    await press("Tambah foto");
-    await press("Ambil foto");
-    await findLabel("Lihat foto 1");
-    await press("Selesai");
-    await expectText("1 foto");
-
-    await saveUnpaidOrder();
-    await expectText("Foto belum tersimpan");
-  });
-
-  test("keeps the order and can be retried", async () => {
-    await expectSavedOrder({ photoPaths: [] });
-    await press("Coba lagi");
-
-    await expectSavedOrder({ photoPaths: [expect.stringContaining("/photos/")] });
-  });
-
-  test("can be discarded, which deletes the photo's file and keeps the order", async () => {
-    expect(device.files.listFileNames()).toHaveLength(1);
-
-    await press("Buang");
-    await expectText("Fotonya dihapus dari ponsel ini. Pesanan TBT-0001 tetap tersimpan.");
-    await press("Buang");
-
-    await expectNoText("Foto belum tersimpan");
-    await waitUntil(() => expect(device.files.listFileNames()).toEqual([]));
-    await expectSavedOrder({ photoPaths: [] });
-  });
+  await expectSavedOrder(business, { code: "DPK-0001", totalIdr: 21000 });
 });
 
 test("leaving a filled order asks before discarding it", async () => {

@@ -1,7 +1,5 @@
+/** @jest-environment-options {"isTriggerless": true} */
 import { doc, getDocFromCache } from "firebase/firestore";
-import { changePassword, deleteAccount } from "../../../data/account/auth.js";
-import { revokeSharedDevice } from "../../../data/staff/sharedDevices.js";
-import { setStaffPin } from "../../../data/staff/staff.js";
 import {
   expectNoText,
   expectText,
@@ -12,20 +10,19 @@ import {
   renderApp,
 } from "../../support/app.js";
 import { createTestBusiness } from "../../support/business.js";
-import { TEST_PASSWORD } from "../../support/clients.js";
 import { killAppDuringSave, renderProxiedApp } from "../../support/interruptions.js";
 import { listCacheKeys, waitForSubscription } from "../../support/offlineCache.js";
-import { renderScreen } from "../../support/renderScreen.js";
 import {
   addPinStaff,
   createPinClient,
   registerTestDevice,
   TEST_PIN,
-  waitForLaterAuthTime,
 } from "../../support/sharedDevices.js";
 import {
   createSharedDevice,
   enterPin,
+  renderSignedInDevice,
+  startWork,
   STAFF_LIST_TITLE,
 } from "../../support/sharedDeviceScreens.js";
 import { addCashSession, addCustomer } from "../../support/trading.js";
@@ -38,20 +35,11 @@ let device;
 
 beforeEach(async () => {
   business = await createTestBusiness();
+  [credential, staffId] = await Promise.all([registerTestDevice(business), addPinStaff(business)]);
+  device = await createSharedDevice(credential);
 });
 
 afterEach(() => jest.restoreAllMocks());
-
-async function startWork(name) {
-  await enterPin(name);
-  await press("Nanti saja");
-}
-
-async function renderSignedInDevice() {
-  const app = await renderApp(null, { device });
-  await startWork("Wati");
-  return app;
-}
 
 async function addPinSession() {
   const client = await createPinClient(credential, staffId);
@@ -64,238 +52,135 @@ function skipIdleTime() {
   return jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 5 * 60_000);
 }
 
-function deleteBusiness() {
-  return deleteAccount(business.owner, { password: TEST_PASSWORD, businessName: "Melati Laundry" });
-}
+test("the first sign-in of the day offers to clock in", async () => {
+  await renderApp(null, { device });
+  await enterPin("Wati");
 
-function expectNoStoredCredential() {
-  return waitUntil(async () =>
-    expect(await device.secureStorage.getItem("sharedDevice")).toBeNull(),
-  );
-}
+  await press("Absen masuk");
 
-describe("on a personal phone", () => {
-  test("an owner adds staff with a PIN, and shares the phone with them", async () => {
-    await renderScreen(business.owner, "StaffList");
-    await press("Tambah karyawan");
-    await press("Dengan nama dan PIN");
-    await fill("Nama karyawan", "Budi Hartono");
-    await fill("PIN 6 angka", "730551");
-    await press("Simpan karyawan");
-    await expectText("Budi Hartono");
-    await press("HP outlet");
-    await press("Jadikan HP ini HP outlet");
-    await press("Aktifkan dan keluar");
-    await expectText("HP outlet Tebet");
+  await expectText("Absen masuk tercatat. Selamat bekerja!");
+  expect(await business.list("attendance")).toMatchObject([{ staffName: "Wati" }]);
+});
 
-    await enterPin("Budi Hartono", "730551");
+test("the second sign-in of the day does not offer to clock in", async () => {
+  await createPinClient(credential, staffId);
+  await renderApp(null, { device });
 
-    expect(await findLabel("Ganti petugas")).toHaveAccessibilityValue({ text: "Budi Hartono" });
-  });
+  await enterPin("Wati");
 
-  test("a password change on another phone signs the user out with the cause", async () => {
-    const driver = await business.addStaff("driver");
-    const { firebase } = await renderApp(driver);
-    await pressTab("Menu");
-    await waitForLaterAuthTime(firebase);
+  // An offer's subscription to the user's shifts would start before this list's.
+  await pressTab("Pesanan");
+  await expectText("Belum ada pesanan");
+  await expectNoText("Nanti saja");
+});
 
-    await changePassword(driver, { password: TEST_PASSWORD, newPassword: "another-password" });
+test("a wrong PIN shows the remaining attempts", async () => {
+  await renderApp(null, { device });
 
-    await expectText("Kata sandi diganti di HP lain. Masuk lagi dengan kata sandi baru.");
-  });
+  await enterPin("Wati", "000001");
 
-  test("staff learn that their business was deleted", async () => {
-    await renderApp(await business.addStaff("driver"));
-    await pressTab("Menu");
+  await expectText("PIN salah. Sisa percobaan: 4.");
+});
 
-    await deleteBusiness();
+test("a switch leaves no cached record of the previous user", async () => {
+  const { firebase } = await renderSignedInDevice(device);
+  await waitForSubscription("business");
 
-    await expectText("Melati Laundry sudah dihapus");
+  await press("Ganti petugas");
+
+  await expectText(STAFF_LIST_TITLE);
+  await waitUntil(async () => {
+    expect(await listCacheKeys()).toEqual([]);
+    await expect(getDocFromCache(doc(firebase.firestore, business.path))).rejects.toBeTruthy();
   });
 });
 
-describe("on a shared device", () => {
-  beforeEach(async () => {
-    [credential, staffId] = await Promise.all([
-      registerTestDevice(business),
-      addPinStaff(business),
-    ]);
-    device = await createSharedDevice(credential);
-  });
+test("a switch applies the next user's role", async () => {
+  await addPinStaff(business, { name: "Agus", role: "driver" });
+  await renderSignedInDevice(device);
 
-  test("the first sign-in of the day offers to clock in", async () => {
-    await renderApp(null, { device });
-    await enterPin("Wati");
+  await press("Ganti petugas");
+  await startWork("Agus");
 
-    await press("Absen masuk");
+  await pressTab("Menu");
+  await expectText("Kurir · Melati Laundry");
+  await expectNoText(/Wati|Piutang/);
+});
 
-    await expectText("Absen masuk tercatat. Selamat bekerja!");
-    expect(await business.list("attendance")).toMatchObject([{ staffName: "Wati" }]);
-  });
+test("a pending save waits for its author while a colleague uses the device", async () => {
+  await addPinStaff(business, { name: "Sari" });
+  await addPinSession();
+  const app = await renderProxiedApp(null, { device });
+  await enterPin("Wati");
+  await app.openRoute("CashSession");
+  await press("Kas masuk");
+  await fill("Nominal", "20000");
+  await fill("Alasan", "Uang receh");
+  await killAppDuringSave(app, "Catat kas masuk", { isCommitted: false });
 
-  test("the second sign-in of the day does not offer to clock in", async () => {
-    await createPinClient(credential, staffId);
-    await renderApp(null, { device });
+  await renderApp(null, { device });
+  await startWork("Sari");
+  await expectNoText(/Belum tersimpan|Rp20\.000/);
+  await press("Ganti petugas");
+  await enterPin("Wati");
 
-    await enterPin("Wati");
+  await expectText("Belum tersimpan");
+  await expectText(/Rp20\.000/);
+});
 
-    // An offer's subscription to the user's shifts would start before this list's.
-    await pressTab("Pesanan");
-    await expectText("Belum ada pesanan");
-    await expectNoText("Nanti saja");
-  });
+test("a half-filled order waits for its author while a colleague uses the device", async () => {
+  await addPinStaff(business, { name: "Sari" });
+  const customerId = await addCustomer(business.owner);
+  const { openRoute } = await renderSignedInDevice(device);
+  await openRoute("NewOrder", { customerId });
+  await press("Kiloan");
+  await fill("Jumlah Kiloan", "3,5");
 
-  test("a wrong PIN shows the remaining attempts", async () => {
-    await renderApp(null, { device });
+  const clock = skipIdleTime();
+  await expectText(STAFF_LIST_TITLE);
+  clock.mockRestore();
+  await startWork("Sari");
+  await pressTab("Beranda");
+  await expectNoText("Rina Wulandari");
+  await press("Ganti petugas");
+  await enterPin("Wati");
 
-    await enterPin("Wati", "000001");
+  await expectText("Ini pesanan Anda yang tadi belum disimpan.");
+  expect(await findLabel("Jumlah Kiloan")).toHaveDisplayValue("3,5");
+});
 
-    await expectText("PIN salah. Sisa percobaan: 4.");
-  });
+test("a cashier who has closed their session hands the device to the next shift", async () => {
+  const sessionId = await addPinSession();
+  const { openRoute } = await renderApp(null, { device });
+  await enterPin("Wati");
+  await openRoute("CloseCashSession", { sessionId });
+  await fill("Hasil hitung", "100000");
+  await press("Tutup kasir");
 
-  test("a switch leaves no cached record of the previous user", async () => {
-    const { firebase } = await renderSignedInDevice();
-    await waitForSubscription("business");
+  await press("Serahkan ke petugas berikutnya");
 
-    await press("Ganti petugas");
+  await expectText(STAFF_LIST_TITLE);
+});
 
-    await expectText(STAFF_LIST_TITLE);
-    await waitUntil(async () => {
-      expect(await listCacheKeys()).toEqual([]);
-      await expect(getDocFromCache(doc(firebase.firestore, business.path))).rejects.toBeTruthy();
-    });
-  });
+test("the device returns to the staff list after its idle time", async () => {
+  await renderSignedInDevice(device);
 
-  test("a switch applies the next user's role", async () => {
-    await addPinStaff(business, { name: "Agus", role: "driver" });
-    await renderSignedInDevice();
+  skipIdleTime();
 
-    await press("Ganti petugas");
-    await startWork("Agus");
+  await expectText(STAFF_LIST_TITLE);
+});
 
-    await pressTab("Menu");
-    await expectText("Kurir · Melati Laundry");
-    await expectNoText(/Wati|Piutang/);
-  });
+test("staff change their own PIN", async () => {
+  const { openRoute } = await renderSignedInDevice(device);
+  await openRoute("Account");
 
-  test("a pending save waits for its author while a colleague uses the device", async () => {
-    await addPinStaff(business, { name: "Sari" });
-    await addPinSession();
-    const app = await renderProxiedApp(null, { device });
-    await enterPin("Wati");
-    await app.openRoute("CashSession");
-    await press("Kas masuk");
-    await fill("Nominal", "20000");
-    await fill("Alasan", "Uang receh");
-    await killAppDuringSave(app, "Catat kas masuk", { isCommitted: false });
+  await press("Ganti PIN");
+  await fill("PIN sekarang", TEST_PIN);
+  await fill("PIN baru", "730551");
+  await press("Simpan PIN");
 
-    await renderApp(null, { device });
-    await startWork("Sari");
-    await expectNoText(/Belum tersimpan|Rp20\.000/);
-    await press("Ganti petugas");
-    await enterPin("Wati");
-
-    await expectText("Belum tersimpan");
-    await expectText(/Rp20\.000/);
-  });
-
-  test("a half-filled order waits for its author while a colleague uses the device", async () => {
-    await addPinStaff(business, { name: "Sari" });
-    const customerId = await addCustomer(business.owner);
-    const { openRoute } = await renderSignedInDevice();
-    await openRoute("NewOrder", { customerId });
-    await press("Kiloan");
-    await fill("Jumlah Kiloan", "3,5");
-
-    const clock = skipIdleTime();
-    await expectText(STAFF_LIST_TITLE);
-    clock.mockRestore();
-    await startWork("Sari");
-    await pressTab("Beranda");
-    await expectNoText("Rina Wulandari");
-    await press("Ganti petugas");
-    await enterPin("Wati");
-
-    await expectText("Ini pesanan Anda yang tadi belum disimpan.");
-    expect(await findLabel("Jumlah Kiloan")).toHaveDisplayValue("3,5");
-  });
-
-  test("a cashier who has closed their session hands the device to the next shift", async () => {
-    const sessionId = await addPinSession();
-    const { openRoute } = await renderApp(null, { device });
-    await enterPin("Wati");
-    await openRoute("CloseCashSession", { sessionId });
-    await fill("Hasil hitung", "100000");
-    await press("Tutup kasir");
-
-    await press("Serahkan ke petugas berikutnya");
-
-    await expectText(STAFF_LIST_TITLE);
-  });
-
-  test("the device returns to the staff list after its idle time", async () => {
-    await renderSignedInDevice();
-
-    skipIdleTime();
-
-    await expectText(STAFF_LIST_TITLE);
-  });
-
-  test("staff change their own PIN", async () => {
-    const { openRoute } = await renderSignedInDevice();
-    await openRoute("Account");
-
-    await press("Ganti PIN");
-    await fill("PIN sekarang", TEST_PIN);
-    await fill("PIN baru", "730551");
-    await press("Simpan PIN");
-
-    await expectText("PIN diganti");
-    expect(await createPinClient(credential, staffId, "730551")).toMatchObject({
-      businessId: business.id,
-    });
-  });
-
-  test("a PIN reset signs its user out with the cause", async () => {
-    await renderSignedInDevice();
-
-    await setStaffPin(business.owner, { staffId, pin: "730551" });
-
-    await expectText("PIN atau akses Anda baru saja diubah. Silakan masuk lagi.");
-  });
-
-  test("a revoked device signs its user out with the cause, and deletes its credential", async () => {
-    await renderSignedInDevice();
-
-    await revokeSharedDevice(business.owner, { deviceId: credential.deviceId });
-
-    await expectText(/^HP outlet ini sudah dicabut/);
-    await expectNoStoredCredential();
-  });
-
-  test("an owner signs in with email on the device, and stops sharing it", async () => {
-    const { openRoute } = await renderApp(null, { device });
-    await press("Pilihan lain");
-    await press("Masuk dengan email");
-    await fill("Email", business.owner.email);
-    await fill("Kata sandi", TEST_PASSWORD);
-    await press("Masuk");
-    await openRoute("SharedDeviceList");
-
-    await press("HP kasir");
-    await press("Cabut HP outlet");
-    await press("Ya, cabut");
-
-    await expectText("HP kasir dicabut");
-    await expectNoStoredCredential();
-  });
-
-  test("the device learns that its business was deleted", async () => {
-    await deleteBusiness();
-    await waitUntil(async () => expect(await business.list("staff")).toEqual([]));
-
-    await renderApp(null, { device });
-
-    await expectText(/^Usaha ini sudah dihapus oleh pemiliknya/);
+  await expectText("PIN diganti");
+  expect(await createPinClient(credential, staffId, "730551")).toMatchObject({
+    businessId: business.id,
   });
 });
