@@ -60,8 +60,6 @@ module.exports = {
   testTimeout: 120_000,
   // Tests often wait for the emulators, so even two cores run three workers.
   maxWorkers: Math.max(3, require("node:os").availableParallelism() - 1),
-  // Jest reports a worker that takes over 500 ms to exit, and releasing a larger heap can.
-  workerIdleMemoryLimit: "700MB",
   testSequencer: "<rootDir>/tests/support/ProjectSequencer.cjs",
   projects: [
     { ...NODE_PROJECT, displayName: "domain", testMatch: matchTests("domain") },

@@ -7,7 +7,7 @@ export const EMULATOR_PROJECT_ID = "demo-lipat";
  * each query.
  */
 export const TRIGGERLESS_PROJECT_IDS = Array.from(
-  { length: 20 },
+  { length: 16 },
   (_, index) => `demo-lipat-triggerless-${index}`,
 );
 

@@ -76,7 +76,7 @@ function spawnFirebase(directory, emulatorNames) {
         // The CLI locates its hub through a file in the temporary directory.
         TMPDIR: directory,
         // Each concurrent trigger starts a Node process.
-        FUNCTIONS_EMULATOR_PARALLEL: "5",
+        FUNCTIONS_EMULATOR_PARALLEL: "4",
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
         METADATA_SERVER_DETECTION: "none",
         JAVA_TOOL_OPTIONS: `${JVM_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ""}`,

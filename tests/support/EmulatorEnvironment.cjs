@@ -2,6 +2,10 @@ const grpc = require("@grpc/grpc-js");
 const protoLoader = require("@grpc/proto-loader");
 const { TestEnvironment } = require("jest-environment-node");
 
+// Jest reports a worker that takes over 500 ms to exit. Once nothing is pending, this skips V8's
+// teardown of a large heap. A leaked handle prevents the event, so Jest still reports that.
+process.once("beforeExit", () => process.exit());
+
 let packageDefinition;
 
 function getPackageDefinition(json, options) {

@@ -1,7 +1,8 @@
 const { readFileSync } = require("node:fs");
 const docblock = require("jest-docblock");
 
-const MAX_FILE_COUNT = 12;
+// A larger batch loads its modules for more tests, but fills its emulator project, which slows queries.
+const MAX_FILE_COUNTS = { android: 24, ios: 24, functions: 16, firestore: 16, domain: 16 };
 const MODULE_MOCK_PATTERN = /\bjest\.(mock|unmock|doMock|resetModules)\(/;
 
 /** Returns groups of test files that can share a sandbox, in the order of their first files. */
@@ -14,15 +15,19 @@ function groupTests(tests) {
     // A module mock applies to the whole sandbox.
     const isIsolated = MODULE_MOCK_PATTERN.test(source);
     const key = `${projectName} ${isIsolated ? test.path : optionsText}`;
-    groupsByKey[key] ??= { tests: [], environmentOptions: JSON.parse(optionsText ?? "{}") };
+    groupsByKey[key] ??= {
+      projectName,
+      tests: [],
+      environmentOptions: JSON.parse(optionsText ?? "{}"),
+    };
     groupsByKey[key].tests.push(test);
   }
   return Object.values(groupsByKey);
 }
 
 /** A round-robin split spreads the slow files of one area over several batches. */
-function splitGroup({ tests, environmentOptions }) {
-  const batchCount = Math.ceil(tests.length / MAX_FILE_COUNT);
+function splitGroup({ projectName, tests, environmentOptions }) {
+  const batchCount = Math.ceil(tests.length / MAX_FILE_COUNTS[projectName]);
   return Array.from({ length: batchCount }, (_, batchIndex) => ({
     tests: tests.filter((test, index) => index % batchCount === batchIndex),
     environmentOptions,
