@@ -56,4 +56,20 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ["tests/**"], languageOptions: { globals: globals.jest } },
+  {
+    // A batch evaluates a support module once, so its hooks and mocks would reach the wrong files.
+    files: ["tests/support/**"],
+    // The set-up files, and the modules that setUpNativeTests.js imports for their hooks.
+    ignores: [
+      "tests/support/{setUp*,nativeModuleMocks,speedUpRendering}.js",
+      "tests/support/{app,appTime,interruptions,tapBlocker}.js",
+    ],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        "Program > ExpressionStatement > CallExpression[callee.name=/^(before|after)(All|Each)$/]",
+        "CallExpression[callee.object.name='jest'][callee.property.name='mock']",
+      ],
+    },
+  },
 ]);

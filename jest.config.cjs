@@ -2,6 +2,7 @@
 process.env.TZ = "America/Los_Angeles";
 
 const { createNativeTransforms, NODE_TRANSFORMS } = require("./tests/support/transforms.cjs");
+const { WORKER_COUNT } = require("./tests/support/workerCount.cjs");
 
 // This build has no CommonJS form.
 const MODULE_NAME_MAPPER = { "^libphonenumber-js/min/es6$": "libphonenumber-js/min" };
@@ -58,8 +59,7 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
-  // Tests often wait for the emulators, so even two cores run three workers.
-  maxWorkers: Math.max(3, require("node:os").availableParallelism() - 1),
+  maxWorkers: WORKER_COUNT,
   testSequencer: "<rootDir>/tests/support/ProjectSequencer.cjs",
   projects: [
     { ...NODE_PROJECT, displayName: "domain", testMatch: matchTests("domain") },

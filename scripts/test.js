@@ -3,6 +3,7 @@ import { readdir } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { execa } from "execa";
 import { EMULATOR_PROJECT_ID, TRIGGERLESS_PROJECT_IDS } from "../dev/emulatorConfig.js";
+import { WORKER_COUNT } from "../tests/support/workerCount.cjs";
 import { runWithEmulators } from "./support/emulators.js";
 import { addIndexes, findMissingIndexes } from "./support/indexCheck.js";
 import { resolveFromRoot, ROOT_DIRECTORY } from "./support/paths.js";
@@ -12,7 +13,7 @@ const JEST_PATH = fileURLToPath(import.meta.resolve("jest/bin/jest"));
 const NODE_FLAGS = [
   // For tests/support/batches/loadTestFiles.js.
   "--expose-gc",
-  // These spend memory to save about 7% of Jest's CPU time.
+  // These spend memory to save time in garbage collection.
   "--min-semi-space-size=64",
   "--max-semi-space-size=64",
   "--single-threaded-gc",
@@ -65,7 +66,9 @@ if (directories.every((directory) => directory === "domain")) {
   const withFunctions = directories.some(
     (directory) => !["domain", "rules", "data"].includes(directory),
   );
-  await runWithEmulators({ withFunctions }, async () => {
+  // A test can block one call at a fake server, so one call for each worker could deadlock.
+  const maxConcurrentCalls = WORKER_COUNT + 1;
+  await runWithEmulators({ withFunctions, maxConcurrentCalls }, async () => {
     await runJest();
     if (isFullRun || writesIndexes) await checkIndexes();
   });

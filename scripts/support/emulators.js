@@ -14,9 +14,12 @@ const LOOPBACK_HOST = "127.0.0.1";
 const EMULATOR_NAMES = ["auth", "firestore", "functions", "hub", "logging", "eventarc", "tasks"];
 const FULL_ENTRY_PATH = "dev/functions.js";
 const HTTP_ENTRY_PATH = "dev/httpFunctions.js";
-// With the defaults, the JIT compiler and the garbage collector take a third of Firestore's CPU time.
-const JVM_OPTIONS =
-  "-XX:+UseSerialGC -XX:MaxInlineLevel=3 -XX:FreqInlineSize=60 -XX:+IgnoreUnrecognizedVMOptions -XX:+UseTransparentHugePages";
+const JVM_OPTIONS = [
+  // With the defaults, the JIT compiler and the garbage collector take a third of Firestore's CPU time.
+  "-XX:+UseSerialGC -XX:MaxInlineLevel=3 -XX:FreqInlineSize=60",
+  // Each query scans the heap. The second option exists only on Linux.
+  "-XX:+IgnoreUnrecognizedVMOptions -XX:+UseTransparentHugePages",
+].join(" ");
 const FUNCTIONS_SECRETS = { CREDENTIALS_KEY: "emulator-only-credentials-key" };
 
 // An emulator binds its port many seconds after it is chosen. Until then any connection can take a
@@ -61,7 +64,7 @@ async function writeProject(directory, { bindHost, ports, functionsEnvironment, 
   );
 }
 
-function spawnFirebase(directory, emulatorNames) {
+function spawnFirebase(directory, { emulatorNames, maxConcurrentCalls }) {
   return execa(
     "firebase",
     ["emulators:start", "--project", EMULATOR_PROJECT_ID, "--only", emulatorNames.join()],
@@ -75,8 +78,8 @@ function spawnFirebase(directory, emulatorNames) {
       env: {
         // The CLI locates its hub through a file in the temporary directory.
         TMPDIR: directory,
-        // Each concurrent trigger starts a Node process.
-        FUNCTIONS_EMULATOR_PARALLEL: "4",
+        // Each concurrent call of a function or trigger starts a Node process.
+        FUNCTIONS_EMULATOR_PARALLEL: String(maxConcurrentCalls),
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
         METADATA_SERVER_DETECTION: "none",
         JAVA_TOOL_OPTIONS: `${JVM_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ""}`,
@@ -117,6 +120,7 @@ function waitUntilReady(subprocess) {
 async function startEmulators({
   withFunctions = true,
   withTriggers = true,
+  maxConcurrentCalls = 6,
   publicHost = LOOPBACK_HOST,
   preferredPorts = {},
 } = {}) {
@@ -142,11 +146,8 @@ async function startEmulators({
   const directory = await mkdtemp(path.join(os.tmpdir(), "lipat-emulators-"));
   const entryPath = withTriggers ? FULL_ENTRY_PATH : HTTP_ENTRY_PATH;
   await writeProject(directory, { bindHost, ports, functionsEnvironment, entryPath });
-  const subprocess = spawnFirebase(directory, [
-    "auth",
-    "firestore",
-    ...(withFunctions ? ["functions"] : []),
-  ]);
+  const emulatorNames = ["auth", "firestore", ...(withFunctions ? ["functions"] : [])];
+  const subprocess = spawnFirebase(directory, { emulatorNames, maxConcurrentCalls });
   subprocess.all.pipe(createWriteStream(resolveFromRoot("emulators-debug.log")));
 
   async function shutDown() {

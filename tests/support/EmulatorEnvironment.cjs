@@ -14,7 +14,7 @@ function getPackageDefinition(json, options) {
   return packageDefinition;
 }
 
-// Jest evaluates every module again for each test file, and the client SDK compiles its protobuf
+// Jest evaluates every module again for each batch, and the client SDK compiles its protobuf
 // definition again for each connection. The SDKs' transports hold no state of a test, so a worker
 // loads them once, here. setUpEmulatorTests.js hands them to the SDKs.
 const transportModules = {
@@ -28,7 +28,7 @@ async function selectTriggerlessProject(batchIndex) {
   return TRIGGERLESS_PROJECT_IDS[batchIndex % TRIGGERLESS_PROJECT_IDS.length];
 }
 
-/** With the environment option `isTriggerless`, a test file runs in a project without triggers. */
+/** With the environment option `isTriggerless`, a batch runs in a project without triggers. */
 module.exports = class EmulatorEnvironment extends TestEnvironment {
   constructor(config, context) {
     super(config, context);

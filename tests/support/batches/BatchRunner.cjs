@@ -6,29 +6,31 @@ const { createBatches } = require("./createBatches.cjs");
 
 const LOADER_PATH = require.resolve("./loadTestFiles.js");
 
-function getRelativePath(test) {
-  return path.relative(test.context.config.rootDir, test.path);
-}
-
 /**
  * Writes the test file that loads `batch`, and returns it as a Jest test. The paths cannot go in
  * the configuration's `globals`, because the configuration is part of the transform cache's key.
  */
 function writeBatchFile(directory, { tests, environmentOptions }, batchIndex) {
   const batchPath = path.join(directory, `batch${batchIndex}.cjs`);
+  const optionsJson = JSON.stringify({ ...environmentOptions, batchIndex });
+  const pathsJson = JSON.stringify(tests.map((test) => test.path));
   writeFileSync(
     batchPath,
-    `/** @jest-environment-options ${JSON.stringify({ ...environmentOptions, batchIndex })} */
-    require(${JSON.stringify(LOADER_PATH)}).loadTestFiles(${JSON.stringify(tests.map(getRelativePath))});`,
+    `/** @jest-environment-options ${optionsJson} */
+    require(${JSON.stringify(LOADER_PATH)}).loadTestFiles(${pathsJson});`,
   );
   return { path: batchPath, context: tests[0].context, tests };
 }
 
-/** Returns the part of `batchResult` that belongs to the test file `test`. */
-function extractFileResult(batchResult, test, globalConfig) {
+/** Returns the part of `batchResult` that belongs to `test`, the batch's file at `fileIndex`. */
+function extractFileResult(batchResult, test, fileIndex, globalConfig) {
   const testResults = batchResult.testResults
-    .filter(({ ancestorTitles }) => ancestorTitles[0] === getRelativePath(test))
-    .map((result) => ({ ...result, ancestorTitles: result.ancestorTitles.slice(1) }));
+    .filter(({ ancestorTitles }) => ancestorTitles[0] === String(fileIndex))
+    .map((result) => ({
+      ...result,
+      ancestorTitles: result.ancestorTitles.slice(1),
+      fullName: result.fullName.replace(`${fileIndex} `, ""),
+    }));
   const countResults = (status) => testResults.filter((result) => result.status === status).length;
   const runtime = testResults.reduce((totalMs, { duration }) => totalMs + duration, 0);
   const { start } = batchResult.perfStats;
@@ -36,11 +38,13 @@ function extractFileResult(batchResult, test, globalConfig) {
     ...batchResult,
     testFilePath: test.path,
     testResults,
+    console: fileIndex === 0 ? batchResult.console : undefined,
     failureMessage: formatResultsErrors(testResults, test.context.config, globalConfig, test.path),
     numFailingTests: countResults("failed"),
     numPassingTests: countResults("passed"),
     numPendingTests: countResults("pending"),
     numTodoTests: countResults("todo"),
+    skipped: countResults("pending") === testResults.length,
     perfStats: { start, end: start + runtime, runtime },
   };
 }
@@ -59,11 +63,10 @@ module.exports = class BatchRunner {
     const reportStart = (batch) => Promise.all(batch.tests.map((test) => onStart(test)));
     const reportError = (batch, error) =>
       Promise.all(batch.tests.map((test) => onFailure(test, error)));
-    const reportResult = async (batch, { console: consoleOutput, ...batchResult }) => {
+    const reportResult = async (batch, batchResult) => {
       if (batchResult.testExecError) return reportError(batch, batchResult.testExecError);
       for (const [index, test] of batch.tests.entries()) {
-        const fileResult = extractFileResult(batchResult, test, this.globalConfig);
-        await onResult(test, index === 0 ? { ...fileResult, console: consoleOutput } : fileResult);
+        await onResult(test, extractFileResult(batchResult, test, index, this.globalConfig));
       }
     };
     this.runner.on("test-file-start", ([batch]) => reportStart(batch));
