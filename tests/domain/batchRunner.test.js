@@ -14,7 +14,7 @@ function runTestFiles(...sources) {
   const config = {
     rootDir,
     cacheDirectory: path.join(rootDir, "cache"),
-    displayName: "domain",
+    displayName: "unlistedProject",
     runner: require.resolve("../support/batches/BatchRunner.cjs"),
     testSequencer: require.resolve("../support/ProjectSequencer.cjs"),
     transform: { "\\.js$": require.resolve("@swc/jest") },
@@ -58,10 +58,18 @@ test("a spy ends with its file", () => {
   expect(exitCode).toBe(0);
 });
 
-test("files share a sandbox unless they mock a module", () => {
+test("the files of a batch share a sandbox", () => {
   const { exitCode } = runTestFiles(
     MARKING_SOURCE,
     `test("shares", () => expect(globalThis.isMarked).toBe(true));`,
+  );
+
+  expect(exitCode).toBe(0);
+});
+
+test("a file that mocks a module has its own sandbox", () => {
+  const { exitCode } = runTestFiles(
+    MARKING_SOURCE,
     `jest.mock("node:os"); test("is alone", () => expect(globalThis.isMarked).toBeUndefined());`,
   );
 

@@ -28,7 +28,7 @@ function toDocuments(collectionPath, records, businessId) {
 /**
  * Creates an isolated business. Returns `{ id, path, owner, addStaff, read, list, seed }`, where
  * `owner` is a signed-in client and the last three take paths relative to the business.
- * Without `usesAuth`, the clients have mock tokens, which the Functions emulator rejects.
+ * Without `usesAuth`, the clients have mock tokens, which only Firestore requests carry.
  */
 export async function createTestBusiness({
   branches = [TEBET, DEPOK],

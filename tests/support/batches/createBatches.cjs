@@ -2,7 +2,8 @@ const { readFileSync } = require("node:fs");
 const docblock = require("jest-docblock");
 
 // A larger batch loads its modules for more tests, but fills its emulator project, which slows queries.
-const MAX_FILE_COUNTS = { android: 24, ios: 24, functions: 16, firestore: 16, domain: 16 };
+const DEFAULT_MAX_FILE_COUNT = 16;
+const MAX_FILE_COUNTS = { android: 24, ios: 24 };
 const MODULE_MOCK_PATTERN = /\bjest\.(mock|unmock|doMock|resetModules)\(/;
 
 /** Returns groups of test files that can share a sandbox, in the order of their first files. */
@@ -27,7 +28,8 @@ function groupTests(tests) {
 
 /** A round-robin split spreads the slow files of one area over several batches. */
 function splitGroup({ projectName, tests, environmentOptions }) {
-  const batchCount = Math.ceil(tests.length / MAX_FILE_COUNTS[projectName]);
+  const maxFileCount = MAX_FILE_COUNTS[projectName] ?? DEFAULT_MAX_FILE_COUNT;
+  const batchCount = Math.ceil(tests.length / maxFileCount);
   return Array.from({ length: batchCount }, (_, batchIndex) => ({
     tests: tests.filter((test, index) => index % batchCount === batchIndex),
     environmentOptions,
